@@ -1,0 +1,19 @@
+// Every limit that a user can meet, stated once for the phone, the server and the console.
+export const LIMITS = {
+  photosPerStop: 5,
+  photoLongEdgePx: 1600,
+  noteChars: 1000,
+  voiceSec: 120,
+  nameChars: 200,
+  addressChars: 500,
+  barcodeChars: 500,
+  barcodesPerOrder: 500,
+  proofFileBytes: 25 * 1024 * 1024,
+  jsonBodyBytes: 1024 * 1024,
+  pointsPerBatch: 5000,
+  importBytes: 20 * 1024 * 1024,
+  importRows: 50_000,
+  optimizeSec: 30,
+  openStreams: 20_000,
+  passwordMinChars: 8,
+};

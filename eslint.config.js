@@ -1,0 +1,107 @@
+import js from '@eslint/js';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+
+const TESTS = ['**/*.test.{js,jsx}', '**/*.spec.js', '**/testing/**'];
+const PARTS = ['core', 'driver', 'server', 'web'];
+const APP_LAYERS = ['navigation', 'screens', 'components', 'store', 'services', 'utils'];
+
+// Imports run one way: each part may use core and nothing else, and each layer of the app only those below it.
+const zones = [
+  ...PARTS.map((part) => ({
+    target: part,
+    from: [...PARTS.filter((other) => other !== part && other !== 'core'), 'e2e', 'bench'],
+  })),
+  ...APP_LAYERS.slice(1).map((layer, i) => ({
+    target: `driver/src/${layer}`,
+    from: APP_LAYERS.slice(0, i + 1).map((above) => `driver/src/${above}`),
+  })),
+];
+
+export default [
+  { ignores: ['**/dist/', '**/.expo/', 'data/', 'test-results/', 'playwright-report/'] },
+  js.configs.recommended,
+  {
+    files: ['**/*.{js,jsx,mjs,cjs}'],
+    languageOptions: { ecmaVersion: 'latest', parserOptions: { ecmaFeatures: { jsx: true } } },
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.js', '.jsx', '.mjs'],
+      'import-x/ignore': ['node_modules'],
+      'import-x/resolver-next': [
+        createNodeResolver({
+          extensions: ['.js', '.jsx', '.mjs', '.json', '.ts'],
+          conditionNames: ['import', 'require', 'node', 'default'],
+        }),
+      ],
+    },
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'CatchClause > BlockStatement[body.length=0]', message: 'Handle the error or let it rise.' },
+        {
+          selector: "CallExpression[callee.property.name='catch'] > :function > BlockStatement[body.length=0]",
+          message: 'Handle the error or let it rise.',
+        },
+      ],
+      'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      'no-var': 'error',
+      'prefer-const': 'error',
+      'import-x/default': 'error',
+      'import-x/named': 'error',
+      'import-x/namespace': 'error',
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-duplicates': 'error',
+      'import-x/no-unresolved': ['error', { commonjs: true }],
+    },
+  },
+  { files: ['**/*.{js,jsx}'], ignores: TESTS, rules: { 'import-x/no-restricted-paths': ['error', { zones }] } },
+  { files: ['core/**'], languageOptions: { globals: globals['shared-node-browser'] } },
+  {
+    files: ['*.js', 'server/**', 'scripts/**', 'bench/**', 'e2e/**', 'web/*.js', 'driver/{scripts,plugins}/**'],
+    languageOptions: { globals: globals.nodeBuiltin },
+  },
+  { files: ['driver/*.config.js', 'driver/plugins/**', ...TESTS], languageOptions: { globals: globals.node } },
+  // Browser tests and benchmarks hand functions to the page.
+  { files: ['web/**', 'e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
+  { files: ['driver/**/*.web.js', 'driver/public/**'], languageOptions: { globals: globals.browser } },
+  {
+    files: ['driver/**'],
+    languageOptions: {
+      globals: {
+        ...globals['shared-node-browser'],
+        __DEV__: 'readonly',
+        process: 'readonly',
+        require: 'readonly',
+        requestAnimationFrame: 'readonly',
+        XMLHttpRequest: 'readonly',
+      },
+    },
+  },
+  { files: ['driver/**/*.test.js', 'driver/**/testing/**'], languageOptions: { globals: globals.jest } },
+  {
+    files: ['driver/**/*.js', 'web/console/**/*.{js,jsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['driver/src/{navigation,screens,components}/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['axios', '@react-native-*/*', '@rnmapbox/*', '@sentry/*', 'expo-*', '!expo-status-bar'],
+              message: 'The network, storage and device modules are each wrapped once, in services/.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+];

@@ -1,0 +1,95 @@
+// Makes SQLite and PostgreSQL look alike to the rest of the server: booleans are booleans, JSON columns are objects,
+// instants are ISO strings, and counts are numbers.
+import Database from 'better-sqlite3';
+import {
+  CompiledQuery,
+  PostgresDialect,
+  PostgresQueryCompiler,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  SqliteQueryCompiler,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+import pg from 'pg';
+
+function toParameter(value) {
+  // PostgreSQL can't store NUL in text.
+  if (typeof value === 'string') return value.includes('\0') ? value.replaceAll('\0', '\uFFFD') : value;
+  if (typeof value === 'boolean') return Number(value);
+  if (typeof value === 'object' && value !== null && !ArrayBuffer.isView(value)) return JSON.stringify(value);
+  return value;
+}
+
+const withPlainParameters = (Compiler) =>
+  class extends Compiler {
+    addParameter(value) {
+      super.addParameter(toParameter(value));
+    }
+  };
+
+const SQLITE_READERS = { boolean: Boolean, json_text: JSON.parse };
+
+function prepareDecoding(database, text) {
+  const statement = database.prepare(text);
+  if (!statement.reader) return statement;
+  const readers = statement
+    .columns()
+    .map(({ name, type }) => [name, SQLITE_READERS[type?.toLowerCase()]])
+    .filter(([, read]) => read);
+  return {
+    reader: true,
+    all(parameters) {
+      const rows = statement.all(parameters);
+      for (const row of rows) for (const [name, read] of readers) if (row[name] !== null) row[name] = read(row[name]);
+      return rows;
+    },
+  };
+}
+
+function openSqlite(file) {
+  const database = new Database(file, { timeout: 10_000 });
+  database.pragma('journal_mode = WAL');
+  // FULL flushes every commit to disk, so a reply is never sent for work that a power cut could take back.
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  const statements = new LRUCache({ max: 500, memoMethod: (text) => prepareDecoding(database, text) });
+  return { prepare: (text) => statements.memo(text), close: () => database.close() };
+}
+
+class ImmediateDriver extends SqliteDriver {
+  // A deferred transaction fails at its first write if another process, such as `org create`, wrote since it began.
+  async beginTransaction(connection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+class TransactionalAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+export function sqliteDialect(file) {
+  const config = { database: openSqlite(file) };
+  const Compiler = withPlainParameters(SqliteQueryCompiler);
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new ImmediateDriver(config),
+    createAdapter: () => new TransactionalAdapter(),
+    createQueryCompiler: () => new Compiler(),
+  });
+}
+
+export function postgresDialect(connectionString, onError) {
+  const { INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
+  const types = new pg.TypeOverrides();
+  const parseInstant = pg.types.getTypeParser(TIMESTAMPTZ);
+  types.setTypeParser(INT8, Number);
+  types.setTypeParser(NUMERIC, Number);
+  types.setTypeParser(TIMESTAMPTZ, (text) => parseInstant(text).toISOString());
+  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+  // A connection that breaks emits an error, which would end the process. The pool opens a new one when it is needed.
+  pool.on('error', onError).on('connect', (client) => client.on('error', onError));
+  const Compiler = withPlainParameters(PostgresQueryCompiler);
+  return Object.assign(new PostgresDialect({ pool }), { createQueryCompiler: () => new Compiler() });
+}

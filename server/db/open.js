@@ -1,0 +1,38 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { Kysely, Migrator } from 'kysely';
+import { UsageError } from '../errors.js';
+import { postgresDialect, sqliteDialect } from './dialects.js';
+
+export const DATABASE_FILE = 'route-manager.sqlite';
+
+const MIGRATIONS = new URL('./migrations/', import.meta.url);
+
+export async function loadMigrations() {
+  const files = (await fs.readdir(MIGRATIONS)).sort();
+  const load = async (file) => [path.parse(file).name, await import(new URL(file, MIGRATIONS).href)];
+  return Object.fromEntries(await Promise.all(files.map(load)));
+}
+
+export async function migrate(db, migrations) {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+  const { error } = await migrator.migrateToLatest();
+  if (!error) return;
+  const applied = await db.selectFrom('kysely_migration').select('name').execute();
+  if (applied.every(({ name }) => name in migrations)) throw error;
+  throw new UsageError('This database was written by a newer release. Upgrade the server; nothing was changed.');
+}
+
+/** Opens PostgreSQL when `databaseUrl` is set and the embedded SQLite file otherwise, and migrates it. */
+export async function openDatabase({ databaseUrl, dataDir, inMemory }, onError = console.error) {
+  await fs.mkdir(dataDir, { recursive: true, mode: 0o700 });
+  const file = inMemory ? ':memory:' : path.join(dataDir, DATABASE_FILE);
+  const db = new Kysely({ dialect: databaseUrl ? postgresDialect(databaseUrl, onError) : sqliteDialect(file) });
+  try {
+    await migrate(db, await loadMigrations());
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return db;
+}

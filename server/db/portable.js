@@ -1,0 +1,32 @@
+// The few places where SQL differs between the two databases.
+import { PostgresAdapter, sql } from 'kysely';
+
+export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAdapter;
+
+/** Column types for migrations. */
+export const columnTypes = (db) => ({
+  instant: isPostgres(db) ? 'timestamptz' : 'text',
+  json: isPostgres(db) ? 'json' : sql`json_text`,
+  real: 'double precision',
+});
+
+export const required = (column) => column.notNull();
+export const primary = (column) => column.primaryKey().notNull();
+export const defaulting = (value) => (column) => column.notNull().defaultTo(value);
+export const belongsTo = (table) => (column) => column.notNull().references(`${table}.id`);
+
+/** For `$call`: leaves out rows that another process has claimed. SQLite has one writer, so it needs nothing. */
+export const skipLocked = (db) => (query) => (isPostgres(db) ? query.forUpdate().skipLocked() : query);
+
+/** Holds the org until the transaction ends. SQLite's transactions already exclude each other. */
+export async function lockOrg(trx, orgId) {
+  if (isPostgres(trx)) await trx.selectFrom('orgs').select('id').where('id', '=', orgId).forNoKeyUpdate().execute();
+}
+
+export const isUniqueViolation = (error) =>
+  ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(error.code);
+
+/** Splits rows or ids so that one statement stays under both databases' limit on parameters. */
+export function* inChunks(items, size = 500) {
+  for (let from = 0; from < items.length; from += size) yield items.slice(from, from + size);
+}
