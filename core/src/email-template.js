@@ -1,0 +1,24 @@
+// The org's customer email: one template for both emails, with placeholders that are filled in when each is sent.
+
+/** Each placeholder's name, and what it becomes. */
+export const EMAIL_PLACEHOLDERS = {
+  customerName: "The customer's name",
+  orgName: "Your organization's name",
+  status: '"is scheduled for Tuesday 9 March" on dispatch, and later "is next"',
+  eta: 'The estimated arrival, such as "between 10:20 and 10:50 am"',
+  window: 'The promised window, such as "9:00 am – 12:00 pm"',
+  date: 'The day of the delivery, such as "Tuesday 9 March"',
+  address: 'The delivery address',
+  link: 'The tracking link, in the body only. Every email also has a button for it',
+};
+
+export const DEFAULT_EMAIL_TEMPLATE = {
+  subject: 'Your delivery from {orgName} {status}',
+  body: 'Hello {customerName},\n\nYour delivery from {orgName} {status}. We expect to reach you {eta}.',
+};
+
+const PLACEHOLDER = /\{([^{}\n]*)\}/;
+
+/** Splits a template into `{ text }` and `{ placeholder }` pieces, in order. */
+export const templatePieces = (template) =>
+  template.split(PLACEHOLDER).map((piece, i) => (i % 2 === 0 ? { text: piece } : { placeholder: piece }));

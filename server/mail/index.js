@@ -1,0 +1,41 @@
+// Customer emails. A change queues them in its own transaction, and they are sent after it commits.
+import { HOUR, SECOND, toIso } from '@route-manager/core/time';
+import { deleteWaiting, failOverdue, insertMissing, notificationsOfStops } from './queries.js';
+import { createSender, SENT_AT_ONCE, SHELF_LIFE_MS, TOO_OLD } from './sender.js';
+import { createSmtpMailer } from './smtp-mailer.js';
+
+const NO_MAIL_SERVER = 'Not sent: no mail server is set.';
+
+export function createMail(services) {
+  const { bus, config, db, jobs, now } = services;
+  const smtp =
+    config.smtpUrl && !services.mailer ? createSmtpMailer(config.smtpUrl, { connections: SENT_AT_ONCE }) : null;
+  const mailer = services.mailer ?? smtp;
+  const sender = mailer && createSender(services, mailer);
+
+  const drain = async () => sender?.drain();
+  const unsubscribe = bus.subscribe('route', drain);
+  // Picks up retries, and what a restart or a dead peer left behind.
+  jobs.every('send-mail', 5 * SECOND, drain);
+  jobs.every('expire-mail', HOUR, () =>
+    failOverdue(db, toIso(now() - SHELF_LIFE_MS), mailer ? TOO_OLD : NO_MAIL_SERVER),
+  );
+
+  return {
+    configured: Boolean(mailer),
+    /** `emails` is `[{ orgId, stopId, kind }]`. Each goes once per stop and kind, however often it is queued. */
+    queue: (trx, emails) => insertMissing(trx, emails, toIso(now())),
+    drop: deleteWaiting,
+    drain,
+    async forStops(handle, stopIds) {
+      const notifications = await notificationsOfStops(handle, stopIds);
+      if (mailer) return notifications;
+      return notifications.map((one) => (one.status === 'queued' ? { ...one, error: NO_MAIL_SERVER } : one));
+    },
+    async close() {
+      unsubscribe();
+      await sender?.close();
+      await smtp?.close();
+    },
+  };
+}

@@ -1,0 +1,59 @@
+// The HTML around the org's words. Mail programs understand only tables and inline styles, and fetch nothing for it.
+import { colors, fontSizes, radii } from '@route-manager/core/tokens';
+import { markup } from './markup.js';
+
+const FONT = "Inter, -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif";
+const TABLE = markup`role="presentation" width="100%" cellpadding="0" cellspacing="0" border="0"`;
+
+const type = (size, weight, color) =>
+  `margin:0;font-family:${FONT};font-size:${size}px;font-weight:${weight};line-height:1.45;color:${color};word-break:break-word;`;
+
+const disc = (radius, place, opacity) =>
+  `radial-gradient(circle at ${place}, rgba(255,255,255,${opacity}) ${radius}px, transparent ${radius + 1}px)`;
+
+export const linkTo = (url) => markup`<a href="${url}" style="color:${colors.brand};">${url}</a>`;
+
+const band = ({ orgName, heading, arrival, date }) => markup`
+<tr><td bgcolor="${colors.brand}" style="padding:24px 24px 28px;border-radius:${radii.large}px ${radii.large}px 0 0;background-image:${disc(130, '96% 0', 0.08)},${disc(70, '100% 62%', 0.06)};">
+  <p style="${type(fontSizes.body, 700, colors.onBrand)}">${orgName}</p>
+  <h1 style="${type(fontSizes.lead, 400, colors.onBrandMuted)}padding-top:28px;">${heading}</h1>
+  <p style="${type(fontSizes.display, 700, colors.onBrand)}">${arrival}</p>
+  <p style="${type(fontSizes.body, 400, colors.onBrandMuted)}">Estimated arrival, ${date}</p>
+</td></tr>`;
+
+const fact = ([label, value], i) => markup`
+<tr><td style="padding:${i === 0 ? 16 : 0}px 18px 16px;">
+  <p style="${type(fontSizes.caption, 400, colors.muted)}">${label}</p>
+  <p style="${type(fontSizes.body, 700, colors.text)}">${value}</p>
+</td></tr>`;
+
+const button = (link) => markup`
+<table ${TABLE} style="margin-top:24px;"><tr><td align="center" bgcolor="${colors.brand}" style="border-radius:${radii.medium}px;">
+  <a href="${link}" style="${type(fontSizes.lead, 700, colors.onBrand)}display:block;padding:17px;text-decoration:none;">Track your delivery</a>
+</td></tr></table>
+<p style="${type(fontSizes.caption, 400, colors.muted)}padding-top:14px;text-align:center;">The page keeps the time up to date, and shows the van on a map when you're next.</p>`;
+
+export const emailLayout = (email) => markup`<!doctype html>
+<html lang="en">
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="color-scheme" content="light only">
+<meta name="format-detection" content="telephone=no, date=no, address=no">
+<title>${email.subject}</title>
+</head>
+<body style="margin:0;background:${colors.tint};">
+<div style="display:none;">Arriving ${email.eta}, ${email.date}.</div>
+<table ${TABLE}><tr><td align="center" style="padding:20px 12px;">
+<table ${TABLE} style="max-width:520px;text-align:left;">
+${band(email)}
+<tr><td bgcolor="${colors.surface}" style="padding:28px 24px;border-radius:0 0 ${radii.large}px ${radii.large}px;">
+  <p style="${type(fontSizes.body, 400, colors.text)}">${email.message}</p>
+  <table ${TABLE} bgcolor="${colors.tint}" style="margin-top:24px;border-radius:${radii.medium}px;">${email.facts.map(fact)}</table>
+  ${email.link && button(email.link)}
+</td></tr>
+</table>
+</td></tr></table>
+</body>
+</html>
+`;
