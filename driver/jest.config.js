@@ -1,0 +1,19 @@
+// Runs every test twice, through the iOS and the Android code. Each file in testing/fakes stands in for the package
+// that it is named after ("@scope+name.js" for "@scope/name").
+const fs = require('node:fs');
+const path = require('node:path');
+
+const fakes = Object.fromEntries(
+  fs
+    .readdirSync(path.join(__dirname, 'testing/fakes'))
+    .map((file) => [`^${path.parse(file).name.replace('+', '/')}$`, `<rootDir>/testing/fakes/${file}`]),
+);
+
+const projectFor = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  moduleNameMapper: fakes,
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+});
+
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 60_000 };
