@@ -23,7 +23,7 @@ export function createMail(services) {
 
   return {
     configured: Boolean(mailer),
-    /** `emails` is `[{ orgId, stopId, kind }]`. Each goes once per stop and kind, however often it is queued. */
+    /** `emails` is `[{ orgId, stopId, kind, notBefore? }]`. Each goes once per stop and kind, however often it is queued. */
     queue: (trx, emails) => insertMissing(trx, emails, toIso(now())),
     drop: deleteWaiting,
     drain,

@@ -20,7 +20,12 @@ export async function insertMissing(trx, emails, at) {
     for (const { id, kind } of known) kindsByStop.set(id, [...(kindsByStop.get(id) ?? []), kind]);
     const rows = chunk
       .filter(({ stopId, kind }) => kindsByStop.has(stopId) && !kindsByStop.get(stopId).includes(kind))
-      .map(({ orgId, stopId, kind }) => ({ id: randomUUID(), orgId, stopId, kind, nextAttemptAt: at, createdAt: at }));
+      .map(({ notBefore, ...email }) => ({
+        ...email,
+        id: randomUUID(),
+        nextAttemptAt: notBefore ?? at,
+        createdAt: at,
+      }));
     if (rows.length === 0) continue;
     await trx
       .insertInto('notifications')
@@ -37,7 +42,7 @@ export async function deleteWaiting(trx, stopIds, kind) {
       .deleteFrom('notifications')
       .where('stopId', 'in', chunk)
       .where('kind', '=', kind)
-      .where('status', 'not in', ['sent', 'failed'])
+      .where('status', '=', 'queued')
       .where('sending', '=', false)
       .execute();
   }

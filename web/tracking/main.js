@@ -1,0 +1,38 @@
+// The customer's page, at /t/{token}.
+import '@fontsource/inter/400.css';
+import '@fontsource/inter/700.css';
+import './styles/base.css';
+import './styles/band.css';
+import './styles/sheet.css';
+import './styles/progress.css';
+import './styles/map.css';
+import { SECOND } from '@route-manager/core/time';
+import { createAnnouncer } from './announcer.js';
+import { part } from './dom.js';
+import { followDelivery } from './feed.js';
+import { showMap } from './map-panel.js';
+import { render } from './render.js';
+import { wordingOf } from './wording.js';
+
+const TICK_MS = 5 * SECOND;
+
+const habits = new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions();
+const announce = createAnnouncer();
+let feed;
+
+function show() {
+  const wording = wordingOf(feed, delivery.now(), habits);
+  render(wording);
+  showMap(feed.view);
+  const sentence = announce(wording, feed.view?.etaAt);
+  if (sentence) part('announcer').textContent = sentence;
+}
+
+const delivery = followDelivery(location.pathname.split('/')[2], (next) => {
+  feed = next;
+  show();
+});
+
+part('retry').addEventListener('click', delivery.restart);
+// Minutes to go and "last heard" move on between messages.
+setInterval(() => feed && show(), TICK_MS);

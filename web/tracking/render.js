@@ -1,0 +1,49 @@
+// Puts a wording on the page.
+import { draw, element, part } from './dom.js';
+import { icon } from './icons.js';
+
+const tile = (name) => element('span', 'tile', icon(name));
+
+const twoLines = ({ title, text }) =>
+  element('div', '', element('p', 'row-title', title), text && element('p', '', text));
+
+const notice = (words) => element('div', 'notice', icon(words.icon), twoLines(words));
+
+const row = (words) => element('div', `row ${words.tone ?? ''}`, tile(words.icon), twoLines(words));
+
+function step({ name, standing, ...words }) {
+  const item = element('li', standing, element('span', 'node', icon(words.icon)), name);
+  if (standing === 'current') item.setAttribute('aria-current', 'step');
+  if (standing === 'done') item.append(element('span', 'unseen', ', done'));
+  return item;
+}
+
+const fact = ({ name, value, ...words }) =>
+  element('div', '', element('dt', '', tile(words.icon), name), element('dd', '', value));
+
+/** Sets "am", "pm" and "min" smaller, so that the digits lead and a range fits a narrow phone. */
+const headline = (text) =>
+  text.split(/( (?:am|pm|min)\b)/).map((piece, i) => (i % 2 === 0 ? piece : element('small', '', piece)));
+
+const each = (make) => (items) => items.map(make);
+
+export function render({ state, org, signal, hero, title, notices, steps, rows, record, footnote, canRetry }) {
+  document.title = title;
+  part('page').dataset.state = state;
+  part('page').removeAttribute('aria-busy');
+  part('page').classList.toggle('counting', Boolean(hero.countdown));
+  part('signal').dataset.signal = signal;
+  part('retry').hidden = !canRetry;
+
+  draw('org', org ?? 'Delivery tracking');
+  draw('signal', signal);
+  draw('emblem', hero.icon, (name) => [icon(name)]);
+  draw('label', hero.label);
+  draw('headline', hero.headline, headline);
+  draw('caption', hero.caption);
+  draw('notices', notices, each(notice));
+  draw('progress', steps, each(step));
+  draw('rows', rows, each(row));
+  draw('record', record, each(fact));
+  draw('footnote', footnote);
+}

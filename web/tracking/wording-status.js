@@ -1,0 +1,58 @@
+// The sheet's news: what is wrong, if anything, and where the driver has got to.
+import { HOUR, MINUTE } from '@route-manager/core/time';
+
+const AWAITED = ['scheduled', 'on_the_way', 'next'];
+
+function timeSince({ clock, now }, instant) {
+  const age = now - new Date(instant);
+  if (age < MINUTE) return 'just now';
+  if (age < HOUR) return `${Math.floor(age / MINUTE)} min ago`;
+  return `${clock.day(instant, now) === 'Today' ? 'at' : `on ${clock.date(instant)} at`} ${clock.time(instant)}`;
+}
+
+function positionNotice(view) {
+  const text = 'The estimate may be less exact for now.';
+  if (!AWAITED.includes(view.state)) return null;
+  if (view.paused) return { icon: 'pause', title: 'Live location is paused', text };
+  return view.stale && { icon: 'radio', title: "Driver's location is out of date", text };
+}
+
+export function noticesOf(moment) {
+  const { view, lost, heardAt, clock } = moment;
+  return [
+    lost && {
+      icon: 'cloudOffline',
+      title: 'Connection lost',
+      text: `Last updated at ${clock.time(heardAt)}. Trying to reconnect…`,
+    },
+    view.late && { icon: 'time', title: 'Running late', text: 'Sorry, we expect to arrive after the promised window.' },
+    positionNotice(view),
+  ].filter(Boolean);
+}
+
+function whereTheDriverIs({ state, stopsAway }) {
+  if (state === 'arrived') return 'At your address';
+  if (state === 'next') return stopsAway === 0 ? 'Driving to you now' : 'Finishing the stop before yours';
+  if (stopsAway === null) return 'Your driver is on the route';
+  if (stopsAway === 0) return state === 'scheduled' ? "You're the first stop" : 'Your driver is on the route';
+  return `${stopsAway} ${stopsAway === 1 ? 'stop' : 'stops'} before yours`;
+}
+
+export function rowsOf(moment) {
+  const { state, orgName, lastHeardAt } = moment.view;
+  switch (state) {
+    case 'delivered':
+      return [{ icon: 'home', tone: 'success', title: 'All done', text: `Can't find it? Contact ${orgName}.` }];
+    case 'rescheduled':
+      return [
+        { icon: 'calendar', tone: 'warning', title: 'What happens next', text: `${orgName} will set a new date.` },
+      ];
+    case 'cancelled':
+      return [{ icon: 'informationCircle', title: 'Not what you expected?', text: `Please contact ${orgName}.` }];
+    default: {
+      const heard = lastHeardAt && `Last heard from the driver ${timeSince(moment, lastHeardAt)}`;
+      const text = state === 'scheduled' ? "The driver hasn't set off yet" : heard;
+      return [{ icon: 'van', title: whereTheDriverIs(moment.view), text }];
+    }
+  }
+}

@@ -1,0 +1,91 @@
+// What the page says in each state. It is a pure function of the feed, the time and the reader's habits.
+import { wallClock } from '@route-manager/core/wall-clock';
+import { heroOf } from './wording-hero.js';
+import { noticesOf, rowsOf } from './wording-status.js';
+
+const NO_DELIVERY = {
+  expired: {
+    icon: 'hourglass',
+    headline: 'Link expired',
+    caption: 'This delivery can no longer be tracked here.',
+    advice: ['Still waiting for it?', 'Look for a newer email, or contact the company that sent you this link.'],
+  },
+  unknown: {
+    icon: 'search',
+    headline: 'Link not found',
+    caption: 'No delivery has this link.',
+    advice: ['Check the link', 'Part of it may be missing. Open it again from the button in your email.'],
+  },
+  unreachable: {
+    icon: 'cloudOffline',
+    headline: "Can't connect",
+    caption: "We couldn't load your delivery.",
+    advice: ['Check your connection', 'This page will keep trying by itself.'],
+  },
+};
+
+const STEPS = [
+  { name: 'Scheduled', icon: 'calendar', states: ['scheduled'] },
+  { name: 'On the way', icon: 'van', states: ['on_the_way'] },
+  { name: 'Next stop', icon: 'navigate', states: ['next'] },
+  { name: 'Your door', icon: 'home', states: ['arrived'] },
+];
+
+function stepsOf({ state }) {
+  const current = state === 'delivered' ? STEPS.length : STEPS.findIndex(({ states }) => states.includes(state));
+  if (current < 0) return [];
+  const standing = (i) => (i < current ? 'done' : i === current ? 'current' : 'ahead');
+  return STEPS.map(({ name, icon }, i) => ({ name, icon: i < current ? 'checkmark' : icon, standing: standing(i) }));
+}
+
+function withoutDelivery(state) {
+  const { advice, ...hero } = NO_DELIVERY[state];
+  const rows = [{ icon: 'informationCircle', title: advice[0], text: advice[1] }];
+  return {
+    state,
+    hero,
+    title: hero.headline,
+    rows,
+    notices: [],
+    steps: [],
+    record: [],
+    canRetry: state === 'unreachable',
+  };
+}
+
+function zoneNote(view, habits) {
+  const here = wallClock(habits.timeZone, habits);
+  const there = wallClock(view.timezone, habits);
+  if (here.time(view.window.start) === there.time(view.window.start)) return null;
+  const parts = new Intl.DateTimeFormat('en', { timeZone: view.timezone, timeZoneName: 'long' });
+  return `Times are in ${parts.formatToParts(new Date(view.window.start)).at(-1).value}.`;
+}
+
+/** `habits` is the browser's `{ hour12, timeZone }`. */
+export function wordingOf({ view, heardAt, lost, deadEnd }, now, habits) {
+  if (!view) return withoutDelivery(deadEnd ?? 'unreachable');
+  const clock = wallClock(view.timezone, habits);
+  const moment = { view, heardAt, lost, now, clock };
+  const hero = heroOf(moment);
+  const { start, end } = view.window;
+  return {
+    state: view.state,
+    org: view.orgName,
+    signal: hero.settled ? null : signalOf(moment),
+    hero,
+    title: [hero.headline, hero.label, view.orgName].filter(Boolean).join(' · '),
+    notices: noticesOf(moment),
+    steps: stepsOf(view),
+    rows: rowsOf(moment),
+    record: [
+      { icon: 'time', name: 'Promised window', value: `${clock.day(start, now)}, ${clock.span(start, end)}` },
+      { icon: 'location', name: 'Delivery address', value: view.destination.address },
+    ],
+    footnote: [!hero.settled && 'This page updates by itself.', zoneNote(view, habits)].filter(Boolean).join(' '),
+  };
+}
+
+function signalOf({ view, lost }) {
+  if (lost) return 'Offline';
+  return view.state === 'scheduled' || view.stale || view.paused ? null : 'Live';
+}
