@@ -11,10 +11,10 @@ const list = (item) =>
     .string()
     .transform((value) => value.split(',').map((part) => part.trim()))
     .pipe(z.array(item));
+const PRIVATE_NETWORKS = ['loopback', 'linklocal', 'uniquelocal'];
 const proxies = z.union([
-  z.stringbool({ truthy: ['true'], falsy: ['false'] }).transform((on) => on && 1),
-  whole(0, 10),
-  list(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])])),
+  z.stringbool().transform((on) => on && PRIVATE_NETWORKS),
+  list(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(PRIVATE_NETWORKS)])),
 ]);
 
 /** Each setting's name, its rule, and what it should be. */
@@ -46,7 +46,10 @@ export const SETTINGS = {
   S3_SECRET_ACCESS_KEY: [z.string().optional(), "the bucket's secret key"],
   S3_REGION: [z.string().default('us-east-1'), "the bucket's region (default us-east-1)"],
   VALHALLA_URL: [webUrl.optional(), 'the http or https address of your own Valhalla server'],
-  TRUST_PROXY: [proxies.default(false), 'true, false, the number of proxies in front, or their addresses'],
+  TRUST_PROXY: [
+    proxies.default(false),
+    "true for a proxy on this machine or a private network, or the proxies' addresses",
+  ],
   BREADCRUMB_DAYS: [whole(1, 3650).default(30), 'the number of days that GPS points are kept (default 30)'],
   IOS_APP_ID: [
     z

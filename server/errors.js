@@ -31,3 +31,5 @@ export function parseOrRefuse(schema, value, whole = 'body') {
   const problems = result.error.issues.slice(0, 20);
   throw refusal.invalid(problems.map(({ path, message }) => ({ field: path.join('.') || whole, message })));
 }
+
+export const megabytes = (bytes) => `${Number((bytes / 1024 / 1024).toFixed(2))} MB`;

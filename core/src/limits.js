@@ -8,6 +8,8 @@ export const LIMITS = {
   addressChars: 500,
   barcodeChars: 500,
   barcodesPerOrder: 500,
+  /** The most that a QR code can hold, so that any scan can be reported. */
+  scannedChars: 7089,
   proofFileBytes: 25 * 1024 * 1024,
   jsonBodyBytes: 1024 * 1024,
   pointsPerBatch: 5000,

@@ -30,3 +30,8 @@ export const isUniqueViolation = (error) =>
 export function* inChunks(items, size = 500) {
   for (let from = 0; from < items.length; from += size) yield items.slice(from, from + size);
 }
+
+/** True when PostgreSQL is down, restarting or out of connections, so that the same request may succeed later. */
+export const isConnectionError = (error) =>
+  /^(08|57P|53300|ECONN|EPIPE|ETIMEDOUT|SQLITE_BUSY)/.test(error.code ?? '') ||
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when)/.test(error.message);

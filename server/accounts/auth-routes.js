@@ -1,0 +1,90 @@
+import { requiredText } from '@route-manager/core/schemas/fields';
+import { password } from '@route-manager/core/schemas/user';
+import { DAY, MINUTE } from '@route-manager/core/time';
+import { z } from 'zod';
+import { limitAttempts } from '../http/attempts.js';
+import { bearerToken } from '../http/guard.js';
+import { done, sessionShape, userShape } from '../http/shapes.js';
+import { userWithPassword } from './passwords.js';
+import { wrongPassword, wrongSignIn } from './refusals.js';
+import { deleteExpiredSessions, endSession, startSession } from './sessions.js';
+import { updateUser } from './users.js';
+
+const tags = ['sign-in'];
+const typedPassword = z.string('is required').min(1, 'is required').max(200);
+const emailOf = (request) => request.user?.email ?? request.body.email;
+
+export default async function authRoutes(app, services) {
+  const { db } = services;
+  services.jobs.every('expired-sessions', DAY, () => deleteExpiredSessions(services));
+
+  // Only wrong passwords count. One driver's mistakes lock out neither the depot that shares their address nor that
+  // driver on another network; the wider limits are for guessing spread over many accounts or addresses.
+  const failures = { what: 'wrong passwords', windowMs: 15 * MINUTE };
+  const limits = [
+    limitAttempts(app, { ...failures, max: 10, key: (request) => `${request.ip} ${emailOf(request)}` }),
+    limitAttempts(app, { ...failures, max: 100, key: emailOf }),
+    limitAttempts(app, { ...failures, max: 1000 }),
+  ];
+
+  async function checkPassword(request, typed) {
+    for (const limit of limits) await limit.count(request);
+    const user = await userWithPassword(db, emailOf(request), typed);
+    if (user) for (const limit of limits) await limit.forgive(request);
+    return user;
+  }
+
+  app.post(
+    '/auth/login',
+    {
+      config: { access: 'public' },
+      schema: {
+        tags,
+        summary: 'Sign in with a password',
+        body: z.object({ email: requiredText(254).toLowerCase(), password: typedPassword }),
+        response: { 200: sessionShape },
+      },
+    },
+    async (request) => {
+      const user = await checkPassword(request, request.body.password);
+      if (!user) throw wrongSignIn();
+      return startSession(services, user);
+    },
+  );
+
+  app.get(
+    '/auth/me',
+    {
+      config: { access: 'user' },
+      schema: { tags, summary: 'The signed-in user', response: { 200: z.object({ user: userShape }) } },
+    },
+    async ({ user }) => ({ user }),
+  );
+
+  app.post(
+    '/auth/logout',
+    { config: { access: 'user' }, schema: { tags, summary: 'End this session', response: { 200: done } } },
+    async (request) => {
+      await endSession(db, bearerToken(request));
+      return { ok: true };
+    },
+  );
+
+  app.post(
+    '/auth/password',
+    {
+      config: { access: 'user' },
+      schema: {
+        tags,
+        summary: 'Change your password and end your other sessions',
+        body: z.object({ currentPassword: typedPassword, newPassword: password }),
+        response: { 200: done },
+      },
+    },
+    async (request) => {
+      if (!(await checkPassword(request, request.body.currentPassword))) throw wrongPassword();
+      await updateUser(db, request.user, { password: request.body.newPassword }, bearerToken(request));
+      return { ok: true };
+    },
+  );
+}

@@ -1,0 +1,32 @@
+import { orgChanges } from '@route-manager/core/schemas/org';
+import { z } from 'zod';
+import { orgShape, point } from '../http/shapes.js';
+import { findOrg, updateOrg } from './orgs.js';
+
+const tags = ['org'];
+const response = {
+  200: orgShape.extend({
+    id: z.string(),
+    trackingLinks: z.boolean(),
+    depot: point.extend({ address: z.string().nullish() }).nullable(),
+    emailTemplate: z.looseObject({}).nullable().describe('Null for the default template'),
+    notificationChannel: z.literal('email'),
+    mailConfigured: z.boolean().describe('False while the server has no SMTP_URL'),
+  }),
+};
+
+export default async function orgRoutes(app, services) {
+  const describe = (org) => ({ ...org, notificationChannel: 'email', mailConfigured: services.mail.configured });
+
+  app.get(
+    '/org',
+    { config: { access: 'planner' }, schema: { tags, summary: "The org's settings", response } },
+    async ({ user }) => describe(await findOrg(services.db, user.orgId)),
+  );
+
+  app.patch(
+    '/org',
+    { config: { access: 'admin' }, schema: { tags, summary: 'Change settings', body: orgChanges, response } },
+    async ({ user, body }) => describe(await updateOrg(services, user.orgId, body)),
+  );
+}

@@ -1,0 +1,36 @@
+import { randomUUID } from 'node:crypto';
+import { toIso } from '@route-manager/core/time';
+import { lockOrg } from '../db/portable.js';
+import { insertUser, newUser } from './users.js';
+
+export const findOrg = (db, id) => db.selectFrom('orgs').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
+
+/** An org and its first admin. */
+export async function createOrg({ db, now }, { name, timezone, email, password, displayName = email.split('@')[0] }) {
+  const id = randomUUID();
+  const admin = await newUser({ email, password, displayName, role: 'admin' }, id, now());
+  const proofPolicy = { signature: false, photo: false };
+  return db.transaction().execute(async (trx) => {
+    await trx
+      .insertInto('orgs')
+      .values({ id, name, timezone, proofPolicy, createdAt: toIso(now()) })
+      .execute();
+    return { org: await findOrg(trx, id), admin: await insertUser(trx, admin) };
+  });
+}
+
+// Email is the only channel, so there is nothing to store for `notificationChannel`.
+export async function updateOrg({ db, bus }, id, { notificationChannel, ...changes }) {
+  const org = await db.transaction().execute(async (trx) => {
+    await lockOrg(trx, id);
+    const proofPolicy = { ...(await findOrg(trx, id)).proofPolicy, ...changes.proofPolicy };
+    return trx
+      .updateTable('orgs')
+      .set({ ...changes, proofPolicy })
+      .where('id', '=', id)
+      .returningAll()
+      .executeTakeFirst();
+  });
+  bus.publish('org', { orgId: id });
+  return org;
+}

@@ -1,0 +1,43 @@
+import { randomUUID } from 'node:crypto';
+import { toIso } from '@route-manager/core/time';
+import { findOrg } from '../accounts/orgs.js';
+import { findOwned, ownedBy } from '../db/owned.js';
+import { refusal } from '../errors.js';
+
+export const listVehicles = (db, orgId) =>
+  ownedBy(db, 'vehicles', orgId).selectAll().where('retiredAt', 'is', null).orderBy('name').orderBy('id').execute();
+
+/** Refuses anyone but an active driver of the org. */
+export async function checkDriver(db, orgId, driverId) {
+  const { role, active } = await findOwned(db, 'users', orgId, driverId);
+  if (role !== 'driver' || !active) throw refusal.invalid([{ field: 'driverId', message: 'must be an active driver' }]);
+}
+
+async function depotOf(db, orgId, { depotLat, depotLng }) {
+  if (depotLat !== undefined && depotLng !== undefined) return { depotLat, depotLng };
+  const { depot } = await findOrg(db, orgId);
+  if (depot && depotLat === depotLng) return { depotLat: depot.lat, depotLng: depot.lng };
+  throw refusal.invalid([
+    { field: 'depotLat', message: "and depotLng are both required, unless the org's depot is set" },
+  ]);
+}
+
+export async function createVehicle(db, orgId, fields) {
+  if (fields.driverId) await checkDriver(db, orgId, fields.driverId);
+  const row = { ...fields, ...(await depotOf(db, orgId, fields)), id: randomUUID(), orgId };
+  return db.insertInto('vehicles').values(row).returningAll().executeTakeFirst();
+}
+
+export async function updateVehicle(db, orgId, id, changes) {
+  const vehicle = await findOwned(db, 'vehicles', orgId, id);
+  if (changes.driverId && changes.driverId !== vehicle.driverId) await checkDriver(db, orgId, changes.driverId);
+  return db
+    .updateTable('vehicles')
+    .set({ id, ...changes })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+}
+
+/** A retired vehicle gets no new routes. Its row stays, for the routes that it has driven. */
+export const retireVehicle = ({ db, now }, orgId, id) => updateVehicle(db, orgId, id, { retiredAt: toIso(now()) });

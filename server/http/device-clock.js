@@ -1,0 +1,22 @@
+// A phone's clock may be wrong. Each request carries it in X-Device-Time, and the times in that request are moved by
+// the difference when it is over a minute.
+import { MINUTE, toIso } from '@route-manager/core/time';
+
+export function correctDeviceClock(app, services) {
+  app.decorateRequest('clockErrorMs', null);
+
+  // Measured when the headers arrive, so that a slow upload does not look like a slow clock.
+  app.addHook('onRequest', (request, _reply, done) => {
+    const deviceTime = request.headers['x-device-time'];
+    const error = deviceTime ? services.now() - Date.parse(deviceTime) : NaN;
+    if (!Number.isNaN(error)) request.clockErrorMs = Math.abs(error) > MINUTE ? error : 0;
+    done();
+  });
+
+  app.decorateRequest('correctTime', function (at) {
+    const ms = Date.parse(at) + (this.clockErrorMs ?? 0);
+    // The clock may have been changed since the tap. Nothing that a phone reports has yet to happen.
+    const impossible = ms < 0 || ms > (this.clockErrorMs === null ? Date.UTC(2200) : services.now() + MINUTE);
+    return toIso(impossible ? services.now() : ms);
+  });
+}

@@ -1,0 +1,30 @@
+// Every route states who may call it, in `config.access`. One that does not stops the server from starting.
+import { userOfSession } from '../accounts/sessions.js';
+import { refusal } from '../errors.js';
+
+export const ACCESS = {
+  public: null,
+  user: ['driver', 'planner', 'admin'],
+  driver: ['driver'],
+  planner: ['planner', 'admin'],
+  admin: ['admin'],
+};
+
+export const bearerToken = (request) => request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+
+export function guardRoutes(app, services) {
+  app.decorateRequest('user', null);
+
+  const admit = (roles) => async (request) => {
+    const token = bearerToken(request);
+    request.user = token && (await userOfSession(services, token));
+    if (!request.user) throw refusal.signedOut();
+    if (!roles.includes(request.user.role)) throw refusal.forbidden(roles);
+  };
+
+  app.addHook('onRoute', (route) => {
+    const roles = ACCESS[route.config?.access];
+    if (roles === undefined) throw new Error(`${route.method} ${route.url} does not state its access`);
+    if (roles) route.onRequest = [admit(roles), route.onRequest ?? []].flat();
+  });
+}

@@ -1,0 +1,87 @@
+// The shapes of replies that several subjects share. They feed the OpenAPI document.
+import { PROOF_KINDS } from '@route-manager/core/proof-policy';
+import { ROLES } from '@route-manager/core/schemas/user';
+import { z } from 'zod';
+
+export const byId = z.object({ id: z.string() });
+export const isoTime = z.iso.datetime();
+export const point = z.object({ lat: z.number(), lng: z.number() });
+export const done = z.object({ ok: z.literal(true) });
+
+export const errorShape = z.object({
+  error: z.object({ code: z.string(), message: z.string(), details: z.unknown().optional() }),
+});
+
+export const userShape = z.object({
+  id: z.string(),
+  orgId: z.string(),
+  role: z.enum(ROLES),
+  displayName: z.string(),
+  email: z.string(),
+  authSubject: z.string(),
+  active: z.boolean(),
+});
+
+export const orderShape = z.object({
+  id: z.string(),
+  reference: z.string().nullable(),
+  customerName: z.string(),
+  customerEmail: z.string().nullable().optional().describe('Not sent to drivers'),
+  address: z.string(),
+  ...point.shape,
+  windowStart: isoTime,
+  windowEnd: isoTime,
+  serviceMin: z.number(),
+  load: z.number(),
+  barcodes: z.array(z.string()),
+  urgent: z.boolean(),
+  notes: z.string().nullable(),
+  needsNewDate: z.boolean(),
+  cancelledAt: isoTime.nullable(),
+  createdAt: isoTime,
+});
+
+export const stopShape = z.object({
+  id: z.string(),
+  routeId: z.string(),
+  orderId: z.string(),
+  seq: z.number(),
+  status: z.enum(['Pending', 'CheckedIn', 'Completed', 'Rescheduled']),
+  plannedArrival: isoTime,
+  etaAt: isoTime.nullish(),
+  checkInAt: isoTime.nullable(),
+  outcomeAt: isoTime.nullable(),
+  checkOutAt: isoTime.nullable(),
+  rescheduleReason: z.string().nullable(),
+  rescheduleNote: z.string().nullable(),
+  attempt: z.number().describe('Rises with each reopen'),
+  revision: z.number().describe('Rises with each change of status'),
+  elsewhere: z.boolean().describe('Worked by a driver who had the stop before it was moved'),
+  removed: z.enum(['cancelled', 'postponed']).nullable(),
+  updatedAt: isoTime,
+  order: orderShape,
+});
+
+export const sessionShape = z.object({ token: z.string(), user: userShape });
+
+/** The settings that a driver's phone is given too. */
+export const orgShape = z.object({
+  name: z.string(),
+  timezone: z.string(),
+  proofPolicy: z.object({ signature: z.boolean(), photo: z.boolean() }),
+  customButton: z.object({ label: z.string(), urlTemplate: z.string() }).nullable(),
+});
+
+export const proofShape = z.object({
+  id: z.string(),
+  stopId: z.string(),
+  kind: z.enum(PROOF_KINDS),
+  attempt: z.number(),
+  fileKey: z.string().nullable(),
+  contentType: z.string().nullable(),
+  text: z.string().nullable(),
+  signerName: z.string().nullable(),
+  durationSec: z.number().nullable(),
+  at: isoTime,
+  synced: z.literal(true),
+});

@@ -1,0 +1,11 @@
+import { Refusal } from '../errors.js';
+
+export const addressNotFound = () =>
+  new Refusal(422, 'address_not_found', 'The address was not found on the map. Pick a suggestion or drop a pin.', [
+    { field: 'address', message: 'was not found on the map. Pick a suggestion or drop a pin' },
+  ]);
+export const orderCancelled = () => new Refusal(409, 'order_cancelled', 'This order was cancelled.');
+export const driverAtStop = () =>
+  new Refusal(409, 'stop_begun', 'The driver has checked in at this stop. Reopen the stop to edit its order.');
+export const alreadyDelivered = () =>
+  new Refusal(409, 'already_delivered', 'This order was delivered. Reopen its stop to change it.');

@@ -1,0 +1,69 @@
+import { isOnRoute } from '@route-manager/core/stop-state';
+import { toIso } from '@route-manager/core/time';
+
+/** Every stop row of a route in sequence, removed ones included, without orders. */
+export const stopRows = (db, routeId) =>
+  db.selectFrom('stops').selectAll().where('routeId', '=', routeId).orderBy('seq').execute();
+
+/** The stops on these routes in sequence, each with its `order`. Removed stops that nobody began are left out. */
+export async function stopsOfRoutes(db, routeIds) {
+  if (routeIds.length === 0) return [];
+  const onRoutes = db.selectFrom('stops').where('routeId', 'in', routeIds);
+  const stops = await onRoutes.selectAll().orderBy('seq').execute();
+  const orders = await onRoutes.innerJoin('orders', 'orders.id', 'stops.orderId').selectAll('orders').execute();
+  const byId = new Map(orders.map((order) => [order.id, order]));
+  // Outside a transaction a stop can leave between the two reads. Its route's version has then moved on too.
+  return stops
+    .filter((stop) => isOnRoute(stop) && byId.has(stop.orderId))
+    .map((stop) => withOrder(stop, byId.get(stop.orderId)));
+}
+
+/** An attempt whose order has since got a new date keeps the window that it had. */
+export function withOrder(stop, order) {
+  const window = stop.formerWindow;
+  return { ...stop, order: window ? { ...order, windowStart: window.start, windowEnd: window.end } : order };
+}
+
+export const setStop = (trx, id, changes, now) =>
+  trx
+    .updateTable('stops')
+    .set({ ...changes, updatedAt: toIso(now) })
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirst();
+
+export const findRoute = (db, id) => db.selectFrom('routes').selectAll().where('id', '=', id).executeTakeFirst();
+
+export const setRoute = (trx, id, changes) => trx.updateTable('routes').set(changes).where('id', '=', id).execute();
+
+/** The stop, if it was ever dispatched to this driver. */
+export const stopDispatchedTo = (db, driverId, stopId) =>
+  db
+    .selectFrom('stops')
+    .innerJoin('stopDrivers', 'stopDrivers.stopId', 'stops.id')
+    .selectAll('stops')
+    .where('stopDrivers.stopId', '=', stopId)
+    .where('stopDrivers.driverId', '=', driverId)
+    .executeTakeFirst();
+
+/** Dispatched routes, each with its vehicle's name. */
+export const routesOfDriver = (db, driverId) =>
+  db
+    .selectFrom('routes')
+    .innerJoin('vehicles', 'vehicles.id', 'routes.vehicleId')
+    .selectAll('routes')
+    .select('vehicles.name as vehicleName')
+    .where('routes.driverId', '=', driverId)
+    .where('routes.dispatchedAt', 'is not', null);
+
+export const eventsOfStop = (db, stopId) =>
+  db
+    .selectFrom('stopEvents')
+    .innerJoin('users', 'users.id', 'stopEvents.userId')
+    .selectAll('stopEvents')
+    .select('users.displayName as userName')
+    .where('stopId', '=', stopId)
+    .orderBy('at')
+    .orderBy('counter', (order) => order.nullsLast())
+    .orderBy('receivedAt')
+    .execute();
