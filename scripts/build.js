@@ -4,6 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import { gzipSync } from 'node:zlib';
 
 const root = path.resolve(import.meta.dirname, '..');
 const vite = (page) => ({
@@ -23,6 +24,16 @@ function addToHash(hash, file) {
   return hash;
 }
 
+// The server sends these as they are, so that no request waits for compression.
+function precompress(folder) {
+  const files = fs
+    .readdirSync(folder, { recursive: true })
+    .filter((file) => /\.(js|mjs|css|html|svg|ttf|wasm)$/.test(file));
+  for (const file of files.map((name) => path.join(folder, name))) {
+    fs.writeFileSync(`${file}.gz`, gzipSync(fs.readFileSync(file), { level: 9 }));
+  }
+}
+
 function build(name) {
   const { sources, args } = PAGES[name];
   const out = path.join(root, 'dist', name);
@@ -37,6 +48,7 @@ function build(name) {
   const next = `${out}.${process.pid}`;
   try {
     execFileSync(process.execPath, args(next), { cwd: root, stdio: ['ignore', 2, 2] });
+    precompress(next);
     fs.rmSync(out, { recursive: true, force: true });
     fs.renameSync(next, out);
     fs.writeFileSync(stamp, digest);

@@ -16,6 +16,7 @@ export const LIMITS = {
   importBytes: 20 * 1024 * 1024,
   importRows: 50_000,
   optimizeSec: 30,
+  planOrders: 5000,
   openStreams: 20_000,
   passwordMinChars: 8,
 };

@@ -5,10 +5,10 @@ import { z } from 'zod';
 import { limitAttempts } from '../http/attempts.js';
 import { bearerToken } from '../http/guard.js';
 import { done, sessionShape, userShape } from '../http/shapes.js';
-import { userWithPassword } from './passwords.js';
+import { isPasswordOf } from './passwords.js';
 import { wrongPassword, wrongSignIn } from './refusals.js';
 import { deleteExpiredSessions, endSession, startSession } from './sessions.js';
-import { updateUser } from './users.js';
+import { updateUser, userByEmail } from './users.js';
 
 const tags = ['sign-in'];
 const typedPassword = z.string('is required').min(1, 'is required').max(200);
@@ -29,8 +29,9 @@ export default async function authRoutes(app, services) {
 
   async function checkPassword(request, typed) {
     for (const limit of limits) await limit.count(request);
-    const user = await userWithPassword(db, emailOf(request), typed);
-    if (user) for (const limit of limits) await limit.forgive(request);
+    const user = await userByEmail(db, emailOf(request));
+    if (!(await isPasswordOf(user, typed))) return null;
+    for (const limit of limits) await limit.forgive(request);
     return user;
   }
 

@@ -6,10 +6,8 @@ export const hashPassword = (password) => hash(password.normalize('NFKC'));
 
 let decoyHash;
 
-/** The active user with this email and password, or null. An unknown email takes as long as a wrong password. */
-export async function userWithPassword(db, email, password) {
-  const user = await db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+/** Checks against a decoy when there is no such user, so that an unknown email takes as long as a wrong password. */
+export async function isPasswordOf(user, password) {
   const stored = user?.passwordHash ?? (await (decoyHash ??= hashPassword(randomUUID())));
-  const matches = await verify(stored, password.normalize('NFKC'));
-  return matches && user?.active ? user : null;
+  return (await verify(stored, password.normalize('NFKC'))) && Boolean(user?.active);
 }

@@ -11,6 +11,9 @@ const refuseTakenEmail = (error) => Promise.reject(isUniqueViolation(error) ? em
 export const listUsers = (db, orgId) =>
   ownedBy(db, 'users', orgId).select(USER_COLUMNS).orderBy('displayName').execute();
 
+export const userByEmail = (db, email) =>
+  db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+
 /** The row for a new user. Hashing is slow, so it is done before any transaction. */
 export const newUser = async ({ password, ...fields }, orgId, now) => ({
   ...fields,

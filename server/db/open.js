@@ -18,7 +18,11 @@ export async function migrate(db, migrations) {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
   const { error } = await migrator.migrateToLatest();
   if (!error) return;
-  const applied = await db.selectFrom('kysely_migration').select('name').execute();
+  const applied = await db
+    .selectFrom('kysely_migration')
+    .select('name')
+    .execute()
+    .catch(() => Promise.reject(error));
   if (applied.every(({ name }) => name in migrations)) throw error;
   throw new UsageError('This database was written by a newer release. Upgrade the server; nothing was changed.');
 }
@@ -32,7 +36,8 @@ export async function openDatabase({ databaseUrl, dataDir, inMemory }, onError =
     await migrate(db, await loadMigrations());
   } catch (error) {
     await db.destroy();
-    throw error;
+    if (error instanceof UsageError || !databaseUrl) throw error;
+    throw new UsageError(`The database at DATABASE_URL can't be used: ${error.message || error.code}`);
   }
   return db;
 }

@@ -1,15 +1,16 @@
 // A phone's clock may be wrong. Each request carries it in X-Device-Time, and the times in that request are moved by
-// the difference when it is over a minute.
+// the difference when it is over a minute. The reply carries the server's clock in X-Server-Time.
 import { MINUTE, toIso } from '@route-manager/core/time';
 
 export function correctDeviceClock(app, services) {
   app.decorateRequest('clockErrorMs', null);
 
   // Measured when the headers arrive, so that a slow upload does not look like a slow clock.
-  app.addHook('onRequest', (request, _reply, done) => {
+  app.addHook('onRequest', (request, reply, done) => {
     const deviceTime = request.headers['x-device-time'];
     const error = deviceTime ? services.now() - Date.parse(deviceTime) : NaN;
     if (!Number.isNaN(error)) request.clockErrorMs = Math.abs(error) > MINUTE ? error : 0;
+    if (deviceTime) reply.raw.setHeader('x-server-time', toIso(services.now()));
     done();
   });
 

@@ -2,8 +2,8 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { HOUR, MINUTE, toIso } from '@route-manager/core/time';
-import { DateTime } from 'luxon';
 import { createOrg } from '../accounts/orgs.js';
+import { dateIn } from '../org-time.js';
 import { signIn } from './client.js';
 
 export const PASSWORD = 'correct horse battery';
@@ -23,15 +23,19 @@ export async function addUser(admin, role, displayName = `Test ${role}`) {
   return signIn(admin.url, email, PASSWORD);
 }
 
+async function orgOf(admin, now) {
+  const org = await admin.get('/org');
+  return { org, admin, date: dateIn(org.timezone, now) };
+}
+
 /** Gives `{ org, admin, date }`, where `admin` is a signed-in client and `date` is today for the org. */
 export async function createTestOrg(
   server,
   { name = 'Harbour Couriers', timezone = morningZone(server.clock.now()) } = {},
 ) {
   const email = uniqueEmail('admin');
-  const { org } = await createOrg(server.services, { name, timezone, email, password: PASSWORD });
-  const date = DateTime.fromMillis(server.clock.now(), { zone: timezone }).toISODate();
-  return { org, date, admin: await signIn(server.url, email, PASSWORD) };
+  await createOrg(server.services, { name, timezone, email, password: PASSWORD });
+  return orgOf(await signIn(server.url, email, PASSWORD), server.clock.now());
 }
 
 /** The body of the `n`th order, counted from 1. Orders lie 550 m apart in a line, with a window that is open now. */
@@ -76,10 +80,13 @@ export async function optimize(planner, planId, body = {}) {
 /**
  * An org with today's plan dispatched. `stops` is a count or a list of order fields. With several `vans`, capacities
  * make them share the stops evenly. Gives createTestOrg's fields and `{ plan, orders, drivers, routes }`, where routes
- * are as each driver gets them; `driver`, `route` and `stops` are the first van's.
+ * are as each driver gets them; `driver`, `route` and `stops` are the first van's. Pass `admin` to use an existing org.
  */
-export async function dispatchedDay(server, { stops = 3, vans = 1, settings, vehicle, ...orgOptions } = {}) {
-  const made = await createTestOrg(server, orgOptions);
+export async function dispatchedDay(
+  server,
+  { stops = 3, vans = 1, settings, vehicle, admin: given, ...orgOptions } = {},
+) {
+  const made = given ? await orgOf(given, server.clock.now()) : await createTestOrg(server, orgOptions);
   const { admin, date } = made;
   if (settings) await admin.patch('/org', settings);
 

@@ -1,0 +1,32 @@
+import { email, requiredText } from '@route-manager/core/schemas/fields';
+import { timezone } from '@route-manager/core/schemas/org';
+import { password } from '@route-manager/core/schemas/user';
+import { z } from 'zod';
+import { createOrg } from '../accounts/orgs.js';
+import { updateUser, userByEmail } from '../accounts/users.js';
+import { openDatabase } from '../db/open.js';
+import { parseOrRefuse, UsageError } from '../errors.js';
+import { readPassword } from './read-password.js';
+
+const newPassword = async () => parseOrRefuse(password, await readPassword(), 'The password');
+
+async function withDatabase(config, work) {
+  const db = await openDatabase(config);
+  await work(db).finally(() => db.destroy());
+}
+
+export async function createOrgCommand(config, options) {
+  const fields = parseOrRefuse(z.object({ name: requiredText(), timezone, email }), options);
+  const input = { ...fields, password: await newPassword() };
+  await withDatabase(config, (db) => createOrg({ db, now: Date.now }, input));
+  console.log(`Created ${fields.name}. Sign in at /console/ as ${fields.email}.`);
+}
+
+export const resetPasswordCommand = (config, options) =>
+  withDatabase(config, async (db) => {
+    const user = await userByEmail(db, parseOrRefuse(email, options.email, 'email'));
+    if (!user) throw new UsageError(`No user signs in as ${options.email}.`);
+    await updateUser(db, user, { password: await newPassword() });
+    console.log(`Set the password of ${user.email}. Their sessions have ended and their passkeys are removed.`);
+    if (!user.active) console.log('This user is deactivated, and can sign in once an admin activates them.');
+  });

@@ -1,0 +1,17 @@
+import { startApp } from '../start.js';
+
+export async function serve(config) {
+  const { services, url, close } = await startApp({ config });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, close);
+
+  const anOrg = await services.db.selectFrom('orgs').select('id').limit(1).executeTakeFirst();
+  const notes = [
+    `Ready at ${url}`,
+    `  Planner console  ${services.publicUrl()}/console/`,
+    `  Driver app       ${services.publicUrl()}/driver/`,
+    !anOrg && 'There is no org yet. Create one with: route-manager org create --help',
+    !config.publicUrl && 'PUBLIC_URL is not set, so tracking links work on this machine only.',
+    !services.mail.configured && 'SMTP_URL is not set, so customers get no email.',
+  ];
+  console.log(notes.filter(Boolean).join('\n'));
+}
