@@ -1,0 +1,65 @@
+// Everything that a link reveals: the org's name and this one delivery. Nothing else may be added to a view lightly.
+import { isHeldOver, isStale } from '@route-manager/core/eta';
+import { isMistake } from '@route-manager/core/stop-state';
+import { DAY, toIso } from '@route-manager/core/time';
+import { positionFor } from './position.js';
+import { printedTimes } from './steady.js';
+
+export const expiryOf = (stop) => Date.parse(stop.order.windowEnd) + DAY;
+
+/** How a stop ended for its customer, or null while they should still expect the van. */
+function endingOf(stop) {
+  if (stop.status === 'Completed') return 'delivered';
+  if (stop.removed === 'cancelled') return 'cancelled';
+  if (stop.formerWindow || (stop.status === 'Rescheduled' && !isMistake(stop))) return 'rescheduled';
+  return stop.removed && stop.status !== 'CheckedIn' ? 'rescheduled' : null;
+}
+
+function stateOf({ route, turn, asOf }, stop) {
+  if (stop.status === 'CheckedIn') return 'arrived';
+  if (!route.startedAt || isHeldOver(route, stop, asOf)) return 'scheduled';
+  return stop === turn.next ? 'next' : 'on_the_way';
+}
+
+const NO_ESTIMATE = { etaAt: null, etaRange: null, stopsAway: null, estimated: false };
+const NO_VAN = { stale: false, paused: false, driverPos: null, lastHeardAt: null };
+
+// A view is served until the snapshot's `nextTickAt`, so no time in it is earlier than that.
+function estimateFor({ arrivals, nextTickAt }, stop, shown) {
+  if (stop.status === 'CheckedIn') return { ...NO_ESTIMATE, etaAt: toIso(nextTickAt), stopsAway: 0 };
+  // After a check-in by mistake, nobody can say when the van will come until the planner reopens the stop.
+  if (!arrivals.has(stop.id)) return NO_ESTIMATE;
+  const { stopsAway, estimated } = arrivals.get(stop.id);
+  const earliest = Math.max(nextTickAt, Date.parse(stop.order.windowStart));
+  const { etaAt, from, to } = printedTimes(shown[stop.id], earliest);
+  return { etaAt: toIso(etaAt), etaRange: { from: toIso(from), to: toIso(to) }, stopsAway, estimated };
+}
+
+function vanFor({ route, track, asOf }, stop, state) {
+  // The van at the door of a stop marked `elsewhere` is not this route's.
+  if (state === 'scheduled' || stop.elsewhere) return NO_VAN;
+  return {
+    stale: isStale(route, { now: asOf, fix: track.fix }),
+    paused: track.paused,
+    driverPos: state === 'next' || state === 'arrived' ? positionFor(route, track, stop, asOf) : null,
+    lastHeardAt: route.lastHeardAt,
+  };
+}
+
+/** `shown` holds the steady times of the snapshot's Pending stops, by stop id. */
+export function customerView(snapshot, stop, shown) {
+  const { org, asOf } = snapshot;
+  const { lat, lng, address, windowStart, windowEnd } = stop.order;
+  const window = { start: windowStart, end: windowEnd };
+  const delivery = { orgName: org.name, timezone: org.timezone, window, destination: { lat, lng, address } };
+
+  const ending = endingOf(stop);
+  if (ending) {
+    const closedAt = ending === 'cancelled' || isMistake(stop) ? null : stop.outcomeAt;
+    return { ...delivery, state: ending, ...NO_ESTIMATE, late: false, ...NO_VAN, closedAt };
+  }
+  const state = stateOf(snapshot, stop);
+  const estimate = estimateFor(snapshot, stop, shown);
+  const late = state !== 'arrived' && (estimate.etaAt ?? toIso(asOf)) > window.end;
+  return { ...delivery, state, ...estimate, late, ...vanFor(snapshot, stop, state), closedAt: null };
+}

@@ -1,0 +1,113 @@
+// Tracking links: making them, reading the view behind one, and telling its open pages when that may have changed.
+import { randomInt } from 'node:crypto';
+import { SECOND } from '@route-manager/core/time';
+import { LRUCache } from 'lru-cache';
+import { insertTokens, linkByToken, routeIdOfStop, stopsWithoutToken } from './queries.js';
+import { linkExpired } from './refusals.js';
+import { createRouteCache } from './route-cache.js';
+
+// Letters and digits only: mail programs leave a trailing dash or underscore out of a link.
+const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
+const TOKEN_LENGTH = 32;
+const TOKEN = new RegExp(`^[${ALPHABET}]{${TOKEN_LENGTH}}$`);
+const CACHED_LINKS = 100_000;
+
+const newToken = () => Array.from({ length: TOKEN_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
+
+export async function issueMissingLinks(trx, routeId) {
+  const stops = await stopsWithoutToken(trx, routeId);
+  await insertTokens(
+    trx,
+    stops.map(({ id }) => ({ token: newToken(), stopId: id })),
+  );
+}
+
+/** A link is `{ stopId, routeId }`, where `routeId` is the route that the stop was last seen on. */
+export function createLinks(services) {
+  const { db, now } = services;
+  const known = new LRUCache({ max: CACHED_LINKS });
+  const watchersByRoute = new Map();
+  const notify = (routeId) => watchersByRoute.get(routeId)?.forEach((onChange) => onChange());
+  const routes = createRouteCache(services, notify);
+
+  // Time alone changes a view: ETAs slide, and a fix goes stale.
+  const clock = setInterval(() => {
+    for (const routeId of watchersByRoute.keys()) if (!routes.isFresh(routeId)) notify(routeId);
+  }, SECOND).unref();
+
+  /** Follows a stop that has moved to another route. */
+  async function entryOf(link) {
+    const entry = (await routes.viewsOf(link.routeId)).get(link.stopId);
+    if (entry) return entry;
+    const routeId = await routeIdOfStop(db, link.stopId);
+    if (!routeId) return null;
+    link.routeId = routeId;
+    const moved = (await routes.viewsOf(routeId)).get(link.stopId);
+    if (moved) return moved;
+    // The move was made by another process, whose announcement is still on its way.
+    routes.drop(routeId);
+    return entryOf(link);
+  }
+
+  /** The view as JSON text. */
+  async function read(link) {
+    const entry = await entryOf(link);
+    if (!entry?.linksOn || now() >= entry.expiresAt) throw linkExpired();
+    return entry.json;
+  }
+
+  function listen(routeId, onChange) {
+    const watchers = watchersByRoute.get(routeId) ?? new Set();
+    watchersByRoute.set(routeId, watchers.add(onChange));
+    return () => watchers.delete(onChange) && watchers.size === 0 && watchersByRoute.delete(routeId);
+  }
+
+  return {
+    snapshotOf: routes.snapshotOf,
+    read,
+
+    async find(token) {
+      if (known.has(token)) return known.get(token);
+      const link = TOKEN.test(token) ? await linkByToken(db, token) : null;
+      if (link) known.set(token, link);
+      return link ?? null;
+    },
+
+    /** Calls `onChange` whenever `read` may give something new, until `stop`. */
+    watch(link, onChange) {
+      let routeId = link.routeId;
+      let unlisten = listen(routeId, onChange);
+      return {
+        async read() {
+          const json = await read(link);
+          if (unlisten && link.routeId !== routeId) {
+            unlisten();
+            routeId = link.routeId;
+            unlisten = listen(routeId, onChange);
+            onChange();
+          }
+          return json;
+        },
+        stop() {
+          unlisten?.();
+          unlisten = null;
+        },
+      };
+    },
+
+    /** The view for an email, which is worth waiting for road times. Null once the link would have expired. */
+    async viewFor(stopId) {
+      const routeId = await routeIdOfStop(db, stopId);
+      if (!routeId) return null;
+      const snapshot = await routes.snapshotOf(routeId);
+      await snapshot?.refined;
+      const entry = await entryOf({ stopId, routeId });
+      return entry && now() < entry.expiresAt ? JSON.parse(entry.json) : null;
+    },
+
+    close() {
+      clearInterval(clock);
+      routes.close();
+    },
+  };
+}
