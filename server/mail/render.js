@@ -56,7 +56,7 @@ export function renderEmail({ template, kind, customerName, view, link }) {
     [['Estimated arrival', `${values.date}, ${arrival}`], ...facts].map((fact) => fact.join(': ')).join('\n'),
     link && !body.includes('{link}') && `Track your delivery:\n${link}`,
   ];
-  const valuesInHtml = { ...values, link: link && linkTo(link) };
+  const valuesInHtml = { ...values, eta: values.eta.replace(/ ([ap]m)/g, '\u00A0$1'), link: link && linkTo(link) };
   const message = lines.map((line, i) => markup`${i > 0 ? markup`<br>` : ''}${fill(line, valuesInHtml)}`);
 
   return {

@@ -43,7 +43,7 @@ export async function createVanMap(container, recentreButton, firstView) {
     fitBoundsOptions: FRAMING,
     cooperativeGestures: true,
   });
-  map.addSource('area', { type: 'geojson', data: areaOf(null) });
+  map.addSource('area', { type: 'geojson', data: areaOf(null), tolerance: 0 });
   map.addLayer({
     id: 'area',
     type: 'fill',

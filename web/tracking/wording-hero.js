@@ -34,17 +34,15 @@ function estimate(moment) {
 
 /** `settled` is true once nothing more is expected to happen. */
 export function heroOf(moment) {
-  const { view, clock } = moment;
-  const closed = view.closedAt && `${dayInSentence(moment, view.closedAt)} at ${clock.time(view.closedAt)}`;
+  const { view, clock, now } = moment;
+  const closed = view.closedAt && `${clock.day(view.closedAt, now)} at ${clock.time(view.closedAt)}`;
   switch (view.state) {
     case 'arrived':
       return { icon: 'home', label: 'Arrived', headline: 'Your driver is here', caption: 'Please come to the door.' };
     case 'delivered':
-      return { icon: 'checkmark', headline: 'Delivered', caption: closed && `Arrived ${closed}`, settled: true };
-    case 'rescheduled': {
-      const caption = closed ? `We couldn't deliver ${closed}.` : "We won't be coming as planned.";
-      return { icon: 'calendar', headline: 'Rescheduled', caption, settled: true };
-    }
+      return { icon: 'checkmark', headline: 'Delivered', caption: closed, settled: true };
+    case 'rescheduled':
+      return { icon: 'calendar', headline: 'Rescheduled', caption: closed, settled: true };
     case 'cancelled':
       return { icon: 'close', headline: 'Cancelled', caption: "This delivery won't be made.", settled: true };
     default:

@@ -23,19 +23,19 @@ export function noticesOf(moment) {
     lost && {
       icon: 'cloudOffline',
       title: 'Connection lost',
-      text: `Last updated at ${clock.time(heardAt)}. Trying to reconnect…`,
+      text: `Last updated at ${clock.time(heardAt)}. Reconnecting…`,
     },
     view.late && { icon: 'time', title: 'Running late', text: 'Sorry, we expect to arrive after the promised window.' },
     positionNotice(view),
   ].filter(Boolean);
 }
 
-function whereTheDriverIs({ state, stopsAway }) {
+function whereTheDriverIs({ state, stopsAway, driverPos }) {
   if (state === 'arrived') return 'At your address';
-  if (state === 'next') return stopsAway === 0 ? 'Driving to you now' : 'Finishing the stop before yours';
-  if (stopsAway === null) return 'Your driver is on the route';
-  if (stopsAway === 0) return state === 'scheduled' ? "You're the first stop" : 'Your driver is on the route';
-  return `${stopsAway} ${stopsAway === 1 ? 'stop' : 'stops'} before yours`;
+  if (state === 'next' && stopsAway > 0) return 'At the stop before yours';
+  if (state === 'next') return driverPos ? 'Driving to you now' : 'No stops before yours';
+  if (stopsAway > 0) return `${stopsAway} ${stopsAway === 1 ? 'stop' : 'stops'} before yours`;
+  return state === 'scheduled' ? "You're the first stop" : 'Your driver is on the route';
 }
 
 export function rowsOf(moment) {
@@ -45,7 +45,12 @@ export function rowsOf(moment) {
       return [{ icon: 'home', tone: 'success', title: 'All done', text: `Can't find it? Contact ${orgName}.` }];
     case 'rescheduled':
       return [
-        { icon: 'calendar', tone: 'warning', title: 'What happens next', text: `${orgName} will set a new date.` },
+        {
+          icon: 'calendar',
+          tone: 'warning',
+          title: "We couldn't deliver this time",
+          text: `${orgName} will set a new date.`,
+        },
       ];
     case 'cancelled':
       return [{ icon: 'informationCircle', title: 'Not what you expected?', text: `Please contact ${orgName}.` }];

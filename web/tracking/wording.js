@@ -73,7 +73,7 @@ export function wordingOf({ view, heardAt, lost, deadEnd }, now, habits) {
     org: view.orgName,
     signal: hero.settled ? null : signalOf(moment),
     hero,
-    title: [hero.headline, hero.label, view.orgName].filter(Boolean).join(' · '),
+    title: [hero.headline, view.late ? 'Running late' : hero.label, view.orgName].filter(Boolean).join(' · '),
     notices: noticesOf(moment),
     steps: stepsOf(view),
     rows: rowsOf(moment),
