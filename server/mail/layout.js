@@ -8,13 +8,13 @@ const TABLE = markup`role="presentation" width="100%" cellpadding="0" cellspacin
 const type = (size, weight, color) =>
   `margin:0;font-family:${FONT};font-size:${size}px;font-weight:${weight};line-height:1.45;color:${color};word-break:break-word;`;
 
-const disc = (radius, place, opacity) =>
-  `radial-gradient(circle at ${place}, rgba(255,255,255,${opacity}) ${radius}px, transparent ${radius + 1}px)`;
+const disc = (radius, place) =>
+  `radial-gradient(circle at ${place}, rgba(255,255,255,0.05) ${radius}px, transparent ${radius + 1}px)`;
 
 export const linkTo = (url) => markup`<a href="${url}" style="color:${colors.brand};">${url}</a>`;
 
 const band = ({ orgName, heading, arrival, date }) => markup`
-<tr><td bgcolor="${colors.brand}" style="padding:24px 24px 28px;border-radius:${radii.large}px ${radii.large}px 0 0;background-image:${disc(130, '96% 0', 0.08)},${disc(70, '100% 62%', 0.06)};">
+<tr><td bgcolor="${colors.brand}" style="padding:24px 24px 28px;border-radius:${radii.large}px ${radii.large}px 0 0;background-image:${disc(130, '96% 0')},${disc(70, '100% 62%')};">
   <p style="${type(fontSizes.body, 700, colors.onBrand)}">${orgName}</p>
   <h1 style="${type(fontSizes.lead, 400, colors.onBrandMuted)}padding-top:28px;">${heading}</h1>
   <p style="${type(fontSizes.display, 700, colors.onBrand)}">${arrival}</p>

@@ -104,5 +104,3 @@ export async function notificationsOfStops(db, stopIds) {
   }
   return found;
 }
-
-export const orgById = (db, id) => db.selectFrom('orgs').selectAll().where('id', '=', id).executeTakeFirstOrThrow();

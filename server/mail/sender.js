@@ -15,10 +15,7 @@ export const TOO_OLD = 'Not sent: it was more than a day old.';
 const MAX_ATTEMPTS = RETRY_AFTER_MS.length + 1;
 const CLOSED = ['delivered', 'rescheduled', 'cancelled'];
 
-const isOvertaken = (kind, view, now) =>
-  CLOSED.includes(view.state) ||
-  (kind === 'next' && view.state === 'arrived') ||
-  now - Date.parse(view.window.end) > SHELF_LIFE_MS;
+const isOvertaken = (kind, view) => CLOSED.includes(view.state) || (kind === 'next' && view.state === 'arrived');
 
 export function createSender(services, mailer) {
   const { config, db, log, now } = services;
@@ -37,7 +34,7 @@ export function createSender(services, mailer) {
   async function compose({ id, stopId, kind }) {
     const { customerName, customerEmail, emailTemplate } = await recipientOf(db, stopId);
     const view = customerEmail && (await services.tracking.viewFor(stopId));
-    if (!view || isOvertaken(kind, view, now())) return null;
+    if (!view || isOvertaken(kind, view)) return null;
     const link = await services.tracking.urlFor(stopId);
     const from = senderFor(view.orgName);
     return {

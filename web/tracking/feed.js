@@ -1,6 +1,6 @@
 // Keeps the customer's view current. It asks once, then listens to the event stream; while the stream is silent,
 // blocked or broken, it goes on asking.
-import { SECOND } from '@route-manager/core/time';
+import { SECOND, toIso } from '@route-manager/core/time';
 
 const POLL_MS = 10 * SECOND;
 const HIDDEN_POLL_MS = 30 * SECOND;
@@ -54,18 +54,17 @@ export function followDelivery(token, onChange) {
       after(SILENCE_MS, fallBack);
       report({ view: JSON.parse(data), heardAt: now() });
     });
-    stream.addEventListener('expired', fallBack);
     stream.addEventListener('error', fallBack);
   }
 
   async function ask(signal) {
-    const response = await fetch(url, { cache: 'no-store', signal });
+    const response = await fetch(url, { headers: { 'X-Device-Time': toIso(Date.now()) }, signal });
     // A Wi-Fi login page or a proxy's error is not JSON, and so counts as no connection.
     const body = await response.json();
     if (DEAD_ENDS[body.error?.code]) return { deadEnd: DEAD_ENDS[body.error.code] };
     if (!response.ok) throw new Error(`The server answered ${response.status}.`);
     // Minutes to go are counted on the server's clock, since a phone's can be wrong by hours.
-    clockError = Date.parse(response.headers.get('Date')) - Date.now() || 0;
+    clockError = Date.parse(response.headers.get('X-Server-Time')) - Date.now() || 0;
     return { view: body, heardAt: now() };
   }
 

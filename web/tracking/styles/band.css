@@ -1,5 +1,5 @@
 .band {
-  --disc: rgb(255 255 255 / 6%);
+  --disc: rgb(255 255 255 / 5%);
   padding: max(16px, env(safe-area-inset-top)) var(--gutter) 62px;
   background:
     radial-gradient(circle at calc(100% - 40px) 50px, var(--disc) 140px, transparent 141px),
