@@ -14,6 +14,8 @@ export async function up(db) {
     .addColumn('totalsKm', real, defaulting(0))
     .addColumn('totalsMin', real, defaulting(0))
     .addColumn('version', 'integer', defaulting(1))
+    // Why the last optimize left each order out, by order id.
+    .addColumn('reasons', json, defaulting('{}'))
     .execute();
   await db.schema.createIndex('plans_day').on('plans').columns(['orgId', 'date']).execute();
   await db.schema
@@ -36,9 +38,13 @@ export async function up(db) {
     .addColumn('depotLat', real, required)
     .addColumn('depotLng', real, required)
     .addColumn('departAt', instant, required)
+    .addColumn('returnAt', instant)
     .addColumn('shiftEndAt', instant, required)
     .addColumn('distanceKm', real, defaulting(0))
     .addColumn('durationMin', real, defaulting(0))
+    .addColumn('driveMin', real, defaulting(0))
+    // Some of its travel times are straight-line estimates.
+    .addColumn('estimated', 'boolean', defaulting(false))
     .addColumn('dispatchedAt', instant)
     .addColumn('startedAt', instant)
     .addColumn('finishedAt', instant)

@@ -1,0 +1,66 @@
+// A problem laid out for the search. Every job is a node, and so are each vehicle's start and end, so that one set of
+// flat arrays describes any two neighbours on a route.
+
+/** What a second of lateness costs, in seconds of driving. */
+export const LATE_WEIGHT = 1000;
+
+// Longer than any shift, so a route that needs a missing road never fits one.
+export const NO_ROAD = 10_000_000;
+
+const NEIGHBOURS = 100;
+
+/** Each job's nearest jobs, itself first. Two jobs are near when one can follow the other with little driving or waiting. */
+function findNeighbours({ jobs, drive }) {
+  const follow = (a, b) => {
+    const gap = jobs[a].service + drive(a, b);
+    const wait = Math.max(0, jobs[b].opens - jobs[a].closes - gap);
+    const late = Math.max(0, jobs[a].opens + gap - jobs[b].closes);
+    return Math.min(NO_ROAD, Math.round(drive(a, b) + 0.2 * wait + late));
+  };
+  // Distance and job share one number, which a typed array sorts many times faster than a comparator would.
+  const keys = new Float64Array(jobs.length);
+  return jobs.map((_, a) => {
+    for (let b = 0; b < jobs.length; b++) {
+      keys[b] = (a === b ? 0 : 1 + Math.min(follow(a, b), follow(b, a))) * jobs.length + b;
+    }
+    return Int32Array.from(keys.sort().subarray(0, NEIGHBOURS), (key) => key % jobs.length);
+  });
+}
+
+/** Vehicles of one kind are interchangeable. A kind is named by its first vehicle. */
+function findKinds({ jobs, vehicles }) {
+  const limits = [...new Set(jobs.map((job) => job.allowed))].filter(Boolean);
+  const keys = vehicles.map(({ start, end, from, until, capacity }, vehicle) =>
+    [start, end, from, until, capacity, ...limits.map((allowed) => allowed[vehicle])].join(),
+  );
+  return keys.map((key) => keys.indexOf(key));
+}
+
+export function buildNetwork({ travel, jobs, vehicles }) {
+  const { size } = travel;
+  const seconds = travel.seconds.includes(-1) ? travel.seconds.map((leg) => (leg < 0 ? NO_ROAD : leg)) : travel.seconds;
+  const nodes = [
+    ...jobs,
+    ...vehicles.flatMap(({ start, end, from, until }) =>
+      [start, end].map((place) => ({ place, opens: from, closes: until, service: 0 })),
+    ),
+  ];
+  const place = Int32Array.from(nodes, (node) => node.place);
+  const drive = (from, to) => seconds[place[from] * size + place[to]];
+  return {
+    jobs,
+    vehicles,
+    nodeCount: nodes.length,
+    startOf: (vehicle) => jobs.length + 2 * vehicle,
+    endOf: (vehicle) => jobs.length + 2 * vehicle + 1,
+    drive,
+    opens: Float64Array.from(nodes, (node) => node.opens),
+    closes: Float64Array.from(nodes, (node) => node.closes),
+    service: Float64Array.from(nodes, (node) => node.service),
+    mayCarry: (vehicle, job) => jobs[job].allowed?.[vehicle] ?? true,
+    // One job of a higher priority outweighs all those below it.
+    worth: jobs.map((job) => (jobs.length + 1) ** (job.priority ?? 0)),
+    neighbours: findNeighbours({ jobs, drive }),
+    kinds: findKinds({ jobs, vehicles }),
+  };
+}

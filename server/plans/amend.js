@@ -1,0 +1,57 @@
+// Routing and search are too slow for a transaction, so a change to a plan is worked out on a copy of the day. It is
+// saved only if what it rests on is still so, and is otherwise worked out again: a driver's event, an edit or a cancel
+// that lands meanwhile is never overwritten.
+import { change } from '../change.js';
+import { readDay } from './day.js';
+import { orderWithStop } from './queries.js';
+import { planRefusal } from './refusals.js';
+
+const ATTEMPTS = 10;
+
+const ORDER_FACTS = ['id', 'lat', 'lng', 'windowStart', 'windowEnd', 'serviceMin', 'load', 'urgent', 'cancelledAt'];
+const orderFacts = (order) => ORDER_FACTS.map((field) => order[field]);
+
+const vanFacts = ({ vehicle, route, driver, shift, stops }) => [
+  [vehicle, shift, driver?.id],
+  route && [route.id, route.driverId, route.dispatchedAt, Boolean(route.startedAt)],
+  stops.map((stop) => [stop.id, stop.seq, stop.status, stop.elsewhere, orderFacts(stop.order)]),
+];
+
+const looseFacts = (item) => item && [orderFacts(item.order), item.stop?.id, item.stop?.status, item.stop?.removed];
+const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
+
+async function stillHolds(trx, day, latest, { vans, loose = [] }) {
+  if (day.simulation) return day.plan.version === latest.plan.version;
+  const latestVans = new Map(latest.vans.map((van) => [van.vehicle.id, vanFacts(van)]));
+  if (day.dispatched !== latest.dispatched) return false;
+  if (!vans.every((van) => same(vanFacts(van), latestVans.get(van.vehicle.id)))) return false;
+
+  const wasWaiting = new Set(day.waiting.map((item) => item.order.id));
+  const waiting = new Map(latest.waiting.map((item) => [item.order.id, item]));
+  for (const item of loose) {
+    const { id } = item.order;
+    const now = wasWaiting.has(id) ? waiting.get(id) : await orderWithStop(trx, day.plan.orgId, id);
+    if (!same(looseFacts(item), looseFacts(now))) return false;
+  }
+  return true;
+}
+
+/**
+ * `propose(day)` returns `{ vans, loose, write }`: the vans and the unrouted `{ order, stop }` items that the change
+ * rests on, and `write(trx, touch, latestDay)` to save it. It returns null when there is nothing to change.
+ */
+export async function amendPlan(services, orgId, planId, propose) {
+  for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
+    const day = await readDay(services.db, orgId, planId);
+    const proposal = await propose(day);
+    if (!proposal) return;
+    const saved = await change(services, orgId, async (trx, touch) => {
+      const latest = await readDay(trx, orgId, planId);
+      if (!(await stillHolds(trx, day, latest, proposal))) return false;
+      await proposal.write(trx, touch, latest);
+      return true;
+    });
+    if (saved) return;
+  }
+  throw planRefusal.overtaken();
+}

@@ -1,0 +1,66 @@
+// Moves one Pending stop by hand, within its route or to another. Every other stop keeps its order.
+import { findOwned } from '../db/owned.js';
+import { amendPlan } from './amend.js';
+import { requireVersion } from './day.js';
+import { isOverloaded } from './loads.js';
+import { planRefusal } from './refusals.js';
+import { gatherRoads } from './roads.js';
+import { requireIdle } from './runs.js';
+import { saveOutings } from './save.js';
+import { overrunMs, timeOutings } from './timetable.js';
+import { findVan, locateVans, pendingOrders } from './vans.js';
+
+/** The target's orders, with `order` in the place of the Pending stop that is at `seq` or next after it. */
+function withOrderAt(target, order, seq) {
+  const displaced = target.stops.find((stop) => stop.status === 'Pending' && stop.seq >= seq);
+  const others = pendingOrders(target).filter((other) => other !== order);
+  return others.toSpliced(displaced ? target.pending.indexOf(displaced) : others.length, 0, order);
+}
+
+async function checkHandover(maps, source, target, order) {
+  if (target.barred) throw planRefusal.van(target.barred, target);
+  if (source.route.dispatchedAt && !target.driver) throw planRefusal.van('no_driver', target);
+  if (isOverloaded(target, [...pendingOrders(target), order])) throw planRefusal.van('capacity', target);
+  const roads = await gatherRoads(maps, [target.depot, order]);
+  if (!roads.leg(target.depot, order) || !roads.leg(order, target.depot)) throw planRefusal.van('unreachable', target);
+}
+
+/** A van that is already running past its shift may still be rearranged, as long as that makes it no later. */
+async function checkShifts(maps, outings) {
+  for (const { van, times } of outings.filter(({ van, orders, times }) => orders.length && overrunMs(van, times))) {
+    const [before] = await timeOutings(maps, [{ van, orders: pendingOrders(van) }]);
+    if (overrunMs(van, times) > overrunMs(van, before.times)) throw planRefusal.van('shift', van);
+  }
+}
+
+/** Returns the id of the stop's plan. */
+export async function moveStop(services, orgId, stopId, { seq, planVersion, ...destination }) {
+  const { db, maps, now } = services;
+  const { routeId } = await findOwned(db, 'stops', orgId, stopId);
+  const { planId } = await findOwned(db, 'routes', orgId, routeId);
+  await amendPlan(services, orgId, planId, async (day) => {
+    requireVersion(day, planVersion);
+    const vans = await locateVans(services, day);
+    const target = findVan(vans, destination);
+    const source = vans.find((van) => van.pending.some((stop) => stop.id === stopId));
+    if (!source) throw planRefusal.stopBegun();
+    const { order } = source.pending.find((stop) => stop.id === stopId);
+
+    const sequences = [{ van: target, orders: withOrderAt(target, order, seq) }];
+    if (source !== target) {
+      await checkHandover(maps, source, target, order);
+      sequences.push({ van: source, orders: pendingOrders(source).filter((other) => other !== order) });
+    }
+    const outings = await timeOutings(maps, sequences);
+    await checkShifts(maps, outings);
+    return {
+      vans: [source, target],
+      async write(trx, touch, latest) {
+        requireVersion(latest, planVersion);
+        await requireIdle(trx, planId, now());
+        await saveOutings(trx, touch, { day, outings, now: now() });
+      },
+    };
+  });
+  return planId;
+}

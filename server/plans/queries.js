@@ -1,0 +1,166 @@
+import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
+import { ownedBy } from '../db/owned.js';
+import { inChunks } from '../db/portable.js';
+
+export async function ensureLivePlan(db, orgId, date) {
+  const find = () =>
+    ownedBy(db, 'plans', orgId).selectAll().where('date', '=', date).where('kind', '=', 'live').executeTakeFirst();
+  const found = await find();
+  if (found) return found;
+  await db
+    .insertInto('plans')
+    .values({ id: randomUUID(), orgId, date, kind: 'live', status: 'draft' })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return find();
+}
+
+/** Sets fields of a plan and raises its version. */
+export const revisePlan = (trx, planId, fields = {}) =>
+  trx
+    .updateTable('plans')
+    .set({ ...fields, version: sql`version + 1` })
+    .where('id', '=', planId)
+    .execute();
+
+export const routesOfPlan = (db, planId) => db.selectFrom('routes').selectAll().where('planId', '=', planId).execute();
+
+/** The org's fleet, and any retired vehicle that still has a route in the plan. */
+export const vehiclesOfPlan = (db, plan) =>
+  ownedBy(db, 'vehicles', plan.orgId)
+    .selectAll()
+    .where(({ or, eb, selectFrom }) =>
+      or([
+        eb('retiredAt', 'is', null),
+        eb('id', 'in', selectFrom('routes').select('vehicleId').where('planId', '=', plan.id)),
+      ]),
+    )
+    .orderBy('name')
+    .orderBy('id')
+    .execute();
+
+export const driversOf = (db, orgId) =>
+  ownedBy(db, 'users', orgId)
+    .select(['id', 'displayName'])
+    .where('role', '=', 'driver')
+    .where('active', '=', true)
+    .execute();
+
+/** Orders, each with its current stop if it has one, and that stop's plan. */
+async function withCurrentStops(query) {
+  const rows = await query
+    .leftJoin('stops', (join) => join.onRef('stops.orderId', '=', 'orders.id').on('stops.formerWindow', 'is', null))
+    .leftJoin('routes', 'routes.id', 'stops.routeId')
+    .selectAll('orders')
+    .select([
+      'stops.id as stopId',
+      'stops.routeId',
+      'stops.status',
+      'stops.removed',
+      'stops.updatedAt',
+      'routes.planId',
+    ])
+    .orderBy('orders.createdAt')
+    .orderBy('orders.id')
+    .execute();
+  return rows.map(({ stopId, routeId, status, removed, updatedAt, planId, ...order }) => ({
+    order,
+    stop: stopId && { id: stopId, routeId, status, removed, updatedAt, planId },
+  }));
+}
+
+/** The orders between two instants that are still to be delivered and are on none of this plan's routes. */
+export const ordersOffPlan = (db, plan, { from, to }) =>
+  withCurrentStops(
+    ownedBy(db, 'orders', plan.orgId)
+      .where('orders.windowStart', '>=', from)
+      .where('orders.windowStart', '<', to)
+      .where('orders.cancelledAt', 'is', null)
+      .where('orders.needsNewDate', '=', false)
+      .where(
+        sql`(stops.id is null or (stops.status = 'Pending' and (stops.removed is not null or routes."planId" <> ${plan.id})))`,
+      ),
+  );
+
+export const orderWithStop = async (db, orgId, orderId) =>
+  (await withCurrentStops(ownedBy(db, 'orders', orgId).where('orders.id', '=', orderId)))[0];
+
+export async function updateRows(trx, table, ids, fields) {
+  for (const chunk of inChunks(ids)) await trx.updateTable(table).set(fields).where('id', 'in', chunk).execute();
+}
+
+export async function deleteRows(trx, table, ids) {
+  for (const chunk of inChunks(ids)) await trx.deleteFrom(table).where('id', 'in', chunk).execute();
+}
+
+/** Adds stops, or gives existing ones their new place. It never writes a field that a driver's event sets. */
+export async function placeStops(trx, stops) {
+  const placed = ['routeId', 'seq', 'plannedArrival', 'removed', 'updatedAt'];
+  const newPlace = ({ ref }) => Object.fromEntries(placed.map((column) => [column, ref(`excluded.${column}`)]));
+  for (const chunk of inChunks(stops)) {
+    await trx
+      .insertInto('stops')
+      .values(chunk)
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(newPlace))
+      .execute();
+  }
+}
+
+/** Lets the route's driver report work on each of its stops, now and after any later move. */
+export const entrustStops = (trx, routeId) =>
+  trx
+    .insertInto('stopDrivers')
+    .columns(['stopId', 'driverId'])
+    .expression(
+      trx
+        .selectFrom('stops')
+        .innerJoin('routes', 'routes.id', 'stops.routeId')
+        .select(['stops.id', 'routes.driverId'])
+        .where('routes.id', '=', routeId)
+        .where('routes.driverId', 'is not', null)
+        .where('stops.removed', 'is', null),
+    )
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+export async function insertSimulation(trx, plan, contents) {
+  await trx.insertInto('plans').values(plan).execute();
+  await trx
+    .insertInto('simulations')
+    .values({ planId: plan.id, ...contents })
+    .execute();
+}
+
+export const findSimulation = (db, planId) =>
+  db.selectFrom('simulations').selectAll().where('planId', '=', planId).executeTakeFirstOrThrow();
+
+export const updateSimulation = (trx, planId, fields) =>
+  trx.updateTable('simulations').set(fields).where('planId', '=', planId).execute();
+
+export const simulationsOn = (db, orgId, date) =>
+  ownedBy(db, 'plans', orgId)
+    .innerJoin('simulations', 'simulations.planId', 'plans.id')
+    .select(['plans.id', 'name', 'createdAt'])
+    .where('date', '=', date)
+    .orderBy('createdAt')
+    .orderBy('plans.id')
+    .execute();
+
+export const findRun = (db, planId) =>
+  db.selectFrom('planRuns').selectAll().where('planId', '=', planId).executeTakeFirst();
+
+export const replaceRun = (db, run) =>
+  db
+    .insertInto('planRuns')
+    .values(run)
+    .onConflict((conflict) => conflict.column('planId').doUpdateSet(run))
+    .execute();
+
+/** False when the run is no longer its plan's own. */
+export async function updateRun(db, { planId, id }, fields) {
+  const query = db.updateTable('planRuns').set(fields).where('planId', '=', planId).where('id', '=', id);
+  return (await query.executeTakeFirst()).numUpdatedRows > 0;
+}
+
+export const deleteRun = (trx, planId) => trx.deleteFrom('planRuns').where('planId', '=', planId).execute();

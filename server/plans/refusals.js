@@ -1,0 +1,49 @@
+import { LIMITS } from '@route-manager/core/limits';
+import { Refusal } from '../errors.js';
+
+/** Why an order is on no route. */
+export const REASONS = {
+  capacity: 'No vehicle has room for its load.',
+  shift: 'No vehicle can serve it and be back by the end of its shift.',
+  unreachable: "It can't be reached by road. Check its pin.",
+  no_vehicle: 'No vehicle is available for it.',
+  not_planned: 'It has not been optimized yet.',
+  on_another_plan: "It is still on another day's route. Optimize or close that day to release it.",
+};
+
+const WRONG_WITH_VAN = {
+  capacity: (name) => `${name} would be over its capacity.`,
+  shift: (name) => `${name} would not be back by the end of its shift.`,
+  unreachable: (name) => `${name} can't reach this address by road.`,
+  retired: (name) => `${name} has been removed from the fleet.`,
+  no_driver: (name) => `${name} has no active driver.`,
+  shift_over: (name) => `The shift of ${name} is over, so its times run from the shift's start.`,
+  departure_passed: (name) => `${name} was due to leave already. Dispatch will move its times later.`,
+};
+
+export const vanProblem = (code, { vehicle }) => ({ code, message: WRONG_WITH_VAN[code](vehicle.name) });
+
+const conflict = (code, message) => new Refusal(409, code, message);
+const impossible = (code, message, details) => new Refusal(422, code, message, details);
+
+export const planRefusal = {
+  van: (code, van) => impossible(code, vanProblem(code, van).message, { vehicleId: van.vehicle.id }),
+  unfit: (problems) =>
+    impossible(
+      problems[0].code,
+      `${problems.map(({ message }) => message).join(' ')} Change the plan, or optimize it again.`,
+      problems,
+    ),
+  unplaceable: (reason) => impossible(reason, `This order fits no route. ${REASONS[reason]}`),
+  wrongDate: (date) => impossible('wrong_date', `This order's window is not on ${date}.`),
+  cancelled: () => impossible('cancelled', 'This order has been cancelled.'),
+  nothingToDispatch: () => impossible('nothing_to_dispatch', 'This plan has no routes yet. Optimize it first.'),
+  simulation: () => impossible('simulation', 'A simulation can only be edited and optimized. It is never dispatched.'),
+  tooManyOrders: () => impossible('too_many_orders', `One plan can hold at most ${LIMITS.planOrders} orders.`),
+  tooManyVehicles: () => impossible('too_many_vehicles', `One plan can hold at most ${LIMITS.planVehicles} vehicles.`),
+  alreadyPlanned: () => conflict('already_planned', 'This order already has a stop. Move it, or give it a new date.'),
+  stopBegun: () => conflict('stop_begun', 'Only a Pending stop that is on a route can be moved.'),
+  stalePlan: () => conflict('stale_plan', 'The plan has changed since you loaded it. Reload it and try again.'),
+  optimizing: () => conflict('optimizing', 'The plan is being optimized. Try again when that has finished.'),
+  overtaken: () => conflict('overtaken', 'The routes kept changing meanwhile, so nothing was saved. Try again.'),
+};

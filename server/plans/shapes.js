@@ -1,0 +1,99 @@
+// The replies of the plan calls, for the OpenAPI document.
+import { z } from 'zod';
+import { isoTime, orderShape, point, stopShape } from '../http/shapes.js';
+import { REASONS } from './refusals.js';
+
+const number = z.number();
+const text = z.string();
+const vehicle = z.object({ id: text, name: text, capacity: number });
+const hypothetical = { hypothetical: z.boolean() };
+
+const totals = z.object({
+  km: number,
+  minutes: number.describe('From depot to depot, with waiting and service'),
+  driveMin: number,
+  vehicles: number,
+  stops: number,
+  lateStops: number,
+  lateMin: number,
+  unassigned: number,
+});
+
+const stop = stopShape
+  .pick({ id: true, routeId: true, orderId: true, seq: true, status: true, plannedArrival: true, order: true })
+  .extend({ late: z.boolean(), lateMin: number });
+
+const route = z.object({
+  id: text,
+  version: number,
+  vehicleId: text,
+  vehicle,
+  driverId: text.nullable(),
+  driverName: text.nullable(),
+  depot: point,
+  departAt: isoTime,
+  returnAt: isoTime,
+  shiftEndAt: isoTime,
+  distanceKm: number,
+  durationMin: number,
+  driveMin: number,
+  load: number,
+  estimated: z.boolean(),
+  dispatchedAt: isoTime.nullable(),
+  startedAt: isoTime.nullable(),
+  finishedAt: isoTime.nullable(),
+  problems: z.array(z.object({ code: text, message: text })),
+  stops: z.array(stop),
+});
+
+export const progressShape = z.object({
+  version: number,
+  optimizing: z.object({ phase: z.enum(['roads', 'search']), percent: number }).nullable(),
+  optimizeError: text.nullable(),
+});
+
+export const planShape = progressShape.extend({
+  id: text,
+  date: text,
+  kind: z.enum(['live', 'simulation']),
+  status: z.enum(['draft', 'dispatched', 'closed']),
+  totalsKm: number,
+  totalsMin: number,
+  totals,
+  estimated: z.boolean().describe('Some travel times are straight-line estimates'),
+  routes: z.array(route),
+  unassigned: z.array(
+    z.object({ orderId: text, reason: z.enum(Object.keys(REASONS)), message: text, order: orderShape }),
+  ),
+  idleVehicles: z.array(vehicle),
+  simulation: z
+    .object({
+      name: text,
+      baseline: totals.describe("The live plan's totals when it was copied"),
+      vehicles: z.array(vehicle.extend(hypothetical)),
+      orders: z.array(orderShape.extend(hypothetical)),
+    })
+    .nullable(),
+});
+
+const van = z.object({ routeId: text.nullable(), vehicleId: text, vehicleName: text });
+
+export const proposalsShape = z.object({
+  proposals: z.array(
+    van.extend({
+      seq: number,
+      plannedArrival: isoTime,
+      late: z.boolean(),
+      addedMin: number,
+      addedKm: number,
+      addedLateMin: number,
+    }),
+  ),
+  refused: z.array(van.extend({ reason: text, message: text })),
+});
+
+export const pathShape = z.object({ line: z.array(z.array(number)).describe('[lng, lat] pairs') });
+
+export const simulationsShape = z.object({
+  simulations: z.array(z.object({ id: text, name: text, createdAt: isoTime })),
+});

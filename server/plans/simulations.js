@@ -1,0 +1,109 @@
+// A simulation is a snapshot of a live plan's vehicles, orders and routes, with hypothetical ones added or real ones
+// left out. It is stored as one document and has no rows among the org's orders, vehicles, routes or stops.
+import { randomUUID } from 'node:crypto';
+import { LIMITS } from '@route-manager/core/limits';
+import { ORDER_DEFAULTS } from '@route-manager/core/schemas/order';
+import { toIso } from '@route-manager/core/time';
+import { change } from '../change.js';
+import { ownedBy } from '../db/owned.js';
+import { refusal } from '../errors.js';
+import * as fleet from '../fleet/vehicles.js';
+import * as edit from '../orders/edit.js';
+import { dateIn } from '../org-time.js';
+import { readDay, requireLive } from './day.js';
+import { deleteRows, deleteRun, insertSimulation, revisePlan, updateSimulation } from './queries.js';
+import { planRefusal } from './refusals.js';
+import { ROUTE_TIMES } from './timetable.js';
+import { totalsOfDay, totalsOfRoutes } from './totals.js';
+
+const savedRoute = (vehicle, times, visits) => ({
+  ...Object.fromEntries(ROUTE_TIMES.map((field) => [field, times[field]])),
+  vehicleId: vehicle.id,
+  visits: visits.map(({ orderId, plannedArrival }) => ({ orderId, plannedArrival })),
+});
+
+// Planning needs none of these, and a copy would outlive the order's deletion.
+const UNNEEDED = { customerEmail: null, notes: null, barcodes: [] };
+
+function snapshotOf(day) {
+  const vans = day.vans.filter(({ vehicle, stops }) => !vehicle.retiredAt || stops.length > 0);
+  // An order that was tried twice in the day has two stops, and is simulated once.
+  const stopsOf = (van) => van.stops.filter((stop) => !stop.formerWindow);
+  const orders = [...vans.flatMap(stopsOf), ...day.waiting].map(({ order }) => order);
+  return {
+    baseline: totalsOfDay(day),
+    vehicles: vans.map(({ vehicle }) => ({ ...vehicle, driverId: null, hypothetical: false })),
+    orders: [...orders, ...day.held].map((order) => ({ ...order, ...UNNEEDED, hypothetical: false })),
+    routes: vans
+      .filter((van) => stopsOf(van).length > 0)
+      .map((van) => savedRoute(van.vehicle, van.route, stopsOf(van))),
+  };
+}
+
+/** Returns the copy's id. */
+export const copyPlan = (services, orgId, planId, name = 'Simulation') =>
+  change(services, orgId, async (trx) => {
+    const day = await readDay(trx, orgId, planId);
+    requireLive(day);
+    const plan = { ...day.plan, id: randomUUID(), kind: 'simulation', status: 'draft', version: 1 };
+    await insertSimulation(trx, plan, { ...snapshotOf(day), name, createdAt: toIso(services.now()) });
+    return plan.id;
+  });
+
+async function requireSimulation(db, orgId, id) {
+  const query = ownedBy(db, 'plans', orgId).select('id').where('id', '=', id).where('kind', '=', 'simulation');
+  if (!(await query.executeTakeFirst())) throw refusal.notFound('simulation');
+}
+
+async function imagine(services, orgId, { addVehicles = [], addOrders = [] }) {
+  const made = (fields) => ({ ...fields, id: randomUUID(), hypothetical: true });
+  const fresh = { needsNewDate: false, cancelledAt: null, createdAt: toIso(services.now()) };
+  const vehicle = async (fields) =>
+    made({ ...fields, ...(await fleet.depotOf(services.db, orgId, fields)), driverId: null });
+  const order = async (fields) =>
+    made({ ...ORDER_DEFAULTS, ...(await edit.withPlace(services, orgId, fields)), ...UNNEEDED, ...fresh });
+  return { vehicles: await Promise.all(addVehicles.map(vehicle)), orders: await Promise.all(addOrders.map(order)) };
+}
+
+const without = (items, ids) => {
+  const unwanted = new Set(ids);
+  return items.filter(({ id }) => !unwanted.has(id));
+};
+
+/** A change to its vehicles or orders clears its routes, since they no longer answer the question. */
+export async function editSimulation(services, orgId, id, { name, ...changes }) {
+  await requireSimulation(services.db, orgId, id);
+  const added = await imagine(services, orgId, changes);
+  await change(services, orgId, async (trx) => {
+    const { plan, simulation, timezone } = await readDay(trx, orgId, id);
+    if (name) await updateSimulation(trx, id, { name });
+    if (Object.values(changes).every((list) => list.length === 0)) return;
+
+    const vehicles = [...without(simulation.vehicles, changes.removeVehicleIds), ...added.vehicles];
+    const orders = [...without(simulation.orders, changes.removeOrderIds), ...added.orders];
+    const offDate = ({ windowStart }) => dateIn(timezone, Date.parse(windowStart)) !== plan.date;
+    if (added.orders.some(offDate)) throw planRefusal.wrongDate(plan.date);
+    if (orders.length > LIMITS.planOrders) throw planRefusal.tooManyOrders();
+    if (vehicles.length > LIMITS.planVehicles) throw planRefusal.tooManyVehicles();
+    await deleteRun(trx, id);
+    await updateSimulation(trx, id, { vehicles, orders });
+    await saveSimulated(trx, plan, [], {});
+  });
+}
+
+export async function saveSimulated(trx, plan, outings, reasons) {
+  const routes = outings
+    .filter(({ orders }) => orders.length > 0)
+    .map(({ van, orders, arrivals, times }) => {
+      const visits = orders.map((order, i) => ({ orderId: order.id, plannedArrival: arrivals[i] }));
+      return savedRoute(van.vehicle, times, visits);
+    });
+  await updateSimulation(trx, plan.id, { routes });
+  await revisePlan(trx, plan.id, { ...totalsOfRoutes(routes), reasons });
+}
+
+export const deleteSimulation = (services, orgId, id) =>
+  change(services, orgId, async (trx) => {
+    await requireSimulation(trx, orgId, id);
+    await deleteRows(trx, 'plans', [id]);
+  });

@@ -1,0 +1,25 @@
+import { MINUTE } from '@route-manager/core/time';
+import { lateMsOf, rounded, sum } from './timetable.js';
+
+/** Whole minutes, rounded up so that a late stop never shows as 0. */
+export const lateMinOf = (stop) => Math.ceil(lateMsOf(stop.plannedArrival, stop.order) / MINUTE);
+
+export const totalsOfRoutes = (routes) => ({
+  totalsKm: rounded(sum(routes, (route) => route.distanceKm)),
+  totalsMin: rounded(sum(routes, (route) => route.durationMin)),
+});
+
+export function totalsOfDay({ plan, vans, waiting, held }) {
+  const working = vans.filter((van) => van.stops.length > 0);
+  const lateness = working.flatMap((van) => van.stops.map(lateMinOf));
+  return {
+    km: plan.totalsKm,
+    minutes: plan.totalsMin,
+    driveMin: rounded(sum(working, (van) => van.route.driveMin)),
+    vehicles: working.length,
+    stops: lateness.length,
+    lateStops: lateness.filter(Boolean).length,
+    lateMin: sum(lateness, (minutes) => minutes),
+    unassigned: waiting.length + held.length,
+  };
+}

@@ -1,0 +1,78 @@
+// Where each van of a day stands at one moment: what it has done, what is left, and when and where it can go on from.
+import { checkedInStop } from '@route-manager/core/stop-state';
+import { MINUTE, SECOND } from '@route-manager/core/time';
+import { upcomingStops, visitedStops } from '@route-manager/core/upcoming';
+import { refusal } from '../errors.js';
+import { newestFixes } from '../tracking/index.js';
+
+// A departure this recent still stands. Otherwise a route that fills its shift would go stale while it was reviewed.
+const DEPARTURE_GRACE_MS = 5 * MINUTE;
+
+// A fix from this long before the last check-in says less about where the van is than that stop does.
+const OUTDATED_FIX_MS = 5 * MINUTE;
+
+const roundUp = (ms, step) => Math.ceil(ms / step) * step;
+
+function latestPoint({ stops, visited, depot }, fix) {
+  const current = checkedInStop(stops);
+  if (current) return current.order;
+  const last = visited.at(-1);
+  const outdated = fix && last && Date.parse(last.checkInAt) - Date.parse(fix.at) > OUTDATED_FIX_MS;
+  return (outdated ? null : fix) ?? last?.order ?? depot;
+}
+
+function freeAt({ stops, route, started }, now, leadMs) {
+  const current = checkedInStop(stops);
+  if (current) return Math.max(now, Date.parse(current.checkInAt) + current.order.serviceMin * MINUTE);
+  if (started) return now;
+  const overdueMs = route ? now - Date.parse(route.departAt) : -1;
+  if (leadMs === 0 && overdueMs >= 0 && overdueMs <= DEPARTURE_GRACE_MS) return now - overdueMs;
+  return roundUp(now + leadMs, MINUTE);
+}
+
+/** Why a van can be given no more work, if so. Once every shift is over, the day is planned as if it lay ahead. */
+function whyBarred({ vehicle, route, driver, shiftOver }, dayOver) {
+  if (vehicle.retiredAt) return 'retired';
+  if (shiftOver && !dayOver) return 'shift';
+  return route?.dispatchedAt && !driver ? 'no_driver' : null;
+}
+
+/** `fixes` holds the newest fix by route id. `leadMs` is how long the planning itself may take. */
+export function vansAt(day, time, { fixes = new Map(), leadMs = 0 } = {}) {
+  // A simulation always has the whole day ahead of it.
+  const now = day.simulation ? 0 : time;
+  const dayOver = day.vans.every(({ vehicle, shift }) => vehicle.retiredAt || shift.end <= now);
+  return day.vans.map((base) => {
+    const { vehicle, route, stops, shift } = base;
+    const visited = visitedStops(stops);
+    const started = Boolean(route?.startedAt) || visited.length > 0;
+    const { depotLat, depotLng } = started ? route : vehicle;
+    const shiftOver = shift.end <= now;
+    const van = { ...base, visited, started, shiftOver, depot: { lat: depotLat, lng: depotLng } };
+    return {
+      ...van,
+      pending: upcomingStops(stops).filter((stop) => stop.status === 'Pending'),
+      origin: latestPoint(van, started ? fixes.get(route.id) : null),
+      from: shiftOver ? shift.start : Math.max(shift.start, roundUp(freeAt(van, now, leadMs), SECOND)),
+      barred: whyBarred(van, dayOver),
+    };
+  });
+}
+
+export const fixesOf = (db, day) =>
+  newestFixes(
+    db,
+    day.vans.filter(({ route }) => route?.startedAt).map(({ route }) => route.id),
+  );
+
+export const locateVans = async ({ db, now }, day) => vansAt(day, now(), { fixes: await fixesOf(db, day) });
+
+/** The van that a request names by its route or, when it has none yet, by its vehicle. */
+export function findVan(vans, { routeId, vehicleId }) {
+  const van = vans.find(({ route, vehicle }) => (routeId ? route?.id === routeId : vehicle.id === vehicleId));
+  if (!van) throw refusal.notFound(routeId ? 'route in this plan' : 'vehicle');
+  return van;
+}
+
+export const pendingOrders = (van) => van.pending.map((stop) => stop.order);
+export const departureHasPassed = (van) => !van.started && van.from > Date.parse(van.route.departAt);
