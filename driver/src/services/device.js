@@ -1,0 +1,36 @@
+// Everything that the stores need from the phone or the browser. Tests hand them another set with the same shape.
+import { randomUUID } from 'expo-crypto';
+import { AppState, Platform } from 'react-native';
+import { crashReports } from './crash-reports';
+import { gps } from './gps';
+import { keychain } from './keychain';
+import { onNetworkChange } from './network';
+import { passkeys } from './passkeys';
+import { playChime } from './player';
+import { proofFiles } from './proof-files';
+import { storage } from './storage';
+
+export const device = {
+  defaultServerUrl: process.env.EXPO_PUBLIC_API_URL || (Platform.OS === 'web' ? globalThis.location.origin : ''),
+  storage,
+  keychain,
+  files: proofFiles,
+  gps,
+  passkeys,
+  crashReports,
+  chime: playChime,
+  onNetworkChange,
+  newId: randomUUID,
+  now: () => Date.now(),
+  /** Returns the function that cancels it. */
+  later(ms, run) {
+    const timer = setTimeout(run, ms);
+    return () => clearTimeout(timer);
+  },
+  // iOS is "inactive" under a permission sheet or the app switcher, where the app is still in view.
+  isInFront: () => AppState.currentState !== 'background',
+  onFrontChange(listener) {
+    const subscription = AppState.addEventListener('change', listener);
+    return () => subscription.remove();
+  },
+};

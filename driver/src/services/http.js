@@ -1,0 +1,92 @@
+// The one place that talks to the network. A call succeeds only on our own API's acknowledgement, so a Wi-Fi login
+// page or a proxy's error page counts as no answer at all, whatever its status.
+import { SECOND, toIso } from '@route-manager/core/time';
+import axios from 'axios';
+import { Failure } from './failure.js';
+
+const TIMEOUT_MS = 15 * SECOND;
+
+// Upload progress counts the bytes handed to the system, which may still be sending them long afterwards. They get
+// the time that a 20 kbit/s link needs before the silence counts as a stall.
+const SOCKET_BUFFER_BYTES = 512 * 1024;
+const SLOWEST_BYTES_PER_MS = 2.5;
+
+function watchForStall({ now, later }, abort) {
+  let cancel = later(TIMEOUT_MS, abort);
+  let handedOver = 0;
+  let drainedAt = now();
+  let stopped = false;
+  return {
+    progressed({ loaded }) {
+      if (stopped) return;
+      const drainMs = Math.max(0, drainedAt - now()) + (loaded - handedOver) / SLOWEST_BYTES_PER_MS;
+      drainedAt = now() + Math.min(drainMs, SOCKET_BUFFER_BYTES / SLOWEST_BYTES_PER_MS);
+      handedOver = loaded;
+      cancel();
+      cancel = later(drainedAt - now() + TIMEOUT_MS, abort);
+    },
+    stop() {
+      stopped = true;
+      cancel();
+    },
+  };
+}
+
+function failureOf({ status, data }) {
+  const { code, message, details } = data?.error ?? {};
+  const isOurs = typeof code === 'string' && typeof message === 'string';
+  return isOurs && status < 500 ? new Failure(code, { message, details, status }) : new Failure('unreachable');
+}
+
+/**
+ * Returns `request({ url, data, form, params, token, isAnswer, quiet, timeout, signal })`. `onContact` hears whether
+ * the server answered, except for `quiet` requests that fail: those are long ones, which say little about the signal.
+ */
+export function createHttp({ device, serverUrl, onContact, onServerTime }) {
+  const client = axios.create({ validateStatus: null, ...(device.adapter && { adapter: device.adapter }) });
+
+  async function exchange({ url, data, form, params, token, timeout = TIMEOUT_MS, signal }) {
+    const controller = new AbortController();
+    const abort = () => controller.abort();
+    const stall = form && watchForStall(device, abort);
+    if (signal?.aborted) abort();
+    signal?.addEventListener('abort', abort);
+    try {
+      return await client.request({
+        baseURL: serverUrl(),
+        url,
+        params,
+        method: data || form ? 'post' : 'get',
+        data: form ?? data,
+        headers: {
+          'X-Device-Time': toIso(device.now()),
+          Authorization: token && `Bearer ${token}`,
+        },
+        timeout: form ? 0 : timeout,
+        onUploadProgress: stall?.progressed,
+        signal: controller.signal,
+      });
+    } catch (error) {
+      if (axios.isAxiosError(error)) return { status: 0 };
+      throw error;
+    } finally {
+      stall?.stop();
+      signal?.removeEventListener('abort', abort);
+    }
+  }
+
+  return async function request({ isAnswer, quiet = false, ...options }) {
+    if (!serverUrl()) throw new Failure('no_server');
+    const response = await exchange(options);
+    if (options.signal?.aborted) throw new Failure('cancelled');
+    const succeeded = response.status >= 200 && response.status < 300;
+    // A 409 that carries the stop means that the event was applied beside a planner's change.
+    const answered = (succeeded || response.status === 409) && isAnswer(response.data ?? {}, response.status);
+    const failure = answered ? null : failureOf(response);
+    const reached = failure?.code !== 'unreachable';
+    if (reached && !quiet) onServerTime(Date.parse(response.headers['x-server-time']));
+    if (reached || !quiet) onContact(reached);
+    if (failure) throw failure;
+    return response.data;
+  };
+}

@@ -1,0 +1,22 @@
+// Rows in IndexedDB. The browser writes localStorage to disk some time after it reports success, so a delivery kept
+// there could be shown as saved and still be lost. Other tabs of the app hear of each change.
+import { createStore, delMany, getMany, keys, set } from 'idb-keyval';
+
+const rows = createStore('route-manager', 'rows');
+const otherTabs = new BroadcastChannel('route-manager');
+
+export const storage = {
+  keys: () => keys(rows),
+  read: async (wanted) => (await getMany(wanted, rows)).map((text, i) => [wanted[i], text ?? null]),
+  async write(key, text) {
+    await set(key, text, rows);
+    otherTabs.postMessage([[key, text]]);
+  },
+  async remove(unwanted) {
+    await delMany(unwanted, rows);
+    otherTabs.postMessage(unwanted.map((key) => [key, null]));
+  },
+  onChangeElsewhere(listener) {
+    otherTabs.addEventListener('message', ({ data }) => data.forEach(([key, text]) => listener(key, text)));
+  },
+};

@@ -1,0 +1,49 @@
+// The ETAs on screen: the server's while they are fresh and it knows all that the phone does, and otherwise the same
+// sum worked out here from the leg times that it last gave.
+import { offlineEtas } from '@route-manager/core/eta';
+import { MINUTE } from '@route-manager/core/time';
+
+const FRESH_MS = MINUTE / 2;
+// A tap's own screen is drawn first, and the ETAs that it moves follow.
+const AFTER_TAP_MS = 300;
+
+const minuteOf = (instant) => instant?.slice(0, 16);
+const progressOf = (route) => route.stops.map(({ id, status }) => id + status).join();
+
+export function createEtas({ device, clock, stores, publish, signal }, { routes, outbox }) {
+  const heard = new Map();
+  let cancel = null;
+
+  function etasOf(route, now) {
+    const { etas = route.etas, at, progress } = heard.get(route.id) ?? {};
+    const { fix } = stores.tracking.getState();
+    const worked = offlineEtas({ ...route, etas }, { now, fix: fix?.routeId === route.id ? fix : null });
+    if (!(Math.abs(now - at) < FRESH_MS) || progress !== progressOf(route)) return worked;
+    const given = etas.filter(({ stopId }) => stopId in worked).map(({ stopId, etaAt }) => [stopId, etaAt]);
+    return { ...worked, ...Object.fromEntries(given) };
+  }
+
+  function show() {
+    cancel?.();
+    cancel = null;
+    const shown = stores.etas.getState().byStop;
+    const open = routes.all().filter((route) => !route.finished);
+    const etas = open.flatMap((route) => Object.entries(etasOf(route, clock.now())));
+    // Rows show minutes, so one is redrawn only when its minute changes.
+    const steady = etas.map(([id, etaAt]) => [id, minuteOf(shown[id]) === minuteOf(etaAt) ? shown[id] : etaAt]);
+    publish('etas', { byStop: Object.fromEntries(steady) });
+  }
+
+  signal.addEventListener('abort', () => cancel?.());
+  return {
+    show,
+    showSoon() {
+      cancel ??= device.later(AFTER_TAP_MS, show);
+    },
+    receive(routeId, etas) {
+      const route = routes.all().find(({ id }) => id === routeId);
+      const isAllSent = outbox.waiting('events').next().done;
+      heard.set(routeId, { etas, at: clock.now(), progress: route && isAllSent && progressOf(route) });
+    },
+  };
+}

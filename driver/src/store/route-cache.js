@@ -1,0 +1,112 @@
+// The driver's routes as the server last sent them, a row each. An entry is `{ route, held, seen, change }`: the
+// version on screen, a newer one that waits while a stop is checked in, and the banner with the outline it starts from.
+import { outlineOf, summarizeChange } from '@route-manager/core/route-changes';
+import { checkedInStop } from '@route-manager/core/stop-state';
+import { createTurns } from './in-turn.js';
+import { UNREADABLE } from './rows.js';
+import { isAtDoor, withNewerWork, withReplies } from './stop-view.js';
+
+const asAnnounced = (stop) => ({ ...stop, attempt: stop.announcedAttempt ?? stop.attempt });
+
+export function createRouteCache({ device, rows, owner, signal, inBackground }, { outbox, viewOf }) {
+  const prefix = `routes/${owner}/`;
+  const entries = new Map();
+  const inTurn = createTurns();
+
+  /** Writes the entry as it is when its turn comes, so an earlier write never overtakes a later one. */
+  const persist = (id) =>
+    inTurn(async () => {
+      if (signal.aborted) return;
+      await (entries.has(id) ? rows.write(prefix + id, entries.get(id)) : rows.remove([prefix + id]));
+    });
+
+  function put(entry) {
+    const { route, change } = entry;
+    if (route.gone && route.stops.length === 0 && !change && !entry.held) entries.delete(route.id);
+    else entries.set(route.id, entry);
+    return inBackground(persist(route.id));
+  }
+
+  const isOnAnotherRoute = (stopId, routeId) =>
+    [...entries.values()].some(
+      ({ route, held }) => route.id !== routeId && (held ?? route).stops.some(({ id }) => id === stopId),
+    );
+
+  // A stop that was taken away after the driver served it stays until the server has the whole visit.
+  function merged({ route, held }) {
+    const former = new Map(route.stops.map((stop) => [stop.id, stop]));
+    const stops = held.stops.map((stop) => withNewerWork(stop, former.get(stop.id)));
+    const listed = new Set(stops.map(({ id }) => id));
+    const served = viewOf(route)
+      .route.stops.filter((stop) => !listed.has(stop.id) && stop.driverId === owner)
+      .filter((stop) => outbox.ofStop(stop.id).length > 0 && !isOnAnotherRoute(stop.id, route.id))
+      .map(({ id }) => former.get(id));
+    return { ...held, stops: [...served, ...stops].sort((a, b) => a.seq - b.seq) };
+  }
+
+  /** The entry with its held version applied, or the same entry if the driver is still at the door. */
+  function released(entry) {
+    const before = viewOf(entry.route).route.stops;
+    const route = merged(entry);
+    if (route.version === entry.route.version && !route.gone) return { ...entry, route, held: null };
+    const after = viewOf(route).route.stops;
+    const atDoor = checkedInStop(before);
+    const stillThere = atDoor && (after.find(({ id }) => id === atDoor.id) ?? atDoor);
+    if (stillThere && isAtDoor(stillThere)) return entry;
+    const seen = entry.seen ?? outlineOf(before.map(asAnnounced));
+    const change = summarizeChange(seen, outlineOf(after));
+    const isSameBanner = JSON.stringify(change) === JSON.stringify(entry.change);
+    return { route, held: null, seen: change && seen, change: isSameBanner ? entry.change : change };
+  }
+
+  function receive(route) {
+    const entry = entries.get(route.id);
+    put(entry ? released({ ...entry, held: route }) : { route, held: null, seen: null, change: null });
+  }
+
+  return {
+    async load() {
+      // The cache can be fetched again, so one that can't be read must not keep the outbox shut.
+      const found = await rows.readAll(prefix).catch((error) => {
+        device.crashReports.report(error);
+        return [];
+      });
+      for (const [, entry] of found) if (entry && entry !== UNREADABLE) entries.set(entry.route.id, entry);
+    },
+
+    entries: () => [...entries.values()].sort((a, b) => (a.route.departAt < b.route.departAt ? -1 : 1)),
+    receive,
+
+    /** Takes the whole list. A cached route that is not on it is no longer this driver's. */
+    receiveAll(routes) {
+      const missing = [...entries.values()].filter(({ route }) => !routes.some(({ id }) => id === route.id));
+      routes.forEach(receive);
+      missing.forEach(({ route }) => receive({ ...route, stops: [], gone: true }));
+    },
+
+    /** Applies what was held for a stop that is no longer checked in. */
+    release() {
+      for (const entry of [...entries.values()].filter(({ held }) => held)) {
+        const next = released(entry);
+        if (next !== entry) put(next);
+      }
+    },
+
+    dismissChanges: (change) =>
+      Promise.all(
+        [...entries.values()]
+          .filter((entry) => entry.change && entry.change === change)
+          .map((entry) => put({ ...entry, seen: null, change: null })),
+      ),
+
+    /** Copies the replies for these stops into their routes, and resolves once that is on disk. */
+    async absorbReplies(stopIds) {
+      const concerned = [...entries.values()].filter(({ route }) => route.stops.some(({ id }) => stopIds.has(id)));
+      for (const entry of concerned) {
+        const stops = entry.route.stops.map((stop) => withReplies(stop, outbox.ofStop(stop.id)));
+        entries.set(entry.route.id, { ...entry, route: { ...entry.route, stops } });
+      }
+      await Promise.all(concerned.map(({ route }) => persist(route.id)));
+    },
+  };
+}

@@ -1,0 +1,61 @@
+// Turns cached routes into the routes that the driver sees, and picks the one for Today. A stop that has not changed
+// stays the same object, so a tap redraws one row however long the route is.
+import { isOffDuty } from '@route-manager/core/gps';
+import { forgottenCheckOuts, isRouteFinished } from '@route-manager/core/stop-state';
+import { MINUTE, offsetAt, toIso } from '@route-manager/core/time';
+import { viewOfStop, visitAt } from './stop-view.js';
+
+export const sameItems = (a, b) => a.length === b.length && a.every((item, i) => item === b[i]);
+
+export function createViewer({ owner, clock }, outbox) {
+  const stopMemos = new WeakMap();
+  const routeMemos = new WeakMap();
+
+  function placeOf(cached, routeId) {
+    const items = outbox.ofStop(cached.id);
+    const skewMs = clock.skewMs();
+    let memo = stopMemos.get(cached);
+    if (memo?.items !== items || memo.skewMs !== skewMs) {
+      const stop = viewOfStop(cached, items, { owner, corrected: clock.corrected });
+      memo = { items, skewMs, place: { stop, visit: visitAt(stop, items), routeId } };
+      stopMemos.set(cached, memo);
+    }
+    return memo.place;
+  }
+
+  /** `{ route, places }`, where each place is `{ stop, visit, routeId }`. */
+  return function viewOf(cached) {
+    const plain = cached.stops.map((stop) => placeOf(stop, cached.id));
+    const forgotten = forgottenCheckOuts(
+      plain.map(({ stop }) => stop),
+      clock.now(),
+    );
+    const checkOuts = new Map(forgotten.map((checkOut) => [checkOut.id, checkOut]));
+    const places = plain.map((place) => {
+      if (!checkOuts.has(place.stop.id)) return place;
+      place.checkedOut ??= { ...place, stop: { ...place.stop, ...checkOuts.get(place.stop.id) } };
+      return place.checkedOut;
+    });
+    const memo = routeMemos.get(cached);
+    if (memo && sameItems(memo.places, places)) return memo;
+    const stops = places.map(({ stop }) => stop);
+    const view = { places, route: { ...cached, stops, finished: isRouteFinished(stops) } };
+    routeMemos.set(cached, view);
+    return view;
+  };
+}
+
+export const dateAt = (org, now) => toIso(now + offsetAt(org.utcOffsets, now) * MINUTE).slice(0, 10);
+
+/** A night route while its shift runs, then today's, then an earlier one that is only overrunning. */
+export function routeForToday(routes, { today, now }) {
+  const earlier = routes.filter((route) => route.date < today && !route.finished);
+  const todays = routes.filter((route) => route.date === today);
+  return (
+    earlier.findLast((route) => now < Date.parse(route.shiftEndAt)) ??
+    todays.find((route) => !route.finished) ??
+    todays.at(-1) ??
+    earlier.findLast((route) => !isOffDuty(route, { now })) ??
+    null
+  );
+}

@@ -1,0 +1,127 @@
+// Publishes the routes store from the cache and the outbox, and sounds the one alert for a change.
+import { awaitsCheckOut, checkedInStop } from '@route-manager/core/stop-state';
+import { upcomingStops } from '@route-manager/core/upcoming';
+import { createRouteCache } from './route-cache.js';
+import { createViewer, dateAt, routeForToday, sameItems } from './route-view.js';
+import { nextStep } from './stop-view.js';
+
+export function createRoutes(day, outbox) {
+  const { device, rows, owner, signal, clock, stores, publish, inBackground } = day;
+  const viewOf = createViewer(day, outbox);
+  const cache = createRouteCache(day, { outbox, viewOf });
+  const saved = rows.record(`org/${owner}`, { defaults: { org: null }, signal });
+  const alerted = new WeakSet();
+  let chosenId = null;
+  let heard = null;
+
+  /** Why the planner took away the stop that the driver is at, if they did. */
+  function withdrawalOf(stop, { route, held }) {
+    const reply = outbox.ofStop(stop.id).findLast((item) => item.reply)?.reply;
+    const listed = held?.stops.find(({ id }) => id === stop.id);
+    if (listed) return listed.removed;
+    const hasLeft = reply && (held || reply.routeId !== route.id);
+    return reply?.removed ?? stop.removed ?? (hasLeft ? 'moved' : null);
+  }
+
+  function withdrawnOf(atDoor, entry) {
+    const reason = atDoor && withdrawalOf(atDoor, entry);
+    if (!reason) return null;
+    const { withdrawn } = stores.routes.getState();
+    return withdrawn?.stopId === atDoor.id && withdrawn.reason === reason ? withdrawn : { stopId: atDoor.id, reason };
+  }
+
+  function alertOnce(news, quietly) {
+    const fresh = news.filter((item) => item && !alerted.has(item));
+    fresh.forEach((item) => alerted.add(item));
+    const isWanted = !quietly && !signal.aborted && stores.settings.getState().soundOn;
+    if (fresh.length > 0 && isWanted) inBackground(device.chime());
+  }
+
+  // "No route dispatched yet" is the server's to say. Until it has, an empty cache proves nothing.
+  function loadState(route) {
+    if (route || heard) return 'ready';
+    return heard === null ? 'loading' : 'unreachable';
+  }
+
+  function show({ quietly = false } = {}) {
+    cache.release();
+    const { org } = saved.get();
+    const entries = org ? cache.entries() : [];
+    const views = entries.map((entry) => viewOf(entry.route));
+    const routes = views.map((view) => view.route).filter((route) => route.stops.length > 0);
+    const now = clock.now();
+    const today = org && dateAt(org, now);
+    const route = routes.find(({ id }) => id === chosenId) ?? routeForToday(routes, { today, now });
+    const entry = entries.find((each) => each.route.id === route?.id);
+    const stops = route?.stops ?? [];
+    const atDoor = checkedInStop(stops);
+    const others = routes.filter((other) => other !== route && (!other.finished || other.date === today));
+    const { otherRoutes } = stores.routes.getState();
+    const change = entry?.change ?? entries.find((each) => each.route.gone && each.change)?.change ?? null;
+    const withdrawn = withdrawnOf(atDoor, entry);
+
+    const places = new Map();
+    for (const view of views) for (const place of view.places) places.set(place.stop.id, place);
+    publish('routes', {
+      load: loadState(route),
+      route,
+      otherRoutes: sameItems(others, otherRoutes) ? otherRoutes : others,
+      today,
+      org,
+      nextStopId: upcomingStops(stops)[0]?.id ?? null,
+      checkedInStopId: atDoor?.id ?? null,
+      checkOutStopId: stops.findLast(awaitsCheckOut)?.id ?? null,
+      change,
+      withdrawn,
+      places,
+    });
+    alertOnce([change, withdrawn], quietly);
+  }
+
+  const placeOf = (stopId) => stores.routes.getState().places.get(stopId);
+
+  return {
+    cache,
+    show,
+    placeOf,
+    load: () => Promise.all([cache.load(), saved.load()]),
+    /** Every cached route as the driver sees it. */
+    all: () => cache.entries().map((entry) => viewOf(entry.route).route),
+
+    /** Notes whether the last attempt to fetch routes got an answer. */
+    heardFromServer(answered) {
+      heard = answered;
+    },
+    receiveOrg(org) {
+      if (JSON.stringify(org) !== JSON.stringify(saved.get().org)) inBackground(saved.force({ org }));
+    },
+
+    /** Drops the sent items of visits that are over, and with them their files. */
+    async tidy() {
+      const isOver = ({ stopId, attempt }) => {
+        const stop = placeOf(stopId)?.stop;
+        const isOpen = stop && ['outcome', 'checkOut'].includes(nextStep(stop));
+        const isAllSent = outbox.ofStop(stopId).every((item) => item.proof || item.state === 'sent');
+        return isAllSent && (!isOpen || attempt < stop.attempt);
+      };
+      const over = outbox.sent().filter(isOver);
+      // Proofs go first and need no write, so a full disk is freed by sending.
+      await outbox.remove(over.filter((item) => item.proof));
+      const events = over.filter((item) => item.event);
+      await cache.absorbReplies(new Set(events.map(({ stopId }) => stopId)));
+      if (!signal.aborted) await outbox.forgetSent(events);
+    },
+
+    actions: {
+      async showRoute(routeId) {
+        chosenId = routeId;
+        show();
+      },
+      async dismissChange() {
+        const written = cache.dismissChanges(stores.routes.getState().change);
+        show();
+        await written;
+      },
+    },
+  };
+}

@@ -1,0 +1,76 @@
+// What the app keeps on disk: JSON rows, each marked with its format. A row in a format that this build doesn't know
+// is left as it is, so that no upgrade or downgrade drops work.
+import { Failure } from '../services/failure.js';
+import { createTurns } from './in-turn.js';
+
+const FORMAT = 1;
+export const UNREADABLE = Symbol('unreadable');
+
+function decode(text) {
+  if (text === null) return null;
+  try {
+    const { format, value } = JSON.parse(text);
+    return format === FORMAT && value ? value : UNREADABLE;
+  } catch {
+    return UNREADABLE;
+  }
+}
+
+/** Gives any failure of a write the one code that the screens show as "not saved". */
+export async function saving(write) {
+  try {
+    return await write();
+  } catch (cause) {
+    throw new Failure('not_saved', { cause });
+  }
+}
+
+export function createRows(storage) {
+  const listeners = new Set();
+  storage.onChangeElsewhere?.((key, text) => listeners.forEach((listener) => listener(key, text)));
+
+  const keys = async (prefix) => (await storage.keys()).filter((key) => key.startsWith(prefix));
+  const readMany = async (wanted) => (await storage.read(wanted)).map(([key, text]) => [key, decode(text)]);
+
+  const rows = {
+    keys,
+    read: async (key) => (await readMany([key]))[0][1],
+    readAll: async (prefix) => readMany(await keys(prefix)),
+    write: (key, value) => saving(() => storage.write(key, JSON.stringify({ format: FORMAT, value }))),
+    remove: async (unwanted) => unwanted.length > 0 && saving(() => storage.remove(unwanted)),
+
+    /** Hears of rows that another browser tab wrote or removed, until `signal` aborts. */
+    watch(prefix, listener, signal) {
+      const filtered = (key, text) => key.startsWith(prefix) && listener(key, decode(text));
+      listeners.add(filtered);
+      signal?.addEventListener('abort', () => listeners.delete(filtered));
+    },
+
+    /** One row that holds an object of settings. */
+    record(key, { defaults = {}, onChange, signal }) {
+      const inTurn = createTurns();
+      let value = defaults;
+      const show = (next) => {
+        value = next === null || next === UNREADABLE ? defaults : { ...defaults, ...next };
+        onChange?.(value);
+      };
+      rows.watch(key, (_key, next) => show(next), signal);
+      return {
+        get: () => value,
+        load: async () => show(await rows.read(key)),
+        /** Takes effect once it is on disk. */
+        save: (fields) =>
+          inTurn(async () => {
+            await rows.write(key, { ...value, ...fields });
+            show({ ...value, ...fields });
+          }),
+        /** Replaces the value at once, for what must hold even on a full disk. Still rejects if the write fails. */
+        force(next) {
+          show(next);
+          return inTurn(() => rows.write(key, value));
+        },
+      };
+    },
+  };
+  return rows;
+}

@@ -1,0 +1,31 @@
+// The phone's own settings, which outlast a sign-out.
+import { Failure } from '../services/failure.js';
+
+const SERVER_URL = /^https?:\/\/(\[[\da-f:]+\]|[\w.-]+)(:\d{1,5})?(\/[\w./~%-]*)?$/i;
+
+function parseServerUrl(text) {
+  const typed = text.trim();
+  const url = (typed.includes('://') ? typed : `https://${typed}`).replace(/\/+$/, '');
+  if (!SERVER_URL.test(url)) throw new Failure('bad_server_url');
+  return url;
+}
+
+export function createSettings({ device, rows, stores }) {
+  const saved = rows.record('settings', {
+    onChange: (chosen) =>
+      stores.settings.setState({ ...chosen, serverUrl: chosen.serverUrl ?? device.defaultServerUrl }),
+  });
+  return {
+    load: saved.load,
+    actions: {
+      setSoundOn: (soundOn) => saved.save({ soundOn }),
+      seeBatteryWarning: () => saved.save({ batteryWarningSeen: true }),
+      /** An empty address brings back the one that the app was built with. */
+      async setServerUrl(text) {
+        // A session's token must never be sent to another server.
+        if (stores.session.getState().user) throw new Error('The server can be changed only while signed out.');
+        await saved.save({ serverUrl: text.trim() ? parseServerUrl(text) : null });
+      },
+    },
+  };
+}

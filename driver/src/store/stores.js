@@ -1,0 +1,45 @@
+// The state that the screens read, as zustand stores. docs/offline.md describes how it comes about.
+import { createStore } from 'zustand/vanilla';
+
+const SIGNED_OUT = {
+  routes: {
+    load: 'loading',
+    route: null,
+    otherRoutes: [],
+    today: null,
+    org: null,
+    nextStopId: null,
+    checkedInStopId: null,
+    checkOutStopId: null,
+    change: null,
+    withdrawn: null,
+    refreshing: false,
+    /** By stop id, for every cached route: `{ stop, visit, routeId }`. */
+    places: new Map(),
+  },
+  etas: { byStop: {} },
+  outbox: { offline: false, pending: 0, refused: [] },
+  tracking: { on: false, available: false, notice: null, fix: null },
+};
+
+export function createStores(device) {
+  const { backgroundPossible } = device.gps;
+  return {
+    session: createStore(() => ({ status: 'opening', user: null, expired: false })),
+    settings: createStore(() => ({ serverUrl: device.defaultServerUrl, soundOn: true, batteryWarningSeen: false })),
+    routes: createStore(() => SIGNED_OUT.routes),
+    etas: createStore(() => SIGNED_OUT.etas),
+    outbox: createStore(() => SIGNED_OUT.outbox),
+    tracking: createStore(() => ({
+      ...SIGNED_OUT.tracking,
+      permission: 'unasked',
+      approximate: false,
+      backgroundPossible,
+    })),
+  };
+}
+
+/** Leaves nothing of one driver's day for the next to see. */
+export function clearDriverState(stores) {
+  for (const [name, state] of Object.entries(SIGNED_OUT)) stores[name].setState(state);
+}

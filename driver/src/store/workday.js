@@ -1,0 +1,143 @@
+// Everything that belongs to the signed-in driver: routes, outbox and tracking. It is opened from disk with no network
+// call, and it goes silent when its session ends, whatever is still in flight.
+import { SECOND } from '@route-manager/core/time';
+import { createPushChannel } from '../services/push-channel.js';
+import { createDoor } from './door.js';
+import { createEtas } from './etas.js';
+import { createOutbox } from './outbox.js';
+import { createPoller } from './poller.js';
+import { createRoutes } from './routes.js';
+import { createSender } from './sender.js';
+import { isAtDoor } from './stop-view.js';
+import { createTracking } from './tracking.js';
+
+const POLL_MS = 15 * SECOND;
+
+function refusalsOf(outbox) {
+  const refused = outbox
+    .refused()
+    .map(({ id, event, proof, stopName, at, refusal }) => ({
+      id,
+      what: event?.type ?? proof.kind,
+      stopName,
+      at,
+      ...refusal,
+    }));
+  const unknown = { what: 'unknown', stopName: null, at: null, code: 'unreadable', message: null };
+  return [...refused, ...outbox.unreadable().map((id) => ({ id, ...unknown }))];
+}
+
+export async function openWorkday(context, { user, api, signal }) {
+  const { device, stores, inBackground } = context;
+  const publish = (name, state) => signal.aborted || stores[name].setState(state);
+  const day = { ...context, owner: user.id, api, signal, publish };
+  let opened = false;
+  let cancelTick = null;
+
+  const outbox = createOutbox(day, onOutboxChange);
+  const routes = createRoutes(day, outbox);
+  const etas = createEtas(day, { routes, outbox });
+  const door = createDoor(day, { outbox, routes, onRecorded: () => sender.events.wake() });
+  const poll = createPoller(day, { routes, etas, onPolled });
+  const tracking = createTracking(day, { routes, onRouteVersion });
+  const sender = createSender(day, { outbox, isHeld, onConflict: () => poll({ list: true }) });
+  const push = createPushChannel({ api, later: device.later, report: device.crashReports.report });
+
+  // The server can't take a proof back, so one waits for as long as the driver can still remove it.
+  function isHeld({ proof, stopId, attempt }) {
+    const stop = proof && routes.placeOf(stopId)?.stop;
+    return Boolean(stop) && isAtDoor(stop) && stop.attempt === attempt;
+  }
+
+  function show(options) {
+    routes.show(options);
+    const refused = refusalsOf(outbox);
+    const shown = stores.outbox.getState().refused;
+    const isSame = JSON.stringify(refused) === JSON.stringify(shown);
+    publish('outbox', { pending: outbox.pendingCount(), refused: isSame ? shown : refused });
+    inBackground(tracking.review());
+  }
+
+  function onOutboxChange() {
+    if (!opened || signal.aborted) return;
+    show();
+    etas.showSoon();
+    sender.events.wakeIfIdle();
+    sender.proofs.wakeIfIdle();
+  }
+
+  function onPolled() {
+    show();
+    etas.show();
+    sender.proofs.wakeIfIdle();
+  }
+
+  // With the app in the background nothing polls, so the reply to a batch of points is how a change is heard of.
+  async function onRouteVersion(routeId, version) {
+    const entry = routes.cache.entries().find(({ route }) => route.id === routeId);
+    if (entry && !device.isInFront() && version !== (entry.held ?? entry.route).version) await poll();
+  }
+
+  const send = () => Promise.all([sender.events.wake(), sender.proofs.wake(), tracking.lane.wake()]);
+
+  function tick() {
+    cancelTick = device.later(POLL_MS, tick);
+    // Time alone moves ETAs, the date and a forgotten check-out, even while a poll is waiting for its answer.
+    show();
+    etas.show();
+    poll();
+  }
+
+  function rest() {
+    cancelTick?.();
+    push.unregister();
+  }
+
+  await Promise.all([outbox.load(), routes.load(), door.load(), tracking.load()]);
+  opened = true;
+  show({ quietly: true });
+  etas.show();
+  push.onMessage(() => poll({ list: true }));
+  signal.addEventListener('abort', rest);
+
+  return {
+    send,
+    rest,
+    leave: tracking.leave,
+
+    /** The app is in front, or its connection changed: send, fetch, and go on polling. */
+    resume() {
+      rest();
+      if (signal.aborted) return;
+      poll({ list: true });
+      tick();
+      send();
+      push.register();
+      inBackground(outbox.sweepFiles());
+    },
+
+    /** Resolves once the fixes, and any stop events that wait, have been tried. The system may sleep the app then. */
+    async recordFixes(fixes) {
+      if (!device.isInFront()) routes.show();
+      if (!(await tracking.record(fixes))) return;
+      sender.proofs.wake();
+      await Promise.all([sender.events.wake(), tracking.lane.wake()]);
+    },
+
+    actions: {
+      ...door.actions,
+      ...routes.actions,
+      ...tracking.actions,
+      async retry(itemId) {
+        await outbox.retry(itemId);
+        send();
+      },
+      async refresh() {
+        publish('routes', { refreshing: true });
+        send();
+        await poll({ list: true });
+        publish('routes', { refreshing: false });
+      },
+    },
+  };
+}
