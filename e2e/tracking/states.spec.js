@@ -1,0 +1,70 @@
+import { MINUTE } from '@route-manager/core/time';
+import { DEPOT } from '../../server/testing/day.js';
+import { expect, expectAccessible, test } from '../support/fixtures.js';
+import { A_RANGE, between, headline, trackedDay, vanPin } from './customer.js';
+
+test.use({ viewport: { width: 320, height: 568 }, reducedMotion: 'reduce' });
+
+async function expectState(page, heading, ...texts) {
+  await expect(headline(page)).toContainText(heading);
+  for (const text of texts) await expect(page.getByText(text, { exact: true })).toBeVisible();
+  await expectAccessible(page);
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
+}
+
+test('one open page follows a delivery through every state, each accessible at 320 px', async ({ server, page }) => {
+  const name = 'Rindfleischetikettierungsüberwachungsgesellschaft <b>& Sons</b>';
+  const { admin, van, stops, links } = await trackedDay(server, { name, stops: Array(3).fill({ serviceMin: 15 }) });
+  const [first, second, third] = stops;
+  await page.goto(links[2]);
+  await expectState(page, 'Scheduled', name, '2 stops before yours');
+
+  await van.isAt(DEPOT);
+  await expectState(page, 'On the way', 'Live', 'Last heard from the driver just now');
+  await expect(headline(page)).toHaveText(A_RANGE);
+
+  await van.pause(true);
+  await expectState(page, 'On the way', 'Live location is paused');
+  await van.pause(false);
+  server.clock.advance(6 * MINUTE);
+  await expectState(page, 'On the way', "Driver's location is out of date");
+
+  await admin.patch(`/orders/${third.orderId}`, { windowEnd: server.clock.iso(MINUTE) });
+  await van.isAt(first.order);
+  await expectState(page, 'On the way', 'Running late');
+
+  await van.deliver(first);
+  await van.isAt(second.order);
+  await van.checkIn(second);
+  await expect(vanPin(page)).toBeVisible();
+  await expectState(page, "You're next", 'At the stop before yours', 'Approximate location');
+
+  await van.complete(second);
+  await van.checkOut(second);
+  await van.isAt(between(second.order, third.order, 0.6));
+  await expectState(page, /\d min/, 'Driving to you now');
+  await expect(page.getByText('Approximate location')).toBeHidden();
+
+  await van.checkIn(third);
+  await expectState(page, 'Your driver is here');
+
+  await van.complete(third);
+  await expectState(page, 'Delivered');
+  await expect(vanPin(page)).toBeHidden();
+  await expect(page.getByRole('status')).toHaveText(/^Delivered\. Today at/);
+});
+
+test('a delivery that is rescheduled, cancelled or unknown says what to do next', async ({ server, page }) => {
+  const { admin, van, stops, links } = await trackedDay(server, { stops: 2 });
+  await page.goto(links[0]);
+  await van.checkIn(stops[0]);
+  await van.reschedule(stops[0], { note: 'Private note' });
+  await expectState(page, 'Rescheduled', 'Harbour Couriers will set a new date.');
+
+  await page.goto(links[1]);
+  await admin.delete(`/orders/${stops[1].orderId}`);
+  await expectState(page, 'Cancelled', 'Please contact Harbour Couriers.');
+
+  await page.goto(links[1].slice(0, -3));
+  await expectState(page, 'Link not found', 'Check the link');
+});
