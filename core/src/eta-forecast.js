@@ -9,16 +9,18 @@ import { SECOND } from './time.js';
  * gives them. Returns `currentServiceSec` and `arrivals`: `[{ etaAt, from, to, legSec, serviceSec, workSec }]`, with
  * times in epoch milliseconds.
  */
-export function forecast(model, { driverId, departAt, origin, served, underWay, current, stops }) {
+export function forecast(model, { driverId, departAt, origin, served, underWay, pace, current, stops }) {
   const currentServiceSec = current
     ? learnedServiceSec(model, { ...current, driverId, at: Date.parse(current.checkInAt) })
     : 0;
   const startAt = current ? freeAt(current.checkInAt, currentServiceSec, departAt) : departAt;
-  const legs = learnedTimes(model, { driverId, at: startAt, origin, served, underWay, stops }).map((times, i) => ({
-    legSec: times.legSec,
-    serviceSec: times.serviceSec,
-    opensAt: stops[i].windowStart ? Date.parse(stops[i].windowStart) : -Infinity,
-  }));
+  const legs = learnedTimes(model, { driverId, at: startAt, origin, served, underWay, pace, stops }).map(
+    (times, i) => ({
+      legSec: times.legSec,
+      serviceSec: times.serviceSec,
+      opensAt: stops[i].windowStart ? Date.parse(stops[i].windowStart) : -Infinity,
+    }),
+  );
   let workBeforeSec = (startAt - departAt) / SECOND;
   const arrivals = arrivalTimes(startAt, legs).map((etaAt, i) => {
     const { legSec, serviceSec, opensAt } = legs[i];

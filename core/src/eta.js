@@ -48,7 +48,7 @@ export function roadAhead(route, { now, fix }) {
   const last = current ?? visited.at(-1);
   const origin = last?.order ?? route.depot;
   // An action that a wrong clock dated in the future would otherwise outrank every fix until then.
-  const actedSinceFix = fix && last && lastActionAt(last) > fix.at && Date.parse(lastActionAt(last)) <= now + MINUTE;
+  const actedSinceFix = fix && last && lastActionAt(last) >= fix.at && Date.parse(lastActionAt(last)) <= now + MINUTE;
   const underWay = Boolean(fix) && !current && !actedSinceFix && distanceM(fix, origin) > SAME_PLACE_M;
   const started = Boolean(route.startedAt || fix || last);
   // Nobody waits at a door until tomorrow, so a held-over stop must not delay the others.
@@ -71,9 +71,10 @@ export function legLike(known, from, to) {
   if (known && distanceM(known.from, from) <= SAME_PLACE_M) return known.legSec;
   const { seconds } = straightLineLeg(from, to);
   if (!known) return seconds;
-  // A very short leg is mostly parking, and says little about the pace of a long one.
-  const pace = known.legSec / Math.max(1, straightLineLeg(known.from, to).seconds);
-  return Math.round(seconds * Math.min(3, Math.max(1 / 3, pace)));
+  const knownSeconds = straightLineLeg(known.from, to).seconds;
+  // A short leg is mostly parking, so its pace is not carried over to a longer one.
+  if (seconds >= knownSeconds) return known.legSec + seconds - knownSeconds;
+  return Math.round((known.legSec * seconds) / knownSeconds);
 }
 
 /** Each open stop's ETA by its id, from `route.etas` as the server last sent them and what has happened since. */

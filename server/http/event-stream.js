@@ -14,7 +14,7 @@ export const STREAM_ROUTE = { sse: { kind: 'manual', heartbeat: false }, compres
 const tooManyStreams = (limit) =>
   new Refusal(503, 'too_many_streams', `This server is at its limit of ${limit} open streams. Poll instead.`);
 
-function startStream(reply, subscribe, heartbeatMs) {
+function startStream(reply, subscribe) {
   let sent = null;
   let wanted = false;
   let busy = false;
@@ -48,7 +48,7 @@ function startStream(reply, subscribe, heartbeatMs) {
     wasBlocked = reply.raw.writableNeedDrain;
     sent = null;
     sendNewest();
-  }, heartbeatMs);
+  }, HEARTBEAT_MS);
 
   const source = subscribe(sendNewest);
   reply.sse.onClose(() => {
@@ -63,7 +63,7 @@ function startStream(reply, subscribe, heartbeatMs) {
  * Gives `open(reply, subscribe)`. `subscribe(onChange)` returns `{ read, stop }`, where `read` resolves to the value as
  * text, or throws to end the stream.
  */
-export async function useEventStreams(app, { limit = LIMITS.openStreams, heartbeatMs = HEARTBEAT_MS } = {}) {
+export async function useEventStreams(app, { limit = LIMITS.openStreams } = {}) {
   await app.register(sse);
   const ends = new Set();
   let closing = false;
@@ -80,7 +80,7 @@ export async function useEventStreams(app, { limit = LIMITS.openStreams, heartbe
     reply.header('cache-control', 'no-store, no-transform');
     reply.sse.sendHeaders(200);
     if (closing) return reply.sse.close();
-    const end = startStream(reply, subscribe, heartbeatMs);
+    const end = startStream(reply, subscribe);
     ends.add(end);
     reply.sse.onClose(() => ends.delete(end));
   };

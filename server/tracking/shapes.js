@@ -1,15 +1,14 @@
 // The shapes of tracking's requests and replies.
+import { WORST_ACCURACY_M } from '@route-manager/core/gps';
 import { anyInstant, id, instant, latitude, longitude, requiredText } from '@route-manager/core/schemas/fields';
 import { z } from 'zod';
 import { isoTime, orderShape, point, stopShape } from '../http/shapes.js';
-
-const MAX_ACCURACY_M = 100;
 
 const gpsPoint = z.object({
   id: requiredText(64),
   lat: latitude,
   lng: longitude,
-  accuracyM: z.number().min(0).max(MAX_ACCURACY_M).nullable().default(null),
+  accuracyM: z.number().min(0).max(WORST_ACCURACY_M).nullable().default(null),
   speedMps: z.number().min(0).nullable().catch(null).describe('Null or negative when unknown'),
   at: instant,
 });
