@@ -18,7 +18,7 @@ const band = ({ orgName, heading, arrival, date }) => markup`
   <p style="${type(fontSizes.body, 700, colors.onBrand)}">${orgName}</p>
   <h1 style="${type(fontSizes.lead, 400, colors.onBrandMuted)}padding-top:28px;">${heading}</h1>
   <p style="${type(fontSizes.display, 700, colors.onBrand)}">${arrival}</p>
-  <p style="${type(fontSizes.body, 400, colors.onBrandMuted)}">Estimated arrival, ${date}</p>
+  <p style="${type(fontSizes.body, 400, colors.onBrandMuted)}">Estimated for ${date}</p>
 </td></tr>`;
 
 const fact = ([label, value], i) => markup`
@@ -31,7 +31,7 @@ const button = (link) => markup`
 <table ${TABLE} style="margin-top:24px;"><tr><td align="center" bgcolor="${colors.brand}" style="border-radius:${radii.medium}px;">
   <a href="${link}" style="${type(fontSizes.lead, 700, colors.onBrand)}display:block;padding:17px;text-decoration:none;">Track your delivery</a>
 </td></tr></table>
-<p style="${type(fontSizes.caption, 400, colors.muted)}padding-top:14px;text-align:center;">The page keeps the time up to date, and shows the van on a map when you're next.</p>`;
+<p style="${type(fontSizes.caption, 400, colors.muted)}padding-top:14px;text-align:center;">Live times, and a map when you're next.</p>`;
 
 export const emailLayout = (email) => markup`<!doctype html>
 <html lang="en">
@@ -49,8 +49,8 @@ export const emailLayout = (email) => markup`<!doctype html>
 ${band(email)}
 <tr><td bgcolor="${colors.surface}" style="padding:28px 24px;border-radius:0 0 ${radii.large}px ${radii.large}px;">
   <p style="${type(fontSizes.body, 400, colors.text)}">${email.message}</p>
-  <table ${TABLE} bgcolor="${colors.tint}" style="margin-top:24px;border-radius:${radii.medium}px;">${email.facts.map(fact)}</table>
   ${email.link && button(email.link)}
+  <table ${TABLE} bgcolor="${colors.tint}" style="margin-top:24px;border-radius:${radii.medium}px;">${email.facts.map(fact)}</table>
 </td></tr>
 </table>
 </td></tr></table>

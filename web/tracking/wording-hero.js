@@ -42,7 +42,7 @@ export function heroOf(moment) {
     case 'delivered':
       return { icon: 'checkmark', headline: 'Delivered', caption: closed, settled: true };
     case 'rescheduled':
-      return { icon: 'calendar', headline: 'Rescheduled', caption: closed, settled: true };
+      return { icon: 'calendar', headline: 'Rescheduled', caption: "We couldn't deliver this time.", settled: true };
     case 'cancelled':
       return { icon: 'close', headline: 'Cancelled', caption: "This delivery won't be made.", settled: true };
     default:

@@ -6,7 +6,7 @@ const AWAITED = ['scheduled', 'on_the_way', 'next'];
 function timeSince({ clock, now }, instant) {
   const age = now - new Date(instant);
   if (age < MINUTE) return 'just now';
-  if (age < HOUR) return `${Math.floor(age / MINUTE)} min ago`;
+  if (age < HOUR) return `${Math.floor(age / MINUTE)}\u00A0min\u00A0ago`;
   return `${clock.day(instant, now) === 'Today' ? 'at' : `on ${clock.date(instant)} at`} ${clock.time(instant)}`;
 }
 
@@ -48,7 +48,7 @@ export function rowsOf(moment) {
         {
           icon: 'calendar',
           tone: 'warning',
-          title: "We couldn't deliver this time",
+          title: 'What happens next',
           text: `${orgName} will set a new date.`,
         },
       ];

@@ -7,7 +7,7 @@ const NO_DELIVERY = {
   expired: {
     icon: 'hourglass',
     headline: 'Link expired',
-    caption: 'This delivery can no longer be tracked here.',
+    caption: 'Tracking for this delivery has ended.',
     advice: ['Still waiting for it?', 'Look for a newer email, or contact the company that sent you this link.'],
   },
   unknown: {

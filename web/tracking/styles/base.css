@@ -23,6 +23,7 @@ body {
     system-ui,
     sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 
 h1,
@@ -106,7 +107,7 @@ button:active {
   }
 
   main.with-map {
-    --column: 64rem;
+    --column: min(64rem, 100vw - 64px);
   }
 }
 

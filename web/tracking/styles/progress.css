@@ -61,3 +61,10 @@
 [data-state='scheduled'] .progress .current {
   --filled: 0;
 }
+
+@media (width < 22rem) {
+  .progress {
+    margin-inline: -14px;
+    font-size: 0.75rem;
+  }
+}
