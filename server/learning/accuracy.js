@@ -1,0 +1,67 @@
+// An org's score: how the forecasts of the model in force on each day compared with what happened. A score is a list of
+// totals, one for each band of stops ahead.
+import { NO_HISTORY } from '@route-manager/core/learned';
+import { MINUTE } from '@route-manager/core/time';
+import { replay } from './replay.js';
+import { wasTimedAtTheDoor } from './rounds.js';
+
+export const ACCURACY_DAYS = 28;
+
+const BANDS = [
+  { stopsAhead: '1', most: 1 },
+  { stopsAhead: '2-5', most: 5 },
+  { stopsAhead: '6-15', most: 15 },
+  { stopsAhead: '16+', most: Infinity },
+];
+
+const noTotals = () => ({ forecasts: 0, errorMs: 0, formulaErrorMs: 0, inRange: 0, rangeMs: 0 });
+
+export const noScore = () => ({ routes: 0, bands: BANDS.map(noTotals) });
+
+/** Each forecast of a round beside the real arrival, in the same order for any model. */
+export function outcomesOf(model, round) {
+  const outcomes = [];
+  const opensAt = round.stops.map((stop) => Date.parse(stop.windowStart));
+  for (const { served, arrivals } of replay(model, round)) {
+    arrivals.forEach(({ etaAt, from, to, workSec }, i) => {
+      if (!wasTimedAtTheDoor(round, served + i)) return;
+      const { arrivedAt } = round.stops[served + i];
+      outcomes.push({ stopsAhead: i + 1, etaAt, from, to, workSec, arrivedAt, waits: etaAt === opensAt[served + i] });
+    });
+  }
+  return outcomes;
+}
+
+export function addToScore(score, round, outcomes) {
+  if (outcomes.length === 0) return;
+  const byFormula = outcomesOf(NO_HISTORY, round);
+  score.routes += 1;
+  outcomes.forEach(({ stopsAhead, etaAt, from, to, arrivedAt }, i) => {
+    const totals = score.bands[BANDS.findIndex(({ most }) => stopsAhead <= most)];
+    totals.forecasts += 1;
+    totals.errorMs += Math.abs(arrivedAt - etaAt);
+    totals.formulaErrorMs += Math.abs(arrivedAt - byFormula[i].etaAt);
+    totals.inRange += Number(from <= arrivedAt && arrivedAt <= to);
+    totals.rangeMs += to - from;
+  });
+}
+
+function averagesOf(allTotals) {
+  const sum = (name) => allTotals.reduce((total, totals) => total + totals[name], 0);
+  const forecasts = sum('forecasts');
+  const mean = (name, unit, digits) => (forecasts ? Number((sum(name) / unit / forecasts).toFixed(digits)) : null);
+  return {
+    forecasts,
+    errorMin: mean('errorMs', MINUTE, 1),
+    formulaErrorMin: mean('formulaErrorMs', MINUTE, 1),
+    coverage: mean('inRange', 1, 3),
+    rangeMin: mean('rangeMs', MINUTE, 1),
+  };
+}
+
+/** Several days' scores as averages, overall and by band. */
+export const summarize = (scores) => ({
+  routes: scores.reduce((sum, score) => sum + score.routes, 0),
+  ...averagesOf(scores.flatMap((score) => score.bands)),
+  bands: BANDS.map(({ stopsAhead }, i) => ({ stopsAhead, ...averagesOf(scores.map((score) => score.bands[i])) })),
+});

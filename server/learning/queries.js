@@ -1,0 +1,56 @@
+import { ownedBy } from '../db/owned.js';
+
+export const allOrgs = (db) => db.selectFrom('orgs').select(['id', 'timezone']).execute();
+
+/** A date's routes that were begun, each with the stamp of its round if it has one. */
+export const startedRoutes = (db, orgId, date) =>
+  ownedBy(db, 'plans', orgId)
+    .innerJoin('routes', 'routes.planId', 'plans.id')
+    .leftJoin('rounds', 'rounds.routeId', 'routes.id')
+    .selectAll('routes')
+    .select(['rounds.stamp', 'rounds.state'])
+    .where('plans.date', '=', date)
+    .where('routes.startedAt', 'is not', null)
+    .execute();
+
+export const plannedDates = (db, orgId, { from, before }) =>
+  ownedBy(db, 'plans', orgId).select('date').distinct().where('date', '>=', from).where('date', '<', before).execute();
+
+export const saveRounds = (db, rows) =>
+  db
+    .insertInto('rounds')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.column('routeId').doUpdateSet((eb) => ({
+        stamp: eb.ref('excluded.stamp'),
+        state: eb.ref('excluded.state'),
+        round: eb.ref('excluded.round'),
+      })),
+    )
+    .execute();
+
+const unlearned = (query) => query.where('state', 'in', ['new', 'changed']);
+
+export const anyUnlearnedRound = (db, orgId) =>
+  ownedBy(db, 'rounds', orgId).select('routeId').$call(unlearned).limit(1).executeTakeFirst();
+
+export const roundDates = (db, orgId) =>
+  ownedBy(db, 'rounds', orgId).select('date').distinct().orderBy('date').execute();
+
+export const roundsOn = (db, orgId, date) =>
+  ownedBy(db, 'rounds', orgId).select(['state', 'round']).where('date', '=', date).orderBy('routeId').execute();
+
+export const markLearned = (db, orgId) =>
+  db.updateTable('rounds').set({ state: 'learned' }).where('orgId', '=', orgId).$call(unlearned).execute();
+
+export const forgetRounds = (db, orgId, date) =>
+  db.deleteFrom('rounds').where('orgId', '=', orgId).where('date', '=', date).execute();
+
+export const findLearned = (db, orgId, columns) => ownedBy(db, 'etaModels', orgId).select(columns).executeTakeFirst();
+
+export const saveLearned = (db, orgId, learned) =>
+  db
+    .insertInto('etaModels')
+    .values({ orgId, ...learned })
+    .onConflict((conflict) => conflict.column('orgId').doUpdateSet(learned))
+    .execute();

@@ -1,0 +1,57 @@
+// Brings one org's model up to date. The database is read a day at a time between requests, and the arithmetic runs in a
+// worker thread. Only days that are over are learned from, so the model does not shift under a route that is being driven.
+import { setImmediate } from 'node:timers/promises';
+import { DAY, toIso } from '@route-manager/core/time';
+import { dateIn } from '../org-time.js';
+import { HISTORY_DAYS, NOTHING_LEARNED } from './learn.js';
+import * as queries from './queries.js';
+import { offsetMinAt, recordRounds } from './record.js';
+
+/** `days` is a list of each date's rounds as JSON bytes, which move to the worker without being copied. */
+async function learnInWorker({ before, days, offsetMin }, signal) {
+  const { Piscina } = await import('piscina');
+  const pool = new Piscina({ filename: new URL('./worker.js', import.meta.url).href, minThreads: 0, maxThreads: 1 });
+  try {
+    return await pool.run({ before, days, offsetMin }, { signal, transferList: days.map((bytes) => bytes.buffer) });
+  } finally {
+    await pool.destroy();
+  }
+}
+
+async function eachDate(dates, signal, work) {
+  const results = [];
+  for (const date of dates) {
+    results.push(await work(date));
+    await setImmediate(null, { signal });
+  }
+  return results;
+}
+
+async function readDay(db, orgId, date) {
+  const rows = await queries.roundsOn(db, orgId, date);
+  return new TextEncoder().encode(`[${rows.map(({ state, round }) => `[${state === 'new'},${round}]`)}]`);
+}
+
+export async function refit(services, org, signal) {
+  const { db } = services;
+  const now = services.now();
+  const from = dateIn(org.timezone, now - HISTORY_DAYS * DAY);
+  await recordRounds(services, org, { from, before: dateIn(org.timezone, now), signal });
+
+  const stored = (await queries.roundDates(db, org.id)).map(({ date }) => date);
+  const [faded, dates] = [stored.filter((date) => date < from), stored.filter((date) => date >= from)];
+  await eachDate(faded, signal, (date) => queries.forgetRounds(db, org.id, date));
+  if (!(await queries.anyUnlearnedRound(db, org.id))) return;
+
+  const days = await eachDate(dates, signal, (date) => readDay(db, org.id, date));
+  const before = (await queries.findLearned(db, org.id, ['model', 'misses', 'scores', 'through'])) ?? NOTHING_LEARNED;
+  // Clocks change in the small hours, so the offset some hours on is the one that the day will be driven in.
+  const offsetMin = offsetMinAt(org.timezone, now + DAY / 4);
+  const learned = await learnInWorker({ before, days, offsetMin }, signal);
+
+  await db.transaction().execute(async (trx) => {
+    await queries.saveLearned(trx, org.id, { ...learned, learnedAt: toIso(now) });
+    await queries.markLearned(trx, org.id);
+  });
+  services.bus.publish('org', { orgId: org.id });
+}

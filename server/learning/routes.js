@@ -1,0 +1,39 @@
+import { DAY } from '@route-manager/core/time';
+import { z } from 'zod';
+import { findOrg } from '../accounts/orgs.js';
+import { isoTime } from '../http/shapes.js';
+import { dateIn } from '../org-time.js';
+import { ACCURACY_DAYS, summarize } from './accuracy.js';
+import { findLearned } from './queries.js';
+
+const average = (meaning) => z.number().nullable().describe(`${meaning}. Null with no forecasts.`);
+const averages = z.object({
+  forecasts: z.number().describe('One for each stop still to come, at each departure'),
+  errorMin: average('The average miss, in minutes'),
+  formulaErrorMin: average('The same for the formula with nothing learned'),
+  coverage: average('The share of arrivals inside the 80% range'),
+  rangeMin: average("The range's average width, in minutes"),
+});
+const accuracyShape = averages.extend({
+  days: z.number(),
+  learnedAt: isoTime.nullable(),
+  routes: z.number(),
+  bands: z.array(averages.extend({ stopsAhead: z.string() })),
+});
+
+export default async function learningRoutes(app, { db, now }) {
+  app.get(
+    '/eta/accuracy',
+    {
+      config: { access: 'planner' },
+      schema: { tags: ['tracking'], summary: "How the org's recent ETAs turned out", response: { 200: accuracyShape } },
+    },
+    async ({ user }) => {
+      const { timezone } = await findOrg(db, user.orgId);
+      const { scores = {}, learnedAt = null } = (await findLearned(db, user.orgId, ['scores', 'learnedAt'])) ?? {};
+      const from = dateIn(timezone, now() - ACCURACY_DAYS * DAY);
+      const recent = Object.entries(scores).flatMap(([date, score]) => (date >= from ? [score] : []));
+      return { days: ACCURACY_DAYS, learnedAt, ...summarize(recent) };
+    },
+  );
+}

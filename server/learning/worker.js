@@ -1,0 +1,7 @@
+import { learn } from './learn.js';
+
+export default function learnFromDays({ before, days, offsetMin }) {
+  const rows = days.flatMap((bytes) => JSON.parse(new TextDecoder().decode(bytes)));
+  const rounds = rows.map(([isNew, round]) => ({ ...round, isNew }));
+  return learn(before, rounds, offsetMin);
+}
