@@ -1,0 +1,53 @@
+// The server's data, cached by path. Any write refreshes whatever is on screen, so no list can be left behind.
+import { QueryClient, useMutation, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { toast } from '../components/Toast.jsx';
+import { createOrgClock } from '../utils/org-clock.js';
+import { api } from './http.js';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // Offline, a call should fail and say so rather than wait unseen.
+    queries: { networkMode: 'always', refetchOnReconnect: true, retry: false },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+export const refreshAll = () => queryClient.invalidateQueries();
+
+export const getQuery = (path, query) => ({
+  queryKey: [path, query],
+  queryFn: ({ signal }) => api.get(path, query, signal),
+});
+export const useGet = (path, query, options) => useQuery({ ...getQuery(path, query), ...options });
+export const dataOfEach = (results) => results.map(({ data }) => data);
+
+/** A write made by one press. It stays pending until the screen is refreshed, and a refusal is shown with its reason. */
+export const useAction = (mutationFn, { done, onSuccess } = {}) =>
+  useMutation({
+    mutationFn,
+    onSuccess(...result) {
+      if (done) toast('success', done);
+      onSuccess?.(...result);
+    },
+    onError: (error) => toast('error', error.message),
+    onSettled: refreshAll,
+  });
+
+// Many parts of a screen read these, and each should not ask again.
+const SLOW_TO_CHANGE = { staleTime: 30_000 };
+
+export const useOrgQuery = () => useGet('/org', undefined, SLOW_TO_CHANGE);
+export const useMeQuery = () => useGet('/auth/me', undefined, { ...SLOW_TO_CHANGE, select: (reply) => reply.user });
+export const useUsers = () => useGet('/users', undefined, { ...SLOW_TO_CHANGE, select: (reply) => reply.users });
+export const useVehicles = () => useGet('/vehicles', undefined, { select: (reply) => reply.vehicles });
+
+// No screen shows until the org and the user have loaded.
+export const useOrg = () => useOrgQuery().data;
+export const useMe = () => useMeQuery().data;
+export const useIsAdmin = () => useMe().role === 'admin';
+
+export function useClock() {
+  const { timezone } = useOrg();
+  return useMemo(() => createOrgClock(timezone), [timezone]);
+}

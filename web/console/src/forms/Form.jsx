@@ -1,0 +1,35 @@
+import { Group, Stack } from '@mantine/core';
+import { Press } from '../components/Buttons.jsx';
+import { Dialog } from '../components/Dialog.jsx';
+import { Notice } from '../components/Notice.jsx';
+import { askToDiscard } from './unsaved.js';
+
+/** The fields of a `useRuleForm`, then any failure to save, then the buttons. */
+export const Form = ({ form, buttons, children }) => (
+  <Stack component="form" noValidate onSubmit={form.onSubmit} gap="sm">
+    {children}
+    {form.failure && <Notice tone="error">{form.failure}</Notice>}
+    {buttons}
+  </Stack>
+);
+
+export function FormDialog({ form, title, size, submitLabel = 'Save', onClose, children }) {
+  async function close() {
+    if (!form.isDirty() || (await askToDiscard())) onClose();
+  }
+  const buttons = (
+    <Group justify="end" gap="xs" mt="xs">
+      <Press onClick={close}>Cancel</Press>
+      <Press main type="submit" loading={form.submitting}>
+        {submitLabel}
+      </Press>
+    </Group>
+  );
+  return (
+    <Dialog title={title} size={size} onClose={close}>
+      <Form form={form} buttons={buttons}>
+        {children}
+      </Form>
+    </Dialog>
+  );
+}

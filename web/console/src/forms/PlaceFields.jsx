@@ -1,0 +1,127 @@
+// An address with suggestions, and its position: from a suggestion, a pin dropped on the map, or typed coordinates.
+import { Autocomplete, Group, NumberInput, Stack, Text } from '@mantine/core';
+import { useDebouncedValue } from '@mantine/hooks';
+import { colors } from '@route-manager/core/tokens';
+import { keepPreviousData } from '@tanstack/react-query';
+import { useMemo, useRef, useState } from 'react';
+import { useGet, useOrg } from '../api/queries.js';
+import { MapView } from '../map/MapView.jsx';
+import { typedNumber } from './useRuleForm.js';
+
+const LEVELS = { house: 'House', interpolated: 'Between known houses', street: 'Street only' };
+const HINTS = {
+  none: 'Choose a suggestion, or click the map to drop a pin.',
+  saved: 'Click the map to move the pin.',
+  house: 'The pin is on this house.',
+  interpolated: 'The pin is estimated from the houses on either side. Click the map to move it.',
+  street: 'The pin is only on the street. Add the number, and click the map where the door is.',
+  pin: 'The pin was placed by hand.',
+};
+const sixPlaces = (degrees) => Number(degrees.toFixed(6));
+
+/** The form's values for a place. `placedBy` is a key of HINTS. */
+export const placeValues = ({ address, lat, lng } = {}) => ({
+  address: address ?? '',
+  lat: lat ?? '',
+  lng: lng ?? '',
+  placedBy: lat == null ? 'none' : 'saved',
+});
+
+export const typedPosition = ({ lat, lng }) => ({ lat: typedNumber(lat), lng: typedNumber(lng) });
+
+export const requirePin = ({ lat, lng }) =>
+  lat === '' && lng === ''
+    ? { address: 'Choose a suggestion, or click the map to drop a pin.', lat: null, lng: null }
+    : {};
+
+function useSuggestions(typed) {
+  const [q] = useDebouncedValue(typed.trim(), 120);
+  const enabled = q.length >= 3;
+  const query = useGet('/addresses', { q }, { enabled, placeholderData: keepPreviousData });
+  const found = enabled ? (query.data?.suggestions ?? []) : [];
+  return {
+    byLabel: new Map(found.toReversed().map((one) => [one.label, one])),
+    labels: [...new Set(found.map((one) => one.label))],
+    error: query.error,
+  };
+}
+
+export function PlaceFields({ form, label = 'Address', mapHeight = 260, disabled }) {
+  const { depot } = useOrg();
+  const { address, placedBy } = form.values;
+  const { lat, lng } = typedPosition(form.values);
+  const [typed, setTyped] = useState('');
+  const suggestions = useSuggestions(typed);
+  const placedAddress = useRef(address);
+  const [framing, setFraming] = useState(0);
+
+  const isPlaced = lat !== '' && lng !== '' && Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
+  const points = useMemo(
+    () => (isPlaced ? [{ lat, lng, kind: 'pin', color: colors.brand }] : []),
+    [isPlaced, lat, lng],
+  );
+
+  function type(text) {
+    setTyped(text);
+    form.setFieldValue('address', text);
+    // Another address must not keep this one's position, though a flat or a floor may follow a comma.
+    const isSameHouse = `${text},`.startsWith(`${placedAddress.current},`);
+    if (!isSameHouse && placedBy !== 'pin' && placedBy !== 'street') form.setValues(placeValues({ address: text }));
+  }
+
+  function choose(chosen) {
+    const { level, ...position } = suggestions.byLabel.get(chosen);
+    placedAddress.current = chosen;
+    form.setValues({ address: chosen, lat: sixPlaces(position.lat), lng: sixPlaces(position.lng), placedBy: level });
+    setFraming(framing + 1);
+  }
+
+  function coordinate(name, title) {
+    const { onChange, ...props } = form.field(name, title);
+    const change = (value, { source } = {}) => {
+      onChange(value);
+      if (source !== 'prop') form.setFieldValue('placedBy', 'pin');
+    };
+    return (
+      <NumberInput {...props} size="xs" disabled={disabled} onChange={change} onBlur={() => setFraming(framing + 1)} />
+    );
+  }
+
+  return (
+    <Stack gap="xs">
+      <Autocomplete
+        {...form.field('address', label)}
+        autoComplete="off"
+        disabled={disabled}
+        description={suggestions.error ? `No suggestions. ${suggestions.error.message}` : HINTS[placedBy]}
+        data={suggestions.labels}
+        filter={({ options }) => options}
+        onChange={type}
+        onOptionSubmit={choose}
+        renderOption={({ option }) => (
+          <Group justify="space-between" wrap="nowrap" w="100%">
+            {option.value}
+            <Text span size="xs" c="dimmed" flex="none">
+              {LEVELS[suggestions.byLabel.get(option.value)?.level]}
+            </Text>
+          </Group>
+        )}
+      />
+      <MapView
+        label="Map for the pin"
+        height={mapHeight}
+        points={points}
+        frame={{ key: framing, around: isPlaced ? points : [depot].filter(Boolean) }}
+        onPick={
+          disabled
+            ? undefined
+            : (at) => form.setValues({ lat: sixPlaces(at.lat), lng: sixPlaces(at.lng), placedBy: 'pin' })
+        }
+      />
+      <Group grow gap="xs" align="start">
+        {coordinate('lat', 'Latitude')}
+        {coordinate('lng', 'Longitude')}
+      </Group>
+    </Stack>
+  );
+}

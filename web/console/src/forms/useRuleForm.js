@@ -1,0 +1,87 @@
+// A form checked by the same zod rule as the server's route, with each problem shown at its field, whichever found it.
+import { useForm } from '@mantine/form';
+import { useState } from 'react';
+import { refreshAll } from '../api/queries.js';
+import { capitalize } from '../utils/format.js';
+import { useUnsaved } from './unsaved.js';
+
+/**
+ * - `toBody(values)` turns what was typed into what `rule` checks, and `save(body, values)` sends it.
+ * - `check(values)` gives `{ field: message }` for problems that the rule can't see.
+ * - `fieldOf` names the form's field for a path in the body, or for a refusal's code.
+ * - `guarded: false` lets the form be left with no question.
+ */
+export function useRuleForm(options) {
+  const {
+    initialValues,
+    rule,
+    toBody = (values) => values,
+    check,
+    fieldOf = {},
+    save,
+    onSaved,
+    guarded = true,
+  } = options;
+  const [failure, setFailure] = useState(null);
+  const form = useForm({ initialValues, validate });
+  useUnsaved(guarded && form.isDirty());
+
+  // Reversed, so that a field shows its first problem.
+  const atFields = (problems) =>
+    Object.fromEntries(
+      problems.toReversed().map(({ field, message }) => [fieldOf[field] ?? field.replace(/\.\d+$/, ''), message]),
+    );
+
+  function validate(values) {
+    const issues = rule.safeParse(toBody(values)).error?.issues ?? [];
+    const problems = issues.map(({ path, message }) => ({ field: path.join('.'), message }));
+    return { ...atFields(problems), ...check?.(values) };
+  }
+
+  function show(errors) {
+    form.setErrors(errors);
+    const fields = Object.keys(errors).map(form.getInputNode).filter(Boolean);
+    fields.sort((a, b) => (a.compareDocumentPosition(b) & Node.DOCUMENT_POSITION_FOLLOWING ? -1 : 1))[0]?.focus();
+    return fields.length > 0;
+  }
+
+  function showRefusal({ code, details, message }) {
+    const problems = details?.[0]?.field ? details : [{ field: code, message }];
+    if (!show(atFields(problems))) setFailure(message);
+  }
+
+  async function send(values) {
+    setFailure(null);
+    try {
+      const reply = await save(rule.parse(toBody(values)), values);
+      await refreshAll();
+      form.resetDirty(values);
+      onSaved?.(reply);
+    } catch (error) {
+      showRefusal(error);
+    }
+  }
+
+  const submit = form.onSubmit(send, show);
+  return {
+    ...form,
+    failure,
+
+    onSubmit(event) {
+      // React would pass it on to the form of a dialog below this one.
+      event.stopPropagation();
+      if (form.submitting) event.preventDefault();
+      else submit(event);
+    },
+
+    /** An input's props. A rule's message reads on from the label; a refusal's is a whole sentence. */
+    field(name, label, inputOptions) {
+      const props = form.getInputProps(name, inputOptions);
+      const isSentence = !props.error || props.error === capitalize(props.error);
+      return { ...props, label, error: isSentence ? props.error : `${label} ${props.error}.` };
+    },
+  };
+}
+
+/** A number field holds text while it is empty or ends in a point or a zero. */
+export const typedNumber = (value) => (value === '' ? '' : Number(value));

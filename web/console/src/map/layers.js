@@ -1,0 +1,100 @@
+// What the console draws over the streets. A point is `{ lat, lng, kind, color, label, id, hollow, faded }`, where
+// `kind` is a key of RADIUS; a line is `{ coordinates, color, dashed, faded }`.
+import { colors } from '@route-manager/core/tokens';
+import { MAP_FONT } from '../../../map/index.js';
+
+const RADIUS = { dot: 4, loose: 5, depot: 7, pin: 9, stop: 11, van: 9 };
+const STACKING = Object.keys(RADIUS);
+
+const get = (name) => ['get', name];
+const when = (name, yes, no) => ['case', ['to-boolean', get(name)], yes, no];
+const isKind = (...kinds) => ['in', get('kind'), ['literal', kinds]];
+const collection = (features) => ({ type: 'FeatureCollection', features });
+
+const line = (id, filter, paint) => ({
+  id,
+  type: 'line',
+  source: 'route-lines',
+  filter,
+  layout: { 'line-join': 'round', 'line-cap': 'round', 'line-sort-key': when('faded', 0, 1) },
+  paint: { 'line-color': get('color'), 'line-opacity': when('faded', 0.2, 0.85), 'line-width': 3, ...paint },
+});
+
+export const POINTS_LAYER = 'route-points';
+
+const LAYERS = [
+  line('route-solid', when('dashed', false, true)),
+  line('route-dashed', when('dashed', true, false), { 'line-dasharray': [0.5, 2], 'line-width': 2 }),
+  {
+    id: 'route-halos',
+    type: 'circle',
+    source: 'route-points',
+    filter: isKind('van', 'pin'),
+    paint: { 'circle-radius': 19, 'circle-color': get('color'), 'circle-opacity': 0.22 },
+  },
+  {
+    id: POINTS_LAYER,
+    type: 'circle',
+    source: 'route-points',
+    layout: { 'circle-sort-key': get('stacking') },
+    paint: {
+      'circle-radius': get('radius'),
+      'circle-color': when('hollow', colors.surface, get('color')),
+      'circle-opacity': when('faded', 0.35, 1),
+      'circle-stroke-color': when('hollow', get('color'), colors.surface),
+      'circle-stroke-opacity': when('faded', 0.35, 1),
+      'circle-stroke-width': ['case', isKind('dot'), 1, 2],
+    },
+  },
+  {
+    id: 'route-numbers',
+    type: 'symbol',
+    source: 'route-points',
+    filter: isKind('stop'),
+    layout: { 'text-field': get('label'), 'text-font': MAP_FONT, 'text-size': 12, 'text-padding': 1 },
+    paint: { 'text-color': when('hollow', get('color'), colors.onBrand) },
+  },
+  {
+    id: 'route-names',
+    type: 'symbol',
+    source: 'route-points',
+    filter: isKind('van', 'depot'),
+    layout: {
+      'text-field': get('label'),
+      'text-font': MAP_FONT,
+      'text-size': 13,
+      'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+      'text-radial-offset': 1.1,
+    },
+    paint: { 'text-color': colors.text, 'text-halo-color': colors.surface, 'text-halo-width': 2 },
+  },
+];
+
+export function addLayers(map) {
+  for (const source of ['route-lines', 'route-points'])
+    map.addSource(source, { type: 'geojson', data: collection([]) });
+  LAYERS.forEach((layer) => map.addLayer(layer));
+}
+
+const pointFeature = ({ lat, lng, ...point }) => ({
+  type: 'Feature',
+  geometry: { type: 'Point', coordinates: [lng, lat] },
+  properties: { ...point, radius: RADIUS[point.kind], stacking: STACKING.indexOf(point.kind) },
+});
+
+const lineFeature = ({ coordinates, ...properties }) => ({
+  type: 'Feature',
+  geometry: { type: 'LineString', coordinates },
+  properties,
+});
+
+export const drawPoints = (map, points) => map.getSource('route-points').setData(collection(points.map(pointFeature)));
+export const drawLines = (map, lines) => map.getSource('route-lines').setData(collection(lines.map(lineFeature)));
+
+/** Shows all of `points`. */
+export function frameAround(map, points) {
+  if (points.length === 0) return;
+  const [lngs, lats] = [points.map((point) => point.lng), points.map((point) => point.lat)];
+  const bounds = [Math.min(...lngs), Math.min(...lats), Math.max(...lngs), Math.max(...lats)];
+  map.fitBounds(bounds, { padding: 48, maxZoom: 16, animate: false });
+}

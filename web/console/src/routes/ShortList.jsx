@@ -1,0 +1,27 @@
+import { Title } from '@mantine/core';
+import { useState } from 'react';
+import { Press } from '../components/Buttons.jsx';
+import { formatNumber } from '../utils/format.js';
+import { RouteCard } from './RouteParts.jsx';
+
+const FIRST_SHOWN = 4;
+const MORE = 100;
+
+/** A counted list above the routes, which starts short so that they stay in view. `children` draws one item. */
+export function ShortList({ title, items, tone = 'warning', children }) {
+  const [shown, setShown] = useState(FIRST_SHOWN);
+  if (items.length === 0) return null;
+  return (
+    <RouteCard name={title}>
+      <Title order={2} fz="md" px="sm" py={10} bg={`var(--${tone}-ground)`} c={tone}>
+        {title} ({formatNumber(items.length)})
+      </Title>
+      <ol>{items.slice(0, shown).map(children)}</ol>
+      {items.length > shown && (
+        <Press variant="subtle" fullWidth radius={0} onClick={() => setShown(shown + MORE)}>
+          Show {Math.min(MORE, items.length - shown)} more
+        </Press>
+      )}
+    </RouteCard>
+  );
+}

@@ -1,0 +1,203 @@
+.split {
+  display: grid;
+  flex: 1;
+  grid-template: minmax(0, 1fr) / minmax(480px, 5fr) 6fr;
+  gap: 12px;
+  min-height: 320px;
+
+  @media (width < 860px) {
+    flex: none;
+    grid-template: auto 360px / minmax(0, 1fr);
+  }
+}
+
+.list {
+  position: relative;
+  display: flex;
+  flex-direction: column;
+  gap: 10px;
+  margin: -4px 0 -20px -10px;
+  padding: 4px 10px 20px;
+  overflow-y: auto;
+}
+
+.route {
+  flex: none;
+  overflow: hidden;
+
+  ol {
+    margin: 0;
+    padding: 0;
+    list-style: none;
+  }
+}
+
+.header {
+  padding: 8px 12px;
+}
+
+.headline {
+  display: flex;
+  gap: 6px;
+  align-items: center;
+
+  h2 {
+    flex: 1;
+    min-width: 80px;
+    margin: 0;
+    font-size: var(--mantine-font-size-md);
+  }
+
+  h2 button {
+    display: flex;
+    gap: 10px;
+    align-items: center;
+    width: 100%;
+    height: 32px;
+    padding: 0;
+    border: 0;
+    color: inherit;
+    background: none;
+    cursor: pointer;
+  }
+}
+
+.swatch,
+.number {
+  display: grid;
+  flex: none;
+  place-items: center;
+  min-width: 26px;
+  height: 26px;
+  border-radius: var(--radius-round);
+  font-size: 12px;
+  font-weight: 700;
+}
+
+.swatch {
+  color: var(--on-brand);
+  background: var(--route);
+}
+
+.number {
+  border: 1.5px solid currentColor;
+  color: var(--route);
+}
+
+.summary {
+  padding-left: 36px;
+  color: var(--muted);
+  font-size: var(--mantine-font-size-xs);
+}
+
+.row {
+  display: flex;
+  gap: 10px;
+  align-items: center;
+  width: 100%;
+  min-height: 48px;
+  padding: 4px 12px;
+  border: 0;
+  border-top: 1px solid var(--hairline);
+  color: inherit;
+  background: var(--surface);
+  line-height: 1.35;
+  text-align: start;
+  outline-offset: -2px;
+
+  &:is(button, [role='button'], [data-movable]):hover {
+    background: var(--tint);
+    cursor: pointer;
+  }
+
+  &[data-movable]:hover {
+    cursor: grab;
+  }
+}
+
+.who,
+.when {
+  display: flex;
+  flex-direction: column;
+
+  strong {
+    font-weight: 600;
+  }
+
+  span {
+    color: var(--muted);
+    font-size: var(--mantine-font-size-xs);
+  }
+}
+
+.who {
+  flex: 1;
+  min-width: 110px;
+}
+
+.when {
+  flex: none;
+  min-width: 84px;
+  text-align: end;
+}
+
+.tags {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 3px;
+  justify-content: end;
+  max-width: 45%;
+}
+
+.depot {
+  padding-left: 48px;
+  color: var(--muted);
+  font-size: var(--mantine-font-size-xs);
+}
+
+.row[data-lifted] {
+  opacity: 0.35;
+}
+
+.carried {
+  border: 2px solid var(--accent);
+  border-radius: var(--radius-small);
+  box-shadow: var(--raised);
+  opacity: 0.85;
+  translate: 40px 0;
+  cursor: grabbing;
+}
+
+.route [data-drop='before'] {
+  box-shadow: inset 0 4px var(--brand);
+}
+
+.route [data-drop='after'] {
+  box-shadow: inset 0 -4px var(--brand);
+}
+
+.route [data-drop='into'] {
+  background: var(--tint);
+  box-shadow: inset 4px 0 var(--brand);
+}
+
+.handle {
+  display: grid;
+  flex: none;
+  place-items: center;
+  width: 28px;
+  height: 36px;
+  margin-right: -6px;
+  padding: 0;
+  border: 0;
+  border-radius: 8px;
+  color: var(--muted);
+  background: none;
+  cursor: inherit;
+  touch-action: none;
+}
+
+/* Lines a stop that can't be dragged up with those that have a handle. */
+.fixed {
+  padding-right: 44px;
+}

@@ -1,0 +1,93 @@
+import { Group } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { add, busOutline, createOutline, personAddOutline, personOutline, trashOutline } from 'ionicons/icons';
+import { useState } from 'react';
+import { api } from '../../api/http.js';
+import { useAction, useIsAdmin, useOrg, useUsers, useVehicles } from '../../api/queries.js';
+import { IconPress, Press } from '../../components/Buttons.jsx';
+import { Clipped, DataTable } from '../../components/DataTable.jsx';
+import { ask } from '../../components/Questions.jsx';
+import { Heading, Screen } from '../../components/Screen.jsx';
+import { Empty, Loaded } from '../../components/States.jsx';
+import { UserDialog } from '../settings/UserDialogs.jsx';
+import { UserTable } from '../settings/UserTable.jsx';
+import { vehicleColumns } from './vehicle-columns.jsx';
+import { VehicleDialog } from './VehicleDialog.jsx';
+
+export function Fleet() {
+  const isAdmin = useIsAdmin();
+  const vehicles = useVehicles();
+  const users = useUsers();
+  const [editing, setEditing] = useState(null);
+  const [isAddingDriver, addingDriver] = useDisclosure();
+
+  const actions = (
+    <>
+      {isAdmin && (
+        <Press icon={personAddOutline} onClick={addingDriver.open}>
+          Add driver
+        </Press>
+      )}
+      <Press main icon={add} onClick={() => setEditing({})}>
+        Add vehicle
+      </Press>
+    </>
+  );
+  return (
+    <Screen title="Fleet" actions={actions}>
+      <Heading title="Vehicles" />
+      <Loaded query={vehicles} what="the vehicles">
+        {(rows) => <Vehicles vehicles={rows} users={users.data} onEdit={setEditing} />}
+      </Loaded>
+      <Heading title="Drivers" />
+      <Loaded query={users} what="the drivers">
+        {(rows) => <Drivers drivers={rows.filter((user) => user.role === 'driver')} vehicles={vehicles.data} />}
+      </Loaded>
+      {editing && (
+        <VehicleDialog
+          title={editing.id ? 'Edit vehicle' : 'Add vehicle'}
+          vehicle={editing}
+          save={(body) => (editing.id ? api.patch(`/vehicles/${editing.id}`, body) : api.post('/vehicles', body))}
+          onClose={() => setEditing(null)}
+        />
+      )}
+      {isAddingDriver && <UserDialog title="Add driver" user={{ role: 'driver' }} onClose={addingDriver.close} />}
+    </Screen>
+  );
+}
+
+function Vehicles({ vehicles, users = [], onEdit }) {
+  const { depot } = useOrg();
+  const retire = useAction((vehicle) => api.delete(`/vehicles/${vehicle.id}`), { done: 'Vehicle removed.' });
+  if (vehicles.length === 0)
+    return <Empty py="md" icon={busOutline} title="No vehicles yet" text="Add a vehicle to plan routes for." />;
+
+  async function askToRetire(vehicle) {
+    const text = 'It gets no new routes. Routes that were dispatched are kept.';
+    if (await ask({ title: `Remove ${vehicle.name}?`, text, yes: 'Remove', no: 'Keep', danger: true }))
+      retire.mutate(vehicle);
+  }
+  const driver = ({ driverId }) => (
+    <Clipped muted={!driverId}>{driverId ? users.find((user) => user.id === driverId)?.displayName : 'None'}</Clipped>
+  );
+  const buttons = (vehicle) => (
+    <Group gap={0} justify="end" wrap="nowrap">
+      <IconPress icon={createOutline} label={`Edit ${vehicle.name}`} onClick={() => onEdit(vehicle)} />
+      <IconPress icon={trashOutline} label={`Remove ${vehicle.name}`} onClick={() => askToRetire(vehicle)} />
+    </Group>
+  );
+  const columns = [
+    ...vehicleColumns(depot),
+    { title: 'Usual driver', cell: driver },
+    { title: 'Actions', unlabelled: true, width: 88, cell: buttons },
+  ];
+  return <DataTable label="Vehicles" columns={columns} rows={vehicles} />;
+}
+
+function Drivers({ drivers, vehicles = [] }) {
+  const next = useIsAdmin() ? 'Add a driver, who can then sign in on the phone app.' : 'Ask an admin to add one.';
+  if (drivers.length === 0) return <Empty py="md" icon={personOutline} title="No drivers yet" text={next} />;
+  const usual = (driver) => vehicles.filter((vehicle) => vehicle.driverId === driver.id).map((vehicle) => vehicle.name);
+  const detail = { title: 'Usual vehicle', cell: (driver) => <Clipped>{usual(driver).join(', ')}</Clipped> };
+  return <UserTable label="Drivers" users={drivers} detail={detail} />;
+}

@@ -1,0 +1,22 @@
+import { Clipped } from '../../components/DataTable.jsx';
+import { formatNumber } from '../../utils/format.js';
+
+export const endsNextDay = ({ shiftStart, shiftEnd }) => shiftEnd !== '' && shiftEnd <= shiftStart;
+export const isAtDepot = (vehicle, depot) => vehicle.depotLat === depot?.lat && vehicle.depotLng === depot?.lng;
+
+const depotName = (vehicle, depot) =>
+  isAtDepot(vehicle, depot)
+    ? (depot.address ?? 'Main depot')
+    : `${vehicle.depotLat.toFixed(4)}, ${vehicle.depotLng.toFixed(4)}`;
+
+/** The columns that every table of vehicles has. `depot` is the org's. */
+export const vehicleColumns = (depot) => [
+  { title: 'Vehicle', cell: (vehicle) => <Clipped>{vehicle.name}</Clipped> },
+  { title: 'Depot', cell: (vehicle) => <Clipped>{depotName(vehicle, depot)}</Clipped> },
+  {
+    title: 'Shift',
+    width: 200,
+    cell: (vehicle) => `${vehicle.shiftStart}–${vehicle.shiftEnd}${endsNextDay(vehicle) ? ' next day' : ''}`,
+  },
+  { title: 'Capacity', width: 110, cell: (vehicle) => formatNumber(vehicle.capacity) },
+];

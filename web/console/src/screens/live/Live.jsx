@@ -1,0 +1,121 @@
+import { useDisclosure } from '@mantine/hooks';
+import { flash, radioOutline, statsChartOutline } from 'ionicons/icons';
+import { useState } from 'react';
+import { Link } from 'wouter';
+import { useClock, useGet } from '../../api/queries.js';
+import { Press } from '../../components/Buttons.jsx';
+import { DateChooser } from '../../components/DateChooser.jsx';
+import { Figures } from '../../components/Facts.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { Empty, Loaded } from '../../components/States.jsx';
+import { routeColor } from '../../routes/route-points.js';
+import { ListAndMap } from '../../routes/RouteParts.jsx';
+import { useOpenRoutes } from '../../routes/useOpenRoutes.js';
+import { useChosenDate, useLinkTo } from '../../utils/chosen-date.js';
+import { formatNumber } from '../../utils/format.js';
+import { OrderDialog } from '../orders/OrderDialog.jsx';
+import { InsertDialog } from '../plan/InsertDialog.jsx';
+import { NoMailNotice } from '../settings/NoMailNotice.jsx';
+import { StopPanel } from '../stop/StopPanel.jsx';
+import { AccuracyPanel } from './AccuracyPanel.jsx';
+import { Attention } from './Attention.jsx';
+import { LiveMap } from './LiveMap.jsx';
+import { LiveRoute } from './LiveRoute.jsx';
+import { lateCount } from './route-state.js';
+
+const POLL_MS = 4000;
+const URGENT = { urgent: true };
+
+export function Live() {
+  const [date] = useChosenDate();
+  const linkTo = useLinkTo();
+  const query = useGet('/live', { date }, { refetchInterval: POLL_MS });
+  const [showsAccuracy, accuracy] = useDisclosure();
+  const [isAdding, adding] = useDisclosure();
+  const [inserting, setInserting] = useState(null);
+
+  const actions = (
+    <>
+      <Press icon={statsChartOutline} onClick={accuracy.open}>
+        ETA accuracy
+      </Press>
+      <Press main icon={flash} disabled={!query.data?.routes.length} onClick={adding.open}>
+        Urgent order
+      </Press>
+    </>
+  );
+  return (
+    <Screen title="Live" beside={<DateChooser />} actions={actions}>
+      <Loaded query={query} what="the routes">
+        {({ routes }) =>
+          routes.length > 0 ? (
+            <Board key={date} date={date} routes={routes} now={query.dataUpdatedAt} />
+          ) : (
+            <Empty
+              icon={radioOutline}
+              title="Nothing is dispatched for this date"
+              text="Routes show here once you dispatch them."
+            >
+              <Press component={Link} href={linkTo('/plan')}>
+                Open Plan
+              </Press>
+            </Empty>
+          )
+        }
+      </Loaded>
+      {showsAccuracy && <AccuracyPanel onClose={accuracy.close} />}
+      {isAdding && (
+        <OrderDialog
+          title="Urgent order"
+          order={URGENT}
+          submitLabel="Find a route"
+          onSaved={setInserting}
+          onClose={adding.close}
+        />
+      )}
+      {inserting && <InsertDialog order={inserting} onClose={() => setInserting(null)} />}
+    </Screen>
+  );
+}
+
+function figuresOf(routes) {
+  const stops = routes.flatMap((route) => route.stops);
+  const having = (...statuses) => stops.filter((stop) => statuses.includes(stop.status)).length;
+  const counted = (label, count, tone) => [label, formatNumber(count), count > 0 ? tone : undefined];
+  return [
+    ['Vans out', `${routes.filter((route) => route.startedAt && !route.finishedAt).length} of ${routes.length}`],
+    counted('Stops left', having('Pending', 'CheckedIn')),
+    counted('Completed', having('Completed')),
+    counted('Rescheduled', having('Rescheduled'), 'warning'),
+    counted('Running late', lateCount(stops), 'error'),
+  ];
+}
+
+function Board({ date, routes, now }) {
+  const clock = useClock();
+  const [openIds, setOpen] = useOpenRoutes(routes);
+  const [stopId, setStopId] = useState(null);
+  return (
+    <>
+      <Figures label="Progress" figures={figuresOf(routes)} />
+      <NoMailNotice />
+      <ListAndMap label="Routes" map={<LiveMap date={date} routes={routes} openIds={openIds} onSelect={setStopId} />}>
+        <Attention routes={routes} onSelect={setStopId} />
+        {routes.map((route, index) => (
+          <LiveRoute
+            key={route.id}
+            route={route}
+            color={routeColor(index)}
+            date={date}
+            clock={clock}
+            now={now}
+            isOpen={openIds.has(route.id)}
+            setOpen={setOpen}
+            onSelect={setStopId}
+          />
+        ))}
+      </ListAndMap>
+      {stopId && <StopPanel stopId={stopId} onSelect={setStopId} />}
+    </>
+  );
+}

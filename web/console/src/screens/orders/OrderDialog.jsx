@@ -1,0 +1,98 @@
+import { Checkbox, Group, NumberInput, SimpleGrid, Stack, Text, Textarea, TextInput } from '@mantine/core';
+import { orderInput } from '@route-manager/core/schemas/order';
+import { useRef } from 'react';
+import { api } from '../../api/http.js';
+import { useClock } from '../../api/queries.js';
+import { FormDialog } from '../../forms/Form.jsx';
+import { PlaceFields } from '../../forms/PlaceFields.jsx';
+import { useRuleForm } from '../../forms/useRuleForm.js';
+import { useChosenDate } from '../../utils/chosen-date.js';
+import { addDays, daysBetween, isDate } from '../../utils/org-clock.js';
+import { onNextDay, orderBody, orderChanges, orderValues, skippedTimes } from './order-values.js';
+
+function saveOrder(order, body, { placedBy }) {
+  const pin = placedBy === 'pin' && body.lat != null && { pinned: true };
+  if (!order.id) return api.post('/orders', { ...body, ...pin });
+  return api.patch(`/orders/${order.id}`, { ...orderChanges(order, body), ...pin });
+}
+
+/** Edits `order` when it has an id, and otherwise makes one that starts from it. `save` can keep it somewhere else. */
+export function OrderDialog({ title, order = {}, submitLabel, save, onSaved, onClose }) {
+  const clock = useClock();
+  const [date] = useChosenDate();
+  const form = useRuleForm({
+    initialValues: orderValues(clock, date, order.needsNewDate ? onNextDay(clock, order) : order),
+    rule: orderInput,
+    toBody: (values) => orderBody(clock, values, order),
+    check: (values) => skippedTimes(clock, values),
+    fieldOf: { wrong_date: 'windowStart' },
+    save: save ?? ((body, values) => saveOrder(order, body, values)),
+    onSaved(saved) {
+      onClose();
+      onSaved?.(saved);
+    },
+  });
+
+  return (
+    <FormDialog form={form} title={title} size={980} submitLabel={submitLabel} onClose={onClose}>
+      <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="lg">
+        <Stack gap="sm">
+          <TextInput {...form.field('customerName', 'Customer name')} data-autofocus autoComplete="off" />
+          <PlaceFields form={form} mapHeight={230} />
+        </Stack>
+        <Stack gap="sm">
+          <Pair>
+            <TextInput
+              {...form.field('customerEmail', 'Customer email')}
+              type="email"
+              placeholder="Optional"
+              autoComplete="off"
+            />
+            <TextInput {...form.field('reference', 'Reference')} placeholder="Optional" autoComplete="off" />
+          </Pair>
+          <WindowFields form={form} zone={clock.zone} />
+          <Pair>
+            <NumberInput {...form.field('serviceMin', 'Service minutes')} />
+            <NumberInput {...form.field('load', 'Load')} />
+          </Pair>
+          <Pair>
+            <Textarea {...form.field('barcodes', 'Barcodes')} rows={4} placeholder="One on each line" />
+            <Textarea {...form.field('notes', 'Notes')} rows={4} placeholder="For the driver only" />
+          </Pair>
+          <Checkbox
+            {...form.field('urgent', 'Urgent', { type: 'checkbox' })}
+            description="Placed before other orders."
+          />
+        </Stack>
+      </SimpleGrid>
+    </FormDialog>
+  );
+}
+
+const Pair = (props) => <Group grow gap="sm" align="start" {...props} />;
+
+function WindowFields({ form, zone }) {
+  const startDate = useRef(form.values.windowStart.slice(0, 10));
+
+  // Moving the start to another day takes the end with it.
+  function changeStart({ target: { value } }) {
+    form.setFieldValue('windowStart', value);
+    const [from, to] = [startDate.current, value.slice(0, 10)];
+    const [endDate, endTime] = form.values.windowEnd.split('T');
+    if (!isDate(to)) return;
+    startDate.current = to;
+    if (isDate(endDate)) form.setFieldValue('windowEnd', `${addDays(endDate, daysBetween(from, to))}T${endTime}`);
+  }
+
+  return (
+    <div>
+      <Pair>
+        <TextInput {...form.field('windowStart', 'Window start')} type="datetime-local" onChange={changeStart} />
+        <TextInput {...form.field('windowEnd', 'Window end')} type="datetime-local" />
+      </Pair>
+      <Text size="xs" c="dimmed" mt={4}>
+        Times are in {zone}.
+      </Text>
+    </div>
+  );
+}

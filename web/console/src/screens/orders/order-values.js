@@ -1,0 +1,63 @@
+// Between an order as the server has it and as its form shows it.
+import { ORDER_DEFAULTS } from '@route-manager/core/schemas/order';
+import { placeValues } from '../../forms/PlaceFields.jsx';
+import { typedNumber } from '../../forms/useRuleForm.js';
+import { daysBetween } from '../../utils/org-clock.js';
+
+const WINDOW = ['windowStart', 'windowEnd'];
+
+/** The same hours on the next day that is still to come, as a first guess at a new date. */
+export function onNextDay(clock, order) {
+  const days = Math.max(0, daysBetween(clock.dateOf(order.windowStart), clock.today())) + 1;
+  return { ...order, ...Object.fromEntries(WINDOW.map((end) => [end, clock.daysLater(order[end], days)])) };
+}
+
+export function orderValues(clock, date, order) {
+  const whole = { ...ORDER_DEFAULTS, ...order };
+  return {
+    ...placeValues(whole),
+    customerName: whole.customerName ?? '',
+    customerEmail: whole.customerEmail ?? '',
+    reference: whole.reference ?? '',
+    windowStart: whole.windowStart ? clock.toInput(whole.windowStart) : `${date}T00:00`,
+    windowEnd: whole.windowEnd ? clock.toInput(whole.windowEnd) : `${date}T23:59`,
+    serviceMin: whole.serviceMin,
+    load: whole.load,
+    barcodes: whole.barcodes.join('\n'),
+    urgent: whole.urgent,
+    notes: whole.notes ?? '',
+  };
+}
+
+export function orderBody(clock, values, order) {
+  // A time that wasn't touched keeps its seconds, and its side of a clock change.
+  const instant = (end) =>
+    order[end] && clock.toInput(order[end]) === values[end] ? order[end] : clock.fromInput(values[end]);
+  const degrees = (value) => (value === '' ? null : Number(value));
+  return {
+    ...values,
+    lat: degrees(values.lat),
+    lng: degrees(values.lng),
+    windowStart: instant('windowStart'),
+    windowEnd: instant('windowEnd'),
+    serviceMin: typedNumber(values.serviceMin),
+    load: typedNumber(values.load),
+    barcodes: values.barcodes.split('\n').filter((line) => line.trim()),
+  };
+}
+
+export const skippedTimes = (clock, values) =>
+  Object.fromEntries(
+    WINDOW.filter((end) => values[end] && !clock.fromInput(values[end])).map((end) => [
+      end,
+      `is a time that doesn't exist in ${clock.zone}`,
+    ]),
+  );
+
+/** Only what the planner changed, so that a colleague's edit of another field stands. */
+export function orderChanges(order, body) {
+  const changed = (field) => JSON.stringify(body[field]) !== JSON.stringify(order[field]);
+  const moved = ['address', 'lat', 'lng'].some(changed);
+  const sentTogether = [...(moved ? ['address', 'lat', 'lng'] : []), ...(WINDOW.some(changed) ? WINDOW : [])];
+  return Object.fromEntries(Object.entries(body).filter(([field]) => changed(field) || sentTogether.includes(field)));
+}

@@ -1,0 +1,103 @@
+// Dragging stops with the pointer or the keyboard. Rows stay still, and a line shows where the stop will land.
+import {
+  closestCorners,
+  DndContext,
+  DragOverlay,
+  KeyboardSensor,
+  PointerSensor,
+  pointerWithin,
+  useDndContext,
+  useDraggable,
+  useDroppable,
+  useSensor,
+  useSensors,
+} from '@dnd-kit/core';
+import { sortableKeyboardCoordinates } from '@dnd-kit/sortable';
+import { reorderTwo } from 'ionicons/icons';
+import { Icon } from '../../components/Icon.jsx';
+import classes from '../../routes/routes.module.css';
+import { landsAfter } from './moves.js';
+
+const POINTER = { activationConstraint: { distance: 5 } };
+const KEYBOARD = { coordinateGetter: sortableKeyboardCoordinates, scrollBehavior: 'auto' };
+
+const nameOf = (item) => item.data.current.name;
+const ACCESSIBILITY = {
+  screenReaderInstructions: {
+    draggable:
+      'Press Space to lift this stop, the up and down arrows to move it, and Space to drop it. Escape cancels.',
+  },
+  announcements: {
+    onDragStart: ({ active }) => `Lifted ${nameOf(active)}.`,
+    onDragOver: ({ over }) => over && `Over ${over.data.current.where}.`,
+    onDragEnd: ({ active, over }) =>
+      `${nameOf(active)} was ${over ? `dropped at ${over.data.current.where}` : 'not moved'}.`,
+    onDragCancel: ({ active }) => `${nameOf(active)} was not moved.`,
+  },
+};
+
+const placeUnder = (drag) => (drag.pointerCoordinates ? pointerWithin(drag) : closestCorners(drag));
+
+function Carried() {
+  const { active } = useDndContext();
+  const { color, content } = active?.data.current ?? {};
+  return (
+    <DragOverlay dropAnimation={null}>
+      {active && (
+        <div className={`${classes.row} ${classes.carried}`} style={{ '--route': color }} aria-hidden>
+          {content}
+        </div>
+      )}
+    </DragOverlay>
+  );
+}
+
+/** `onDrop(stopId, from, to)` gets two places, as moves.js describes them. */
+export function DragArea({ onDrop, children }) {
+  const sensors = useSensors(useSensor(PointerSensor, POINTER), useSensor(KeyboardSensor, KEYBOARD));
+  function drop({ active, over }) {
+    if (over) onDrop(active.id, active.data.current.place, over.data.current.place);
+  }
+  return (
+    <DndContext sensors={sensors} collisionDetection={placeUnder} accessibility={ACCESSIBILITY} onDragEnd={drop}>
+      {children}
+      <Carried />
+    </DndContext>
+  );
+}
+
+/** The props that make an element the end of a route. `where` is read out, and `look` is 'before' or 'into'. */
+export function useRouteEnd({ id, place, where, look, disabled }) {
+  const { setNodeRef, isOver } = useDroppable({ id, data: { place, where }, disabled });
+  return { ref: setNodeRef, 'data-drop': isOver ? look : undefined };
+}
+
+export function DraggableStop({ id, name, where, place, color, disabled, children }) {
+  const data = { name, where, place, color, content: children };
+  const drag = useDraggable({ id, data, disabled });
+  const { setNodeRef, isOver, active } = useDroppable({ id, data });
+  const isTarget = isOver && !drag.isDragging;
+  return (
+    <li ref={setNodeRef} data-stop={id}>
+      <div
+        ref={drag.setNodeRef}
+        className={classes.row}
+        data-movable
+        data-lifted={drag.isDragging || undefined}
+        data-drop={isTarget ? (landsAfter(active.data.current.place, place) ? 'after' : 'before') : undefined}
+        {...drag.listeners}
+      >
+        {children}
+        <button
+          type="button"
+          ref={drag.setActivatorNodeRef}
+          className={classes.handle}
+          aria-label={`Move ${name}`}
+          {...drag.attributes}
+        >
+          <Icon icon={reorderTwo} />
+        </button>
+      </div>
+    </li>
+  );
+}

@@ -1,0 +1,101 @@
+import { Anchor } from '@mantine/core';
+import { createOutline, cubeOutline, lockClosed, paperPlane } from 'ionicons/icons';
+import { Link } from 'wouter';
+import { Press } from '../../components/Buttons.jsx';
+import { DateChooser } from '../../components/DateChooser.jsx';
+import { Figures } from '../../components/Facts.jsx';
+import { Notice } from '../../components/Notice.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { Empty, Loaded } from '../../components/States.jsx';
+import { Tag } from '../../components/Tag.jsx';
+import { useChosenDate, useLinkTo } from '../../utils/chosen-date.js';
+import { countOf } from '../../utils/format.js';
+import { OptimizeStatus } from './Optimizing.jsx';
+import { hasOrders, useLivePlan } from './plan-data.js';
+import { PlanActions } from './PlanActions.jsx';
+import { PlanBoard } from './PlanBoard.jsx';
+import { isAboutTheDay } from './PlannedRoute.jsx';
+import { TOTALS } from './totals.js';
+
+const STATUSES = {
+  draft: { tone: 'neutral', icon: createOutline, label: 'Draft' },
+  dispatched: { tone: 'success', icon: paperPlane, label: 'Dispatched' },
+  closed: { tone: 'neutral', icon: lockClosed, label: 'Closed' },
+};
+
+export function Plan() {
+  const [date] = useChosenDate();
+  const query = useLivePlan(date);
+  const beside = (
+    <>
+      <DateChooser />
+      {query.data && hasOrders(query.data) && <Tag {...STATUSES[query.data.status]} />}
+    </>
+  );
+  return (
+    <Screen title="Plan" beside={beside} actions={<PlanActions plan={query.data} />}>
+      <Loaded query={query} what="the plan">
+        {(plan) =>
+          hasOrders(plan) ? (
+            <>
+              <OptimizeStatus query={query} />
+              {plan.routes.length > 0 ? <Summary plan={plan} /> : !plan.optimizing && <NextStep plan={plan} />}
+              <PlanBoard key={plan.id} plan={plan} />
+            </>
+          ) : (
+            <NoOrders />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
+
+export function NoOrders() {
+  const linkTo = useLinkTo();
+  return (
+    <Empty icon={cubeOutline} title="No orders for this date" text="Add or import orders, or choose another date.">
+      <Press component={Link} href={linkTo('/orders')}>
+        Open Orders
+      </Press>
+    </Empty>
+  );
+}
+
+function NextStep({ plan }) {
+  const linkTo = useLinkTo();
+  const fleet = (
+    <Anchor component={Link} href={linkTo('/fleet')} inherit underline="always">
+      Fleet
+    </Anchor>
+  );
+  if (plan.idleVehicles.length === 0)
+    return <Notice tone="warning">There are no vehicles yet. Add one in {fleet}.</Notice>;
+  return (
+    <Notice>
+      Press Optimize to build routes for {countOf(plan.unassigned.length, 'order')} and{' '}
+      {countOf(plan.idleVehicles.length, 'vehicle')}.
+    </Notice>
+  );
+}
+
+function Summary({ plan }) {
+  const figures = TOTALS.map(({ key, label, format, problem }) => [
+    label,
+    format(plan.totals[key]),
+    plan.totals[key] > 0 ? problem : undefined,
+  ]);
+  const dayProblems = new Map(
+    plan.routes.flatMap((route) => route.problems.filter(isAboutTheDay)).map(({ code, message }) => [code, message]),
+  );
+  const notes = [
+    ...dayProblems.values(),
+    plan.estimated && 'Some travel times are straight-line estimates, since no imported street map covers them.',
+  ].filter(Boolean);
+  return (
+    <>
+      <Figures label="Totals" figures={figures} />
+      {notes.length > 0 && <Notice>{notes.join(' ')}</Notice>}
+    </>
+  );
+}

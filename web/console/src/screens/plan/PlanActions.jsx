@@ -1,0 +1,84 @@
+import { lockClosedOutline, paperPlaneOutline } from 'ionicons/icons';
+import { api } from '../../api/http.js';
+import { Press } from '../../components/Buttons.jsx';
+import { ask } from '../../components/Questions.jsx';
+import { countOf } from '../../utils/format.js';
+import { OptimizeButton } from './Optimizing.jsx';
+import { hasOrders, stopCount, usePlanChange } from './plan-data.js';
+
+const stopsOf = (routes) => routes.flatMap((route) => route.stops);
+
+function dispatchQuestion(plan, routes) {
+  const late = stopsOf(routes).filter((stop) => stop.late).length;
+  const lines = [
+    `${countOf(stopsOf(routes).length, 'stop')} will go to the drivers’ phones, and customers with an email address will be told.`,
+    late > 0 && `${countOf(late, 'stop')} will be late.`,
+    plan.unassigned.length > 0 && `${countOf(plan.unassigned.length, 'order')} will stay unassigned.`,
+  ];
+  return {
+    title: `Dispatch ${countOf(routes.length, 'route')}?`,
+    text: lines.filter(Boolean).join('\n\n'),
+    yes: 'Dispatch',
+  };
+}
+
+function closeQuestion(plan) {
+  const left = stopsOf(plan.routes).filter((stop) => stop.status === 'Pending').length + plan.unassigned.length;
+  return {
+    title: 'Close this plan?',
+    text: `${countOf(left, 'order')} will move to “Needs new date”, and pending stops will leave the drivers’ phones.`,
+    yes: 'Close plan',
+    danger: true,
+  };
+}
+
+const optimizeQuestion = (plan) => ({
+  title: 'Optimize again?',
+  text:
+    plan.status === 'draft'
+      ? 'The routes will be rebuilt, and any stop that you moved by hand may move again.'
+      : 'Pending stops may change places, and drivers will be told. Stops that have begun stay as they are.',
+  yes: 'Optimize',
+});
+
+/** `plan` is undefined while it loads. */
+export function PlanActions({ plan }) {
+  const dispatch = usePlanChange(
+    () => api.post(`/plans/${plan.id}/dispatch`, { planVersion: plan.version }),
+    'Dispatched. Follow the routes on Live.',
+  );
+  const close = usePlanChange(() => api.post(`/plans/${plan.id}/close`), 'Plan closed.');
+  const unsent = plan?.routes.filter((route) => !route.dispatchedAt && route.stops.length > 0) ?? [];
+  const isIdle = Boolean(plan) && !plan.optimizing;
+  const isRouted = Boolean(plan) && stopCount(plan) > 0;
+
+  return (
+    <>
+      {plan?.status === 'dispatched' && (
+        <Press
+          icon={lockClosedOutline}
+          disabled={!isIdle}
+          loading={close.isPending}
+          onClick={async () => (await ask(closeQuestion(plan))) && close.mutate()}
+        >
+          Close plan
+        </Press>
+      )}
+      <OptimizeButton
+        plan={plan}
+        main={!isRouted}
+        disabled={!plan || !hasOrders(plan)}
+        confirm={isRouted ? () => ask(optimizeQuestion(plan)) : undefined}
+      />
+      <Press
+        main
+        icon={paperPlaneOutline}
+        disabled={!isIdle || unsent.length === 0}
+        loading={dispatch.isPending}
+        onClick={async () => (await ask(dispatchQuestion(plan, unsent))) && dispatch.mutate()}
+      >
+        Dispatch
+      </Press>
+    </>
+  );
+}

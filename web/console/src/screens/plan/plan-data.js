@@ -1,0 +1,45 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { api } from '../../api/http.js';
+import { queryClient, refreshAll, useGet } from '../../api/queries.js';
+import { dismissToast, toast } from '../../components/Toast.jsx';
+
+const BUSY_POLL_MS = 400;
+const IDLE_POLL_MS = 5000;
+
+export const livePlanQuery = (date) => ({ queryKey: ['plan', date], queryFn: () => api.post('/plans', { date }) });
+export const useLivePlan = (date) => useQuery(livePlanQuery(date));
+
+export const stopCount = (plan) => plan.routes.reduce((sum, route) => sum + route.stops.length, 0);
+export const hasOrders = (plan) => stopCount(plan) + plan.unassigned.length > 0;
+
+/** Watches a plan cheaply, and reloads it when a run ends or a colleague changes it. Gives the run's progress or null. */
+export function useProgress({ data: plan, dataUpdatedAt, refetch }) {
+  const progress = useGet(`/plans/${plan.id}/progress`, undefined, {
+    gcTime: 0,
+    refetchInterval: plan.optimizing ? BUSY_POLL_MS : IDLE_POLL_MS,
+  });
+  const latest = progress.dataUpdatedAt > dataUpdatedAt ? progress.data : plan;
+  const isBehind = latest.version > plan.version || Boolean(latest.optimizing) !== Boolean(plan.optimizing);
+  useEffect(() => {
+    if (isBehind) refetch({ cancelRefetch: false });
+  }, [isBehind, progress.dataUpdatedAt, refetch]);
+  return plan.optimizing && (latest.optimizing ?? { ...plan.optimizing, percent: 100 });
+}
+
+/** A write that answers with the live plan, which then needs no second trip. A refused one reloads it. */
+export const usePlanChange = (mutationFn, done) =>
+  useMutation({
+    mutationFn,
+    async onSuccess(plan) {
+      const { queryKey } = livePlanQuery(plan.date);
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, plan);
+      if (done) toast('success', done);
+      else dismissToast();
+    },
+    onError(error) {
+      toast('error', error.message);
+      return refreshAll();
+    },
+  });

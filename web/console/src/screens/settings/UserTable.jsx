@@ -1,0 +1,60 @@
+import { Group } from '@mantine/core';
+import { banOutline, checkmarkCircle, createOutline, keyOutline } from 'ionicons/icons';
+import { useState } from 'react';
+import { api } from '../../api/http.js';
+import { useAction, useIsAdmin } from '../../api/queries.js';
+import { IconPress, Press } from '../../components/Buttons.jsx';
+import { Clipped, DataTable } from '../../components/DataTable.jsx';
+import { ask } from '../../components/Questions.jsx';
+import { Tag } from '../../components/Tag.jsx';
+import { ResetPasswordDialog, UserDialog } from './UserDialogs.jsx';
+
+const ACTIVE = { tone: 'success', icon: checkmarkCircle, label: 'Active' };
+const INACTIVE = { tone: 'neutral', icon: banOutline, label: 'Deactivated' };
+
+/** `detail` is a column to show after the email. */
+export function UserTable({ label, users, detail }) {
+  const isAdmin = useIsAdmin();
+  const [editing, setEditing] = useState(null);
+  const [resetting, setResetting] = useState(null);
+  const toggle = useAction((user) => api.patch(`/users/${user.id}`, { active: !user.active }));
+
+  async function askToToggle(user) {
+    const question = {
+      title: `Deactivate ${user.displayName}?`,
+      text: 'They are signed out everywhere, and can’t sign in or send unsent work until you activate them again.',
+      yes: 'Deactivate',
+      danger: true,
+    };
+    if (!user.active || (await ask(question))) toggle.mutate(user);
+  }
+
+  const buttons = (user) => (
+    <Group gap={0} justify="end" wrap="nowrap">
+      <IconPress icon={createOutline} label={`Edit ${user.displayName}`} onClick={() => setEditing(user)} />
+      <IconPress
+        icon={keyOutline}
+        label={`Reset the password of ${user.displayName}`}
+        onClick={() => setResetting(user)}
+      />
+      <Press size="xs" variant="subtle" w={104} onClick={() => askToToggle(user)}>
+        {user.active ? 'Deactivate' : 'Activate'}
+      </Press>
+    </Group>
+  );
+
+  const columns = [
+    { title: 'Name', cell: (user) => <Clipped>{user.displayName}</Clipped> },
+    { title: 'Email', cell: (user) => <Clipped>{user.email}</Clipped> },
+    detail,
+    { title: 'Status', width: 150, cell: (user) => <Tag {...(user.active ? ACTIVE : INACTIVE)} /> },
+    isAdmin && { title: 'Actions', unlabelled: true, width: 200, cell: buttons },
+  ];
+  return (
+    <>
+      <DataTable label={label} columns={columns.filter(Boolean)} rows={users} />
+      {editing && <UserDialog title="Edit user" user={editing} onClose={() => setEditing(null)} />}
+      {resetting && <ResetPasswordDialog user={resetting} onClose={() => setResetting(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+// A simulation's vehicles and orders. Hypothetical ones are listed first.
+import { Group } from '@mantine/core';
+import { add, flaskOutline, removeCircleOutline } from 'ionicons/icons';
+import { useState } from 'react';
+import { api } from '../../api/http.js';
+import { useAction, useClock, useOrg } from '../../api/queries.js';
+import { IconPress, Press } from '../../components/Buttons.jsx';
+import { DataTable } from '../../components/DataTable.jsx';
+import { Heading } from '../../components/Screen.jsx';
+import { Tag } from '../../components/Tag.jsx';
+import { formatNumber } from '../../utils/format.js';
+import { vehicleColumns } from '../fleet/vehicle-columns.jsx';
+import { VehicleDialog } from '../fleet/VehicleDialog.jsx';
+import { orderColumns } from '../orders/order-columns.jsx';
+import { OrderDialog } from '../orders/OrderDialog.jsx';
+import classes from './WhatIf.module.css';
+
+function Items({ title, noun, items, columns, nameOf, onAdd, onRemove }) {
+  const last = {
+    title: 'Actions',
+    unlabelled: true,
+    width: 176,
+    cell: (item) => (
+      <Group gap={4} justify="end" wrap="nowrap">
+        {item.hypothetical && <Tag tone="active" icon={flaskOutline} label="Hypothetical" />}
+        <IconPress icon={removeCircleOutline} label={`Leave out ${nameOf(item)}`} onClick={() => onRemove(item.id)} />
+      </Group>
+    ),
+  };
+  return (
+    <>
+      <Heading title={`${title} (${formatNumber(items.length)})`}>
+        <Press size="xs" icon={add} onClick={onAdd}>
+          Add {noun}
+        </Press>
+      </Heading>
+      {items.length > 0 && (
+        <DataTable
+          label={title}
+          columns={[...columns, last]}
+          rows={items.toSorted((a, b) => b.hypothetical - a.hypothetical)}
+        />
+      )}
+    </>
+  );
+}
+
+/** `children` is shown beside the lists. */
+export function WhatIf({ plan, children }) {
+  const clock = useClock();
+  const { depot } = useOrg();
+  const [adding, setAdding] = useState(null);
+  const { vehicles, orders } = plan.simulation;
+  const edit = (changes) => api.patch(`/simulations/${plan.id}`, changes);
+  const remove = useAction(edit);
+
+  // The next vehicle is most likely another like the last.
+  const likeTheLast = {
+    ...vehicles.at(-1),
+    name: `Extra van ${vehicles.filter((vehicle) => vehicle.hypothetical).length + 1}`,
+  };
+
+  return (
+    <div className={classes.sideBySide}>
+      {children}
+      <div className={classes.lists}>
+        <Items
+          title="Vehicles"
+          noun="vehicle"
+          items={vehicles}
+          columns={vehicleColumns(depot)}
+          nameOf={(vehicle) => vehicle.name}
+          onAdd={() => setAdding('vehicle')}
+          onRemove={(id) => remove.mutate({ removeVehicleIds: [id] })}
+        />
+        <Items
+          title="Orders"
+          noun="order"
+          items={orders}
+          columns={orderColumns(clock, plan.date)}
+          nameOf={(order) => order.customerName}
+          onAdd={() => setAdding('order')}
+          onRemove={(id) => remove.mutate({ removeOrderIds: [id] })}
+        />
+      </div>
+      {adding === 'vehicle' && (
+        <VehicleDialog
+          title="Hypothetical vehicle"
+          vehicle={likeTheLast}
+          withDriver={false}
+          save={(vehicle) => edit({ addVehicles: [vehicle] })}
+          onClose={() => setAdding(null)}
+        />
+      )}
+      {adding === 'order' && (
+        <OrderDialog
+          title="Hypothetical order"
+          save={(order) => edit({ addOrders: [order] })}
+          onClose={() => setAdding(null)}
+        />
+      )}
+    </div>
+  );
+}

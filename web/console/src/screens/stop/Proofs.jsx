@@ -1,0 +1,137 @@
+// Proof files need the Bearer header, so each is fetched and shown from memory.
+import { Box, Loader, SimpleGrid, Stack, Text, UnstyledButton } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { PROOF_KINDS } from '@route-manager/core/proof-policy';
+import { useQuery } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
+import { call } from '../../api/http.js';
+import { Press } from '../../components/Buttons.jsx';
+import { Dialog } from '../../components/Dialog.jsx';
+import { Notice } from '../../components/Notice.jsx';
+
+const CAPTIONS = {
+  signature: (proof) => `Signed by ${proof.signerName}`,
+  photo: () => 'Photo',
+  note: () => 'Note',
+  voice: (proof) => (proof.durationSec ? `Voice recording, ${Math.round(proof.durationSec)} s` : 'Voice recording'),
+};
+
+/** A ref that gives its element the blob as its source, for as long as the element lasts. */
+const useSource = (blob) =>
+  useCallback(
+    (element) => {
+      const url = URL.createObjectURL(blob);
+      element.src = url;
+      return () => URL.revokeObjectURL(url);
+    },
+    [blob],
+  );
+
+function Picture({ blob, proof, onError }) {
+  const [isEnlarged, enlarged] = useDisclosure();
+  const source = useSource(blob);
+  const alt = proof.kind === 'photo' ? 'Photo of the delivery' : `Signature of ${proof.signerName}`;
+  return (
+    <>
+      <UnstyledButton
+        title="Enlarge"
+        display="block"
+        w="100%"
+        bdrs="md"
+        bd="1px solid var(--hairline)"
+        onClick={enlarged.open}
+        style={{ overflow: 'hidden', cursor: 'zoom-in' }}
+      >
+        <Box
+          component="img"
+          ref={source}
+          alt={alt}
+          display="block"
+          w="100%"
+          h={150}
+          onError={onError}
+          style={{ objectFit: proof.kind === 'photo' ? 'cover' : 'contain' }}
+        />
+      </UnstyledButton>
+      {isEnlarged && (
+        <Dialog title={alt} size={1100} onClose={enlarged.close}>
+          <Box
+            component="img"
+            ref={source}
+            alt={alt}
+            display="block"
+            w="100%"
+            mah="72dvh"
+            style={{ objectFit: 'contain' }}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const Recording = ({ blob, onError }) => (
+  <audio
+    ref={useSource(blob)}
+    controls
+    aria-label="Voice recording"
+    style={{ display: 'block', width: '100%' }}
+    onError={onError}
+  />
+);
+
+function ProofFile({ proof }) {
+  const [isUnreadable, setUnreadable] = useState(false);
+  const file = useQuery({
+    queryKey: ['proof', proof.id],
+    queryFn: async ({ signal }) => (await call('GET', `/proofs/${proof.id}/file`, { signal })).blob(),
+    staleTime: 'static',
+    gcTime: 60_000,
+  });
+  if (file.error) {
+    const retry = (
+      <Press size="xs" color="error" variant="outline" onClick={() => file.refetch()}>
+        Try again
+      </Press>
+    );
+    return (
+      <Notice tone="error" action={retry}>
+        {file.error.message}
+      </Notice>
+    );
+  }
+  if (!file.data) return <Loader size="sm" role="status" aria-label="Loading the proof" />;
+  if (isUnreadable)
+    return <Notice tone="warning">This browser can’t open the file ({proof.contentType}). Try another browser.</Notice>;
+  const Viewer = proof.kind === 'voice' ? Recording : Picture;
+  return <Viewer blob={file.data} proof={proof} onError={() => setUnreadable(true)} />;
+}
+
+/** `stamp(proof)` says when it was taken. */
+export function Proofs({ proofs, stamp }) {
+  const inOrder = PROOF_KINDS.flatMap((kind) => proofs.filter((proof) => proof.kind === kind));
+  return (
+    <SimpleGrid cols={2} spacing="sm">
+      {inOrder.map((proof) => (
+        <Stack
+          key={proof.id}
+          component="figure"
+          m={0}
+          gap={4}
+          style={{ gridColumn: ['note', 'voice'].includes(proof.kind) ? '1 / -1' : undefined }}
+        >
+          {proof.kind === 'note' ? (
+            <Text className="as-typed" p="sm" bg="var(--tint)" bdrs="md">
+              {proof.text}
+            </Text>
+          ) : (
+            <ProofFile proof={proof} />
+          )}
+          <Text component="figcaption" size="xs" c="dimmed">
+            {CAPTIONS[proof.kind](proof)} · {stamp(proof)}
+          </Text>
+        </Stack>
+      ))}
+    </SimpleGrid>
+  );
+}

@@ -1,0 +1,81 @@
+import { Group, Stack, Text } from '@mantine/core';
+import { RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
+import { useClock, useGet } from '../../api/queries.js';
+import { Dialog } from '../../components/Dialog.jsx';
+import { Facts } from '../../components/Facts.jsx';
+import { Notice } from '../../components/Notice.jsx';
+import { Loaded } from '../../components/States.jsx';
+import { StatusTag, UrgentTag } from '../../components/Tag.jsx';
+import { useChosenDate } from '../../utils/chosen-date.js';
+import { countOf, formatNumber } from '../../utils/format.js';
+import { COLLISIONS } from './flags.js';
+import { Proofs } from './Proofs.jsx';
+import { ReopenButton } from './ReopenButton.jsx';
+import { Customer, History, Scans, Section } from './StopSections.jsx';
+
+const POLL_MS = 3000;
+const REMOVED = {
+  cancelled: 'This order was cancelled.',
+  postponed: 'This stop left its route when the plan was closed.',
+};
+
+/** Everything about one stop. `onSelect` gets another stop's id, or null to close. */
+export function StopPanel({ stopId, onSelect }) {
+  const query = useGet(`/stops/${stopId}`, undefined, { refetchInterval: POLL_MS });
+  return (
+    <Dialog side size={520} title={query.data?.order.customerName ?? 'Stop'} onClose={() => onSelect(null)}>
+      <Stack gap="sm">
+        <Loaded query={query} what="the stop">
+          {(stop) => <StopDetails stop={stop} onSelect={onSelect} />}
+        </Loaded>
+      </Stack>
+    </Dialog>
+  );
+}
+
+function StopDetails({ stop, onSelect }) {
+  const clock = useClock();
+  const [date] = useChosenDate();
+  const time = (instant) => clock.time(instant, date);
+  const stamp = (proof) => (stop.attempt > 1 ? `${time(proof.at)}, attempt ${proof.attempt}` : time(proof.at));
+  const { order, proofs, proofUploading } = stop;
+  const canReopen = !stop.formerWindow && (stop.status !== 'Pending' || stop.removed === 'postponed');
+
+  return (
+    <>
+      <Group gap={6}>
+        <StatusTag status={stop.status} />
+        {order.urgent && <UrgentTag />}
+        {canReopen && <ReopenButton stop={stop} ml="auto" />}
+      </Group>
+      {stop.removed && <Notice>{REMOVED[stop.removed]}</Notice>}
+      {stop.flags.map((flag) => (
+        <Notice key={flag} tone="warning">
+          {COLLISIONS[flag].text}
+        </Notice>
+      ))}
+      <Facts
+        facts={[
+          ['Reason', [RESCHEDULE_REASONS[stop.rescheduleReason], stop.rescheduleNote].filter(Boolean).join(': ')],
+          ['Address', order.address],
+          ['Window', clock.window(order, date)],
+          ['Planned', time(stop.plannedArrival)],
+          ['ETA', stop.status === 'Pending' && stop.etaAt && time(stop.etaAt)],
+          ['Reference', order.reference],
+          ['Load', formatNumber(order.load)],
+          ['Notes', order.notes],
+        ]}
+      />
+      <Section title="Proof">
+        {proofUploading > 0 && (
+          <Notice>Proof uploading: {countOf(proofUploading, 'item')} still to come from the phone.</Notice>
+        )}
+        {proofs.length > 0 && <Proofs proofs={proofs} stamp={stamp} />}
+        {proofs.length + proofUploading === 0 && <Text c="dimmed">No proof has been collected.</Text>}
+      </Section>
+      <Scans stop={stop} />
+      <Customer stop={stop} time={time} />
+      <History stop={stop} time={time} onSelect={onSelect} />
+    </>
+  );
+}

@@ -1,0 +1,120 @@
+import { Anchor, CopyButton, Group, Stack, Text, Title } from '@mantine/core';
+import { RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
+import { copyOutline } from 'ionicons/icons';
+import { useOrg } from '../../api/queries.js';
+import { Press } from '../../components/Buttons.jsx';
+import { Facts } from '../../components/Facts.jsx';
+import { Notice } from '../../components/Notice.jsx';
+import { countOf } from '../../utils/format.js';
+
+export const Section = ({ title, children }) => (
+  <Stack component="section" aria-label={title} gap={8} pt="sm" style={{ borderTop: '1px solid var(--hairline)' }}>
+    <Title order={3}>{title}</Title>
+    {children}
+  </Stack>
+);
+
+export function Scans({ stop: { scans, scanResult, attempt, order } }) {
+  if (!scans.some((scan) => scan.attempt === attempt)) {
+    return (
+      order.barcodes.length > 0 && (
+        <Section title="Items">
+          <Facts facts={[['Not scanned', order.barcodes.join(', ')]]} />
+        </Section>
+      )
+    );
+  }
+  const { matched, unexpected, missing } = scanResult;
+  return (
+    <Section title="Items">
+      {unexpected.length + missing.length > 0 && <Notice tone="warning">The scans don’t match the order.</Notice>}
+      <Facts
+        facts={[
+          ['Matched', matched.join(', ')],
+          ['Unexpected', unexpected.join(', ')],
+          ['Missing', missing.join(', ')],
+        ]}
+      />
+    </Section>
+  );
+}
+
+const EMAILS = { dispatched: 'First email', next: 'Second email' };
+
+function emailState({ status, sentAt, error, attempts }, time) {
+  if (status === 'sent') return `Sent at ${time(sentAt)}`;
+  if (status === 'failed')
+    return (
+      <Text span c="error">
+        Failed after {countOf(attempts, 'attempt')}. {error}
+      </Text>
+    );
+  return error ? `Waiting. ${error}` : 'Waiting to be sent';
+}
+
+export function Customer({ stop: { order, notifications, trackingUrl }, time }) {
+  const { trackingLinks } = useOrg();
+  return (
+    <Section title="Customer tracking">
+      <Facts
+        facts={[
+          ['Email', order.customerEmail ?? 'None given'],
+          ...notifications.map((email) => [EMAILS[email.kind], emailState(email, time)]),
+        ]}
+      />
+      {trackingUrl ? (
+        <Group wrap="nowrap" gap="xs">
+          <Anchor
+            href={trackingUrl}
+            target="_blank"
+            rel="noreferrer"
+            size="sm"
+            underline="always"
+            className="clip"
+            flex={1}
+            title="Open the tracking link"
+          >
+            {trackingUrl}
+          </Anchor>
+          {/* The clipboard is open only to https pages and localhost. */}
+          {navigator.clipboard && (
+            <CopyButton value={trackingUrl}>
+              {({ copied, copy }) => (
+                <Press size="xs" flex="none" icon={copyOutline} onClick={copy}>
+                  {copied ? 'Copied' : 'Copy link'}
+                </Press>
+              )}
+            </CopyButton>
+          )}
+        </Group>
+      ) : (
+        <Text c="dimmed">
+          {trackingLinks
+            ? 'A stop has a tracking link from its dispatch until a day after its window.'
+            : 'Tracking links are switched off in Settings.'}
+        </Text>
+      )}
+    </Section>
+  );
+}
+
+const EVENTS = { checkin: 'Checked in', checkout: 'Checked out', reopen: 'Reopened' };
+
+function describeEvent({ type, status, reason, note }) {
+  if (type !== 'outcome') return EVENTS[type];
+  return [status, RESCHEDULE_REASONS[reason], note && `“${note}”`].filter(Boolean).join(' · ');
+}
+
+export function History({ stop: { events, otherAttempts }, time, onSelect }) {
+  if (events.length + otherAttempts.length === 0) return null;
+  return (
+    <Section title="History">
+      <Facts facts={events.map((event) => [time(event.at), `${describeEvent(event)} (${event.userName})`])} />
+      {otherAttempts.map(({ id, status, outcomeAt }) => (
+        <Anchor key={id} component="button" size="sm" ta="start" underline="always" onClick={() => onSelect(id)}>
+          Another attempt: {status} {outcomeAt && time(outcomeAt)}
+        </Anchor>
+      ))}
+    </Section>
+  );
+}

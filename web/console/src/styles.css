@@ -1,0 +1,97 @@
+/* What every screen shares. Colours and radii are variables that theme.js makes from the design tokens. */
+:root {
+  --raised: 0 1px 2px rgb(16 24 23 / 6%), 0 2px 10px rgb(16 24 23 / 7%);
+}
+
+body {
+  font-size: var(--mantine-font-size-sm);
+  font-variant-numeric: tabular-nums;
+  overflow-wrap: anywhere;
+}
+
+:focus-visible {
+  outline-color: var(--brand);
+}
+
+.band {
+  color: var(--on-brand);
+  background:
+    radial-gradient(circle at calc(100% - 70px) 10px, rgb(255 255 255 / 7%) 80px, transparent 81px),
+    radial-gradient(circle at calc(100% - 110px) 30px, rgb(255 255 255 / 6%) 170px, transparent 171px), var(--brand);
+}
+
+.band header :focus-visible {
+  outline: 2px solid var(--on-brand);
+}
+
+.card {
+  border-radius: var(--radius-medium);
+  background: var(--surface);
+  box-shadow: var(--raised);
+}
+
+.icon {
+  display: inline-block;
+  flex: none;
+  background: currentColor;
+  mask-size: contain;
+}
+
+.tag {
+  display: inline-flex;
+  flex: none;
+  gap: 4px;
+  align-items: center;
+  padding: 1px 8px 1px 6px;
+  border-radius: var(--radius-round);
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 600;
+  line-height: 20px;
+  white-space: nowrap;
+}
+
+.muted {
+  color: var(--muted);
+}
+
+.clip {
+  min-width: 0;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+}
+
+.as-typed {
+  white-space: pre-wrap;
+}
+
+.mantine-Input-input:not([data-error], :focus, :focus-within) {
+  border-color: var(--input-border);
+}
+
+.mantine-Input-input {
+  background-color: var(--input-fill);
+}
+
+.mantine-Input-input:disabled,
+.mantine-Input-input[data-disabled] {
+  color: var(--text);
+  opacity: 0.75;
+}
+
+.mantine-InputWrapper-label {
+  margin-bottom: 4px;
+}
+
+.mantine-Switch-input:not(:checked) + .mantine-Switch-track {
+  background-color: var(--input-border);
+}
+
+.mantine-Checkbox-input:not(:checked),
+.mantine-Radio-radio:not(:checked) {
+  border-color: var(--input-border);
+}
+
+.tab[aria-current='page'] {
+  border-color: var(--accent);
+}

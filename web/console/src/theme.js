@@ -1,0 +1,64 @@
+// Mantine's theme and the console's CSS variables, both from the shared design tokens.
+import { createTheme, darken, defaultVariantColorsResolver } from '@mantine/core';
+import { colors, fontSizes, radii, tones } from '@route-manager/core/tokens';
+
+const px = (value) => `${value}px`;
+
+// Mantine reads shades 0 to 5 as grounds, 6 as the colour itself, 7 as its hover and 9 as text on a ground.
+function shades(ground, ink) {
+  const grounds = [0, 0, 0.04, 0.08, 0.16, 0.24].map((amount) => darken(ground, amount));
+  return [...grounds, ink, darken(ink, 0.15), ink, ink];
+}
+
+const palette = {
+  brand: shades(colors.tint, colors.brand),
+  ...Object.fromEntries(
+    ['neutral', 'success', 'warning', 'error'].map((tone) => [tone, shades(tones[tone].ground, tones[tone].text)]),
+  ),
+};
+
+const heading = (size) => ({ fontSize: px(size), lineHeight: '1.3' });
+
+export const theme = createTheme({
+  colors: palette,
+  primaryColor: 'brand',
+  black: colors.text,
+  fontFamily: 'Inter, system-ui, sans-serif',
+  fontSizes: { xs: px(fontSizes.caption), sm: px(fontSizes.caption + 1), md: px(fontSizes.body) },
+  fontWeights: { medium: '600' },
+  headings: { sizes: { h1: heading(fontSizes.headline), h2: heading(fontSizes.lead), h3: heading(fontSizes.body) } },
+  radius: { md: px(radii.small), lg: px(radii.medium), xl: px(radii.large) },
+  defaultRadius: 'md',
+  cursorType: 'pointer',
+  respectReducedMotion: true,
+  variantColorResolver: (input) => {
+    const look = defaultVariantColorsResolver(input);
+    return input.variant === 'default' ? { ...look, color: colors.brand, hover: colors.tint } : look;
+  },
+  components: {
+    Checkbox: { defaultProps: { radius: 'sm' } },
+    InputWrapper: { defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } },
+    NumberInput: { defaultProps: { hideControls: true, allowedDecimalSeparators: ['.', ','] } },
+    PasswordInput: { defaultProps: { visibilityToggleButtonProps: { 'aria-label': 'Show what is typed' } } },
+    Text: { defaultProps: { size: 'sm' } },
+  },
+});
+
+const kebab = (name) => name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
+
+export const cssVariables = () => ({
+  variables: Object.fromEntries([
+    ...Object.entries(colors).map(([name, value]) => [`--${kebab(name)}`, value]),
+    ...Object.entries(radii).map(([name, value]) => [`--radius-${name}`, px(value)]),
+    ...Object.entries(tones).flatMap(([name, tone]) => [
+      [`--${name}-text`, tone.text],
+      [`--${name}-ground`, tone.ground],
+    ]),
+  ]),
+  light: {
+    '--mantine-color-dimmed': colors.muted,
+    '--mantine-color-placeholder': colors.muted,
+    '--mantine-color-error': tones.error.text,
+  },
+  dark: {},
+});
