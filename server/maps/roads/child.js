@@ -1,0 +1,16 @@
+// Valhalla in a process of its own: it can crash, it can't be interrupted, and it segfaults in a worker thread.
+import { Actor } from '@valhallajs/valhallajs';
+import { valhallaConfig } from './valhalla.js';
+
+const actor = new Actor(valhallaConfig(process.argv[2]));
+
+process.on('message', async ({ action, request }) => {
+  const reply = await actor[action](request).then(
+    (result) => ({ result }),
+    (error) => ({ refusal: error.code ?? 0 }),
+  );
+  process.send(reply);
+});
+
+// Exiting in the ordinary way would wait for a matrix to finish.
+process.on('disconnect', () => process.kill(process.pid, 'SIGKILL'));
