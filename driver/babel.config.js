@@ -1,5 +1,9 @@
-module.exports = (api) => {
-  api.cache(true);
-  // Paper's plugin keeps its unused components out of the bundle.
-  return { presets: ['babel-preset-expo'], env: { production: { plugins: ['react-native-paper/babel'] } } };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  env: {
+    // Keeps Paper's unused components out of the bundle.
+    production: { plugins: ['react-native-paper/babel'] },
+    // Metro understands import(); jest needs it rewritten.
+    test: { plugins: ['dynamic-import-node'] },
+  },
 };

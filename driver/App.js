@@ -1,0 +1,40 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from './src/components/CrashBoundary';
+import { Toast } from './src/components/ui/Toast';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { useFontsSettled } from './src/services/fonts';
+import { finishLaunch } from './src/services/launch';
+import { actions, startApp, useSession } from './src/store';
+import { maxWidth } from './src/theme';
+import { paperTheme } from './src/theme/paperTheme';
+
+export function App() {
+  const opened = useSession((session) => session.status !== 'opening');
+  const ready = useFontsSettled() && opened;
+
+  useEffect(() => startApp(), []);
+  useEffect(() => {
+    if (ready) finishLaunch().catch(actions.reportCrash);
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <SafeAreaProvider>
+      <PaperProvider theme={paperTheme}>
+        <StatusBar style="light" />
+        <View role="main" style={styles.frame}>
+          <CrashBoundary>
+            <RootNavigator />
+          </CrashBoundary>
+          <Toast />
+        </View>
+      </PaperProvider>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, width: '100%', maxWidth, alignSelf: 'center' } });

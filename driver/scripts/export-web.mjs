@@ -1,0 +1,27 @@
+// Exports the app's web build, to be served at /driver/, into the folder given. Its service worker is told of every
+// file, so that each screen also opens after a reload with no signal.
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { expo } from './expo.mjs';
+
+const WORKER = 'service-worker.js';
+
+if (!process.argv[2]) throw new Error('Usage: export-web.mjs OUT_DIR');
+const out = path.resolve(process.argv[2]);
+
+expo(['export', '--platform', 'web', '--output-dir', out], { env: { WEB_BASE_URL: '/driver' } });
+fs.rmSync(path.join(out, 'metadata.json'));
+
+const files = fs
+  .readdirSync(out, { recursive: true })
+  .filter((file) => file !== WORKER && fs.statSync(path.join(out, file)).isFile())
+  .sort();
+const hash = files.reduce((sum, file) => sum.update(fs.readFileSync(path.join(out, file))), createHash('sha256'));
+const build = {
+  id: hash.digest('hex').slice(0, 16),
+  files: files.map((file) => (file === 'index.html' ? './' : file.replaceAll(path.sep, '/'))),
+};
+
+const worker = path.join(out, WORKER);
+fs.writeFileSync(worker, `self.build = ${JSON.stringify(build)};\n${fs.readFileSync(worker, 'utf8')}`);

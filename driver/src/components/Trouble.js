@@ -1,0 +1,18 @@
+import { words } from '../i18n';
+import { Band } from './ui/Band';
+import { Message } from './ui/Message';
+import { Screen, Scroll } from './ui/Screen';
+
+/** Takes the place of the whole app when it can't go on. */
+export const Trouble = ({ body, onRetry }) => (
+  <Screen head={<Band title={words.signIn.title} />}>
+    <Scroll>
+      <Message
+        icon="warning-outline"
+        title={words.trouble.title}
+        body={body}
+        action={{ label: words.tryAgain, onPress: onRetry }}
+      />
+    </Scroll>
+  </Screen>
+);

@@ -1,0 +1,39 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { openSystemSettings } from '../../services/links';
+
+const UNKNOWN = { status: 'undetermined', canAskAgain: true };
+
+// A browser that can't report a permission may still grant it when asked.
+const orUnknown = (answer) => answer.catch(() => UNKNOWN);
+
+/**
+ * Follows a device permission, given as `{ read, request }`, also across a visit to the system's settings.
+ * `ask()` resolves to whether it is granted; after a final refusal it opens those settings.
+ */
+export function usePermission(permission, { askAtOnce = false } = {}) {
+  const [answer, setAnswer] = useState(null);
+
+  useEffect(() => {
+    if (!permission) return undefined;
+    const read = () => orUnknown(permission.read());
+    read()
+      .then((found) => (askAtOnce && found.status === 'undetermined' ? orUnknown(permission.request()) : found))
+      .then(setAnswer);
+    const listener = AppState.addEventListener('change', (state) => state === 'active' && read().then(setAnswer));
+    return () => listener.remove();
+  }, [permission, askAtOnce]);
+
+  async function ask() {
+    if (answer?.status === 'granted') return true;
+    if (answer?.canAskAgain === false) {
+      await openSystemSettings();
+      return false;
+    }
+    const given = await orUnknown(permission.request());
+    setAnswer(given);
+    return given.status === 'granted';
+  }
+
+  return { status: answer?.status ?? 'checking', ask };
+}

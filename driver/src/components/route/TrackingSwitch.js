@@ -1,0 +1,23 @@
+import { words } from '../../i18n';
+import { actions, useTracking } from '../../store';
+import { useAction } from '../hooks/useAction';
+import { SwitchRow } from '../ui/SwitchRow';
+import { showError } from '../ui/Toast';
+
+/** The one Start and Pause switch, shown on Today and in Settings. */
+export function TrackingSwitch() {
+  const on = useTracking((tracking) => tracking.on);
+  const available = useTracking((tracking) => tracking.available);
+  const { run } = useAction({ onError: showError });
+  const { tracking } = words;
+  return (
+    <SwitchRow
+      icon={on ? 'navigate' : 'navigate-outline'}
+      title={tracking.title}
+      detail={on ? tracking.on : available ? tracking.off : tracking.unavailable}
+      value={on}
+      disabled={!on && !available}
+      onChange={(wanted) => run(() => actions.setTracking(wanted))}
+    />
+  );
+}

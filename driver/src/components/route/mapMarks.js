@@ -1,0 +1,21 @@
+import { isClosed } from '@route-manager/core/stop-state';
+import { colors, statusLooks, tones } from '../../theme';
+
+function paintOf(stop, isNext) {
+  if (isNext) return { fill: colors.brand, ink: colors.onBrand, rank: 2 };
+  if (!isClosed(stop)) return { fill: colors.surface, ink: colors.brand, rank: 1 };
+  const { text, ground } = tones[statusLooks[stop.status].tone];
+  return { fill: ground, ink: text, rank: 0 };
+}
+
+/** What both maps draw: the `line` from the depot and back, and the stops as `marks`, the most important last. */
+export function mapMarks({ depot, stops }, nextStopId) {
+  const marks = stops.map((stop, index) => ({
+    id: stop.id,
+    label: String(index + 1),
+    lat: stop.order.lat,
+    lng: stop.order.lng,
+    ...paintOf(stop, stop.id === nextStopId),
+  }));
+  return { depot, line: [depot, ...marks, depot], marks: [...marks].sort((a, b) => a.rank - b.rank) };
+}

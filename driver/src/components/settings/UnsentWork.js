@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { describeError, words } from '../../i18n';
+import { actions, useOutbox } from '../../store';
+import { useTimeText } from '../hooks/useOrgTime';
+import { Notice } from '../ui/Notice';
+import { Row } from '../ui/Row';
+import { SectionTitle } from '../ui/SectionTitle';
+import { showError } from '../ui/Toast';
+
+function RefusedItem({ item }) {
+  const time = useTimeText(item.at);
+  return (
+    <Notice
+      tone="error"
+      title={[words.settings.items[item.what], item.stopName, time].filter(Boolean).join(' · ')}
+      text={describeError(item)}
+      action={{ label: words.retry, onPress: () => actions.retry(item.id).catch(showError) }}
+    />
+  );
+}
+
+/** The pending count, and each item that the server refused, with its reason and Retry. */
+export function UnsentWork() {
+  const pending = useOutbox((outbox) => outbox.pending);
+  const offline = useOutbox((outbox) => outbox.offline);
+  const refused = useOutbox((outbox) => outbox.refused);
+  const { settings } = words;
+
+  const state =
+    pending === 0
+      ? { icon: 'cloud-done-outline', detail: refused.length > 0 ? settings.someRefused : settings.allSent }
+      : {
+          look: 'warning',
+          icon: offline ? 'cloud-offline-outline' : 'cloud-upload-outline',
+          detail: offline ? settings.sendsLater : settings.sending,
+          onPress: () => actions.refresh(),
+        };
+
+  return (
+    <>
+      <Row title={settings.pending(pending)} {...state} />
+      {refused.length > 0 && (
+        <View style={styles.refused}>
+          <SectionTitle>{settings.refused}</SectionTitle>
+          {refused.map((item) => (
+            <RefusedItem key={item.id} item={item} />
+          ))}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ refused: { gap: 8 } });

@@ -1,0 +1,35 @@
+import { RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
+import { StyleSheet, View } from 'react-native';
+import { words } from '../../i18n';
+import { statusLooks } from '../../theme';
+import { useTimeText } from '../hooks/useOrgTime';
+import { Chip } from '../ui/Chip';
+import { Fact } from '../ui/Fact';
+import { Sheet } from '../ui/Sheet';
+
+const TimeFact = ({ at, ...rest }) => <Fact value={useTimeText(at)} {...rest} />;
+
+export function StatusSheet({ stop, onClose }) {
+  const look = statusLooks[stop.status];
+  const { status } = words;
+  return (
+    <Sheet title={status.title} onClose={onClose}>
+      <View style={styles.chip}>
+        <Chip {...look} />
+      </View>
+      <TimeFact icon="map-outline" label={status.plannedArrival} at={stop.plannedArrival} />
+      <TimeFact icon="location-outline" label={status.checkInAt} at={stop.checkInAt} />
+      <TimeFact icon={look.icon} label={look.label} at={stop.outcomeAt} />
+      <TimeFact icon="exit-outline" label={status.checkOutAt} at={stop.checkOutAt} />
+      <Fact icon="help-circle-outline" label={status.reason} value={RESCHEDULE_REASONS[stop.rescheduleReason]} />
+      <Fact icon="create-outline" label={status.note} value={stop.rescheduleNote} />
+      <Fact
+        icon="shield-checkmark-outline"
+        label={status.proof}
+        value={stop.proofIds?.length > 0 && status.proofCount(stop.proofIds.length)}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ chip: { alignItems: 'flex-start' } });

@@ -1,0 +1,49 @@
+import { words } from '../../i18n';
+import { useRoutes } from '../../store';
+import { useStopPlace } from '../hooks/useStopPlace';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { ErrorNotice, Notice } from '../ui/Notice';
+
+function BusyElsewhere({ stopId, onOpenStop }) {
+  const { number } = useStopPlace(stopId);
+  const action = { label: words.stop.goTo(number), onPress: () => onOpenStop(stopId) };
+  return <Notice tone="error" text={words.stop.busyElsewhere(number)} action={action} pinned />;
+}
+
+function OutOfSequence({ stopId, ...answers }) {
+  const here = useStopPlace(stopId).number;
+  const next = useStopPlace(useRoutes((routes) => routes.nextStopId)).number;
+  const { outOfSequence, outOfSequenceBody, checkInHere } = words.stop;
+  return (
+    <ConfirmSheet
+      title={outOfSequence}
+      body={outOfSequenceBody(here, next)}
+      confirm={checkInHere}
+      icon="location"
+      {...answers}
+    />
+  );
+}
+
+/** What the driver sees when Check in, Complete or Check out was not taken: a question, or the reason. */
+export function StepRefusal({ error, stopId, onOpenStop, ...answers }) {
+  const { mismatch, mismatchBody, completeAnyway } = words.stop;
+  switch (error?.code) {
+    case 'already_checked_in':
+      return <BusyElsewhere stopId={error.details.stopId} onOpenStop={onOpenStop} />;
+    case 'out_of_sequence':
+      return <OutOfSequence stopId={stopId} {...answers} />;
+    case 'scan_mismatch':
+      return (
+        <ConfirmSheet
+          title={mismatch}
+          body={mismatchBody(error.details)}
+          confirm={completeAnyway}
+          icon="checkmark"
+          {...answers}
+        />
+      );
+    default:
+      return <ErrorNotice error={error} />;
+  }
+}

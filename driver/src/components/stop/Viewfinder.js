@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { describeError, words } from '../../i18n';
+import { colors, gap, gutter, radii, tones, veils } from '../../theme';
+import { lazyModule } from '../hooks/lazyModule';
+import { usePermission } from '../hooks/usePermission';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+import { Scroll } from '../ui/Screen';
+import { Text } from '../ui/Text';
+
+const useCameraModule = lazyModule(() => import('../../services/camera'));
+
+const NoPicture = ({ text, action }) => (
+  <Scroll contentStyle={styles.noPicture}>
+    <Text variant="action" color={colors.onBrand} role="status" style={styles.centred}>
+      {text}
+    </Text>
+    {action && <Button look="white" icon="camera-outline" {...action} />}
+  </Scroll>
+);
+
+/**
+ * The dark camera panel: back, title pill and torch above the live picture, with `children` drawn over it. It asks for
+ * the permission, and with no picture to show says why, followed by `advice`.
+ */
+export function Viewfinder({ cameraRef, title, advice, onBack, onCode, onReady, style, children }) {
+  const insets = useSafeAreaInsets();
+  const { module: camera, error: loadError } = useCameraModule();
+  const { status, ask } = usePermission(camera?.cameraPermission, { askAtOnce: true });
+  const [failed, setFailed] = useState(false);
+  const [torch, setTorch] = useState(false);
+  const live = status === 'granted' && !failed;
+
+  const problem =
+    (loadError && { text: `${describeError(loadError)} ${advice}` }) ||
+    (failed && {
+      text: `${words.camera.failed} ${advice}`,
+      action: { label: words.tryAgain, onPress: () => setFailed(false) },
+    }) ||
+    (!live &&
+      status !== 'checking' && {
+        text: `${words.camera.denied} ${advice}`,
+        action: { label: words.camera.allow, onPress: ask },
+      });
+
+  return (
+    <View style={[styles.panel, { paddingTop: insets.top + 14 }, style]}>
+      <View style={styles.controls}>
+        <IconButton icon="arrow-back" label={words.back} onPress={onBack} />
+        <View style={styles.pill}>
+          <Icon name={onCode ? 'barcode-outline' : 'camera-outline'} size={18} color={colors.onBrand} />
+          <Text variant="action" heading={1} color={colors.onBrand} numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+        </View>
+        <IconButton
+          icon={torch ? 'flashlight' : 'flashlight-outline'}
+          label={words.scanner.torch}
+          role="switch"
+          aria-checked={torch}
+          disabled={!live}
+          color={torch ? tones.urgent.text : undefined}
+          style={[torch && styles.lit, !live && styles.unavailable]}
+          onPress={() => setTorch(!torch)}
+        />
+      </View>
+      <View style={styles.picture}>
+        {live && (
+          <camera.CameraPreview
+            ref={cameraRef}
+            torch={torch}
+            onCode={onCode}
+            onReady={onReady}
+            onError={() => setFailed(true)}
+          />
+        )}
+        {problem ? <NoPicture {...problem} /> : children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap, paddingHorizontal: gutter, backgroundColor: colors.cameraGround },
+  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  pill: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingVertical: 8,
+    paddingHorizontal: 14,
+    borderRadius: radii.round,
+    backgroundColor: veils.light,
+  },
+  title: { flexShrink: 1 },
+  lit: { backgroundColor: tones.urgent.ground },
+  unavailable: { opacity: 0.4 },
+  picture: { flex: 1, borderRadius: 24, overflow: 'hidden', backgroundColor: veils.faint },
+  noPicture: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap, padding: gap },
+  centred: { textAlign: 'center' },
+});

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { radii, tones } from '../../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** A state as an icon and a word, never as colour alone. */
+export function Chip({ label, icon, tone }) {
+  const { text, ground } = tones[tone];
+  return (
+    <View style={[styles.chip, { backgroundColor: ground }]}>
+      <Icon name={icon} size={15} color={text} />
+      <Text variant="bar" color={text}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingVertical: 4,
+    paddingHorizontal: 9,
+    borderRadius: radii.round,
+  },
+});

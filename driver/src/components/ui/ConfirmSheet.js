@@ -1,0 +1,20 @@
+import { words } from '../../i18n';
+import { Button } from './Button';
+import { MainButton } from './MainButton';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
+
+/** One question. Its button comes up under the thumb that raised it, so it is guarded against a double tap. */
+export function ConfirmSheet({ title, body, confirm, icon, danger, cancel = words.cancel, onConfirm, onClose }) {
+  const footer = (
+    <>
+      <MainButton label={confirm} icon={icon} danger={danger} guard onPress={onConfirm} />
+      <Button label={cancel} look="plain" onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} footer={footer}>
+      {body && <Text>{body}</Text>}
+    </Sheet>
+  );
+}

@@ -1,0 +1,55 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { describeError, words } from '../../i18n';
+import { radii, tones } from '../../theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+/** A banner that screen readers announce once. One that is `pinned` outside the scrolling content grows less with large text. */
+export function Notice({ tone = 'warning', icon = 'alert-circle', title, text, action, onDismiss, pinned = false }) {
+  const { text: color, ground } = tones[tone];
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(title ? `${title}. ${text}` : text);
+  }, [title, text]);
+
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: ground }]}
+    >
+      <View style={styles.row}>
+        <View style={styles.message}>
+          <Icon name={icon} size={20} color={color} />
+          <View style={styles.texts}>
+            {title && (
+              <Text variant={pinned ? 'action' : 'strong'} color={color}>
+                {title}
+              </Text>
+            )}
+            <Text variant={pinned ? 'bar' : 'label'} color={color} numberOfLines={pinned ? 5 : undefined}>
+              {text}
+            </Text>
+          </View>
+        </View>
+        {onDismiss && <IconButton icon="close" label={words.dismiss} color={color} onPress={onDismiss} />}
+      </View>
+      {action && <Button look="white" label={action.label} onPress={action.onPress} style={styles.action} />}
+    </View>
+  );
+}
+
+/** Shows nothing for no error. */
+export const ErrorNotice = ({ error }) => (error ? <Notice tone="error" text={describeError(error)} pinned /> : null);
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: radii.medium },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  message: { flex: 1, flexDirection: 'row', gap: 10, padding: 12, alignSelf: 'center' },
+  texts: { flex: 1, gap: 2, alignSelf: 'center' },
+  action: { marginHorizontal: 12, marginBottom: 12 },
+});

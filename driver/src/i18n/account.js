@@ -1,0 +1,65 @@
+import { count } from './grammar';
+
+export const signIn = {
+  title: 'Route Manager',
+  subtitle: 'Sign in to get your route',
+  email: 'Email',
+  password: 'Password',
+  server: 'Server address',
+  serverHint: 'Your dispatcher can give you this.',
+  changeServer: 'Change server',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  submit: 'Sign in',
+  passkey: 'Use a passkey',
+  emailMissing: 'Enter your email.',
+  passwordMissing: 'Enter your password.',
+  expired: 'Your session has ended. Sign in again, and any unsent work will be sent.',
+};
+
+export const battery = {
+  title: 'GPS uses more battery',
+  body: 'Tracking your route in the background can drain the battery fast, so keep the phone on charge in the van. It runs only while you work a route, and you can pause it.',
+  whileUsing: 'Location while using',
+  whileUsingWhy: 'Gives customers a live ETA',
+  always: 'Location always',
+  alwaysWhy: 'Keeps it live while you navigate',
+  allowed: 'Allowed',
+  next: 'Continue',
+  allowAlways: 'Allow always',
+  later: 'Not now',
+};
+
+export const settings = {
+  title: 'Settings',
+  tabLabel: (unsent) => `Settings, ${unsent} not sent`,
+  sound: 'Alert sound',
+  soundOn: 'One chime when your route changes',
+  soundOff: 'Muted. The banner still shows.',
+  pending: (n) => `Waiting to send: ${n}`,
+  allSent: 'Everything has been sent',
+  someRefused: 'See what was not accepted, below',
+  sending: 'Saved on this phone. Tap to send now.',
+  sendsLater: 'Saved on this phone until there is signal',
+  refused: 'Not accepted',
+  items: {
+    checkin: 'Check-in',
+    scan: 'Scan',
+    outcome: 'Outcome',
+    checkout: 'Check-out',
+    signature: 'Signature',
+    photo: 'Photo',
+    note: 'Note',
+    voice: 'Voice note',
+    unknown: 'Saved item',
+  },
+  passkey: 'Add a passkey',
+  passkeyWhy: 'Sign in with your fingerprint or face',
+  passkeyAdded: 'Passkey added',
+  signOut: 'Sign out',
+  signOutQuestion: 'Sign out?',
+  signOutPlain: 'Tracking will stop. You need a signal to sign in again.',
+  signOutUnsent: (n) =>
+    `${count(n, 'item')} ${n === 1 ? 'has' : 'have'} not been sent. Unsent work stays on this phone and goes when you sign in here again.`,
+  stay: 'Stay signed in',
+};

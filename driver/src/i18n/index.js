@@ -1,0 +1,29 @@
+// Everything that the app says. Labels shared with the console (statuses, reasons) come from core.
+import * as account from './account';
+import * as route from './route';
+import * as stop from './stop';
+
+export { describeError } from './errors';
+
+export const words = {
+  ...account,
+  ...route,
+  ...stop,
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  retry: 'Retry',
+  tryAgain: 'Try again',
+  loading: 'Loading',
+  openSettings: 'Open settings',
+  discardQuestion: 'Discard what you entered?',
+  discard: 'Discard',
+  keep: 'Keep it',
+  trouble: {
+    title: 'Something went wrong',
+    crash: 'Your saved work is safe on this phone.',
+    storage: "The app couldn't read this phone's storage. Nothing was deleted.",
+  },
+};

@@ -1,0 +1,2 @@
+/** No outside link opens a screen of the phone app. */
+export const linking = undefined;

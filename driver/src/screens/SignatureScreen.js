@@ -1,0 +1,102 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { LIMITS } from '@route-manager/core/limits';
+import { useEffect, useState } from 'react';
+import { useAction } from '../components/hooks/useAction';
+import { SignaturePad } from '../components/proof/SignaturePad';
+import { Band } from '../components/ui/Band';
+import { Button } from '../components/ui/Button';
+import { ConfirmSheet } from '../components/ui/ConfirmSheet';
+import { Dock } from '../components/ui/Dock';
+import { Field } from '../components/ui/Field';
+import { MainButton } from '../components/ui/MainButton';
+import { ErrorNotice } from '../components/ui/Notice';
+import { Screen, Scroll } from '../components/ui/Screen';
+import { describeError, words } from '../i18n';
+import { Failure } from '../services/failure';
+import { actions } from '../store';
+import { styles } from '../styles/SignatureScreen.styles';
+import { hasRealStroke, signatureSvg } from '../utils/signature';
+
+export function SignatureScreen({ navigation, stop }) {
+  const [strokes, setStrokes] = useState([]);
+  const [signerName, setSignerName] = useState('');
+  const [drawing, setDrawing] = useState(false);
+  const [saved, setSaved] = useState(false);
+  const [leaving, setLeaving] = useState(null);
+  const { run, error } = useAction();
+  const { signature } = words;
+  const { customerName } = stop.order;
+
+  const signed = hasRealStroke(strokes);
+  usePreventRemove(!saved && (signed || signerName !== ''), ({ data }) => setLeaving(data.action));
+  useEffect(() => {
+    if (saved) navigation.goBack();
+  }, [saved, navigation]);
+
+  const save = () =>
+    run(async () => {
+      if (!signed) throw new Failure('stroke_missing');
+      await actions.addProof(stop.id, { kind: 'signature', signerName, svg: signatureSvg(strokes) });
+      setSaved(true);
+    });
+
+  const unsigned = error?.code === 'stroke_missing' && !signed;
+  const unnamed = error?.code === 'name_missing' && !signerName.trim();
+  const failed = error && !['stroke_missing', 'name_missing'].includes(error.code);
+  const footer = (
+    <Dock
+      bar={
+        <Button
+          look="plain"
+          icon="backspace-outline"
+          label={signature.clear}
+          onPress={() => setStrokes([])}
+          style={styles.clear}
+        />
+      }
+    >
+      {(unsigned || failed) && <ErrorNotice error={error} />}
+      <MainButton label={signature.save} icon="checkmark" onPress={save} />
+    </Dock>
+  );
+
+  return (
+    <Screen
+      head={<Band title={words.proof.kinds.signature} subtitle={customerName} onBack={navigation.goBack} />}
+      footer={footer}
+    >
+      <Scroll scrollEnabled={!drawing} alwaysBounceVertical={false}>
+        <Field
+          label={signature.name}
+          value={signerName}
+          onChangeText={setSignerName}
+          maxLength={LIMITS.nameChars}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          error={unnamed && describeError(error)}
+        />
+        {signerName === '' && (
+          <Button
+            icon="person-outline"
+            label={signature.useName(customerName)}
+            lines={1}
+            onPress={() => setSignerName(customerName)}
+          />
+        )}
+        <SignaturePad strokes={strokes} onChange={setStrokes} onDrawing={setDrawing} invalid={unsigned} />
+      </Scroll>
+      {leaving && (
+        <ConfirmSheet
+          title={signature.discardQuestion}
+          confirm={words.discard}
+          icon="trash-outline"
+          danger
+          cancel={words.keep}
+          onConfirm={() => navigation.dispatch(leaving)}
+          onClose={() => setLeaving(null)}
+        />
+      )}
+    </Screen>
+  );
+}

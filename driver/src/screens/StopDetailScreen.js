@@ -1,0 +1,150 @@
+import { missingProof } from '@route-manager/core/proof-policy';
+import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useAction } from '../components/hooks/useAction';
+import { useStopPlace } from '../components/hooks/useStopPlace';
+import { RouteBanners } from '../components/route/RouteBanners';
+import { copyAddress, navigateTo, openCustomLink } from '../components/stop/handOff';
+import { RescheduleSheet } from '../components/stop/RescheduleSheet';
+import { StatusSheet } from '../components/stop/StatusSheet';
+import { StepRefusal } from '../components/stop/StepRefusal';
+import { StopCard } from '../components/stop/StopCard';
+import { StopTasks } from '../components/stop/StopTasks';
+import { Band } from '../components/ui/Band';
+import { Button } from '../components/ui/Button';
+import { Dock } from '../components/ui/Dock';
+import { MainButton } from '../components/ui/MainButton';
+import { Notice } from '../components/ui/Notice';
+import { Screen, Scroll } from '../components/ui/Screen';
+import { words } from '../i18n';
+import { actions, nextStep, useRoutes, useVisit } from '../store';
+import { styles } from '../styles/StopDetailScreen.styles';
+import { useStopNavigation } from './useStopNavigation';
+
+const PROGRESS = { checkIn: [0, 0, 0], outcome: [1, 0, 0], checkOut: [1, 1, 0] };
+
+function Withdrawn({ stopId }) {
+  const reason = useRoutes(({ withdrawn }) => withdrawn?.stopId === stopId && withdrawn.reason);
+  if (!reason) return null;
+  return (
+    <View style={styles.pinned}>
+      <Notice tone="error" text={`${words.stop.withdrawn[reason]} ${words.stop.withdrawnAdvice}`} pinned />
+    </View>
+  );
+}
+
+function StatusButton({ stopId, onStatus }) {
+  const custom = useRoutes((routes) => routes.org?.customButton);
+  const button = custom
+    ? { icon: 'open-outline', label: custom.label, onPress: () => openCustomLink(custom, stopId) }
+    : { icon: 'information-circle-outline', label: words.status.title, onPress: onStatus };
+  return <Button look="plain" lines={2} style={styles.barButton} {...button} />;
+}
+
+export function StopDetailScreen({ navigation, stop }) {
+  const stopId = stop.id;
+  const { number, total } = useStopPlace(stopId);
+  const { proofs, policy } = useVisit(stopId);
+  const { openStop, showStops, goOn } = useStopNavigation();
+  const [sheet, setSheet] = useState(null);
+  const { run, error, clearError } = useAction();
+
+  const step = nextStep(stop);
+  const main = {
+    checkIn: { label: words.stop.checkIn, icon: 'location', take: (answer) => actions.checkIn(stopId, answer) },
+    outcome: {
+      label: words.stop.complete,
+      icon: 'checkmark-circle',
+      take: (answer) => actions.complete(stopId, answer).then(showStops),
+    },
+    checkOut: { label: words.stops.checkOut, icon: 'exit-outline', take: () => actions.checkOut(stopId).then(goOn) },
+  }[step];
+  const takeStep = (confirmed) => run(() => main.take({ confirmed }));
+
+  // A refusal for lack of proof lapses once the proof is there, and brings the missing rows into view meanwhile.
+  const lacking = error?.code === 'proof_missing' && policy ? missingProof(policy, proofs) : [];
+  const refusal =
+    error?.code === 'proof_missing' ? lacking.length > 0 && { code: error.code, details: { kinds: lacking } } : error;
+  const scroll = useRef(null);
+  const tasksTop = useRef(0);
+  useEffect(() => {
+    if (error?.code === 'proof_missing') scroll.current.scrollTo({ y: tasksTop.current - 12 });
+  }, [error]);
+
+  const bar = (
+    <>
+      <StatusButton stopId={stopId} onStatus={() => setSheet('status')} />
+      {step === 'outcome' && (
+        <Button
+          look="plain"
+          icon="calendar-outline"
+          label={words.stop.reschedule}
+          onPress={() => setSheet('reschedule')}
+          style={styles.barButton}
+        />
+      )}
+    </>
+  );
+  const footer = (
+    <Dock bar={bar}>
+      {main && (
+        <>
+          <StepRefusal
+            error={refusal || null}
+            stopId={stopId}
+            onOpenStop={openStop}
+            onConfirm={() => takeStep(true)}
+            onClose={clearError}
+          />
+          <MainButton label={main.label} icon={main.icon} guard onPress={() => takeStep(false)} />
+        </>
+      )}
+    </Dock>
+  );
+  const band = (
+    <Band
+      title={words.stop.title(number, total)}
+      subtitle={stop.order.customerName}
+      onBack={navigation.goBack}
+      progress={PROGRESS[step] ?? [1, 1, 1]}
+    />
+  );
+
+  return (
+    <Screen head={band} footer={footer}>
+      <RouteBanners />
+      <Withdrawn stopId={stopId} />
+      <Scroll ref={scroll}>
+        {stop.elsewhere && <Notice text={words.stop.elsewhere} />}
+        <StopCard stop={stop} />
+        {(step === 'outcome' || step === 'checkOut') && (
+          <View style={styles.tasks} onLayout={({ nativeEvent }) => (tasksTop.current = nativeEvent.layout.y)}>
+            <StopTasks
+              stop={stop}
+              highlightMissing={lacking.length > 0}
+              onOpen={(screen) => navigation.navigate(screen, { stopId })}
+            />
+          </View>
+        )}
+        <View style={styles.handOffs}>
+          <Button
+            icon="navigate"
+            label={words.stop.navigate}
+            onPress={() => navigateTo(stop.order)}
+            style={styles.handOff}
+          />
+          <Button
+            icon="copy-outline"
+            label={words.stop.copy}
+            onPress={() => copyAddress(stop.order)}
+            style={styles.handOff}
+          />
+        </View>
+      </Scroll>
+      {sheet === 'status' && <StatusSheet stop={stop} onClose={() => setSheet(null)} />}
+      {sheet === 'reschedule' && (
+        <RescheduleSheet stopId={stopId} onRescheduled={showStops} onClose={() => setSheet(null)} />
+      )}
+    </Screen>
+  );
+}

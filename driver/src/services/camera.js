@@ -1,0 +1,61 @@
+// The camera, for barcodes and for photos. Load this module only where it is used.
+import { Camera, CameraView } from 'expo-camera';
+import { useEffect, useImperativeHandle, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { prepareDecoder } from './cameraDecoder';
+import { shrinkPhoto } from './photo';
+
+const SCANNER = {
+  barcodeTypes: [
+    'aztec',
+    'codabar',
+    'code39',
+    'code93',
+    'code128',
+    'datamatrix',
+    'ean8',
+    'ean13',
+    'itf14',
+    'pdf417',
+    'qr',
+    'upc_a',
+    'upc_e',
+  ],
+};
+
+prepareDecoder();
+
+export const cameraPermission = {
+  read: Camera.getCameraPermissionsAsync,
+  request: Camera.requestCameraPermissionsAsync,
+};
+
+// Android's `data` is a display text that can drop part of the code, and its missing `raw` arrives as "null".
+const codeOf = ({ raw, data }) => (raw && raw !== 'null' ? raw : data);
+
+/** The live picture. It reads barcodes when given `onCode`; its ref's `takePhoto()` resolves to `{ uri, type }`. */
+export function CameraPreview({ ref, torch, onCode, onReady, onError }) {
+  const camera = useRef(null);
+
+  // In a browser, the camera keeps calling the first handler that it was given.
+  const latestOnCode = useRef(onCode);
+  useEffect(() => {
+    latestOnCode.current = onCode;
+  });
+
+  useImperativeHandle(ref, () => ({
+    takePhoto: async () => shrinkPhoto(await camera.current.takePictureAsync({ quality: 0.9, imageType: 'jpg' })),
+  }));
+
+  return (
+    <CameraView
+      ref={camera}
+      style={StyleSheet.absoluteFill}
+      enableTorch={torch}
+      barcodeScannerSettings={onCode && SCANNER}
+      onBarcodeScanned={onCode && ((result) => latestOnCode.current(codeOf(result)))}
+      onCameraReady={onReady}
+      onMountError={onError}
+    />
+  );
+}

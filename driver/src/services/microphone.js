@@ -1,0 +1,6 @@
+const audio = () => import('expo-audio');
+
+export const microphonePermission = {
+  read: async () => (await audio()).getRecordingPermissionsAsync(),
+  request: async () => (await audio()).requestRecordingPermissionsAsync(),
+};

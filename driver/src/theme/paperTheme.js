@@ -1,0 +1,22 @@
+import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { colors, fonts, radii, tones } from './index';
+
+export const paperTheme = {
+  ...MD3LightTheme,
+  roundness: radii.medium,
+  // The weight is in the font's file; asking for it again would make Android fall back to the system font.
+  fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 } }),
+  colors: {
+    ...MD3LightTheme.colors,
+    primary: colors.brand,
+    onPrimary: colors.onBrand,
+    background: colors.inputFill,
+    surface: colors.surface,
+    onSurface: colors.text,
+    onSurfaceVariant: colors.muted,
+    outline: colors.inputBorder,
+    error: tones.error.text,
+    inverseSurface: colors.text,
+    inverseOnSurface: colors.surface,
+  },
+};

@@ -1,0 +1,2 @@
+/** A phone applies its own text size setting, so sizes pass through unchanged. */
+export const scaledSize = (size) => size;
