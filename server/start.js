@@ -1,6 +1,6 @@
 import { LIMITS } from '@route-manager/core/limits';
 import { MINUTE, SECOND } from '@route-manager/core/time';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { buildApp } from './app.js';
 import { UsageError } from './errors.js';
 import { sendError } from './http/error-reply.js';
@@ -27,7 +27,7 @@ async function listen(app, { port, host }) {
 export async function startApp({ config, now, mailer, plugins, prepare, checkReplies, runJobs = true, logStream }) {
   const app = Fastify({
     logger: loggerOptions(config, logStream),
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustProxy,
     bodyLimit: LIMITS.jsonBodyBytes,
     // Long enough for the largest photo on a very slow link.

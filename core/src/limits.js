@@ -17,6 +17,7 @@ export const LIMITS = {
   importRows: 50_000,
   optimizeSec: 30,
   planOrders: 5000,
+  planVehicles: 1000,
   openStreams: 20_000,
   passwordMinChars: 8,
 };

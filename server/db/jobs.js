@@ -5,6 +5,7 @@ const TICK_MS = SECOND;
 
 export function createJobs({ db, now, log }) {
   const jobs = new Map();
+  const closing = new AbortController();
   let timer;
 
   async function claim(name, everyMs) {
@@ -22,9 +23,9 @@ export function createJobs({ db, now, log }) {
     try {
       // Asking again within a minute lets this process take over soon after a restart or a peer's death.
       job.askAt = now() + Math.min(job.everyMs, 60 * SECOND);
-      if (await claim(name, job.everyMs)) await job.work();
+      if (await claim(name, job.everyMs)) await job.work(closing.signal);
     } catch (error) {
-      log.error({ err: error, job: name }, 'A timed job failed');
+      if (!closing.signal.aborted) log.error({ err: error, job: name }, 'A timed job failed');
     } finally {
       job.running = null;
     }
@@ -35,14 +36,16 @@ export function createJobs({ db, now, log }) {
   }
 
   return {
+    /** `work` is given a signal that aborts at shutdown. */
     every: (name, everyMs, work) => jobs.set(name, { everyMs, work, askAt: 0, running: null }),
     /** Runs one job now, whether or not it is due. */
-    run: (name) => jobs.get(name).work(),
+    run: (name) => jobs.get(name).work(closing.signal),
     start() {
       timer = setInterval(tick, TICK_MS);
     },
     async close() {
       clearInterval(timer);
+      closing.abort();
       await Promise.all([...jobs.values()].map((job) => job.running));
     },
   };

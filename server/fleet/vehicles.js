@@ -13,7 +13,7 @@ export async function checkDriver(db, orgId, driverId) {
   if (role !== 'driver' || !active) throw refusal.invalid([{ field: 'driverId', message: 'must be an active driver' }]);
 }
 
-async function depotOf(db, orgId, { depotLat, depotLng }) {
+export async function depotOf(db, orgId, { depotLat, depotLng }) {
   if (depotLat !== undefined && depotLng !== undefined) return { depotLat, depotLng };
   const { depot } = await findOrg(db, orgId);
   if (depot && depotLat === depotLng) return { depotLat: depot.lat, depotLng: depot.lng };

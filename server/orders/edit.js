@@ -13,7 +13,7 @@ import { locateAddresses, rememberPin } from './locate.js';
 import { currentStopOf, insertOrders, setOrder } from './queries.js';
 import { addressNotFound, alreadyDelivered, driverAtStop, orderCancelled } from './refusals.js';
 
-async function withPlace(services, orgId, fields) {
+export async function withPlace(services, orgId, fields) {
   if (fields.lat != null || fields.lng != null) return fields;
   const [place] = await locateAddresses(services, orgId, [fields.address]);
   if (!place) throw addressNotFound();

@@ -3,11 +3,12 @@
 /**
  * `send(method, path, body, headers)` gives `{ status, headers, body }` whatever the status. `get`, `post`, `patch` and
  * `delete` give the body, and throw unless the call succeeded. A FormData, Buffer or string body is sent as it is.
+ * `open` gives the unread Response.
  */
 export function httpClient(url, token) {
-  async function send(method, path, body, headers = {}) {
+  function open(method, path, body, headers = {}) {
     const raw = body === undefined || body instanceof FormData || Buffer.isBuffer(body) || typeof body === 'string';
-    const response = await fetch(url + path, {
+    return fetch(url + path, {
       method,
       body: raw ? body : JSON.stringify(body),
       headers: {
@@ -16,6 +17,10 @@ export function httpClient(url, token) {
         ...headers,
       },
     });
+  }
+
+  async function send(...call) {
+    const response = await open(...call);
     const isJson = response.headers.get('content-type')?.includes('application/json');
     const reply = isJson ? await response.json() : Buffer.from(await response.arrayBuffer());
     return { status: response.status, headers: response.headers, body: reply };
@@ -30,6 +35,7 @@ export function httpClient(url, token) {
   return {
     url,
     token,
+    open,
     send,
     get: succeed('GET'),
     post: succeed('POST'),

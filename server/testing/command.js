@@ -5,7 +5,7 @@ import path from 'node:path';
 
 const MAIN = path.resolve(import.meta.dirname, '../cli/main.js');
 
-function start(args, env) {
+export function startCommand(args, env) {
   const child = spawn(process.execPath, [MAIN, ...args], { env: { PATH: process.env.PATH, ...env } });
   const run = { child, output: '', ended: once(child, 'close').then(([code]) => code) };
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (run.output += chunk));
@@ -14,14 +14,14 @@ function start(args, env) {
 
 /** Gives `{ code, output }` once the command has ended. */
 export async function runCommand(args, { env, input = '' } = {}) {
-  const run = start(args, env);
+  const run = startCommand(args, env);
   run.child.stdin.end(input);
   return { code: await run.ended, output: run.output };
 }
 
 /** Starts `serve` on a loopback port. Gives `{ url, pid, output, stop(signal) }`; `stop` gives the exit code. */
 export async function spawnServer(env) {
-  const run = start(['serve'], { PORT: '0', HOST: '127.0.0.1', ...env });
+  const run = startCommand(['serve'], { PORT: '0', HOST: '127.0.0.1', ...env });
   const url = await new Promise((resolve, reject) => {
     run.child.stdout.on('data', function findUrl() {
       const ready = run.output.match(/Ready at (\S+)\n/);

@@ -78,16 +78,13 @@ export async function optimize(planner, planId, body = {}) {
 }
 
 /**
- * An org with today's plan dispatched. `stops` is a count or a list of order fields. With several `vans`, capacities
- * make them share the stops evenly. Gives createTestOrg's fields and `{ plan, orders, drivers, routes }`, where routes
- * are as each driver gets them; `driver`, `route` and `stops` are the first van's. Pass `admin` to use an existing org.
+ * An org with orders, vans and drivers for today. `stops` is a count or a list of order fields. With several `vans`, capacities
+ * make them share the stops evenly. Gives createTestOrg's fields and `{ orders, drivers, driver }`.
+ * Pass `admin` to use an existing org.
  */
-export async function dispatchedDay(
-  server,
-  { stops = 3, vans = 1, settings, vehicle, admin: given, ...orgOptions } = {},
-) {
+export async function stockedDay(server, { stops = 3, vans = 1, settings, vehicle, admin: given, ...orgOptions } = {}) {
   const made = given ? await orgOf(given, server.clock.now()) : await createTestOrg(server, orgOptions);
-  const { admin, date } = made;
+  const { admin } = made;
   if (settings) await admin.patch('/org', settings);
 
   const orders = [];
@@ -103,11 +100,17 @@ export async function dispatchedDay(
       sampleVehicle({ name: `Van ${n}`, driverId: drivers.at(-1).user.id, ...share, ...vehicle }),
     );
   }
+  return { ...made, orders, drivers, driver: drivers[0] };
+}
 
+/** `stockedDay`, planned and dispatched. `routes` are as each driver gets them; `route` and `stops` are the first's. */
+export async function dispatchedDay(server, options) {
+  const day = await stockedDay(server, options);
+  const { admin, date, drivers } = day;
   const { id } = await admin.post('/plans', { date });
   await optimize(admin, id, { timeLimitSec: 1 });
   await admin.post(`/plans/${id}/dispatch`);
   const routes = await Promise.all(drivers.map(async (driver) => (await driver.get(`/routes?date=${date}`)).routes[0]));
   const plan = await admin.get(`/plans/${id}`);
-  return { ...made, plan, orders, drivers, routes, driver: drivers[0], route: routes[0], stops: routes[0]?.stops };
+  return { ...day, plan, routes, route: routes[0], stops: routes[0]?.stops };
 }

@@ -11,7 +11,7 @@ export const makeTempFolder = () => fs.mkdtemp(path.join(os.tmpdir(), 'route-man
 export const removeFolder = (folder) => fs.rm(folder, { recursive: true, force: true, maxRetries: 3 });
 
 /** With `start` the clock stands still until it is advanced. Without, it is the real clock plus what was advanced. */
-function createClock(start) {
+export function createClock(start) {
   let offset = 0;
   const base = start ? () => Date.parse(start) : Date.now;
   const now = () => base() + offset;
