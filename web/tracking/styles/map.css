@@ -19,7 +19,6 @@
 .map-note,
 .map-recentre {
   position: absolute;
-  top: 12px;
   border-radius: var(--radius-round);
   background: var(--surface);
   box-shadow: var(--soft-shadow);
@@ -29,14 +28,14 @@
 }
 
 .map-note {
-  left: 12px;
+  bottom: 10px;
+  left: 10px;
   padding: 6px 12px;
 }
 
 .map-recentre {
-  top: auto;
-  bottom: 12px;
-  left: 12px;
+  top: 10px;
+  right: 10px;
   min-height: 48px;
   padding: 0 18px;
 }
