@@ -1,6 +1,7 @@
 import { straightLineLeg } from '@route-manager/core/geo';
 import { DAY, HOUR, MINUTE, SECOND } from '@route-manager/core/time';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { createTracking } from './index.js';
 import { along, trackedDay, useServer } from './testing/day.js';
 
 const t = useServer();
@@ -112,6 +113,19 @@ describe('the shown time', () => {
     expect(delay).toBeGreaterThan(3 * LEG);
   });
 
+  it('is the same from every process, whenever each of them first looked', async () => {
+    const { van, stops, view } = await trackedDay(t, 3);
+    const peer = createTracking(t.server.services);
+    onTestFinished(peer.close);
+    await van.moveTo(along(0));
+    await view(stops[2]);
+    for (let step = 1; step <= 8; step++) {
+      advance(25 * SECOND);
+      if (step % 3 === 0) await van.moveTo(along(0));
+      expect(await peer.viewFor(stops[2].id)).toEqual(await view(stops[2]));
+    }
+  });
+
   it('moves by however little when that breaks the promised window', async () => {
     const { stops, view } = await trackedDay(t, [{ windowEnd: iso(LEG + 10 * SECOND) }]);
     expect((await view(stops[0])).late).toBe(false);
@@ -183,6 +197,7 @@ describe('a router in trouble', () => {
   function routeWith(legs) {
     const spy = vi.spyOn(t.server.services.maps, 'legs').mockImplementation(legs);
     onTestFinished(() => spy.mockRestore());
+    return spy;
   }
   const tenMinutesEach = (pairs) => pairs.map(() => ({ seconds: 600, metres: 5000, estimated: false }));
 
@@ -202,5 +217,20 @@ describe('a router in trouble', () => {
     expect((await view(stops[1])).etaAt < iso(21 * MINUTE)).toBe(true);
     answer();
     await page.until(({ etaAt }) => etaAt === iso(25 * MINUTE));
+  });
+
+  it('is not asked about places that the van left while it was busy', async () => {
+    const { van, stops, view } = await trackedDay(t, 1);
+    let answer;
+    const answered = new Promise((resolve) => (answer = resolve));
+    const legs = routeWith((pairs) => answered.then(() => tenMinutesEach(pairs)));
+    for (const n of [0.2, 0.4, 0.6]) {
+      advance(SECOND);
+      await van.moveTo(along(n));
+      expect((await view(stops[0])).estimated).toBe(true);
+    }
+    answer();
+    expect(await t.server.services.tracking.viewFor(stops[0].id)).toMatchObject({ estimated: false });
+    expect(legs.mock.calls.map(([[[from]]]) => from)).not.toContainEqual(along(0.4));
   });
 });

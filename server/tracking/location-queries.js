@@ -57,18 +57,19 @@ export const markStarted = (trx, { routeId, driverId }, startedAt) =>
     .where('startedAt', 'is', null)
     .execute();
 
+/** Each route with the track of the driver who has it now, if there is one. */
+export const routesWithTracks = (db) =>
+  db
+    .selectFrom('routes')
+    .leftJoin('tracks', (join) =>
+      join.onRef('tracks.routeId', '=', 'routes.id').onRef('tracks.driverId', '=', 'routes.driverId'),
+    );
+
 /** The newest fix from each route's present driver, by route id. A route with none has no entry. */
 export async function newestFixes(db, routeIds) {
   const fixes = new Map();
   for (const chunk of inChunks(routeIds)) {
-    const tracks = await db
-      .selectFrom('routes')
-      .innerJoin('tracks', (join) =>
-        join.onRef('tracks.routeId', '=', 'routes.id').onRef('tracks.driverId', '=', 'routes.driverId'),
-      )
-      .select(['routeId', 'fix'])
-      .where('routes.id', 'in', chunk)
-      .execute();
+    const tracks = await routesWithTracks(db).select(['routeId', 'fix']).where('routes.id', 'in', chunk).execute();
     for (const { routeId, fix } of tracks) if (fix) fixes.set(routeId, fix);
   }
   return fixes;

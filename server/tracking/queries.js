@@ -1,6 +1,7 @@
 // The SQL behind links and customers' views.
 import { inChunks } from '../db/portable.js';
 import { stopRows, withOrder } from '../stops/queries.js';
+import { routesWithTracks } from './location-queries.js';
 
 /** Removed stops are included, since their links still answer. */
 async function everyStopOf(db, routeId) {
@@ -20,12 +21,8 @@ async function everyStopOf(db, routeId) {
  * other way round, a fix from after a delivery could meet the stop still open.
  */
 export async function routeWithTrack(db, routeId) {
-  const row = await db
-    .selectFrom('routes')
+  const row = await routesWithTracks(db)
     .innerJoin('orgs', 'orgs.id', 'routes.orgId')
-    .leftJoin('tracks', (join) =>
-      join.onRef('tracks.routeId', '=', 'routes.id').onRef('tracks.driverId', '=', 'routes.driverId'),
-    )
     .selectAll('routes')
     .select(['orgs.name', 'orgs.timezone', 'orgs.trackingLinks'])
     .select(['tracks.fix', 'tracks.beginnings', 'tracks.paused', 'tracks.resumedAt'])

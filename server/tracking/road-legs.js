@@ -17,6 +17,7 @@ async function within(ms, promise) {
 export function createRoadLegs(services) {
   // The last road leg into each stop. Going by it keeps ETAs from jumping to the straight line while the router is slow.
   const remembered = new LRUCache({ max: REMEMBERED_LEGS });
+  const asking = new Map();
 
   function standIn(stop, from) {
     const known = remembered.get(keyOf(stop));
@@ -35,14 +36,24 @@ export function createRoadLegs(services) {
    * The `legs` from `place` through `stops`, as `{ from, seconds, estimated }`. If the router is slow they are stand-ins,
    * and `answer` is the promise of its reply.
    */
-  return async function roadLegs(place, stops) {
+  return async function roadLegs(routeId, place, stops) {
     if (stops.length === 0) return { legs: [], answer: null };
     const starts = stops.map((_, i) => placeOf(i === 0 ? place : stops[i - 1].order));
-    const answer = ask(stops, starts).catch((error) => {
-      services.log.error({ err: error }, 'Road times failed, so ETAs are estimated');
-      return stops.map((stop, i) => standIn(stop, starts[i]));
-    });
+    const standIns = () => stops.map((stop, i) => standIn(stop, starts[i]));
+
+    // A route asks one thing at a time, and never about a place that the van has since left, so a router that has
+    // fallen behind can catch up.
+    const isLatest = () => asking.get(routeId) === answer;
+    const answer = Promise.resolve(asking.get(routeId))
+      .then(() => (isLatest() ? ask(stops, starts) : null))
+      .catch((error) => services.log.error({ err: error }, 'Road times failed, so ETAs are estimated'))
+      .then((legs) => {
+        if (isLatest()) asking.delete(routeId);
+        return legs ?? standIns();
+      });
+    asking.set(routeId, answer);
+
     const legs = await within(ROUTER_WAIT_MS, answer);
-    return legs ? { legs, answer: null } : { legs: stops.map((stop, i) => standIn(stop, starts[i])), answer };
+    return legs ? { legs, answer: null } : { legs: standIns(), answer };
   };
 }

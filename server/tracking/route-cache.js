@@ -4,7 +4,7 @@
 // The steady times that customers see are stored, and a process that moves them says so on the bus:
 //   shown { routeId, by }
 import { randomUUID } from 'node:crypto';
-import { toIso } from '@route-manager/core/time';
+import { MINUTE, toIso } from '@route-manager/core/time';
 import { LRUCache } from 'lru-cache';
 import { customerView, expiryOf } from './customer-view.js';
 import { saveShownTimes, shownTimesOf } from './queries.js';
@@ -56,7 +56,7 @@ export function createRouteCache(services, onChange) {
   function entryFor(routeId) {
     const known = entries.get(routeId);
     if (isFresh(known)) return known;
-    const entry = { routeId, orgId: null, validUntil: Infinity, views: null, hasSaved: false };
+    const entry = { routeId, orgId: null, validUntil: now() + MINUTE, views: null, hasSaved: false };
     entry.snapshot = load(entry).catch((error) => forgetOnFailure(entry, error));
     entries.set(routeId, entry);
     // Whoever finds that the minute is up first does so for the open pages too.

@@ -12,10 +12,11 @@ function nextTickOf(routeId, now) {
   return now + MINUTE - ((now - offset) % MINUTE);
 }
 
-function withArrivals(base, ahead, model, legs) {
+function withArrivals(base, ahead, { model, pace }, legs) {
   const { current, pending } = ahead;
   const { currentServiceSec, arrivals } = forecast(model, {
     ...ahead,
+    pace,
     driverId: base.route.driverId,
     current: current && { ...current.order, checkInAt: current.checkInAt },
     stops: pending.map(({ order: { lat, lng, serviceMin, windowStart } }, i) => {
@@ -43,7 +44,7 @@ export async function takeSnapshot(services, roadLegs, routeId) {
   const found = await routeWithTrack(services.db, routeId);
   if (!found) return null;
   const { org, route, track } = found;
-  const model = await services.learning.modelFor(route.orgId);
+  const learned = { model: await services.learning.modelFor(route.orgId), pace: await services.learning.paceOf(route) };
 
   const asOf = services.now();
   const nextTickAt = nextTickOf(routeId, asOf);
@@ -52,9 +53,9 @@ export async function takeSnapshot(services, roadLegs, routeId) {
   const base = { org, route, track, asOf, nextTickAt, validUntil, turn: whoseTurn(route, asOf), refined: null };
 
   const ahead = roadAhead(route, { now: asOf, fix: track.fix });
-  const { legs, answer } = await roadLegs(ahead.place, ahead.pending);
-  const refined = answer?.then((exact) => withArrivals(base, ahead, model, exact)) ?? null;
-  return { ...withArrivals(base, ahead, model, legs), refined };
+  const { legs, answer } = await roadLegs(routeId, ahead.place, ahead.pending);
+  const refined = answer?.then((exact) => withArrivals(base, ahead, learned, exact)) ?? null;
+  return { ...withArrivals(base, ahead, learned, legs), refined };
 }
 
 /** The `etas` of the driver's API: each open stop's ETA, and the times that the phone needs to keep it moving offline. */

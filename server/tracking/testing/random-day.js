@@ -98,10 +98,16 @@ export async function playDay(day, clock, steps, check) {
   const heard = new Map(phones.map((phone, i) => [day.routes[i].id, phone.heard]));
   const look = () => check(stops, heard);
 
+  async function learnOfNewStops() {
+    const planned = (await day.plan()).routes.flatMap((route) => route.stops);
+    stops.push(...planned.filter(({ id }) => !stops.some((stop) => stop.id === id)));
+  }
+
   async function urgent() {
     const order = await admin.post('/orders', day.order({ urgent: true }));
-    const { routes } = await admin.post(`/plans/${planId}/insert`, { orderId: order.id });
-    stops.push(routes.flatMap((route) => route.stops).find((stop) => stop.orderId === order.id));
+    const reply = await admin.send('POST', `/plans/${planId}/insert`, { orderId: order.id });
+    await learnOfNewStops();
+    return reply;
   }
 
   for (const phone of phones) await phone.sync(0, look);
@@ -122,7 +128,7 @@ export async function playDay(day, clock, steps, check) {
       move: () => day.move(stop, day.routes[van].id, (n % 5) + 1),
       reopen: () => admin.send('POST', `/stops/${stop.id}/reopen`),
       postpone: () => admin.send('PATCH', `/orders/${stop.orderId}`, tomorrow),
-      replan: async () => void (await optimize(admin, planId, { timeLimitSec: 1 })),
+      replan: () => optimize(admin, planId, { timeLimitSec: 1 }).then(learnOfNewStops),
       urgent,
     };
     if (action in onPhone) {
