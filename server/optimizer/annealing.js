@@ -5,9 +5,9 @@ import { below, pick } from './random.js';
 import { removeStrings } from './string-removal.js';
 
 // Temperatures are in legs: multiples of the first plan's mean drive between two stops.
-const HOT = Number(process.env.HOT ?? 3);
-const COLD = Number(process.env.COLD ?? 0.03);
-const IDLE_VEHICLE_CHANCE = Number(process.env.IDLE ?? 0.03);
+const HOT = 5;
+const COLD = 0.025;
+const IDLE_VEHICLE_CHANCE = 0.02;
 const LEFT_OUT_CHANCE = 0.2;
 const ROUNDS_PER_LOOK = 32;
 
@@ -52,7 +52,6 @@ export function anneal(solution, { insertion, random, spent }) {
         solution.undo();
       }
     }
-    globalThis.ROUNDS = rounds;
   }
   solution.setRoutes(best.routes);
 }

@@ -3,7 +3,7 @@ import { LATE_WEIGHT } from './network.js';
 import { pick } from './random.js';
 import { LEFT_OUT } from './solution.js';
 
-const NEAR = Number(process.env.NEAR ?? 40);
+const NEAR = 50;
 // Overlooking a place now and then keeps the search from rebuilding the routes that it just took apart.
 const BLINK = 0.01;
 
@@ -29,15 +29,19 @@ export class Insertion {
 
   /** Tries the places beside the job's neighbours, and the rest only when none of those is on time. */
   nearby(job) {
-    const { vehicleOf, previous } = this.solution;
-    const neighbours = this.network.neighbours[job];
+    const { neighbours, opens, closes, service } = this.network;
+    const { vehicleOf, previous, next, leaves, safeArrival } = this.solution;
+    const near = neighbours[job];
+    const doneBy = opens[job] + service[job];
+    const due = closes[job];
     this.#cost = Infinity;
     this.#blink = BLINK;
-    for (let i = 1; i < Math.min(NEAR, neighbours.length); i++) {
-      const other = neighbours[i];
+    for (let i = 1, count = Math.min(NEAR, near.length); i < count; i++) {
+      const other = near[i];
       if (vehicleOf[other] === LEFT_OUT || !this.#hasRoom(vehicleOf[other], job)) continue;
-      this.#tryAfter(other, job);
-      this.#tryAfter(previous[other], job);
+      // The windows alone rule most places out, which spares a look at the matrix.
+      if (leaves[other] <= due && doneBy <= safeArrival[next[other]]) this.#tryAfter(other, job);
+      if (doneBy <= safeArrival[other] && leaves[previous[other]] <= due) this.#tryAfter(previous[other], job);
     }
     if (this.#cost === Infinity || this.#late) this.#tryAllRoutes(job);
     this.#takeBest(job);
@@ -56,7 +60,7 @@ export class Insertion {
   }
 
   #hasRoom(vehicle, job) {
-    return this.network.jobs[job].load <= this.solution.room[vehicle] && this.network.mayCarry(vehicle, job);
+    return this.network.load[job] <= this.solution.room[vehicle] && this.network.mayCarry(vehicle, job);
   }
 
   #tryAllRoutes(job) {

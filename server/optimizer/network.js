@@ -8,6 +8,7 @@ export const LATE_WEIGHT = 1000;
 export const NO_ROAD = 10_000_000;
 
 const NEIGHBOURS = 100;
+const WAIT_WEIGHT = 0.03;
 
 /** Each job's nearest jobs, itself first. Two jobs are near when one can follow the other with little driving or waiting. */
 function findNeighbours({ jobs, drive }) {
@@ -15,7 +16,7 @@ function findNeighbours({ jobs, drive }) {
     const gap = jobs[a].service + drive(a, b);
     const wait = Math.max(0, jobs[b].opens - jobs[a].closes - gap);
     const late = Math.max(0, jobs[a].opens + gap - jobs[b].closes);
-    return Math.min(NO_ROAD, Math.round(drive(a, b) + 0.2 * wait + late));
+    return Math.min(NO_ROAD, Math.round(drive(a, b) + WAIT_WEIGHT * wait + late));
   };
   // Distance and job share one number, which a typed array sorts many times faster than a comparator would.
   const keys = new Float64Array(jobs.length);
@@ -46,6 +47,7 @@ export function buildNetwork({ travel, jobs, vehicles }) {
     ),
   ];
   const place = Int32Array.from(nodes, (node) => node.place);
+  const allowed = jobs.map((job) => job.allowed ?? null);
   const drive = (from, to) => seconds[place[from] * size + place[to]];
   return {
     jobs,
@@ -57,9 +59,10 @@ export function buildNetwork({ travel, jobs, vehicles }) {
     opens: Float64Array.from(nodes, (node) => node.opens),
     closes: Float64Array.from(nodes, (node) => node.closes),
     service: Float64Array.from(nodes, (node) => node.service),
-    mayCarry: (vehicle, job) => jobs[job].allowed?.[vehicle] ?? true,
+    load: Float64Array.from(jobs, (job) => job.load),
+    mayCarry: (vehicle, job) => allowed[job] === null || allowed[job][vehicle],
     // One job of a higher priority outweighs all those below it.
-    worth: jobs.map((job) => (jobs.length + 1) ** (job.priority ?? 0)),
+    worth: Float64Array.from(jobs, (job) => (jobs.length + 1) ** (job.priority ?? 0)),
     neighbours: findNeighbours({ jobs, drive }),
     kinds: findKinds({ jobs, vehicles }),
   };

@@ -9,6 +9,8 @@ async function openPool() {
   const { Piscina } = await import('piscina');
   return new Piscina({
     filename: new URL('./worker.js', import.meta.url).href,
+    // A thread would otherwise inherit the parent's flags, some of which stop it from starting.
+    execArgv: [],
     minThreads: 0,
     maxThreads: Math.max(1, os.availableParallelism() - 1),
     idleTimeout: 60 * SECOND,

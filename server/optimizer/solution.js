@@ -79,7 +79,7 @@ export class Solution {
   }
 
   #timeForwards(vehicle, route) {
-    const { jobs, vehicles, drive, opens, closes, service, startOf, endOf } = this.network;
+    const { load, vehicles, drive, opens, closes, service, startOf, endOf } = this.network;
     const { next, previous, onward, leaves } = this;
     const end = endOf(vehicle);
     let at = startOf(vehicle);
@@ -98,7 +98,7 @@ export class Solution {
       cost += leg;
       if (node !== end) {
         cost += LATE_WEIGHT * Math.max(0, begins - closes[node]);
-        room -= jobs[node].load;
+        room -= load[node];
       }
       at = node;
     }

@@ -3,10 +3,10 @@
 import { below } from './random.js';
 import { LEFT_OUT } from './solution.js';
 
-const MEAN_REMOVED = Number(process.env.REM ?? 10);
-const LONGEST_STRING = Number(process.env.LS ?? 10);
+const MEAN_REMOVED = 10;
+const LONGEST_STRING = 10;
 const SPLIT_CHANCE = 0.5;
-const GROW = Number(process.env.GROW ?? 0.9);
+const LONGER_STAY_CHANCE = 0.7;
 
 /** Cuts `length` stops around `job` from its route. Half of the time, a run in the string's middle stays. */
 function cutString(solution, job, length, random, freed) {
@@ -15,7 +15,7 @@ function cutString(solution, job, length, random, freed) {
   let staying = 0;
   if (length > 1 && length < route.length && random() < SPLIT_CHANCE) {
     do staying++;
-    while (length + staying < route.length && random() < GROW);
+    while (length + staying < route.length && random() < LONGER_STAY_CHANCE);
   }
   const span = length + staying;
   const index = route.indexOf(job);

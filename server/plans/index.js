@@ -9,7 +9,9 @@ export function createPlans(services) {
   return {
     optimizer,
     runs,
-    retime: (orgId, routeId) => retime(services, orgId, routeId),
+    /** Never throws: the edit that it follows has been saved, whatever becomes of the planned times. */
+    retime: (orgId, routeId) =>
+      retime(services, orgId, routeId).catch((error) => services.log.error({ err: error, routeId }, 'Retiming failed')),
     async close() {
       await runs.close();
       await optimizer.close();

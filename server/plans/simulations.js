@@ -7,8 +7,8 @@ import { toIso } from '@route-manager/core/time';
 import { change } from '../change.js';
 import { ownedBy } from '../db/owned.js';
 import { refusal } from '../errors.js';
-import * as fleet from '../fleet/vehicles.js';
-import * as edit from '../orders/edit.js';
+import { depotOf } from '../fleet/vehicles.js';
+import { withPlace } from '../orders/edit.js';
 import { dateIn } from '../org-time.js';
 import { readDay, requireLive } from './day.js';
 import { deleteRows, deleteRun, insertSimulation, revisePlan, updateSimulation } from './queries.js';
@@ -58,10 +58,9 @@ async function requireSimulation(db, orgId, id) {
 async function imagine(services, orgId, { addVehicles = [], addOrders = [] }) {
   const made = (fields) => ({ ...fields, id: randomUUID(), hypothetical: true });
   const fresh = { needsNewDate: false, cancelledAt: null, createdAt: toIso(services.now()) };
-  const vehicle = async (fields) =>
-    made({ ...fields, ...(await fleet.depotOf(services.db, orgId, fields)), driverId: null });
+  const vehicle = async (fields) => made({ ...fields, ...(await depotOf(services.db, orgId, fields)), driverId: null });
   const order = async (fields) =>
-    made({ ...ORDER_DEFAULTS, ...(await edit.withPlace(services, orgId, fields)), ...UNNEEDED, ...fresh });
+    made({ ...ORDER_DEFAULTS, ...(await withPlace(services, orgId, fields)), ...UNNEEDED, ...fresh });
   return { vehicles: await Promise.all(addVehicles.map(vehicle)), orders: await Promise.all(addOrders.map(order)) };
 }
 
