@@ -2,7 +2,7 @@
 import { isConnectionError } from '../db/portable.js';
 import { megabytes, Refusal, refusal } from '../errors.js';
 
-function toRefusal(error, request) {
+export function toRefusal(error, request) {
   if (error instanceof Refusal) return error;
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {
     return refusal.tooLarge('The body', megabytes(request.routeOptions.bodyLimit));
