@@ -1,6 +1,7 @@
 import { DAY, MINUTE } from '@route-manager/core/time';
-import { dispatchedDay } from '../../server/testing/day.js';
+import { stockedDay } from '../../server/testing/day.js';
 import { startSmtp } from '../../server/testing/smtp.js';
+import { dispatchPlan, openConsole, optimizePlan } from '../support/console.js';
 import { test as base, expect, expectAccessible } from '../support/fixtures.js';
 import { A_RANGE, headline, PHONE, trackedDay } from './customer.js';
 
@@ -19,9 +20,16 @@ test.use({ viewport: PHONE });
 test('Acceptance 10: dispatch emails the customer a link, and the link shows the ETA', async ({
   server,
   smtp,
+  browser,
   page,
 }) => {
-  await dispatchedDay(server, { stops: [{ customerEmail: 'ann@example.com' }, { customerEmail: null }] });
+  const { admin } = await stockedDay(server, {
+    stops: [{ customerEmail: 'ann@example.com' }, { customerEmail: null }],
+  });
+  const desk = await openConsole(browser, admin);
+  await optimizePlan(desk);
+  await dispatchPlan(desk);
+  await desk.close();
   await expect.poll(() => smtp.messages.map(({ recipients }) => recipients)).toEqual([['ann@example.com']]);
 
   await page.setContent(smtp.messages[0].html);

@@ -14,16 +14,21 @@ export function createMail(services) {
   const sender = mailer && createSender(services, mailer);
 
   const drain = async () => sender?.drain();
+  const stopSending = () => sender?.close();
   const unsubscribe = bus.subscribe('route', drain);
   // Picks up retries, and what a restart or a dead peer left behind.
-  jobs.every('send-mail', 5 * SECOND, drain);
+  jobs.every('send-mail', 5 * SECOND, (shutdown) => {
+    // A shutdown waits for its jobs, and must not wait for the whole queue.
+    shutdown.addEventListener('abort', stopSending);
+    return drain();
+  });
   jobs.every('expire-mail', HOUR, () =>
     failOverdue(db, toIso(now() - SHELF_LIFE_MS), mailer ? TOO_OLD : NO_MAIL_SERVER),
   );
 
   return {
     configured: Boolean(mailer),
-    /** `emails` is `[{ orgId, stopId, kind, notBefore? }]`. Each goes once per stop and kind, however often it is queued. */
+    /** `emails` is `[{ orgId, stopId, kind, notBefore? }]`. Each goes once, however often it is queued. */
     queue: (trx, emails) => insertMissing(trx, emails, toIso(now())),
     drop: deleteWaiting,
     drain,
@@ -34,7 +39,7 @@ export function createMail(services) {
     },
     async close() {
       unsubscribe();
-      await sender?.close();
+      await stopSending();
       await smtp?.close();
     },
   };

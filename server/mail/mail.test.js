@@ -8,7 +8,7 @@ import { startServer } from '../testing/server.js';
 import { startSmtp } from '../testing/smtp.js';
 import { createMail } from './index.js';
 import { leaseDue } from './queries.js';
-import { LEASE_MS, RETRY_AFTER_MS } from './sender.js';
+import { LEASE_MS, RETRY_AFTER_MS, SENT_AT_ONCE } from './sender.js';
 
 async function dayOn(serverOptions, dayOptions) {
   const server = await startServer(serverOptions);
@@ -108,6 +108,20 @@ test('two senders on one database send each email once', async () => {
   await Promise.all([after(RETRY_AFTER_MS[0]), peer.drain()]);
   expect(mailer.messages).toHaveLength(23);
   expect(new Set(mailer.messages.map(({ to }) => to)).size).toBe(23);
+});
+
+test('a shutdown finishes the emails in flight, and leaves the rest for the next start', async () => {
+  const { server, mailer, after } = await dayWithMailer({ down: true, stops: SENT_AT_ONCE + 1 });
+  const { jobs } = server.services;
+  mailer.send = async (message) => {
+    mailer.messages.push(message);
+    await jobs.close();
+  };
+  await after(RETRY_AFTER_MS[0]);
+  expect(mailer.messages).toHaveLength(SENT_AT_ONCE);
+  await server.restart();
+  await after(0);
+  expect(mailer.messages).toHaveLength(SENT_AT_ONCE + 1);
 });
 
 test('an email held by a process that died is left alone until its lease ends, and then goes', async () => {

@@ -10,6 +10,7 @@ export function previewEmail(services, org, { kind, ...template }) {
   const view = {
     orgName: org.name,
     timezone: org.timezone,
+    state: kind === 'next' ? 'next' : 'scheduled',
     window: { start: after(0), end: after(180) },
     etaRange: { from: after(from), to: after(to) },
     destination: { address: '12 Example Street' },

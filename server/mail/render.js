@@ -10,9 +10,9 @@ const fill = (template, values) => templatePieces(template).map(({ text, placeho
 
 function wordsFor(kind, view) {
   if (view.state === 'arrived') return { heading: 'Your driver has arrived', status: 'has arrived' };
+  if (kind === 'next' && view.state === 'next') return { heading: "You're next", status: 'is next' };
   // After an out-of-sequence check-in, the following stop is told, though it may not be the one that is served next.
   if (kind === 'next' && view.state === 'on_the_way') return { heading: 'On the way', status: 'is on its way' };
-  if (kind === 'next') return { heading: "You're next", status: 'is next' };
   return { heading: 'Your delivery is scheduled', status: null };
 }
 
