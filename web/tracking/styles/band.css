@@ -104,7 +104,8 @@
 .headline {
   display: block;
   min-height: 1.15em;
-  font-size: clamp(var(--size-display), 10vw, 3.25rem);
+  /* With large text set, the longest word must still fit on a line. */
+  font-size: min(clamp(var(--size-display), 10vw, 3.25rem), 13.5vw);
   letter-spacing: -0.025em;
   line-height: 1.15;
   text-wrap: balance;

@@ -2,7 +2,7 @@
   display: flex;
   margin: 4px -8px;
   color: var(--muted);
-  font-size: var(--size-caption);
+  font-size: min(var(--size-caption), 3.75vw);
   line-height: 1.25;
   list-style: none;
   text-align: center;
@@ -65,6 +65,5 @@
 @media (width < 22rem) {
   .progress {
     margin-inline: -14px;
-    font-size: 0.75rem;
   }
 }
