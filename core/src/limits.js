@@ -15,6 +15,7 @@ export const LIMITS = {
   pointsPerBatch: 5000,
   importBytes: 20 * 1024 * 1024,
   importRows: 50_000,
+  importColumns: 200,
   optimizeSec: 30,
   planOrders: 5000,
   planVehicles: 1000,

@@ -1,0 +1,43 @@
+import { LIMITS } from '@route-manager/core/limits';
+import { importOrders } from './import-orders.js';
+import { createReader } from './reader.js';
+import { sendResult, sendWithProgress } from './reply.js';
+import { importOptions, importShape } from './shapes.js';
+import { TEMPLATE } from './template.js';
+
+const route = (summary, schema) => ({
+  config: { access: 'planner' },
+  schema: { tags: ['orders'], summary, ...schema },
+});
+
+export default async function orderImportRoutes(app, services) {
+  const reader = createReader();
+  app.addHook('onClose', reader.close);
+
+  // Browsers label a .csv file in several ways, and on Windows as an Excel one, so the label is not read.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, async (_request, bytes) => bytes);
+
+  app.get('/orders/import/template', route('A CSV file to fill in'), (_request, reply) =>
+    reply
+      .type('text/csv; charset=utf-8')
+      .header('content-disposition', 'attachment; filename="orders.csv"')
+      .send(TEMPLATE),
+  );
+
+  app.post(
+    '/orders/import',
+    {
+      ...route("Import or preview orders from a CSV file's bytes", {
+        querystring: importOptions,
+        response: { 200: importShape },
+      }),
+      bodyLimit: LIMITS.importBytes,
+    },
+    async ({ user, query: { progress, ...options }, body = Buffer.alloc(0) }, reply) => {
+      const run = (onProgress) =>
+        importOrders(services, reader, { ...options, orgId: user.orgId, bytes: body, onProgress });
+      return progress ? sendWithProgress(reply, run) : sendResult(reply, await run(() => {}));
+    },
+  );
+}
