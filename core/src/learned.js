@@ -5,7 +5,7 @@ import { missesAt, withMiss } from './learned-spread.js';
 import { SECOND } from './time.js';
 
 /** With this model a leg takes the router's time, a stop takes the planner's, and the range is a wide default. */
-export const NO_HISTORY = { legs: null, services: null, spread: null, offsetMin: 0 };
+export const NO_HISTORY = { legs: null, services: null, breaks: null, spread: null, offsetMin: 0 };
 
 export const expectedLegSec = (model, visit, roadSec) =>
   model.legs ? applyEffects(LEG_EFFECTS, model.legs, visit, roadSec) : roadSec;
@@ -37,8 +37,8 @@ export function learnedTimes(model, { driverId, at, origin, served, underWay = f
     const visit = describeVisit({ ...route, at: leavesAt, from, stop, index, first: index === 0 && !underWay });
     const usualLegSec = expectedLegSec(model, visit, stop.roadSec) * pace;
     const serviceSec = Math.round(expectedServiceSec(model, visit) * pace);
-    usualSec += usualLegSec;
-    // No one leg is likely to hold a break or a hold-up, but a long run of them is. The org's median miss adds that in.
+    usualSec += usualLegSec + (i === 0 ? 0 : model.breaks[visit.hour]);
+    // Usual times add up to less than a usual run of them takes, or to more. The org's median miss says by how much.
     const likelySec = withMiss(usualSec, missesAt(model, i + 1).middle);
     const legSec = Math.round(Math.max(usualLegSec / 2, likelySec - allowedSec));
     usualSec += serviceSec;

@@ -4,6 +4,7 @@ import { NO_HISTORY } from '@route-manager/core/learned';
 import { LEG_EFFECTS, SERVICE_EFFECTS } from '@route-manager/core/learned-effects';
 import { DAY } from '@route-manager/core/time';
 import { ACCURACY_DAYS, addToScore, noScore, outcomesOf } from './accuracy.js';
+import { fitBreaks } from './breaks.js';
 import { fitEffects } from './fit.js';
 import { addMisses, fadeMisses, noMisses, spreadOf } from './misses.js';
 import { timingsOf } from './rounds.js';
@@ -35,7 +36,7 @@ function fitModel(rounds, offsetMin) {
   }
   if (legs.length < FEWEST_LEGS) return NO_HISTORY;
   const effects = { legs: fitEffects(LEG_EFFECTS, legs), services: fitEffects(SERVICE_EFFECTS, services) };
-  return { ...NO_HISTORY, ...effects, offsetMin };
+  return { ...effects, breaks: fitBreaks(effects, legs, services), spread: null, offsetMin };
 }
 
 /** No model was in force before an org's first one, so a stand-in fitted without the last rounds is tested on those. */

@@ -1,0 +1,54 @@
+import { MINUTE, toIso } from '@route-manager/core/time';
+import { expect, test } from 'vitest';
+import { drivenLegs, roundOf, timingsOf } from './rounds.js';
+
+const at = (minutes) => (minutes == null ? null : toIso(Date.parse('2027-03-18T09:00Z') + minutes * MINUTE));
+
+/** A stop with its check-in, outcome and check-out in minutes from the start. */
+const stop = ([checkIn, outcome, checkOut], { opens = -60, ...fields } = {}) => ({
+  status: 'Completed',
+  checkInAt: at(checkIn),
+  outcomeAt: at(outcome),
+  checkOutAt: at(checkOut),
+  order: { lat: 43.7, lng: 7.4, serviceMin: 5, windowStart: at(opens) },
+  ...fields,
+});
+
+/** `[leg, service]` in minutes for each stop that is learned from, where the router gives 5 minutes a leg. */
+function minutesOf(stops, fields) {
+  const numbered = stops.map((each, seq) => ({ ...each, seq }));
+  const route = { depot: { lat: 43.7, lng: 7.4 }, departAt: at(0), startedAt: at(0), stops: numbered, ...fields };
+  const roadSecs = drivenLegs(route).map(() => 300);
+  const inMinutes = (seconds) => (seconds === null ? null : seconds / 60);
+  return timingsOf(roundOf(route, roadSecs, 0)).flatMap(({ legSec, serviceSec }) =>
+    [legSec, serviceSec].map(inMinutes),
+  );
+}
+
+test('legs and services are timed in the order driven, not the order planned', () => {
+  expect(minutesOf([stop([17, 19, 20]), stop([6, 9, 10])])).toEqual([6, 4, 7, 3]);
+});
+
+test('the first leg runs from the planned departure if tracking began earlier, and is unknown with no start', () => {
+  expect(minutesOf([stop([6, 9, 10])], { startedAt: at(-45) })).toEqual([6, 4]);
+  expect(minutesOf([stop([6, 9, 10])], { startedAt: at(6) })).toEqual([null, 4]);
+});
+
+test('a check-out that was forgotten, or tapped at the next door, is taken from the outcome', () => {
+  expect(minutesOf([stop([6, 9, null]), stop([16, 18, 24.9]), stop([25, 27, 28])])).toEqual([6, 3, 7, 2, 7, 3]);
+});
+
+test('stops that were mistaken, served by another van or never closed are left out', () => {
+  const mistaken = stop([11, 12, 12], { status: 'Rescheduled', rescheduleReason: 'checked_in_by_mistake' });
+  const others = [mistaken, stop([13, 14, 15], { elsewhere: true }), stop([30], { status: 'CheckedIn' })];
+  expect(minutesOf([stop([6, 9, 10]), ...others, stop([17, 19, 20])])).toEqual([6, 4, 7, 3]);
+});
+
+test('stops ticked off from afar teach nothing', () => {
+  expect(minutesOf([stop([6, 10, 10]), stop([10.1, 10.2, 10.3])])).toEqual([6, 4, null, null]);
+});
+
+test('waiting for a window to open is neither driving nor service', () => {
+  const [waitsInTheVan, waitsAtTheDoor] = [stop([60, 63, 64], { opens: 60 }), stop([70, 122, 123], { opens: 120 })];
+  expect(minutesOf([waitsInTheVan, waitsAtTheDoor])).toEqual([null, 4, 6, 3]);
+});
