@@ -20,6 +20,8 @@ export async function openConsole(browser, user) {
 }
 
 export const press = (scope, name) => scope.getByRole('button', { name, exact: true }).click();
+export const field = (scope, label) =>
+  scope.getByLabel(label, { exact: true }).and(scope.locator('input, textarea, select'));
 export const dialog = (page, name) => page.getByRole('dialog', { name });
 export const routeCard = (page, name) => page.getByRole('region', { name, exact: true });
 
@@ -32,8 +34,7 @@ export async function openScreen(page, name, section) {
 
 /** Fills fields by their labels. */
 export async function fillIn(scope, fields) {
-  for (const [label, value] of Object.entries(fields))
-    await scope.getByLabel(label, { exact: true }).fill(String(value));
+  for (const [label, value] of Object.entries(fields)) await field(scope, label).fill(String(value));
 }
 
 /** Optimizes today's plan for the first time. */
@@ -110,4 +111,27 @@ export async function expectPlays(panel) {
   const recording = panel.locator('audio').first();
   await recording.evaluate((audio) => audio.play());
   await expect.poll(() => recording.evaluate((audio) => audio.currentTime)).toBeGreaterThan(0);
+}
+
+/** Opens the import screen and gives it a file's text or bytes. */
+export async function chooseFile(page, contents, name = 'orders.csv') {
+  await openScreen(page, 'Orders');
+  await page.getByRole('link', { name: 'Import CSV' }).click();
+  await page.getByLabel('CSV file').setInputFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(contents) });
+}
+
+/** The customers of a route's card, in order. */
+export const stopNames = (card) => card.getByRole('listitem').locator('strong[title]');
+
+export const dragHandle = (page, customerName) =>
+  page.getByRole('button', { name: `Move ${customerName}`, exact: true });
+
+/** Drags a stop onto `target` with the mouse. */
+export async function dragStop(page, customerName, target) {
+  await dragHandle(page, customerName).hover();
+  await page.mouse.down();
+  const { x, y, width, height } = await target.boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: 5 });
+  await expect(page.locator('[data-drop]')).toBeVisible();
+  await page.mouse.up();
 }

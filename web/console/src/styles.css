@@ -5,7 +5,6 @@
 
 body {
   font-size: var(--mantine-font-size-sm);
-  font-variant-numeric: tabular-nums;
   overflow-wrap: anywhere;
 }
 
@@ -50,6 +49,10 @@ body {
   white-space: nowrap;
 }
 
+.notice {
+  flex-shrink: 0;
+}
+
 .muted {
   color: var(--muted);
 }
@@ -83,6 +86,16 @@ body {
   margin-bottom: 4px;
 }
 
+.mantine-InputWrapper-description,
+.mantine-InputWrapper-error {
+  font-size: var(--mantine-font-size-xs);
+}
+
+.mantine-Modal-content,
+.mantine-Drawer-content {
+  border-radius: var(--radius-large);
+}
+
 .mantine-Switch-input:not(:checked) + .mantine-Switch-track {
   background-color: var(--input-border);
 }
@@ -94,4 +107,12 @@ body {
 
 .tab[aria-current='page'] {
   border-color: var(--accent);
+}
+
+.beside-figures:empty {
+  display: none;
+}
+
+.beside-figures > * {
+  flex-grow: 1;
 }

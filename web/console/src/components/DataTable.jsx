@@ -4,7 +4,7 @@ import { useVirtualizer } from '@tanstack/react-virtual';
 import { useRef } from 'react';
 import classes from './DataTable.module.css';
 
-const ROW_HEIGHT = 45;
+const ROW_HEIGHT = 39;
 
 /** Each column is `{ title, cell(row), width, end, unlabelled }`. One with no width shares what is left. */
 export function DataTable({ label, columns, rows, rowKey = (row) => row.id }) {

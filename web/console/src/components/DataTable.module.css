@@ -1,6 +1,6 @@
 .scroller {
   flex: 0 1 auto;
-  min-height: 88px;
+  min-height: 79px;
   overflow: auto;
   overflow-anchor: none;
   border: 1px solid var(--hairline);
@@ -27,11 +27,11 @@
 
   th,
   td {
-    padding: 6px 12px;
+    padding: 3px 12px;
   }
 
   td {
-    height: 45px;
+    height: 39px;
     border-top: 1px solid var(--hairline);
   }
 

@@ -27,15 +27,7 @@ export function Dialog({ title, side, size = 'md', onClose, children }) {
   const Kind = side ? Drawer : Modal;
   const placement = side ? { position: 'right', offset: 8 } : { yOffset: '6dvh' };
   return (
-    <Kind.Root
-      opened
-      onClose={() => onClose?.()}
-      closeOnEscape={false}
-      size={size}
-      radius="xl"
-      padding="lg"
-      {...placement}
-    >
+    <Kind.Root opened onClose={() => onClose?.()} closeOnEscape={false} size={size} padding="lg" {...placement}>
       <Kind.Overlay backgroundOpacity={0.35} />
       <Kind.Content>
         <Kind.Header role="none">

@@ -6,7 +6,7 @@ import { Icon } from './Icon.jsx';
 const ICONS = { neutral: informationCircle, success: checkmarkCircle, warning, error: alertCircle };
 
 /** A sentence or two on a tinted ground, with an optional button at its right. */
-export const Notice = ({ tone = 'neutral', action, children, ...props }) => (
+export const Notice = ({ tone = 'neutral', action, className = '', children, ...props }) => (
   <Group
     role={tone === 'error' ? 'alert' : 'status'}
     gap="xs"
@@ -16,7 +16,7 @@ export const Notice = ({ tone = 'neutral', action, children, ...props }) => (
     bdrs="md"
     bg={tones[tone].ground}
     c={tones[tone].text}
-    flex="none"
+    className={`notice ${className}`}
     {...props}
   >
     <Icon icon={ICONS[tone]} />

@@ -6,7 +6,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo, useRef, useState } from 'react';
 import { useGet, useOrg } from '../api/queries.js';
 import { MapView } from '../map/MapView.jsx';
-import { typedNumber } from './useRuleForm.js';
+import { placeValues, typedPosition } from './values.js';
 
 const LEVELS = { house: 'House', interpolated: 'Between known houses', street: 'Street only' };
 const HINTS = {
@@ -18,21 +18,6 @@ const HINTS = {
   pin: 'The pin was placed by hand.',
 };
 const sixPlaces = (degrees) => Number(degrees.toFixed(6));
-
-/** The form's values for a place. `placedBy` is a key of HINTS. */
-export const placeValues = ({ address, lat, lng } = {}) => ({
-  address: address ?? '',
-  lat: lat ?? '',
-  lng: lng ?? '',
-  placedBy: lat == null ? 'none' : 'saved',
-});
-
-export const typedPosition = ({ lat, lng }) => ({ lat: typedNumber(lat), lng: typedNumber(lng) });
-
-export const requirePin = ({ lat, lng }) =>
-  lat === '' && lng === ''
-    ? { address: 'Choose a suggestion, or click the map to drop a pin.', lat: null, lng: null }
-    : {};
 
 function useSuggestions(typed) {
   const [q] = useDebouncedValue(typed.trim(), 120);
@@ -95,6 +80,7 @@ export function PlaceFields({ form, label = 'Address', mapHeight = 260, disabled
         disabled={disabled}
         description={suggestions.error ? `No suggestions. ${suggestions.error.message}` : HINTS[placedBy]}
         data={suggestions.labels}
+        comboboxProps={{ shadow: 'md', offset: 2 }}
         filter={({ options }) => options}
         onChange={type}
         onOptionSubmit={choose}
@@ -111,7 +97,9 @@ export function PlaceFields({ form, label = 'Address', mapHeight = 260, disabled
         label="Map for the pin"
         height={mapHeight}
         points={points}
-        frame={{ key: framing, around: isPlaced ? points : [depot].filter(Boolean) }}
+        frame={
+          isPlaced ? { key: framing, around: points } : { key: framing, around: depot ? [depot] : [], maxZoom: 13 }
+        }
         onPick={
           disabled
             ? undefined

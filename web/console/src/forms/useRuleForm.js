@@ -82,6 +82,3 @@ export function useRuleForm(options) {
     },
   };
 }
-
-/** A number field holds text while it is empty or ends in a point or a zero. */
-export const typedNumber = (value) => (value === '' ? '' : Number(value));

@@ -34,7 +34,7 @@ export function MapView({ label, points, lines = NO_LINES, frame, onPick, onSele
   const hover = useEffectEvent((event) => {
     map.getCanvas().style.cursor = onPick ? 'crosshair' : onSelect && pointAt(map, event) ? 'pointer' : '';
   });
-  const reframe = useEffectEvent(() => frameAround(map, frame.around));
+  const reframe = useEffectEvent(() => frameAround(map, frame));
 
   useEffect(() => {
     let isGone = false;

@@ -51,7 +51,13 @@ const LAYERS = [
     type: 'symbol',
     source: 'route-points',
     filter: isKind('stop'),
-    layout: { 'text-field': get('label'), 'text-font': MAP_FONT, 'text-size': 12, 'text-padding': 1 },
+    layout: {
+      'text-field': get('label'),
+      'text-font': MAP_FONT,
+      'text-size': 12,
+      'text-padding': 0,
+      'symbol-sort-key': ['-', 0, get('stacking')],
+    },
     paint: { 'text-color': when('hollow', get('color'), colors.onBrand) },
   },
   {
@@ -76,10 +82,11 @@ export function addLayers(map) {
   LAYERS.forEach((layer) => map.addLayer(layer));
 }
 
-const pointFeature = ({ lat, lng, ...point }) => ({
+// Where stops overlap, the earlier one lies on top and keeps its number.
+const pointFeature = ({ lat, lng, ...point }, index, { length }) => ({
   type: 'Feature',
   geometry: { type: 'Point', coordinates: [lng, lat] },
-  properties: { ...point, radius: RADIUS[point.kind], stacking: STACKING.indexOf(point.kind) },
+  properties: { ...point, radius: RADIUS[point.kind], stacking: STACKING.indexOf(point.kind) - index / length },
 });
 
 const lineFeature = ({ coordinates, ...properties }) => ({
@@ -91,10 +98,10 @@ const lineFeature = ({ coordinates, ...properties }) => ({
 export const drawPoints = (map, points) => map.getSource('route-points').setData(collection(points.map(pointFeature)));
 export const drawLines = (map, lines) => map.getSource('route-lines').setData(collection(lines.map(lineFeature)));
 
-/** Shows all of `points`. */
-export function frameAround(map, points) {
+/** Shows every point of `around`. */
+export function frameAround(map, { around: points, maxZoom = 16 }) {
   if (points.length === 0) return;
   const [lngs, lats] = [points.map((point) => point.lng), points.map((point) => point.lat)];
   const bounds = [Math.min(...lngs), Math.min(...lats), Math.max(...lngs), Math.max(...lats)];
-  map.fitBounds(bounds, { padding: 48, maxZoom: 16, animate: false });
+  map.fitBounds(bounds, { padding: 48, maxZoom, animate: false });
 }

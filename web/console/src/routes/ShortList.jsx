@@ -4,12 +4,12 @@ import { Press } from '../components/Buttons.jsx';
 import { formatNumber } from '../utils/format.js';
 import { RouteCard } from './RouteParts.jsx';
 
-const FIRST_SHOWN = 4;
 const MORE = 100;
 
 /** A counted list above the routes, which starts short so that they stay in view. `children` draws one item. */
-export function ShortList({ title, items, tone = 'warning', children }) {
-  const [shown, setShown] = useState(FIRST_SHOWN);
+export function ShortList({ title, items, tone = 'warning', atFirst = 4, children }) {
+  const [extra, setExtra] = useState(0);
+  const shown = atFirst + extra;
   if (items.length === 0) return null;
   return (
     <RouteCard name={title}>
@@ -18,7 +18,7 @@ export function ShortList({ title, items, tone = 'warning', children }) {
       </Title>
       <ol>{items.slice(0, shown).map(children)}</ol>
       {items.length > shown && (
-        <Press variant="subtle" fullWidth radius={0} onClick={() => setShown(shown + MORE)}>
+        <Press variant="subtle" fullWidth radius={0} onClick={() => setExtra(extra + MORE)}>
           Show {Math.min(MORE, items.length - shown)} more
         </Press>
       )}

@@ -105,7 +105,7 @@
   text-align: start;
   outline-offset: -2px;
 
-  &:is(button, [role='button'], [data-movable]):hover {
+  &:is(button, [data-movable]):hover {
     background: var(--tint);
     cursor: pointer;
   }
@@ -138,6 +138,7 @@
 .when {
   flex: none;
   min-width: 84px;
+  font-variant-numeric: tabular-nums;
   text-align: end;
 }
 
@@ -159,13 +160,19 @@
   opacity: 0.35;
 }
 
-.carried {
-  border: 2px solid var(--accent);
-  border-radius: var(--radius-small);
-  box-shadow: var(--raised);
-  opacity: 0.85;
-  translate: 40px 0;
+.overlay {
+  display: grid;
+  place-items: center;
   cursor: grabbing;
+}
+
+.carried {
+  max-width: 50%;
+  padding: 6px 14px;
+  border-radius: var(--radius-round);
+  color: var(--on-brand);
+  background: var(--brand);
+  box-shadow: var(--raised);
 }
 
 .route [data-drop='before'] {

@@ -2,8 +2,9 @@ import { Group, NativeSelect, NumberInput, SimpleGrid, Stack, TextInput } from '
 import { vehicleInput } from '@route-manager/core/schemas/vehicle';
 import { useOrg, useUsers } from '../../api/queries.js';
 import { FormDialog } from '../../forms/Form.jsx';
-import { PlaceFields, placeValues, requirePin, typedPosition } from '../../forms/PlaceFields.jsx';
-import { typedNumber, useRuleForm } from '../../forms/useRuleForm.js';
+import { PlaceFields } from '../../forms/PlaceFields.jsx';
+import { useRuleForm } from '../../forms/useRuleForm.js';
+import { placeValues, requirePin, typedNumber, typedPosition } from '../../forms/values.js';
 import { driverOptions } from './drivers.js';
 import { endsNextDay, isAtDepot } from './vehicle-columns.jsx';
 

@@ -5,7 +5,7 @@ import { Link } from 'wouter';
 import { useClock, useGet } from '../../api/queries.js';
 import { Press } from '../../components/Buttons.jsx';
 import { DateChooser } from '../../components/DateChooser.jsx';
-import { Figures } from '../../components/Facts.jsx';
+import { Figures } from '../../components/Figures.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Empty, Loaded } from '../../components/States.jsx';
 import { routeColor } from '../../routes/route-points.js';
@@ -97,8 +97,9 @@ function Board({ date, routes, now }) {
   const [stopId, setStopId] = useState(null);
   return (
     <>
-      <Figures label="Progress" figures={figuresOf(routes)} />
-      <NoMailNotice />
+      <Figures label="Progress" figures={figuresOf(routes)}>
+        <NoMailNotice />
+      </Figures>
       <ListAndMap label="Routes" map={<LiveMap date={date} routes={routes} openIds={openIds} onSelect={setStopId} />}>
         <Attention routes={routes} onSelect={setStopId} />
         {routes.map((route, index) => (

@@ -1,6 +1,6 @@
 import { Checkbox, Group, NumberInput, SimpleGrid, Stack, Text, Textarea, TextInput } from '@mantine/core';
 import { orderInput } from '@route-manager/core/schemas/order';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { api } from '../../api/http.js';
 import { useClock } from '../../api/queries.js';
 import { FormDialog } from '../../forms/Form.jsx';
@@ -10,6 +10,8 @@ import { useChosenDate } from '../../utils/chosen-date.js';
 import { addDays, daysBetween, isDate } from '../../utils/org-clock.js';
 import { onNextDay, orderBody, orderChanges, orderValues, skippedTimes } from './order-values.js';
 
+const titleOf = (order) => (order.needsNewDate ? 'Give a new date' : order.id ? 'Edit order' : 'New order');
+
 function saveOrder(order, body, { placedBy }) {
   const pin = placedBy === 'pin' && body.lat != null && { pinned: true };
   if (!order.id) return api.post('/orders', { ...body, ...pin });
@@ -17,7 +19,9 @@ function saveOrder(order, body, { placedBy }) {
 }
 
 /** Edits `order` when it has an id, and otherwise makes one that starts from it. `save` can keep it somewhere else. */
-export function OrderDialog({ title, order = {}, submitLabel, save, onSaved, onClose }) {
+export function OrderDialog({ title, order: given = {}, submitLabel, save, onSaved, onClose }) {
+  // Changes are measured from the order as it was when the dialog opened.
+  const [order] = useState(given);
   const clock = useClock();
   const [date] = useChosenDate();
   const form = useRuleForm({
@@ -34,7 +38,7 @@ export function OrderDialog({ title, order = {}, submitLabel, save, onSaved, onC
   });
 
   return (
-    <FormDialog form={form} title={title} size={980} submitLabel={submitLabel} onClose={onClose}>
+    <FormDialog form={form} title={title ?? titleOf(order)} size={980} submitLabel={submitLabel} onClose={onClose}>
       <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="lg">
         <Stack gap="sm">
           <TextInput {...form.field('customerName', 'Customer name')} data-autofocus autoComplete="off" />

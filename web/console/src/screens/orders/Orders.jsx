@@ -96,7 +96,6 @@ export function Orders() {
       </Loaded>
       {editing && (
         <OrderDialog
-          title={editing.needsNewDate ? 'Give a new date' : editing.id ? 'Edit order' : 'New order'}
           order={editing}
           onSaved={(order) => toast('success', `Order saved for ${formatDate(clock.dateOf(order.windowStart))}.`)}
           onClose={() => setEditing(null)}

@@ -1,7 +1,6 @@
 // Between an order as the server has it and as its form shows it.
 import { ORDER_DEFAULTS } from '@route-manager/core/schemas/order';
-import { placeValues } from '../../forms/PlaceFields.jsx';
-import { typedNumber } from '../../forms/useRuleForm.js';
+import { placeValues, typedNumber } from '../../forms/values.js';
 import { daysBetween } from '../../utils/org-clock.js';
 
 const WINDOW = ['windowStart', 'windowEnd'];

@@ -40,13 +40,12 @@ const placeUnder = (drag) => (drag.pointerCoordinates ? pointerWithin(drag) : cl
 
 function Carried() {
   const { active } = useDndContext();
-  const { color, content } = active?.data.current ?? {};
   return (
-    <DragOverlay dropAnimation={null}>
+    <DragOverlay dropAnimation={null} className={classes.overlay}>
       {active && (
-        <div className={`${classes.row} ${classes.carried}`} style={{ '--route': color }} aria-hidden>
-          {content}
-        </div>
+        <strong className={`clip ${classes.carried}`} aria-hidden>
+          {nameOf(active)}
+        </strong>
       )}
     </DragOverlay>
   );
@@ -72,8 +71,8 @@ export function useRouteEnd({ id, place, where, look, disabled }) {
   return { ref: setNodeRef, 'data-drop': isOver ? look : undefined };
 }
 
-export function DraggableStop({ id, name, where, place, color, disabled, children }) {
-  const data = { name, where, place, color, content: children };
+export function DraggableStop({ id, name, where, place, disabled, children }) {
+  const data = { name, where, place };
   const drag = useDraggable({ id, data, disabled });
   const { setNodeRef, isOver, active } = useDroppable({ id, data });
   const isTarget = isOver && !drag.isDragging;

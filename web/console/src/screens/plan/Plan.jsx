@@ -3,7 +3,6 @@ import { createOutline, cubeOutline, lockClosed, paperPlane } from 'ionicons/ico
 import { Link } from 'wouter';
 import { Press } from '../../components/Buttons.jsx';
 import { DateChooser } from '../../components/DateChooser.jsx';
-import { Figures } from '../../components/Facts.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Empty, Loaded } from '../../components/States.jsx';
@@ -14,8 +13,7 @@ import { OptimizeStatus } from './Optimizing.jsx';
 import { hasOrders, useLivePlan } from './plan-data.js';
 import { PlanActions } from './PlanActions.jsx';
 import { PlanBoard } from './PlanBoard.jsx';
-import { isAboutTheDay } from './PlannedRoute.jsx';
-import { TOTALS } from './totals.js';
+import { Summary } from './Summary.jsx';
 
 const STATUSES = {
   draft: { tone: 'neutral', icon: createOutline, label: 'Draft' },
@@ -51,7 +49,7 @@ export function Plan() {
   );
 }
 
-export function NoOrders() {
+function NoOrders() {
   const linkTo = useLinkTo();
   return (
     <Empty icon={cubeOutline} title="No orders for this date" text="Add or import orders, or choose another date.">
@@ -76,26 +74,5 @@ function NextStep({ plan }) {
       Press Optimize to build routes for {countOf(plan.unassigned.length, 'order')} and{' '}
       {countOf(plan.idleVehicles.length, 'vehicle')}.
     </Notice>
-  );
-}
-
-function Summary({ plan }) {
-  const figures = TOTALS.map(({ key, label, format, problem }) => [
-    label,
-    format(plan.totals[key]),
-    plan.totals[key] > 0 ? problem : undefined,
-  ]);
-  const dayProblems = new Map(
-    plan.routes.flatMap((route) => route.problems.filter(isAboutTheDay)).map(({ code, message }) => [code, message]),
-  );
-  const notes = [
-    ...dayProblems.values(),
-    plan.estimated && 'Some travel times are straight-line estimates, since no imported street map covers them.',
-  ].filter(Boolean);
-  return (
-    <>
-      <Figures label="Totals" figures={figures} />
-      {notes.length > 0 && <Notice>{notes.join(' ')}</Notice>}
-    </>
   );
 }

@@ -1,11 +1,9 @@
-import { useState } from 'react';
 import { api } from '../../api/http.js';
 import { useClock } from '../../api/queries.js';
 import { routeColor } from '../../routes/route-points.js';
 import { ListAndMap } from '../../routes/RouteParts.jsx';
 import { useOpenRoutes } from '../../routes/useOpenRoutes.js';
 import { DragArea } from './Dragging.jsx';
-import { InsertDialog } from './InsertDialog.jsx';
 import { moveRequest, withMove } from './moves.js';
 import { usePlanChange } from './plan-data.js';
 import { PlanMap } from './PlanMap.jsx';
@@ -16,7 +14,6 @@ import { Unassigned } from './Unassigned.jsx';
 export function PlanBoard({ plan }) {
   const clock = useClock();
   const [openIds, setOpen] = useOpenRoutes(plan.routes);
-  const [inserting, setInserting] = useState(null);
   const move = usePlanChange(({ stopId, request }) => api.post(`/stops/${stopId}/move`, request));
   const routes = move.isPending ? withMove(plan.routes, move.variables.stopId, move.variables.to) : plan.routes;
 
@@ -35,26 +32,23 @@ export function PlanBoard({ plan }) {
   }
 
   return (
-    <>
-      <DragArea onDrop={drop}>
-        <ListAndMap label="Routes" map={<PlanMap plan={plan} openIds={openIds} onSelect={reveal} />}>
-          <Unassigned plan={plan} onInsert={routes.length > 0 && !plan.optimizing ? setInserting : null} />
-          {routes.map((route, index) => (
-            <PlannedRoute
-              key={route.id}
-              route={route}
-              color={routeColor(index)}
-              date={plan.date}
-              clock={clock}
-              isOpen={openIds.has(route.id)}
-              setOpen={setOpen}
-              isLocked={move.isPending || Boolean(plan.optimizing)}
-            />
-          ))}
-          {routes.length > 0 && plan.idleVehicles.map((vehicle) => <IdleVehicle key={vehicle.id} vehicle={vehicle} />)}
-        </ListAndMap>
-      </DragArea>
-      {inserting && <InsertDialog order={inserting} onClose={() => setInserting(null)} />}
-    </>
+    <DragArea onDrop={drop}>
+      <ListAndMap label="Routes" map={<PlanMap plan={plan} openIds={openIds} onSelect={reveal} />}>
+        <Unassigned plan={plan} />
+        {routes.map((route, index) => (
+          <PlannedRoute
+            key={route.id}
+            route={route}
+            color={routeColor(index)}
+            date={plan.date}
+            clock={clock}
+            isOpen={openIds.has(route.id)}
+            setOpen={setOpen}
+            isLocked={move.isPending || Boolean(plan.optimizing)}
+          />
+        ))}
+        {routes.length > 0 && plan.idleVehicles.map((vehicle) => <IdleVehicle key={vehicle.id} vehicle={vehicle} />)}
+      </ListAndMap>
+    </DragArea>
   );
 }

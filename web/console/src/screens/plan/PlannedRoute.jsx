@@ -8,9 +8,7 @@ import classes from '../../routes/routes.module.css';
 import { countOf, formatKm, formatMinutes, formatNumber } from '../../utils/format.js';
 import { DraggableStop, useRouteEnd } from './Dragging.jsx';
 import { DriverChooser } from './DriverChooser.jsx';
-
-/** Notices that apply to the whole day are said once, above the routes. */
-export const isAboutTheDay = ({ code }) => code === 'shift_over' || code === 'departure_passed';
+import { isFault } from './plan-data.js';
 
 const endOf = (route) => ({
   place: { routeId: route.id, vehicleId: route.vehicleId, index: route.stops.length },
@@ -31,7 +29,7 @@ function ReturnToDepot({ route, children }) {
   );
 }
 
-function Stops({ route, color, date, clock, isLocked }) {
+function Stops({ route, date, clock, isLocked }) {
   return route.stops.map((stop, index) => {
     const line = (
       <StopLine
@@ -60,7 +58,6 @@ function Stops({ route, color, date, clock, isLocked }) {
         name={stop.order.customerName}
         where={`stop ${index + 1} of ${route.vehicle.name}`}
         place={{ routeId: route.id, index }}
-        color={color}
         disabled={isLocked}
       >
         {line}
@@ -87,7 +84,7 @@ const UnfoldedRoute = memo(function UnfoldedRoute(props) {
 
 const Heading = memo(function Heading({ route, isOpen, setOpen }) {
   const late = route.stops.filter((stop) => stop.late && stop.status === 'Pending').length;
-  const problems = route.problems.filter((problem) => !isAboutTheDay(problem));
+  const problems = route.problems.filter(isFault);
   const summary = [
     countOf(route.stops.length, 'stop'),
     formatKm(route.distanceKm),
@@ -119,8 +116,8 @@ const Heading = memo(function Heading({ route, isOpen, setOpen }) {
   );
 });
 
-export const PlannedRoute = ({ isOpen, setOpen, ...props }) => (
-  <RouteCard name={props.route.vehicle.name} color={props.color}>
+export const PlannedRoute = ({ color, isOpen, setOpen, ...props }) => (
+  <RouteCard name={props.route.vehicle.name} color={color}>
     <Heading route={props.route} isOpen={isOpen} setOpen={setOpen} />
     {isOpen && <UnfoldedRoute {...props} />}
   </RouteCard>

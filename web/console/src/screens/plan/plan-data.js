@@ -7,10 +7,11 @@ import { dismissToast, toast } from '../../components/Toast.jsx';
 const BUSY_POLL_MS = 400;
 const IDLE_POLL_MS = 5000;
 
-export const livePlanQuery = (date) => ({ queryKey: ['plan', date], queryFn: () => api.post('/plans', { date }) });
+const livePlanQuery = (date) => ({ queryKey: ['plan', date], queryFn: () => api.post('/plans', { date }) });
 export const useLivePlan = (date) => useQuery(livePlanQuery(date));
 
 export const stopCount = (plan) => plan.routes.reduce((sum, route) => sum + route.stops.length, 0);
+export const isFault = ({ code }) => code !== 'shift_over' && code !== 'departure_passed';
 export const hasOrders = (plan) => stopCount(plan) + plan.unassigned.length > 0;
 
 /** Watches a plan cheaply, and reloads it when a run ends or a colleague changes it. Gives the run's progress or null. */

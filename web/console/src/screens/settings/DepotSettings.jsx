@@ -1,5 +1,6 @@
 import { useIsAdmin, useOrg } from '../../api/queries.js';
-import { PlaceFields, placeValues, requirePin, typedPosition } from '../../forms/PlaceFields.jsx';
+import { PlaceFields } from '../../forms/PlaceFields.jsx';
+import { placeValues, requirePin, typedPosition } from '../../forms/values.js';
 import { Card, SettingsForm, useSettingsForm } from './SettingsForm.jsx';
 
 export function DepotSettings() {

@@ -1,6 +1,6 @@
 import { Paper, PasswordInput, Stack, Text, TextInput, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
-import { email } from '@route-manager/core/schemas/fields';
+import { requiredText } from '@route-manager/core/schemas/fields';
 import { useMutation } from '@tanstack/react-query';
 import { fingerPrint, logInOutline } from 'ionicons/icons';
 import { z } from 'zod';
@@ -15,7 +15,7 @@ import { Form } from '../../forms/Form.jsx';
 import { useRuleForm } from '../../forms/useRuleForm.js';
 import mark from '../../mark.svg';
 
-const credentials = z.object({ email, password: z.string().min(1, 'is required') });
+const credentials = z.object({ email: requiredText(254), password: z.string().min(1, 'is required') });
 
 async function begin({ token, user }) {
   if (user.role === 'driver') {

@@ -12,13 +12,13 @@ const QUESTION = {
 };
 
 /** A check-in that the driver called a mistake reopens with no question. */
-export function ReopenButton({ stop, ...props }) {
+export function ReopenButton({ stop }) {
   const reopen = useAction(() => api.post(`/stops/${stop.id}/reopen`), { done: 'Stop reopened.' });
   async function press() {
     if (isMistake(stop) || (await ask(QUESTION))) reopen.mutate();
   }
   return (
-    <Press size="xs" flex="none" icon={arrowUndoOutline} loading={reopen.isPending} onClick={press} {...props}>
+    <Press size="xs" flex="none" icon={arrowUndoOutline} loading={reopen.isPending} onClick={press}>
       Reopen
     </Press>
   );

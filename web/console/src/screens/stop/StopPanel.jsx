@@ -1,6 +1,9 @@
 import { Group, Stack, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import { RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
+import { createOutline } from 'ionicons/icons';
 import { useClock, useGet } from '../../api/queries.js';
+import { Press } from '../../components/Buttons.jsx';
 import { Dialog } from '../../components/Dialog.jsx';
 import { Facts } from '../../components/Facts.jsx';
 import { Notice } from '../../components/Notice.jsx';
@@ -8,6 +11,7 @@ import { Loaded } from '../../components/States.jsx';
 import { StatusTag, UrgentTag } from '../../components/Tag.jsx';
 import { useChosenDate } from '../../utils/chosen-date.js';
 import { countOf, formatNumber } from '../../utils/format.js';
+import { OrderDialog } from '../orders/OrderDialog.jsx';
 import { COLLISIONS } from './flags.js';
 import { Proofs } from './Proofs.jsx';
 import { ReopenButton } from './ReopenButton.jsx';
@@ -39,6 +43,8 @@ function StopDetails({ stop, onSelect }) {
   const time = (instant) => clock.time(instant, date);
   const stamp = (proof) => (stop.attempt > 1 ? `${time(proof.at)}, attempt ${proof.attempt}` : time(proof.at));
   const { order, proofs, proofUploading } = stop;
+  const [isEditing, editing] = useDisclosure();
+  const canEdit = !stop.formerWindow && (order.needsNewDate || (stop.status === 'Pending' && !stop.removed));
   const canReopen = !stop.formerWindow && (stop.status !== 'Pending' || stop.removed === 'postponed');
 
   return (
@@ -46,7 +52,14 @@ function StopDetails({ stop, onSelect }) {
       <Group gap={6}>
         <StatusTag status={stop.status} />
         {order.urgent && <UrgentTag />}
-        {canReopen && <ReopenButton stop={stop} ml="auto" />}
+        <Group gap={6} ml="auto">
+          {canEdit && (
+            <Press size="xs" icon={createOutline} onClick={editing.open}>
+              {order.needsNewDate ? 'New date' : 'Edit order'}
+            </Press>
+          )}
+          {canReopen && <ReopenButton stop={stop} />}
+        </Group>
       </Group>
       {stop.removed && <Notice>{REMOVED[stop.removed]}</Notice>}
       {stop.flags.map((flag) => (
@@ -76,6 +89,7 @@ function StopDetails({ stop, onSelect }) {
       <Scans stop={stop} />
       <Customer stop={stop} time={time} />
       <History stop={stop} time={time} onSelect={onSelect} />
+      {isEditing && <OrderDialog order={order} onClose={editing.close} />}
     </>
   );
 }

@@ -1,0 +1,30 @@
+import { Figures } from '../../components/Figures.jsx';
+import { Notice } from '../../components/Notice.jsx';
+import { countOf } from '../../utils/format.js';
+import { isFault } from './plan-data.js';
+import { TOTALS } from './totals.js';
+
+const ESTIMATED = 'Some travel times are straight-line estimates, since no imported street map covers them.';
+
+/** Each kind of problem once, since fifty routes can share one. */
+const sentences = (problems) =>
+  Object.values(Object.groupBy(problems, ({ code }) => code)).map(([first, ...others]) =>
+    others.length > 0 ? `${first.message} The same goes for ${countOf(others.length, 'other route')}.` : first.message,
+  );
+
+export function Summary({ plan: { totals, routes, estimated } }) {
+  const figures = TOTALS.map(({ key, label, format, problem }) => [
+    label,
+    format(totals[key]),
+    totals[key] > 0 ? problem : undefined,
+  ]);
+  const problems = routes.flatMap((route) => route.problems);
+  const faults = sentences(problems.filter(isFault));
+  const notes = [...sentences(problems.filter((problem) => !isFault(problem))), ...(estimated ? [ESTIMATED] : [])];
+  return (
+    <Figures label="Totals" figures={figures}>
+      {faults.length > 0 && <Notice tone="warning">{faults.join(' ')}</Notice>}
+      {notes.length > 0 && <Notice>{notes.join(' ')}</Notice>}
+    </Figures>
+  );
+}
