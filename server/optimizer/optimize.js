@@ -46,7 +46,8 @@ export function optimize(problem, { timeLimitMs, seed = 1, onProgress }) {
     insertion: new Insertion(solution, random),
     outOfTime: () => timeSpent() >= 1,
     spent(rounds) {
-      const share = Math.max(rounds / roundsFor(jobs.length), timeSpent() / (1 - RESERVE));
+      // Time counts in whole hundredths, so that it has no say in a search that the rounds will end first.
+      const share = Math.max(rounds / roundsFor(jobs.length), Math.floor((100 * timeSpent()) / (1 - RESERVE)) / 100);
       onProgress?.(Math.min(1, share));
       return share;
     },

@@ -12,14 +12,21 @@ import { entrustStops, revisePlan } from './queries.js';
 import { planRefusal } from './refusals.js';
 import { requireIdle } from './runs.js';
 import { saveOutings, sendToDriver } from './save.js';
-import { timeOutings } from './timetable.js';
-import { departureHasPassed, pendingOrders, vansAt } from './vans.js';
+import { overrunMs, timeOutings } from './timetable.js';
+import { asItStands, isPastReview, overdueMs, vansAt } from './vans.js';
 
-const isStale = (van) =>
-  departureHasPassed(van) ||
-  van.route.shiftEndAt !== toIso(van.shift.end) ||
-  van.route.depotLat !== van.depot.lat ||
-  van.route.depotLng !== van.depot.lng;
+const vehicleHasChanged = ({ route, shift, depot }) =>
+  route.departAt < toIso(shift.start) ||
+  route.shiftEndAt !== toIso(shift.end) ||
+  route.depotLat !== depot.lat ||
+  route.depotLng !== depot.lng;
+
+/** New times for the routes that the clock or the fleet has overtaken. */
+async function refreshStale(maps, vans) {
+  const stale = vans.filter((van) => vehicleHasChanged(van) || overdueMs(van) > 0);
+  const outings = await timeOutings(maps, stale.map(asItStands));
+  return outings.filter(({ van, times }) => vehicleHasChanged(van) || isPastReview(van) || !overrunMs(van, times));
+}
 
 /** Sends every route that has not gone out yet, or none of them. A draft that has gone stale is timed again first. */
 export function dispatchPlan(services, orgId, planId, { planVersion }) {
@@ -31,8 +38,7 @@ export function dispatchPlan(services, orgId, planId, { planVersion }) {
     if (vans.length === 0 && day.dispatched) return null;
     if (vans.length === 0) throw planRefusal.nothingToDispatch();
 
-    const stale = vans.filter(isStale).map((van) => ({ van, orders: pendingOrders(van) }));
-    const outings = await timeOutings(maps, stale);
+    const outings = await refreshStale(maps, vans);
     const faults = vans.flatMap((van) => faultsOf(day, van, outings.find((outing) => outing.van === van)?.times));
     if (faults.length > 0) throw planRefusal.unfit(faults);
     return {

@@ -10,10 +10,10 @@ import { readDay, requireLive } from './day.js';
 import { isOverloaded } from './loads.js';
 import { looseParcel, mayCarry, parcelsOn } from './parcels.js';
 import { placesFor } from './places.js';
-import { buildProblem, pointsOf } from './problem.js';
+import { buildProblem } from './problem.js';
 import { orderWithStop } from './queries.js';
 import { planRefusal, vanProblem } from './refusals.js';
-import { gatherRoads } from './roads.js';
+import { gatherRoadsFor } from './roads.js';
 import { saveOutings } from './save.js';
 import { lateMsOf, rounded, timeOutings } from './timetable.js';
 import { findVan, locateVans, pendingOrders } from './vans.js';
@@ -57,7 +57,7 @@ async function askVans({ maps, plans }, day, vans, parcel) {
   const screened = vans.map((van) => ({ van, reason: obstacle(day, van, parcel.order) }));
   const prepare = async ({ van }) => {
     const parcels = [...parcelsOn(van), parcel];
-    const roads = await gatherRoads(maps, pointsOf([van], parcels));
+    const roads = await gatherRoadsFor(maps, [van], parcels);
     const rules = { mayCarry: () => true, priorityOf: (other) => Number(other !== parcel) };
     return { van, parcels, roads, problem: buildProblem({ vans: [van], parcels, roads, ...rules }) };
   };

@@ -4,11 +4,11 @@ import { amendPlan } from './amend.js';
 import { requireVersion } from './day.js';
 import { isOverloaded } from './loads.js';
 import { planRefusal } from './refusals.js';
-import { gatherRoads } from './roads.js';
+import { isAnyCutOff } from './roads.js';
 import { requireIdle } from './runs.js';
 import { saveOutings } from './save.js';
 import { overrunMs, timeOutings } from './timetable.js';
-import { findVan, locateVans, pendingOrders } from './vans.js';
+import { asItStands, findVan, locateVans, pendingOrders } from './vans.js';
 
 /** The target's orders, with `order` in the place of the Pending stop that is at `seq` or next after it. */
 function withOrderAt(target, order, seq) {
@@ -21,14 +21,13 @@ async function checkHandover(maps, source, target, order) {
   if (target.barred) throw planRefusal.van(target.barred, target);
   if (source.route.dispatchedAt && !target.driver) throw planRefusal.van('no_driver', target);
   if (isOverloaded(target, [...pendingOrders(target), order])) throw planRefusal.van('capacity', target);
-  const roads = await gatherRoads(maps, [target.depot, order]);
-  if (!roads.leg(target.depot, order) || !roads.leg(order, target.depot)) throw planRefusal.van('unreachable', target);
+  if (await isAnyCutOff(maps, target.depot, [order])) throw planRefusal.van('unreachable', target);
 }
 
 /** A van that is already running past its shift may still be rearranged, as long as that makes it no later. */
 async function checkShifts(maps, outings) {
   for (const { van, times } of outings.filter(({ van, orders, times }) => orders.length && overrunMs(van, times))) {
-    const [before] = await timeOutings(maps, [{ van, orders: pendingOrders(van) }]);
+    const [before] = await timeOutings(maps, [asItStands(van)]);
     if (overrunMs(van, times) > overrunMs(van, before.times)) throw planRefusal.van('shift', van);
   }
 }

@@ -4,11 +4,6 @@ import { roomAhead, toUnits, unitsOf } from './loads.js';
 import { opensAt } from './timetable.js';
 import { pendingOrders } from './vans.js';
 
-export const pointsOf = (vans, parcels) => [
-  ...vans.flatMap((van) => [van.depot, van.origin]),
-  ...parcels.map((parcel) => parcel.order),
-];
-
 // The parcels on a started van's route take up its room whatever the search does with them.
 const roomOf = (van) => Math.max(0, roomAhead(van) - (van.started ? unitsOf(pendingOrders(van)) : 0));
 

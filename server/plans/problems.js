@@ -3,7 +3,7 @@
 import { isOverloaded } from './loads.js';
 import { vanProblem } from './refusals.js';
 import { overrunMs } from './timetable.js';
-import { departureHasPassed, pendingOrders } from './vans.js';
+import { isPastReview, pendingOrders } from './vans.js';
 
 const those = (van, tests) => Object.keys(tests).flatMap((code) => (tests[code] ? vanProblem(code, van) : []));
 
@@ -12,6 +12,7 @@ export const faultsOf = (day, van, times = van.route) =>
   those(van, {
     no_driver: !van.driver && !day.simulation,
     retired: van.barred === 'retired',
+    unreachable: times.unreachable,
     capacity: isOverloaded(van, pendingOrders(van)),
     shift: van.barred === 'shift' || overrunMs(van, times) > 0,
   });
@@ -19,5 +20,5 @@ export const faultsOf = (day, van, times = van.route) =>
 export const noticesOf = (day, van) =>
   those(van, {
     shift_over: van.shiftOver && !van.barred,
-    departure_passed: !day.simulation && !van.route.dispatchedAt && departureHasPassed(van),
+    departure_passed: !day.simulation && !van.route.dispatchedAt && isPastReview(van),
   });

@@ -4,13 +4,16 @@ import { SECOND } from '@route-manager/core/time';
 import { amendPlan } from './amend.js';
 import { readDay } from './day.js';
 import { looseParcel, mayCarry, parcelsOn } from './parcels.js';
-import { buildProblem, pointsOf } from './problem.js';
+import { buildProblem } from './problem.js';
 import { planRefusal } from './refusals.js';
-import { gatherRoads } from './roads.js';
+import { gatherRoadsFor, pointsOf } from './roads.js';
 import { saveOutings } from './save.js';
 import { saveSimulated } from './simulations.js';
 import { sum, timeOutings } from './timetable.js';
 import { fixesOf, vansAt } from './vans.js';
+
+// A planner is waiting, so only a plan of about 1,000 orders is worth the whole time limit.
+const searchMsFor = (orderCount) => Math.max(SECOND, 30 * orderCount);
 
 // A result that the day has overtaken is mended, not searched for again, so that the next event is less likely to.
 const MEND_MS = 300;
@@ -29,10 +32,10 @@ async function search(services, day, { run, timeLimitMs, earlier }) {
   const { signal, progress } = run;
   const fixes = earlier?.fixes ?? (await fixesOf(db, day));
   const before = vansAt(day, now(), { fixes });
-  const points = pointsOf(before, parcelsOf(day, before).parcels);
+  const wanted = [before, parcelsOf(day, before).parcels];
   const onProgress = (share) => earlier || progress.fill(100 * share);
-  const known = earlier && points.every(earlier.roads.has);
-  const roads = known ? earlier.roads : await gatherRoads(maps, points, { signal, onProgress });
+  const known = earlier && pointsOf(...wanted).every(earlier.roads.has);
+  const roads = known ? earlier.roads : await gatherRoadsFor(maps, ...wanted, { signal, onProgress });
 
   const vans = vansAt(day, now(), { fixes, leadMs: timeLimitMs });
   const { parcels, loose } = parcelsOf(day, vans);
@@ -74,7 +77,9 @@ function replan(services, { orgId, id }, timeLimitMs, run) {
 
 export async function startOptimizing(services, orgId, planId, timeLimitSec) {
   const { plan, vans, waiting } = await readDay(services.db, orgId, planId);
-  if (waiting.length + sum(vans, (van) => van.stops.length) > LIMITS.planOrders) throw planRefusal.tooManyOrders();
+  const orderCount = waiting.length + sum(vans, (van) => van.stops.length);
+  if (orderCount > LIMITS.planOrders) throw planRefusal.tooManyOrders();
   if (vans.length > LIMITS.planVehicles) throw planRefusal.tooManyVehicles();
-  await services.plans.runs.start(plan.id, (run) => replan(services, plan, timeLimitSec * SECOND, run));
+  const timeLimitMs = Math.min(timeLimitSec * SECOND, searchMsFor(orderCount));
+  await services.plans.runs.start(plan.id, (run) => replan(services, plan, timeLimitMs, run));
 }

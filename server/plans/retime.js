@@ -2,7 +2,7 @@ import { ownedBy } from '../db/owned.js';
 import { amendPlan } from './amend.js';
 import { saveOutings } from './save.js';
 import { timeOutings } from './timetable.js';
-import { locateVans, pendingOrders } from './vans.js';
+import { asItStands, locateVans } from './vans.js';
 
 /** Brings a route's planned arrivals and totals up to date with its orders. The order of its stops stays. */
 export async function retime(services, orgId, routeId) {
@@ -15,7 +15,7 @@ export async function retime(services, orgId, routeId) {
   await amendPlan(services, orgId, route.planId, async (day) => {
     const van = (await locateVans(services, day)).find(({ route }) => route?.id === routeId);
     if (!van) return null;
-    const outings = await timeOutings(services.maps, [{ van, orders: pendingOrders(van) }]);
+    const outings = await timeOutings(services.maps, [asItStands(van)]);
     return { vans: [van], write: (trx, touch) => saveOutings(trx, touch, { day, outings, now: services.now() }) };
   });
 }

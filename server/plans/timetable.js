@@ -2,7 +2,7 @@
 //
 //   { van, orders, arrivals, lateMs, times }   times holds the route's fields, and covers the stops already made too
 import { MINUTE, SECOND, toIso } from '@route-manager/core/time';
-import { gatherLegs } from './roads.js';
+import { gatherLegs, isAnyCutOff } from './roads.js';
 
 /** The fields of a route that timing it sets. */
 export const ROUTE_TIMES = ['depotLat', 'depotLng', 'departAt', 'returnAt', 'shiftEndAt'].concat([
@@ -10,6 +10,7 @@ export const ROUTE_TIMES = ['depotLat', 'depotLng', 'departAt', 'returnAt', 'shi
   'driveMin',
   'durationMin',
   'estimated',
+  'unreachable',
 ]);
 
 export const rounded = (value) => Math.round(value * 100) / 100;
@@ -64,7 +65,12 @@ function timeOuting({ van, orders }, leg) {
 export async function timeOutings(maps, sequences, roads) {
   const pairs = sequences.flatMap(({ van, orders }) => [...legsOfDay(van, orders), ...legsAhead(van, orders)]);
   const leg = await gatherLegs(maps, pairs, roads);
-  return sequences.map((sequence) => timeOuting(sequence, leg));
+  const outings = sequences.map((sequence) => timeOuting(sequence, leg));
+  for (const { van, orders, times } of outings) {
+    // The optimizer, which alone brings `roads`, never uses a missing road.
+    times.unreachable = !roads && times.estimated && (await isAnyCutOff(maps, van.depot, orders));
+  }
+  return outings;
 }
 
 export const overrunMs = (van, { returnAt }) => Math.max(0, Date.parse(returnAt) - van.shift.end);

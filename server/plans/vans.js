@@ -5,8 +5,8 @@ import { upcomingStops, visitedStops } from '@route-manager/core/upcoming';
 import { refusal } from '../errors.js';
 import { newestFixes } from '../tracking/index.js';
 
-// A departure this recent still stands. Otherwise a route that fills its shift would go stale while it was reviewed.
-const DEPARTURE_GRACE_MS = 5 * MINUTE;
+// A draft is not stale until its departure is this long past, or one that fills its shift could never be reviewed in time.
+const REVIEW_MS = 5 * MINUTE;
 
 // A fix from this long before the last check-in says less about where the van is than that stop does.
 const OUTDATED_FIX_MS = 5 * MINUTE;
@@ -21,13 +21,10 @@ function latestPoint({ stops, visited, depot }, fix) {
   return (outdated ? null : fix) ?? last?.order ?? depot;
 }
 
-function freeAt({ stops, route, started }, now, leadMs) {
+function freeAt({ stops, started }, now, leadMs) {
   const current = checkedInStop(stops);
   if (current) return Math.max(now, Date.parse(current.checkInAt) + current.order.serviceMin * MINUTE);
-  if (started) return now;
-  const overdueMs = route ? now - Date.parse(route.departAt) : -1;
-  if (leadMs === 0 && overdueMs >= 0 && overdueMs <= DEPARTURE_GRACE_MS) return now - overdueMs;
-  return roundUp(now + leadMs, MINUTE);
+  return started ? now : roundUp(now + leadMs, MINUTE);
 }
 
 /** Why a van can be given no more work, if so. Once every shift is over, the day is planned as if it lay ahead. */
@@ -75,4 +72,8 @@ export function findVan(vans, { routeId, vehicleId }) {
 }
 
 export const pendingOrders = (van) => van.pending.map((stop) => stop.order);
-export const departureHasPassed = (van) => !van.started && van.from > Date.parse(van.route.departAt);
+export const asItStands = (van) => ({ van, orders: pendingOrders(van) });
+
+/** How much later than planned a van can leave at the earliest. */
+export const overdueMs = (van) => (van.started ? 0 : Math.max(0, van.from - Date.parse(van.route.departAt)));
+export const isPastReview = (van) => overdueMs(van) > REVIEW_MS;

@@ -45,6 +45,8 @@ export async function up(db) {
     .addColumn('driveMin', real, defaulting(0))
     // Some of its travel times are straight-line estimates.
     .addColumn('estimated', 'boolean', defaulting(false))
+    // One of its Pending stops has no road link, which an edit to its order can cause.
+    .addColumn('unreachable', 'boolean', defaulting(false))
     .addColumn('dispatchedAt', instant)
     .addColumn('startedAt', instant)
     .addColumn('finishedAt', instant)

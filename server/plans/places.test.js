@@ -1,0 +1,25 @@
+import { upcomingStops } from '@route-manager/core/upcoming';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { placesFor } from './places.js';
+
+test('a driver who follows the list serves a replan in its order, whatever they passed over before', () => {
+  const visits = fc.uniqueArray(fc.integer({ min: 1, max: 9 }), { maxLength: 6 });
+  const check = (visited, stillThere, count) => {
+    let clock = 10;
+    const begun = visited.map((seq) => ({ seq, status: 'Completed', checkInAt: `${clock++}` }));
+    if (stillThere && begun.length > 0) begun.at(-1).status = 'CheckedIn';
+    const places = placesFor(begun, count);
+    expect(new Set([...visited, ...places]).size).toBe(visited.length + count);
+
+    const stops = [...begun, ...places.map((seq) => ({ seq, status: 'Pending' }))].sort((a, b) => a.seq - b.seq);
+    const left = () => upcomingStops(stops).flatMap((stop) => (stop.status === 'Pending' ? stop.seq : []));
+    for (let served = 0; upcomingStops(stops).length > 0;) {
+      expect(left()).toEqual(places.slice(served));
+      const [next] = upcomingStops(stops);
+      if (next.status === 'Pending') served++;
+      Object.assign(next, { status: 'Completed', checkInAt: next.checkInAt ?? `${clock++}` });
+    }
+  };
+  fc.assert(fc.property(visits, fc.boolean(), fc.integer({ min: 0, max: 8 }), check), { seed: 1, numRuns: 500 });
+});

@@ -1,0 +1,250 @@
+import { randomUUID } from 'node:crypto';
+import { upcomingStops } from '@route-manager/core/upcoming';
+import { describe, expect, test } from 'vitest';
+import { addUser, optimize } from '../testing/day.js';
+import { driving } from '../testing/driving.js';
+import { createFakeMailer } from '../testing/fake-mailer.js';
+import { at, DATE, depotNear, duringSearch, interrupt, inTurn, near, numberOf, numbersOn } from './testing/desk.js';
+import { openDesk, problemsOf, reasonsOf, refusalOf, stopOf, stopsOf, windowOf } from './testing/desk.js';
+
+const TOMORROW = '2027-03-19';
+const sorted = (route) => numbersOn(route).sort();
+const ahead = (route) => upcomingStops(route.stops).map(numberOf);
+const linkOf = async ({ admin }, stop) => (await admin.get(`/stops/${stop.id}`)).trackingUrl;
+
+/** Van 1 has orders 1 and 2. Van 2, whose depot is far up the line, has 3 and 4. */
+async function twoVansOut() {
+  const desk = await openDesk({ orders: [...inTurn(2), near(21), near(22)], vans: [{}, depotNear(20)] });
+  const plan = await desk.dispatched();
+  desk.setClock('08:00');
+  return { desk, plan };
+}
+
+describe('an urgent order', () => {
+  test('Acceptance 9: it reaches a driver who is mid-route as one update, and completed stops stay unchanged', async () => {
+    const mailer = createFakeMailer();
+    const desk = await openDesk({ orders: inTurn(3), mailer });
+    const { driver, drive } = desk.vans[0];
+    const [route] = (await desk.dispatched()).routes;
+    desk.setClock('08:00');
+    await drive.deliver(route.stops[0]);
+    const [before] = (await driver.get(`/routes?date=${DATE}`)).routes;
+
+    const urgent = await desk.addOrder({ urgent: true, ...windowOf('08:00', '08:08') });
+    await desk.insert({ orderId: urgent.id });
+    const update = await driver.get(`/routes/${route.id}/updates?sinceVersion=${before.version}`);
+    expect(update.version).toBe(before.version + 1);
+    expect(numbersOn(update.route)).toEqual([1, 4, 2, 3]);
+    expect(update.route.stops[0]).toEqual(before.stops[0]);
+    expect(update.route.stops[1].etaAt).toBe(at('08:04:20'));
+    expect((await drive.checkIn(update.route.stops[1])).status).toBe(200);
+    await desk.t.services.mail.drain();
+    expect(mailer.messages.map(({ to }) => to)).toContain('customer4@example.com');
+  });
+
+  test('the cheapest route is proposed, the planner may choose another, and no other route changes', async () => {
+    const { desk, plan } = await twoVansOut();
+    await desk.addVan({ capacity: 0 });
+    await desk.addVan({ driverId: null });
+    const { id: orderId } = await desk.addOrder(near(23));
+    const { proposals, refused } = await desk.admin.post(`/plans/${desk.id}/proposals`, { orderId });
+    expect(proposals).toMatchObject([{ vehicleName: 'Van 2', addedKm: 1.45, late: false }, { vehicleName: 'Van 1' }]);
+    expect(refused.map(({ reason }) => reason)).toEqual(['capacity', 'no_driver']);
+    expect((await desk.plan()).version).toBe(plan.version);
+
+    const { body } = await desk.insert({ orderId, routeId: plan.routes[0].id });
+    expect(stopOf(body, 5)).toMatchObject({ seq: proposals[1].seq, plannedArrival: proposals[1].plannedArrival });
+    expect(body.routes[1]).toEqual(plan.routes[1]);
+    expect(refusalOf(await desk.insert({ orderId }))).toBe('409 already_planned');
+  });
+
+  test('it never pushes another stop off, and goes to an idle van at once', async () => {
+    const desk = await openDesk({ vans: [{ capacity: 4, shiftEnd: '08:30' }] });
+    await desk.dispatched();
+    const insert = async (fields) => desk.insert({ orderId: (await desk.addOrder({ urgent: true, ...fields })).id });
+    expect(refusalOf(await insert({ load: 2 }))).toBe('422 capacity');
+    expect(refusalOf(await insert({ serviceMin: 15 }))).toBe('422 shift');
+    expect(refusalOf(await insert(windowOf('09:00', '10:00', TOMORROW)))).toBe('422 wrong_date');
+
+    const { driver } = await desk.addVan({ shiftStart: '22:00', shiftEnd: '06:00' });
+    await insert(windowOf('01:00', '02:00', TOMORROW));
+    expect((await driver.get(`/routes?date=${DATE}`)).routes.map(numbersOn)).toEqual([[7]]);
+  });
+
+  test('two at once do not overfill a van, and one that is deleted meanwhile is not inserted', async () => {
+    const desk = await openDesk({ vans: [{ capacity: 4 }] });
+    await desk.dispatched();
+    const [gone, ...rivals] = [await desk.addOrder(), await desk.addOrder(), await desk.addOrder()];
+    duringSearch(desk, () => desk.admin.delete(`/orders/${gone.id}`));
+    expect((await desk.insert({ orderId: gone.id })).status).toBe(404);
+    const replies = await Promise.all(rivals.map(({ id }) => desk.insert({ orderId: id })));
+    expect(replies.map(({ status }) => status).sort()).toEqual([200, 422]);
+  });
+});
+
+describe('optimizing after dispatch', () => {
+  test('stops keep their ids and links, and a parcel never leaves or joins a van that has started', async () => {
+    const { desk, plan } = await twoVansOut();
+    const link = await linkOf(desk, stopOf(plan, 3));
+    await desk.vans[0].drive.deliver(stopOf(plan, 1));
+    await desk.admin.patch(`/orders/${desk.orders[1].id}`, { ...near(23), ...windowOf('08:00', '18:00') });
+    await desk.admin.patch(`/orders/${desk.orders[2].id}`, near(3));
+    expect((await desk.optimize()).routes.map(sorted)).toEqual(plan.routes.map(sorted));
+
+    const { driver } = await desk.addVan();
+    const replanned = await desk.optimize();
+    expect(replanned.routes.map(sorted)).toEqual([[1, 2], [4], [3]]);
+    expect((await driver.get(`/routes?date=${DATE}`)).routes[0].stops).toMatchObject([{ id: stopOf(plan, 3).id }]);
+    expect(await linkOf(desk, stopOf(plan, 3))).toBe(link);
+  });
+
+  test('it starts from the newest fix, or from the checked-in stop once that is served', async () => {
+    const desk = await openDesk({ orders: 4 });
+    const plan = await desk.dispatched();
+    const { driver, drive } = desk.vans[0];
+    desk.setClock('09:00');
+    const points = [{ id: randomUUID(), ...near(5), accuracyM: 5, at: at('09:00') }];
+    await driver.post('/locations', { routeId: plan.routes[0].id, points });
+    const fromFix = await desk.optimize();
+    expect(fromFix.routes[0].version).toBe(plan.routes[0].version + 1);
+    expect(fromFix.routes[0].stops[0]).toMatchObject({ id: stopOf(plan, 4).id, plannedArrival: at('09:01:27') });
+
+    await drive.checkIn(stopOf(plan, 3));
+    const [fromStop] = (await desk.optimize()).routes;
+    expect(ahead(fromStop)).toEqual([3, 4, 2, 1]);
+    expect(fromStop.stops[0].plannedArrival).toBe(at('09:06:27'));
+  });
+
+  test('what the driver does during the search stands', async () => {
+    const desk = await openDesk({ orders: inTurn(4) });
+    const plan = await desk.dispatched();
+    await desk.addOrder(windowOf('07:00', '08:00'));
+    duringSearch(desk, async () => {
+      await desk.vans[0].drive.deliver(stopOf(plan, 1));
+      await desk.vans[0].drive.checkIn(stopOf(plan, 2));
+      await desk.admin.delete(`/orders/${desk.orders[2].id}`);
+    });
+    const [route] = (await desk.optimize()).routes;
+    expect(route.stops.map((stop) => [stop.seq, numberOf(stop), stop.status])).toEqual([
+      [1, 1, 'Completed'],
+      [2, 2, 'CheckedIn'],
+      [3, 5, 'Pending'],
+      [4, 4, 'Pending'],
+    ]);
+  });
+
+  test('a driver who has passed stops over is sent on in the planned order', async () => {
+    const desk = await openDesk({ orders: inTurn(5) });
+    const plan = await desk.dispatched();
+    await desk.vans[0].drive.deliver(stopOf(plan, 3));
+    await desk.vans[0].drive.deliver(stopOf(plan, 4));
+    expect(ahead((await desk.plan()).routes[0])).toEqual([5, 1, 2]);
+    const replanned = await desk.optimize();
+    expect(ahead(replanned.routes[0])).toEqual([1, 2, 5]);
+    expect([3, 4].map((n) => stopOf(replanned, n).seq)).toEqual([3, 4]);
+  });
+
+  test('a stop that no longer fits the shift is unassigned, stays with its van, and returns with its link', async () => {
+    const desk = await openDesk({ orders: inTurn(3), vans: [{ shiftEnd: '10:00' }] });
+    const plan = await desk.dispatched();
+    const link = await linkOf(desk, stopOf(plan, 3));
+    await desk.vans[0].drive.deliver(stopOf(plan, 1));
+    await desk.addVan();
+    desk.setClock('09:50');
+    expect(reasonsOf(await desk.optimize())).toEqual({ 3: 'shift' });
+    expect(reasonsOf(await desk.optimize())).toEqual({ 3: 'shift' });
+    expect((await desk.vans[0].driver.get(`/routes?date=${DATE}`)).routes.map(numbersOn)).toEqual([[1, 2]]);
+
+    await desk.admin.patch(`/vehicles/${desk.vans[0].id}`, { shiftEnd: '11:00' });
+    const back = stopOf(await desk.optimize(), 3);
+    expect(back).toMatchObject({ id: stopOf(plan, 3).id, routeId: plan.routes[0].id });
+    expect(await linkOf(desk, back)).toBe(link);
+  });
+
+  test('an order edited to another date is on one plan at a time', async () => {
+    const desk = await openDesk({ orders: 2 });
+    const plan = await desk.dispatched();
+    await desk.admin.patch(`/orders/${desk.orders[1].id}`, windowOf('09:00', '10:00', TOMORROW));
+    expect(problemsOf((await desk.plan()).routes[0])).toEqual(['shift']);
+    const { id } = await desk.admin.post('/plans', { date: TOMORROW });
+    expect(reasonsOf(await optimize(desk.admin, id))).toEqual({ 2: 'on_another_plan' });
+
+    expect(await desk.optimize()).toMatchObject({ unassigned: [], totals: { stops: 1 } });
+    const next = await optimize(desk.admin, id);
+    expect(next).toMatchObject({ status: 'draft', unassigned: [], totals: { stops: 1 } });
+    expect(stopOf(next, 2).id).not.toBe(stopOf(plan, 2).id);
+  });
+
+  test('a van with no driver gets only new orders, and its route waits for the next Dispatch', async () => {
+    const desk = await openDesk({ orders: [near(21)], vans: [{ capacity: 1 }] });
+    const plan = await desk.dispatched();
+    await desk.addVan({ driverId: null, ...depotNear(20) });
+    await desk.addOrder();
+    const { routes } = await desk.optimize();
+    expect(routes.map(numbersOn)).toEqual([[1], [2]]);
+    expect(routes[1]).toMatchObject({ dispatchedAt: null, problems: [{ code: 'no_driver' }] });
+    expect(refusalOf(await desk.move(1, { routeId: routes[1].id }, 1))).toBe('422 no_driver');
+
+    const relief = await addUser(desk.admin, 'driver');
+    await desk.admin.patch(`/routes/${routes[1].id}`, { driverId: relief.user.id });
+    const { body } = await desk.dispatch();
+    expect(body.routes[0]).toMatchObject({ version: routes[0].version, dispatchedAt: plan.routes[0].dispatchedAt });
+    expect((await relief.get(`/routes?date=${DATE}`)).routes.map(numbersOn)).toEqual([[2]]);
+  });
+});
+
+describe('by hand', () => {
+  test('a move reaches both drivers, and leaves begun stops in their places', async () => {
+    const { desk, plan } = await twoVansOut();
+    const [first, second] = plan.routes;
+    await desk.vans[0].drive.checkIn(stopOf(plan, 1));
+    expect(refusalOf(await desk.move(1, { routeId: second.id }, 1))).toBe('409 stop_begun');
+    const { body } = await desk.move(3, { routeId: first.id }, 1);
+    expect(body.routes.map(numbersOn)).toEqual([[1, 3, 2], [4]]);
+    expect(body.routes.map(({ version }) => version)).toEqual([first.version + 1, second.version + 1]);
+
+    // Its former driver had no signal, and delivers it all the same.
+    await desk.vans[1].drive.deliver(stopOf(plan, 3));
+    const replanned = await desk.optimize();
+    expect(stopOf(replanned, 3)).toMatchObject({ seq: 2, status: 'Completed', elsewhere: true });
+    expect(replanned.routes[0].distanceKm).toBe(first.distanceKm);
+  });
+
+  test('a move that a check-in overtakes is refused', async () => {
+    const { desk, plan } = await twoVansOut();
+    interrupt(desk.t.services.maps, 'matrix', () => desk.vans[0].drive.checkIn(stopOf(plan, 1)));
+    expect(refusalOf(await desk.move(1, { routeId: plan.routes[1].id }, 1))).toBe('409 stop_begun');
+    expect(stopOf(await desk.plan(), 1)).toMatchObject({ routeId: plan.routes[0].id, status: 'CheckedIn' });
+  });
+
+  test('another driver takes a route over mid-stop, and the work of both is kept', async () => {
+    const { desk, plan } = await twoVansOut();
+    await desk.vans[0].drive.checkIn(stopOf(plan, 1));
+    const relief = await addUser(desk.admin, 'driver');
+    await desk.admin.patch(`/routes/${plan.routes[0].id}`, { driverId: relief.user.id });
+    expect((await desk.vans[0].driver.get(`/routes?date=${DATE}`)).routes).toEqual([]);
+    await driving(relief, desk.t.clock).deliver(stopOf(plan, 2));
+    await desk.vans[0].drive.complete(stopOf(plan, 1));
+    expect((await desk.plan()).routes[0].stops).toMatchObject([{ status: 'Completed' }, { status: 'Completed' }]);
+  });
+
+  test('closing sends what is left to "Needs new date", and an urgent order opens the plan again', async () => {
+    const desk = await openDesk({ orders: inTurn(3) });
+    const plan = await desk.dispatched();
+    const { drive } = desk.vans[0];
+    const undated = async () => (await desk.admin.get('/orders?needsNewDate=true')).orders.map((o) => o.reference);
+    await desk.addOrder(windowOf('12:00', '13:00'));
+    await drive.deliver(stopOf(plan, 1));
+    expect((await desk.close()).body).toMatchObject({ status: 'closed', unassigned: [], totalsKm: 1.45 });
+    expect(await undated()).toEqual(['R-2', 'R-3', 'R-4']);
+
+    await drive.deliver(stopOf(plan, 2));
+    await desk.admin.patch(`/orders/${desk.orders[2].id}`, windowOf('09:00', '10:00', TOMORROW));
+    const { body } = await desk.insert({ orderId: desk.orders[3].id });
+    expect(body.status).toBe('dispatched');
+    expect(stopsOf(body).map(numberOf)).toEqual([1, 2, 4]);
+    expect(await undated()).toEqual([]);
+    const next = await optimize(desk.admin, (await desk.admin.post('/plans', { date: TOMORROW })).id);
+    expect(await linkOf(desk, stopOf(next, 3))).toBeNull();
+  });
+});
