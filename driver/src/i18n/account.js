@@ -40,6 +40,7 @@ export const settings = {
   allSent: 'Everything has been sent',
   someRefused: 'See what was not accepted, below',
   sending: 'Saved on this phone. Tap to send now.',
+  sendsAfterOutcome: 'Saved on this phone. Proof goes once you finish the stop.',
   sendsLater: 'Saved on this phone until there is signal',
   refused: 'Not accepted',
   items: {

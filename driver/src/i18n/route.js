@@ -28,6 +28,7 @@ export const stops = {
   title: 'Stops',
   progress: (done, total) => `${done} of ${total} done`,
   next: 'Next',
+  here: 'Here',
   urgent: 'Urgent',
   eta: (time) => `ETA ${time}`,
   lateEta: (time) => `ETA ${time}, late`,

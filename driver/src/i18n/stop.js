@@ -45,6 +45,7 @@ export const status = {
   plannedArrival: 'Planned arrival',
   checkInAt: 'Checked in',
   checkOutAt: 'Checked out',
+  notYet: 'Not yet',
   reason: 'Reason',
   note: 'Note',
   proof: 'Proof',

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { lazyModule } from '../components/hooks/lazyModule';
+import { useDrawings } from '../components/hooks/useDrawings';
 import { mapMarks } from '../components/route/mapMarks';
 import { NoRoute } from '../components/route/NoRoute';
 import { StreetMap } from '../components/route/StreetMap';
@@ -11,19 +12,18 @@ import { loadMapbox } from '../services/mapbox';
 import { useOutbox, useRoutes, useTracking } from '../store';
 
 const useMapbox = lazyModule(loadMapbox);
-const useSketchModule = lazyModule(() => import('../components/route/RouteSketch'));
 
 /** Streets from Mapbox where they can be had. With no token, no signal or no tiles, the route is drawn by itself. */
 function RouteMap({ route }) {
   const nextStopId = useRoutes((routes) => routes.nextStopId);
   const fix = useTracking((tracking) => (tracking.on ? tracking.fix : null));
   const { module: mapbox } = useMapbox();
-  const { module: sketch, error } = useSketchModule();
+  const { module: drawings, error } = useDrawings();
   const [noTiles, setNoTiles] = useState(useOutbox((outbox) => outbox.offline));
   const shapes = { ...mapMarks(route, nextStopId), fix };
 
   if (mapbox && !noTiles) return <StreetMap mapbox={mapbox} {...shapes} onFail={() => setNoTiles(true)} />;
-  if (sketch) return <sketch.RouteSketch {...shapes} />;
+  if (drawings) return <drawings.RouteSketch {...shapes} />;
   return (
     <Scroll>
       <ErrorNotice error={error} />

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { Image } from 'react-native';
+import { Image, Platform } from 'react-native';
 import { useAction } from '../components/hooks/useAction';
 import { Button } from '../components/ui/Button';
 import { Field } from '../components/ui/Field';
@@ -13,6 +13,8 @@ import { styles } from '../styles/SignInScreen.styles';
 import { colors } from '../theme';
 
 const SERVER_ERRORS = ['no_server', 'bad_server_url'];
+// The web build may only talk to the server that it came from.
+const CAN_CHANGE_SERVER = Platform.OS !== 'web' || __DEV__;
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 
 export function SignInScreen() {
@@ -93,7 +95,7 @@ export function SignInScreen() {
       {actions.passkeysSupported() && (
         <Button label={signIn.passkey} icon="finger-print" onPress={() => attempt(actions.signInWithPasskey)} />
       )}
-      {server === null && (
+      {server === null && CAN_CHANGE_SERVER && (
         <Button
           look="plain"
           label={signIn.changeServer}

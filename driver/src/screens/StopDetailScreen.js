@@ -38,7 +38,7 @@ function StatusButton({ stopId, onStatus }) {
   const button = custom
     ? { icon: 'open-outline', label: custom.label, onPress: () => openCustomLink(custom, stopId) }
     : { icon: 'information-circle-outline', label: words.status.title, onPress: onStatus };
-  return <Button look="plain" lines={2} style={styles.barButton} {...button} />;
+  return <Button look="plain" lines={2} style={styles.status} {...button} />;
 }
 
 export function StopDetailScreen({ navigation, stop }) {
@@ -80,7 +80,7 @@ export function StopDetailScreen({ navigation, stop }) {
           icon="calendar-outline"
           label={words.stop.reschedule}
           onPress={() => setSheet('reschedule')}
-          style={styles.barButton}
+          style={styles.reschedule}
         />
       )}
     </>

@@ -2,7 +2,6 @@
 import { Camera, CameraView } from 'expo-camera';
 import { useEffect, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { prepareDecoder } from './cameraDecoder';
 import { shrinkPhoto } from './photo';
 
 const SCANNER = {
@@ -23,7 +22,8 @@ const SCANNER = {
   ],
 };
 
-prepareDecoder();
+// The first frames are dark while the exposure settles.
+const WARM_UP_MS = 400;
 
 export const cameraPermission = {
   read: Camera.getCameraPermissionsAsync,
@@ -54,7 +54,7 @@ export function CameraPreview({ ref, torch, onCode, onReady, onError }) {
       enableTorch={torch}
       barcodeScannerSettings={onCode && SCANNER}
       onBarcodeScanned={onCode && ((result) => latestOnCode.current(codeOf(result)))}
-      onCameraReady={onReady}
+      onCameraReady={onReady && (() => setTimeout(onReady, WARM_UP_MS))}
       onMountError={onError}
     />
   );

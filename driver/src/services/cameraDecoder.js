@@ -1,2 +1,2 @@
 /** A phone's barcode reader is part of its camera module. */
-export const prepareDecoder = () => {};
+export const prepareDecoder = async () => undefined;

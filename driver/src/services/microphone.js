@@ -1,4 +1,4 @@
-const audio = () => import('expo-audio');
+const audio = () => import('./audio');
 
 export const microphonePermission = {
   read: async () => (await audio()).getRecordingPermissionsAsync(),

@@ -4,5 +4,5 @@ export const microphonePermission = {
     const { state } = await navigator.permissions.query({ name: 'microphone' });
     return { status: state === 'prompt' ? 'undetermined' : state, canAskAgain: true };
   },
-  request: async () => (await import('expo-audio')).requestRecordingPermissionsAsync(),
+  request: async () => (await import('./audio')).requestRecordingPermissionsAsync(),
 };

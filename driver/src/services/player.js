@@ -1,6 +1,6 @@
 // Plays voice notes and the alert sound. The audio module loads on first use.
 async function play(source, mode, onEnd) {
-  const { createAudioPlayer, setAudioModeAsync } = await import('expo-audio');
+  const { createAudioPlayer, setAudioModeAsync } = await import('./audio');
   await setAudioModeAsync(mode);
   const player = createAudioPlayer(source);
   let playing = true;

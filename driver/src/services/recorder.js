@@ -1,4 +1,4 @@
-// Voice recording. Load this module only where it is used.
+// Voice recording. Screens reach it through audio.js.
 import { LIMITS } from '@route-manager/core/limits';
 import { SECOND } from '@route-manager/core/time';
 import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';

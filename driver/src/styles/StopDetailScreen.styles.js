@@ -6,5 +6,6 @@ export const styles = StyleSheet.create({
   tasks: { gap },
   handOffs: { flexDirection: 'row', flexWrap: 'wrap', gap },
   handOff: { flexGrow: 1, minHeight: 56 },
-  barButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 4 },
+  status: { flex: 1, paddingHorizontal: 4 },
+  reschedule: { minWidth: '50%', paddingHorizontal: 4 },
 });

@@ -1,8 +1,10 @@
 // The shared design tokens, and what the phone adds to them: type, spacing and shadows.
-import { colors, fontSizes, radii, statusLooks, tones, touchTarget } from '@route-manager/core/tokens';
+import { colors, fontSizes, radii, statusLooks, tones as sharedTones, touchTarget } from '@route-manager/core/tokens';
 import { scaledSize } from './textScale';
 
-export { colors, radii, statusLooks, tones, touchTarget };
+export { colors, radii, statusLooks, touchTarget };
+
+export const tones = { ...sharedTones, quiet: { text: colors.brand, ground: colors.onBrandMuted } };
 
 export const fonts = { regular: 'Inter-Regular', medium: 'Inter-SemiBold', bold: 'Inter-Bold' };
 

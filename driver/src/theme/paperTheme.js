@@ -1,13 +1,13 @@
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import { colors, fonts, radii, tones } from './index';
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   roundness: radii.medium,
   // The weight is in the font's file; asking for it again would make Android fall back to the system font.
   fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.brand,
     onPrimary: colors.onBrand,
     background: colors.inputFill,

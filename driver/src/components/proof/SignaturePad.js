@@ -2,16 +2,15 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { colors, radii, tones } from '../../theme';
-import { lazyModule } from '../hooks/lazyModule';
+import { useDrawings } from '../hooks/useDrawings';
 import { ErrorNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
-const useInkModule = lazyModule(() => import('./Ink'));
 const always = () => true;
 
 /** `onChange` takes an updater of `strokes`. `onDrawing` says when a finger is down, so that the page can hold still. */
 export function SignaturePad({ strokes, onChange, onDrawing, invalid }) {
-  const { module: ink, error } = useInkModule();
+  const { module: drawings, error } = useDrawings();
   // Android reports positions against whatever view the finger is over, so points are taken against the page.
   const corner = useRef(null);
   const pointOf = ({ pageX, pageY }) => [Math.round(pageX - corner.current.x), Math.round(pageY - corner.current.y)];
@@ -49,7 +48,7 @@ export function SignaturePad({ strokes, onChange, onDrawing, invalid }) {
           {words.signature.hint}
         </Text>
       </View>
-      <View style={styles.ink}>{ink && <ink.Ink strokes={strokes} />}</View>
+      <View style={styles.ink}>{drawings && <drawings.Ink strokes={strokes} />}</View>
     </View>
   );
 }

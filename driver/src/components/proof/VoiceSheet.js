@@ -14,7 +14,7 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { showError } from '../ui/Toast';
 
-const useRecorderModule = lazyModule(() => import('../../services/recorder'));
+const useAudioModule = lazyModule(() => import('../../services/audio'));
 
 function Recording({ useRecording, stopId, onClose }) {
   const [take, setTake] = useState(null);
@@ -70,7 +70,7 @@ function Recording({ useRecording, stopId, onClose }) {
 
 /** Records from the moment it opens. Closing it saves what was said, and a take that fails to save is kept to try again. */
 export function VoiceSheet(props) {
-  const { module: recorder, error } = useRecorderModule();
+  const { module: audio, error } = useAudioModule();
   if (error) {
     return (
       <Sheet title={words.proof.kinds.voice} onClose={props.onClose}>
@@ -78,7 +78,7 @@ export function VoiceSheet(props) {
       </Sheet>
     );
   }
-  return recorder ? <Recording useRecording={recorder.useRecording} {...props} /> : null;
+  return audio ? <Recording useRecording={audio.useRecording} {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

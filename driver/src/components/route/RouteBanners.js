@@ -24,7 +24,7 @@ export function RouteBanners() {
       {offline && <OfflineBanner />}
       {change && (
         <Notice
-          tone="urgent"
+          tone="quiet"
           icon="swap-vertical"
           title={words.change.title}
           text={words.change.summary(change)}

@@ -11,11 +11,13 @@ const Label = ({ x, y, size, fill, children }) => (
   </Text>
 );
 
-function Tag({ at, label, tone }) {
+/** Drawn above or below its place, where a stop at the same spot can't hide it. */
+function Tag({ at, shift, label, tone }) {
   return (
     <G>
-      <Rect x={at.x - 26} y={at.y - 12} width={52} height={24} rx={12} fill={tone.ground} />
-      <Label {...at} size={13} fill={tone.text}>
+      <Circle cx={at.x} cy={at.y} r={6} fill={tone.ground} stroke={colors.surface} strokeWidth={2} />
+      <Rect x={at.x - 26} y={at.y + shift - 12} width={52} height={24} rx={12} fill={tone.ground} />
+      <Label x={at.x} y={at.y + shift} size={13} fill={tone.text}>
         {label}
       </Label>
     </G>
@@ -23,14 +25,14 @@ function Tag({ at, label, tone }) {
 }
 
 function Drawing({ depot, line, marks, fix, width, height }) {
-  const place = fitInBox(fix ? [...line, fix] : line, { width, height, padding: 32 });
+  const place = fitInBox(fix ? [...line, fix] : line, { width, height, padding: 44 });
   const radius = marks.length > 40 ? 10 : 14;
   const points = line.map(place).map(({ x, y }) => `${x},${y}`);
   return (
     <Svg width={width} height={height}>
       <Polyline points={points.join(' ')} fill="none" stroke={colors.accent} strokeWidth={3} strokeLinejoin="round" />
-      <Tag at={place(depot)} label={words.map.depot} tone={{ ground: colors.text, text: colors.surface }} />
-      {fix && <Tag at={place(fix)} label={words.map.you} tone={tones.urgent} />}
+      <Tag at={place(depot)} shift={28} label={words.map.depot} tone={{ ground: colors.text, text: colors.surface }} />
+      {fix && <Tag at={place(fix)} shift={-28} label={words.map.you} tone={tones.urgent} />}
       {marks.map(({ id, label, fill, ink, ...mark }) => {
         const { x, y } = place(mark);
         return (

@@ -36,23 +36,27 @@ export const StopRow = memo(function StopRow({ stop, number, isNext, onOpen }) {
         <Text variant="button" color={isNext ? colors.onBrand : closed ? colors.muted : colors.brand}>
           {number}
         </Text>
+        {isNext && (
+          <Text variant="bar" color={colors.onBrand}>
+            {status === 'Pending' ? words.stops.next : words.stops.here}
+          </Text>
+        )}
       </View>
       <View style={styles.texts}>
         <Text variant="strong" numberOfLines={2}>
           {order.address}
         </Text>
-        <Text variant="caption" color={colors.muted} numberOfLines={1}>
-          {order.customerName}
-        </Text>
+        <View style={styles.line}>
+          <Text variant="caption" color={colors.muted} numberOfLines={1} style={styles.name}>
+            {order.customerName}
+          </Text>
+          <Chip {...statusLooks[status]} />
+        </View>
         <View style={styles.line}>
           <Text variant="caption" color={colors.muted}>
             {window}
           </Text>
           {status === 'Pending' && <Eta stop={stop} />}
-        </View>
-        <View style={[styles.line, styles.chips]}>
-          <Chip {...statusLooks[status]} />
-          {isNext && status === 'Pending' && <Chip label={words.stops.next} icon="arrow-forward" tone="active" />}
           {order.urgent && !closed && <Chip label={words.stops.urgent} icon="flash" tone="urgent" />}
         </View>
       </View>
@@ -73,9 +77,10 @@ const styles = StyleSheet.create({
   closed: { borderColor: 'transparent', backgroundColor: colors.tint },
   next: { borderColor: colors.accent },
   tile: {
-    minWidth: 46,
-    height: 46,
-    paddingHorizontal: 4,
+    minWidth: 48,
+    minHeight: 48,
+    alignSelf: 'flex-start',
+    padding: 4,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.small,
@@ -84,6 +89,6 @@ const styles = StyleSheet.create({
   closedTile: { backgroundColor: colors.surface },
   nextTile: { backgroundColor: colors.brand },
   texts: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
-  chips: { marginTop: 4, columnGap: 6, rowGap: 4 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, rowGap: 2 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
 });

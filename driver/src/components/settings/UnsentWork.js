@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { describeError, words } from '../../i18n';
-import { actions, useOutbox } from '../../store';
+import { actions, useOutbox, useRoutes } from '../../store';
 import { useTimeText } from '../hooks/useOrgTime';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
@@ -24,6 +24,7 @@ export function UnsentWork() {
   const pending = useOutbox((outbox) => outbox.pending);
   const offline = useOutbox((outbox) => outbox.offline);
   const refused = useOutbox((outbox) => outbox.refused);
+  const atDoor = useRoutes((routes) => Boolean(routes.checkedInStopId));
   const { settings } = words;
 
   const state =
@@ -32,7 +33,7 @@ export function UnsentWork() {
       : {
           look: 'warning',
           icon: offline ? 'cloud-offline-outline' : 'cloud-upload-outline',
-          detail: offline ? settings.sendsLater : settings.sending,
+          detail: offline ? settings.sendsLater : atDoor ? settings.sendsAfterOutcome : settings.sending,
           onPress: () => actions.refresh(),
         };
 

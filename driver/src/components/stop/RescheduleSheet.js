@@ -69,5 +69,5 @@ export function RescheduleSheet({ stopId, onRescheduled, onClose }) {
 
 const styles = StyleSheet.create({
   reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  reason: { flexGrow: 1, minWidth: '45%', maxWidth: '100%', minHeight: 52, justifyContent: 'flex-start' },
+  reason: { flexGrow: 1, flexBasis: 160, minHeight: 52, justifyContent: 'flex-start' },
 });

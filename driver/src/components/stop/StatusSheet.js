@@ -7,7 +7,7 @@ import { Chip } from '../ui/Chip';
 import { Fact } from '../ui/Fact';
 import { Sheet } from '../ui/Sheet';
 
-const TimeFact = ({ at, ...rest }) => <Fact value={useTimeText(at)} {...rest} />;
+const TimeFact = ({ at, ...rest }) => <Fact value={useTimeText(at) ?? words.status.notYet} {...rest} />;
 
 export function StatusSheet({ stop, onClose }) {
   const look = statusLooks[stop.status];
@@ -19,7 +19,7 @@ export function StatusSheet({ stop, onClose }) {
       </View>
       <TimeFact icon="map-outline" label={status.plannedArrival} at={stop.plannedArrival} />
       <TimeFact icon="location-outline" label={status.checkInAt} at={stop.checkInAt} />
-      <TimeFact icon={look.icon} label={look.label} at={stop.outcomeAt} />
+      {stop.outcomeAt && <TimeFact icon={look.icon} label={look.label} at={stop.outcomeAt} />}
       <TimeFact icon="exit-outline" label={status.checkOutAt} at={stop.checkOutAt} />
       <Fact icon="help-circle-outline" label={status.reason} value={RESCHEDULE_REASONS[stop.rescheduleReason]} />
       <Fact icon="create-outline" label={status.note} value={stop.rescheduleNote} />

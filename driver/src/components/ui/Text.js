@@ -2,7 +2,9 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 import { colors, typography } from '../../theme';
 
 const variants = StyleSheet.create(
-  Object.fromEntries(Object.entries(typography).map(([name, { style }]) => [name, { ...style, color: colors.text }])),
+  Object.fromEntries(
+    Object.entries(typography).map(([name, { style }]) => [name, { ...style, color: colors.text, minWidth: 0 }]),
+  ),
 );
 
 /** `heading` is a level, for screen readers. */

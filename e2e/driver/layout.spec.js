@@ -1,0 +1,137 @@
+// Visits every screen and sheet on the smallest phone, with doubled text and long names.
+import { touchTarget } from '@route-manager/core/tokens';
+import { dispatchedDay } from '../../server/testing/day.js';
+import { expect, inSequence, test } from '../support/driver-test.js';
+import { expectAccessible } from '../support/fixtures.js';
+
+const LONG = 'Wolfeschlegelsteinhausenbergerdorff-Featherstonehaugh';
+const ORDER = {
+  customerName: `Hubert ${LONG} Senior`,
+  address: `Flat 12, ${LONG} Mansions, 1,024 Llanfairpwllgwyngyllgogerychwyrndrobwll Road`,
+  notes: `Ask for ${LONG} at the side gate.`,
+  reference: LONG,
+  barcodes: ['A1', '00340123450000000018'.repeat(3)],
+  urgent: true,
+};
+
+test.use({
+  viewport: { width: 320, height: 568 },
+  locale: 'en-US',
+  permissions: ['geolocation', 'camera', 'microphone'],
+});
+
+/** Runs in the page. Lists the controls that are too small, and the text that sticks out of its box or the screen. */
+function layoutFaults(minimum) {
+  const shown = (selector) =>
+    [...document.querySelectorAll(selector)].filter(
+      (node) => node.checkVisibility() && !node.closest('[aria-hidden=true]'),
+    );
+  const name = (node) => (node.getAttribute('aria-label') ?? node.textContent).slice(0, 40);
+
+  const small = shown('button, input, textarea, [role=button], [role=tab], [role=switch], [role=radio]').filter(
+    (node) => {
+      const { width, height } = node.getBoundingClientRect();
+      return Math.min(width, height) < minimum - 0.5;
+    },
+  );
+  const spilling = shown('[dir=auto]').filter((node) => {
+    const box = node.getBoundingClientRect();
+    const parent = node.parentElement.getBoundingClientRect();
+    const cutOff = node.scrollWidth > node.clientWidth + 1 && getComputedStyle(node).textOverflow !== 'ellipsis';
+    const inside =
+      box.left >= parent.left - 1 &&
+      box.right <= Math.min(parent.right, innerWidth) + 1 &&
+      box.bottom <= parent.bottom + 1;
+    return !node.matches('input, textarea') && (cutOff || !inside);
+  });
+  return [...small.map((node) => `too small: ${name(node)}`), ...spilling.map((node) => `spills: ${name(node)}`)];
+}
+
+test('Every screen passes axe, has 48 dp targets and holds at 320 dp with large text', async ({
+  app,
+  page,
+  context,
+  server,
+}) => {
+  const browserSettings = await context.newCDPSession(page);
+  await browserSettings.send('Page.enable');
+  await browserSettings.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  const check = (screen, landmark) =>
+    test.step(screen, async () => {
+      await expect(landmark).toBeVisible();
+      expect(await page.evaluate(layoutFaults, touchTarget)).toEqual([]);
+      await expectAccessible(page);
+    });
+  const { admin, driver, orders } = await dispatchedDay(server, {
+    stops: inSequence([ORDER, ORDER, ORDER, ORDER]),
+    vehicle: { name: LONG },
+    settings: { proofPolicy: { signature: true, photo: true } },
+  });
+  await admin.patch(`/users/${driver.user.id}`, { displayName: LONG });
+
+  await page.goto(`${server.url}/driver/`);
+  await app.submitSignIn({ email: driver.email, password: 'not the password' });
+  await check('Sign-in', app.notice('That email and password do not match.'));
+  await expect(page.getByText('Sign in to get your route')).toHaveCSS('font-size', '30px');
+  await app.submitSignIn(driver);
+  await check('Battery warning', app.heading('GPS uses more battery'));
+  await app.tap('Continue');
+  await check('Today', app.button('Open stop'));
+  await app.tab('Stops').click();
+  await app.tap('Route map');
+  await check('Route map', page.getByRole('img', { name: 'Map of the depot and 4 stops' }).locator('polyline'));
+  await app.tap('Back');
+
+  await app.rows().nth(2).click();
+  await app.tap('Status');
+  await check('Status', app.sheet('Status'));
+  await app.tap('Close');
+  await app.tap('Check in');
+  await check('Out of sequence', app.sheet('Out of sequence'));
+  await app.tap('Check in here');
+  await admin.patch('/org', {
+    customButton: { label: 'Report a problem with the door', urlTemplate: 'https://example.com/{stopId}' },
+  });
+  await admin.delete(`/orders/${orders[3].id}`);
+  await app.tap('Complete');
+  await expect(app.button(/^Report a problem/)).toBeVisible();
+  await check('Stop detail', app.notice('This stop needs a signature and a photo first.'));
+
+  await app.tap(/^Signature/);
+  await check('Signature', app.button('Save signature'));
+  await app.tap('Back');
+  await app.sign(LONG);
+  await app.tap(/^Scan/);
+  await check('Scanner', page.getByTestId('scan-result').filter({ hasText: 'Unexpected' }));
+  await app.tap('Done');
+  await app.tap(/^Add proof/);
+  await app.tap(/^Photos/);
+  await check('Camera', app.button('Take photo'));
+  await app.tap('Take photo');
+  await check('Photo preview', app.button('Retake'));
+  await app.tap('Use photo');
+  await app.tap(/^Note/);
+  await page.getByRole('textbox', { name: 'Note for the dispatcher' }).fill(LONG);
+  await check('Note', app.sheet('Note'));
+  await app.tap('Save note');
+  await app.tap(/^Voice note/);
+  await check('Voice note', app.notice('Recording'));
+  await app.tap('Stop and save');
+  await check('Proof', app.button(/Tap to play/));
+  await app.tap('Done');
+
+  await context.setOffline(true);
+  await app.tap('Reschedule');
+  await check('Reschedule', app.sheet('Why reschedule?'));
+  await app.tap('Close');
+  await app.tap('Complete');
+  await check('Scan mismatch', app.sheet("Scans don't match"));
+  await app.tap('Complete anyway');
+  await expect(app.notice('Offline')).toBeVisible();
+  await check('Stops', app.notice('Route updated'));
+  await expect(app.button('Check out')).toBeInViewport({ ratio: 1 });
+  await app.tab('Settings').click();
+  await check('Settings', app.heading('Settings'));
+  await app.tap('Sign out');
+  await check('Sign-out warning', app.sheet('Sign out?').getByText(/\d+ items have not been sent/));
+});
