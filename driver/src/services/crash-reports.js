@@ -5,9 +5,10 @@ import { Failure } from './failure.js';
 
 const fileNameOf = (path = '') => `app:///${path.split(/[?#]/)[0].split('/').at(-1)}`;
 
+// Sentry's parser can take a line of the message for a frame, so a frame needs a line number and a plain name.
 const safeFrame = (frame) => ({
   filename: fileNameOf(frame.filename),
-  function: frame.function,
+  function: /^[\w$.<>#?]+$/.test(frame.function) ? frame.function : undefined,
   lineno: frame.lineno,
   colno: frame.colno,
   in_app: frame.in_app,
@@ -15,7 +16,7 @@ const safeFrame = (frame) => ({
 
 const safeException = ({ type, stacktrace, mechanism }) => ({
   type,
-  stacktrace: { frames: stacktrace?.frames?.map(safeFrame) ?? [] },
+  stacktrace: { frames: stacktrace?.frames?.filter(({ lineno }) => lineno).map(safeFrame) ?? [] },
   mechanism: mechanism && { type: mechanism.type, handled: mechanism.handled },
 });
 

@@ -1,10 +1,10 @@
 // Everything that the stores need from the phone or the browser. Tests hand them another set with the same shape.
-import { randomUUID } from 'expo-crypto';
 import { AppState, Platform } from 'react-native';
 import { crashReports } from './crash-reports';
 import { gps } from './gps';
 import { keychain } from './keychain';
 import { onNetworkChange } from './network';
+import { newId } from './new-id';
 import { passkeys } from './passkeys';
 import { playChime } from './player';
 import { proofFiles } from './proof-files';
@@ -20,7 +20,7 @@ export const device = {
   crashReports,
   chime: playChime,
   onNetworkChange,
-  newId: randomUUID,
+  newId,
   now: () => Date.now(),
   /** Returns the function that cancels it. */
   later(ms, run) {

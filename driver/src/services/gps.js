@@ -1,6 +1,7 @@
 // The phone's receiver. One system task delivers fixes whether the app is open, in the background or launched with no
 // screen; with only the "while using" permission it runs for as long as the system lets the app live.
 import { colors } from '@route-manager/core/tokens';
+import { isRunningInExpoGo } from 'expo';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { fixOf } from './gps-fix.js';
@@ -21,15 +22,25 @@ const OPTIONS = {
   },
 };
 
+// Expo Go can't run the task, so there the app listens only while it is open.
+const hasTask = !isRunningInExpoGo();
+let deliver;
+let watch = null;
+
+async function stop() {
+  watch?.remove();
+  watch = null;
+  if (hasTask && (await Location.hasStartedLocationUpdatesAsync(TASK))) await Location.stopLocationUpdatesAsync(TASK);
+}
+
 export const gps = {
-  backgroundPossible: true,
+  backgroundPossible: hasTask,
 
   /** Call this while the app's modules load. The system drops a task that isn't defined when it first fires. */
   onFixes(listener) {
-    TaskManager.defineTask(TASK, async ({ data }) => {
-      // An error, such as no signal in a tunnel, comes with no locations. Later fixes still arrive.
-      if (data?.locations) await listener(data.locations.map(({ coords, timestamp }) => fixOf(coords, timestamp)));
-    });
+    deliver = (locations) => listener(locations.map(({ coords, timestamp }) => fixOf(coords, timestamp)));
+    // An error, such as no signal in a tunnel, comes with no locations. Later fixes still arrive.
+    TaskManager.defineTask(TASK, async ({ data }) => data?.locations && deliver(data.locations));
   },
 
   async access() {
@@ -38,9 +49,9 @@ export const gps = {
       const refused = canAskAgain ? 'denied' : 'blocked';
       return { permission: status === 'undetermined' ? 'unasked' : refused, approximate: false };
     }
-    const background = await Location.getBackgroundPermissionsAsync();
+    const always = hasTask && (await Location.getBackgroundPermissionsAsync()).granted;
     return {
-      permission: background.granted ? 'always' : 'whileUsing',
+      permission: always ? 'always' : 'whileUsing',
       approximate: ios?.accuracy === 'reduced' || android?.accuracy === 'coarse',
     };
   },
@@ -51,10 +62,8 @@ export const gps = {
   async start() {
     // With location switched off, Android would report success and deliver nothing.
     if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location is switched off on this phone.');
-    await Location.startLocationUpdatesAsync(TASK, OPTIONS);
+    if (hasTask) await Location.startLocationUpdatesAsync(TASK, OPTIONS);
+    else watch ??= await Location.watchPositionAsync(OPTIONS, (location) => deliver([location]));
   },
-
-  async stop() {
-    if (await Location.hasStartedLocationUpdatesAsync(TASK)) await Location.stopLocationUpdatesAsync(TASK);
-  },
+  stop,
 };

@@ -14,6 +14,7 @@ export const proofFiles = {
     const content = uri ? await fetch(uri) : new Blob([text]);
     await set(name, { bytes: await content.arrayBuffer(), type }, files);
   },
+  dropCapture: async (uri) => URL.revokeObjectURL(uri),
   async formPart(name, type) {
     const blob = await blobNamed(name);
     return blob && new File([blob], name, { type });
@@ -23,7 +24,6 @@ export const proofFiles = {
     if (blob && !objectUrls.has(name)) objectUrls.set(name, URL.createObjectURL(blob));
     return objectUrls.get(name) ?? null;
   },
-  textOf: async (name) => (await blobNamed(name))?.text() ?? null,
   names: () => keys(files),
   async remove(name) {
     await del(name, files);

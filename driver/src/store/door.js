@@ -55,12 +55,6 @@ export function createDoor({ device, rows, owner, signal, stores, inBackground }
     return since < OUT_OF_VIEW_MS;
   }
 
-  function stopExpecting(code, place) {
-    const { stops } = routeOf(place);
-    const index = stops.findIndex(({ order }) => isExpected(order.barcodes, code));
-    return index < 0 ? null : { id: stops[index].id, number: index + 1, name: stops[index].order.customerName };
-  }
-
   const actions = {
     checkIn: (stopId, { confirmed = false } = {}) =>
       atStep(stopId, ['checkIn', 'outcome'], async (place) => {
@@ -74,16 +68,15 @@ export function createDoor({ device, rows, owner, signal, stores, inBackground }
     async scan(stopId, text, { camera = false } = {}) {
       const code = withinLimit(text, LIMITS.scannedChars);
       if (!code) throw new Failure('empty');
-      const repeat = { result: 'repeat', otherStop: null };
+      const repeat = { result: 'repeat' };
       if (camera && isStillInView(stopId, code)) return repeat;
       return atStep(stopId, ['outcome'], async (place) => {
         const { barcodes } = place.stop.order;
         const { missing, unexpected } = matchScans(barcodes, place.visit.scans);
         const matched = isExpected(missing, code);
         if (!matched && isExpected([...barcodes, ...unexpected], code)) return repeat;
-        const otherStop = matched ? null : stopExpecting(code, place);
         await record(place, { type: 'scan', code });
-        return { result: matched ? 'matched' : 'unexpected', otherStop };
+        return { result: matched ? 'matched' : 'unexpected' };
       });
     },
 
@@ -95,6 +88,7 @@ export function createDoor({ device, rows, owner, signal, stores, inBackground }
         if (proof.kind === 'photo' && ofKind.length >= limit)
           throw new Failure('too_many_photos', { details: { limit } });
         await outbox.add(stop, { proof }, capture);
+        if (capture?.uri) inBackground(device.files.dropCapture(capture.uri));
         const replaced = proof.kind === 'photo' ? [] : ofKind.filter(({ removable }) => removable);
         await inBackground(outbox.remove(replaced.map(({ id }) => outbox.get(id)).filter(Boolean)));
       }),

@@ -116,7 +116,7 @@ export function createEngine(device) {
       ...receiver.actions,
       ...Object.fromEntries(DRIVER_ACTIONS.map((name) => [name, asDriver(name)])),
       async signOut() {
-        if (workday) await session.signOut(await workday.leave());
+        if (workday) await session.signOut(workday.leave);
       },
     },
   };

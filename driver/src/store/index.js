@@ -20,15 +20,12 @@ export const useStop = (stopId) => useRoutes(({ places }) => places.get(stopId)?
 export const useVisit = (stopId) => useRoutes(({ places }) => places.get(stopId)?.visit ?? NO_VISIT);
 export const useEta = (stopId) => useStore(stores.etas, ({ byStop }) => byStop[stopId] ?? null);
 
-function useProofFile(proof, read) {
+/** An address for a photo or a recording; null until it is ready. */
+export function useProofUri(proof) {
   const name = proof?.file;
   const [loaded, setLoaded] = useState(null);
   useEffect(() => {
-    if (name) read(name).then((value) => setLoaded({ name, value }), actions.reportCrash);
-  }, [name, read]);
-  return name && loaded?.name === name ? loaded.value : null;
+    if (name) device.files.uriOf(name).then((uri) => setLoaded({ name, uri }), actions.reportCrash);
+  }, [name]);
+  return name && loaded?.name === name ? loaded.uri : null;
 }
-
-/** An address for a photo or a recording; null until it is ready. */
-export const useProofUri = (proof) => useProofFile(proof, device.files.uriOf);
-export const useSignatureSvg = (proof) => useProofFile(proof, device.files.textOf);

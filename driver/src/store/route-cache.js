@@ -8,6 +8,11 @@ import { isAtDoor, withNewerWork, withReplies } from './stop-view.js';
 
 const asAnnounced = (stop) => ({ ...stop, attempt: stop.announcedAttempt ?? stop.attempt });
 
+function withWorkOf(route, other) {
+  const copies = new Map(other.stops.map((stop) => [stop.id, stop]));
+  return { ...route, stops: route.stops.map((stop) => withNewerWork(stop, copies.get(stop.id))) };
+}
+
 export function createRouteCache({ device, rows, owner, signal, inBackground }, { outbox, viewOf }) {
   const prefix = `routes/${owner}/`;
   const entries = new Map();
@@ -34,13 +39,12 @@ export function createRouteCache({ device, rows, owner, signal, inBackground }, 
 
   // A stop that was taken away after the driver served it stays until the server has the whole visit.
   function merged({ route, held }) {
-    const former = new Map(route.stops.map((stop) => [stop.id, stop]));
-    const stops = held.stops.map((stop) => withNewerWork(stop, former.get(stop.id)));
+    const { stops } = withWorkOf(held, route);
     const listed = new Set(stops.map(({ id }) => id));
-    const served = viewOf(route)
-      .route.stops.filter((stop) => !listed.has(stop.id) && stop.driverId === owner)
-      .filter((stop) => outbox.ofStop(stop.id).length > 0 && !isOnAnotherRoute(stop.id, route.id))
-      .map(({ id }) => former.get(id));
+    const shown = viewOf(route).route.stops;
+    const served = route.stops
+      .filter(({ id }, i) => !listed.has(id) && shown[i].driverId === owner)
+      .filter(({ id }) => outbox.ofStop(id).length > 0 && !isOnAnotherRoute(id, route.id));
     return { ...held, stops: [...served, ...stops].sort((a, b) => a.seq - b.seq) };
   }
 
@@ -64,8 +68,15 @@ export function createRouteCache({ device, rows, owner, signal, inBackground }, 
     put(entry ? released({ ...entry, held: route }) : { route, held: null, seen: null, change: null });
   }
 
+  // Each browser tab polls for itself. But a tab that drops sent events leaves their replies only in its routes.
+  function takeWorkFromOtherTab(_key, theirs) {
+    const ours = entries.get(theirs?.route?.id);
+    if (ours) entries.set(ours.route.id, { ...ours, route: withWorkOf(ours.route, theirs.route) });
+  }
+
   return {
     async load() {
+      rows.watch(prefix, takeWorkFromOtherTab, signal);
       // The cache can be fetched again, so one that can't be read must not keep the outbox shut.
       const found = await rows.readAll(prefix).catch((error) => {
         device.crashReports.report(error);

@@ -26,8 +26,11 @@ export async function saving(write) {
 }
 
 export function createRows(storage) {
-  const listeners = new Set();
-  storage.onChangeElsewhere?.((key, text) => listeners.forEach((listener) => listener(key, text)));
+  let watchers = [];
+  const isLive = ({ signal }) => !signal?.aborted;
+  storage.onChangeElsewhere?.((key, text) => {
+    for (const { prefix, listener } of watchers.filter(isLive)) if (key.startsWith(prefix)) listener(key, decode(text));
+  });
 
   const keys = async (prefix) => (await storage.keys()).filter((key) => key.startsWith(prefix));
   const readMany = async (wanted) => (await storage.read(wanted)).map(([key, text]) => [key, decode(text)]);
@@ -41,9 +44,7 @@ export function createRows(storage) {
 
     /** Hears of rows that another browser tab wrote or removed, until `signal` aborts. */
     watch(prefix, listener, signal) {
-      const filtered = (key, text) => key.startsWith(prefix) && listener(key, decode(text));
-      listeners.add(filtered);
-      signal?.addEventListener('abort', () => listeners.delete(filtered));
+      watchers = [...watchers.filter(isLive), { prefix, listener, signal }];
     },
 
     /** One row that holds an object of settings. */

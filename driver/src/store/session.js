@@ -74,10 +74,14 @@ export function createSession({ device, rows, request, inBackground }, onChange)
   return {
     load: async () => restore(await rows.read(KEY)),
 
-    /** Signs out here at once. `lastWords(api)` and the server's own sign-out follow if there is signal. */
-    async signOut(lastWords) {
+    /**
+     * Signs out here at once. `leave` runs just before, and resolves to `lastWords(api)`. Those and the server's own
+     * sign-out follow if there is signal.
+     */
+    async signOut(leave) {
       const { token } = current;
       await rows.remove([KEY]);
+      const lastWords = await leave();
       await Promise.all([close({ expired: false }), inBackground(withKeychain(device.keychain.remove))]);
       if (!token) return;
       const api = callsWith(token);

@@ -1,5 +1,5 @@
 // When the driver is tracked, and the third lane, which sends points and pauses. Each route has a switch
-// `{ mode, at, told }`: 'on', 'paused' by the driver, or 'stopped' by the app. A check-in overrides only the last.
+// `{ mode, at, told, notice }`: 'on', 'paused' by the driver, or 'stopped' by the app. A check-in overrides only the last.
 import { isOffDuty, knownSpeed, onPhoneClock, sampleFixes } from '@route-manager/core/gps';
 import { checkedInStop } from '@route-manager/core/stop-state';
 import { DAY, MINUTE, toIso } from '@route-manager/core/time';
@@ -9,6 +9,8 @@ import { createPointBuffer } from './point-buffer.js';
 import { isAllowed } from './receiver.js';
 
 const SWITCH_KEPT_MS = 8 * DAY;
+
+const withoutNotices = (switches) => Object.fromEntries(switches.map(([id, old]) => [id, { ...old, notice: null }]));
 
 export function createTracking(day, { routes, onRouteVersion }) {
   const { api, device, rows, owner, signal, clock, stores, publish, receiver, inBackground } = day;
@@ -22,14 +24,14 @@ export function createTracking(day, { routes, onRouteVersion }) {
   const trackedId = () => find(({ mode }) => mode === 'on')[0];
 
   // A switch takes effect before it is written: Pause must stop the receiver even on a full disk.
-  function turn(routeId, mode) {
+  function turn(routeId, mode, notice = null) {
     const at = device.now();
     const kept = Object.entries(switches.get()).filter(([, old]) => at - old.at < SWITCH_KEPT_MS);
-    const next = Object.fromEntries(kept);
+    const next = withoutNotices(kept);
     if (mode === 'on' && trackedId()) next[trackedId()] = { mode: 'stopped', at, told: false };
     lastKept = null;
-    publish('tracking', { notice: null, fix: null });
-    return switches.force({ ...next, [routeId]: { mode, at, told: false } });
+    publish('tracking', { notice, fix: null });
+    return switches.force({ ...next, [routeId]: { mode, at, told: false, notice } });
   }
 
   async function tellOfSwitch(calls) {
@@ -58,8 +60,7 @@ export function createTracking(day, { routes, onRouteVersion }) {
     const routeId = trackedId();
     const tracked = all.find(({ id }) => id === routeId);
     if (routeId && (!tracked || tracked.finished || isOver(tracked))) {
-      inBackground(turn(routeId, 'stopped'));
-      if (tracked && !tracked.finished) publish('tracking', { notice: 'idle' });
+      inBackground(turn(routeId, 'stopped', tracked?.finished === false ? 'idle' : null));
     }
     const begun = all.find((route) => checkedInStop(route.stops) && !isOver(route));
     const mode = begun && (switches.get()[begun.id]?.mode ?? 'stopped');
@@ -80,7 +81,10 @@ export function createTracking(day, { routes, onRouteVersion }) {
   return {
     lane,
     review,
-    load: () => Promise.all([switches.load(), buffer.load()]),
+    async load() {
+      await Promise.all([switches.load(), buffer.load()]);
+      publish('tracking', { notice: find(({ notice }) => notice)[1]?.notice ?? null });
+    },
 
     /** Keeps the fixes that are due. Resolves to true if there were any. */
     async record(fixes) {
@@ -123,7 +127,10 @@ export function createTracking(day, { routes, onRouteVersion }) {
         lane.wake();
         await Promise.all([written, review()]);
       },
-      dismissTrackingNotice: async () => publish('tracking', { notice: null }),
+      async dismissTrackingNotice() {
+        publish('tracking', { notice: null });
+        await inBackground(switches.force(withoutNotices(Object.entries(switches.get()))));
+      },
     },
   };
 }

@@ -14,15 +14,13 @@ import { createTracking } from './tracking.js';
 const POLL_MS = 15 * SECOND;
 
 function refusalsOf(outbox) {
-  const refused = outbox
-    .refused()
-    .map(({ id, event, proof, stopName, at, refusal }) => ({
-      id,
-      what: event?.type ?? proof.kind,
-      stopName,
-      at,
-      ...refusal,
-    }));
+  const refused = outbox.refused().map(({ id, event, proof, stopName, at, refusal }) => ({
+    id,
+    what: event?.type ?? proof.kind,
+    stopName,
+    at,
+    ...refusal,
+  }));
   const unknown = { what: 'unknown', stopName: null, at: null, code: 'unreadable', message: null };
   return [...refused, ...outbox.unreadable().map((id) => ({ id, ...unknown }))];
 }

@@ -95,9 +95,9 @@ export function createFakeDevice({
     },
     files: {
       keep: writing((name, { uri, text }) => void hardware.files.set(name, text ?? hardware.cache.get(uri) ?? uri)),
+      dropCapture: removing((uri) => void hardware.cache.delete(uri)),
       formPart: reading((name, type) => hardware.files.has(name) && new Blob([hardware.files.get(name)], { type })),
       uriOf: reading((name) => `file:///documents/${name}`),
-      textOf: reading((name) => hardware.files.get(name)),
       names: reading(() => [...hardware.files.keys()]),
       remove: removing((name) => void hardware.files.delete(name)),
     },

@@ -1,0 +1,181 @@
+import { DAY, HOUR, MINUTE, SECOND } from '@route-manager/core/time';
+import { expect, test, vi } from 'vitest';
+import { addUser, sampleOrder } from '../../server/testing/day.js';
+import { startDay } from './support/setup.js';
+
+const POLL = 15 * SECOND;
+const idsOf = (stops) => stops.map((stop) => stop.stopId ?? stop.id);
+const ROOMY = { stops: 4, vans: 2 };
+
+async function insertOrder({ admin, plan, server }) {
+  const order = await admin.post('/orders', sampleOrder(server.clock.now(), 9, { urgent: true }));
+  await admin.post(`/plans/${plan.id}/insert`, { orderId: order.id });
+  return order;
+}
+
+async function twoVans() {
+  const day = await startDay(ROOMY);
+  for (const { vehicle } of day.routes) await day.admin.patch(`/vehicles/${vehicle.id}`, { capacity: 100 });
+  return day;
+}
+
+test('changes wait while a stop is checked in, through a restart, and then make one banner for the net change', async () => {
+  const day = await startDay({ stops: 4 });
+  const { phone, stops, admin } = day;
+  await phone.actions.checkIn(stops[0].id);
+  await phone.settle();
+  const withdrawn = await insertOrder(day);
+  await phone.wait(POLL);
+  await admin.delete(`/orders/${withdrawn.id}`);
+  await admin.delete(`/orders/${stops[3].orderId}`);
+  await phone.wait(POLL);
+  phone.online = false;
+  await phone.launch();
+  expect(idsOf(phone.stops())).toEqual(idsOf(stops));
+  expect(phone.state('routes').change).toBeNull();
+
+  await phone.actions.complete(stops[0].id);
+  expect(phone.state('routes').change).toMatchObject({ added: [], removed: [{ stopId: stops[3].id }] });
+  expect(phone.statuses()).toEqual(['Completed', 'Pending', 'Pending']);
+  await phone.reconnect();
+  expect(phone.app.state.chimes).toBe(1);
+});
+
+test('a banner sums up later changes until it is dismissed, and mute silences only its sound', async () => {
+  const day = await startDay();
+  const { phone, stops, admin } = day;
+  await phone.actions.setSoundOn(false);
+  await insertOrder(day);
+  await phone.wait(POLL);
+  await phone.launch();
+  await admin.delete(`/orders/${stops[1].orderId}`);
+  await phone.wait(POLL);
+  expect(phone.state('routes').change).toMatchObject({
+    added: [{ name: 'Customer 9' }],
+    removed: [{ stopId: stops[1].id }],
+  });
+  expect(phone.app.state.chimes).toBe(0);
+
+  await phone.actions.dismissChange();
+  await phone.launch();
+  expect(phone.state('routes').change).toBeNull();
+});
+
+test('reopening the checked-in stop applies the update at once', async () => {
+  const { phone, stops, admin } = await startDay();
+  await phone.actions.checkIn(stops[0].id);
+  await phone.settle();
+  await admin.post(`/stops/${stops[0].id}/reopen`);
+  await phone.wait(POLL);
+  expect(phone.state('routes')).toMatchObject({
+    checkedInStopId: null,
+    change: { reopened: [{ stopId: stops[0].id }] },
+  });
+});
+
+test('cancelling the checked-in stop shows a notice at once, while the update waits', async () => {
+  const day = await startDay();
+  const { phone, stops, admin } = day;
+  await phone.actions.checkIn(stops[0].id);
+  await phone.settle();
+  await admin.delete(`/orders/${stops[0].orderId}`);
+  await insertOrder(day);
+  await phone.wait(POLL);
+  expect(phone.state('routes')).toMatchObject({
+    withdrawn: { stopId: stops[0].id, reason: 'cancelled' },
+    change: null,
+  });
+
+  await phone.actions.reschedule(stops[0].id, { reason: 'other' });
+  expect(phone.state('routes')).toMatchObject({ withdrawn: null, change: { added: [{ name: 'Customer 9' }] } });
+});
+
+test('a stop that was cancelled while its driver delivered it offline stays delivered, and is flagged', async () => {
+  const { phone, stops, admin, onServer } = await startDay();
+  phone.online = false;
+  await admin.delete(`/orders/${stops[0].orderId}`);
+  await phone.deliver(stops[0]);
+  await phone.reconnect();
+  expect(await onServer(stops[0])).toMatchObject({ status: 'Completed', flags: ['cancelled'] });
+  expect(phone.place(stops[0]).stop.status).toBe('Completed');
+  expect(phone.state('routes').change).toBeNull();
+});
+
+test('when two drivers act on one stop, Completed wins, both proofs are kept and both phones agree', async () => {
+  const { phone, stops, routes, drivers, move, addPhone, onServer } = await twoVans();
+  const [stop] = stops;
+  phone.online = false;
+  await move(stop, routes[1].id, 1);
+  await phone.deliver(stop, phone.photo());
+  const other = await addPhone(drivers[1]);
+  await other.actions.checkIn(stop.id);
+  await other.actions.addProof(stop.id, { kind: 'note', text: 'No parcel in my van' });
+  await other.actions.reschedule(stop.id, { reason: 'missing_parcel' });
+  await other.settle();
+
+  await phone.reconnect();
+  await other.wait(POLL);
+  const { status, proofs, flags } = await onServer(stop);
+  expect([status, proofs.length]).toEqual(['Completed', 2]);
+  expect(flags).toContain('two_drivers');
+  expect(other.place(stop).stop).toMatchObject({ status: 'Completed', elsewhere: true });
+});
+
+test('a driver at the door of a stop that was moved away is told so, and can still finish and check out', async () => {
+  const { phone, stops, routes, move, onServer } = await twoVans();
+  const [stop] = stops;
+  await move(stop, routes[1].id, 1);
+  await phone.actions.checkIn(stop.id);
+  await phone.settle();
+  expect(phone.state('routes')).toMatchObject({ checkedInStopId: stop.id, withdrawn: { reason: 'moved' } });
+
+  await phone.actions.complete(stop.id);
+  await phone.wait(POLL);
+  await phone.actions.checkOut(stop.id);
+  await phone.settle();
+  expect(await onServer(stop)).toMatchObject({ status: 'Completed', checkOutAssumed: false, elsewhere: true });
+});
+
+test('a route that is given to another driver leaves the phone with one banner, and GPS stops', async () => {
+  const { phone, stops, route, admin } = await startDay();
+  await phone.actions.setTracking(true);
+  await admin.patch(`/routes/${route.id}`, { driverId: (await addUser(admin, 'driver')).user.id });
+  await phone.wait(POLL);
+  expect(phone.state('routes')).toMatchObject({ load: 'ready', route: null });
+  expect(idsOf(phone.state('routes').change.removed)).toEqual(idsOf(stops));
+  expect(phone.hardware.gpsRunning).toBe(false);
+});
+
+test("the server's nudge brings a change with no poll", async () => {
+  const day = await startDay({ phone: { push: true } });
+  await insertOrder(day);
+  await vi.waitFor(() => expect(day.phone.stops()).toHaveLength(4), { timeout: 20_000 });
+  expect(day.phone.app.state.chimes).toBe(1);
+});
+
+test('nothing is polled in the background, and returning to the app fetches at once', async () => {
+  const day = await startDay();
+  const { phone } = day;
+  phone.hardware.inFront = false;
+  await phone.app.emit('front');
+  await insertOrder(day);
+  await phone.wait(MINUTE);
+  expect(phone.stops()).toHaveLength(3);
+
+  phone.hardware.inFront = true;
+  await phone.app.emit('front');
+  await phone.settle();
+  expect(phone.stops()).toHaveLength(4);
+});
+
+test('a night route stays on Today past midnight, and within reach once its shift is long over', async () => {
+  const { phone, route } = await startDay({ vehicle: { shiftStart: '08:00', shiftEnd: '04:00' } });
+  await phone.wait(17 * HOUR);
+  expect(phone.state('routes').today).not.toBe(route.date);
+  expect(phone.state('routes').route.id).toBe(route.id);
+
+  await phone.wait(DAY / 2);
+  expect(phone.state('routes')).toMatchObject({ load: 'ready', route: null, otherRoutes: [{ id: route.id }] });
+  await phone.actions.showRoute(route.id);
+  expect(phone.stops()).toHaveLength(3);
+});

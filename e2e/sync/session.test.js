@@ -1,0 +1,108 @@
+import { SECOND } from '@route-manager/core/time';
+import { expect, test } from 'vitest';
+import { createHardware } from '../../driver/src/store/testing/fake-device.js';
+import { createPhone } from './support/phone.js';
+import { startDay } from './support/setup.js';
+
+test('an expired session returns to Sign-in and stops GPS, and the work goes after signing in', async () => {
+  const { phone, stops, server, driver, onServer } = await startDay();
+  await server.services.db.deleteFrom('sessions').where('userId', '=', driver.user.id).execute();
+  phone.online = false;
+  await phone.deliver(stops[0]);
+  await phone.reconnect();
+  expect(phone.state('session')).toEqual({ status: 'signedOut', user: null, expired: true });
+  expect(phone.hardware.gpsRunning).toBe(false);
+
+  await phone.signIn(driver);
+  expect((await onServer(stops[0])).status).toBe('Completed');
+  expect(phone.hardware.gpsRunning).toBe(true);
+});
+
+test("on a shared phone the next driver can neither see nor send the last one's work", async () => {
+  const { phone, drivers, routes, rowsOf } = await startDay({ stops: 4, vans: 2 });
+  phone.online = false;
+  await phone.deliver(routes[0].stops[0], phone.photo());
+  await phone.actions.signOut();
+  phone.online = true;
+  await phone.signIn(drivers[1]);
+  await phone.wait(15 * SECOND);
+  expect([...phone.state('routes').places.keys()]).toEqual(routes[1].stops.map(({ id }) => id));
+  expect(phone.state('outbox').pending).toBe(0);
+  expect(await rowsOf('stopEvents')).toEqual([]);
+
+  await phone.actions.signOut();
+  await phone.signIn(drivers[0]);
+  const senders = [...(await rowsOf('stopEvents')), ...(await rowsOf('proofs'))].map(
+    (row) => row.userId ?? row.driverId,
+  );
+  expect(senders).toEqual(Array(4).fill(drivers[0].user.id));
+});
+
+test('signing out stops GPS, tells the server of the pause and ends the session there', async () => {
+  const { phone, rowsOf } = await startDay();
+  await phone.actions.setTracking(true);
+  await phone.settle();
+  const sessions = await rowsOf('sessions');
+  await phone.actions.signOut();
+  await phone.settle();
+  expect(phone.hardware).toMatchObject({ gpsRunning: false, secret: null });
+  expect(await rowsOf('tracks')).toMatchObject([{ paused: true }]);
+  expect(await rowsOf('sessions')).toHaveLength(sessions.length - 1);
+});
+
+test('a sign-out that could not be saved leaves the driver signed in, with tracking that still follows the route', async () => {
+  let failing = false;
+  const alterDevice = (device) => {
+    const remove = (keys) => (failing ? Promise.reject(new Error('I/O error')) : device.storage.remove(keys));
+    return { ...device, storage: { ...device.storage, remove } };
+  };
+  const { phone, stops } = await startDay({ phone: { alterDevice } });
+  failing = true;
+  await expect(phone.actions.signOut()).rejects.toMatchObject({ code: 'not_saved' });
+  await phone.actions.checkIn(stops[0].id);
+  await phone.settle();
+  expect(phone.hardware.gpsRunning).toBe(true);
+});
+
+test('sign-in names its cause: no server, a bad address, no signal, a wrong password or a planner', async () => {
+  const { server, driver, admin } = await startDay({ stops: 1 });
+  const phone = createPhone(server, { url: '' });
+  await phone.launch();
+  const codeOf = (action) => action.catch((error) => error.code);
+  expect(await codeOf(phone.signIn(driver))).toBe('no_server');
+  expect(await codeOf(phone.actions.setServerUrl('ftp://depot'))).toBe('bad_server_url');
+  await phone.actions.setServerUrl(` ${server.url}/ `);
+  await phone.launch();
+  phone.online = false;
+  expect(await codeOf(phone.signIn(driver))).toBe('unreachable');
+  phone.online = true;
+  expect(await codeOf(phone.signIn({ ...driver, password: 'guess' }))).toBe('wrong_password');
+  expect(await codeOf(phone.signIn(admin))).toBe('not_a_driver');
+  await phone.signIn(driver);
+  expect(phone.stops()).toHaveLength(1);
+  expect([...phone.hardware.rows.values()].join()).not.toContain(JSON.parse(phone.hardware.secret).token);
+});
+
+test('two tabs show the same deliveries, send each once, and sign out together', async () => {
+  const hardware = createHardware();
+  const { phone: first, server, stops, rowsOf } = await startDay({ phone: { hardware } });
+  const second = createPhone(server, { hardware });
+  await second.launch();
+  first.app.state.onRowChange = (key, text) => queueMicrotask(() => second.app.emit('rows', key, text));
+  second.app.state.onRowChange = (key, text) => queueMicrotask(() => first.app.emit('rows', key, text));
+
+  first.online = second.online = false;
+  await first.deliver(stops[0], first.photo());
+  await second.deliver(stops[1]);
+  await first.settle();
+  expect([first.statuses(), second.statuses()]).toEqual(Array(2).fill(['Completed', 'Completed', 'Pending']));
+  await Promise.all([first.reconnect(), second.reconnect()]);
+  await first.wait(15 * SECOND);
+  expect([(await rowsOf('stopEvents')).length, (await rowsOf('proofs')).length]).toEqual([6, 1]);
+  expect(second.state('outbox')).toMatchObject({ pending: 0, refused: [] });
+  expect(second.statuses()).toEqual(['Completed', 'Completed', 'Pending']);
+
+  await first.actions.signOut();
+  await first.settle();
+  expect(second.state('session').status).toBe('signedOut');
+});

@@ -1,0 +1,104 @@
+// One driver and their phone on a bad day, with a ledger of what they saw. An entry is `confirmed` when the app said
+// so, `unsure` when the app died before it answered, and `withdrawn` when the app refused it or the proof was removed.
+import assert from 'node:assert/strict';
+import { NEVER } from '../../../driver/src/store/testing/fake-device.js';
+import { FAULTS } from './bad-day-steps.js';
+import { createPhone } from './phone.js';
+
+const EXPECTED_REFUSALS = ['not_saved', 'too_many_photos', 'unreachable', 'keychain', 'too_many', 'signed_out'];
+const DIED = Symbol('died');
+
+export async function createVan(day, driver, { clockErrorMs, sabotage }) {
+  const { server } = day;
+  const phone = createPhone(server, { alterDevice: sabotage.device });
+  const ledger = [];
+  const faults = [];
+
+  // The kill is noticed at once, but a request may be left hanging on purpose, and then the action never ends.
+  async function attempt(action) {
+    const refused = (error) => (EXPECTED_REFUSALS.includes(error.code) ? 'withdrawn' : Promise.reject(error));
+    const ended = action().then(() => 'confirmed', refused);
+    const result = await Promise.race([ended, phone.app.killed.then(() => DIED), phone.settle().then(() => DIED)]);
+    return result === DIED ? 'unsure' : result;
+  }
+
+  phone.clockErrorMs = clockErrorMs;
+  phone.network = (request, send) => {
+    sabotage.request?.(request);
+    const name = faults.shift();
+    if (!name) return send();
+    day.tally('network faults');
+    const exchange = FAULTS[name](request, send, day.later);
+    if (exchange === NEVER) return NEVER;
+    return exchange.then((reply) => sabotage.reply?.(request, reply) ?? reply);
+  };
+
+  const van = {
+    driver,
+    phone,
+    ledger,
+    faults,
+    clockErrorMs,
+    get actions() {
+      return phone.actions;
+    },
+    isSignedIn: (who = driver) => phone.app.state.alive && phone.state('session').user?.id === who.user.id,
+
+    /** Opens the app again if it died, and signs in if it asks. */
+    async getReady() {
+      if (!phone.app.state.alive) {
+        day.tally('app kills');
+        await phone.launch();
+      }
+      if (phone.app.state.alive && !van.isSignedIn()) await van.switchTo(driver);
+    },
+
+    async switchTo(who) {
+      if (phone.state('session').user) await attempt(phone.actions.signOut);
+      if (!phone.app.state.alive || phone.state('session').user) return;
+      await attempt(() => phone.actions.signIn(who));
+      await phone.settle();
+    },
+
+    async lendTo(stranger) {
+      await van.switchTo(stranger);
+      if (!van.isSignedIn(stranger)) return;
+      assert.equal(phone.state('routes').places.size, 0, "The next user sees the last one's stops");
+      assert.equal(phone.state('outbox').pending, 0, "The next user sees the last one's work");
+    },
+
+    async act({ type, stop, content }, action) {
+      const replaced = ledger.filter(
+        (entry) =>
+          ['note', 'signature'].includes(type) &&
+          entry.type === type &&
+          phone.place(stop).visit.proofs.some(({ at }) => Date.parse(at) - clockErrorMs === entry.at),
+      );
+      const entry = { type, stopId: stop.id, attempt: stop.attempt, content, at: server.clock.now() };
+      entry.seen = await attempt(action);
+      ledger.push(entry);
+      if (entry.seen === 'withdrawn') return;
+      for (const old of replaced) old.seen = entry.seen === 'confirmed' ? 'withdrawn' : 'unsure';
+    },
+
+    async removeProof(stop, proof) {
+      if (!proof) return;
+      const entry = ledger.find(({ stopId, at }) => stopId === stop.id && at === Date.parse(proof.at) - clockErrorMs);
+      const removal = await attempt(() => phone.actions.removeProof(proof.id));
+      if (removal !== 'withdrawn') entry.seen = removal === 'confirmed' ? 'withdrawn' : 'unsure';
+    },
+
+    async report(place) {
+      if (!van.isSignedIn()) return;
+      const before = phone.state('tracking').fix;
+      await attempt(() => phone.fixes(place));
+      if (phone.state('tracking').fix === before) return;
+      const isKept = phone.app.state.alive && !phone.hardware.diskFull && phone.state('tracking').fix;
+      ledger.push({ type: 'point', content: place.lat, at: server.clock.now(), seen: isKept ? 'confirmed' : 'unsure' });
+    },
+  };
+
+  await phone.launch();
+  await phone.signIn(driver);
+  return van;
+}
