@@ -1,6 +1,8 @@
 // Which places a map covers. An extract is cut along a border and often carries strays from far away, so its bounding
 // box says little. A point is inside when roads lie to its north, south, east and west.
 const CELLS_PER_DEGREE = 100;
+const AROUND = [-1, 0, 1];
+const total = (cells, field) => cells.reduce((sum, cell) => sum + cell[field], 0);
 const cellOf = (degrees) => Math.floor(degrees * CELLS_PER_DEGREE);
 
 function widen(spans, cell, value) {
@@ -12,7 +14,7 @@ function widen(spans, cell, value) {
 const extremes = (spans) =>
   Object.values(spans).reduce((all, span) => [Math.min(all[0], span[0]), Math.max(all[1], span[1])]);
 
-/** Takes each road's line. The `centre` that it gives is on a road where they are densest. */
+/** Takes each road's line. The `centre` that it gives is where they are densest. */
 export function coverageRecorder() {
   const rows = {};
   const columns = {};
@@ -25,19 +27,18 @@ export function coverageRecorder() {
       }
       const [lng, lat] = line[line.length >> 1];
       const [x, y] = [cellOf(lng), cellOf(lat)];
-      const cell = cells.get(`${x} ${y}`) ?? { x, y, lat, lng, roads: 0 };
-      cells.set(`${x} ${y}`, cell);
+      if (!cells.has(`${x} ${y}`)) cells.set(`${x} ${y}`, { x, y, lats: 0, lngs: 0, roads: 0 });
+      const cell = cells.get(`${x} ${y}`);
+      cell.lats += lat;
+      cell.lngs += lng;
       cell.roads += 1;
     },
     finish() {
-      const AROUND = [-1, 0, 1];
-      let centre;
-      let most = 0;
-      for (const { x, y, lat, lng, roads } of cells.values()) {
-        const near = AROUND.flatMap((dx) => AROUND.map((dy) => cells.get(`${x + dx} ${y + dy}`)?.roads ?? 0));
-        const weight = near.reduce((sum, count) => sum + count, roads);
-        if (weight > most) [centre, most] = [{ lat, lng }, weight];
-      }
+      const densest = [...cells.values()]
+        .map(({ x, y }) => AROUND.flatMap((dx) => AROUND.flatMap((dy) => cells.get(`${x + dx} ${y + dy}`) ?? [])))
+        .reduce((best, near) => (total(near, 'roads') > total(best, 'roads') ? near : best));
+      const mean = (field) => total(densest, field) / total(densest, 'roads');
+      const centre = { lat: mean('lats'), lng: mean('lngs') };
       const [[west, east], [south, north]] = [extremes(rows), extremes(columns)];
       return { centre, bounds: [west, south, east, north], coverage: { rows, columns } };
     },

@@ -14,14 +14,9 @@ import { filesOf, makeStagingFolder, swapIn } from './store.js';
 import { isDrivable } from './tiles/kinds.js';
 import { shapeWriter } from './tiles/writer.js';
 
-const NUMBER_FIRST = 'AU CA FR GB GG HK IE IL IM IN JE KE LK LU MA MC MY NG NZ PH PK PR SG TH US VN ZA'.split(' ');
-
-async function habitsAt({ lat, lng }) {
+async function countryAt({ lat, lng }) {
   const { driveSide, iso1A2Code } = await import('@rapideditor/country-coder');
-  return {
-    drivingSide: driveSide([lng, lat]) ?? 'right',
-    numberFirst: NUMBER_FIRST.includes(iso1A2Code([lng, lat])),
-  };
+  return { country: iso1A2Code([lng, lat]), drivingSide: driveSide([lng, lat]) ?? 'right' };
 }
 
 async function buildDatabase(file, folder, report) {
@@ -35,14 +30,16 @@ async function buildDatabase(file, folder, report) {
     await readFeatures(file, path.join(folder, 'scratch.db'), report('Reading the map'), (feature) => {
       shapes.add(feature);
       addresses.add(feature);
-      if (feature.type !== 'way' || !isDrivable(feature.tags)) return;
+      if (feature.lines.length === 0 || !isDrivable(feature.tags)) return;
       feature.lines.forEach(coverage.add);
       roads += 1;
     });
     if (roads === 0) throw new UsageError(`${file} has no roads in it.`);
+    const extent = coverage.finish();
+    shapes.finish(extent.bounds);
     const houses = addresses.finish(report('Listing addresses'));
     db.exec('COMMIT');
-    return { roads, addresses: houses, ...coverage.finish() };
+    return { roads, addresses: houses, ...extent };
   } finally {
     db.close();
   }
@@ -61,10 +58,10 @@ export async function importMap({ file, dataDir, onProgress }) {
   const folder = makeStagingFolder(dataDir);
   try {
     const { roads, addresses, ...extent } = await buildDatabase(file, folder, report);
-    const { drivingSide, numberFirst } = await habitsAt(extent.centre);
+    const { country, drivingSide } = await countryAt(extent.centre);
     const canRoute = hasValhalla();
     if (canRoute) await buildRoads({ file, folder: filesOf(folder).roads, drivingSide }, report('Building roads'));
-    swapIn(dataDir, folder, { id: randomBytes(6).toString('hex'), canRoute, numberFirst, ...extent });
+    swapIn(dataDir, folder, { id: randomBytes(6).toString('hex'), canRoute, country, ...extent });
     return { roads, addresses, drivingSide, canRoute };
   } finally {
     fs.rmSync(folder, { recursive: true, force: true });

@@ -16,10 +16,10 @@ const WORKER_IDLE_MS = 3_600_000;
 function mapWorker(file) {
   let pool;
   return {
-    run({ files: { database }, numberFirst, centre }, task) {
+    run({ files: { database }, country, centre }, task) {
       const filename = new URL(file, import.meta.url).href;
       pool ??= new Piscina({ filename, minThreads: 0, maxThreads: 1, idleTimeout: WORKER_IDLE_MS, execArgv: [] });
-      return pool.run({ map: { database, numberFirst, centre }, ...task });
+      return pool.run({ map: { database, country, centre }, ...task });
     },
     close: () => pool?.close(),
   };

@@ -3,18 +3,18 @@ import { colors } from '@route-manager/core/tokens';
 import { MAP_FONT } from './font-name.js';
 
 const ink = {
-  land: colors.tint,
-  green: '#D6EBD9',
-  wood: '#C8E2CD',
+  land: '#EBF2F1',
+  green: '#D0E8D3',
+  wood: '#C4DFC9',
   water: '#B7DAE3',
   waterText: '#2C6273',
   greenText: '#35633F',
-  building: '#E0E9E8',
-  buildingEdge: '#D0DCDB',
+  building: '#DAE4E3',
+  buildingEdge: '#C8D5D4',
   road: colors.surface,
-  roadEdge: '#D3DFDE',
+  roadEdge: '#C5D3D2',
   mainRoad: '#FFF9EA',
-  mainRoadEdge: '#E6DBBE',
+  mainRoadEdge: '#DCCCA2',
   motorway: '#FCEBC6',
   path: '#C2D1CD',
   rail: '#B9C6C5',
@@ -24,9 +24,9 @@ const ink = {
 const ROADS = {
   service: [ink.road, ink.roadEdge, [0, 0.8, 8]],
   street: [ink.road, ink.roadEdge, [0.3, 3, 22]],
-  secondary: [ink.road, ink.roadEdge, [0.9, 5, 28]],
-  primary: [ink.mainRoad, ink.mainRoadEdge, [1.4, 6, 32]],
-  motorway: [ink.motorway, ink.mainRoadEdge, [1.8, 6, 32]],
+  secondary: [ink.road, ink.roadEdge, [1.1, 5, 28]],
+  primary: [ink.mainRoad, ink.mainRoadEdge, [1.6, 6, 32]],
+  motorway: [ink.motorway, ink.mainRoadEdge, [2.2, 6, 32]],
 };
 
 const byZoom = (...stops) => ['interpolate', ['exponential', 1.5], ['zoom'], ...stops];
@@ -50,25 +50,20 @@ const label = (id, source, { color = colors.muted, filter, minzoom = 0, maxzoom 
   });
 
 const roads = Object.entries(ROADS);
-const roadWidth = ([far, middle, near], edge) => byZoom(10, far + edge / 3, 14, middle + edge, 18, near + edge * 1.5);
+const roadWidth = ([far, middle, near], edge) => byZoom(10, far + edge * 0.6, 14, middle + edge, 18, near + edge * 1.5);
 const alongLine = { 'symbol-placement': 'line', 'symbol-spacing': 320, 'text-size': byZoom(13, 10.5, 18, 14) };
-// The sea lies to the right of a coastline. An extract holds only pieces of one, so the sea is a band that fades out.
-const shore = (width, opacity) =>
-  line(`shore-${width}`, 'coast', ink.water, byZoom(8, width / 6, 16, width), {
-    'line-offset': byZoom(8, width / 12, 16, width / 2),
-    'line-opacity': opacity,
-  });
 
 const LAYERS = [
-  shore(12, 1),
-  shore(36, 0.45),
+  fill('sea', ink.water),
+  fill('island', ink.land),
+  line('coast', 'coast', ink.water, byZoom(8, 1, 18, 3)),
   fill('green', ink.green),
   fill('wood', ink.wood),
   line('stream', 'stream', ink.water, byZoom(10, 0.8, 18, 8)),
   fill('water', ink.water),
   fill('building', ink.building, {
     'fill-outline-color': ink.buildingEdge,
-    'fill-opacity': byZoom(14, 0.35, 15.5, 1),
+    'fill-opacity': byZoom(14, 0.55, 15.5, 1),
   }),
   line('path', 'path', ink.path, byZoom(14, 0.6, 18, 1.8), { 'line-dasharray': [1.5, 2] }),
   line('rail', 'rail', ink.rail, byZoom(10, 0.6, 18, 2.4)),

@@ -3,8 +3,12 @@ import { distanceM } from '@route-manager/core/geo';
 import { hasDigit, wordsOf } from './words.js';
 
 const LONGEST_PLACE = 6;
-const LANGUAGES = ['en', 'fr', 'de', 'es', 'it', 'pt', 'nl', 'sv', 'fi', 'da', 'nb', 'pl', 'cs'];
-const OTHER_COUNTRY_NAMES = ['usa', 'united states of america', 'great britain', 'england', 'scotland', 'wales'];
+const LANGUAGES = ['en', 'fr', 'de', 'es'];
+const OTHER_COUNTRY_NAMES = {
+  US: ['USA', 'United States of America'],
+  GB: ['Great Britain', 'England', 'Scotland', 'Wales', 'Northern Ireland'],
+  NL: ['The Netherlands'],
+};
 
 /** How a house fits the rest of what was typed. A higher one is preferred. */
 export const FIT = { contradicted: 0, doubtful: 1, unopposed: 2, near: 3, named: 4 };
@@ -14,17 +18,15 @@ const keyOfName = (name) => placeKey(wordsOf(name));
 const compact = (words) => words.join('').replaceAll('-', '');
 const shapeOf = (postcode) => postcode.replace(/\d/g, '9').replace(/\p{L}/gu, 'a');
 
-function countryNames() {
-  const letters = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
-  const codes = letters.flatMap((first) => letters.map((second) => first + second));
-  return LANGUAGES.flatMap((language) => {
-    const names = new Intl.DisplayNames(language, { type: 'region', fallback: 'none' });
-    return codes.flatMap((code) => names.of(code) ?? []);
-  });
+function namesOfCountry(code) {
+  if (!code) return [];
+  const inLanguage = (language) => new Intl.DisplayNames(language, { type: 'region' }).of(code);
+  const ownLanguage = new Intl.Locale('und', { region: code }).maximize().language;
+  return [...[ownLanguage, ...LANGUAGES].map(inLanguage), ...(OTHER_COUNTRY_NAMES[code] ?? [])];
 }
 
-export function readLocalities(db) {
-  const countries = new Set([...countryNames(), ...OTHER_COUNTRY_NAMES].map(keyOfName));
+export function readLocalities(db, country) {
+  const countries = new Set(namesOfCountry(country).map(keyOfName));
   const regionNames = db.prepare('SELECT name FROM regions').pluck().all();
   const regions = new Set(regionNames.flatMap((name) => [name, name.replace(/\bcounty\b/i, '')]).map(keyOfName));
   const towns = new Map(
@@ -68,9 +70,9 @@ export function readLocalities(db) {
 
     /** `townsOfStreet` are all the towns that have a street of this name. */
     return (house, townsOfStreet) => {
-      const postcode = house.postcode && compact(wordsOf(house.postcode));
-      const hasPostcode = postcodes.includes(postcode);
-      if (postcode && !hasPostcode && postcodes.some((typed) => shapeOf(typed) === shapeOf(postcode))) {
+      const own = JSON.parse(house.postcodes ?? '[]').map((postcode) => compact(wordsOf(postcode)));
+      const hasPostcode = own.some((postcode) => postcodes.includes(postcode));
+      if (!hasPostcode && own.some((postcode) => postcodes.map(shapeOf).includes(shapeOf(postcode)))) {
         return FIT.contradicted;
       }
       const town = keyOfName(house.town ?? '');
@@ -84,7 +86,7 @@ export function readLocalities(db) {
       // A city that is also a region, such as Berlin, holds the places that are guessed inside it.
       if (others.some((key) => !(regions.has(key) && house.isTownGuessed))) return FIT.contradicted;
       // A town that the map doesn't know is most likely outside it.
-      return tail.isKnown.includes(false) && (house.town || postcode) ? FIT.doubtful : FIT.unopposed;
+      return tail.isKnown.includes(false) && (house.town || own.length > 0) ? FIT.doubtful : FIT.unopposed;
     };
   }
 

@@ -1,7 +1,8 @@
 // The ways to read typed tokens as a street with a house number before or after it. Whatever a reading leaves over
 // may be a town, a postcode or a company's name.
+import { meaningsOf } from './spelling.js';
 import { NUMBER_SUFFIX } from './vocabulary.js';
-import { numberKey } from './words.js';
+import { joined, numberKey } from './words.js';
 
 const LONGEST_NAME = 9;
 const COST = { otherOrder: 0.1, acrossComma: 0.03 };
@@ -25,7 +26,10 @@ function numbersAt(tokens, start) {
   return numbers;
 }
 
-/** Each span of tokens that could be a street: `{ start, end, words, numbers }`. A number has the `cost` of its place. */
+/**
+ * Each span of tokens that could be a street: `{ start, end, words, wholes, numbers }`. `wholes` are the words run
+ * together, once for each meaning of the last. A number has the `cost` of its place.
+ */
 export function readingsOf(tokens, numberFirst) {
   const numbers = tokens.flatMap((_, i) => numbersAt(tokens, i));
   const spans = [];
@@ -38,15 +42,20 @@ export function readingsOf(tokens, numberFirst) {
       });
       // In "Rue Haute 12, Mons" the number belongs to what is before it.
       const isFree = ({ start: at }) => tokens[at].part === part || tokens[at - 1]?.part !== tokens[at].part;
+      const isPostcode = ({ start: at }) => tokens[at].part !== part && /^(0\d{3}|\d{5})/.test(tokens[at].word);
+      const words = tokens.slice(start, end).map(({ word }) => word);
       spans.push({
         start,
         end,
-        words: tokens.slice(start, end).map(({ word }) => word),
+        words,
+        wholes: meaningsOf(words.at(-1)).map((last) => joined(words.with(-1, last))),
         numbers: [
           ...numbers
             .filter((number) => number.end === start && !number.isLast && isFree(number))
             .map((number) => placed(number, true)),
-          ...numbers.filter((number) => number.start === end).map((number) => placed(number, false)),
+          ...numbers
+            .filter((number) => number.start === end && !isPostcode(number))
+            .map((number) => placed(number, false)),
         ],
       });
     }

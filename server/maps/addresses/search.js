@@ -2,10 +2,10 @@
 // street, so a number that doesn't exist never leads to a house on a street that merely looks similar.
 import { distanceM } from '@route-manager/core/geo';
 import { interpolate } from './interpolate.js';
-import { labelOf } from './label.js';
+import { isNumberFirst, labelOf } from './label.js';
 import { FIT, readLocalities } from './localities.js';
 import { readingsOf } from './readings.js';
-import { isStreetWord, nameCost, SURE } from './spelling.js';
+import { isStreetWord, nameCost, needsTypo, SURE } from './spelling.js';
 import { indexStreets } from './street-index.js';
 import { tokensOf } from './words.js';
 
@@ -14,22 +14,22 @@ const MOST_TOKENS = 24;
 const LEFT_OVER = { known: 0.7, unknown: 1.7 };
 const TIE = 0.005;
 
-export function openSearch(db, { numberFirst, centre }) {
+export function openSearch(db, { country, centre }) {
   const candidates = indexStreets(db);
-  const localities = readLocalities(db);
+  const localities = readLocalities(db, country);
   const housesNumbered = db.prepare('SELECT * FROM houses WHERE nameId = ? AND key = ?');
   const housesOf = db.prepare('SELECT * FROM houses WHERE nameId = ?');
   const stretchesOf = db.prepare('SELECT town, 1 AS isTownGuessed, lat, lng FROM streets WHERE nameId = ?');
 
   /** Each street that the text could mean, with its cheapest reading, the cheapest first. */
   function matchStreets(tokens, isExact) {
-    const spans = readingsOf(tokens, numberFirst);
+    const spans = readingsOf(tokens, isNumberFirst(country));
     const { isKnown } = localities.placesIn(tokens);
     const leftOver = (start, end) =>
       isKnown.reduce((sum, known, i) => sum + (i >= start && i < end ? 0 : LEFT_OVER[known ? 'known' : 'unknown']), 0);
 
     const readings = (street, span) => {
-      const spelling = nameCost(span.words, street.words);
+      const spelling = nameCost(span, street);
       if (spelling > (isExact ? SURE : Number.MAX_VALUE)) return [];
       return [undefined, ...span.numbers].map((number) => {
         const [start, end] = [Math.min(span.start, number?.start ?? Infinity), Math.max(span.end, number?.end ?? 0)];
@@ -75,7 +75,7 @@ export function openSearch(db, { numberFirst, centre }) {
 
   const bestOf = (matches) => matches.filter(({ cost, number }) => number && cost <= matches[0].cost + TIE);
   const present = ({ match, place, level }) => ({
-    label: labelOf(match.street.name, place, numberFirst),
+    label: labelOf(match.street.name, place, country),
     lat: place.lat,
     lng: place.lng,
     level,
@@ -86,12 +86,16 @@ export function openSearch(db, { numberFirst, centre }) {
       const tokens = tokensOf(text).slice(0, MOST_TOKENS);
       const matches = matchStreets(tokens, false);
       const best = bestOf(matches).filter((match) => !runOn(tokens, match).some(isStreetWord));
-      const ranked = (found) =>
-        found.sort(
+      const ranked = (answers) =>
+        answers.sort(
           (a, b) => a.match.cost - b.match.cost || b.fit - a.fit || distanceM(a.place, near) - distanceM(b.place, near),
         );
-      const houses = best.flatMap(housesFor);
-      const numbered = houses.length > 0 ? houses : best.flatMap(neighboursFor);
+      const found = best.map(housesFor);
+      // A typo that fits two streets can't choose between them, even when only one has the number.
+      const isGuess =
+        found.some(({ length }) => length === 0) && best.some(({ span, street }) => needsTypo(span, street));
+      const houses = isGuess ? [] : found.flat();
+      const numbered = isGuess || houses.length > 0 ? houses : best.flatMap(neighboursFor);
       const streets = matches
         .filter(({ cost }) => cost <= matches[0].cost + 1)
         .filter((match) => !houses.some((house) => house.match === match))

@@ -1,17 +1,29 @@
 // How far typed words are from a street's name. Digits must always be the same.
+import { LRUCache } from 'lru-cache';
 import { ABBREVIATIONS, ENDINGS, PARTICLES, STREET_WORDS } from './vocabulary.js';
 import { hasDigit } from './words.js';
 
-const COST = { shortened: 0.02, rejoined: 0.04, noParticle: 0.05, begun: 0.35, typo: 0.5, noType: 0.55, noWord: 0.65 };
+const COST = {
+  shortened: 0.02,
+  rejoined: 0.04,
+  noParticle: 0.05,
+  begun: 0.35,
+  typo: 0.5,
+  noType: 0.55,
+  noWord: 0.65,
+  notYetTyped: 0.75,
+};
 /** Below this, the words are the street's own, written another way. */
 export const SURE = 0.25;
-const TOO_FAR = 1.6;
+const TOO_FAR = 1.65;
 
-export const meaningsOf = (word) => [word, ...(ABBREVIATIONS.get(word) ?? []), ...lengthened(word)];
+const meanings = new LRUCache({
+  max: 20_000,
+  memoMethod: (word) => [word, ...(ABBREVIATIONS.get(word) ?? []), ...lengthened(word)],
+});
+export const meaningsOf = (word) => meanings.memo(word);
 export const isStreetWord = (word) => meaningsOf(word).some((meaning) => STREET_WORDS.has(meaning));
-
-/** Without its spaces, but for those between two numbers. */
-export const joined = (words) => words.join(' ').replace(/(?<!\d) | (?!\d)/g, '');
+const isPlain = (word) => PARTICLES.has(word) || isStreetWord(word);
 
 function lengthened(word) {
   return ENDINGS.filter(([, short]) => word.length > short.length + 2 && word.endsWith(short)).map(
@@ -41,7 +53,7 @@ function wordCost(typed, word) {
     // A mistyped ordinal, such as "218ht".
     if (/^\d+$/.test(word)) return /^\d+\p{L}{1,3}$/u.test(typed) ? COST.typo : Infinity;
   }
-  // "St" is short for Street, and never the start of Station.
+  // "St" is more likely short for Street than the start of Station.
   if (word.startsWith(typed)) return ABBREVIATIONS.has(typed) ? COST.typo : COST.begun;
   return typedAs.some((one) => isOneTypoApart(one, word)) ? COST.typo : Infinity;
 }
@@ -52,8 +64,9 @@ function costOfLeavingOut(word) {
   return isStreetWord(word) ? COST.noType : COST.noWord;
 }
 
-/** Every typed word must be found in the name, in order. Infinity when it is not this street. */
-export function nameCost(typed, name) {
+/** Every typed word must be found in the name, in order. `costs[i]` is for the typed words against its first i. */
+function alignedCost(typed, name) {
+  if (typed.length > name.length || (typed.every(isPlain) && !name.every(isPlain))) return Infinity;
   const skips = name.map(costOfLeavingOut);
   let costs = skips.reduce((sums, skip) => [...sums, sums.at(-1) + skip], [0]);
   for (const word of typed) {
@@ -61,9 +74,25 @@ export function nameCost(typed, name) {
     name.forEach((other, i) => {
       next.push(Math.min(costs[i] === Infinity ? Infinity : costs[i] + wordCost(word, other), next[i] + skips[i]));
     });
+    if (next.every((cost) => cost === Infinity)) return Infinity;
     costs = next;
   }
-  const rejoined = typed.length === name.length ? Infinity : COST.rejoined + wordCost(joined(typed), joined(name));
-  const cost = Math.min(costs.at(-1), rejoined);
+  return Math.min(costs.at(-1), Math.min(...costs.slice(name.findLastIndex(hasDigit) + 1)) + COST.notYetTyped);
+}
+
+/** `span` is a reading's street. Gives Infinity when it is not this one. */
+export function nameCost(span, street) {
+  let cost = alignedCost(span.words, street.words);
+  for (const whole of span.wholes) {
+    if (whole === street.whole) cost = Math.min(cost, COST.rejoined);
+    else if (isOneTypoApart(whole, street.whole) && digitsOf(whole) === digitsOf(street.whole)) {
+      cost = Math.min(cost, COST.rejoined + COST.typo);
+    }
+  }
   return cost > TOO_FAR ? Infinity : cost;
 }
+
+/** Whether the span only fits the street if a letter in it is wrong. */
+export const needsTypo = (span, street) =>
+  !span.wholes.includes(street.whole) &&
+  span.words.some((typed) => street.words.every((word) => wordCost(typed, word) >= COST.typo));

@@ -1,8 +1,8 @@
 // Finds the few street names that typed words could mean. Houses aren't indexed: their numbers are looked up exactly.
 import SearchableMap from 'minisearch/SearchableMap';
-import { isStreetWord, joined, meaningsOf } from './spelling.js';
+import { isStreetWord, meaningsOf } from './spelling.js';
 import { PARTICLES } from './vocabulary.js';
-import { hasDigit } from './words.js';
+import { hasDigit, streetWords } from './words.js';
 
 const CANDIDATES = 40;
 /** A word in more names than this, such as "street", picks none out. It only ranks those that other words found. */
@@ -10,11 +10,11 @@ const COMMON = 1500;
 
 export function indexStreets(db) {
   const byWord = new SearchableMap();
-  const byWhole = new Map();
-  for (const { id, key, name } of db.prepare('SELECT * FROM names').iterate()) {
-    const street = { id, name, words: key.split(' ') };
+  const byWhole = new SearchableMap();
+  for (const { id, name } of db.prepare('SELECT * FROM names').iterate()) {
+    const street = { id, name, ...streetWords(name) };
     for (const word of new Set(street.words)) byWord.fetch(word, () => []).push(street);
-    byWhole.set(joined(street.words), street);
+    byWhole.set(street.whole, street);
   }
 
   /** Lists of streets, each with how well it fits the word. */
@@ -29,18 +29,21 @@ export function indexStreets(db) {
     return lists;
   }
 
+  /** The streets whose whole name the span is, wherever its spaces fall. */
+  function runTogether({ wholes, words, numbers }, isExact) {
+    const exact = wholes.flatMap((whole) => byWhole.get(whole) ?? []);
+    const isWorthGuessing =
+      !isExact && exact.length === 0 && numbers.length > 0 && words.length <= 2 && wholes[0].length > 7;
+    return isWorthGuessing ? [...byWhole.fuzzyGet(wholes[0], 2).values()].map(([street]) => street) : exact;
+  }
+
   /** `spans` are the readings' streets. With `isExact`, typos and half-typed words find nothing. */
   return function candidates(spans, isExact) {
     const words = [...new Set(spans.flatMap((span) => span.words))].filter((word) => !PARTICLES.has(word));
-    const pairs = spans.filter((span) => span.words.length === 2 && !span.words.some(hasDigit));
-    const lists = [
-      ...words.map((word) => listsFor(word, isExact)),
-      ...pairs.map((span) => listsFor(joined(span.words), true)),
-    ];
     const scores = new Map();
-    for (const listsOfWord of lists) {
+    for (const word of words) {
       const fits = new Map();
-      for (const [streets, fit] of listsOfWord.filter(([streets]) => streets.length <= COMMON)) {
+      for (const [streets, fit] of listsFor(word, isExact).filter(([streets]) => streets.length <= COMMON)) {
         for (const street of streets) fits.set(street, Math.max(fit, fits.get(street) ?? 0));
       }
       for (const [street, fit] of fits) scores.set(street, (scores.get(street) ?? 0) + fit);
@@ -53,9 +56,7 @@ export function indexStreets(db) {
       .sort((a, b) => b.score - a.score)
       .slice(0, CANDIDATES)
       .map(({ street }) => street);
-    const whole = spans.flatMap(({ words: typed }) =>
-      meaningsOf(typed.at(-1)).flatMap((last) => byWhole.get(joined(typed.with(-1, last))) ?? []),
-    );
+    const whole = spans.flatMap((span) => runTogether(span, isExact));
     return [...new Set([...whole, ...ranked])];
   };
 }

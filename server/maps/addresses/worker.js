@@ -6,7 +6,7 @@ import { openSearch } from './search.js';
 const METRES_PER_DEGREE = 111_000;
 
 /** Houses around the map's middle, then points on its streets, in an order that is scattered but always the same. */
-function scatter(db, { centre, numberFirst }, count, radiusM) {
+function scatter(db, { centre, country }, count, radiusM) {
   const tall = radiusM / METRES_PER_DEGREE;
   const wide = tall / Math.cos((centre.lat * Math.PI) / 180);
   const from = (table) =>
@@ -18,7 +18,7 @@ function scatter(db, { centre, numberFirst }, count, radiusM) {
       .all(centre.lat - tall, centre.lat + tall, centre.lng - wide, centre.lng + wide, count);
   return [...from('houses'), ...from('streets')]
     .slice(0, count)
-    .map((place) => ({ address: labelOf(place.name, place, numberFirst), lat: place.lat, lng: place.lng }));
+    .map((place) => ({ address: labelOf(place.name, place, country), lat: place.lat, lng: place.lng }));
 }
 
 export default withOpenMap((db, map) => {

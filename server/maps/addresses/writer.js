@@ -2,20 +2,27 @@
 import { distanceM } from '@route-manager/core/geo';
 import { middleOf } from '../extract/rings.js';
 import { placeWriter } from './places.js';
-import { numberKey, streetKey, wordsOf } from './words.js';
+import { ASIDE, numberKey, streetWords, wordsOf } from './words.js';
 
 const SCHEMA = `
   CREATE TABLE names (id INTEGER PRIMARY KEY, key TEXT UNIQUE, name TEXT);
   CREATE TABLE streets (nameId INTEGER, town TEXT, lat REAL, lng REAL);
   CREATE TABLE houses (
-    nameId INTEGER, key TEXT, number TEXT, town TEXT, isTownGuessed INTEGER, postcode TEXT, lat REAL, lng REAL);
+    nameId INTEGER, key TEXT, number TEXT, town TEXT, isTownGuessed INTEGER, postcodes TEXT, lat REAL, lng REAL);
   CREATE INDEX streetsByName ON streets (nameId);
   CREATE TEMP TABLE roads (nameId INTEGER, lat REAL, lng REAL);
   CREATE TEMP TABLE doors (
     osm TEXT PRIMARY KEY, nameId INTEGER, numbers TEXT, city TEXT, postcode TEXT, isShop INTEGER, lat REAL, lng REAL)`;
 
-/** A building and the shops in it repeat one address. Further apart than this, they are different houses. */
-const SAME_HOUSE_M = 400;
+/** A building and the shops in it repeat one address, across a large site too, unless they name different towns. */
+function isSameHouse(a, b) {
+  // A common name has thousands of each number, so most pairs must be cheap to dismiss.
+  if (Math.abs(a.lat - b.lat) > 0.004) return false;
+  const isOtherTown = a.city && b.city && a.city !== b.city;
+  return distanceM(a, b) < (isOtherTown ? 60 : 400);
+}
+
+const withoutAside = (name) => name.replace(ASIDE, '').trim();
 
 /** "31;33" is two houses, and "5, 3rd floor" is one. */
 const numbersIn = (text) =>
@@ -44,11 +51,15 @@ function housesAt(doors) {
   return [...groupBy(numbered, ({ key }) => key).values()].flatMap((repeats) => {
     const houses = [];
     for (const door of repeats) {
-      const house = houses.find((other) => distanceM(other, door) < SAME_HOUSE_M);
-      if (!house) houses.push(door);
-      else Object.assign(house, { city: house.city ?? door.city, postcode: house.postcode ?? door.postcode });
+      const house = houses.find((other) => isSameHouse(other, door));
+      if (!house) houses.push({ ...door, repeats: [door] });
+      else house.repeats.push(door);
     }
-    return houses;
+    return houses.map(({ repeats: all, ...house }) => ({
+      ...house,
+      city: all.find(({ city }) => city)?.city,
+      postcodes: JSON.stringify([...new Set(all.flatMap(({ postcode }) => postcode ?? []))]),
+    }));
   });
 }
 
@@ -64,7 +75,7 @@ function listStreets(db, places, onProgress) {
   const roadsOf = db.prepare('SELECT * FROM roads WHERE nameId = ?');
   const putStreet = db.prepare('INSERT INTO streets VALUES (:nameId, :town, :lat, :lng)');
   const putHouse = db.prepare(
-    'INSERT INTO houses VALUES (:nameId, :key, :number, :town, :isTownGuessed, :postcode, :lat, :lng)',
+    'INSERT INTO houses VALUES (:nameId, :key, :number, :town, :isTownGuessed, :postcodes, :lat, :lng)',
   );
   const nameIds = db.prepare('SELECT id FROM names').pluck().all();
   nameIds.forEach((nameId, i) => {
@@ -93,8 +104,8 @@ export function addressWriter(db) {
   const nameDoor = db.prepare('UPDATE doors SET nameId = ? WHERE osm = ? AND nameId IS NULL');
 
   function nameId(name) {
-    const key = streetKey(name);
-    return key ? (findName.get(key) ?? putName.run(key, name).lastInsertRowid) : null;
+    const key = streetWords(name).whole;
+    return key ? (findName.get(key) ?? putName.run(key, withoutAside(name)).lastInsertRowid) : null;
   }
 
   function addDoor({ type, id, tags }, [lng, lat]) {
@@ -109,18 +120,21 @@ export function addressWriter(db) {
   function addRoad(name, [lng, lat]) {
     const id = nameId(name);
     // A road's own spelling is more careful than its houses'.
-    rename.run(name, id);
+    rename.run(withoutAside(name), id);
     putRoad.run(id, rounded(lat), rounded(lng));
   }
 
   return {
     add(feature) {
-      const { type, tags, members } = feature;
+      const { type, tags, members, lines } = feature;
       const middle = middleOf(feature);
       places.add(feature, middle);
       if (middle && tags['addr:housenumber']) addDoor(feature, middle);
-      if (middle && type !== 'node' && tags.highway && tags.highway !== 'platform' && tags.name)
-        addRoad(tags.name, middle);
+      if (middle && type !== 'node' && tags.highway && tags.highway !== 'platform' && tags.name) {
+        // The middle of a street that loops is not on it.
+        const onStreet = middleOf({ lines, polygons: [] }) ?? middle;
+        for (const name of tags.name.split(';')) addRoad(name, onStreet);
+      }
       if (members && tags.type === 'associatedStreet' && tags.name) {
         const id = nameId(tags.name);
         for (const member of members) nameDoor.run(id, `${member.type}${member.ref}`);

@@ -30,7 +30,7 @@ function openScratch(file) {
         if (x === null) lines.push([]);
         else lines.at(-1).push([x / SCALE, y / SCALE]);
       }
-      return lines.filter((line) => line.length > 1);
+      return lines.filter((line) => line.length > 0);
     },
     close() {
       db.close();
@@ -39,19 +39,24 @@ function openScratch(file) {
   };
 }
 
+const isLine = (points) => points.length > 1;
+
 function shapeOf(item, scratch) {
   if (item.type === 'node') return { point: [item.lon, item.lat] };
   if (item.type === 'way') {
-    const lines = scratch.linesOf(item.id);
+    const stretches = scratch.linesOf(item.id);
+    const lines = stretches.filter(isLine);
+    if (lines.length === 0) return { point: stretches[0]?.[0] };
     // An area that the extract's edge cuts through is closed along the cut.
-    const outline = item.refs[0] === item.refs.at(-1) ? lines.flat() : [];
+    const outline = item.refs[0] === item.refs.at(-1) ? stretches.flat() : [];
     return { lines, polygons: outline.length > 2 ? [[isRing(outline) ? outline : [...outline, outline[0]]]] : [] };
   }
   if (item.tags.type !== 'multipolygon') return {};
   const linesAs = (isInner) =>
     item.members
       .filter(({ type, role }) => type === 'way' && (role === 'inner') === isInner)
-      .flatMap(({ ref }) => scratch.linesOf(ref));
+      .flatMap(({ ref }) => scratch.linesOf(ref))
+      .filter(isLine);
   return { polygons: toPolygons(linesAs(false), linesAs(true)) };
 }
 

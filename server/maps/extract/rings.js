@@ -3,26 +3,33 @@ const samePoint = (a, b) => a[0] === b[0] && a[1] === b[1];
 
 export const isRing = (line) => line.length > 3 && samePoint(line[0], line.at(-1));
 
-function joinRings(lines) {
+/** Joins lines end to end, as far as they go. */
+export function joinLines(lines, { mayReverse }) {
   const byEnd = new Map();
   for (const line of lines) {
-    for (const end of [line[0], line.at(-1)]) byEnd.set(`${end}`, [...(byEnd.get(`${end}`) ?? []), line]);
+    for (const end of mayReverse ? [line[0], line.at(-1)] : [line[0]]) {
+      byEnd.set(`${end}`, [...(byEnd.get(`${end}`) ?? []), line]);
+    }
   }
-  const unused = new Set(lines);
-  const rings = [];
+  // Lines that nothing leads into go first, so that an open chain is followed from its start.
+  const ends = new Set(lines.map((line) => `${line.at(-1)}`));
+  const unused = new Set([...lines.filter((line) => !ends.has(`${line[0]}`)), ...lines]);
+  const chains = [];
   for (const first of unused) {
     unused.delete(first);
-    const ring = [...first];
-    while (!isRing(ring)) {
-      const next = byEnd.get(`${ring.at(-1)}`).find((line) => unused.has(line));
+    const chain = [...first];
+    while (!isRing(chain)) {
+      const next = byEnd.get(`${chain.at(-1)}`)?.find((line) => unused.has(line));
       if (!next) break;
       unused.delete(next);
-      for (const point of (samePoint(next[0], ring.at(-1)) ? next : next.toReversed()).slice(1)) ring.push(point);
+      for (const point of (samePoint(next[0], chain.at(-1)) ? next : next.toReversed()).slice(1)) chain.push(point);
     }
-    if (isRing(ring)) rings.push(ring);
+    chains.push(chain);
   }
-  return rings;
+  return chains;
 }
+
+const joinRings = (lines) => joinLines(lines, { mayReverse: true }).filter(isRing);
 
 export function contains(ring, [x, y]) {
   let inside = false;

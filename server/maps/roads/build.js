@@ -27,9 +27,12 @@ export async function buildRoads({ file, folder, drivingSide }, onProgress) {
   // none, it drives on the left; told not to, it drives on the right.
   config.mjolnir.data_processing.use_admin_db = drivingSide === 'left';
   fs.mkdirSync(folder);
+  // The builder tells a file's format by its name.
+  const link = path.join(folder, 'extract.osm.pbf');
+  fs.symlinkSync(path.resolve(file), link);
   onProgress(0);
 
-  const builder = spawn(builderPath(), ['--inline-config', JSON.stringify(config), path.resolve(file)]);
+  const builder = spawn(builderPath(), ['--inline-config', JSON.stringify(config), link]);
   let complaint = '';
   builder.stderr.on('data', (text) => (complaint = `${complaint}${text}`.slice(-300)));
   let reached = 0;
@@ -41,6 +44,7 @@ export async function buildRoads({ file, folder, drivingSide }, onProgress) {
     onProgress(reached / STAGES.length);
   });
   const [code, signal] = await once(builder, 'close');
+  fs.rmSync(link, { force: true });
   if (code !== 0) {
     throw new UsageError(
       `Valhalla could not build roads from ${file} (${signal ?? `exit ${code}`}). ${complaint}`.trim(),

@@ -102,7 +102,7 @@ export function remoteEngine(url) {
         if (!response.ok && response.status !== 400) throw new Error(`Valhalla answered ${response.status}.`);
         // A parser's own message would quote the reply, which holds customers' coordinates.
         if (!/^\s*[[{]/.test(text)) throw new Error('The reply is not from Valhalla.');
-        return response.ok ? { result: JSON.parse(text) } : { refusal: JSON.parse(text).error_code ?? 0 };
+        return response.ok ? { result: JSON.parse(text) } : { refusal: JSON.parse(text).error_code };
       } finally {
         clearTimeout(timer);
         running.delete(call);

@@ -40,8 +40,8 @@ async function askBlock(table, router, [sources, targets], signal) {
 }
 
 /**
- * Valhalla's matrix can't turn round in a dead end, so about one point in a hundred comes back with a nearly empty
- * row or column. Its route search can: that links the point to its neighbours, and the rest is reached through them.
+ * Where a point's nearest road leads nowhere, Valhalla's matrix gives it a nearly empty row or column. Its route search
+ * tries the next road too, so that links the point to its neighbours, and the rest is reached through them.
  */
 async function mend(table, router, signal) {
   const { points, size, seconds, metres } = table;

@@ -9,8 +9,8 @@ const LIVE = { timeoutMs: 8000, isBulk: false };
 const BULK = { timeoutMs: 180_000, isBulk: true };
 /** After a failure nothing is asked for this long, so that callers get their estimates at once. */
 export const REST_MS = 10_000;
-/** Valhalla's codes for too many pairs, too far apart, unconnected regions, no road near, and no path. */
-const NO_WAY = [150, 154, 170, 171, 442];
+/** Valhalla's codes for too many pairs, too far apart, unconnected regions, no road near, no path, and "unknown". */
+const NO_WAY = [150, 154, 170, 171, 442, 499];
 
 export class RouterDown extends Error {}
 
@@ -64,6 +64,14 @@ export function createRouter(engine, { log, now }) {
     }));
   }
 
+  /** Whether each point has a road near it. */
+  async function nearRoad(points, signal) {
+    const read = (found) => found.map(({ edges }) => edges?.length > 0);
+    const answers = await ask('locate', { locations: points.map(location) }, read, { isBulk: true, signal });
+    if (answers || points.length === 1) return answers ?? [false];
+    return (await Promise.all(halves(points).map((half) => nearRoad(half, signal)))).flat();
+  }
+
   return {
     width: engine.bulkWidth,
     blockLimits: engine.block,
@@ -80,12 +88,7 @@ export function createRouter(engine, { log, now }) {
     /** `[lng, lat]` points or null. Drawing can wait, so legs go first. */
     shape: (from, to) =>
       route(from, to, ({ legs }) => polyline.toGeoJSON(legs[0].shape, 6).coordinates, { priority: -1 }),
-    /** Whether each point has a road near it. */
-    async nearRoad(points, signal) {
-      const read = (found) => found.map(({ edges }) => edges?.length > 0);
-      const answers = await ask('locate', { locations: points.map(location) }, read, { isBulk: true, signal });
-      return answers ?? points.map(() => false);
-    },
+    nearRoad,
     close() {
       isClosed = true;
       engine.close();

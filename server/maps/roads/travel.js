@@ -22,6 +22,7 @@ export function createTravel(router, coverage) {
     maxSize: 256 * MB,
     sizeCalculation: ({ size }) => 8 * size * size + 1,
     ttl: 12 * 3_600_000,
+    ttlAutopurge: true,
   });
   const nearRoad = new LRUCache({ max: 50_000 });
   const askedOnce = (ask, limits) =>

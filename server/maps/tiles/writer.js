@@ -1,8 +1,10 @@
 // Stores what the street map draws, indexed by place and by the zoom from which it shows. Tiles are cut on demand.
 import { boundsOf, contains, middleOf } from '../extract/rings.js';
 import { areaKind, lineKind, MAX_ZOOM, placeKind } from './kinds.js';
+import { MOST_COAST_POINTS, shapeSea } from './sea.js';
 
 const BUILDING_ZOOM = 14;
+const STREETS_SAMPLED = 300;
 const TILE_PX = 512;
 
 /** The zoom at which something this wide fills `pixels`. */
@@ -36,6 +38,14 @@ export function shapeWriter(db) {
     if (contains(polygon[0], middle)) putLabel([kind, zoomToFill(bounds, 50)], name, middle);
   }
 
+  let coastPoints = 0;
+  const linesOfKind = (kind, limit) =>
+    db
+      .prepare('SELECT geometry FROM shapes WHERE kind = ? ORDER BY (id * 2654435761) % 4294967296 LIMIT ?')
+      .pluck()
+      .all(kind, limit)
+      .map((geometry) => JSON.parse(geometry).coordinates);
+
   return {
     add(feature) {
       const { tags, point, lines, polygons } = feature;
@@ -43,11 +53,19 @@ export function shapeWriter(db) {
       if (place && point && tags.name) putLabel(place, tags.name, point);
       for (const coordinates of line ? lines : []) {
         put('lines', line, tags.name, { type: 'LineString', coordinates }, boundsOf(coordinates));
+        if (line[0] === 'coast') coastPoints += coordinates.length;
       }
       for (const polygon of area ? polygons : []) putArea(area, tags.name, polygon);
       // Shops repeat their building's number.
       const door = tags['addr:housenumber'] && (area || !tags.name) && middleOf(feature);
       if (door) putLabel(['house', MAX_ZOOM], tags['addr:housenumber'], door);
+    },
+    finish(roadBounds) {
+      if (coastPoints === 0 || coastPoints > MOST_COAST_POINTS) return;
+      const streets = linesOfKind('street', STREETS_SAMPLED).map(([point]) => point);
+      const { seas, islands } = shapeSea(linesOfKind('coast', coastPoints), roadBounds, streets);
+      for (const ring of seas) putArea('sea', null, [ring]);
+      for (const ring of islands) putArea('island', null, [ring]);
     },
   };
 }
