@@ -10,7 +10,7 @@ export { newestFixes } from './location-queries.js';
 
 export function createTracking(services) {
   const links = createLinks(services);
-  services.jobs.every('delete-breadcrumbs', HOUR, () => deleteOldBreadcrumbs(services));
+  services.jobs.every('delete-breadcrumbs', HOUR, (signal) => deleteOldBreadcrumbs(services, signal));
 
   return {
     links,

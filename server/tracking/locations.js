@@ -65,8 +65,8 @@ export async function trailsOf(db, routeId) {
 }
 
 /** Works in small steps, so that no driver's call waits behind it. */
-export async function deleteOldBreadcrumbs({ config, db, now }) {
+export async function deleteOldBreadcrumbs({ config, db, now }, signal) {
   const before = toIso(now() - config.breadcrumbDays * DAY);
-  while (await queries.deleteSomePoints(db, before)) await nextTurn();
+  while (!signal.aborted && (await queries.deleteSomePoints(db, before))) await nextTurn();
   await queries.deleteIdleTracks(db, before);
 }
