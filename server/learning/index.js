@@ -34,7 +34,7 @@ export function createLearning(services) {
       try {
         await refit(services, org, signal);
       } catch (error) {
-        if (signal?.aborted) return;
+        if (signal.aborted) return;
         log.error({ err: error, orgId: org.id }, "An org's ETA model could not be refitted, and stays as it was");
       }
     }

@@ -8,7 +8,7 @@ export const startedRoutes = (db, orgId, date) =>
     .innerJoin('routes', 'routes.planId', 'plans.id')
     .leftJoin('rounds', 'rounds.routeId', 'routes.id')
     .selectAll('routes')
-    .select(['rounds.stamp', 'rounds.state'])
+    .select('rounds.stamp')
     .where('plans.date', '=', date)
     .where('routes.startedAt', 'is not', null)
     .execute();
@@ -23,25 +23,20 @@ export const saveRounds = (db, rows) =>
     .onConflict((conflict) =>
       conflict.column('routeId').doUpdateSet((eb) => ({
         stamp: eb.ref('excluded.stamp'),
-        state: eb.ref('excluded.state'),
+        changedIn: eb.ref('excluded.changedIn'),
         round: eb.ref('excluded.round'),
       })),
     )
     .execute();
 
-const unlearned = (query) => query.where('state', 'in', ['new', 'changed']);
-
-export const anyUnlearnedRound = (db, orgId) =>
-  ownedBy(db, 'rounds', orgId).select('routeId').$call(unlearned).limit(1).executeTakeFirst();
+export const anyRoundChangedIn = (db, orgId, generation) =>
+  ownedBy(db, 'rounds', orgId).select('routeId').where('changedIn', '=', generation).limit(1).executeTakeFirst();
 
 export const roundDates = (db, orgId) =>
   ownedBy(db, 'rounds', orgId).select('date').distinct().orderBy('date').execute();
 
 export const roundsOn = (db, orgId, date) =>
-  ownedBy(db, 'rounds', orgId).select(['state', 'round']).where('date', '=', date).orderBy('routeId').execute();
-
-export const markLearned = (db, orgId) =>
-  db.updateTable('rounds').set({ state: 'learned' }).where('orgId', '=', orgId).$call(unlearned).execute();
+  ownedBy(db, 'rounds', orgId).select(['newIn', 'round']).where('date', '=', date).orderBy('routeId').execute();
 
 export const forgetRounds = (db, orgId, date) =>
   db.deleteFrom('rounds').where('orgId', '=', orgId).where('date', '=', date).execute();

@@ -23,24 +23,27 @@ export async function readRound(maps, route, offsetMin) {
 
 const stampOf = (route) => `${route.version} ${route.lastHeardAt} ${route.finishedAt}`;
 
-async function rowFor({ db, maps }, org, route) {
+async function rowFor({ db, maps }, org, route, generation) {
   const stops = await stopsOfRoutes(db, [route.id]);
   const depot = { lat: route.depotLat, lng: route.depotLng };
   const offsetMin = offsetMinAt(org.timezone, Date.parse(route.startedAt));
   const round = await readRound(maps, { ...route, depot, stops }, offsetMin);
-  const state = (route.state ?? 'new') === 'new' ? 'new' : 'changed';
   return {
     routeId: route.id,
     orgId: org.id,
     date: route.date,
     stamp: stampOf(route),
-    state,
+    newIn: generation,
+    changedIn: generation,
     round: JSON.stringify(round),
   };
 }
 
-/** Records the routes of the dates from `from` up to `before`. One that was never finished counts once its shift is over. */
-export async function recordRounds(services, org, { from, before, signal }) {
+/**
+ * Records the routes of the dates from `from` up to `before`, for that `generation` of the model to learn. One that was
+ * never finished counts once its shift is over.
+ */
+export async function recordRounds(services, org, { from, before, generation, signal }) {
   const { db } = services;
   const isOver = (route) => route.finishedAt || route.shiftEndAt < toIso(services.now());
   for (const { date } of await plannedDates(db, org.id, { from, before })) {
@@ -49,7 +52,7 @@ export async function recordRounds(services, org, { from, before, signal }) {
     for (const some of inChunks(due, 20)) {
       const rows = [];
       for (const route of some) {
-        rows.push(await rowFor(services, org, route));
+        rows.push(await rowFor(services, org, route, generation));
         // SQLite answers without giving way, so requests get their turn here.
         await setImmediate(null, { signal });
       }

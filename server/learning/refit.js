@@ -27,31 +27,29 @@ async function eachDate(dates, signal, work) {
   return results;
 }
 
-async function readDay(db, orgId, date) {
+async function readDay(db, orgId, date, generation) {
   const rows = await queries.roundsOn(db, orgId, date);
-  return new TextEncoder().encode(`[${rows.map(({ state, round }) => `[${state === 'new'},${round}]`)}]`);
+  return new TextEncoder().encode(`[${rows.map(({ newIn, round }) => `[${newIn === generation},${round}]`)}]`);
 }
 
 export async function refit(services, org, signal) {
   const { db } = services;
   const now = services.now();
   const from = dateIn(org.timezone, now - HISTORY_DAYS * DAY);
-  await recordRounds(services, org, { from, before: dateIn(org.timezone, now), signal });
+  const generation = ((await queries.findLearned(db, org.id, ['generation']))?.generation ?? 0) + 1;
+  await recordRounds(services, org, { from, before: dateIn(org.timezone, now), generation, signal });
 
   const stored = (await queries.roundDates(db, org.id)).map(({ date }) => date);
   const [faded, dates] = [stored.filter((date) => date < from), stored.filter((date) => date >= from)];
   await eachDate(faded, signal, (date) => queries.forgetRounds(db, org.id, date));
-  if (!(await queries.anyUnlearnedRound(db, org.id))) return;
+  if (!(await queries.anyRoundChangedIn(db, org.id, generation))) return;
 
-  const days = await eachDate(dates, signal, (date) => readDay(db, org.id, date));
+  const days = await eachDate(dates, signal, (date) => readDay(db, org.id, date, generation));
   const before = (await queries.findLearned(db, org.id, ['model', 'misses', 'scores', 'through'])) ?? NOTHING_LEARNED;
   // Clocks change in the small hours, so the offset some hours on is the one that the day will be driven in.
   const offsetMin = offsetMinAt(org.timezone, now + DAY / 4);
   const learned = await learnInWorker({ before, days, offsetMin }, signal);
 
-  await db.transaction().execute(async (trx) => {
-    await queries.saveLearned(trx, org.id, { ...learned, learnedAt: toIso(now) });
-    await queries.markLearned(trx, org.id);
-  });
+  await queries.saveLearned(db, org.id, { ...learned, generation, learnedAt: toIso(now) });
   services.bus.publish('org', { orgId: org.id });
 }

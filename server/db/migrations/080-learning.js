@@ -11,17 +11,19 @@ export async function up(db) {
     .addColumn('date', 'text', required)
     // Changes when the route does, as after a late sync.
     .addColumn('stamp', 'text', required)
-    // 'new', then 'learned', and 'changed' until a later stamp has been learned too.
-    .addColumn('state', 'text', required)
+    // The generations of the org's model that first saw this round, and that first saw this stamp.
+    .addColumn('newIn', 'integer', required)
+    .addColumn('changedIn', 'integer', required)
     // JSON, kept as text because only the worker thread parses it.
     .addColumn('round', 'text', required)
     .execute();
   await db.schema.createIndex('rounds_day').on('rounds').columns(['orgId', 'date', 'routeId']).execute();
-  await db.schema.createIndex('rounds_state').on('rounds').columns(['orgId', 'state']).execute();
+  await db.schema.createIndex('rounds_changed').on('rounds').columns(['orgId', 'changedIn']).execute();
 
   await db.schema
     .createTable('etaModels')
     .addColumn('orgId', 'text', (column) => primary(column).references('orgs.id'))
+    .addColumn('generation', 'integer', required)
     .addColumn('model', json, required)
     .addColumn('misses', json, required)
     .addColumn('scores', json, required)
