@@ -1,14 +1,10 @@
 import { LIMITS } from '@route-manager/core/limits';
+import { z } from 'zod';
 import { importOrders } from './import-orders.js';
 import { createReader } from './reader.js';
 import { sendResult, sendWithProgress } from './reply.js';
 import { importOptions, importShape } from './shapes.js';
 import { TEMPLATE } from './template.js';
-
-const route = (summary, schema) => ({
-  config: { access: 'planner' },
-  schema: { tags: ['orders'], summary, ...schema },
-});
 
 export default async function orderImportRoutes(app, services) {
   const reader = createReader();
@@ -18,21 +14,28 @@ export default async function orderImportRoutes(app, services) {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, async (_request, bytes) => bytes);
 
-  app.get('/orders/import/template', route('A CSV file to fill in'), (_request, reply) =>
-    reply
-      .type('text/csv; charset=utf-8')
-      .header('content-disposition', 'attachment; filename="orders.csv"')
-      .send(TEMPLATE),
+  app.get(
+    '/orders/import/template',
+    { config: { access: 'planner' }, schema: { tags: ['orders'], summary: 'A CSV file to fill in' } },
+    (_request, reply) =>
+      reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', 'attachment; filename="orders.csv"')
+        .send(TEMPLATE),
   );
 
   app.post(
     '/orders/import',
     {
-      ...route("Import or preview orders from a CSV file's bytes", {
+      bodyLimit: LIMITS.importBytes,
+      config: { access: 'planner', documentedBody: z.string().describe("The file's bytes, in any common encoding") },
+      schema: {
+        tags: ['orders'],
+        summary: 'Import or preview orders from a CSV file. Safe to repeat',
+        consumes: ['text/csv'],
         querystring: importOptions,
         response: { 200: importShape },
-      }),
-      bodyLimit: LIMITS.importBytes,
+      },
     },
     async ({ user, query: { progress, ...options }, body = Buffer.alloc(0) }, reply) => {
       const run = (onProgress) =>

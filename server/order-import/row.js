@@ -123,9 +123,10 @@ export function readOrder(texts, context) {
   };
 
   const { data, error } = orderInput.safeParse(fields);
-  for (const { path, message } of error?.issues ?? []) {
+  for (const { code, path, message } of error?.issues ?? []) {
     const [field] = path;
-    const explained = failed(field) || (field === 'lat' && failed('lng')) || fields[field] === undefined;
+    const explained =
+      failed(field) || (code === 'custom' && field === 'lat' && failed('lng')) || fields[field] === undefined;
     if (!explained) report('error', field, texts[field] ? `${message}, but is ${quoted(texts[field])}` : message);
   }
   const order = data && !problems.some(({ level }) => level === 'error') ? data : null;
