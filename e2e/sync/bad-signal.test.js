@@ -42,6 +42,16 @@ test('on a full disk an action fails and changes nothing, while what was saved b
   expect(phone.hardware.files.size).toBe(0);
 });
 
+test('an action that was shown as not saved never turns up later, though iOS remembers the failed write', async () => {
+  const { phone, stops, onServer } = await startDay();
+  await phone.actions.checkIn(stops[0].id);
+  Object.assign(phone.hardware, { diskFull: true, failedRowsLinger: true });
+  await expect(phone.actions.complete(stops[0].id)).rejects.toMatchObject({ code: 'not_saved' });
+  phone.hardware.diskFull = false;
+  await phone.launch();
+  expect((await onServer(stops[0])).status).toBe('CheckedIn');
+});
+
 test('a failing event is retried with growing waits, and nothing overtakes it', async () => {
   const { phone, stops, server } = await startDay();
   const tries = [];

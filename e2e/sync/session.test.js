@@ -38,7 +38,7 @@ test("on a shared phone the next driver can neither see nor send the last one's 
   expect(senders).toEqual(Array(4).fill(drivers[0].user.id));
 });
 
-test('signing out stops GPS, tells the server of the pause and ends the session there', async () => {
+test('signing out stops GPS, tells the server of the pause, ends the session there and erases the route', async () => {
   const { phone, rowsOf } = await startDay();
   await phone.actions.setTracking(true);
   await phone.settle();
@@ -48,6 +48,7 @@ test('signing out stops GPS, tells the server of the pause and ends the session 
   expect(phone.hardware).toMatchObject({ gpsRunning: false, secret: null });
   expect(await rowsOf('tracks')).toMatchObject([{ paused: true }]);
   expect(await rowsOf('sessions')).toHaveLength(sessions.length - 1);
+  expect([...phone.hardware.rows.values()].join()).not.toContain('Harbour Road');
 });
 
 test('a sign-out that could not be saved leaves the driver signed in, with tracking that still follows the route', async () => {

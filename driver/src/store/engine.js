@@ -76,6 +76,7 @@ export function createEngine(device) {
 
   function followApp() {
     if (!device.isInFront()) return workday?.rest();
+    open();
     workday?.resume();
     inBackground(receiver.recheck());
   }

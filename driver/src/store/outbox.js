@@ -9,7 +9,7 @@ const NO_ITEMS = [];
 const inOrder = (a, b) => a.counter - b.counter || (a.id < b.id ? -1 : 1);
 const laneOf = (item) => (item.event ? 'events' : 'proofs');
 
-export function createOutbox({ device, rows, owner, signal }, onChange) {
+export function createOutbox({ device, rows, owner, signal, inBackground }, onChange) {
   const prefix = `outbox/${owner}/`;
   const items = new Map();
   const byStop = new Map();
@@ -39,11 +39,9 @@ export function createOutbox({ device, rows, owner, signal }, onChange) {
     else byStop.delete(stopId);
   }
 
-  async function put(item) {
-    await rows.write(prefix + item.id, item);
+  function show(item) {
     index(item.id, item);
     onChange();
-    return item;
   }
 
   // The row goes first: a file with no row is swept up later, but a row with no file could never be sent.
@@ -98,20 +96,29 @@ export function createOutbox({ device, rows, owner, signal }, onChange) {
       const file = capture && (await keepFile(id, capture));
       counter = Math.max(counter, highest.get().counter) + 1;
       const about = { stopId: stop.id, stopName: stop.order.customerName, attempt: stop.attempt };
-      return put({ id, counter, at, ...about, ...work, file, state: 'waiting' });
+      const item = { id, counter, at, ...about, ...work, file, state: 'waiting' };
+      try {
+        await rows.write(prefix + id, item);
+      } catch (error) {
+        // AsyncStorage on iOS remembers a row that it failed to write, and would save it along with the next one.
+        await inBackground(rows.remove([prefix + id]));
+        if (file) await inBackground(device.files.remove(file.name));
+        throw error;
+      }
+      show(item);
     },
 
     /** Records the server's answer. It counts even if the write fails: after a restart the item just goes again. */
     async settle(id, answer) {
       if (!items.has(id)) return;
       const item = { ...items.get(id), ...answer };
-      index(id, item);
-      onChange();
+      show(item);
       await rows.write(prefix + id, item);
     },
 
-    async retry(id) {
-      if (refused.has(id)) await put({ ...refused.get(id), state: 'waiting', refusal: undefined });
+    /** Needs no write: the row stays refused until the server gives another answer. */
+    retry(id) {
+      if (refused.has(id)) show({ ...refused.get(id), state: 'waiting', refusal: undefined });
     },
 
     remove,

@@ -19,9 +19,9 @@ export function createPointBuffer({ device, rows, owner, signal }) {
     const row = hasRoom ? filling : { key: `${prefix}${(number += 1)}-${device.newId()}`, routeId, points: [] };
     const room = POINTS_PER_ROW - row.points.length;
     const next = { ...row, points: [...row.points, ...points.slice(0, room)] };
-    await rows.write(row.key, { routeId, points: next.points });
+    // A write that fails may still leave its row, which must not stay unsent.
+    await rows.write(row.key, { routeId, points: next.points }).finally(() => keys.add(row.key));
     filling = next;
-    keys.add(row.key);
     if (points.length > room) await append(routeId, points.slice(room));
   }
 

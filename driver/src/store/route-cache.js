@@ -87,6 +87,7 @@ export function createRouteCache({ device, rows, owner, signal, inBackground }, 
 
     entries: () => [...entries.values()].sort((a, b) => (a.route.departAt < b.route.departAt ? -1 : 1)),
     receive,
+    erase: () => inTurn(async () => rows.remove(await rows.keys(prefix))),
 
     /** Takes the whole list. A cached route that is not on it is no longer this driver's. */
     receiveAll(routes) {

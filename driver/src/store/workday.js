@@ -101,7 +101,15 @@ export async function openWorkday(context, { user, api, signal }) {
   return {
     send,
     rest,
-    leave: tracking.leave,
+
+    /** For a sign-out. Customers' addresses leave the phone, unless there is work to come back to. */
+    async leave() {
+      const lastWords = await tracking.leave();
+      const isAllSent = outbox.pendingCount() + outbox.refused().length === 0;
+      if (isAllSent && !routes.all().some(({ stops }) => stops.some(isAtDoor)))
+        await inBackground(routes.cache.erase());
+      return lastWords;
+    },
 
     /** The app is in front, or its connection changed: send, fetch, and go on polling. */
     resume() {
@@ -127,7 +135,7 @@ export async function openWorkday(context, { user, api, signal }) {
       ...routes.actions,
       ...tracking.actions,
       async retry(itemId) {
-        await outbox.retry(itemId);
+        outbox.retry(itemId);
         send();
       },
       async refresh() {

@@ -62,18 +62,18 @@ async function checkDeliveriesStand({ admin }, van) {
   }
 }
 
+const outline = (stops) =>
+  Object.fromEntries(
+    stops.map(({ id, routeId, seq, status, attempt, checkInAt, outcomeAt, checkOutAt, order: { address } }) => [
+      id,
+      { routeId, seq, status, attempt, checkInAt, outcomeAt, checkOutAt, address },
+    ]),
+  );
+
 async function checkAgreement({ date }, van) {
   const { phone } = van;
-  const shown = ({ id, status, attempt, checkInAt, outcomeAt, checkOutAt, order }) => ({
-    ...{ id, status, attempt, checkInAt, outcomeAt, checkOutAt },
-    address: order.address,
-  });
   const { routes } = await van.client.get(`/routes?date=${date}`);
-  assert.deepEqual(
-    phone.stops().map(shown),
-    routes.flatMap(({ stops }) => stops).map(shown),
-    'Phone and server disagree',
-  );
+  assert.deepEqual(outline(phone.allStops()), outline(routes.flatMap(({ stops }) => stops)));
   assert.deepEqual(phone.state('outbox'), { offline: false, pending: 0, refused: [] });
   const leftovers = [...phone.hardware.rows.keys()].filter((key) => /^(outbox|points)\//.test(key));
   assert.deepEqual([...leftovers, ...phone.hardware.files.keys()], [], 'Sent work is still on the phone');

@@ -57,7 +57,7 @@ function workAtDoor(van, stop, pick) {
 export async function work(van, pick) {
   await van.getReady();
   if (!van.isSignedIn()) return;
-  const at = (step) => van.phone.stops().filter((stop) => nextStep(stop) === step);
+  const at = (step) => van.phone.allStops().filter((stop) => nextStep(stop) === step);
   const [atDoor] = at('outcome');
   const [served] = at('checkOut');
   const next = pick % 3 === 0 ? choose(at('checkIn'), Math.floor(pick / 3)) : at('checkIn')[0];
@@ -87,7 +87,11 @@ const STEPS = {
   signal: [5, (_day, van, pick) => (pick % 2 ? van.phone.reconnect() : (van.phone.online = false))],
   faults: [8, (_day, van, _pick, faults) => van.faults.push(...faults)],
   killAtWrite: [5, (_day, van, pick) => (van.phone.hardware.writesUntilKill = pick % 6)],
-  diskFull: [2, (_day, van, pick) => (van.phone.hardware.diskFull = pick % 2 === 0)],
+  diskFull: [
+    2,
+    (_day, van, pick) =>
+      Object.assign(van.phone.hardware, { diskFull: pick % 2 === 0, failedRowsLinger: pick % 4 === 0 }),
+  ],
   expireSession: [1, (day, van) => day.endSessionsOf(van.driver)],
   lendPhone: [1, (day, van) => van.lendTo(day.stranger)],
   wait: [8, (day, _van, pick) => day.wait(choose([15 * SECOND, 15 * SECOND, MINUTE, 16 * MINUTE], pick))],
@@ -115,6 +119,13 @@ const STEPS = {
         pick,
       );
       return stop ? ['POST', `/stops/${stop.id}/reopen`] : NOTHING;
+    }),
+  ],
+  handOverRoute: [
+    1,
+    byPlanner(({ day, plan, pick }) => {
+      const driverId = choose(day.drivers, pick >> 3).user.id;
+      return ['PATCH', `/routes/${choose(plan.routes, pick).id}`, { driverId }];
     }),
   ],
   insert: [

@@ -92,8 +92,8 @@ export async function createVan(day, driver, { clockErrorMs, sabotage }) {
       if (!van.isSignedIn()) return;
       const before = phone.state('tracking').fix;
       await attempt(() => phone.fixes(place));
-      if (phone.state('tracking').fix === before) return;
-      const isKept = phone.app.state.alive && !phone.hardware.diskFull && phone.state('tracking').fix;
+      const { fix } = phone.state('tracking');
+      const isKept = fix && fix !== before && phone.app.state.alive && !phone.hardware.diskFull;
       ledger.push({ type: 'point', content: place.lat, at: server.clock.now(), seen: isKept ? 'confirmed' : 'unsure' });
     },
   };

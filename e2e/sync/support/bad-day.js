@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR, MINUTE, SECOND } from '@route-manager/core/time';
 import fc from 'fast-check';
+import { nextStep } from '../../../driver/src/store/stop-view.js';
 import { signIn } from '../../../server/testing/client.js';
 import { addUser, dispatchedDay } from '../../../server/testing/day.js';
 import { checkEndOfDay, checkScreen } from './bad-day-checks.js';
@@ -91,8 +92,8 @@ async function evening(day) {
   for (const ms of [MINUTE, MINUTE, 5 * MINUTE, 2 * HOUR, 5 * MINUTE, 5 * MINUTE]) {
     for (const van of day.vans) {
       await van.getReady();
-      const isOpen = () => van.phone.state('routes').checkedInStopId || van.phone.state('routes').checkOutStopId;
-      for (let taps = 0; taps < 5 && isOpen(); taps += 1) {
+      const isOpen = () => van.phone.allStops().some((stop) => ['outcome', 'checkOut'].includes(nextStep(stop)));
+      for (let taps = 0; taps < 8 && isOpen(); taps += 1) {
         await work(van, 0);
         await day.wait(STEP_MS);
       }

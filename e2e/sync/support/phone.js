@@ -68,6 +68,7 @@ export function createPhone(server, { hardware = createHardware(), push = false,
     state: (store) => engine.stores[store].getState(),
     stores: () => engine.stores,
     stops: () => phone.state('routes').route?.stops ?? [],
+    allStops: () => [...phone.state('routes').places.values()].map(({ stop }) => stop),
     statuses: () => phone.stops().map(({ status }) => status),
     place: (stop) => phone.state('routes').places.get(stop.id),
 

@@ -10,6 +10,8 @@ export const createHardware = () => ({
   gpsRunning: false,
   access: { permission: 'always', approximate: false },
   diskFull: false,
+  /** As on iOS, a row that could not be written turns up later all the same. */
+  failedRowsLinger: false,
   keychainLocked: false,
   inFront: true,
   /** The app dies in place of the write that finds this at 0. */
@@ -58,7 +60,7 @@ export function createFakeDevice({
     (read) =>
     async (...input) =>
       state.alive ? read(...input) : NEVER;
-  const changing = (write, { grows }) =>
+  const changing = (write) =>
     reading((...input) => {
       hardware.writesUntilKill -= 1;
       if (hardware.writesUntilKill < 0) {
@@ -66,11 +68,12 @@ export function createFakeDevice({
         die();
         return NEVER;
       }
-      if (grows && hardware.diskFull) throw new Error('database or disk is full');
       return write(...input);
     });
-  const writing = (write) => changing(write, { grows: true });
-  const removing = (remove) => changing(remove, { grows: false });
+  function demandRoom() {
+    if (hardware.diskFull) throw new Error('database or disk is full');
+  }
+  const writing = (write) => changing((...input) => demandRoom() ?? write(...input));
 
   function setRow(key, text) {
     if (text === null) hardware.rows.delete(key);
@@ -84,22 +87,25 @@ export function createFakeDevice({
     storage: {
       keys: reading(() => [...hardware.rows.keys()].sort()),
       read: reading((keys) => keys.map((key) => [key, hardware.rows.get(key) ?? null])),
-      write: writing(setRow),
-      remove: removing((keys) => keys.forEach((key) => setRow(key, null))),
+      write: changing((key, text) => {
+        if (!hardware.diskFull || hardware.failedRowsLinger) setRow(key, text);
+        demandRoom();
+      }),
+      remove: changing((keys) => keys.forEach((key) => setRow(key, null))),
       onChangeElsewhere: listen('rows'),
     },
     keychain: {
       read: reading(() => (hardware.keychainLocked ? Promise.reject(new Error('Locked')) : hardware.secret)),
       write: writing((secret) => void (hardware.secret = secret)),
-      remove: removing(() => void (hardware.secret = null)),
+      remove: changing(() => void (hardware.secret = null)),
     },
     files: {
       keep: writing((name, { uri, text }) => void hardware.files.set(name, text ?? hardware.cache.get(uri) ?? uri)),
-      dropCapture: removing((uri) => void hardware.cache.delete(uri)),
+      dropCapture: changing((uri) => void hardware.cache.delete(uri)),
       formPart: reading((name, type) => hardware.files.has(name) && new Blob([hardware.files.get(name)], { type })),
       uriOf: reading((name) => `file:///documents/${name}`),
       names: reading(() => [...hardware.files.keys()]),
-      remove: removing((name) => void hardware.files.delete(name)),
+      remove: changing((name) => void hardware.files.delete(name)),
     },
     gps: {
       backgroundPossible: true,
