@@ -1,6 +1,7 @@
 // Routing and search are too slow for a transaction, so a change to a plan is worked out on a copy of the day. It is
 // saved only if what it rests on is still so, and is otherwise worked out again: a driver's event, an edit or a cancel
 // that lands meanwhile is never overwritten.
+import { setImmediate } from 'node:timers/promises';
 import { change } from '../change.js';
 import { readDay } from './day.js';
 import { orderWithStop } from './queries.js';
@@ -39,14 +40,18 @@ async function stillHolds(trx, day, latest, { vans, loose = [] }) {
 /**
  * `propose(day)` returns `{ vans, loose, write }`: the vans and the unrouted `{ order, stop }` items that the change
  * rests on, and `write(trx, touch, latestDay)` to save it. It returns null when there is nothing to change.
+ * `only` is as in readDay.
  */
-export async function amendPlan(services, orgId, planId, propose) {
+export async function amendPlan(services, orgId, planId, propose, only) {
   for (let attempt = 0; attempt < ATTEMPTS; attempt++) {
-    const day = await readDay(services.db, orgId, planId);
+    const day = await readDay(services.db, orgId, planId, only);
     const proposal = await propose(day);
     if (!proposal) return;
+    const involved = new Set(proposal.vans.map(({ vehicle }) => vehicle.id));
+    // SQLite's queries never yield, so drivers' calls that have queued up get their turn here.
+    await setImmediate();
     const saved = await change(services, orgId, async (trx, touch) => {
-      const latest = await readDay(trx, orgId, planId);
+      const latest = await readDay(trx, orgId, planId, ({ vehicle }) => involved.has(vehicle.id));
       if (!(await stillHolds(trx, day, latest, proposal))) return false;
       await proposal.write(trx, touch, latest);
       return true;

@@ -1,28 +1,36 @@
+import { checkedInStop } from '@route-manager/core/stop-state';
+import { dayBounds } from '../org-time.js';
 import { amendPlan } from './amend.js';
 import { requireLive } from './day.js';
 import { deleteRun, revisePlan, updateRows } from './queries.js';
 import { saveOutings } from './save.js';
-import { timeOutings } from './timetable.js';
+import { opensAt, timeOutings } from './timetable.js';
 import { locateVans, pendingOrders } from './vans.js';
 
-/** Ends the day by hand. Pending stops and unassigned orders go to "Needs new date"; a checked-in stop can be finished. */
+/** An order that was edited to a later day while it was on the route has its new date already. */
+function undelivered({ plan, timezone }, van) {
+  const dayEnds = Math.max(van.shift.end, Date.parse(dayBounds(timezone, plan.date).to));
+  return pendingOrders(van).filter((order) => opensAt(order) < dayEnds);
+}
+
+/** Ends the day by hand: Pending stops and unassigned orders go to "Needs new date". */
 export const closePlan = (services, orgId, planId) =>
   amendPlan(services, orgId, planId, async (day) => {
     requireLive(day);
     const vans = (await locateVans(services, day)).filter((van) => van.pending.length > 0);
-    const outings = await timeOutings(
-      services.maps,
-      vans.map((van) => ({ van, orders: [] })),
-    );
+    const emptied = vans.map((van) => ({ van, orders: [] }));
+    const outings = await timeOutings(services.maps, emptied);
     return {
       vans: day.vans,
       async write(trx, touch, latest) {
-        const left = [...vans.flatMap(pendingOrders), ...latest.waiting.map(({ order }) => order)];
+        const left = [...vans.flatMap((van) => undelivered(day, van)), ...latest.waiting.map(({ order }) => order)];
+        const leftIds = left.map((order) => order.id);
         await deleteRun(trx, planId);
         await saveOutings(trx, touch, { day, outings, now: services.now(), reasons: {} });
-        const orderIds = left.map((order) => order.id);
-        await updateRows(trx, 'orders', orderIds, { needsNewDate: true });
+        await updateRows(trx, 'orders', leftIds, { needsNewDate: true });
         await revisePlan(trx, planId, { status: 'closed' });
+        // A driver who is at a door finishes there, and the plan closes with that stop.
+        for (const { route, stops } of day.vans) if (checkedInStop(stops)) touch(route.id);
       },
     };
   });

@@ -4,27 +4,33 @@
 //   waiting  [{ order, stop }]  the date's orders that are on no route; stop is one that the planner removed, or null
 //   held     the date's orders that another day's route still has
 import { isOnRoute, UNTOUCHED } from '@route-manager/core/stop-state';
+import { findOrg } from '../accounts/orgs.js';
 import { findOwned } from '../db/owned.js';
 import { dayBounds, shiftOn } from '../org-time.js';
 import { stopsOfRoutes } from '../stops/queries.js';
 import { driversOf, findSimulation, ordersOffPlan, routesOfPlan, vehiclesOfPlan } from './queries.js';
 import { planRefusal } from './refusals.js';
 
-async function readLive(db, plan, timezone) {
-  const routes = await routesOfPlan(db, plan.id);
-  const stopsByRoute = new Map(routes.map((route) => [route.id, []]));
-  for (const stop of await stopsOfRoutes(db, [...stopsByRoute.keys()])) stopsByRoute.get(stop.routeId).push(stop);
+async function readLive(db, plan, timezone, only) {
+  const routes = new Map((await routesOfPlan(db, plan.id)).map((route) => [route.vehicleId, route]));
   const drivers = new Map((await driversOf(db, plan.orgId)).map((driver) => [driver.id, driver]));
-  const vans = (await vehiclesOfPlan(db, plan)).map((vehicle) => {
-    const route = routes.find(({ vehicleId }) => vehicleId === vehicle.id) ?? null;
-    // A route names a driver only once one is chosen for it or it is dispatched.
-    const driver = drivers.get(route?.driverId ?? vehicle.driverId) ?? null;
-    return { vehicle, route, driver, stops: stopsByRoute.get(route?.id) ?? [] };
-  });
+  const fleet = await vehiclesOfPlan(db, plan);
+  const vans = fleet
+    .map((vehicle) => {
+      const route = routes.get(vehicle.id) ?? null;
+      // A route names a driver only once one is chosen for it or it is dispatched.
+      return { vehicle, route, driver: drivers.get(route?.driverId ?? vehicle.driverId) ?? null, stops: [] };
+    })
+    .filter(only);
+  const byRoute = new Map(vans.filter((van) => van.route).map((van) => [van.route.id, van]));
+  for (const stop of await stopsOfRoutes(db, [...byRoute.keys()])) byRoute.get(stop.routeId).stops.push(stop);
+
   const offPlan = await ordersOffPlan(db, plan, dayBounds(timezone, plan.date));
   const isHeld = ({ stop }) => Boolean(stop && isOnRoute(stop));
   return {
+    fleet,
     vans,
+    dispatchedRoute: [...routes.values()].find((route) => route.dispatchedAt),
     waiting: offPlan.filter((item) => !isHeld(item)),
     held: offPlan.filter(isHeld).map(({ order }) => order),
     simulation: null,
@@ -46,19 +52,26 @@ async function readSimulation(db, plan) {
     });
     return { vehicle, route, driver: null, stops };
   });
-  return { vans, waiting: [...unrouted.values()].map((order) => ({ order, stop: null })), held: [], simulation };
+  const waiting = [...unrouted.values()].map((order) => ({ order, stop: null }));
+  return { fleet: simulation.vehicles, vans, waiting, held: [], simulation };
 }
 
-export async function readDay(db, orgId, planId) {
+/** `only({ vehicle, route })` narrows a live day's vans, which spares a small change from reading every stop. */
+export async function readDay(db, orgId, planId, only = () => true) {
   const plan = await findOwned(db, 'plans', orgId, planId);
-  const { timezone } = await db.selectFrom('orgs').select('timezone').where('id', '=', orgId).executeTakeFirst();
-  const { vans, ...rest } = await (plan.kind === 'live' ? readLive(db, plan, timezone) : readSimulation(db, plan));
+  const { timezone } = await findOrg(db, orgId);
+  const { fleet, vans, ...rest } = await (plan.kind === 'live' ? readLive : readSimulation)(db, plan, timezone, only);
+  const hoursOf = (vehicle) => vehicle.shiftStart + vehicle.shiftEnd;
+  const patterns = new Map(fleet.map((vehicle) => [hoursOf(vehicle), vehicle]));
+  const shifts = new Map([...patterns].map(([hours, vehicle]) => [hours, shiftOn(timezone, plan.date, vehicle)]));
+  const shiftOf = (vehicle) => shifts.get(hoursOf(vehicle));
   return {
     ...rest,
     plan,
     timezone,
-    vans: vans.map((van) => ({ ...van, shift: shiftOn(timezone, plan.date, van.vehicle) })),
-    dispatched: vans.some(({ route }) => route?.dispatchedAt),
+    vans: vans.map((van) => ({ ...van, shift: shiftOf(van.vehicle) })),
+    dispatched: Boolean(rest.dispatchedRoute),
+    lastShiftEnd: Math.max(...fleet.filter((vehicle) => !vehicle.retiredAt).map((vehicle) => shiftOf(vehicle).end)),
   };
 }
 

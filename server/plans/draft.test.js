@@ -1,8 +1,20 @@
 import { MINUTE } from '@route-manager/core/time';
 import { describe, expect, test } from 'vitest';
 import { addUser, createTestOrg, optimize, sampleOrder, sampleVehicle } from '../testing/day.js';
-import { at, DATE, duringSearch, inTurn, numbersOn, openDesk, problemsOf } from './testing/desk.js';
-import { reasonsOf, refusalOf, stopOf, stopsOf, windowOf } from './testing/desk.js';
+import {
+  at,
+  DATE,
+  duringSearch,
+  inTurn,
+  numbersOn,
+  openDesk,
+  problemsOf,
+  reasonsOf,
+  refusalOf,
+  stopOf,
+  stopsOf,
+  windowOf,
+} from './testing/desk.js';
 
 describe('optimizing', () => {
   test('Acceptance 2: of three loads of 4, a van that holds 10 takes two, and with another van none is left out', async () => {
@@ -142,6 +154,8 @@ describe('dispatching', () => {
     expect(refused.body.error).toMatchObject({ code: 'no_driver', message: expect.stringContaining('Van 2') });
     expect((await desk.vans[0].driver.get(`/routes?date=${DATE}`)).routes).toEqual([]);
 
+    const doubled = await desk.admin.patch(`/routes/${routes[1].id}`, { driverId: desk.vans[0].driverId });
+    expect(doubled.routes.map(problemsOf)).toEqual([['driver_busy'], ['driver_busy']]);
     const relief = await addUser(desk.admin, 'driver');
     await desk.admin.patch(`/routes/${routes[1].id}`, { driverId: relief.user.id });
     const { body } = await desk.dispatch();

@@ -8,7 +8,7 @@ import { isAnyCutOff } from './roads.js';
 import { requireIdle } from './runs.js';
 import { saveOutings } from './save.js';
 import { overrunMs, timeOutings } from './timetable.js';
-import { asItStands, findVan, locateVans, pendingOrders } from './vans.js';
+import { asItStands, findVan, isNamed, locateVans, pendingOrders } from './vans.js';
 
 /** The target's orders, with `order` in the place of the Pending stop that is at `seq` or next after it. */
 function withOrderAt(target, order, seq) {
@@ -37,7 +37,7 @@ export async function moveStop(services, orgId, stopId, { seq, planVersion, ...d
   const { db, maps, now } = services;
   const { routeId } = await findOwned(db, 'stops', orgId, stopId);
   const { planId } = await findOwned(db, 'routes', orgId, routeId);
-  await amendPlan(services, orgId, planId, async (day) => {
+  const propose = async (day) => {
     requireVersion(day, planVersion);
     const vans = await locateVans(services, day);
     const target = findVan(vans, destination);
@@ -60,6 +60,7 @@ export async function moveStop(services, orgId, stopId, { seq, planVersion, ...d
         await saveOutings(trx, touch, { day, outings, now: now() });
       },
     };
-  });
+  };
+  await amendPlan(services, orgId, planId, propose, (van) => isNamed(van, { routeId }) || isNamed(van, destination));
   return planId;
 }

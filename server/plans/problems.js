@@ -1,5 +1,6 @@
 // What is wrong with a route as it stands. Edits to orders, vehicles and drivers are never refused for a plan's sake,
 // so a route that was sound when it was made can stop being so.
+import { isClosed } from '@route-manager/core/stop-state';
 import { isOverloaded } from './loads.js';
 import { vanProblem } from './refusals.js';
 import { overrunMs } from './timetable.js';
@@ -17,8 +18,21 @@ export const faultsOf = (day, van, times = van.route) =>
     shift: van.barred === 'shift' || overrunMs(van, times) > 0,
   });
 
-export const noticesOf = (day, van) =>
+const sharesDriver = (van, other) =>
+  other.vehicle !== van.vehicle &&
+  other.driver === van.driver &&
+  other.stops.some((stop) => !isClosed(stop)) &&
+  other.route.departAt < van.route.returnAt &&
+  van.route.departAt < other.route.returnAt;
+
+const noticesOf = (day, van) =>
   those(van, {
+    driver_busy: van.driver && day.vans.some((other) => sharesDriver(van, other)),
     shift_over: van.shiftOver && !van.barred,
     departure_passed: !day.simulation && !van.route.dispatchedAt && isPastReview(van),
   });
+
+export const problemsOf = (day, van) => [
+  ...faultsOf(day, van).map((fault) => ({ ...fault, blocking: true })),
+  ...noticesOf(day, van).map((notice) => ({ ...notice, blocking: false })),
+];

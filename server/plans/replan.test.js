@@ -4,8 +4,24 @@ import { describe, expect, test } from 'vitest';
 import { addUser, optimize } from '../testing/day.js';
 import { driving } from '../testing/driving.js';
 import { createFakeMailer } from '../testing/fake-mailer.js';
-import { at, DATE, depotNear, duringSearch, interrupt, inTurn, near, numberOf, numbersOn } from './testing/desk.js';
-import { openDesk, problemsOf, reasonsOf, refusalOf, stopOf, stopsOf, windowOf } from './testing/desk.js';
+import {
+  at,
+  DATE,
+  depotNear,
+  duringSearch,
+  interrupt,
+  inTurn,
+  near,
+  numberOf,
+  numbersOn,
+  openDesk,
+  problemsOf,
+  reasonsOf,
+  refusalOf,
+  stopOf,
+  stopsOf,
+  windowOf,
+} from './testing/desk.js';
 
 const TOMORROW = '2027-03-19';
 const sorted = (route) => numbersOn(route).sort();
@@ -226,6 +242,17 @@ describe('by hand', () => {
     await driving(relief, desk.t.clock).deliver(stopOf(plan, 2));
     await desk.vans[0].drive.complete(stopOf(plan, 1));
     expect((await desk.plan()).routes[0].stops).toMatchObject([{ status: 'Completed' }, { status: 'Completed' }]);
+  });
+
+  test('closing lets a driver finish at the door, and leaves an order that has a later date to that day', async () => {
+    const desk = await openDesk({ orders: inTurn(2) });
+    const plan = await desk.dispatched();
+    await desk.vans[0].drive.checkIn(stopOf(plan, 1));
+    await desk.admin.patch(`/orders/${desk.orders[1].id}`, windowOf('09:00', '10:00', TOMORROW));
+    expect((await desk.close()).body.status).toBe('dispatched');
+    await desk.vans[0].drive.complete(stopOf(plan, 1));
+    expect((await desk.plan()).status).toBe('closed');
+    expect(reasonsOf(await desk.admin.post('/plans', { date: TOMORROW }))).toEqual({ 2: 'not_planned' });
   });
 
   test('closing sends what is left to "Needs new date", and an urgent order opens the plan again', async () => {

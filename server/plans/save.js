@@ -101,7 +101,9 @@ export async function saveOutings(trx, touch, { day, outings, loose = [], now, r
     'routes',
     emptied.map(({ van }) => van.route.id),
   );
-  const reopened = placed.size > 0 && !day.dispatched;
+  // With its last undispatched route gone, a plan may have nothing open left, which a touch finds out.
+  if (emptied.length > 0 && day.dispatched) touch(day.dispatchedRoute.id);
+  const open = day.dispatched ? 'dispatched' : 'draft';
   const totals = totalsOfRoutes(await routesOfPlan(trx, plan.id));
-  await revisePlan(trx, plan.id, { ...totals, reasons, status: reopened ? 'draft' : undefined });
+  await revisePlan(trx, plan.id, { ...totals, reasons, status: placed.size > 0 ? open : undefined });
 }

@@ -42,7 +42,7 @@ const route = z.object({
   dispatchedAt: isoTime.nullable(),
   startedAt: isoTime.nullable(),
   finishedAt: isoTime.nullable(),
-  problems: z.array(z.object({ code: text, message: text })),
+  problems: z.array(z.object({ code: text, message: text, blocking: z.boolean().describe('Stops a dispatch') })),
   stops: z.array(stop),
 });
 

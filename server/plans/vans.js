@@ -38,7 +38,7 @@ function whyBarred({ vehicle, route, driver, shiftOver }, dayOver) {
 export function vansAt(day, time, { fixes = new Map(), leadMs = 0 } = {}) {
   // A simulation always has the whole day ahead of it.
   const now = day.simulation ? 0 : time;
-  const dayOver = day.vans.every(({ vehicle, shift }) => vehicle.retiredAt || shift.end <= now);
+  const dayOver = day.lastShiftEnd <= now;
   return day.vans.map((base) => {
     const { vehicle, route, stops, shift } = base;
     const visited = visitedStops(stops);
@@ -64,10 +64,13 @@ export const fixesOf = (db, day) =>
 
 export const locateVans = async ({ db, now }, day) => vansAt(day, now(), { fixes: await fixesOf(db, day) });
 
-/** The van that a request names by its route or, when it has none yet, by its vehicle. */
-export function findVan(vans, { routeId, vehicleId }) {
-  const van = vans.find(({ route, vehicle }) => (routeId ? route?.id === routeId : vehicle.id === vehicleId));
-  if (!van) throw refusal.notFound(routeId ? 'route in this plan' : 'vehicle');
+/** A request names a van by its route or, when it has none yet, by its vehicle. */
+export const isNamed = ({ route, vehicle }, { routeId, vehicleId }) =>
+  routeId ? route?.id === routeId : vehicle.id === vehicleId;
+
+export function findVan(vans, name) {
+  const van = vans.find((other) => isNamed(other, name));
+  if (!van) throw refusal.notFound(name.routeId ? 'route in this plan' : 'vehicle');
   return van;
 }
 

@@ -1,10 +1,11 @@
 // A plan as the planner sees it.
+import { setImmediate } from 'node:timers/promises';
 import { upcomingStops, visitedStops } from '@route-manager/core/upcoming';
 import { findOwned } from '../db/owned.js';
 import { stopsOfRoutes } from '../stops/queries.js';
 import { readDay } from './day.js';
 import { loadOf } from './loads.js';
-import { faultsOf, noticesOf } from './problems.js';
+import { problemsOf } from './problems.js';
 import { REASONS } from './refusals.js';
 import { progressOf } from './runs.js';
 import { lateMinOf, totalsOfDay } from './totals.js';
@@ -27,7 +28,7 @@ function routeView(day, van) {
     driverName: van.driver?.displayName ?? null,
     depot: { lat: depotLat, lng: depotLng },
     load: loadOf(van.stops.map((stop) => stop.order)),
-    problems: van.pending.length > 0 ? [...faultsOf(day, van), ...noticesOf(day, van)] : [],
+    problems: van.pending.length > 0 ? problemsOf(day, van) : [],
     stops: van.stops.map(stopView),
   };
 }
@@ -39,6 +40,8 @@ function simulationView({ name, baseline, vehicles, orders }) {
 }
 
 export async function viewPlan({ db, now }, orgId, planId) {
+  // A large plan takes a while to read, and often follows a large write. Other calls get a turn between the two.
+  await setImmediate();
   // Progress is read first, so that a plan which says that it is idle already holds its run's result.
   const progress = await progressOf(db, planId, now());
   const day = await readDay(db, orgId, planId);
