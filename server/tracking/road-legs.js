@@ -18,6 +18,7 @@ export function createRoadLegs(services) {
   // The last road leg into each stop. Going by it keeps ETAs from jumping to the straight line while the router is slow.
   const remembered = new LRUCache({ max: REMEMBERED_LEGS });
   const asking = new Map();
+  let isBehind = false;
 
   function standIn(stop, from) {
     const known = remembered.get(keyOf(stop));
@@ -53,7 +54,11 @@ export function createRoadLegs(services) {
       });
     asking.set(routeId, answer);
 
-    const legs = await within(ROUTER_WAIT_MS, answer);
-    return legs ? { legs, answer: null } : { legs: standIns(), answer };
+    // While an earlier answer is overdue this one will be too, unless its legs are cached.
+    const legs = await within(isBehind ? 0 : ROUTER_WAIT_MS, answer);
+    if (legs) return { legs, answer: null };
+    if (!isBehind) answer.then(() => (isBehind = false));
+    isBehind = true;
+    return { legs: standIns(), answer };
   };
 }
