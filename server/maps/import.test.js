@@ -1,6 +1,6 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { writePbf } from '../demo/town-pbf.js';
 import { UsageError } from '../errors.js';
 import { importMap } from './import.js';
@@ -76,4 +76,14 @@ test('a running service changes to each new import, and drives on the side that 
   await importMap(county);
   expect(second).not.toBe(first);
   expect((await folders()).sort()).toEqual(['current.json', second, maps.current().id].sort());
+});
+
+test('where Valhalla has no program, the import still gives addresses, and times are estimates', async () => {
+  const { arch } = process;
+  Object.defineProperty(process, 'arch', { value: 'riscv64' });
+  onTestFinished(() => Object.defineProperty(process, 'arch', { value: arch }));
+  const at = await writeCounty(county.file);
+  expect(await importMap(county)).toMatchObject({ canRoute: false });
+  expect(await maps.legs([[at([0, 0]), at([500, 0])]])).toMatchObject([{ estimated: true }]);
+  expect(await maps.suggest('ring rd')).toMatchObject([{ label: 'Ring Road', level: 'street' }]);
 });

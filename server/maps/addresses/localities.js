@@ -60,16 +60,17 @@ export function readLocalities(db, country) {
     return { names, isKnown, isNamed };
   }
 
-  /** `before` and `after` are the tokens around the street and its number. */
-  function judge(before, after) {
+  /** `before` and `after` are the tokens around the street and its number. `townsOfStreet` have such a street. */
+  function judge({ before, after }, townsOfStreet) {
     const [lead, tail] = [placesIn(before), placesIn(after)];
     const named = [...lead.names, ...tail.names].filter((key) => towns.has(key));
     const words = [...before, ...after].map(({ word }) => word);
     const postcodes = words.flatMap((word, i) => [compact([word]), compact(words.slice(i, i + 2))]);
     const isDistrict = (key) => towns.get(key).some((place) => place.isDistrict);
 
-    /** `townsOfStreet` are all the towns that have a street of this name. */
-    return (house, townsOfStreet) => {
+    const withOwnStreet = new Set(townsOfStreet.map((town) => keyOfName(town ?? '')));
+
+    return (house) => {
       const own = JSON.parse(house.postcodes ?? '[]').map((postcode) => compact(wordsOf(postcode)));
       const hasPostcode = own.some((postcode) => postcodes.includes(postcode));
       if (!hasPostcode && own.some((postcode) => postcodes.map(shapeOf).includes(shapeOf(postcode)))) {
@@ -79,8 +80,7 @@ export function readLocalities(db, country) {
       const isOwn = (key) => key === town || towns.get(key).some(({ name }) => name === house.town);
       if (named.some(isOwn)) return FIT.named;
       const others = named.filter((key) => !countries.has(key));
-      const hasOwnStreet = (key) => townsOfStreet.some((other) => keyOfName(other ?? '') === key);
-      if (others.some((key) => !isDistrict(key) && hasOwnStreet(key))) return FIT.contradicted;
+      if (others.some((key) => !isDistrict(key) && withOwnStreet.has(key))) return FIT.contradicted;
       const reaches = (place) => (place.isDistrict || house.isTownGuessed) && distanceM(place, house) <= place.reachM;
       if (hasPostcode || others.some((key) => towns.get(key).some(reaches))) return FIT.near;
       // A city that is also a region, such as Berlin, holds the places that are guessed inside it.

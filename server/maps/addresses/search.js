@@ -58,9 +58,9 @@ export function openSearch(db, { country, centre }) {
   }
 
   function judged(match, places, level) {
-    const fitOf = localities.judge(match.before, match.after);
     const towns = places.length > 0 ? stretchesOf.all(match.street.id).map(({ town }) => town) : [];
-    return places.map((place) => ({ match, place, level, fit: fitOf(place, towns) }));
+    const fitOf = localities.judge(match, towns);
+    return places.map((place) => ({ match, place, level, fit: fitOf(place) }));
   }
 
   function housesFor(match) {

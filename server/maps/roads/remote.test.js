@@ -44,6 +44,15 @@ test("a matrix past Valhalla's stock limit is asked in blocks, and a new point c
   expect(valhalla.asked).toHaveLength(3);
 });
 
+test("many small matrices don't push the day's out of the cache", async () => {
+  const points = alongTheRing(80);
+  await maps.matrix(points.slice(0, 4));
+  for (let i = 10; i < 80; i++) await maps.matrix([points[i]]);
+  valhalla.asked.length = 0;
+  await maps.matrix(points.slice(0, 4));
+  expect(valhalla.asked).toEqual([]);
+});
+
 test('a leg is asked once, with the password in the address', async () => {
   const pair = alongTheRing(2);
   await maps.legs([pair, pair]);

@@ -18,7 +18,8 @@ const orWhenDown = (fallback) => (error) => {
 /** `router` is null with no road data, and `coverage` with no imported map. */
 export function createTravel(router, coverage) {
   const tables = new LRUCache({
-    max: 64,
+    // An urgent order makes a small table for each van, and those must not push out the day's.
+    max: 2000,
     maxSize: 256 * MB,
     sizeCalculation: ({ size }) => 8 * size * size + 1,
     ttl: 12 * 3_600_000,
@@ -68,16 +69,21 @@ export function createTravel(router, coverage) {
     return points.filter((point) => nearRoad.get(keyOf(point)));
   }
 
-  function closestTable(keys) {
-    const [closest] = [...tables.entries()]
-      .map(([id, { index }]) => ({ id, shared: keys.filter((key) => index.has(key)).length }))
-      .sort((a, b) => b.shared - a.shared);
-    return closest?.shared > 0 ? tables.get(closest.id) : undefined;
+  /** The cached table that holds the most of `wanted`, a Map by key. */
+  function closestTable(wanted) {
+    let [closest, most] = [undefined, 0];
+    for (const table of tables.values()) {
+      if (table.size <= most) continue;
+      const [few, many] = table.size < wanted.size ? [table.index, wanted] : [wanted, table.index];
+      const shared = [...few.keys()].filter((key) => many.has(key)).length;
+      if (shared > most) [closest, most] = [table, shared];
+    }
+    return closest && tables.get(closest);
   }
 
   async function roadTable(points, options) {
     const distinct = new Map(points.map(({ lat, lng }) => [keyOf({ lat, lng }), { lat, lng }]));
-    const earlier = closestTable([...distinct.keys()]);
+    const earlier = closestTable(distinct);
     const extend = async () => {
       const onRoad = await screen([...distinct.values()], options.signal);
       if (onRoad.every((point) => earlier?.index.has(keyOf(point)))) return earlier;
