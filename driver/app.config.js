@@ -63,5 +63,6 @@ module.exports = {
     ['expo-secure-store', { faceIDPermission: false }],
     '@rnmapbox/maps',
     './plugins/withLargeOutbox',
+    './plugins/withoutBackgroundFetch',
   ],
 };

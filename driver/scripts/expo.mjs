@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import fs from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
@@ -13,4 +14,16 @@ export function expo(args, { cwd = appDir, env } = {}) {
     encoding: 'utf8',
     stdio: 'pipe',
   });
+}
+
+/** Exports the phone bundles into `out`. Gives, by platform, the path of its `bundle` and the list of its `assets`. */
+export function exportBundles(out, platforms) {
+  expo(['export', ...platforms.flatMap((platform) => ['--platform', platform]), '--output-dir', out]);
+  const { fileMetadata } = JSON.parse(fs.readFileSync(path.join(out, 'metadata.json'), 'utf8'));
+  return Object.fromEntries(
+    platforms.map((platform) => [
+      platform,
+      { ...fileMetadata[platform], bundle: path.join(out, fileMetadata[platform].bundle) },
+    ]),
+  );
 }

@@ -77,6 +77,7 @@ export const tracking = {
   on: 'On. Tap to pause.',
   off: 'Paused. Tap to start.',
   unavailable: 'Off until you have a route to drive',
+  needsLocation: 'Off until location is allowed',
   allow: 'Allow location',
   denied: 'Location is not allowed, so tracking and ETA are off.',
   whileUsing: 'Tracking may stop while this app is in the background. Allow location "always" to keep ETAs live.',

@@ -1,0 +1,62 @@
+// Starts the whole app for a test of its screens. The test file mocks services/device with test-device.js.
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { App } from '../App';
+import { actions } from '../src/store';
+import { createScriptedServer, NOW } from './scripted-server';
+import { network, phone } from './test-device';
+
+export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+export const button = (name) => screen.getAllByRole('button', { name }).at(-1);
+
+/** Taps a button once its double-tap guard has passed. */
+export async function tap(name) {
+  await wait(500);
+  fireEvent.press(button(name));
+  await wait();
+}
+
+export async function showTab(name) {
+  fireEvent.press(screen.getByRole('tab', { name }));
+  await wait();
+}
+
+/** Shows Sign-in. `prepare` may change the server first. */
+export async function launchApp(prepare) {
+  network.server = createScriptedServer();
+  prepare?.(network.server);
+  render(<App />);
+  // The stores outlive a test, and read the location permission again on coming to the front.
+  await act(() => phone.emit('front'));
+  await wait();
+  return network.server;
+}
+
+/** Shows Today. */
+export async function openApp(prepare) {
+  const server = await launchApp(prepare);
+  await act(async () => {
+    await actions.seeBatteryWarning();
+    await actions.signIn({ email: 'sam@example.com', password: 'correct horse battery' });
+  });
+  await wait();
+  return server;
+}
+
+/** Shows the first stop, checked in. */
+export async function atTheDoor(prepare) {
+  const server = await openApp(prepare);
+  await tap('Open stop');
+  await tap('Check in');
+  return server;
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOW });
+  Object.assign(phone.hardware, { diskFull: false, access: { permission: 'always', approximate: false } });
+  phone.hardware.files.clear();
+});
+
+afterEach(async () => {
+  await actions.signOut();
+  expect(phone.state.crashes).toEqual([]);
+});

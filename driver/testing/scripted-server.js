@@ -1,0 +1,76 @@
+// Just enough of the server for tests of screens: it signs anyone in, gives one route, and takes or refuses what is
+// sent. The browser tests are the ones that talk to the real server.
+import { changesFrom, UNTOUCHED } from '@route-manager/core/stop-state';
+import { HOUR, toIso } from '@route-manager/core/time';
+import { AxiosError } from 'axios';
+
+export const NOW = Date.parse('2027-03-18T09:00:00Z');
+
+const stopNumbered = (seq) => ({
+  ...UNTOUCHED,
+  id: `stop-${seq}`,
+  routeId: 'route-1',
+  seq,
+  attempt: 1,
+  revision: 0,
+  elsewhere: false,
+  plannedArrival: toIso(NOW + seq * HOUR),
+  etaAt: toIso(NOW + seq * HOUR),
+  order: {
+    customerName: `Customer ${seq}`,
+    address: `${seq} Harbour Road (rear)`,
+    lat: 43 + seq / 100,
+    lng: 7.5,
+    windowStart: toIso(NOW),
+    windowEnd: toIso(NOW + 8 * HOUR),
+    serviceMin: 5,
+    barcodes: [`A${seq}`, `B${seq}`],
+  },
+});
+
+export function createScriptedServer() {
+  const user = { id: `driver-${Math.random()}`, role: 'driver', displayName: 'Sam Rivera', email: 'sam@example.com' };
+  const org = { name: 'Quay Vans', utcOffsets: [{ from: toIso(0), minutes: 0 }], proofPolicy: {}, customButton: null };
+  const route = {
+    id: 'route-1',
+    date: '2027-03-18',
+    version: 1,
+    vehicle: { name: 'Van 1' },
+    depot: { lat: 43, lng: 7.4 },
+    departAt: toIso(NOW),
+    shiftEndAt: toIso(NOW + 9 * HOUR),
+    distanceKm: 12,
+    durationMin: 95,
+    etas: [],
+    stops: [1, 2, 3, 4, 5, 6].map(stopNumbered),
+  };
+  const server = { org, route, routes: [route], online: true, refusal: null, events: [], answer };
+
+  function takeEvent(stopId, event) {
+    if (server.refusal) return { status: 422, data: { error: server.refusal } };
+    const stop = route.stops.find(({ id }) => id === stopId);
+    Object.assign(stop, changesFrom(stop, { ...event, driverId: user.id }), { revision: stop.revision + 1 });
+    server.events.push(event);
+    return { data: { stop } };
+  }
+
+  function replyTo({ url, data }) {
+    if (url === '/auth/login') return { data: { token: 'token', user } };
+    if (url === '/auth/logout') return { data: {} };
+    if (url === '/routes') return { data: { routes: server.routes, org } };
+    if (url.endsWith('/updates')) return { data: { version: route.version, etas: [], route: null, org } };
+    if (url.endsWith('/events')) return takeEvent(url.split('/')[2], JSON.parse(data));
+    return null;
+  }
+
+  /** An axios adapter. A call that the script does not know is left waiting. */
+  function answer(request) {
+    if (!server.online && request.url !== '/auth/login') return Promise.reject(new AxiosError('Network Error'));
+    const reply = replyTo(request);
+    return new Promise(
+      (resolve) => reply && resolve({ status: 200, headers: {}, ...JSON.parse(JSON.stringify(reply)) }),
+    );
+  }
+
+  return server;
+}
