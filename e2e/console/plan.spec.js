@@ -4,6 +4,7 @@ import {
   dialog,
   dragHandle,
   dragStop,
+  field,
   fillIn,
   openScreen,
   optimizePlan,
@@ -48,7 +49,10 @@ async function moveByKeyboard(page, name, keys) {
   await page.keyboard.press('Space');
 }
 
-test('the keyboard moves a stop within its route and to another', async ({ page, server }) => {
+test('the keyboard moves a stop within its route and to another, by arrows or from a list', async ({
+  page,
+  server,
+}) => {
   const { plan, roomy, full } = await openTwoRoutes(page, server);
   const [a, b, c] = full.names;
 
@@ -62,6 +66,14 @@ test('the keyboard moves a stop within its route and to another', async ({ page,
   const expected = isAbove ? [c, ...roomy.names] : [...roomy.names, b];
   await expect.poll(roomy.saved).toEqual(expected);
   await expect(stopNames(roomy.card)).toHaveText(expected);
+
+  const left = await full.saved();
+  await expect(dragHandle(page, expected[1])).toBeEnabled();
+  await dragHandle(page, expected[1]).press('Enter');
+  await field(page, 'Route').selectOption(full.vehicleId);
+  await field(page, 'Position').selectOption(`2: before ${left[1]}`);
+  await press(page, 'Move');
+  await expect.poll(full.saved).toEqual([left[0], expected[1], left[1]]);
 });
 
 test('a drag that overloads a van, or follows a colleague’s change, is refused with the reason', async ({

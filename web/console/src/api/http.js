@@ -1,6 +1,8 @@
 // Every call to the server, with one kind of error.
 import { expireSession, session } from './session.js';
 
+const TIMEOUT_MS = 60_000;
+
 export class CallFailure extends Error {
   constructor(status, { code, message, details }) {
     super(message);
@@ -29,7 +31,7 @@ export async function call(method, path, { query, json, body, headers, signal, t
       ...headers,
     },
   }).catch((error) => {
-    throw signal?.aborted ? error : unreachable(0);
+    throw error.name === 'AbortError' ? error : unreachable(0);
   });
   if (response.ok) return response;
 
@@ -38,12 +40,13 @@ export async function call(method, path, { query, json, body, headers, signal, t
   throw error ? new CallFailure(response.status, error) : unreachable(response.status);
 }
 
-async function callForJson(method, path, options) {
-  const response = await call(method, path, options);
+async function callForJson(method, path, { signal, ...options } = {}) {
+  const limits = [signal, AbortSignal.timeout(TIMEOUT_MS)].filter(Boolean);
+  const response = await call(method, path, { ...options, signal: AbortSignal.any(limits) });
   if (response.status === 204) return null;
   // A proxy or a Wi-Fi login page can answer 200 in the server's place.
   if (!isJson(response)) throw unreachable(response.status);
-  return response.json();
+  return response.json().catch(() => Promise.reject(unreachable(response.status)));
 }
 
 export const api = {

@@ -3,6 +3,7 @@ import { QueryClient, useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { toast } from '../components/Toast.jsx';
 import { createOrgClock } from '../utils/org-clock.js';
+import { sortedBy } from '../utils/sorting.js';
 import { api } from './http.js';
 
 export const queryClient = new QueryClient({
@@ -20,7 +21,6 @@ export const getQuery = (path, query) => ({
   queryFn: ({ signal }) => api.get(path, query, signal),
 });
 export const useGet = (path, query, options) => useQuery({ ...getQuery(path, query), ...options });
-export const dataOfEach = (results) => results.map(({ data }) => data);
 
 /** A write made by one press. It stays pending until the screen is refreshed, and a refusal is shown with its reason. */
 export const useAction = (mutationFn, { done, onSuccess } = {}) =>
@@ -37,10 +37,13 @@ export const useAction = (mutationFn, { done, onSuccess } = {}) =>
 // Many parts of a screen read these, and each should not ask again.
 const SLOW_TO_CHANGE = { staleTime: 30_000 };
 
+const usersByName = ({ users }) => sortedBy(users, (user) => user.displayName);
+const vehiclesByName = ({ vehicles }) => sortedBy(vehicles, (vehicle) => vehicle.name);
+
 export const useOrgQuery = () => useGet('/org', undefined, SLOW_TO_CHANGE);
 export const useMeQuery = () => useGet('/auth/me', undefined, { ...SLOW_TO_CHANGE, select: (reply) => reply.user });
-export const useUsers = () => useGet('/users', undefined, { ...SLOW_TO_CHANGE, select: (reply) => reply.users });
-export const useVehicles = () => useGet('/vehicles', undefined, { select: (reply) => reply.vehicles });
+export const useUsers = () => useGet('/users', undefined, { ...SLOW_TO_CHANGE, select: usersByName });
+export const useVehicles = () => useGet('/vehicles', undefined, { select: vehiclesByName });
 
 // No screen shows until the org and the user have loaded.
 export const useOrg = () => useOrgQuery().data;

@@ -38,16 +38,17 @@ export function useRuleForm(options) {
     return { ...atFields(problems), ...check?.(values) };
   }
 
-  function show(errors) {
+  /** A problem that has no field on the screen is shown above the buttons, as `sentence`. */
+  function show(errors, sentence) {
     form.setErrors(errors);
     const fields = Object.keys(errors).map(form.getInputNode).filter(Boolean);
     fields.sort((a, b) => (a.compareDocumentPosition(b) & Node.DOCUMENT_POSITION_FOLLOWING ? -1 : 1))[0]?.focus();
-    return fields.length > 0;
+    if (fields.length === 0) setFailure(sentence);
   }
 
-  function showRefusal({ code, details, message }) {
+  function showRefusal({ code = '', details, message }) {
     const problems = details?.[0]?.field ? details : [{ field: code, message }];
-    if (!show(atFields(problems))) setFailure(message);
+    show(atFields(problems), message);
   }
 
   async function send(values) {
@@ -62,7 +63,7 @@ export function useRuleForm(options) {
     }
   }
 
-  const submit = form.onSubmit(send, show);
+  const submit = form.onSubmit(send, (errors) => show(errors, `${Object.entries(errors)[0].join(' ')}.`));
   return {
     ...form,
     failure,

@@ -9,6 +9,7 @@ const STACKING = Object.keys(RADIUS);
 const get = (name) => ['get', name];
 const when = (name, yes, no) => ['case', ['to-boolean', get(name)], yes, no];
 const isKind = (...kinds) => ['in', get('kind'), ['literal', kinds]];
+const INK = when('faded', '#B4C2C0', get('color'));
 const collection = (features) => ({ type: 'FeatureCollection', features });
 
 const line = (id, filter, paint) => ({
@@ -17,7 +18,7 @@ const line = (id, filter, paint) => ({
   source: 'route-lines',
   filter,
   layout: { 'line-join': 'round', 'line-cap': 'round', 'line-sort-key': when('faded', 0, 1) },
-  paint: { 'line-color': get('color'), 'line-opacity': when('faded', 0.2, 0.85), 'line-width': 3, ...paint },
+  paint: { 'line-color': INK, 'line-opacity': 0.85, 'line-width': when('faded', 1.5, 3), ...paint },
 });
 
 export const POINTS_LAYER = 'route-points';
@@ -30,7 +31,7 @@ const LAYERS = [
     type: 'circle',
     source: 'route-points',
     filter: isKind('van', 'pin'),
-    paint: { 'circle-radius': 19, 'circle-color': get('color'), 'circle-opacity': 0.22 },
+    paint: { 'circle-radius': 19, 'circle-color': INK, 'circle-opacity': 0.22 },
   },
   {
     id: POINTS_LAYER,
@@ -39,10 +40,8 @@ const LAYERS = [
     layout: { 'circle-sort-key': get('stacking') },
     paint: {
       'circle-radius': get('radius'),
-      'circle-color': when('hollow', colors.surface, get('color')),
-      'circle-opacity': when('faded', 0.35, 1),
-      'circle-stroke-color': when('hollow', get('color'), colors.surface),
-      'circle-stroke-opacity': when('faded', 0.35, 1),
+      'circle-color': when('hollow', colors.surface, INK),
+      'circle-stroke-color': when('hollow', INK, colors.surface),
       'circle-stroke-width': ['case', isKind('dot'), 1, 2],
     },
   },
@@ -55,7 +54,7 @@ const LAYERS = [
       'text-field': get('label'),
       'text-font': MAP_FONT,
       'text-size': 12,
-      'text-padding': 0,
+      'text-padding': 4,
       'symbol-sort-key': ['-', 0, get('stacking')],
     },
     paint: { 'text-color': when('hollow', get('color'), colors.onBrand) },
@@ -96,7 +95,10 @@ const lineFeature = ({ coordinates, ...properties }) => ({
 });
 
 export const drawPoints = (map, points) => map.getSource('route-points').setData(collection(points.map(pointFeature)));
-export const drawLines = (map, lines) => map.getSource('route-lines').setData(collection(lines.map(lineFeature)));
+export const drawLines = (map, lines) =>
+  map
+    .getSource('route-lines')
+    .setData(collection(lines.filter(({ coordinates }) => coordinates.length > 1).map(lineFeature)));
 
 /** Shows every point of `around`. */
 export function frameAround(map, { around: points, maxZoom = 16 }) {

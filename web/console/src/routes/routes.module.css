@@ -161,18 +161,19 @@
 }
 
 .overlay {
-  display: grid;
-  place-items: center;
+  height: 100%;
   cursor: grabbing;
-}
 
-.carried {
-  max-width: 50%;
-  padding: 6px 14px;
-  border-radius: var(--radius-round);
-  color: var(--on-brand);
-  background: var(--brand);
-  box-shadow: var(--raised);
+  strong {
+    position: absolute;
+    top: 8px;
+    max-width: 240px;
+    padding: 5px 14px;
+    border-radius: var(--radius-round);
+    color: var(--on-brand);
+    background: var(--brand);
+    box-shadow: var(--raised);
+  }
 }
 
 .route [data-drop='before'] {

@@ -1,11 +1,12 @@
 import { colors } from '@route-manager/core/tokens';
 import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { dataOfEach, getQuery } from '../../api/queries.js';
+import { getQuery } from '../../api/queries.js';
 import { MapView } from '../../map/MapView.jsx';
-import { isFaded, routeColor, routePoints } from '../../routes/route-points.js';
+import { routeColor, routePoints } from '../../routes/route-points.js';
 
 const TRAIL_POLL_MS = 10_000;
+const dataOfEach = (results) => results.map(({ data }) => data);
 
 /** Every van and stop, and the breadcrumb trail of each open route. */
 export function LiveMap({ date, routes, openIds, onSelect }) {
@@ -37,7 +38,6 @@ export function LiveMap({ date, routes, openIds, onSelect }) {
         kind: 'van',
         label: isCurrent ? route.vehicle.name : `${route.vehicle.name} (last known)`,
         color: isCurrent ? routeColor(index) : colors.muted,
-        faded: isFaded(route, openIds),
       };
     };
     return [...routePoints(routes, openIds), ...routes.flatMap(vanOf)];

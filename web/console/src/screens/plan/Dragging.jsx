@@ -19,13 +19,17 @@ import classes from '../../routes/routes.module.css';
 import { landsAfter } from './moves.js';
 
 const POINTER = { activationConstraint: { distance: 5 } };
-const KEYBOARD = { coordinateGetter: sortableKeyboardCoordinates, scrollBehavior: 'auto' };
+const KEYBOARD = {
+  coordinateGetter: sortableKeyboardCoordinates,
+  scrollBehavior: 'auto',
+  keyboardCodes: { start: ['Space'], end: ['Space', 'Enter'], cancel: ['Escape', 'Tab'] },
+};
 
 const nameOf = (item) => item.data.current.name;
 const ACCESSIBILITY = {
   screenReaderInstructions: {
     draggable:
-      'Press Space to lift this stop, the up and down arrows to move it, and Space to drop it. Escape cancels.',
+      'Press Space to lift this stop, the up and down arrows to move it, and Space to drop it. Escape cancels. Or press Enter to choose its place from a list.',
   },
   announcements: {
     onDragStart: ({ active }) => `Lifted ${nameOf(active)}.`,
@@ -38,14 +42,18 @@ const ACCESSIBILITY = {
 
 const placeUnder = (drag) => (drag.pointerCoordinates ? pointerWithin(drag) : closestCorners(drag));
 
+/** A small label beside the pointer, so that it hides neither the rows nor the line. */
 function Carried() {
-  const { active } = useDndContext();
+  const { active, activatorEvent, activeNodeRect } = useDndContext();
+  const grabbedAt = activatorEvent?.clientX - activeNodeRect?.left;
   return (
-    <DragOverlay dropAnimation={null} className={classes.overlay}>
+    <DragOverlay dropAnimation={null}>
       {active && (
-        <strong className={`clip ${classes.carried}`} aria-hidden>
-          {nameOf(active)}
-        </strong>
+        <div className={classes.overlay} aria-hidden>
+          <strong className="clip" style={{ left: grabbedAt ? grabbedAt + 12 : '45%' }}>
+            {nameOf(active)}
+          </strong>
+        </div>
       )}
     </DragOverlay>
   );
@@ -71,7 +79,8 @@ export function useRouteEnd({ id, place, where, look, disabled }) {
   return { ref: setNodeRef, 'data-drop': isOver ? look : undefined };
 }
 
-export function DraggableStop({ id, name, where, place, disabled, children }) {
+/** `onPress(id)` is called for a click or Enter, where there was no drag. */
+export function DraggableStop({ id, name, where, place, disabled, onPress, children }) {
   const data = { name, where, place };
   const drag = useDraggable({ id, data, disabled });
   const { setNodeRef, isOver, active } = useDroppable({ id, data });
@@ -84,6 +93,7 @@ export function DraggableStop({ id, name, where, place, disabled, children }) {
         data-movable
         data-lifted={drag.isDragging || undefined}
         data-drop={isTarget ? (landsAfter(active.data.current.place, place) ? 'after' : 'before') : undefined}
+        onClick={() => !disabled && !active && onPress(id)}
         {...drag.listeners}
       >
         {children}

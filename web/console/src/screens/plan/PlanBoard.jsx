@@ -1,9 +1,11 @@
+import { useState } from 'react';
 import { api } from '../../api/http.js';
 import { useClock } from '../../api/queries.js';
 import { routeColor } from '../../routes/route-points.js';
 import { ListAndMap } from '../../routes/RouteParts.jsx';
 import { useOpenRoutes } from '../../routes/useOpenRoutes.js';
 import { DragArea } from './Dragging.jsx';
+import { MoveDialog } from './MoveDialog.jsx';
 import { moveRequest, withMove } from './moves.js';
 import { usePlanChange } from './plan-data.js';
 import { PlanMap } from './PlanMap.jsx';
@@ -14,6 +16,10 @@ import { Unassigned } from './Unassigned.jsx';
 export function PlanBoard({ plan }) {
   const clock = useClock();
   const [openIds, setOpen] = useOpenRoutes(plan.routes);
+  const [pressedId, setPressedId] = useState(null);
+  const pressed = plan.routes
+    .flatMap((route) => route.stops)
+    .find(({ id, status }) => id === pressedId && status === 'Pending');
   const move = usePlanChange(({ stopId, request }) => api.post(`/stops/${stopId}/move`, request));
   const routes = move.isPending ? withMove(plan.routes, move.variables.stopId, move.variables.to) : plan.routes;
 
@@ -44,11 +50,13 @@ export function PlanBoard({ plan }) {
             clock={clock}
             isOpen={openIds.has(route.id)}
             setOpen={setOpen}
+            onPress={setPressedId}
             isLocked={move.isPending || Boolean(plan.optimizing)}
           />
         ))}
         {routes.length > 0 && plan.idleVehicles.map((vehicle) => <IdleVehicle key={vehicle.id} vehicle={vehicle} />)}
       </ListAndMap>
+      {pressed && <MoveDialog plan={plan} stop={pressed} onMove={drop} onClose={() => setPressedId(null)} />}
     </DragArea>
   );
 }

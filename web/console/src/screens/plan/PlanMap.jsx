@@ -1,13 +1,9 @@
-import { useThrottledValue } from '@mantine/hooks';
 import { tones } from '@route-manager/core/tokens';
 import { useQueries } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { api } from '../../api/http.js';
-import { dataOfEach } from '../../api/queries.js';
 import { MapView } from '../../map/MapView.jsx';
 import { isFaded, routeColor, routePoints } from '../../routes/route-points.js';
-
-const REDRAW_MS = 700;
 
 const straightLine = ({ depot, stops }) =>
   [depot, ...stops.map((stop) => stop.order), depot].map(({ lng, lat }) => [lng, lat]);
@@ -26,16 +22,24 @@ const pathQuery = (planId, route) => ({
   structuralSharing: false,
 });
 
-/** A plan's routes along the streets. Each is a dashed straight line until its path has come. */
+/** A plan's routes along the streets. An open one is a dashed straight line until its path has come. */
 export function PlanMap({ plan, openIds, onSelect }) {
   const { id, routes, unassigned } = plan;
   const queries = useMemo(() => routes.map((route) => pathQuery(id, route)), [id, routes]);
-  const paths = useQueries({ queries, combine: dataOfEach });
+  // Folded routes appear together, since each redrawing of a large map takes frames from a drag.
+  const combine = useCallback(
+    (results) => {
+      const isComplete = results.every((result) => !result.isPending);
+      return results.map(({ data }, index) => (isComplete || openIds.has(routes[index]?.id) ? data : undefined));
+    },
+    [routes, openIds],
+  );
+  const paths = useQueries({ queries, combine });
 
   const lines = useMemo(
     () =>
       routes.map((route, index) => ({
-        coordinates: paths[index]?.line ?? straightLine(route),
+        coordinates: paths[index]?.line ?? (openIds.has(route.id) ? straightLine(route) : []),
         dashed: !paths[index],
         color: routeColor(index),
         faded: isFaded(route, openIds),
@@ -57,7 +61,7 @@ export function PlanMap({ plan, openIds, onSelect }) {
     <MapView
       label="Map of the routes"
       points={points}
-      lines={useThrottledValue(lines, REDRAW_MS)}
+      lines={lines}
       frame={{ key: `${id} ${routes.length > 0}`, around: points }}
       onSelect={onSelect}
     />

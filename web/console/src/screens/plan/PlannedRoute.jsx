@@ -29,7 +29,7 @@ function ReturnToDepot({ route, children }) {
   );
 }
 
-function Stops({ route, date, clock, isLocked }) {
+function Stops({ route, date, clock, isLocked, onPress }) {
   return route.stops.map((stop, index) => {
     const line = (
       <StopLine
@@ -59,6 +59,7 @@ function Stops({ route, date, clock, isLocked }) {
         where={`stop ${index + 1} of ${route.vehicle.name}`}
         place={{ routeId: route.id, index }}
         disabled={isLocked}
+        onPress={onPress}
       >
         {line}
       </DraggableStop>

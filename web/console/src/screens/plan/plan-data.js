@@ -3,12 +3,14 @@ import { useEffect } from 'react';
 import { api } from '../../api/http.js';
 import { queryClient, refreshAll, useGet } from '../../api/queries.js';
 import { dismissToast, toast } from '../../components/Toast.jsx';
+import { sortedBy } from '../../utils/sorting.js';
 
 const BUSY_POLL_MS = 400;
 const IDLE_POLL_MS = 5000;
 
 const livePlanQuery = (date) => ({ queryKey: ['plan', date], queryFn: () => api.post('/plans', { date }) });
-export const useLivePlan = (date) => useQuery(livePlanQuery(date));
+const byVehicleName = (plan) => ({ ...plan, routes: sortedBy(plan.routes, (route) => route.vehicle.name) });
+export const useLivePlan = (date) => useQuery({ ...livePlanQuery(date), select: byVehicleName });
 
 export const stopCount = (plan) => plan.routes.reduce((sum, route) => sum + route.stops.length, 0);
 export const isFault = ({ code }) => code !== 'shift_over' && code !== 'departure_passed';

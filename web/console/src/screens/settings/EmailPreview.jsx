@@ -13,6 +13,8 @@ const KINDS = [
   { value: 'next', label: 'When next' },
 ];
 const PARTS = { subject: 'subject', body: 'message' };
+// The frame has no origin, and inherits a policy that forbids inline scripts. Accessibility tools need theirs to run.
+const SANDBOX = 'allow-scripts';
 
 /** The email as the server would send it, for an example delivery. */
 export function EmailPreview({ template }) {
@@ -37,10 +39,12 @@ export function EmailPreview({ template }) {
           {({ subject, html }) => (
             <>
               <Text fw={600}>{subject}</Text>
+              {/* A new frame each time, since changing one adds a step to the Back button. */}
               <Box
+                key={html}
                 component="iframe"
                 title="The email"
-                sandbox=""
+                sandbox={SANDBOX}
                 srcDoc={html}
                 w="100%"
                 h={480}

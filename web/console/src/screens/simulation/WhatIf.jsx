@@ -9,6 +9,7 @@ import { DataTable } from '../../components/DataTable.jsx';
 import { Heading } from '../../components/Screen.jsx';
 import { Tag } from '../../components/Tag.jsx';
 import { formatNumber } from '../../utils/format.js';
+import { sortedBy } from '../../utils/sorting.js';
 import { vehicleColumns } from '../fleet/vehicle-columns.jsx';
 import { VehicleDialog } from '../fleet/VehicleDialog.jsx';
 import { orderColumns } from '../orders/order-columns.jsx';
@@ -67,7 +68,7 @@ export function WhatIf({ plan, children }) {
         <Items
           title="Vehicles"
           noun="vehicle"
-          items={vehicles}
+          items={sortedBy(vehicles, (vehicle) => vehicle.name)}
           columns={vehicleColumns(depot)}
           nameOf={(vehicle) => vehicle.name}
           onAdd={() => setAdding('vehicle')}
