@@ -21,7 +21,7 @@ const DAYS = {
   'an event keeps its id when it is sent again': [/Doubled/, [step('faults', 0, ['loseReply', 'loseReply']), checkIn]],
   'an action is on disk before it shows': [
     /not on the server/,
-    [step('signal', 0), step('diskFull', 0), checkIn, step('killAtWrite', 0), checkIn],
+    [step('signal', 0), step('diskFull', 2), checkIn, step('killAtWrite', 0), checkIn],
   ],
   "only the API's own reply counts as sent": [
     /not on the server/,

@@ -4,12 +4,12 @@ import { expect, test } from 'vitest';
 import { NEVER } from '../../driver/src/store/testing/fake-device.js';
 import { PNG } from '../../server/testing/driving.js';
 import { answer, lose } from './support/phone.js';
-import { startDay } from './support/setup.js';
+import { startPhoneDay } from './support/setup.js';
 
 const sentTo = (phone, ending) => phone.requests.filter(({ url }) => url.endsWith(ending));
 
 test('a saved session opens its cached route with no network call', async () => {
-  const { phone, stops } = await startDay();
+  const { phone, stops } = await startPhoneDay();
   phone.requests.length = 0;
   await phone.launch({ screen: false });
   await phone.actions.open();
@@ -19,7 +19,7 @@ test('a saved session opens its cached route with no network call', async () => 
 });
 
 test('with no cache and no signal the server is unreachable, which is not the same as having no route', async () => {
-  const { phone } = await startDay();
+  const { phone } = await startPhoneDay();
   [...phone.hardware.rows.keys()].filter((key) => key !== 'session').forEach((key) => phone.hardware.rows.delete(key));
   phone.online = false;
   await phone.launch();
@@ -29,7 +29,7 @@ test('with no cache and no signal the server is unreachable, which is not the sa
 });
 
 test('on a full disk an action fails and changes nothing, while what was saved before still syncs', async () => {
-  const { phone, stops, onServer } = await startDay();
+  const { phone, stops, onServer } = await startPhoneDay();
   phone.online = false;
   await phone.deliver(stops[0], phone.photo());
   phone.hardware.diskFull = true;
@@ -43,7 +43,7 @@ test('on a full disk an action fails and changes nothing, while what was saved b
 });
 
 test('an action that was shown as not saved never turns up later, though iOS remembers the failed write', async () => {
-  const { phone, stops, onServer } = await startDay();
+  const { phone, stops, onServer } = await startPhoneDay();
   await phone.actions.checkIn(stops[0].id);
   Object.assign(phone.hardware, { diskFull: true, failedRowsLinger: true });
   await expect(phone.actions.complete(stops[0].id)).rejects.toMatchObject({ code: 'not_saved' });
@@ -53,7 +53,7 @@ test('an action that was shown as not saved never turns up later, though iOS rem
 });
 
 test('a failing event is retried with growing waits, and nothing overtakes it', async () => {
-  const { phone, stops, server } = await startDay();
+  const { phone, stops, server } = await startPhoneDay();
   const tries = [];
   phone.online = false;
   await phone.deliver(stops[0]);
@@ -72,7 +72,7 @@ test('a failing event is retried with growing waits, and nothing overtakes it', 
 });
 
 test('an upload is given up after 15 seconds without progress, but not while a slow link drains it', async () => {
-  const { phone, stops } = await startDay();
+  const { phone, stops } = await startPhoneDay();
   phone.network = (request, send) => (request.url === '/proofs' ? NEVER : send());
   await phone.deliver(stops[0], phone.photo());
   await phone.wait(14 * SECOND);
@@ -92,7 +92,7 @@ test('an upload is given up after 15 seconds without progress, but not while a s
 });
 
 test('a refused item stays with its reason, the rest go on, and Retry sends it', async () => {
-  const { phone, stops, onServer } = await startDay();
+  const { phone, stops, onServer } = await startPhoneDay();
   phone.online = false;
   await phone.deliver(stops[0], phone.photo('This is no picture'), phone.photo());
   await phone.reconnect();
@@ -112,7 +112,7 @@ test('a refused item stays with its reason, the rest go on, and Retry sends it',
 });
 
 test('a proof whose file has gone is shown as refused and holds up no other', async () => {
-  const { phone, stops, onServer } = await startDay();
+  const { phone, stops, onServer } = await startPhoneDay();
   phone.online = false;
   await phone.deliver(stops[0], phone.photo(), { kind: 'note', text: 'By the gate' });
   phone.hardware.files.clear();
@@ -122,7 +122,7 @@ test('a proof whose file has gone is shown as refused and holds up no other', as
 });
 
 test("on a 409 the driver's status stands and the item is cleared", async () => {
-  const { phone, stops, server, onServer } = await startDay();
+  const { phone, stops, server, onServer } = await startPhoneDay();
   const statuses = [];
   Object.assign(server.switches, { conflict: true, delayMs: 5 });
   phone.network = async (request, send) => {
@@ -138,7 +138,7 @@ test("on a 409 the driver's status stands and the item is cleared", async () => 
 });
 
 test('a poll that knows nothing of a delivery does not undo it', async () => {
-  const { phone, stops } = await startDay();
+  const { phone, stops } = await startPhoneDay();
   phone.network = (request, send) => (request.method === 'post' ? lose(request) : send());
   await phone.deliver(stops[0]);
   await phone.actions.refresh();
@@ -146,7 +146,7 @@ test('a poll that knows nothing of a delivery does not undo it', async () => {
 });
 
 test('with a clock that is a day behind, Today is right and the server gets true times', async () => {
-  const { phone, stops, server, date, onServer } = await startDay();
+  const { phone, stops, server, date, onServer } = await startPhoneDay();
   phone.clockErrorMs = -26 * HOUR;
   await phone.actions.refresh();
   phone.online = false;
@@ -162,7 +162,7 @@ test('with a clock that is a day behind, Today is right and the server gets true
 });
 
 test('events go in the order that they were made when the clock is set back between them', async () => {
-  const { phone, stops, onServer } = await startDay();
+  const { phone, stops, onServer } = await startPhoneDay();
   phone.online = false;
   phone.clockErrorMs = HOUR;
   await phone.actions.checkIn(stops[0].id);
@@ -176,7 +176,7 @@ test('events go in the order that they were made when the clock is set back betw
 });
 
 test('an outbox stored in format 1 opens and syncs, and a row from a newer format is kept untouched', async () => {
-  const { phone, stops, driver, rowsOf, onServer } = await startDay();
+  const { phone, stops, driver, rowsOf, onServer } = await startPhoneDay();
   const fixture = await readFile(new URL('./fixtures/outbox-format-1.json', import.meta.url), 'utf8');
   const ids = { OWNER: driver.user.id, STOP: stops[0].id, ROUTE: stops[0].routeId };
   const { rows, files } = JSON.parse(fixture.replaceAll(/OWNER|STOP|ROUTE/g, (name) => ids[name]));

@@ -1,13 +1,13 @@
 import { MINUTE, SECOND } from '@route-manager/core/time';
 import { expect, test } from 'vitest';
 import { SIGNATURE } from './support/phone.js';
-import { startDay } from './support/setup.js';
+import { startPhoneDay } from './support/setup.js';
 
 const signature = { kind: 'signature', signerName: 'Ana', svg: SIGNATURE };
 const refusal = (code, details) => ({ code, ...(details && { details }) });
 
 test('a second check-in is refused, and a double tap records once', async () => {
-  const { phone, stops, rowsOf } = await startDay();
+  const { phone, stops, rowsOf } = await startPhoneDay();
   const { checkIn, complete, checkOut } = phone.actions;
   await Promise.all([checkIn(stops[0].id), checkIn(stops[0].id)]);
   await expect(checkIn(stops[1].id)).rejects.toMatchObject(refusal('already_checked_in', { stopId: stops[0].id }));
@@ -18,7 +18,7 @@ test('a second check-in is refused, and a double tap records once', async () => 
 });
 
 test('an out-of-sequence check-in asks once for that stop, through a restart and a reopen', async () => {
-  const { phone, stops, admin } = await startDay();
+  const { phone, stops, admin } = await startPhoneDay();
   await expect(phone.actions.checkIn(stops[2].id)).rejects.toMatchObject(refusal('out_of_sequence'));
   await phone.actions.checkIn(stops[2].id, { confirmed: true });
   await phone.settle();
@@ -30,7 +30,7 @@ test('an out-of-sequence check-in asks once for that stop, through a restart and
 });
 
 test('Complete demands the proof that the policy asked for at check-in, and Reschedule only a reason', async () => {
-  const { phone, stops, admin } = await startDay({ settings: { proofPolicy: { signature: true, photo: false } } });
+  const { phone, stops, admin } = await startPhoneDay({ settings: { proofPolicy: { signature: true, photo: false } } });
   const { checkIn, complete, addProof, reschedule } = phone.actions;
   await checkIn(stops[0].id);
   await admin.patch('/org', { proofPolicy: { signature: false, photo: true } });
@@ -50,7 +50,7 @@ test('Complete demands the proof that the policy asked for at check-in, and Resc
 });
 
 test('proof can be removed until the outcome and added until check-out, and what was removed never leaves', async () => {
-  const { phone, stops, onServer } = await startDay();
+  const { phone, stops, onServer } = await startPhoneDay();
   const { checkIn, complete, addProof, removeProof, checkOut } = phone.actions;
   const [{ id }] = stops;
   await checkIn(id);
@@ -76,7 +76,7 @@ test('proof can be removed until the outcome and added until check-out, and what
 });
 
 test('camera repeats count once, a code listed twice needs two scans, and a mismatch asks once', async () => {
-  const { phone, stops, server } = await startDay({ stops: [{ barcodes: ['A1', 'A1'] }, { barcodes: ['B1'] }] });
+  const { phone, stops, server } = await startPhoneDay({ stops: [{ barcodes: ['A1', 'A1'] }, { barcodes: ['B1'] }] });
   const [here] = stops[0].order.barcodes[0] === 'A1' ? stops : stops.toReversed();
   const { checkIn, scan, complete } = phone.actions;
   const see = async (code, afterMs) => {
@@ -94,7 +94,7 @@ test('camera repeats count once, a code listed twice needs two scans, and a mism
 });
 
 test("a forgotten check-out takes its outcome's time at the next check-in, or after 15 minutes at the last stop", async () => {
-  const { phone, stops, server, onServer } = await startDay({ stops: 2 });
+  const { phone, stops, server, onServer } = await startPhoneDay({ stops: 2 });
   const outcomes = [];
   for (const { id } of stops) {
     await phone.actions.checkIn(id);
@@ -110,7 +110,7 @@ test("a forgotten check-out takes its outcome's time at the next check-in, or af
 });
 
 test('a tap leaves every other stop as the same object, so the list redraws one row', async () => {
-  const { phone, stops } = await startDay();
+  const { phone, stops } = await startPhoneDay();
   const before = phone.stops();
   await phone.actions.checkIn(stops[0].id);
   expect(phone.stops().map((stop, i) => stop === before[i])).toEqual([false, true, true]);

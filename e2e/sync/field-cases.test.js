@@ -5,12 +5,12 @@ import { NEVER } from '../../driver/src/store/testing/fake-device.js';
 import { DEPOT } from '../../server/testing/day.js';
 import { PNG } from '../../server/testing/driving.js';
 import { answer, loginPage, loseReply, SIGNATURE } from './support/phone.js';
-import { startDay } from './support/setup.js';
+import { startPhoneDay } from './support/setup.js';
 
 const uploads = (fault) => (request, send) => (request.url === '/proofs' ? fault(request, send) : send());
 
 test('two signatures taken offline each reach their own stop, with their own time', async () => {
-  const { phone, server, stops, admin, onServer } = await startDay();
+  const { phone, server, stops, admin, onServer } = await startPhoneDay();
   phone.online = false;
   const signed = [];
   for (const [i, signerName] of ['Ana', 'Ben'].entries()) {
@@ -29,7 +29,7 @@ test('two signatures taken offline each reach their own stop, with their own tim
 });
 
 test('Complete does not wait for a stalled photo, which arrives once after the app is killed', async () => {
-  const { phone, stops, onServer } = await startDay();
+  const { phone, stops, onServer } = await startPhoneDay();
   phone.network = uploads(() => NEVER);
   await phone.deliver(stops[0], phone.photo());
   await phone.settle();
@@ -42,7 +42,7 @@ test('Complete does not wait for a stalled photo, which arrives once after the a
 });
 
 test('a stop that is rescheduled, reopened and then completed shows both attempts', async () => {
-  const { phone, stops, admin, onServer } = await startDay();
+  const { phone, stops, admin, onServer } = await startPhoneDay();
   await phone.actions.checkIn(stops[0].id);
   await phone.actions.reschedule(stops[0].id, { reason: 'nobody_home' });
   await phone.wait(SECOND);
@@ -61,7 +61,7 @@ test('a stop that is rescheduled, reopened and then completed shows both attempt
 });
 
 test('an edited address reaches the driver with one banner that names it', async () => {
-  const { phone, stops, admin } = await startDay();
+  const { phone, stops, admin } = await startPhoneDay();
   const place = { address: '9 Mill Lane', lat: stops[2].order.lat, lng: DEPOT.lng + 0.001 };
   await admin.patch(`/orders/${stops[2].orderId}`, place);
   await phone.wait(15 * SECOND);
@@ -73,7 +73,7 @@ test('an edited address reaches the driver with one banner that names it', async
 });
 
 test('a van that stands still for 20 minutes is not stale, and its ETAs slide', async () => {
-  const { phone, stops, server, onServer } = await startDay();
+  const { phone, stops, server, onServer } = await startPhoneDay();
   const view = async () => server.guest.get(`/track/${(await onServer(stops[1])).trackingUrl.split('/').at(-1)}`);
   await phone.actions.setTracking(true);
   await phone.fixes(DEPOT);
@@ -88,7 +88,7 @@ test('a van that stands still for 20 minutes is not stale, and its ETAs slide', 
 });
 
 test('points, events and proofs whose replies are lost are stored once', async () => {
-  const { phone, stops, rowsOf } = await startDay();
+  const { phone, stops, rowsOf } = await startPhoneDay();
   const lost = new Set();
   phone.network = (request, send) => {
     const body = request.data instanceof FormData ? request.data.get('id') : request.data;
@@ -105,7 +105,7 @@ test('points, events and proofs whose replies are lost are stored once', async (
 });
 
 test('a 500 and then a Wi-Fi login page leave the item and its file on the phone', async () => {
-  const { phone, stops, onServer } = await startDay();
+  const { phone, stops, onServer } = await startPhoneDay();
   phone.network = answer(500, { error: { code: 'internal', message: 'Something broke.' } });
   await phone.deliver(stops[0], phone.photo());
   for (const network of [phone.network, loginPage, answer(401, '<html>Sign in to Wi-Fi</html>'), answer(200, {})]) {
@@ -123,7 +123,7 @@ test('a 500 and then a Wi-Fi login page leave the item and its file on the phone
 });
 
 test('a scan that gained a leading zero still matches', async () => {
-  const { phone, stops, onServer } = await startDay({ stops: [{ barcodes: ['012345678905'] }] });
+  const { phone, stops, onServer } = await startPhoneDay({ stops: [{ barcodes: ['012345678905'] }] });
   await phone.actions.checkIn(stops[0].id);
   expect(await phone.actions.scan(stops[0].id, '0012345678905')).toMatchObject({ result: 'matched' });
   await phone.settle();
@@ -131,7 +131,7 @@ test('a scan that gained a leading zero still matches', async () => {
 });
 
 test('a token that the location task cannot read signs nobody out, and the points wait', async () => {
-  const { phone, rowsOf } = await startDay();
+  const { phone, rowsOf } = await startPhoneDay();
   await phone.actions.setTracking(true);
   phone.hardware.keychainLocked = true;
   await phone.launch({ screen: false });
@@ -145,7 +145,7 @@ test('a token that the location task cannot read signs nobody out, and the point
 });
 
 test('a queued photo is known by its name alone, so it uploads after the documents folder moves', async () => {
-  const { phone, stops, admin, onServer } = await startDay();
+  const { phone, stops, admin, onServer } = await startPhoneDay();
   phone.online = false;
   await phone.deliver(stops[0], phone.photo());
   expect([...phone.hardware.rows.values()].join()).not.toMatch(/file:|documents|cache/);
@@ -157,7 +157,7 @@ test('a queued photo is known by its name alone, so it uploads after the documen
 });
 
 test('10,000 points and 60 stops survive a restart, and no stored value nears 1 MB', async () => {
-  const { phone, server, stops, rowsOf } = await startDay({ stops: Array(60).fill({ lat: DEPOT.lat + 0.001 }) });
+  const { phone, server, stops, rowsOf } = await startPhoneDay({ stops: Array(60).fill({ lat: DEPOT.lat + 0.001 }) });
   phone.online = false;
   await phone.actions.setTracking(true);
   server.clock.advance(3 * HOUR);
@@ -177,7 +177,7 @@ test('10,000 points and 60 stops survive a restart, and no stored value nears 1 
 });
 
 test('when NetInfo never reports the network back, sync still runs and the banner clears', async () => {
-  const { phone, stops, server, onServer } = await startDay();
+  const { phone, stops, server, onServer } = await startPhoneDay();
   server.switches.offline = true;
   await phone.app.emit('network');
   await phone.deliver(stops[0]);

@@ -1,19 +1,19 @@
 import { HOUR, MINUTE, SECOND } from '@route-manager/core/time';
 import { expect, test } from 'vitest';
 import { DEPOT } from '../../server/testing/day.js';
-import { startDay } from './support/setup.js';
+import { startPhoneDay } from './support/setup.js';
 
 const north = (metres, more) => ({ lat: DEPOT.lat + metres / 111_195, lng: DEPOT.lng, ...more });
 
 async function startTracked(options) {
-  const day = await startDay(options);
+  const day = await startPhoneDay(options);
   await day.phone.actions.setTracking(true);
   await day.phone.settle();
   return day;
 }
 
 test('GPS runs from the first check-in to the last check-out, and the server hears of both', async () => {
-  const { phone, stops, rowsOf } = await startDay({ stops: 2 });
+  const { phone, stops, rowsOf } = await startPhoneDay({ stops: 2 });
   await phone.fixes(DEPOT);
   expect(phone.hardware.gpsRunning).toBe(false);
   expect(await rowsOf('locationPoints')).toEqual([]);
@@ -79,7 +79,7 @@ test('a position from before tracking began is not sent', async () => {
 test.each([3 * HOUR, -3 * HOUR])(
   'with a clock off by %d ms, satellite time and phone time both arrive true',
   async (error) => {
-    const { phone, server, rowsOf } = await startDay();
+    const { phone, server, rowsOf } = await startPhoneDay();
     phone.clockErrorMs = error;
     await phone.actions.refresh();
     await phone.actions.setTracking(true);
@@ -133,7 +133,7 @@ test('GPS pauses with a notice two hours after both the shift and the last stop 
 });
 
 test('with location denied deliveries work, and tracking begins when it is allowed in Settings', async () => {
-  const { phone, stops } = await startDay();
+  const { phone, stops } = await startPhoneDay();
   phone.hardware.access = { permission: 'blocked', approximate: false };
   await phone.launch();
   await phone.deliver(stops[0]);

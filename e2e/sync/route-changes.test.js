@@ -1,7 +1,7 @@
 import { DAY, HOUR, MINUTE, SECOND } from '@route-manager/core/time';
 import { expect, test, vi } from 'vitest';
 import { addUser, sampleOrder } from '../../server/testing/day.js';
-import { startDay } from './support/setup.js';
+import { startPhoneDay } from './support/setup.js';
 
 const POLL = 15 * SECOND;
 const idsOf = (stops) => stops.map((stop) => stop.stopId ?? stop.id);
@@ -14,13 +14,13 @@ async function insertOrder({ admin, plan, server }) {
 }
 
 async function twoVans() {
-  const day = await startDay(ROOMY);
+  const day = await startPhoneDay(ROOMY);
   for (const { vehicle } of day.routes) await day.admin.patch(`/vehicles/${vehicle.id}`, { capacity: 100 });
   return day;
 }
 
 test('changes wait while a stop is checked in, through a restart, and then make one banner for the net change', async () => {
-  const day = await startDay({ stops: 4 });
+  const day = await startPhoneDay({ stops: 4 });
   const { phone, stops, admin } = day;
   await phone.actions.checkIn(stops[0].id);
   await phone.settle();
@@ -42,7 +42,7 @@ test('changes wait while a stop is checked in, through a restart, and then make 
 });
 
 test('a banner sums up later changes until it is dismissed, and mute silences only its sound', async () => {
-  const day = await startDay();
+  const day = await startPhoneDay();
   const { phone, stops, admin } = day;
   await phone.actions.setSoundOn(false);
   await insertOrder(day);
@@ -62,7 +62,7 @@ test('a banner sums up later changes until it is dismissed, and mute silences on
 });
 
 test('reopening the checked-in stop applies the update at once', async () => {
-  const { phone, stops, admin } = await startDay();
+  const { phone, stops, admin } = await startPhoneDay();
   await phone.actions.checkIn(stops[0].id);
   await phone.settle();
   await admin.post(`/stops/${stops[0].id}/reopen`);
@@ -74,7 +74,7 @@ test('reopening the checked-in stop applies the update at once', async () => {
 });
 
 test('cancelling the checked-in stop shows a notice at once, while the update waits', async () => {
-  const day = await startDay();
+  const day = await startPhoneDay();
   const { phone, stops, admin } = day;
   await phone.actions.checkIn(stops[0].id);
   await phone.settle();
@@ -91,7 +91,7 @@ test('cancelling the checked-in stop shows a notice at once, while the update wa
 });
 
 test('a stop that was cancelled while its driver delivered it offline stays delivered, and is flagged', async () => {
-  const { phone, stops, admin, onServer } = await startDay();
+  const { phone, stops, admin, onServer } = await startPhoneDay();
   phone.online = false;
   await admin.delete(`/orders/${stops[0].orderId}`);
   await phone.deliver(stops[0]);
@@ -137,7 +137,7 @@ test('a driver at the door of a stop that was moved away is told so, and can sti
 });
 
 test('a route that is given to another driver leaves the phone with one banner, and GPS stops', async () => {
-  const { phone, stops, route, admin } = await startDay();
+  const { phone, stops, route, admin } = await startPhoneDay();
   await phone.actions.setTracking(true);
   await admin.patch(`/routes/${route.id}`, { driverId: (await addUser(admin, 'driver')).user.id });
   await phone.wait(POLL);
@@ -146,15 +146,27 @@ test('a route that is given to another driver leaves the phone with one banner, 
   expect(phone.hardware.gpsRunning).toBe(false);
 });
 
+test("a checked-in stop that is reopened and moved to the driver's other van does not block the next check-in", async () => {
+  const { phone, stops, routes, driver, admin, move } = await twoVans();
+  await admin.patch(`/routes/${routes[1].id}`, { driverId: driver.user.id });
+  await phone.actions.checkIn(stops[0].id);
+  await phone.settle();
+  await admin.post(`/stops/${stops[0].id}/reopen`);
+  await move(stops[0], routes[1].id, 1);
+  await phone.actions.refresh();
+  await phone.actions.checkIn(stops[1].id);
+  expect(phone.place(stops[0])).toMatchObject({ routeId: routes[1].id, stop: { status: 'Pending' } });
+});
+
 test("the server's nudge brings a change with no poll", async () => {
-  const day = await startDay({ phone: { push: true } });
+  const day = await startPhoneDay({ phone: { push: true } });
   await insertOrder(day);
   await vi.waitFor(() => expect(day.phone.stops()).toHaveLength(4), { timeout: 20_000 });
   expect(day.phone.app.state.chimes).toBe(1);
 });
 
 test('nothing is polled in the background, and returning to the app fetches at once', async () => {
-  const day = await startDay();
+  const day = await startPhoneDay();
   const { phone } = day;
   phone.hardware.inFront = false;
   await phone.app.emit('front');
@@ -169,7 +181,7 @@ test('nothing is polled in the background, and returning to the app fetches at o
 });
 
 test('a night route stays on Today past midnight, and within reach once its shift is long over', async () => {
-  const { phone, route } = await startDay({ vehicle: { shiftStart: '08:00', shiftEnd: '04:00' } });
+  const { phone, route } = await startPhoneDay({ vehicle: { shiftStart: '08:00', shiftEnd: '04:00' } });
   await phone.wait(17 * HOUR);
   expect(phone.state('routes').today).not.toBe(route.date);
   expect(phone.state('routes').route.id).toBe(route.id);

@@ -2,10 +2,10 @@ import { SECOND } from '@route-manager/core/time';
 import { expect, test } from 'vitest';
 import { createHardware } from '../../driver/src/store/testing/fake-device.js';
 import { createPhone } from './support/phone.js';
-import { startDay } from './support/setup.js';
+import { startPhoneDay } from './support/setup.js';
 
 test('an expired session returns to Sign-in and stops GPS, and the work goes after signing in', async () => {
-  const { phone, stops, server, driver, onServer } = await startDay();
+  const { phone, stops, server, driver, onServer } = await startPhoneDay();
   await server.services.db.deleteFrom('sessions').where('userId', '=', driver.user.id).execute();
   phone.online = false;
   await phone.deliver(stops[0]);
@@ -19,7 +19,7 @@ test('an expired session returns to Sign-in and stops GPS, and the work goes aft
 });
 
 test("on a shared phone the next driver can neither see nor send the last one's work", async () => {
-  const { phone, drivers, routes, rowsOf } = await startDay({ stops: 4, vans: 2 });
+  const { phone, drivers, routes, rowsOf } = await startPhoneDay({ stops: 4, vans: 2 });
   phone.online = false;
   await phone.deliver(routes[0].stops[0], phone.photo());
   await phone.actions.signOut();
@@ -39,7 +39,7 @@ test("on a shared phone the next driver can neither see nor send the last one's 
 });
 
 test('signing out stops GPS, tells the server of the pause, ends the session there and erases the route', async () => {
-  const { phone, rowsOf } = await startDay();
+  const { phone, rowsOf } = await startPhoneDay();
   await phone.actions.setTracking(true);
   await phone.settle();
   const sessions = await rowsOf('sessions');
@@ -57,7 +57,7 @@ test('a sign-out that could not be saved leaves the driver signed in, with track
     const remove = (keys) => (failing ? Promise.reject(new Error('I/O error')) : device.storage.remove(keys));
     return { ...device, storage: { ...device.storage, remove } };
   };
-  const { phone, stops } = await startDay({ phone: { alterDevice } });
+  const { phone, stops } = await startPhoneDay({ phone: { alterDevice } });
   failing = true;
   await expect(phone.actions.signOut()).rejects.toMatchObject({ code: 'not_saved' });
   await phone.actions.checkIn(stops[0].id);
@@ -66,7 +66,7 @@ test('a sign-out that could not be saved leaves the driver signed in, with track
 });
 
 test('sign-in names its cause: no server, a bad address, no signal, a wrong password or a planner', async () => {
-  const { server, driver, admin } = await startDay({ stops: 1 });
+  const { server, driver, admin } = await startPhoneDay({ stops: 1 });
   const phone = createPhone(server, { url: '' });
   await phone.launch();
   const codeOf = (action) => action.catch((error) => error.code);
@@ -86,7 +86,7 @@ test('sign-in names its cause: no server, a bad address, no signal, a wrong pass
 
 test('two tabs show the same deliveries, send each once, and sign out together', async () => {
   const hardware = createHardware();
-  const { phone: first, server, stops, rowsOf } = await startDay({ phone: { hardware } });
+  const { phone: first, server, stops, rowsOf } = await startPhoneDay({ phone: { hardware } });
   const second = createPhone(server, { hardware });
   await second.launch();
   first.app.state.onRowChange = (key, text) => queueMicrotask(() => second.app.emit('rows', key, text));

@@ -32,10 +32,18 @@ export function createRouteCache({ device, rows, owner, signal, inBackground }, 
     return inBackground(persist(route.id));
   }
 
+  const routesBeside = (routeId) =>
+    [...entries.values()].map(({ route, held }) => held ?? route).filter(({ id }) => id !== routeId);
   const isOnAnotherRoute = (stopId, routeId) =>
-    [...entries.values()].some(
-      ({ route, held }) => route.id !== routeId && (held ?? route).stops.some(({ id }) => id === stopId),
-    );
+    routesBeside(routeId).some(({ stops }) => stops.some(({ id }) => id === stopId));
+
+  // The stop may have been reopened, and then also moved to another of this driver's routes.
+  function isStillAtDoor({ route, held }) {
+    const atDoor = checkedInStop(viewOf(route).route.stops);
+    if (!atDoor) return false;
+    const cached = { ...route, stops: route.stops.filter(({ id }) => id === atDoor.id) };
+    return isAtDoor(viewOf([held, ...routesBeside(route.id)].reduce(withWorkOf, cached)).route.stops[0]);
+  }
 
   // A stop that was taken away after the driver served it stays until the server has the whole visit.
   function merged({ route, held }) {
@@ -50,13 +58,11 @@ export function createRouteCache({ device, rows, owner, signal, inBackground }, 
 
   /** The entry with its held version applied, or the same entry if the driver is still at the door. */
   function released(entry) {
-    const before = viewOf(entry.route).route.stops;
+    const isSameVersion = entry.held.version === entry.route.version && !entry.held.gone;
+    if (isSameVersion) return { ...entry, route: merged(entry), held: null };
+    if (isStillAtDoor(entry)) return entry;
     const route = merged(entry);
-    if (route.version === entry.route.version && !route.gone) return { ...entry, route, held: null };
-    const after = viewOf(route).route.stops;
-    const atDoor = checkedInStop(before);
-    const stillThere = atDoor && (after.find(({ id }) => id === atDoor.id) ?? atDoor);
-    if (stillThere && isAtDoor(stillThere)) return entry;
+    const [before, after] = [entry.route, route].map((version) => viewOf(version).route.stops);
     const seen = entry.seen ?? outlineOf(before.map(asAnnounced));
     const change = summarizeChange(seen, outlineOf(after));
     const isSameBanner = JSON.stringify(change) === JSON.stringify(entry.change);

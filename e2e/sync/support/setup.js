@@ -12,7 +12,7 @@ beforeAll(async () => {
 afterAll(() => server.close());
 
 /** A dispatched day on the stand-in, with the first driver's phone signed in. The app must report no crash. */
-export async function startDay({ phone: phoneOptions, ...options } = {}) {
+export async function startPhoneDay({ phone: phoneOptions, ...options } = {}) {
   server.clock.advance(Date.parse(MORNING) - server.clock.now());
   Object.assign(server.switches, { delayMs: 0, offline: false, conflict: false });
   const phones = [];
