@@ -5,7 +5,8 @@ import { NUMBER_SUFFIX } from './vocabulary.js';
 import { joined, numberKey } from './words.js';
 
 const LONGEST_NAME = 9;
-const COST = { otherOrder: 0.1, acrossComma: 0.03 };
+// A number in two tokens costs more than an abbreviation, so that "12 E Main St" is on East Main Street if there is one.
+const COST = { otherOrder: 0.1, acrossComma: 0.03, inTwoTokens: 0.07 };
 
 /** Each number that could start at token `start`, as `{ start, end, keys }`, with the likeliest key first. */
 function numbersAt(tokens, start) {
@@ -38,7 +39,9 @@ export function readingsOf(tokens, numberFirst) {
       const placed = (number, isFirst) => ({
         ...number,
         cost:
-          (isFirst === numberFirst ? 0 : COST.otherOrder) + (tokens[number.start].part === part ? 0 : COST.acrossComma),
+          (number.end - number.start > 1 ? COST.inTwoTokens : 0) +
+          (isFirst === numberFirst ? 0 : COST.otherOrder) +
+          (tokens[number.start].part === part ? 0 : COST.acrossComma),
       });
       // In "Rue Haute 12, Mons" the number belongs to what is before it.
       const isFree = ({ start: at }) => tokens[at].part === part || tokens[at - 1]?.part !== tokens[at].part;

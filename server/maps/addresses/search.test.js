@@ -14,6 +14,7 @@ const STREETS = [
   [BRAMLEY, 'High Street', ['12', '14']],
   [ASHBY, 'High Street North', ['99']],
   [ASHBY, 'North Main Street', ['7']],
+  [ASHBY, 'Main Street', ['7']],
   [ASHBY, 'Park Road', ['1']],
   [ASHBY, 'Park Avenue', ['8']],
   [ASHBY, '218th Street', ['87-19', '87-23']],
