@@ -142,7 +142,9 @@ test.each([
 test('a missing number between two neighbours is interpolated, and any other gives the street', async () => {
   const [between] = await maps.suggest('87-21 218th St');
   expect(between).toMatchObject({ label: inAshby('87-21 218th Street'), level: 'interpolated' });
-  expect(distanceM(between, map.drawn([20, 310]))).toBeLessThan(1);
+  for (const neighbour of ['87-19 218th St', '87-23 218th St']) {
+    expect(distanceM(between, await maps.findHouse(neighbour))).toBeCloseTo(20, 0);
+  }
   expect(await maps.suggest('87-22 218th St')).toMatchObject([{ label: '218th Street, Ashby', level: 'street' }]);
 });
 
