@@ -25,8 +25,17 @@ const ofTrack =
   (query) =>
     query.where('routeId', '=', routeId).where('driverId', '=', driverId);
 
-export const hasTrack = async (db, key) =>
-  Boolean(await db.selectFrom('tracks').select('routeId').$call(ofTrack(key)).executeTakeFirst());
+/** True when the driver has reported on the route before, or was once sent one of its stops. */
+export async function hadRoute(db, key) {
+  const track = db.selectFrom('tracks').select('routeId').$call(ofTrack(key));
+  const stop = db
+    .selectFrom('stops')
+    .innerJoin('stopDrivers', 'stopDrivers.stopId', 'stops.id')
+    .select('routeId')
+    .where('routeId', '=', key.routeId)
+    .where('stopDrivers.driverId', '=', key.driverId);
+  return Boolean((await track.executeTakeFirst()) ?? (await stop.executeTakeFirst()));
+}
 
 export const saveTrack = (trx, key, track) => trx.updateTable('tracks').set(track).$call(ofTrack(key)).execute();
 

@@ -25,7 +25,7 @@ export async function recordLocations(services, driver, { routeId, points, pause
   const route = await queries.routeForLocations(db, driver.orgId, routeId);
   const isTheirs = route?.driverId === driver.id;
   // A driver who has handed the route over may still hold points from before. They join that driver's own trail.
-  if (!route?.dispatchedAt || !(isTheirs || (await queries.hasTrack(db, key)))) throw refusal.notFound('route');
+  if (!route?.dispatchedAt || !(isTheirs || (await queries.hadRoute(db, key)))) throw refusal.notFound('route');
 
   const ordered = inTimeOrder(points, now);
   const stored = await db.transaction().execute(async (trx) => {

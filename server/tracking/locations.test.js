@@ -109,6 +109,14 @@ describe('POST /locations', () => {
 });
 
 describe('a route handed to another driver', () => {
+  it('still takes the points of a first driver who was offline until then, without starting', async () => {
+    const day = await trackedDay(t, 1);
+    const relief = await addUser(day.admin, 'driver');
+    await day.admin.patch(`/routes/${day.van.routeId}`, { driverId: relief.user.id });
+    expect((await day.van.moveTo(along(0))).body.stored).toBe(1);
+    expect(await liveRoute(day)).toMatchObject({ startedAt: null, lastHeardAt: null, position: null });
+  });
+
   it("never shows the first driver's position or pause again, and keeps both trails", async () => {
     const day = await trackedDay(t, 2);
     const [stop] = day.stops;
