@@ -17,6 +17,7 @@ import { StopsScreen } from '../screens/StopsScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 import { actions, useSession, useSettings } from '../store';
 import { colors } from '../theme';
+import { pushedScreenOptions, screenLayout } from './covered';
 import { linking } from './linking';
 import { TabBar } from './TabBar';
 import { withStop } from './withStop';
@@ -33,9 +34,10 @@ const Photo = withStop(PhotoScreen);
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } };
 const TITLE = { formatter: () => words.signIn.title };
 const NO_HEADER = { headerShown: false };
+const PUSHED = { ...NO_HEADER, ...pushedScreenOptions };
 
 const Tabs = () => (
-  <Tab.Navigator screenOptions={NO_HEADER} tabBar={(props) => <TabBar {...props} />}>
+  <Tab.Navigator screenOptions={NO_HEADER} screenLayout={screenLayout} tabBar={(props) => <TabBar {...props} />}>
     <Tab.Screen name="Today" component={TodayScreen} />
     <Tab.Screen name="Stops" component={StopsScreen} />
     <Tab.Screen name="Settings" component={SettingsScreen} />
@@ -50,7 +52,7 @@ export function RootNavigator() {
   const signedIn = status === 'signedIn';
   return (
     <NavigationContainer theme={THEME} linking={linking} documentTitle={TITLE}>
-      <Stack.Navigator screenOptions={NO_HEADER}>
+      <Stack.Navigator screenOptions={PUSHED} screenLayout={screenLayout}>
         {!signedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
         {signedIn && !warned && <Stack.Screen name="BatteryWarning" component={BatteryWarningScreen} />}
         {signedIn && warned && (

@@ -29,7 +29,7 @@ export function BatteryWarningScreen() {
   const permission = useTracking((tracking) => tracking.permission);
   const backgroundPossible = useTracking((tracking) => tracking.backgroundPossible);
   const [asked, setAsked] = useState(false);
-  const { run, busy, error } = useAction();
+  const { run, busy, error } = useAction({ slow: true });
   const { battery } = words;
 
   const secondStep = asked && backgroundPossible && permission === 'whileUsing';

@@ -31,7 +31,7 @@ export function PhotoScreen({ navigation, stop }) {
   const camera = useRef(null);
   const [ready, setReady] = useState(false);
   const [photo, setPhoto] = useState(null);
-  const { run, busy, error, clearError } = useAction();
+  const { run, busy, error, clearError } = useAction({ slow: true });
 
   const take = () => run(async () => setPhoto(await camera.current.takePhoto()));
   const accept = () =>

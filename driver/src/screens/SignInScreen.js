@@ -27,7 +27,7 @@ export function SignInScreen() {
   const [revealed, setRevealed] = useState(false);
   const [submitted, setSubmitted] = useState(false);
   const passwordInput = useRef(null);
-  const { run, busy, error } = useAction();
+  const { run, busy, error } = useAction({ slow: true });
   const { signIn } = words;
 
   const attempt = (signInWith) =>

@@ -1,5 +1,6 @@
 import { isClosed } from '@route-manager/core/stop-state';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useState } from 'react';
+import { useShownRoute } from '../components/hooks/useShownRoute';
 import { CheckOutDock } from '../components/route/CheckOutDock';
 import { RouteBanners } from '../components/route/RouteBanners';
 import { StopList } from '../components/route/StopList';
@@ -8,10 +9,8 @@ import { Button } from '../components/ui/Button';
 import { IconButton } from '../components/ui/IconButton';
 import { Screen } from '../components/ui/Screen';
 import { words } from '../i18n';
-import { useRoutes } from '../store';
 import { useStopNavigation } from './useStopNavigation';
 
-const NO_STOPS = [];
 const FOLD_FROM = 2;
 
 /** How many stops to fold away, so that the next one is on screen with one row above it, however long the route. */
@@ -20,16 +19,10 @@ function foldedCount(stops, nextStopId) {
   return earlier >= FOLD_FROM ? earlier : 0;
 }
 
-export function StopsScreen({ navigation }) {
-  const stops = useRoutes((routes) => routes.route?.stops ?? NO_STOPS);
-  const nextStopId = useRoutes((routes) => routes.nextStopId);
+const Stops = memo(function Stops({ route, nextStopId }) {
+  const stops = route?.stops ?? [];
   const [unfoldedAt, setUnfoldedAt] = useState(null);
-  const { openStop, goOn } = useStopNavigation();
-
-  const list = useRef(null);
-  useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [nextStopId]);
+  const { openStop, goOn, showMap } = useStopNavigation();
 
   const skip = unfoldedAt === nextStopId ? 0 : foldedCount(stops, nextStopId);
   const openEarlier = stops.slice(0, skip).filter((stop) => !isClosed(stop)).length;
@@ -38,7 +31,7 @@ export function StopsScreen({ navigation }) {
   const details = stops.length > 0 && {
     subtitle: words.stops.progress(done, stops.length),
     progress: [done / stops.length],
-    actions: <IconButton icon="map-outline" label={words.map.title} onPress={() => navigation.navigate('RouteMap')} />,
+    actions: <IconButton icon="map-outline" label={words.map.title} onPress={showMap} />,
   };
   const unfold = (
     <Button
@@ -51,7 +44,15 @@ export function StopsScreen({ navigation }) {
   return (
     <Screen head={<Band title={words.stops.title} {...details} />} footer={<CheckOutDock onCheckedOut={goOn} />}>
       <RouteBanners />
-      <StopList ref={list} skip={skip} header={skip > 0 ? unfold : null} onOpen={openStop} />
+      <StopList
+        stops={route?.stops}
+        nextStopId={nextStopId}
+        skip={skip}
+        header={skip > 0 ? unfold : null}
+        onOpen={openStop}
+      />
     </Screen>
   );
-}
+});
+
+export const StopsScreen = () => <Stops {...useShownRoute()} />;

@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import { View } from 'react-native';
+import { useShownRoute } from '../components/hooks/useShownRoute';
 import { CheckOutDock } from '../components/route/CheckOutDock';
 import { NextStopCard } from '../components/route/NextStopCard';
 import { RouteBanners } from '../components/route/RouteBanners';
@@ -50,10 +52,8 @@ function OtherRoutes() {
   );
 }
 
-function Overview({ onOpen }) {
-  const route = useRoutes((routes) => routes.route);
+function Overview({ route, nextStopId, onOpen }) {
   const today = useRoutes((routes) => routes.today);
-  const nextStopId = useRoutes((routes) => routes.nextStopId);
   if (!route)
     return (
       <View style={styles.overview}>
@@ -61,6 +61,7 @@ function Overview({ onOpen }) {
       </View>
     );
 
+  const next = route.stops.findIndex((stop) => stop.id === nextStopId);
   return (
     <View style={styles.overview}>
       {route.date !== today && (
@@ -70,14 +71,14 @@ function Overview({ onOpen }) {
       <RouteTotals route={route} />
       <TrackingSwitch />
       <TrackingNotice />
-      {nextStopId && <NextStopCard stopId={nextStopId} onOpen={onOpen} />}
+      {next >= 0 && <NextStopCard stop={route.stops[next]} number={next + 1} onOpen={onOpen} />}
       <OtherRoutes />
       <SectionTitle>{words.today.allStops}</SectionTitle>
     </View>
   );
 }
 
-export function TodayScreen() {
+const Today = memo(function Today({ route, nextStopId }) {
   const name = useSession((session) => session.user?.displayName ?? '');
   const today = useRoutes((routes) => routes.today);
   const refreshing = useRoutes((routes) => routes.refreshing);
@@ -98,7 +99,14 @@ export function TodayScreen() {
   return (
     <Screen head={band} footer={<CheckOutDock onCheckedOut={goOn} />}>
       <RouteBanners />
-      <StopList header={<Overview onOpen={openStop} />} onOpen={openStop} />
+      <StopList
+        stops={route?.stops}
+        nextStopId={nextStopId}
+        header={<Overview route={route} nextStopId={nextStopId} onOpen={openStop} />}
+        onOpen={openStop}
+      />
     </Screen>
   );
-}
+});
+
+export const TodayScreen = () => <Today {...useShownRoute()} />;

@@ -9,6 +9,7 @@ export function useStopNavigation() {
     const showTab = (screen) => navigation.navigate('Tabs', { screen }, { pop: true });
     return {
       openStop,
+      showMap: () => navigation.navigate('RouteMap'),
       showStops: () => showTab('Stops'),
       // After the last stop, Today has the summary.
       goOn: (nextStopId) => (nextStopId ? openStop(nextStopId) : showTab('Today')),

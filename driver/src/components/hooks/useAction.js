@@ -1,27 +1,29 @@
 import { useRef, useState } from 'react';
 
 /**
- * Runs what a tap asks for, one at a time, and keeps its failure for the screen to show.
- * Returns `{ run(task), busy, error, clearError }`; `run` never rejects.
+ * Runs what a tap asks for, one at a time, and keeps its failure for the screen to show. Returns
+ * `{ run(task), busy, error, clearError }`; `run` never rejects. Only a `slow` action sets `busy`, since a write to the
+ * phone's own disk is over before a spinner could be drawn.
  */
-export function useAction({ onError } = {}) {
-  const [state, setState] = useState({ busy: false, error: null });
+export function useAction({ slow = false, onError } = {}) {
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState(null);
   const running = useRef(false);
 
   async function run(task) {
     if (running.current) return;
     running.current = true;
-    setState({ busy: true, error: null });
-    let error = null;
+    setBusy(slow);
+    setError(null);
     try {
       await task();
     } catch (failure) {
-      error = failure;
+      setError(failure);
       onError?.(failure);
     }
     running.current = false;
-    setState({ busy: false, error });
+    setBusy(false);
   }
 
-  return { ...state, run, clearError: () => setState((now) => ({ ...now, error: null })) };
+  return { run, busy, error, clearError: () => setError(null) };
 }

@@ -18,7 +18,7 @@ const useAudioModule = lazyModule(() => import('../../services/audio'));
 
 function Recording({ useRecording, stopId, onClose }) {
   const [take, setTake] = useState(null);
-  const { run, busy, error } = useAction();
+  const { run, error } = useAction();
   const { proof } = words;
 
   const save = (recorded) =>
@@ -43,7 +43,7 @@ function Recording({ useRecording, stopId, onClose }) {
       {error ? (
         <MainButton label={words.tryAgain} icon="refresh" onPress={() => save(take)} />
       ) : (
-        <MainButton label={proof.stopRecording} icon="stop" busy={busy || !live} onPress={stop} />
+        <MainButton label={proof.stopRecording} icon="stop" busy={!live} onPress={stop} />
       )}
     </>
   );

@@ -1,18 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
-import { useEta, useStop } from '../../store';
+import { useEta } from '../../store';
 import { colors, radii, shadows } from '../../theme';
 import { useTimeText, useWindowText } from '../hooks/useOrgTime';
-import { useStopPlace } from '../hooks/useStopPlace';
 import { navigateTo } from '../stop/handOff';
 import { Button } from '../ui/Button';
 import { Discs } from '../ui/Discs';
 import { Text } from '../ui/Text';
 
 /** Today's hero: where to go now. */
-export function NextStopCard({ stopId, onOpen }) {
-  const { order, status } = useStop(stopId);
-  const { number } = useStopPlace(stopId);
+export function NextStopCard({ stop, number, onOpen }) {
+  const { id: stopId, order, status } = stop;
   const window = useWindowText(order);
   const eta = useTimeText(useEta(stopId));
   const ahead = status === 'Pending';

@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { FlatList, RefreshControl } from 'react-native';
 import { actions, useRoutes } from '../../store';
 import { colors } from '../../theme';
@@ -8,11 +8,18 @@ import { StopRow } from './StopRow';
 
 const keyOf = (stop) => stop.id;
 
-/** The route's stops in order, leaving out the first `skip`, with pull to refresh. Only rows near the screen are drawn. */
-export function StopList({ ref, skip = 0, header, onOpen }) {
-  const stops = useRoutes((routes) => routes.route?.stops);
-  const nextStopId = useRoutes((routes) => routes.nextStopId);
+/**
+ * The route's stops in order, leaving out the first `skip`, with pull to refresh. Only rows near the screen are drawn.
+ * It returns to the top when the next stop changes, since that is where both of its screens show that stop.
+ */
+export function StopList({ stops, nextStopId, skip = 0, header, onOpen }) {
   const refreshing = useRoutes((routes) => routes.refreshing);
+  const list = useRef(null);
+  const scrolled = useRef(false);
+
+  useEffect(() => {
+    if (scrolled.current) list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [nextStopId]);
 
   const renderRow = useCallback(
     ({ item, index }) => (
@@ -23,14 +30,15 @@ export function StopList({ ref, skip = 0, header, onOpen }) {
 
   return (
     <FlatList
-      ref={ref}
+      ref={list}
       data={stops?.slice(skip)}
       keyExtractor={keyOf}
       renderItem={renderRow}
       strictMode
-      initialNumToRender={5}
-      maxToRenderPerBatch={3}
-      windowSize={5}
+      initialNumToRender={4}
+      maxToRenderPerBatch={4}
+      windowSize={3}
+      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
       ListHeaderComponent={header}
       ListEmptyComponent={stops ? null : NoRoute}
       contentContainerStyle={contentPadding}

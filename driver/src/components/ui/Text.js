@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { colors, typography } from '../../theme';
 
@@ -8,7 +9,7 @@ const variants = StyleSheet.create(
 );
 
 /** `heading` is a level, for screen readers. */
-export function Text({ variant = 'body', color, heading, style, ...rest }) {
+export const Text = memo(function Text({ variant = 'body', color, heading, style, ...rest }) {
   return (
     <NativeText
       maxFontSizeMultiplier={typography[variant].maxScale}
@@ -18,4 +19,4 @@ export function Text({ variant = 'body', color, heading, style, ...rest }) {
       {...rest}
     />
   );
-}
+});
