@@ -1,6 +1,7 @@
 // A dispatched day as tracking's tests need it: stops in a known order, and each one's link and inbox at hand.
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, onTestFinished } from 'vitest';
+import { MINUTE } from '@route-manager/core/time';
+import { afterAll, beforeAll, beforeEach, onTestFinished } from 'vitest';
 import { httpClient } from '../../testing/client.js';
 import { createTestOrg, DEPOT, sampleOrder } from '../../testing/day.js';
 import { driving } from '../../testing/driving.js';
@@ -18,6 +19,11 @@ export function useServer() {
   const shared = { mailer: createFakeMailer() };
   beforeAll(async () => {
     shared.server = await launchServer({ at: MORNING, inMemory: true, mailer: shared.mailer });
+  });
+  // Routes depart on a whole minute, so from one a test's van is due to leave at once.
+  beforeEach(() => {
+    const { clock } = shared.server;
+    clock.advance(Math.ceil(clock.now() / MINUTE) * MINUTE - clock.now());
   });
   afterAll(() => shared.server.close());
   return shared;
