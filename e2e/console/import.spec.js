@@ -77,6 +77,9 @@ test('the mapping can be changed, and an open date order is asked about', async 
   );
   await expect(page.getByRole('button', { name: 'Import 0 orders' })).toBeDisabled();
   await field(columns, 'Customer name').selectOption('Who');
+  await page.getByRole('button', { name: /Month first/ }).click();
+  await expect(row(page, 'Ada Lune')).toContainText('4 Feb');
+  await press(page, 'Change my answer');
   await page.getByRole('button', { name: /Day first/ }).click();
   await importAll(page, 2);
   expect((await admin.get('/orders?date=2027-04-02')).orders).toHaveLength(2);

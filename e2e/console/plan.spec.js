@@ -84,6 +84,7 @@ test('a drag that overloads a van, or follows a colleague’s change, is refused
   await dragStop(page, roomy.names[0], full.card.getByText(full.names[1]));
   await expect(page.getByRole('alert')).toContainText(`${full.vehicle.name} would be over its capacity.`);
   await expect(stopNames(full.card)).toHaveText(full.names);
+  await expect(dragHandle(page, roomy.names[0])).toBeFocused();
   await expect(stopNames(roomy.card)).toHaveText(roomy.names);
 
   await page.route('**/progress', (route) => route.abort());

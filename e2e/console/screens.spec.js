@@ -8,6 +8,7 @@ test.use(DESK);
 const MARKUP = '<img src=x onerror=alert(1)>';
 
 test('markup in a name is plain text on every screen, and every screen passes axe', async ({ page, server }) => {
+  test.slow();
   const named = { customerName: MARKUP, address: `1 ${MARKUP}`, reference: `R ${MARKUP}`, notes: MARKUP };
   const { admin, driver, stops } = await dispatchedDay(server, {
     name: MARKUP,
@@ -50,6 +51,7 @@ test('markup in a name is plain text on every screen, and every screen passes ax
   await press(page, 'Leave unassigned');
 
   await openScreen(page, 'Live');
+  await expect(page.getByText('No mail server is set')).toBeVisible();
   await check();
   await check((await openStop(page, MARKUP)).getByRole('figure'));
   await page.keyboard.press('Escape');

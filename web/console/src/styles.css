@@ -19,10 +19,6 @@ body {
     radial-gradient(circle at calc(100% - 110px) 30px, rgb(255 255 255 / 6%) 170px, transparent 171px), var(--brand);
 }
 
-.band header :focus-visible {
-  outline: 2px solid var(--on-brand);
-}
-
 .card {
   border-radius: var(--radius-medium);
   background: var(--surface);
@@ -74,12 +70,17 @@ body {
 
 .mantine-Input-input {
   background-color: var(--input-fill);
+  text-overflow: ellipsis;
 }
 
 .mantine-Input-input:disabled,
 .mantine-Input-input[data-disabled] {
   color: var(--text);
   opacity: 0.75;
+}
+
+.mantine-Input-input::placeholder {
+  color: var(--muted);
 }
 
 .mantine-InputWrapper-label {

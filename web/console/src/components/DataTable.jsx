@@ -5,6 +5,7 @@ import { useRef } from 'react';
 import classes from './DataTable.module.css';
 
 const ROW_HEIGHT = 39;
+const LEAST_SHARE = 140;
 
 /** Each column is `{ title, cell(row), width, end, unlabelled }`. One with no width shares what is left. */
 export function DataTable({ label, columns, rows, rowKey = (row) => row.id }) {
@@ -15,13 +16,14 @@ export function DataTable({ label, columns, rows, rowKey = (row) => row.id }) {
     estimateSize: () => ROW_HEIGHT,
     overscan: 10,
   });
+  const minWidth = columns.reduce((sum, { width = LEAST_SHARE }) => sum + width, 0);
   const inView = virtualizer.getVirtualItems();
   const above = inView[0]?.start ?? 0;
   const below = virtualizer.getTotalSize() - (inView.at(-1)?.end ?? 0);
 
   return (
     <div ref={scroller} className={classes.scroller} tabIndex={0} role="group" aria-label={label}>
-      <table className={classes.table} aria-label={label} aria-rowcount={rows.length + 1}>
+      <table className={classes.table} aria-label={label} aria-rowcount={rows.length + 1} style={{ minWidth }}>
         <thead>
           <tr aria-rowindex={1}>
             {columns.map(({ title, width, end, unlabelled }) => (

@@ -9,7 +9,6 @@
 
 .table {
   width: 100%;
-  min-width: 720px;
   border-spacing: 0;
   table-layout: fixed;
 

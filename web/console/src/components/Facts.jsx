@@ -2,7 +2,7 @@ import { DataList } from '@mantine/core';
 
 /** Labelled lines, from `[label, value]` pairs. A pair with no value is left out. */
 export const Facts = ({ facts }) => (
-  <DataList gap={6} labelWidth={110}>
+  <DataList gap={6} labelWidth={124}>
     {facts
       .filter(([, value]) => value)
       .map(([label, value], i) => (

@@ -6,7 +6,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo, useRef, useState } from 'react';
 import { useGet, useOrg } from '../api/queries.js';
 import { MapView } from '../map/MapView.jsx';
-import { placeValues, typedPosition } from './values.js';
+import { placeValues, typedPosition, withTypedNumber } from './values.js';
 
 const LEVELS = { house: 'House', interpolated: 'Between known houses', street: 'Street only' };
 const HINTS = {
@@ -14,7 +14,7 @@ const HINTS = {
   saved: 'Click the map to move the pin.',
   house: 'The pin is on this house.',
   interpolated: 'The pin is estimated from the houses on either side. Click the map to move it.',
-  street: 'The pin is only on the street. Add the number, and click the map where the door is.',
+  street: 'The pin is only on the street. Click the map where the door is.',
   pin: 'The pin was placed by hand.',
 };
 const sixPlaces = (degrees) => Number(degrees.toFixed(6));
@@ -24,11 +24,10 @@ function useSuggestions(typed) {
   const enabled = q.length >= 3;
   const query = useGet('/addresses', { q }, { enabled, placeholderData: keepPreviousData });
   const found = enabled ? (query.data?.suggestions ?? []) : [];
-  return {
-    byLabel: new Map(found.toReversed().map((one) => [one.label, one])),
-    labels: [...new Set(found.map((one) => one.label))],
-    error: query.error,
-  };
+  const addressOf = ({ label, level }) => (level === 'street' ? withTypedNumber(label, typed) : label);
+  const byAddress = new Map();
+  for (const one of found) if (!byAddress.has(addressOf(one))) byAddress.set(addressOf(one), one);
+  return { byAddress, error: query.error };
 }
 
 export function PlaceFields({ form, label = 'Address', mapHeight = 260, disabled }) {
@@ -51,11 +50,11 @@ export function PlaceFields({ form, label = 'Address', mapHeight = 260, disabled
     form.setFieldValue('address', text);
     // Another address must not keep this one's position, though a flat or a floor may follow a comma.
     const isSameHouse = `${text},`.startsWith(`${placedAddress.current},`);
-    if (!isSameHouse && placedBy !== 'pin' && placedBy !== 'street') form.setValues(placeValues({ address: text }));
+    if (!isSameHouse && placedBy !== 'pin') form.setValues(placeValues({ address: text }));
   }
 
   function choose(chosen) {
-    const { level, ...position } = suggestions.byLabel.get(chosen);
+    const { level, ...position } = suggestions.byAddress.get(chosen);
     placedAddress.current = chosen;
     form.setValues({ address: chosen, lat: sixPlaces(position.lat), lng: sixPlaces(position.lng), placedBy: level });
     setFraming(framing + 1);
@@ -79,16 +78,16 @@ export function PlaceFields({ form, label = 'Address', mapHeight = 260, disabled
         autoComplete="off"
         disabled={disabled}
         description={suggestions.error ? `No suggestions. ${suggestions.error.message}` : HINTS[placedBy]}
-        data={suggestions.labels}
+        data={[...suggestions.byAddress.keys()]}
         comboboxProps={{ shadow: 'md', offset: 2 }}
         filter={({ options }) => options}
         onChange={type}
         onOptionSubmit={choose}
         renderOption={({ option }) => (
           <Group justify="space-between" wrap="nowrap" w="100%">
-            {option.value}
+            {suggestions.byAddress.get(option.value)?.label}
             <Text span size="xs" c="dimmed" flex="none">
-              {LEVELS[suggestions.byLabel.get(option.value)?.level]}
+              {LEVELS[suggestions.byAddress.get(option.value)?.level]}
             </Text>
           </Group>
         )}

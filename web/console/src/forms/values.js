@@ -17,3 +17,17 @@ export const requirePin = ({ lat, lng }) =>
   lat === '' && lng === ''
     ? { address: 'Choose a suggestion, or click the map to drop a pin.', lat: null, lng: null }
     : {};
+
+/** A street's suggestion has no house number, so the one that was typed is put back, on the side where it stood. */
+export function withTypedNumber(label, typed) {
+  const words = typed.split(',')[0].trim().split(/\s+/);
+  const isInLabel = (word) =>
+    label
+      .toLowerCase()
+      .split(/[\s,]+/)
+      .some((part) => part.startsWith(word.toLowerCase()));
+  const number = words.find((word) => /^\d/.test(word) && !isInLabel(word));
+  if (!number) return label;
+  const [street, ...town] = label.split(',');
+  return [number === words[0] ? `${number} ${street}` : `${street} ${number}`, ...town].join(',');
+}

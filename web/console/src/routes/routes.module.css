@@ -113,6 +113,12 @@
   &[data-movable]:hover {
     cursor: grab;
   }
+
+  @media (width < 520px) {
+    flex-wrap: wrap;
+    justify-content: end;
+    row-gap: 2px;
+  }
 }
 
 .who,
@@ -203,6 +209,10 @@
   background: none;
   cursor: inherit;
   touch-action: none;
+}
+
+.row[data-movable]:focus-within {
+  background: var(--tint);
 }
 
 /* Lines a stop that can't be dragged up with those that have a handle. */

@@ -1,10 +1,12 @@
 // The band with its navigation, and the sheet that holds the current screen.
 import { compassOutline } from 'ionicons/icons';
+import { useEffect } from 'react';
 import { Link, Route, Switch, useLocation } from 'wouter';
 import { useMeQuery, useOrgQuery, useVehicles } from '../api/queries.js';
 import { Icon } from '../components/Icon.jsx';
 import { Screen } from '../components/Screen.jsx';
 import { Empty, Loaded } from '../components/States.jsx';
+import { dismissToast } from '../components/Toast.jsx';
 import mark from '../mark.svg';
 import { AccountMenu } from '../screens/account/AccountMenu.jsx';
 import { useLinkTo } from '../utils/chosen-date.js';
@@ -16,6 +18,7 @@ export function Shell() {
   const org = useOrgQuery();
   const me = useMeQuery();
   const [path] = useLocation();
+  useEffect(dismissToast, [path]);
   const notLoaded = [org, me].find((query) => !query.data);
   return (
     <div className={`band ${classes.shell}`}>

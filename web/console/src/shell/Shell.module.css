@@ -9,6 +9,7 @@
   flex-wrap: wrap;
   gap: 4px 24px;
   align-items: center;
+  justify-content: space-between;
   min-height: 64px;
   padding: 12px 24px;
 }
@@ -25,12 +26,19 @@
 .navigation {
   display: flex;
   flex: auto;
-  flex-wrap: wrap;
   gap: 4px;
+  white-space: nowrap;
+
+  @media (width < 1100px) {
+    order: 1;
+    width: 100%;
+    overflow-x: auto;
+  }
 }
 
 .link {
   display: flex;
+  flex: none;
   gap: 8px;
   align-items: center;
   max-width: 220px;
@@ -44,6 +52,11 @@
 
   &:hover {
     background: rgb(255 255 255 / 10%);
+  }
+
+  &:focus-visible {
+    outline: 2px solid currentColor;
+    outline-offset: -4px;
   }
 
   &[aria-current='page'] {

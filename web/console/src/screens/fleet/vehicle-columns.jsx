@@ -15,8 +15,8 @@ export const vehicleColumns = (depot) => [
   { title: 'Depot', cell: (vehicle) => <Clipped>{depotName(vehicle, depot)}</Clipped> },
   {
     title: 'Shift',
-    width: 200,
+    width: 176,
     cell: (vehicle) => `${vehicle.shiftStart}–${vehicle.shiftEnd}${endsNextDay(vehicle) ? ' next day' : ''}`,
   },
-  { title: 'Capacity', width: 110, cell: (vehicle) => formatNumber(vehicle.capacity) },
+  { title: 'Capacity', width: 96, cell: (vehicle) => formatNumber(vehicle.capacity) },
 ];

@@ -40,7 +40,7 @@ function Questions({ questions, choose }) {
 export function Review({ file }) {
   const [date] = useChosenDate();
   const linkTo = useLinkTo();
-  const { preview, store, choices, choose, retry, progress, isBusy } = useImport(file, date);
+  const { preview, store, choices, choose, answerAgain, retry, progress, isBusy } = useImport(file, date);
   const result = store.data ?? preview.data;
   const error = store.error ?? preview.error;
   const { ready = 0, needs_pin: held = 0 } = result?.counts ?? {};
@@ -54,9 +54,14 @@ export function Review({ file }) {
   return (
     <>
       <Group justify="space-between" wrap="nowrap" flex="none">
-        <Text fw={600} size="md" className="clip">
+        <Text fw={600} size="md" className="clip" flex={1}>
           {file.name}
         </Text>
+        {answerAgain && !store.data && (
+          <Press variant="subtle" flex="none" disabled={isBusy} onClick={answerAgain}>
+            Change my answer
+          </Press>
+        )}
         {store.data ? (
           <Press main component={Link} href={linkTo('/orders')} icon={arrowForward} flex="none">
             Open Orders

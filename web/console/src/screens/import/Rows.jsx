@@ -21,7 +21,7 @@ const LEVELS = { error: 'error', warning: 'warning', notice: 'dimmed' };
 const Problems = ({ problems }) =>
   problems.map(({ level, column, message }, i) => (
     <Text key={i} size="xs" c={LEVELS[level]}>
-      {column && <strong>{column}: </strong>}
+      {column && !message.startsWith(column) && <strong>{column}: </strong>}
       {message}
     </Text>
   ));
@@ -53,7 +53,7 @@ export function Rows({ rows: given, date, isStored }) {
     { title: 'Line', width: 70, cell: (row) => row.line },
     { title: 'Reference', width: 100, cell: (row) => <Clipped muted>{row.order?.reference}</Clipped> },
     ...orderColumns(clock, date, (row) => row.order ?? {}),
-    { title: 'Result', width: '34%', cell: result },
+    { title: 'Result', width: 440, cell: result },
   ];
   const choices = ['all', ...Object.keys(RESULTS)]
     .filter((name) => name in lists)

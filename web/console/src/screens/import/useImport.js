@@ -22,6 +22,8 @@ export function useImport(file, date) {
   });
   const store = useMutation({ mutationFn: () => send(), onSettled: refreshAll });
 
+  const { columns, ...answers } = choices;
+
   // A refused file stays refused, unless it was the planner's choices that the server could not follow.
   const wasRefused = preview.error?.status < 500 && preview.error.code !== 'unreachable';
   const forgetChoices = Object.keys(choices).length > 0 && (() => setChoices({}));
@@ -33,6 +35,7 @@ export function useImport(file, date) {
     choices,
     progress,
     isBusy: preview.isFetching || store.isPending,
+    answerAgain: Object.keys(answers).length > 0 && (() => setChoices(columns ? { columns } : {})),
     choose: (more) => setChoices({ ...choices, ...more }),
   };
 }

@@ -1,4 +1,5 @@
 import { useDisclosure } from '@mantine/hooks';
+import { HOUR, MINUTE, toIso } from '@route-manager/core/time';
 import { flash, radioOutline, statsChartOutline } from 'ionicons/icons';
 import { useState } from 'react';
 import { Link } from 'wouter';
@@ -24,9 +25,17 @@ import { LiveRoute } from './LiveRoute.jsx';
 import { lateCount } from './route-state.js';
 
 const POLL_MS = 4000;
-const URGENT = { urgent: true };
+const URGENT_WINDOW_MS = 2 * HOUR;
+
+/** Today's urgent order starts with a window from now, or the cheapest place for it could be the evening. */
+function urgentOrder(clock, date) {
+  const from = Math.floor(Date.now() / MINUTE) * MINUTE;
+  const soon = { windowStart: toIso(from), windowEnd: toIso(from + URGENT_WINDOW_MS) };
+  return { urgent: true, ...(date === clock.today() && soon) };
+}
 
 export function Live() {
+  const clock = useClock();
   const [date] = useChosenDate();
   const linkTo = useLinkTo();
   const query = useGet('/live', { date }, { refetchInterval: POLL_MS });
@@ -67,7 +76,7 @@ export function Live() {
       {isAdding && (
         <OrderDialog
           title="Urgent order"
-          order={URGENT}
+          order={urgentOrder(clock, date)}
           submitLabel="Find a route"
           onSaved={setInserting}
           onClose={adding.close}

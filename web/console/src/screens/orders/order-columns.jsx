@@ -5,7 +5,7 @@ import { formatNumber } from '../../utils/format.js';
 export const orderColumns = (clock, date, orderOf = (row) => row) =>
   [
     { title: 'Customer', cell: (order) => <Clipped>{order.customerName}</Clipped> },
-    { title: 'Address', width: '24%', cell: (order) => <Clipped>{order.address}</Clipped> },
+    { title: 'Address', cell: (order) => <Clipped>{order.address}</Clipped> },
     {
       title: 'Window',
       width: 175,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { api } from '../../api/http.js';
 import { useClock } from '../../api/queries.js';
 import { routeColor } from '../../routes/route-points.js';
@@ -23,17 +23,23 @@ export function PlanBoard({ plan }) {
   const move = usePlanChange(({ stopId, request }) => api.post(`/stops/${stopId}/move`, request));
   const routes = move.isPending ? withMove(plan.routes, move.variables.stopId, move.variables.to) : plan.routes;
 
+  // Focus follows a stop to wherever it ends up, and goes to one that is clicked on the map.
+  const [followed, follow] = useState(null);
+  useEffect(() => {
+    if (followed && !move.isPending) document.querySelector(`[data-stop="${followed.stopId}"] button`)?.focus();
+  }, [followed, move.isPending]);
+
+  function reveal(stopId, among = routes) {
+    setOpen(among.find((route) => route.stops.some((stop) => stop.id === stopId)).id, true);
+    follow({ stopId });
+  }
+
   function drop(stopId, from, to) {
     const request = moveRequest(plan, from, to);
     if (!request) return;
-    if (to.routeId) setOpen(to.routeId, true);
-    move.mutate({ stopId, to, request });
-  }
-
-  function reveal(stopId) {
-    setOpen(routes.find((route) => route.stops.some((stop) => stop.id === stopId)).id, true);
-    requestAnimationFrame(() =>
-      document.querySelector(`[data-stop="${stopId}"] button`)?.focus({ focusVisible: true }),
+    move.mutate(
+      { stopId, to, request },
+      { onSuccess: (moved) => reveal(stopId, moved.routes), onError: () => follow({ stopId }) },
     );
   }
 

@@ -8,7 +8,6 @@ import classes from '../../routes/routes.module.css';
 import { countOf, formatKm, formatMinutes, formatNumber } from '../../utils/format.js';
 import { DraggableStop, useRouteEnd } from './Dragging.jsx';
 import { DriverChooser } from './DriverChooser.jsx';
-import { isFault } from './plan-data.js';
 
 const endOf = (route) => ({
   place: { routeId: route.id, vehicleId: route.vehicleId, index: route.stops.length },
@@ -85,7 +84,7 @@ const UnfoldedRoute = memo(function UnfoldedRoute(props) {
 
 const Heading = memo(function Heading({ route, isOpen, setOpen }) {
   const late = route.stops.filter((stop) => stop.late && stop.status === 'Pending').length;
-  const problems = route.problems.filter(isFault);
+  const problems = route.problems.filter((problem) => problem.blocking);
   const summary = [
     countOf(route.stops.length, 'stop'),
     formatKm(route.distanceKm),

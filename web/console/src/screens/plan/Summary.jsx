@@ -1,7 +1,6 @@
 import { Figures } from '../../components/Figures.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { countOf } from '../../utils/format.js';
-import { isFault } from './plan-data.js';
 import { TOTALS } from './totals.js';
 
 const ESTIMATED = 'Some travel times are straight-line estimates, since no imported street map covers them.';
@@ -19,8 +18,8 @@ export function Summary({ plan: { totals, routes, estimated } }) {
     totals[key] > 0 ? problem : undefined,
   ]);
   const problems = routes.flatMap((route) => route.problems);
-  const faults = sentences(problems.filter(isFault));
-  const notes = [...sentences(problems.filter((problem) => !isFault(problem))), ...(estimated ? [ESTIMATED] : [])];
+  const faults = sentences(problems.filter((problem) => problem.blocking));
+  const notes = [...sentences(problems.filter((problem) => !problem.blocking)), ...(estimated ? [ESTIMATED] : [])];
   return (
     <Figures label="Totals" figures={figures}>
       {faults.length > 0 && <Notice tone="warning">{faults.join(' ')}</Notice>}

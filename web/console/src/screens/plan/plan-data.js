@@ -13,7 +13,6 @@ const byVehicleName = (plan) => ({ ...plan, routes: sortedBy(plan.routes, (route
 export const useLivePlan = (date) => useQuery({ ...livePlanQuery(date), select: byVehicleName });
 
 export const stopCount = (plan) => plan.routes.reduce((sum, route) => sum + route.stops.length, 0);
-export const isFault = ({ code }) => code !== 'shift_over' && code !== 'departure_passed';
 export const hasOrders = (plan) => stopCount(plan) + plan.unassigned.length > 0;
 
 /** Watches a plan cheaply, and reloads it when a run ends or a colleague changes it. Gives the run's progress or null. */

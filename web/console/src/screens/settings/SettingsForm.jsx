@@ -20,7 +20,7 @@ export const useSettingsForm = (options) =>
 export function SettingsForm({ form, children }) {
   const isAdmin = useIsAdmin();
   const buttons = isAdmin && (
-    <Group gap="sm">
+    <Group gap="sm" pos="sticky" bottom={-20} mx={-12} px={12} py={10} bg="white" style={{ zIndex: 1 }}>
       <Press main type="submit" icon={checkmark} loading={form.submitting}>
         Save
       </Press>
@@ -28,7 +28,7 @@ export function SettingsForm({ form, children }) {
     </Group>
   );
   return (
-    <Box maw={680} w="100%">
+    <Box maw={680} w="100%" flex="none">
       <Form form={form} buttons={buttons}>
         <Stack component="fieldset" disabled={!isAdmin} gap="sm" m={0} p={0} bd={0} miw={0}>
           {children}

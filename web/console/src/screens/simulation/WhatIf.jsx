@@ -20,7 +20,7 @@ function Items({ title, noun, items, columns, nameOf, onAdd, onRemove }) {
   const last = {
     title: 'Actions',
     unlabelled: true,
-    width: 176,
+    width: 180,
     cell: (item) => (
       <Group gap={4} justify="end" wrap="nowrap">
         {item.hypothetical && <Tag tone="active" icon={flaskOutline} label="Hypothetical" />}
