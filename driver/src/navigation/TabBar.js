@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUnsentCount } from '../components/hooks/useUnsentCount';
 import { Icon } from '../components/ui/Icon';
@@ -7,20 +8,22 @@ import { words } from '../i18n';
 import { useRoutes } from '../store';
 import { bottomBarHeight, colors, radii, shadows, tones } from '../theme';
 
+const MAX_BADGE = 99;
 const TABS = {
   Today: { icon: 'today', label: words.today.title },
   Stops: { icon: 'list-circle', label: words.stops.title },
-  Settings: { icon: 'settings', label: words.settings.title, badged: true },
+  Settings: { icon: 'settings', label: words.settings.title },
 };
 
-function Tab({ icon, label, badge, selected, onPress }) {
+const Tab = memo(function Tab({ name, badge, selected, navigation }) {
+  const { icon, label } = TABS[name];
   const color = selected ? colors.brand : colors.muted;
   return (
     <Touchable
       role="tab"
       aria-selected={selected}
       aria-label={badge ? words.settings.tabLabel(badge) : label}
-      onPress={onPress}
+      onPress={() => navigation.navigate(name)}
       style={styles.tab}
     >
       <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />
@@ -29,27 +32,27 @@ function Tab({ icon, label, badge, selected, onPress }) {
       </Text>
       {badge > 0 && (
         <Text variant="bar" color={tones.urgent.text} style={styles.badge}>
-          {badge}
+          {badge > MAX_BADGE ? `${MAX_BADGE}+` : badge}
         </Text>
       )}
     </Touchable>
   );
-}
+});
 
 export function TabBar({ state, navigation, insets }) {
   const unsent = useUnsentCount();
-  // The Check out button sits on this bar, and then casts the shadow for both.
-  const underDock =
-    useRoutes((routes) => Boolean(routes.checkOutStopId)) && !TABS[state.routes[state.index].name].badged;
+  const shown = state.routes[state.index].name;
+  // The lists' Check out button sits on this bar, and then casts the shadow for both.
+  const underDock = useRoutes((routes) => Boolean(routes.checkOutStopId)) && shown !== 'Settings';
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }, !underDock && styles.raised]}>
-      {state.routes.map(({ name }, index) => (
+      {state.routes.map(({ name }) => (
         <Tab
           key={name}
-          {...TABS[name]}
-          badge={TABS[name].badged ? unsent : 0}
-          selected={index === state.index}
-          onPress={() => navigation.navigate(name)}
+          name={name}
+          badge={name === 'Settings' ? unsent : 0}
+          selected={name === shown}
+          navigation={navigation}
         />
       ))}
     </View>

@@ -6,7 +6,12 @@ export function useStopNavigation() {
   const navigation = useNavigation();
   return useMemo(() => {
     const openStop = (stopId) => navigation.navigate('StopDetail', { stopId });
-    const showTab = (screen) => navigation.navigate('Tabs', { screen }, { pop: true });
+    function showTab(screen) {
+      // Naming a tab costs a second pass over the navigators, and mid-route it is nearly always the one underneath.
+      const tabs = navigation.getState().routes[0].state;
+      if (tabs?.routes[tabs.index].name === screen) navigation.popToTop();
+      else navigation.navigate('Tabs', { screen }, { pop: true });
+    }
     return {
       openStop,
       showMap: () => navigation.navigate('RouteMap'),

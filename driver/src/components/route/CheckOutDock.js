@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { words } from '../../i18n';
 import { actions, useRoutes } from '../../store';
 import { useAction } from '../hooks/useAction';
@@ -9,7 +10,8 @@ import { ErrorNotice } from '../ui/Notice';
 export function CheckOutDock({ onCheckedOut }) {
   const stopId = useRoutes((routes) => routes.checkOutStopId);
   const { run, error } = useAction();
-  if (!stopId) return null;
+  const focused = useIsFocused();
+  if (!stopId || !focused) return null;
 
   const checkOut = () => run(async () => onCheckedOut(await actions.checkOut(stopId)));
   return (

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { actions, useOutbox, useRoutes } from '../../store';
@@ -12,7 +13,7 @@ function OfflineBanner() {
 }
 
 /** What stays at the top of a route screen: no signal, and the one banner for a changed route. */
-export function RouteBanners() {
+export const RouteBanners = memo(function RouteBanners() {
   const focused = useIsFocused();
   const hasRoute = useRoutes((routes) => Boolean(routes.route));
   const offline = useOutbox((outbox) => outbox.offline) && hasRoute;
@@ -34,6 +35,6 @@ export function RouteBanners() {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ banners: { paddingHorizontal: gutter, paddingTop: 16, paddingBottom: 4, gap: 8 } });

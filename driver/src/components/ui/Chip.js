@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, tones } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** A state as an icon and a word, never as colour alone. */
-export function Chip({ label, icon, tone }) {
+export const Chip = memo(function Chip({ label, icon, tone }) {
   const { text, ground } = tones[tone];
   return (
     <View style={[styles.chip, { backgroundColor: ground }]}>
@@ -14,7 +15,7 @@ export function Chip({ label, icon, tone }) {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: {

@@ -1,13 +1,16 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, veils } from '../../theme';
 
 /** The app's only ornament: faint discs that bleed off the top right of a teal surface. */
-export const Discs = () => (
-  <View style={styles.clip}>
-    <View style={[styles.disc, styles.large]} />
-    <View style={[styles.disc, styles.small]} />
-  </View>
-);
+export const Discs = memo(function Discs() {
+  return (
+    <View style={styles.clip}>
+      <View style={[styles.disc, styles.large]} />
+      <View style={[styles.disc, styles.small]} />
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   clip: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },

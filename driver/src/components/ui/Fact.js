@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** One labelled line of a record, left out when it has no value. A long value drops under its label. */
-export function Fact({ icon, label, value, color }) {
+export const Fact = memo(function Fact({ icon, label, value, color }) {
   if (!value) return null;
   return (
     <View style={styles.fact} accessible>
@@ -17,7 +18,7 @@ export function Fact({ icon, label, value, color }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fact: { flexDirection: 'row', gap: 10 },
