@@ -45,12 +45,21 @@ export const checkedInStop = (stops) => stops.find((stop) => stop.status === 'Ch
 /** True when the event was made before the planner last reopened the stop. */
 export function predatesReopen(stop, event) {
   if (!stop.reopenedAt) return false;
-  return event.attempt == null ? event.at < stop.reopenedAt : event.attempt < stop.attempt;
+  if (event.attempt != null) return event.attempt < stop.attempt;
+  const hadSeenIt = event.routeVersion >= stop.changedVersion;
+  return !hadSeenIt && event.at < stop.reopenedAt;
 }
 
 // A phone's clock can be set back between two taps; a stop's times still never run backwards.
 const notBefore = (at, earlier) => (earlier && earlier > at ? earlier : at);
 const byAnotherDriver = (stop, event) => Boolean(stop.driverId && event.driverId && stop.driverId !== event.driverId);
+
+/**
+ * True for a late report from another driver that is older than what the stop holds. Only the server asks this: a phone
+ * goes on showing its own driver's visit. A delivery is never overtaken.
+ */
+export const isOvertaken = (stop, event) =>
+  byAnotherDriver(stop, event) && event.status !== 'Completed' && event.at < (stop.outcomeAt ?? stop.checkInAt);
 
 const CHANGES = {
   checkin(stop, event) {

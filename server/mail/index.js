@@ -1,6 +1,6 @@
 // Customer emails. A change queues them in its own transaction, and they are sent after it commits.
 import { HOUR, SECOND, toIso } from '@route-manager/core/time';
-import { deleteWaiting, failOverdue, insertMissing, notificationsOfStops } from './queries.js';
+import { deleteOfStop, deleteWaiting, failOverdue, insertMissing, notificationsOfStops } from './queries.js';
 import { createSender, SENT_AT_ONCE, SHELF_LIFE_MS, TOO_OLD } from './sender.js';
 import { createSmtpMailer } from './smtp-mailer.js';
 
@@ -31,6 +31,8 @@ export function createMail(services) {
     /** `emails` is `[{ orgId, stopId, kind, notBefore? }]`. Each goes once, however often it is queued. */
     queue: (trx, emails) => insertMissing(trx, emails, toIso(now())),
     drop: deleteWaiting,
+    /** Lets a stop's emails be queued again, for a customer whose address has changed. */
+    forget: deleteOfStop,
     drain,
     async forStops(handle, stopIds) {
       const notifications = await notificationsOfStops(handle, stopIds);

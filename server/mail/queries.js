@@ -48,6 +48,8 @@ export async function deleteWaiting(trx, stopIds, kind) {
   }
 }
 
+export const deleteOfStop = (trx, stopId) => trx.deleteFrom('notifications').where('stopId', '=', stopId).execute();
+
 /** Takes due emails in one statement, so that no other process takes them before `until`. */
 export function leaseDue(db, { at, until, limit }) {
   const due = db

@@ -10,7 +10,7 @@ import { dateIn } from '../org-time.js';
 import { setStop } from '../stops/queries.js';
 import { dropDraftStop, reviseRoute } from '../stops/revise.js';
 import { locateAddresses, rememberPin } from './locate.js';
-import { currentStopOf, insertOrders, setOrder } from './queries.js';
+import { currentStopOf, insertOrders, setOrder, windowOf } from './queries.js';
 import { addressNotFound, alreadyDelivered, driverAtStop, orderCancelled } from './refusals.js';
 
 export async function withPlace(services, orgId, fields) {
@@ -19,6 +19,9 @@ export async function withPlace(services, orgId, fields) {
   if (!place) throw addressNotFound();
   return { ...fields, ...place };
 }
+
+/** Unless the caller says otherwise, coordinates given for an address that the map lacks are a pin to remember. */
+const isPin = async ({ maps }, { pinned, address, lat }) => pinned ?? (lat != null && !(await maps.findHouse(address)));
 
 /** Runs `work(trx, order, stop, touch)` on the order and its current stop, then refreshes the route's planned times. */
 async function changeOrder(services, orgId, id, work) {
@@ -32,8 +35,9 @@ async function changeOrder(services, orgId, id, work) {
   return result;
 }
 
-export async function createOrder(services, orgId, { pinned, ...input }) {
-  const fields = await withPlace(services, orgId, input);
+export async function createOrder(services, orgId, input) {
+  const pinned = await isPin(services, input);
+  const { pinned: _asked, ...fields } = await withPlace(services, orgId, input);
   return change(services, orgId, async (trx) => {
     if (pinned) await rememberPin(trx, orgId, fields);
     const [order] = await insertOrders(trx, orgId, [fields], services.now());
@@ -41,18 +45,19 @@ export async function createOrder(services, orgId, { pinned, ...input }) {
   });
 }
 
-async function followEdit(trx, stop, before, after, now) {
-  if (before.needsNewDate && !after.needsNewDate) {
-    const formerWindow = { start: before.windowStart, end: before.windowEnd };
-    return setStop(trx, stop.id, { formerWindow }, now);
-  }
+async function followEdit({ mail, now }, trx, stop, before, after) {
+  if (before.needsNewDate && !after.needsNewDate)
+    return setStop(trx, stop.id, { formerWindow: windowOf(before) }, now());
+  // What went to a mistyped address never reached the customer.
+  if (before.customerEmail !== after.customerEmail) await mail.forget(trx, stop.id);
   const { timezone } = await findOrg(trx, before.orgId);
   const leftTheDay = dateIn(timezone, Date.parse(after.windowStart)) !== stop.date;
   return leftTheDay && !stop.dispatched ? dropDraftStop(trx, stop) : reviseRoute(trx, stop.routeId, [stop.id]);
 }
 
-export async function editOrder(services, orgId, id, { pinned, ...input }) {
+export async function editOrder(services, orgId, id, input) {
   const { address } = await findOwned(services.db, 'orders', orgId, id);
+  const pinned = await isPin(services, { address, ...input });
   // A new address never keeps the old address's coordinates.
   const lookUp = (input.address ?? address) !== address || input.lat === null || input.lng === null;
   const edits = lookUp ? await withPlace(services, orgId, { address, ...input }) : input;
@@ -68,7 +73,7 @@ export async function editOrder(services, orgId, id, { pinned, ...input }) {
     const sameWindow = fields.windowStart === order.windowStart && fields.windowEnd === order.windowEnd;
     const edited = await setOrder(trx, id, { ...fields, needsNewDate: order.needsNewDate && sameWindow });
     if (stop) {
-      await followEdit(trx, stop, order, edited, services.now());
+      await followEdit(services, trx, stop, order, edited);
       touch();
     }
     return edited;

@@ -14,7 +14,7 @@ const searchedText = (order) =>
 export async function listOrders(db, org, { date, needsNewDate, q }) {
   const bounded = Boolean(date || needsNewDate);
   const orders = await ordersWithStops(db, org.id)
-    .where('orders.cancelledAt', 'is', null)
+    .where((eb) => eb.or([eb('orders.cancelledAt', 'is', null), eb('stops.status', '=', 'Completed')]))
     .$if(Boolean(date), (query) => query.$call(onDate(org, date)))
     .$if(Boolean(needsNewDate), (query) => query.where('orders.needsNewDate', '=', true))
     .$if(bounded, (query) => query.orderBy('orders.windowStart').orderBy('orders.createdAt').orderBy('orders.id'))

@@ -1,6 +1,7 @@
 import { DAY, HOUR } from '@route-manager/core/time';
 import { expect, test } from 'vitest';
 import { createTestOrg, optimize, sampleOrder, sampleVehicle } from '../testing/day.js';
+import { createFakeMailer } from '../testing/fake-mailer.js';
 import { startDay, startServer } from '../testing/server.js';
 
 async function setUp() {
@@ -26,7 +27,7 @@ test('a bad order is refused at its field', async () => {
 
 test('a pin is remembered for its address, and for that org only', async () => {
   const { t, admin, order } = await setUp();
-  await admin.post('/orders', order(1, { address: 'Blue Door, Rue Émile', lat: 43.7, lng: 7.4, pinned: true }));
+  await admin.post('/orders', order(1, { address: 'Blue Door, Rue Émile', lat: 43.7, lng: 7.4 }));
   const again = order(2, { address: 'blue door  rue emile', lat: undefined, lng: undefined });
   expect(await admin.post('/orders', again)).toMatchObject({ lat: 43.7, lng: 7.4 });
   expect((await (await createTestOrg(t)).admin.send('POST', '/orders', again)).status).toBe(422);
@@ -105,4 +106,14 @@ test('a rescheduled order needs a new date, which makes a new stop and link and 
   expect(next).toMatchObject({ status: 'Pending', proofs: [], otherAttempts: [{ id: old.id }] });
   expect(next.trackingUrl).not.toBe(old.trackingUrl);
   expect((await admin.get('/orders?needsNewDate=true')).orders).toEqual([]);
+});
+
+test('a corrected email address gets the email that went astray', async () => {
+  const mailer = createFakeMailer();
+  const { t, admin, stops } = await startDay({ stops: 1 }, { mailer });
+  await t.services.mail.drain();
+  await admin.patch(`/orders/${stops[0].orderId}`, { customerEmail: 'right@example.com' });
+  await admin.patch(`/orders/${stops[0].orderId}`, { notes: 'Side door' });
+  await t.services.mail.drain();
+  expect(mailer.messages.map(({ to }) => to)).toEqual(['customer1@example.com', 'right@example.com']);
 });

@@ -13,6 +13,8 @@ export async function insertOrders(trx, orgId, orders, now) {
   return rows;
 }
 
+export const windowOf = (order) => ({ start: order.windowStart, end: order.windowEnd });
+
 export const setOrder = (trx, id, changes) =>
   trx.updateTable('orders').set(changes).where('id', '=', id).returningAll().executeTakeFirst();
 

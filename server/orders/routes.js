@@ -13,7 +13,12 @@ const route = (summary, schema) => ({
   config: { access: 'planner' },
   schema: { tags: ['orders'], summary, ...schema },
 });
-const pinned = { pinned: z.boolean().optional().describe('Remember these coordinates for this address') };
+const pinned = {
+  pinned: z
+    .boolean()
+    .optional()
+    .describe('Remember these coordinates for this address. By default, only if the map lacks it'),
+};
 const listed = orderShape.extend({ stopId: z.string().nullable(), status: stopShape.shape.status.nullable() });
 const suggestion = point.extend({ label: z.string(), level: z.enum(['house', 'interpolated', 'street']) });
 const oneOrder = { params: byId, response: { 200: orderShape } };

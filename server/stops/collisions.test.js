@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { DAY, MINUTE } from '@route-manager/core/time';
+import { DAY, HOUR, MINUTE } from '@route-manager/core/time';
 import { expect, test } from 'vitest';
+import { optimize, sampleOrder } from '../testing/day.js';
 import { driving, PNG } from '../testing/driving.js';
 import { startDay } from '../testing/server.js';
 
@@ -87,4 +88,57 @@ test('a delivery that syncs after its order got a new date takes the new date ba
   expect((await admin.get('/orders?date=2027-03-18')).orders).toMatchObject([
     { status: 'Completed', needsNewDate: false },
   ]);
+});
+
+test('a delivery that syncs after its order was dispatched again takes the new stop off its route', async () => {
+  const { t, admin, driver, drive, stops, plan, detail } = await startDay({ stops: 1 });
+  await admin.post(`/plans/${plan.id}/close`);
+  await admin.patch(`/orders/${stops[0].orderId}`, {
+    windowStart: t.clock.iso(DAY),
+    windowEnd: t.clock.iso(DAY + HOUR),
+  });
+  const next = await optimize(admin, (await admin.post('/plans', { date: '2027-03-19' })).id);
+  await admin.post(`/plans/${next.id}/dispatch`);
+
+  await drive.deliver(stops[0]);
+  expect((await driver.get('/routes?date=2027-03-19')).routes[0].stops).toEqual([]);
+  expect((await admin.get(`/plans/${next.id}`)).totalsKm).toBe(0);
+  expect((await admin.get('/orders?q=Customer')).orders).toMatchObject([{ stopId: stops[0].id, status: 'Completed' }]);
+  const link = (await detail(next.routes[0].stops[0])).trackingUrl.split('/').at(-1);
+  expect((await t.guest.get(`/track/${link}`)).state).toBe('delivered');
+});
+
+test("a former driver's older visit does not overwrite the present driver's", async () => {
+  const { t, old, next, stop, detail } = await movedStop();
+  const at = t.clock.iso();
+  t.clock.advance(20 * MINUTE);
+  await next.checkIn(stop);
+  await old.checkIn(stop, { at });
+  await old.reschedule(stop, { at });
+  expect(await detail(stop)).toMatchObject({ status: 'CheckedIn', elsewhere: false });
+  await next.reschedule(stop, { reason: 'refused' });
+  await old.checkIn(stop, { at });
+  expect(await detail(stop)).toMatchObject({ status: 'Rescheduled', rescheduleReason: 'refused' });
+});
+
+test('a delivery made after a reopen counts, even from a clock that is a little slow', async () => {
+  const { t, admin, driver, drive, stops } = await startDay({ stops: 1 });
+  await drive.deliver(stops[0]);
+  await admin.post(`/stops/${stops[0].id}/reopen`);
+  const [{ version: routeVersion }] = (await driver.get('/routes')).routes;
+  const { status, body } = await drive.complete(stops[0], { routeVersion, at: t.clock.iso(-MINUTE / 2) });
+  expect([status, body.stop.status]).toEqual([200, 'Completed']);
+});
+
+test('a stop that comes back to its route takes a free place, and only if the van has room', async () => {
+  const { t, admin, drive, stops, plan } = await startDay({ stops: 2, vehicle: { capacity: 2 } });
+  await admin.post(`/plans/${plan.id}/close`);
+  const urgent = await admin.post('/orders', sampleOrder(t.clock.now(), 3, { urgent: true }));
+  await admin.post(`/plans/${plan.id}/insert`, { orderId: urgent.id });
+  await admin.delete(`/orders/${stops[0].orderId}`);
+  await drive.deliver(stops[0]);
+  const places = (await admin.get(`/plans/${plan.id}`)).routes[0].stops.map((stop) => stop.seq);
+  expect(new Set(places).size).toBe(2);
+  expect((await admin.get('/orders?date=2027-03-18')).orders).toHaveLength(3);
+  expect((await admin.send('POST', `/stops/${stops[1].id}/reopen`)).body.error.code).toBe('capacity');
 });

@@ -85,6 +85,11 @@ describe('events', () => {
     },
   );
 
+  test('are never dated in the future', async () => {
+    const { t, drive, stops } = await startDay();
+    expect((await drive.complete(stops[0], { at: t.clock.iso(HOUR) })).body.stop.outcomeAt).toBe(t.clock.iso());
+  });
+
   test('name what is wrong with them', async () => {
     const { drive, stops } = await startDay();
     expect((await drive.reschedule(stops[0], { reason: undefined })).body.error.message).toBe(

@@ -1,17 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { UNTOUCHED } from '@route-manager/core/stop-state';
+import { isOnRoute, UNTOUCHED } from '@route-manager/core/stop-state';
 import { toIso } from '@route-manager/core/time';
 import { change } from '../change.js';
 import { findOwned } from '../db/owned.js';
+import { loadOf } from '../plans/loads.js';
+import { planRefusal } from '../plans/refusals.js';
 import { followStatus } from './order-after-outcome.js';
-import { setStop, stopRows } from './queries.js';
+import { findRoute, setStop, stopsOfRoutes } from './queries.js';
 import { hasNewDate } from './refusals.js';
-import { reviseRoute } from './revise.js';
+import { placeFor, reviseRoute } from './revise.js';
 
-/** A stop that had left its route goes back to its place, or to the end if another has taken it. */
-async function placeFor(trx, stop) {
-  const others = (await stopRows(trx, stop.routeId)).filter((other) => other.id !== stop.id);
-  return others.some((other) => other.seq === stop.seq && !other.removed) ? others.at(-1).seq + 1 : stop.seq;
+/** The room of a stop that was postponed may since have gone to another order. */
+async function requireRoom(trx, stop, order, others) {
+  const { vehicleId } = await findRoute(trx, stop.routeId);
+  const vehicle = await findOwned(trx, 'vehicles', stop.orgId, vehicleId);
+  if (loadOf([order, ...others.map((other) => other.order)]) > vehicle.capacity)
+    throw planRefusal.van('capacity', { vehicle });
 }
 
 /** Puts a stop back to Pending as a new attempt. The old attempt keeps its events and proof. */
@@ -20,6 +24,10 @@ export async function reopenStop(services, planner, id) {
     const stop = await findOwned(trx, 'stops', planner.orgId, id);
     if (stop.formerWindow) throw hasNewDate();
     if (stop.status === 'Pending' && stop.removed !== 'postponed') return null;
+
+    const order = await findOwned(trx, 'orders', planner.orgId, stop.orderId);
+    const others = (await stopsOfRoutes(trx, [stop.routeId])).filter((other) => other.id !== id);
+    if (!isOnRoute(stop)) await requireRoom(trx, stop, order, others);
 
     const now = services.now();
     const at = toIso(now);
@@ -30,7 +38,7 @@ export async function reopenStop(services, planner, id) {
       {
         ...UNTOUCHED,
         attempt,
-        seq: await placeFor(trx, stop),
+        seq: placeFor(stop, others),
         elsewhere: false,
         removed: stop.removed === 'cancelled' ? stop.removed : null,
         reopenedAt: at,
@@ -41,7 +49,7 @@ export async function reopenStop(services, planner, id) {
     );
     const event = { id: randomUUID(), stopId: id, userId: planner.id, type: 'reopen', attempt, at, receivedAt: at };
     await trx.insertInto('stopEvents').values(event).execute();
-    await followStatus(trx, touch, reopened, await findOwned(trx, 'orders', planner.orgId, stop.orderId), now);
+    await followStatus(trx, touch, reopened, order, now);
     await reviseRoute(trx, stop.routeId, [id]);
     touch(stop.routeId);
     return stop.routeId;

@@ -1,4 +1,5 @@
 // What every planner's change does to a route's and a plan's version.
+import { isOnRoute } from '@route-manager/core/stop-state';
 import { inChunks } from '../db/portable.js';
 
 const raised = (eb) => ({ version: eb('version', '+', 1) });
@@ -28,3 +29,7 @@ export async function dropDraftStop(trx, { id, routeId, seq }) {
     .execute();
   await reviseRoute(trx, routeId);
 }
+
+/** A stop that had left its route goes back to its place, or to the end if one of the `others` has taken it. */
+export const placeFor = (stop, others) =>
+  others.some((other) => other.seq === stop.seq && isOnRoute(other)) ? others.at(-1).seq + 1 : stop.seq;

@@ -13,9 +13,9 @@ import { onNextDay, orderBody, orderChanges, orderValues, skippedTimes } from '.
 const titleOf = (order) => (order.needsNewDate ? 'Give a new date' : order.id ? 'Edit order' : 'New order');
 
 function saveOrder(order, body, { placedBy }) {
-  const pin = placedBy === 'pin' && body.lat != null && { pinned: true };
-  if (!order.id) return api.post('/orders', { ...body, ...pin });
-  return api.patch(`/orders/${order.id}`, { ...orderChanges(order, body), ...pin });
+  const pinned = placedBy === 'pin' && body.lat != null;
+  if (!order.id) return api.post('/orders', { ...body, pinned });
+  return api.patch(`/orders/${order.id}`, { ...orderChanges(order, body), pinned });
 }
 
 /** Edits `order` when it has an id, and otherwise makes one that starts from it. `save` can keep it somewhere else. */

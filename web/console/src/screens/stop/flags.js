@@ -17,7 +17,7 @@ export const COLLISIONS = {
   two_drivers: collision('Two drivers', 'Two drivers worked on this stop. Proof from both is kept.'),
   already_delivered: collision(
     'Already delivered',
-    'This order was delivered on an earlier attempt. Delete it if it should not go out again.',
+    'An earlier attempt turned out to have delivered this order, so this stop was not needed.',
   ),
 };
 
