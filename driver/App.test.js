@@ -5,6 +5,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { audio } from 'expo-audio';
 import { camera } from 'expo-camera';
 import { clipboard } from 'expo-clipboard';
+import { disk } from 'expo-file-system';
 import { links } from 'expo-linking';
 import { AppState, Platform } from 'react-native';
 import { atTheDoor, button, launchApp, openApp, showTab, tap, wait } from './testing/app';
@@ -158,6 +159,7 @@ describe('At the door', () => {
     expect(savedFiles()).toEqual(
       ['1600x1200', '1200x1600', '800x600', '1600x1600', '1600x899'].map((size) => `file:///cache/${size}.jpeg`),
     );
+    expect([...disk.files.keys()]).toEqual([]);
     shows('5 of 5 saved');
     expect(screen.queryByRole('button', { name: /Photos/ })).toBeNull();
   });
@@ -186,6 +188,7 @@ describe('Voice notes', () => {
     await startRecording();
     await wait(125_000);
     expect(savedFiles()).toEqual(['file:///cache/recording.m4a']);
+    expect(audio.sessionActive).toBe(false);
 
     await tap(/2:00 saved/);
     const [player] = audio.players;

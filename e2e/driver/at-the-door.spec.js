@@ -113,6 +113,35 @@ test("The planner's changes reach an open stop: a new address, a removal, and a 
   await expect(app.notice('Your dispatcher has cancelled this order.')).toBeVisible();
 });
 
+test.describe('With the microphone allowed', () => {
+  test.use({ permissions: ['geolocation', 'microphone'] });
+
+  test('leaving the screen in the middle of a recording switches the microphone off', async ({
+    app,
+    page,
+    startDay,
+  }) => {
+    await page.addInitScript(() => {
+      const { start } = MediaRecorder.prototype;
+      MediaRecorder.prototype.start = function watched() {
+        window.microphone = this.stream;
+        return start.call(this);
+      };
+    });
+    await startDay();
+    await app.tap('Open stop');
+    await app.checkIn();
+    await app.tap(/^Add proof/);
+    await app.tap(/^Voice note/);
+    await expect(app.notice('Recording')).toBeVisible();
+    expect(await page.evaluate(() => window.microphone.active)).toBe(true);
+
+    await page.goBack();
+
+    await expect.poll(() => page.evaluate(() => window.microphone.active)).toBe(false);
+  });
+});
+
 test.describe('With location, the camera and the microphone all refused', () => {
   test.use({ permissions: [] });
 

@@ -40,6 +40,11 @@ export function SignatureScreen({ navigation, stop }) {
       setSaved(true);
     });
 
+  function discard() {
+    setLeaving(null);
+    requestAnimationFrame(() => navigation.dispatch(leaving));
+  }
+
   const unsigned = error?.code === 'stroke_missing' && !signed;
   const unnamed = error?.code === 'name_missing' && !signerName.trim();
   const failed = error && !['stroke_missing', 'name_missing'].includes(error.code);
@@ -93,7 +98,7 @@ export function SignatureScreen({ navigation, stop }) {
           icon="trash-outline"
           danger
           cancel={words.keep}
-          onConfirm={() => navigation.dispatch(leaving)}
+          onConfirm={discard}
           onClose={() => setLeaving(null)}
         />
       )}

@@ -71,6 +71,12 @@ export function StopDetailScreen({ navigation, stop }) {
     if (error?.code === 'proof_missing') scroll.current.scrollTo({ y: tasksTop.current - 12 });
   }, [error]);
 
+  // The sheet is a window of its own on a phone, and has to be gone before the screen under it goes.
+  function leaveSheetAndStop() {
+    setSheet(null);
+    requestAnimationFrame(showStops);
+  }
+
   const bar = (
     <>
       <StatusButton stopId={stopId} onStatus={() => setSheet('status')} />
@@ -143,7 +149,7 @@ export function StopDetailScreen({ navigation, stop }) {
       </Scroll>
       {sheet === 'status' && <StatusSheet stop={stop} onClose={() => setSheet(null)} />}
       {sheet === 'reschedule' && (
-        <RescheduleSheet stopId={stopId} onRescheduled={showStops} onClose={() => setSheet(null)} />
+        <RescheduleSheet stopId={stopId} onRescheduled={leaveSheetAndStop} onClose={() => setSheet(null)} />
       )}
     </Screen>
   );

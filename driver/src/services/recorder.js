@@ -1,15 +1,24 @@
 // Voice recording. Screens reach it through audio.js.
 import { LIMITS } from '@route-manager/core/limits';
 import { SECOND } from '@route-manager/core/time';
-import { RecordingPresets, setAudioModeAsync, useAudioRecorder } from 'expo-audio';
+import { RecordingPresets, setAudioModeAsync, setIsAudioActiveAsync, useAudioRecorder } from 'expo-audio';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState, Platform } from 'react-native';
+import { crashReports } from './crash-reports';
 
 // Speech needs one channel and little bandwidth. The library's low-quality preset is AMR, which browsers can't play.
 const SPEECH = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 48_000, web: {} };
 const TYPE = Platform.select({ web: 'audio/webm', default: 'audio/mp4' });
 
 const secondsSince = (start) => Math.min(LIMITS.voiceSec, Math.round((performance.now() - start) / SECOND));
+
+/** Gives the microphone back. The library's own clean-up does so only on Android. */
+async function letGo(recorder) {
+  // A browser would go on recording with no limit.
+  if (Platform.OS === 'web' && recorder.isRecording) await recorder.stop();
+  // iOS would keep the driver's music and directions interrupted.
+  if (Platform.OS === 'ios') await setIsAudioActiveAsync(false);
+}
 
 /**
  * Records from the moment it mounts until `stop()`, the time limit, or the app leaving the screen, and then calls
@@ -55,6 +64,7 @@ export function useRecording({ onRecorded, onError }) {
       mounted = false;
       clearInterval(ticker);
       listeners.forEach((listener) => listener.remove());
+      letGo(recorder).catch(crashReports.report);
     };
   }, [recorder]);
 

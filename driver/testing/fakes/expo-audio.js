@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Platform } from 'react-native';
 import { createPermission } from '../permission';
 
-export const audio = { permission: createPermission(), mode: {}, players: [], failStop: false };
+export const audio = { permission: createPermission(), mode: {}, players: [], failStop: false, sessionActive: false };
 
 export const RecordingPresets = { HIGH_QUALITY: { extension: '.m4a' } };
 export const getRecordingPermissionsAsync = audio.permission.get;
@@ -14,6 +14,8 @@ export async function setAudioModeAsync(mode) {
   if (Platform.OS === 'ios' && needsSound && !mode.playsInSilentMode) throw new Error('Impossible audio mode');
   audio.mode = mode;
 }
+
+export const setIsAudioActiveAsync = async (active) => void (audio.sessionActive = active);
 
 function createEmitter() {
   const listeners = new Set();
@@ -32,7 +34,10 @@ function createRecorder({ extension }) {
   let limit;
   const recorder = {
     ...createEmitter(),
-    prepareToRecordAsync: async () => void (prepared = true),
+    async prepareToRecordAsync() {
+      prepared = true;
+      audio.sessionActive = Platform.OS === 'ios';
+    },
     record({ forDuration }) {
       if (!prepared || (Platform.OS === 'ios' && !audio.mode.allowsRecording)) throw new Error('Recording not allowed');
       limit = setTimeout(recorder.stop, forDuration * 1000);

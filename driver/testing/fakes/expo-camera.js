@@ -1,4 +1,5 @@
 // A camera whose permission and pictures a test sets through `camera`.
+import { disk } from 'expo-file-system';
 import { useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import { createPermission } from '../permission';
@@ -13,7 +14,11 @@ export const Camera = {
 export function CameraView({ ref, onCameraReady, ...props }) {
   useEffect(() => void onCameraReady?.(), [onCameraReady]);
   useImperativeHandle(ref, () => ({
-    takePictureAsync: async () => ({ uri: `file:///cache/${camera.picture.width}x${camera.picture.height}.raw` }),
+    async takePictureAsync() {
+      const uri = `file:///cache/${camera.picture.width}x${camera.picture.height}.raw`;
+      disk.files.set(uri, 'picture');
+      return { uri };
+    },
   }));
   return <View testID="camera" {...props} />;
 }

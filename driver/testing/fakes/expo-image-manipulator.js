@@ -11,6 +11,7 @@ export const ImageManipulator = {
       resize(size) {
         const scale = size.width ? size.width / width : size.height / height;
         [width, height] = [width, height].map((edge) => Math.round(edge * scale));
+        return this;
       },
       renderAsync: async () => ({
         width,
