@@ -1,5 +1,6 @@
 // Planning: the optimizer's workers, the optimize runs in progress, and what other subjects may ask of a plan.
 import { createOptimizer } from '../optimizer/pool.js';
+import { requireRoom } from './problems.js';
 import { retime } from './retime.js';
 import { createRuns } from './runs.js';
 
@@ -9,6 +10,7 @@ export function createPlans(services) {
   return {
     optimizer,
     runs,
+    requireRoom,
     /** Never throws: the edit that it follows has been saved, whatever becomes of the planned times. */
     retime: (orgId, routeId) =>
       retime(services, orgId, routeId).catch((error) => services.log.error({ err: error, routeId }, 'Retiming failed')),

@@ -16,7 +16,7 @@ import { planRefusal, vanProblem } from './refusals.js';
 import { gatherRoadsFor } from './roads.js';
 import { saveOutings } from './save.js';
 import { lateMsOf, rounded, timeOutings } from './timetable.js';
-import { findVan, locateVans, pendingOrders } from './vans.js';
+import { asItStands, findVan, locateVans, pendingOrders } from './vans.js';
 
 const SEARCH_MS = SECOND / 2;
 
@@ -44,8 +44,8 @@ async function priceOffer(maps, { van, parcels, roads }, { routes: [jobs], unass
     const reason = unassigned.some(({ reason }) => reason === 'unreachable') ? 'unreachable' : 'shift';
     return { van, reason };
   }
-  const sequences = [pendingOrders(van), jobs.map((job) => parcels[job].order)].map((orders) => ({ van, orders }));
-  const [before, outing] = await timeOutings(maps, sequences, roads);
+  const orders = [...jobs.map((job) => parcels[job].order), ...van.heldOver];
+  const [before, outing] = await timeOutings(maps, [asItStands(van), { van, orders }], roads);
   const addedMin = outing.times.driveMin - before.times.driveMin;
   const addedKm = outing.times.distanceKm - before.times.distanceKm;
   const addedLateMin = (outing.lateMs - before.lateMs) / MINUTE;
@@ -56,7 +56,7 @@ async function priceOffer(maps, { van, parcels, roads }, { routes: [jobs], unass
 async function askVans({ maps, plans }, day, vans, parcel) {
   const screened = vans.map((van) => ({ van, reason: obstacle(day, van, parcel.order) }));
   const prepare = async ({ van }) => {
-    const parcels = [...parcelsOn(van), parcel];
+    const parcels = [...parcelsOn(van).filter(({ order }) => !van.heldOver.has(order)), parcel];
     const roads = await gatherRoadsFor(maps, [van], parcels);
     const rules = { mayCarry: () => true, priorityOf: (other) => Number(other !== parcel) };
     return { van, parcels, roads, problem: buildProblem({ vans: [van], parcels, roads, ...rules }) };

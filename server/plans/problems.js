@@ -1,10 +1,12 @@
 // What is wrong with a route as it stands. Edits to orders, vehicles and drivers are never refused for a plan's sake,
 // so a route that was sound when it was made can stop being so.
 import { isClosed } from '@route-manager/core/stop-state';
+import { findRoute } from '../stops/queries.js';
+import { readDay } from './day.js';
 import { isOverloaded } from './loads.js';
-import { vanProblem } from './refusals.js';
+import { planRefusal, vanProblem } from './refusals.js';
 import { overrunMs } from './timetable.js';
-import { isPastReview, pendingOrders } from './vans.js';
+import { isNamed, isPastReview, pendingOrders } from './vans.js';
 
 const those = (van, tests) => Object.keys(tests).flatMap((code) => (tests[code] ? vanProblem(code, van) : []));
 
@@ -28,6 +30,7 @@ const sharesDriver = (van, other) =>
 const noticesOf = (day, van) =>
   those(van, {
     driver_busy: van.driver && day.vans.some((other) => sharesDriver(van, other)),
+    held_over: van.heldOver.size > 0,
     shift_over: van.shiftOver && !van.barred,
     departure_passed: !day.simulation && !van.route.dispatchedAt && isPastReview(van),
   });
@@ -36,3 +39,11 @@ export const problemsOf = (day, van) => [
   ...faultsOf(day, van).map((fault) => ({ ...fault, blocking: true })),
   ...noticesOf(day, van).map((notice) => ({ ...notice, blocking: false })),
 ];
+
+/** For a transaction that has just put a stop back on a route: refuses if the van is now over its capacity. */
+export async function requireRoom(trx, routeId) {
+  const { orgId, planId } = await findRoute(trx, routeId);
+  const { vans } = await readDay(trx, orgId, planId, (van) => isNamed(van, { routeId }));
+  const orders = vans[0].stops.filter((stop) => stop.status === 'Pending').map((stop) => stop.order);
+  if (isOverloaded(vans[0], orders)) throw planRefusal.van('capacity', vans[0]);
+}

@@ -19,6 +19,7 @@ const WRONG_WITH_VAN = {
   no_driver: (name) => `${name} has no active driver.`,
   shift_over: (name) => `The shift of ${name} is over, so its times run from the shift's start.`,
   driver_busy: (name) => `The driver of ${name} has another route at the same time.`,
+  held_over: (name) => `${name} has a stop whose window is after its shift. Optimize to plan it elsewhere.`,
   departure_passed: (name) => `${name} was due to leave already. Dispatch will move its times later.`,
 };
 

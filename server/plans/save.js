@@ -14,7 +14,7 @@ export async function sendToDriver(trx, routeId, driver, at) {
 }
 
 /** A draft's stops are deleted. Dispatched ones stay on record, since a driver with no signal may yet serve them. */
-export async function takeOffRoute(trx, route, stops, at) {
+async function takeOffRoute(trx, route, stops, at) {
   const ids = stops.map((stop) => stop.id);
   if (route.dispatchedAt) await updateRows(trx, 'stops', ids, { removed: 'postponed', updatedAt: at });
   else await deleteRows(trx, 'stops', ids);

@@ -5,13 +5,18 @@ import { MINUTE, SECOND, toIso } from '@route-manager/core/time';
 import { gatherLegs, isAnyCutOff } from './roads.js';
 
 /** The fields of a route that timing it sets. */
-export const ROUTE_TIMES = ['depotLat', 'depotLng', 'departAt', 'returnAt', 'shiftEndAt'].concat([
+export const ROUTE_TIMES = [
+  'depotLat',
+  'depotLng',
+  'departAt',
+  'returnAt',
+  'shiftEndAt',
   'distanceKm',
   'driveMin',
   'durationMin',
   'estimated',
   'unreachable',
-]);
+];
 
 export const rounded = (value) => Math.round(value * 100) / 100;
 export const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
@@ -23,9 +28,10 @@ export const lateMsOf = (arrival, order) => Math.max(0, Date.parse(arrival) - Da
 export const opensAt = (order) => Math.ceil(Date.parse(order.windowStart) / SECOND) * SECOND;
 
 const legsAlong = (points) => points.slice(1).map((to, i) => [points[i], to]);
-const wholeDay = (van, orders) => [...van.visited.map((stop) => stop.order), ...orders];
+const due = (van, orders) => orders.filter((order) => !van.heldOver.has(order));
+const wholeDay = (van, orders) => [...van.visited.map((stop) => stop.order), ...due(van, orders)];
 const legsOfDay = (van, orders) => legsAlong([van.depot, ...wholeDay(van, orders), van.depot]);
-const legsAhead = (van, orders) => legsAlong([van.origin, ...orders, van.depot]);
+const legsAhead = (van, orders) => legsAlong([van.origin, ...due(van, orders), van.depot]);
 
 function departure(van, [first], driveMs) {
   if (van.started) return Date.parse(van.route.departAt);
@@ -37,11 +43,12 @@ function timeOuting({ van, orders }, leg) {
   let clock = van.from;
   let at = van.origin;
   const arrivals = orders.map((order) => {
+    if (van.heldOver.has(order)) return toIso(opensAt(order));
     const begins = Math.max(clock + driveMs(at, order), opensAt(order));
     [at, clock] = [order, begins + order.serviceMin * MINUTE];
     return toIso(begins);
   });
-  const departs = departure(van, orders, driveMs);
+  const departs = departure(van, due(van, orders), driveMs);
   const returns = clock + driveMs(at, van.depot);
   const legs = legsOfDay(van, orders).map((pair) => leg(...pair));
   const driveMin = sum(legs, ({ seconds }) => seconds) / 60;
@@ -68,7 +75,7 @@ export async function timeOutings(maps, sequences, roads) {
   const outings = sequences.map((sequence) => timeOuting(sequence, leg));
   for (const { van, orders, times } of outings) {
     // The optimizer, which alone brings `roads`, never uses a missing road.
-    times.unreachable = !roads && times.estimated && (await isAnyCutOff(maps, van.depot, orders));
+    times.unreachable = !roads && times.estimated && (await isAnyCutOff(maps, van.depot, due(van, orders)));
   }
   return outings;
 }

@@ -1,6 +1,7 @@
 // Where each van of a day stands at one moment: what it has done, what is left, and when and where it can go on from.
+import { isHeldOver } from '@route-manager/core/eta';
 import { checkedInStop } from '@route-manager/core/stop-state';
-import { MINUTE, SECOND } from '@route-manager/core/time';
+import { MINUTE, SECOND, toIso } from '@route-manager/core/time';
 import { upcomingStops, visitedStops } from '@route-manager/core/upcoming';
 import { refusal } from '../errors.js';
 import { newestFixes } from '../tracking/index.js';
@@ -34,6 +35,14 @@ function whyBarred({ vehicle, route, driver, shiftOver }, dayOver) {
   return route?.dispatchedAt && !driver ? 'no_driver' : null;
 }
 
+/** Orders whose window was edited to after the shift. They keep their stops, but nobody waits at a door for them. */
+function heldOverOrders({ route, stops, shift }, now) {
+  const held = route?.dispatchedAt
+    ? stops.filter((stop) => isHeldOver({ shiftEndAt: toIso(shift.end) }, stop, now))
+    : [];
+  return new Set(held.map((stop) => stop.order));
+}
+
 /** `fixes` holds the newest fix by route id. `leadMs` is how long the planning itself may take. */
 export function vansAt(day, time, { fixes = new Map(), leadMs = 0 } = {}) {
   // A simulation always has the whole day ahead of it.
@@ -49,6 +58,7 @@ export function vansAt(day, time, { fixes = new Map(), leadMs = 0 } = {}) {
     return {
       ...van,
       pending: upcomingStops(stops).filter((stop) => stop.status === 'Pending'),
+      heldOver: heldOverOrders(van, now),
       origin: latestPoint(van, started ? fixes.get(route.id) : null),
       from: shiftOver ? shift.start : Math.max(shift.start, roundUp(freeAt(van, now, leadMs), SECOND)),
       barred: whyBarred(van, dayOver),

@@ -8,6 +8,7 @@ import { launchServer } from '../../testing/launch.js';
 import { MORNING, startServer } from '../../testing/server.js';
 
 export const DATE = '2027-03-18';
+export const TOMORROW = '2027-03-19';
 export const at = (time, date = DATE) => toIso(Date.parse(`${date}T${time}Z`));
 export const windowOf = (from, to, date) => ({ windowStart: at(from, date), windowEnd: at(to, date) });
 export const near = (n) => ({ lat: DEPOT.lat + 0.005 * n, lng: DEPOT.lng });
@@ -94,3 +95,13 @@ export function interrupt(owner, method, meanwhile) {
 }
 
 export const duringSearch = ({ t }, meanwhile) => interrupt(t.services.plans.optimizer, 'solve', meanwhile);
+
+export const linkOf = async ({ admin }, stop) => (await admin.get(`/stops/${stop.id}`)).trackingUrl;
+
+/** Van 1 has orders 1 and 2. Van 2, whose depot is far up the line, has 3 and 4. */
+export async function twoVansOut() {
+  const desk = await openDesk({ orders: [...inTurn(2), near(21), near(22)], vans: [{}, depotNear(20)] });
+  const plan = await desk.dispatched();
+  desk.setClock('08:00');
+  return { desk, plan };
+}
