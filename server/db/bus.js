@@ -7,6 +7,7 @@
 //   resync {}                  messages may have been missed: drop whatever is cached
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
+import PQueue from 'p-queue';
 import pg from 'pg';
 
 const CHANNEL = 'route_manager';
@@ -19,10 +20,11 @@ async function connectPeers(connectionString, deliver, log) {
   let timer;
   let closed = false;
 
+  // A connection takes one query at a time.
+  const queue = new PQueue({ concurrency: 1 });
+  const query = (...statement) => queue.add(() => client?.query(...statement).catch(dropped(client)));
   const send = (topic, message) =>
-    client
-      ?.query('select pg_notify($1, $2)', [CHANNEL, JSON.stringify({ sender, topic, message })])
-      .catch(dropped(client));
+    query('select pg_notify($1, $2)', [CHANNEL, JSON.stringify({ sender, topic, message })]);
 
   const dropped = (lost) => (error) => {
     if (client !== lost || closed) return;
@@ -44,23 +46,21 @@ async function connectPeers(connectionString, deliver, log) {
   }
 
   // While the connection was down, this process heard nothing and its peers heard nothing from it.
-  async function reconnect() {
-    const connecting = connect();
-    const attempt = client;
-    await connecting.then(() => {
-      deliver('resync', {});
-      send('resync', {});
-    }, dropped(attempt));
+  function resync() {
+    deliver('resync', {});
+    send('resync', {});
   }
+  const reconnect = () => queue.add(() => connect().then(resync, dropped(client)));
 
   await connect();
-  const heartbeat = setInterval(() => client?.query('select 1').catch(dropped(client)), HEARTBEAT_MS).unref();
+  const heartbeat = setInterval(() => query('select 1'), HEARTBEAT_MS).unref();
   return {
     send,
     async close() {
       closed = true;
       clearTimeout(timer);
       clearInterval(heartbeat);
+      await queue.onIdle();
       await client?.end();
     },
   };

@@ -45,11 +45,16 @@ export async function createOrder(services, orgId, input) {
   });
 }
 
+const sameWindow = (a, b) => a.windowStart === b.windowStart && a.windowEnd === b.windowEnd;
+
 async function followEdit({ mail, now }, trx, stop, before, after) {
   if (before.needsNewDate && !after.needsNewDate)
     return setStop(trx, stop.id, { formerWindow: windowOf(before) }, now());
   // What went to a mistyped address never reached the customer.
   if (before.customerEmail !== after.customerEmail) await mail.forget(trx, stop.id);
+  if (stop.dispatched && !stop.firstWindow && !sameWindow(before, after)) {
+    await setStop(trx, stop.id, { firstWindow: windowOf(before) }, now());
+  }
   const { timezone } = await findOrg(trx, before.orgId);
   const leftTheDay = dateIn(timezone, Date.parse(after.windowStart)) !== stop.date;
   return leftTheDay && !stop.dispatched ? dropDraftStop(trx, stop) : reviseRoute(trx, stop.routeId, [stop.id]);
@@ -70,8 +75,10 @@ export async function editOrder(services, orgId, id, input) {
     if (stop?.status === 'Completed') throw alreadyDelivered();
     if (stop?.status === 'CheckedIn' && !stop.removed) throw driverAtStop();
 
-    const sameWindow = fields.windowStart === order.windowStart && fields.windowEnd === order.windowEnd;
-    const edited = await setOrder(trx, id, { ...fields, needsNewDate: order.needsNewDate && sameWindow });
+    const edited = await setOrder(trx, id, {
+      ...fields,
+      needsNewDate: order.needsNewDate && sameWindow(order, fields),
+    });
     if (stop) {
       await followEdit(services, trx, stop, order, edited);
       touch();

@@ -3,20 +3,10 @@ import { isOnRoute, UNTOUCHED } from '@route-manager/core/stop-state';
 import { toIso } from '@route-manager/core/time';
 import { change } from '../change.js';
 import { findOwned } from '../db/owned.js';
-import { loadOf } from '../plans/loads.js';
-import { planRefusal } from '../plans/refusals.js';
 import { followStatus } from './order-after-outcome.js';
-import { findRoute, setStop, stopsOfRoutes } from './queries.js';
+import { setStop, stopRows } from './queries.js';
 import { hasNewDate } from './refusals.js';
 import { placeFor, reviseRoute } from './revise.js';
-
-/** The room of a stop that was postponed may since have gone to another order. */
-async function requireRoom(trx, stop, order, others) {
-  const { vehicleId } = await findRoute(trx, stop.routeId);
-  const vehicle = await findOwned(trx, 'vehicles', stop.orgId, vehicleId);
-  if (loadOf([order, ...others.map((other) => other.order)]) > vehicle.capacity)
-    throw planRefusal.van('capacity', { vehicle });
-}
 
 /** Puts a stop back to Pending as a new attempt. The old attempt keeps its events and proof. */
 export async function reopenStop(services, planner, id) {
@@ -26,8 +16,7 @@ export async function reopenStop(services, planner, id) {
     if (stop.status === 'Pending' && stop.removed !== 'postponed') return null;
 
     const order = await findOwned(trx, 'orders', planner.orgId, stop.orderId);
-    const others = (await stopsOfRoutes(trx, [stop.routeId])).filter((other) => other.id !== id);
-    if (!isOnRoute(stop)) await requireRoom(trx, stop, order, others);
+    const others = (await stopRows(trx, stop.routeId)).filter((other) => other.id !== id);
 
     const now = services.now();
     const at = toIso(now);
@@ -47,6 +36,8 @@ export async function reopenStop(services, planner, id) {
       },
       now,
     );
+    // A postponed stop's room in the van may since have gone to another order.
+    if (!isOnRoute(stop)) await services.plans.requireRoom(trx, stop.routeId);
     const event = { id: randomUUID(), stopId: id, userId: planner.id, type: 'reopen', attempt, at, receivedAt: at };
     await trx.insertInto('stopEvents').values(event).execute();
     await followStatus(trx, touch, reopened, order, now);

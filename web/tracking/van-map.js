@@ -5,7 +5,7 @@ import { element } from './dom.js';
 import { createGlide } from './glide.js';
 import { icon } from './icons.js';
 
-const FRAMING = { padding: { top: 76, right: 52, bottom: 48, left: 52 }, maxZoom: 16.5 };
+const FRAMING = { padding: { top: 100, right: 52, bottom: 48, left: 52 }, maxZoom: 16.5 };
 // An approximate position is the middle of a 500 m square, and this circle covers it.
 const AREA_RADIUS_M = 355;
 const METRES_PER_DEGREE = 111_320;

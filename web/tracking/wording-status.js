@@ -17,6 +17,16 @@ function positionNotice(view) {
   return view.stale && { icon: 'radio', title: "Driver's location is out of date", text };
 }
 
+function windowNotice({ view: { state, firstWindow }, clock, now }) {
+  if (!firstWindow || !AWAITED.includes(state)) return null;
+  const { start, end } = firstWindow;
+  return {
+    icon: 'calendar',
+    title: 'Your window has changed',
+    text: `It was ${clock.day(start, now)}, ${clock.span(start, end)}.`,
+  };
+}
+
 export function noticesOf(moment) {
   const { view, lost, heardAt, clock } = moment;
   return [
@@ -26,6 +36,7 @@ export function noticesOf(moment) {
       text: `Last updated at ${clock.time(heardAt)}. Reconnecting…`,
     },
     view.late && { icon: 'time', title: 'Running late', text: 'Sorry, we expect to arrive after the promised window.' },
+    windowNotice(moment),
     positionNotice(view),
   ].filter(Boolean);
 }

@@ -83,3 +83,11 @@ test('a screen reader hears of a new state, a notice and a real delay, but not o
   const delivered = { state: 'delivered', etaAt: null, closedAt: inMinutes(0) };
   expect([hear(delivered), hear(delivered)]).toEqual(['Delivered. Today at 10:00', null]);
 });
+
+test('a window that the planner has changed is pointed out, with what it was', () => {
+  const firstWindow = { start: inMinutes(-60), end: inMinutes(0) };
+  expect(words({ firstWindow }).notices).toMatchObject([
+    { title: 'Your window has changed', text: expect.stringMatching(/09:00.*10:00/) },
+  ]);
+  expect(words({ firstWindow, state: 'delivered' }).notices).toEqual([]);
+});

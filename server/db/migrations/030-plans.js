@@ -83,6 +83,8 @@ export async function up(db) {
     .addColumn('removed', 'text')
     // Set when the order got a new date, and so will get a new stop. It keeps this attempt's window.
     .addColumn('formerWindow', json)
+    // The window that the customer was first given, once the planner has edited it after dispatch.
+    .addColumn('firstWindow', json)
     .addColumn('flags', json, defaulting('[]'))
     // Rises with each change of status, so a phone can tell the newer of two copies.
     .addColumn('revision', 'integer', defaulting(1))
