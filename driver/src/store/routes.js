@@ -3,7 +3,17 @@ import { awaitsCheckOut, checkedInStop } from '@route-manager/core/stop-state';
 import { upcomingStops } from '@route-manager/core/upcoming';
 import { createRouteCache } from './route-cache.js';
 import { createViewer, dateAt, routeForToday, sameItems } from './route-view.js';
-import { nextStep } from './stop-view.js';
+import { isAtDoor, nextStep } from './stop-view.js';
+
+// A stop that moves between two of the driver's routes is on both until each is updated. The copy that they are checked
+// in at has to be the one that they can reach.
+function placesOf(views) {
+  const places = new Map();
+  for (const place of views.flatMap((view) => view.places)) {
+    if (!places.has(place.stop.id) || isAtDoor(place.stop)) places.set(place.stop.id, place);
+  }
+  return places;
+}
 
 export function createRoutes(day, outbox) {
   const { device, rows, owner, signal, clock, stores, publish, inBackground } = day;
@@ -60,8 +70,6 @@ export function createRoutes(day, outbox) {
     const change = entry?.change ?? entries.find((each) => each.route.gone && each.change)?.change ?? null;
     const withdrawn = withdrawnOf(atDoor, entry);
 
-    const places = new Map();
-    for (const view of views) for (const place of view.places) places.set(place.stop.id, place);
     publish('routes', {
       load: loadState(route),
       route,
@@ -73,7 +81,7 @@ export function createRoutes(day, outbox) {
       checkOutStopId: stops.findLast(awaitsCheckOut)?.id ?? null,
       change,
       withdrawn,
-      places,
+      places: placesOf(views),
     });
     alertOnce([change, withdrawn], quietly);
   }
