@@ -36,7 +36,8 @@ function startStream(reply, subscribe) {
       }
     } catch (error) {
       // Ending is what tells the reader that its last value can't be relied on. Its next request is told why.
-      if (!(error instanceof Refusal)) reply.log.error({ err: error }, 'An event stream failed');
+      if (reply.sse.isConnected && !(error instanceof Refusal))
+        reply.log.error({ err: error }, 'An event stream failed');
       end();
     }
     busy = false;

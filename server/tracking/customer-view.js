@@ -1,5 +1,7 @@
 // Everything that a link reveals: the org's name and this one delivery. Nothing else may be added to a view lightly.
+import { isDeepStrictEqual } from 'node:util';
 import { isHeldOver, isStale } from '@route-manager/core/eta';
+import { isOffDuty } from '@route-manager/core/gps';
 import { isMistake } from '@route-manager/core/stop-state';
 import { DAY, toIso } from '@route-manager/core/time';
 import { positionFor } from './position.js';
@@ -8,10 +10,12 @@ import { printedTimes } from './steady.js';
 export const expiryOf = (stop) => Date.parse(stop.order.windowEnd) + DAY;
 
 /** How a stop ended for its customer, or null while they should still expect the van. */
-function endingOf(stop) {
-  if (stop.status === 'Completed') return 'delivered';
+function endingOf({ route, asOf }, stop) {
+  if (stop.status === 'Completed' || stop.flags.includes('already_delivered')) return 'delivered';
   if (stop.removed === 'cancelled') return 'cancelled';
   if (stop.formerWindow || (stop.status === 'Rescheduled' && !isMistake(stop))) return 'rescheduled';
+  // Nobody reopened it while the driver was still out, so the van is not coming.
+  if (isMistake(stop) && isOffDuty(route, { now: asOf })) return 'rescheduled';
   return stop.removed && stop.status !== 'CheckedIn' ? 'rescheduled' : null;
 }
 
@@ -51,11 +55,19 @@ export function customerView(snapshot, stop, shown) {
   const { org, asOf } = snapshot;
   const { lat, lng, address, windowStart, windowEnd } = stop.order;
   const window = { start: windowStart, end: windowEnd };
-  const delivery = { orgName: org.name, timezone: org.timezone, window, destination: { lat, lng, address } };
+  const firstWindow = isDeepStrictEqual(stop.firstWindow, window) ? null : stop.firstWindow;
+  const delivery = {
+    orgName: org.name,
+    timezone: org.timezone,
+    window,
+    firstWindow,
+    destination: { lat, lng, address },
+  };
 
-  const ending = endingOf(stop);
+  const ending = endingOf(snapshot, stop);
   if (ending) {
-    const closedAt = ending === 'cancelled' || isMistake(stop) ? null : stop.outcomeAt;
+    const closedAt =
+      stop.status === 'Completed' || (ending === 'rescheduled' && !isMistake(stop)) ? stop.outcomeAt : null;
     return { ...delivery, state: ending, ...NO_ESTIMATE, late: false, ...NO_VAN, closedAt };
   }
   const state = stateOf(snapshot, stop);

@@ -151,6 +151,37 @@ describe('a stop that does not go to plan', () => {
     expect(await view(stops[0])).toMatchObject({ state: 'on_the_way', etaAt: null, driverPos: null, closedAt: null });
   });
 
+  it('shows a mistake that nobody reopened as rescheduled, once the driver has gone off duty', async () => {
+    const { van, stops, view } = await trackedDay(t, 1);
+    advance(17 * HOUR);
+    await van.reschedule(stops[0], { reason: 'checked_in_by_mistake' });
+    expect((await view(stops[0])).state).toBe('on_the_way');
+    advance(2 * HOUR);
+    expect(await view(stops[0])).toMatchObject({ state: 'rescheduled', closedAt: null });
+  });
+
+  it('says what was first promised while its window is another', async () => {
+    const { admin, stops, view } = await trackedDay(t, 1);
+    const { window, firstWindow } = await view(stops[0]);
+    const endAt = (windowEnd) => admin.patch(`/orders/${stops[0].orderId}`, { windowEnd });
+    await endAt(iso(HOUR));
+    await endAt(iso(2 * HOUR));
+    expect(await view(stops[0])).toMatchObject({ window: { end: iso(2 * HOUR) }, firstWindow: window });
+    await endAt(window.end);
+    expect([firstWindow, (await view(stops[0])).firstWindow]).toEqual([null, null]);
+  });
+
+  it("shows delivered on a second attempt's link when the first one's delivery syncs late", async () => {
+    const { admin, planId, van, stops, view, plan } = await trackedDay(t, 2);
+    const { orderId } = stops[0];
+    await van.reschedule(stops[0]);
+    await admin.patch(`/orders/${orderId}`, { windowEnd: iso(5 * HOUR) });
+    await admin.post(`/plans/${planId}/insert`, { orderId });
+    const second = (await plan()).routes[0].stops.find((stop) => stop.orderId === orderId && stop.id !== stops[0].id);
+    await van.complete(stops[0]);
+    expect(await view(second)).toMatchObject({ state: 'delivered', etaAt: null, driverPos: null });
+  });
+
   it('shows a cancelled order as cancelled, unless the van delivered it all the same', async () => {
     const { admin, van, stops, view } = await trackedDay(t, 2);
     await van.moveTo(along(0));

@@ -8,16 +8,20 @@ import { withPoints, withSwitch } from './track.js';
 
 const MAX_TRAIL_POINTS = 2000;
 
-/** A point dated in the future would stay the newest, and fresh, until then. It is brought back to now, in order. */
-function inTimeOrder(points, now) {
+/**
+ * Sorts by the phone's times and then corrects them. A point dated in the future would stay the newest, and fresh,
+ * until then, so it is brought back to now, in order.
+ */
+function inTimeOrder(points, correctTime, now) {
   const sorted = points.toSorted((a, b) => Date.parse(a.at) - Date.parse(b.at));
-  return sorted.map((point, i) =>
-    Date.parse(point.at) > now ? { ...point, at: toIso(now - (sorted.length - 1 - i)) } : point,
-  );
+  return sorted.map((point, i) => {
+    const latest = now - (sorted.length - 1 - i);
+    return { ...point, at: toIso(Math.min(Date.parse(correctTime(point.at)), latest)) };
+  });
 }
 
-/** `points` are the batch's good ones. `paused`, if given, is a switch made at `at`. Times are on the server's clock. */
-export async function recordLocations(services, driver, { routeId, points, paused, at }) {
+/** `points` are the batch's good ones, and `paused`, if given, is a switch made at `at`. */
+export async function recordLocations(services, driver, { routeId, points, paused, at }, correctTime) {
   const { bus, db } = services;
   const now = services.now();
   const heardAt = toIso(now);
@@ -27,10 +31,11 @@ export async function recordLocations(services, driver, { routeId, points, pause
   // A driver who has handed the route over may still hold points from before. They join that driver's own trail.
   if (!route?.dispatchedAt || !(isTheirs || (await queries.hadRoute(db, key)))) throw refusal.notFound('route');
 
-  const ordered = inTimeOrder(points, now);
+  const ordered = inTimeOrder(points, correctTime, now);
+  const switchedAt = toIso(at ? Math.min(Date.parse(correctTime(at)), now) : now);
   const stored = await db.transaction().execute(async (trx) => {
     let track = await queries.holdTrack(trx, key, heardAt);
-    if (paused != null) track = withSwitch(track, { paused, at: at && at < heardAt ? at : heardAt });
+    if (paused != null) track = withSwitch(track, { paused, at: switchedAt });
     const added = await queries.insertPoints(trx, key, ordered);
     await queries.saveTrack(trx, key, withPoints(track, added));
     await queries.markHeard(trx, key, heardAt);

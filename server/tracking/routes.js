@@ -90,13 +90,8 @@ export default async function trackingRoutes(app, services) {
       },
     },
     (request) => {
-      const { routeId, points, paused, at } = request.body;
-      return recordLocations(services, request.user, {
-        routeId,
-        points: points.filter(Boolean).map((point) => ({ ...point, at: request.correctTime(point.at) })),
-        paused,
-        at: at && request.correctTime(at),
-      });
+      const batch = { ...request.body, points: request.body.points.filter(Boolean) };
+      return recordLocations(services, request.user, batch, (at) => request.correctTime(at));
     },
   );
 

@@ -24,11 +24,14 @@ export const locationsInput = z.object({
 
 export const locationsReply = z.object({ stored: z.number().describe('New points'), routeVersion: z.number() });
 
+const timeWindow = z.object({ start: isoTime, end: isoTime });
+
 export const viewShape = z.strictObject({
   orgName: z.string(),
   timezone: z.string(),
   state: z.enum(['scheduled', 'on_the_way', 'next', 'arrived', 'delivered', 'rescheduled', 'cancelled']),
-  window: z.object({ start: isoTime, end: isoTime }),
+  window: timeWindow,
+  firstWindow: timeWindow.nullable().describe('The window first promised, if it has changed since'),
   destination: point.extend({ address: z.string() }),
   etaAt: isoTime.nullable(),
   etaRange: z.object({ from: isoTime, to: isoTime }).nullable().describe('Holds the arrival four times in five'),
