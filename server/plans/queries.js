@@ -107,7 +107,7 @@ export async function placeStops(trx, stops) {
   }
 }
 
-/** Lets the route's driver report work on each of its stops, now and after any later move. */
+/** Lets the route's driver report work on each of its stops, now and after any later move. A removed one can return. */
 export const entrustStops = (trx, routeId) =>
   trx
     .insertInto('stopDrivers')
@@ -118,8 +118,7 @@ export const entrustStops = (trx, routeId) =>
         .innerJoin('routes', 'routes.id', 'stops.routeId')
         .select(['stops.id', 'routes.driverId'])
         .where('routes.id', '=', routeId)
-        .where('routes.driverId', 'is not', null)
-        .where('stops.removed', 'is', null),
+        .where('routes.driverId', 'is not', null),
     )
     .onConflict((conflict) => conflict.doNothing())
     .execute();

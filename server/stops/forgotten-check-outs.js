@@ -20,7 +20,6 @@ export async function checkOutOfLastStops(services) {
     .select(['routes.id', 'routes.orgId'])
     .distinct()
     .where('finishedAt', 'is', null)
-    .where('startedAt', 'is not', null)
     .where('checkOutAt', 'is', null)
     .where('outcomeAt', '<=', toIso(services.now() - FORGOTTEN_CHECKOUT_MS))
     .execute();

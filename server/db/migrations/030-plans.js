@@ -54,7 +54,7 @@ export async function up(db) {
     .execute();
   await db.schema.createIndex('routes_plan').on('routes').column('planId').execute();
   await db.schema.createIndex('routes_driver').on('routes').columns(['driverId', 'date']).execute();
-  await db.schema.createIndex('routes_finished').on('routes').columns(['finishedAt', 'startedAt']).execute();
+  await db.schema.createIndex('routes_finished').on('routes').column('finishedAt').execute();
 
   await db.schema
     .createTable('stops')
