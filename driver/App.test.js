@@ -7,27 +7,11 @@ import { camera } from 'expo-camera';
 import { clipboard } from 'expo-clipboard';
 import { disk } from 'expo-file-system';
 import { links } from 'expo-linking';
-import { AppState, Platform } from 'react-native';
-import { atTheDoor, button, launchApp, openApp, showTab, tap, wait } from './testing/app';
+import { Platform } from 'react-native';
+import { appGoes, atTheDoor, button, launchApp, openApp, savedFiles, shows, showTab, tap, wait } from './testing/app';
 import { device, phone } from './testing/test-device';
 
 jest.mock('./src/services/device', () => require('./testing/test-device'));
-
-const savedFiles = () => [...phone.hardware.files.values()];
-const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
-
-async function appGoes(state) {
-  const { calls, results } = AppState.addEventListener.mock;
-  const live = calls.filter((_, index) => results[index].value.remove.mock.calls.length === 0);
-  await act(async () => live.forEach(([, listener]) => listener(state)));
-}
-
-beforeEach(() => {
-  camera.permission.reset();
-  audio.permission.reset();
-  Object.assign(audio, { players: [], failStop: false });
-  Object.assign(links, { opened: [], noApp: false });
-});
 
 describe('Getting started', () => {
   test('the first sign-in warns about the battery, and asks for "while using" before "always"', async () => {

@@ -10,7 +10,9 @@ const WORKER = 'service-worker.js';
 if (!process.argv[2]) throw new Error('Usage: export-web.mjs OUT_DIR');
 const out = path.resolve(process.argv[2]);
 
-expo(['export', '--platform', 'web', '--output-dir', out], { env: { WEB_BASE_URL: '/driver' } });
+// The web build talks to the server that it came from, whatever the phone builds are set to.
+const env = { WEB_BASE_URL: '/driver', EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: '' };
+expo(['export', '--platform', 'web', '--output-dir', out], { env });
 fs.rmSync(path.join(out, 'metadata.json'));
 
 const files = fs

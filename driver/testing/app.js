@@ -1,5 +1,9 @@
 // Starts the whole app for a test of its screens. The test file mocks services/device with test-device.js.
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { audio } from 'expo-audio';
+import { camera } from 'expo-camera';
+import { links } from 'expo-linking';
+import { AppState } from 'react-native';
 import { App } from '../App';
 import { actions } from '../src/store';
 import { createScriptedServer, NOW } from './scripted-server';
@@ -7,6 +11,16 @@ import { network, phone } from './test-device';
 
 export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
 export const button = (name) => screen.getAllByRole('button', { name }).at(-1);
+
+export const savedFiles = () => [...phone.hardware.files.values()];
+export const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
+
+/** Tells whatever still listens that the app is now 'active' or in the 'background'. */
+export async function appGoes(state) {
+  const { calls, results } = AppState.addEventListener.mock;
+  const live = calls.filter((_, index) => results[index].value.remove.mock.calls.length === 0);
+  await act(async () => live.forEach(([, listener]) => listener(state)));
+}
 
 /** Taps a button once its double-tap guard has passed. */
 export async function tap(name) {
@@ -54,6 +68,10 @@ beforeEach(() => {
   jest.useFakeTimers({ now: NOW });
   Object.assign(phone.hardware, { diskFull: false, access: { permission: 'always', approximate: false } });
   phone.hardware.files.clear();
+  camera.permission.reset();
+  audio.permission.reset();
+  Object.assign(audio, { players: [], failStop: false });
+  Object.assign(links, { opened: [], noApp: false });
 });
 
 afterEach(async () => {

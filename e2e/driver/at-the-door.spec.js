@@ -113,6 +113,25 @@ test("The planner's changes reach an open stop: a new address, a removal, and a 
   await expect(app.notice('Your dispatcher has cancelled this order.')).toBeVisible();
 });
 
+test('A long route scrolls to its end on Today, and going back from a stop returns to the same place', async ({
+  app,
+  page,
+  startDay,
+}) => {
+  await startDay({ stops: 30 });
+  await app.row('Customer 1').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(app.row('Customer 30')).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
+  await app.row('Customer 30').click();
+  await expect(app.heading('Stop 30 of 30')).toBeVisible();
+
+  await page.goBack();
+
+  await expect(app.row('Customer 30')).toBeInViewport();
+});
+
 test.describe('With the microphone allowed', () => {
   test.use({ permissions: ['geolocation', 'microphone'] });
 

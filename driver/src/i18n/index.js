@@ -18,6 +18,7 @@ export const words = {
   tryAgain: 'Try again',
   loading: 'Loading',
   openSettings: 'Open settings',
+  allowInBrowser: "Allow it in your browser's settings for this site.",
   discardQuestion: 'Discard what you entered?',
   discard: 'Discard',
   keep: 'Keep it',

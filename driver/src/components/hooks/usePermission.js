@@ -1,6 +1,8 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { words } from '../../i18n';
 import { openSystemSettings } from '../../services/links';
+import { showToast } from '../ui/Toast';
 
 const UNKNOWN = { status: 'undetermined', canAskAgain: true };
 
@@ -32,6 +34,7 @@ export function usePermission(permission, { askAtOnce = false } = {}) {
     }
     const given = await orUnknown(permission.request());
     setAnswer(given);
+    if (given.status === 'denied' && !openSystemSettings) showToast(words.allowInBrowser);
     return given.status === 'granted';
   }
 

@@ -1,12 +1,13 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { FlatList, RefreshControl } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { actions, useRoutes } from '../../store';
-import { colors } from '../../theme';
-import { contentPadding } from '../ui/Screen';
+import { colors, gap, gutter } from '../../theme';
 import { NoRoute } from './NoRoute';
 import { StopRow } from './StopRow';
 
 const keyOf = (stop) => stop.id;
+// A `gap` would be left out of the rows' measured heights.
+const Separator = () => <View style={styles.separator} />;
 
 /**
  * The route's stops in order, leaving out the first `skip`, with pull to refresh. Only rows near the screen are drawn.
@@ -41,7 +42,9 @@ export function StopList({ stops, nextStopId, skip = 0, header, onOpen }) {
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
       ListHeaderComponent={header}
       ListEmptyComponent={stops ? null : NoRoute}
-      contentContainerStyle={contentPadding}
+      ListHeaderComponentStyle={styles.header}
+      ItemSeparatorComponent={Separator}
+      contentContainerStyle={styles.content}
       refreshControl={
         <RefreshControl
           refreshing={refreshing}
@@ -53,3 +56,9 @@ export function StopList({ stops, nextStopId, skip = 0, header, onOpen }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { padding: gutter, flexGrow: 1 },
+  header: { paddingBottom: gap },
+  separator: { height: gap },
+});

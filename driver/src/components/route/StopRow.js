@@ -15,7 +15,7 @@ function Eta({ stop }) {
   if (!time) return null;
   const late = eta > stop.order.windowEnd;
   return (
-    <Text variant="label" color={late ? tones.warning.text : colors.brand}>
+    <Text variant="label" color={late ? tones.warning.text : colors.brand} style={styles.eta}>
       {late ? words.stops.lateEta(time) : words.stops.eta(time)}
     </Text>
   );
@@ -90,5 +90,6 @@ const styles = StyleSheet.create({
   nextTile: { backgroundColor: colors.brand },
   texts: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, rowGap: 2 },
+  eta: { flexGrow: 1 },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
 });

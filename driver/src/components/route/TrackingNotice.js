@@ -11,7 +11,11 @@ const inSettings = offer(words.openSettings, openSystemSettings);
 
 function limitOf({ permission, approximate, backgroundPossible }, askForAlways) {
   const { tracking } = words;
-  if (permission === 'blocked') return { text: tracking.denied, action: inSettings };
+  if (permission === 'blocked') {
+    return inSettings
+      ? { text: tracking.denied, action: inSettings }
+      : { text: `${tracking.denied} ${words.allowInBrowser}` };
+  }
   if (permission === 'denied' || permission === 'unasked') {
     return { text: tracking.denied, action: offer(tracking.allow, actions.askLocation) };
   }

@@ -58,6 +58,7 @@ export function RescheduleSheet({ stopId, onRescheduled, onClose }) {
             icon={key === reason ? 'checkmark-circle' : ICONS[key]}
             look={key === reason ? 'filled' : 'tinted'}
             onPress={() => choose(key)}
+            align="left"
             style={styles.reason}
           />
         ))}
@@ -69,5 +70,5 @@ export function RescheduleSheet({ stopId, onRescheduled, onClose }) {
 
 const styles = StyleSheet.create({
   reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  reason: { flexGrow: 1, flexBasis: 160, minHeight: 52, justifyContent: 'flex-start' },
+  reason: { flexGrow: 1, flexBasis: 160, minHeight: 52 },
 });

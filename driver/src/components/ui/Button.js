@@ -13,12 +13,17 @@ const LOOKS = {
 };
 
 /** Any button but the screen's main one. */
-export function Button({ label, icon, look = 'tinted', lines, style, ...rest }) {
+export function Button({ label, icon, look = 'tinted', lines, align = 'center', style, ...rest }) {
   const { text, ground } = LOOKS[look];
   return (
-    <Touchable style={[styles.button, { backgroundColor: ground }, style]} {...rest}>
+    <Touchable style={[styles.button, align === 'left' && styles.left, { backgroundColor: ground }, style]} {...rest}>
       {icon && <Icon name={icon} size={20} color={text} />}
-      <Text variant="action" color={text} numberOfLines={lines} style={styles.label}>
+      <Text
+        variant="action"
+        color={text}
+        numberOfLines={lines}
+        style={[styles.label, align === 'center' && styles.centred]}
+      >
         {label}
       </Text>
     </Touchable>
@@ -35,5 +40,7 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: radii.small,
   },
-  label: { flexShrink: 1, textAlign: 'center' },
+  left: { justifyContent: 'flex-start' },
+  label: { flexShrink: 1 },
+  centred: { textAlign: 'center' },
 });

@@ -13,7 +13,7 @@ export function Screen({ head, footer, children }) {
 }
 
 /** The padded, scrolling content of a sheet. */
-export function Scroll({ contentStyle = contentPadding, ...rest }) {
+export function Scroll({ contentStyle = styles.content, ...rest }) {
   return <ScrollView contentContainerStyle={contentStyle} keyboardShouldPersistTaps="handled" tabIndex={0} {...rest} />;
 }
 
@@ -23,5 +23,3 @@ const styles = StyleSheet.create({
   riding: { marginTop: -radii.sheet, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   content: { padding: gutter, gap, flexGrow: 1 },
 });
-
-export const contentPadding = styles.content;
