@@ -57,11 +57,15 @@ export function dispatchPlan(services, orgId, planId, { planVersion }) {
   });
 }
 
-/** A stop that the former driver is checked in at must not hold up the new driver's first check-in. */
+/**
+ * A stop that the former driver is checked in at must not hold up the new driver's first check-in, and whatever the new
+ * driver did on the route before it was theirs now counts as this van's.
+ */
 async function handOver(trx, routeId, driverId, now) {
   await entrustStops(trx, routeId);
-  for (const stop of (await stopRows(trx, routeId)).filter(({ status }) => status === 'CheckedIn')) {
-    await setStop(trx, stop.id, { elsewhere: stop.driverId !== driverId, revision: stop.revision + 1 }, now);
+  for (const stop of await stopRows(trx, routeId)) {
+    const elsewhere = stop.driverId !== driverId && (stop.elsewhere || stop.status === 'CheckedIn');
+    if (elsewhere !== stop.elsewhere) await setStop(trx, stop.id, { elsewhere, revision: stop.revision + 1 }, now);
   }
 }
 
