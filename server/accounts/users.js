@@ -43,7 +43,7 @@ export async function updateUser(db, { orgId, id }, { password, ...fields }, own
     await findOwned(trx, 'users', orgId, id);
     const user = await trx
       .updateTable('users')
-      .set({ id, ...changes })
+      .set({ orgId, ...changes })
       .where('id', '=', id)
       .returning(USER_COLUMNS)
       .executeTakeFirst()

@@ -38,6 +38,7 @@ export function createJobs({ db, now, log }) {
   return {
     /** `work` is given a signal that aborts at shutdown. */
     every: (name, everyMs, work) => jobs.set(name, { everyMs, work, askAt: 0, running: null }),
+    names: () => [...jobs.keys()],
     /** Runs one job now, whether or not it is due. */
     run: (name) => jobs.get(name).work(closing.signal),
     start() {

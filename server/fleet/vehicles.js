@@ -33,7 +33,7 @@ export async function updateVehicle(db, orgId, id, changes) {
   if (changes.driverId && changes.driverId !== vehicle.driverId) await checkDriver(db, orgId, changes.driverId);
   return db
     .updateTable('vehicles')
-    .set({ id, ...changes })
+    .set({ orgId, ...changes })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirst();

@@ -41,7 +41,11 @@ export async function up(db) {
     .execute();
   await db.schema.createIndex('orders_day').on('orders').columns(['orgId', 'windowStart']).execute();
   await db.schema.createIndex('orders_reference').on('orders').columns(['orgId', 'reference']).execute();
-  await db.schema.createIndex('orders_undated').on('orders').columns(['orgId', 'needsNewDate']).execute();
+  await db.schema
+    .createIndex('orders_undated')
+    .on('orders')
+    .columns(['orgId', 'needsNewDate', 'windowStart'])
+    .execute();
 
   await db.schema
     .createTable('pins')
