@@ -5,7 +5,7 @@ import { foldText } from '../orders/locate.js';
 
 const digest = (...parts) => createHash('sha256').update(JSON.stringify(parts)).digest('base64url').slice(0, 22);
 
-export const referenceKey = (reference, date) => digest(reference, date);
+const referenceKey = (reference, date) => digest(reference, date);
 
 export const likenessOf = ({ customerName, address, windowStart, windowEnd, barcodes }) =>
   digest(foldText(customerName), foldText(address), windowStart, windowEnd, barcodes.toSorted());
