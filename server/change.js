@@ -3,10 +3,19 @@
 import { lockOrg } from './db/portable.js';
 import { settleRoute } from './stops/settle.js';
 
+const lastInLine = new Map();
+
+// An org's changes wait here rather than at its lock, where each would hold a connection that a reader needs.
+function inTurn(orgId, task) {
+  const turn = lastInLine.get(orgId)?.then(task, task) ?? task();
+  lastInLine.set(orgId, turn);
+  return turn.finally(() => lastInLine.get(orgId) === turn && lastInLine.delete(orgId));
+}
+
 /** Runs `work(trx, touch)`, which calls `touch(routeId)` for each route that it changes. */
 export async function change(services, orgId, work) {
   const touched = new Set();
-  const result = await services.db.transaction().execute(async (trx) => {
+  async function transact(trx) {
     await lockOrg(trx, orgId);
     const value = await work(trx, (routeId) => touched.add(routeId));
     for (const routeId of touched) {
@@ -14,7 +23,8 @@ export async function change(services, orgId, work) {
       if (dispatched) await services.tracking.follow(trx, routeId);
     }
     return value;
-  });
+  }
+  const result = await inTurn(orgId, () => services.db.transaction().execute(transact));
   for (const routeId of touched) services.bus.publish('route', { orgId, routeId });
   return result;
 }
