@@ -2,7 +2,7 @@
 const { colors } = require('@route-manager/core/tokens');
 const { version } = require('./package.json');
 
-const { APP_ID = 'org.routemanager.driver', EXPO_PUBLIC_API_URL, WEB_BASE_URL } = process.env;
+const { APP_ID = 'org.routemanager.driver', EXPO_PUBLIC_API_URL, IOS_SCENES, WEB_BASE_URL } = process.env;
 const serverUrl = EXPO_PUBLIC_API_URL ? new URL(EXPO_PUBLIC_API_URL) : null;
 
 const LOCATION = 'While your route is under way, your position gives customers and your dispatcher a live ETA.';
@@ -30,8 +30,8 @@ module.exports = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: colors.brand,
     },
-    // Without it, Android crashes when it schedules the first background fix.
-    permissions: ['RECEIVE_BOOT_COMPLETED'],
+    // Without the first, Android crashes when it schedules a background fix. The second shows that tracking is on.
+    permissions: ['RECEIVE_BOOT_COMPLETED', 'POST_NOTIFICATIONS'],
     blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'].map(
       (name) => `android.permission.${name}`,
     ),
@@ -39,6 +39,8 @@ module.exports = {
   web: { favicon: './assets/icon.png', themeColor: colors.brand },
   experiments: { baseUrl: WEB_BASE_URL },
   plugins: [
+    // Built with Xcode 27 or later, an app without the scene life cycle crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: IOS_SCENES !== 'false' } }],
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 120, backgroundColor: colors.brand }],
     [
       'expo-location',
@@ -46,7 +48,8 @@ module.exports = {
         locationWhenInUsePermission: LOCATION,
         locationAlwaysAndWhenInUsePermission: `${LOCATION} "Always" keeps it going while you use a navigation app.`,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // The library links the motion API regardless, and App Store Connect refuses such a build with no text for it.
+        motionUsagePermission: 'Route Manager does not read your motion or fitness activity.',
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         androidForegroundServiceIcon: './assets/mark.png',

@@ -56,7 +56,7 @@ describe('The generated native projects', () => {
     });
   });
 
-  test('iOS asks for the camera, the microphone and location, each in our own words', () => {
+  test('iOS explains the camera, the microphone, location and the linked motion API, each in our own words', () => {
     const info = readPlist('Info.plist');
     const reasons = Object.entries(info).filter(([key]) => key.endsWith('UsageDescription'));
     assert.deepEqual(reasons.map(([key]) => key).sort(), [
@@ -64,10 +64,18 @@ describe('The generated native projects', () => {
       'NSLocationAlwaysAndWhenInUseUsageDescription',
       'NSLocationWhenInUseUsageDescription',
       'NSMicrophoneUsageDescription',
+      'NSMotionUsageDescription',
     ]);
     for (const [, reason] of reasons) assert.doesNotMatch(reason, /PRODUCT_NAME/);
     assert.deepEqual(info.UIBackgroundModes, ['location']);
     assert.equal(info.UIUserInterfaceStyle, 'Light');
+  });
+
+  test('iOS starts through a scene, as Xcode 27 requires', () => {
+    const [scene] =
+      readPlist('Info.plist').UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+    assert.match(read('ios/RouteManager/AppDelegate.swift'), /ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
   });
 
   test("iOS may use passkeys of the server's domain, and has no other entitlement", () => {
@@ -96,6 +104,7 @@ describe('The generated native projects', () => {
       'FOREGROUND_SERVICE_LOCATION',
       'INTERNET',
       'MODIFY_AUDIO_SETTINGS',
+      'POST_NOTIFICATIONS',
       'RECEIVE_BOOT_COMPLETED',
       'RECORD_AUDIO',
       'VIBRATE',
