@@ -2,9 +2,11 @@
 import { LIMITS } from '@route-manager/core/limits';
 import { SECOND } from '@route-manager/core/time';
 import { RecordingPresets, setAudioModeAsync, setIsAudioActiveAsync, useAudioRecorder } from 'expo-audio';
+import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState, Platform } from 'react-native';
 import { crashReports } from './crash-reports';
+import { holdForVoice } from './voice-hold';
 
 // Speech needs one channel and little bandwidth. The library's low-quality preset is AMR, which browsers can't play.
 const SPEECH = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 48_000, web: {} };
@@ -38,6 +40,9 @@ export function useRecording({ onRecorded, onError }) {
   const fail = useEffectEvent(onError);
 
   const recorder = useAudioRecorder(SPEECH);
+  // A screen that locks itself, often after 30 s, would end the recording.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useEffect(() => holdForVoice(), []);
 
   useEffect(() => {
     let mounted = true;
