@@ -12,6 +12,8 @@ import { storage } from './storage';
 
 export const device = {
   defaultServerUrl: process.env.EXPO_PUBLIC_API_URL || (Platform.OS === 'web' ? globalThis.location.origin : ''),
+  // Both systems block plain HTTP in a release build, and the failure looks like no signal.
+  needsHttps: Platform.OS !== 'web' && !__DEV__,
   storage,
   keychain,
   files: proofFiles,

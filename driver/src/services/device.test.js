@@ -1,9 +1,11 @@
 // The phone's own services, on fakes of the native modules that keep state and refuse what the real ones refuse.
+import { PermissionsAndroid, Platform } from 'react-native';
 import { network } from '../../testing/fakes/@react-native-community+netinfo';
 import { disk } from '../../testing/fakes/expo-file-system';
 import { system } from '../../testing/fakes/expo-location';
 import { keychain } from '../../testing/fakes/expo-secure-store';
 import { tasks } from '../../testing/fakes/expo-task-manager';
+import { createEngine } from '../store/engine';
 import { device } from './device';
 
 jest.mock('expo', () => ({ isRunningInExpoGo: jest.fn(() => false) }));
@@ -27,6 +29,31 @@ test('location is asked for in two steps, and each kind of refusal or partial gr
   seen.push(await gps.access());
   expect(seen.map(({ permission }) => permission)).toEqual(['unasked', 'whileUsing', 'always', 'denied', 'blocked']);
   expect(seen.map(({ approximate }) => approximate)).toEqual([false, false, true, false, false]);
+});
+
+test('Android 13 is asked to show the tracking notice, and only once location is allowed', async () => {
+  const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
+  const request = jest.spyOn(PermissionsAndroid, 'request').mockResolvedValue('denied');
+  system.answer = 'denied';
+  await gps.ask();
+  expect(request).not.toHaveBeenCalled();
+  system.answer = 'whileUsing';
+  await gps.ask();
+  expect(request.mock.calls).toEqual(Platform.OS === 'android' ? [['android.permission.POST_NOTIFICATIONS']] : []);
+  [version, request].forEach((spy) => spy.mockRestore());
+});
+
+test('launched with no screen, the app is kept alive from one fix to the next', async () => {
+  jest.useFakeTimers();
+  let launched;
+  jest.isolateModules(() => (launched = { ...require('./gps'), ...require('expo-task-manager') }));
+  launched.gps.onFixes(jest.fn());
+  for (let fix = 0; fix < 5; fix += 1) {
+    launched.runHeadless({ locations: [] });
+    await jest.advanceTimersByTimeAsync(3000);
+  }
+  expect(launched.headless.shutDowns).toBe(0);
+  jest.useRealTimers();
 });
 
 test('the location task asks for every fix, never pauses itself, and ends only after its listener has', async () => {
@@ -91,6 +118,13 @@ test('rows are written, listed, read and removed', async () => {
   await storage.remove(['a']);
   expect(await storage.keys()).toEqual(['b']);
   expect(Object.fromEntries(await storage.read(['a', 'b']))).toEqual({ a: null, b: '2' });
+});
+
+test('a release build refuses a plain HTTP server, which the system would block', async () => {
+  const { actions, stores } = createEngine({ ...device, needsHttps: true });
+  await expect(actions.setServerUrl('HTTP://192.168.1.5:3000')).rejects.toMatchObject({ code: 'bad_server_url' });
+  await actions.setServerUrl('routes.example.com');
+  expect(stores.settings.getState().serverUrl).toBe('https://routes.example.com');
 });
 
 test('NetInfo calls no outside address, and prompts only when the connection changes', () => {

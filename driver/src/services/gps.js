@@ -4,6 +4,7 @@ import { colors } from '@route-manager/core/tokens';
 import { isRunningInExpoGo } from 'expo';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { PermissionsAndroid, Platform } from 'react-native';
 import { fixOf } from './gps-fix.js';
 
 const TASK = 'route-position';
@@ -25,7 +26,27 @@ const OPTIONS = {
 // Expo Go can't run the task, so there the app listens only while it is open.
 const hasTask = !isRunningInExpoGo();
 let deliver;
+let startedHere = false;
 let watch = null;
+
+// Android shuts down an app that it launched with no screen if no task is running 2 s after one ends. That would cut
+// off uploads and start the app afresh for each fix, so there a task lasts until the next fix is less than 2 s away.
+const LINGER_MS = 2000;
+const linger = () => new Promise((resolve) => setTimeout(resolve, LINGER_MS));
+
+// An error, such as no signal in a tunnel, comes with no locations. Later fixes still arrive.
+async function runTask({ data }) {
+  if (data?.locations)
+    await Promise.all([deliver(data.locations), Platform.OS === 'android' && !startedHere && linger()]);
+}
+
+async function ask() {
+  const { granted } = await Location.requestForegroundPermissionsAsync();
+  // From Android 13 the notice that tracking is on is hidden without this. Tracking works either way.
+  if (granted && hasTask && Platform.OS === 'android' && Platform.Version >= 33) {
+    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
+  }
+}
 
 async function stop() {
   watch?.remove();
@@ -39,8 +60,7 @@ export const gps = {
   /** Call this while the app's modules load. The system drops a task that isn't defined when it first fires. */
   onFixes(listener) {
     deliver = (locations) => listener(locations.map(({ coords, timestamp }) => fixOf(coords, timestamp)));
-    // An error, such as no signal in a tunnel, comes with no locations. Later fixes still arrive.
-    TaskManager.defineTask(TASK, async ({ data }) => data?.locations && deliver(data.locations));
+    TaskManager.defineTask(TASK, runTask);
   },
 
   async access() {
@@ -55,7 +75,7 @@ export const gps = {
       approximate: ios?.accuracy === 'reduced' || android?.accuracy === 'coarse',
     };
   },
-  ask: () => Location.requestForegroundPermissionsAsync(),
+  ask,
   askBackground: () => Location.requestBackgroundPermissionsAsync(),
 
   /** Safe to repeat. Android allows it only while the app is in front. */
@@ -64,6 +84,7 @@ export const gps = {
     if (!(await Location.hasServicesEnabledAsync())) throw new Error('Location is switched off on this phone.');
     if (hasTask) await Location.startLocationUpdatesAsync(TASK, OPTIONS);
     else watch ??= await Location.watchPositionAsync(OPTIONS, (location) => deliver([location]));
+    startedHere = true;
   },
   stop,
 };

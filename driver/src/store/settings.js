@@ -3,10 +3,10 @@ import { Failure } from '../services/failure.js';
 
 const SERVER_URL = /^https?:\/\/(\[[\da-f:]+\]|[\w.-]+)(:\d{1,5})?(\/[\w./~%-]*)?$/i;
 
-function parseServerUrl(text) {
+function parseServerUrl(text, { needsHttps }) {
   const typed = text.trim();
   const url = (typed.includes('://') ? typed : `https://${typed}`).replace(/\/+$/, '');
-  if (!SERVER_URL.test(url)) throw new Failure('bad_server_url');
+  if (!SERVER_URL.test(url) || (needsHttps && /^http:/i.test(url))) throw new Failure('bad_server_url');
   return url;
 }
 
@@ -24,7 +24,7 @@ export function createSettings({ device, rows, stores }) {
       async setServerUrl(text) {
         // A session's token must never be sent to another server.
         if (stores.session.getState().user) throw new Error('The server can be changed only while signed out.');
-        await saved.save({ serverUrl: text.trim() ? parseServerUrl(text) : null });
+        await saved.save({ serverUrl: text.trim() ? parseServerUrl(text, device) : null });
       },
     },
   };
