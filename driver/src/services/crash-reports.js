@@ -1,6 +1,7 @@
 // Crash reports, sent to Sentry only when EXPO_PUBLIC_SENTRY_DSN is set. A report is rebuilt from a list of what may
 // leave the phone: the kind of error, its stack, the app's version and the user's id. An error's message is left
 // out, since it can quote an address, a name or a URL.
+import { version } from '../../package.json';
 import { Failure } from './failure.js';
 
 const fileNameOf = (path = '') => `app:///${path.split(/[?#]/)[0].split('/').at(-1)}`;
@@ -39,6 +40,8 @@ export const crashReports = {
     Sentry = require('@sentry/react-native');
     Sentry.init({
       dsn,
+      // Sentry would ask its native SDK for this, which is switched off.
+      release: `route-manager-driver@${version}`,
       // The native SDK would keep reports for later, and send its own without passing them through beforeSend.
       enableNative: false,
       enableNativeNagger: false,

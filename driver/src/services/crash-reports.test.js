@@ -1,5 +1,6 @@
 // The real Sentry SDK, reporting to a mock of its service on this machine.
 import http from 'node:http';
+import { version } from '../../package.json';
 import { crashReports } from './crash-reports';
 
 const SECRETS = ['12 Harbour Road', 'Ana Lima', 'token-abc123', 'Left by the gate', 'depot.example.com'];
@@ -11,7 +12,7 @@ const post = (url, { body }) =>
     http.request(url, { method: 'POST', agent: false }, answered).on('error', reject).end(body);
   });
 
-test("a crash report holds the stack and the user's id, and no address, name, token, proof or URL", async () => {
+test("a crash report holds the stack, the version and the user's id, and no address, name, token, proof or URL", async () => {
   const mock = http.createServer();
   const received = new Promise((resolve) =>
     mock.on('request', async (request, response) => {
@@ -38,6 +39,7 @@ test("a crash report holds the stack and the user's id, and no address, name, to
   await Sentry.close();
   await new Promise((resolve) => mock.close(resolve));
   const report = JSON.parse(envelope.split('\n')[2]);
+  expect(report.release).toBe(`route-manager-driver@${version}`);
   expect(report.user).toEqual({ id: 'user-42' });
   expect(report.exception.values.map(({ type }) => type)).toContain('TypeError');
   expect(envelope).toContain('saveProof');
