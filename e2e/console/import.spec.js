@@ -51,12 +51,17 @@ test('each sample file shows its rows’ results, and a second import adds nothi
   await chooseFile(page, sample('bad-rows'));
   await expect(page.getByText('Refused (2)')).toBeVisible();
   await importAll(page, 2);
+  await expect(page.getByRole('radio', { name: /^Needs a pin/ })).toBeChecked();
+  await page.getByRole('link', { name: 'Open Orders' }).click();
+  await expect(dialog(page, 'Discard your changes?')).toContainText("without a pin won't be imported.");
+  await press(page, 'Keep editing');
   await press(row(page, 'B-4'), 'Drop a pin');
   const pinDialog = dialog(page, 'Drop a pin for line 5');
   await press(pinDialog, 'Save');
   await expect(field(pinDialog, 'Address')).toHaveAccessibleDescription(/not found on the map/);
   await fillIn(pinDialog, { Latitude: 43.735, Longitude: 7.42 });
   await press(pinDialog, 'Save');
+  await page.getByText(/^All rows/).click();
   await expect(row(page, 'B-4')).toContainText('Imported');
 });
 

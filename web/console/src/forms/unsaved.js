@@ -4,26 +4,28 @@ import { ask } from '../components/Questions.jsx';
 
 const unsaved = new Set();
 
-export function useUnsaved(isDirty) {
+/** `loss` says what leaving would lose, where that is not typed text. */
+export function useUnsaved(isDirty, loss) {
   useEffect(() => {
     if (!isDirty) return;
-    const form = { href: location.href };
+    const form = { href: location.href, loss };
     unsaved.add(form);
     return () => unsaved.delete(form);
-  }, [isDirty]);
+  }, [isDirty, loss]);
 }
 
-export const askToDiscard = () =>
+export const askToDiscard = (text = "What you entered hasn't been saved.") =>
   ask({
     title: 'Discard your changes?',
-    text: "What you entered hasn't been saved.",
+    text,
     yes: 'Discard',
     no: 'Keep editing',
     danger: true,
   });
 
 export async function mayLeave() {
-  if (unsaved.size > 0 && !(await askToDiscard())) return false;
+  const [form] = unsaved;
+  if (form && !(await askToDiscard(form.loss))) return false;
   unsaved.clear();
   return true;
 }

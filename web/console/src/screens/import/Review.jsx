@@ -74,7 +74,7 @@ export function Review({ file }) {
             disabled={isBusy || ready + held === 0}
             onClick={() => store.mutate()}
           >
-            {ready === 0 && held > 0 ? 'Continue to pins' : `Import ${countOf(ready, 'order')}`}
+            {ready === 0 && held > 0 ? 'Continue to pins' : `Import ${result ? countOf(ready, 'order') : 'orders'}`}
           </Press>
         )}
       </Group>

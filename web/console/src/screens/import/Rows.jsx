@@ -5,7 +5,8 @@ import { useClock } from '../../api/queries.js';
 import { Press } from '../../components/Buttons.jsx';
 import { Clipped, DataTable } from '../../components/DataTable.jsx';
 import { Tag } from '../../components/Tag.jsx';
-import { formatNumber } from '../../utils/format.js';
+import { useUnsaved } from '../../forms/unsaved.js';
+import { countOf, formatNumber } from '../../utils/format.js';
 import { orderColumns } from '../orders/order-columns.jsx';
 import { OrderDialog } from '../orders/OrderDialog.jsx';
 
@@ -29,12 +30,15 @@ const Problems = ({ problems }) =>
 /** Each row's result. Once the file `isStored`, a row that was held can be given its pin. */
 export function Rows({ rows: given, date, isStored }) {
   const clock = useClock();
-  const [wanted, setWanted] = useState('all');
+  const [wanted, setWanted] = useState(null);
   const [pinning, setPinning] = useState(null);
   const [pinned, setPinned] = useState({});
   const rows = useMemo(() => given.map((row) => pinned[row.line] ?? row), [given, pinned]);
   const lists = useMemo(() => ({ all: rows, ...Object.groupBy(rows, (row) => row.status) }), [rows]);
-  const shown = wanted in lists ? wanted : 'all';
+  const held = isStored ? (lists.needs_pin?.length ?? 0) : 0;
+  // Held rows are not saved, so after the import they come first and are not left behind without a question.
+  const shown = wanted in lists ? wanted : held > 0 ? 'needs_pin' : 'all';
+  useUnsaved(held > 0, `${countOf(held, 'row')} without a pin won't be imported.`);
 
   const result = (row) => (
     <Group gap={8} wrap="nowrap">
@@ -53,7 +57,7 @@ export function Rows({ rows: given, date, isStored }) {
     { title: 'Line', width: 70, cell: (row) => row.line },
     { title: 'Reference', width: 100, cell: (row) => <Clipped muted>{row.order?.reference}</Clipped> },
     ...orderColumns(clock, date, (row) => row.order ?? {}),
-    { title: 'Result', width: 440, cell: result },
+    { title: 'Result', width: 380, cell: result },
   ];
   const choices = ['all', ...Object.keys(RESULTS)]
     .filter((name) => name in lists)
