@@ -123,4 +123,13 @@ test('a simulation with one more van places every order, and leaves the fleet al
   await expect(total('Stops routed')).toHaveText(['2', '4', '+2']);
   await expect(page.getByRole('button', { name: 'Dispatch' })).toHaveCount(0);
   expect((await admin.get('/vehicles')).vehicles).toHaveLength(1);
+
+  const refused = [];
+  page.on('response', (reply) => reply.status() >= 400 && refused.push(reply.url()));
+  await press(page, 'Delete Simulation 1');
+  const reloaded = page.waitForResponse('**/plans/*/simulations');
+  await press(dialog(page, 'Delete Simulation 1?'), 'Delete');
+  await (await reloaded).finished();
+  await expect(page.getByText('No simulation for this date')).toBeVisible();
+  expect(refused).toEqual([]);
 });

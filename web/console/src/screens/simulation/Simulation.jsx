@@ -25,14 +25,15 @@ export function Simulation() {
   const listPath = `/plans/${live.data?.id}/simulations`;
   const list = useGet(listPath, undefined, { enabled: Boolean(live.data), select: (reply) => reply.simulations });
   const [chosenId, setChosenId] = useState(null);
-  const simulations = list.data ?? [];
+  const remove = useAction((id) => api.delete(`/simulations/${id}`));
+  // One that is being deleted leaves the screen first, so that nothing asks for it once it has gone.
+  const simulations = (list.data ?? []).filter(({ id }) => !(remove.isPending && id === remove.variables));
   const chosen = simulations.find(({ id }) => id === chosenId) ?? simulations.at(-1);
   const query = useGet(`/plans/${chosen?.id}`, undefined, { enabled: Boolean(chosen) });
 
   const copy = useAction(() => api.post(listPath, { name: unusedName(simulations) }), {
     onSuccess: ({ id }) => setChosenId(id),
   });
-  const remove = useAction(() => api.delete(`/simulations/${chosen.id}`));
   async function askToRemove() {
     const question = {
       title: `Delete ${chosen.name}?`,
@@ -41,7 +42,7 @@ export function Simulation() {
       no: 'Keep',
       danger: true,
     };
-    if (await ask(question)) remove.mutate();
+    if (await ask(question)) remove.mutate(chosen.id);
   }
 
   const beside = (
