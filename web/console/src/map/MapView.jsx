@@ -10,7 +10,7 @@ async function openMap(container, label) {
   const { NavigationControl } = await loadMapLibre();
   const map = await createMap(container, { locale: { 'Map.Title': label }, fadeDuration: 0 });
   map.addControl(new NavigationControl({ showCompass: false }));
-  addLayers(map);
+  await addLayers(map);
   return map;
 }
 

@@ -1,9 +1,10 @@
 // What the console draws over the streets. A point is `{ lat, lng, kind, color, label, id, hollow, faded }`, where
 // `kind` is a key of RADIUS; a line is `{ coordinates, color, dashed, faded }`.
 import { colors } from '@route-manager/core/tokens';
+import { bus } from 'ionicons/icons';
 import { MAP_FONT } from '../../../map/index.js';
 
-const RADIUS = { dot: 4, loose: 5, depot: 7, pin: 9, stop: 11, van: 9 };
+const RADIUS = { dot: 4, loose: 5, depot: 7, pin: 9, stop: 11, van: 14 };
 const STACKING = Object.keys(RADIUS);
 
 const get = (name) => ['get', name];
@@ -31,7 +32,7 @@ const LAYERS = [
     type: 'circle',
     source: 'route-points',
     filter: isKind('van', 'pin'),
-    paint: { 'circle-radius': 19, 'circle-color': INK, 'circle-opacity': 0.22 },
+    paint: { 'circle-radius': ['+', get('radius'), 10], 'circle-color': INK, 'circle-opacity': 0.22 },
   },
   {
     id: POINTS_LAYER,
@@ -60,6 +61,13 @@ const LAYERS = [
     paint: { 'text-color': when('hollow', get('color'), colors.onBrand) },
   },
   {
+    id: 'route-vans',
+    type: 'symbol',
+    source: 'route-points',
+    filter: isKind('van'),
+    layout: { 'icon-image': 'van', 'icon-allow-overlap': true },
+  },
+  {
     id: 'route-names',
     type: 'symbol',
     source: 'route-points',
@@ -69,13 +77,22 @@ const LAYERS = [
       'text-font': MAP_FONT,
       'text-size': 13,
       'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
-      'text-radial-offset': 1.1,
+      'text-radial-offset': ['case', isKind('van'), 1.5, 1.1],
     },
     paint: { 'text-color': colors.text, 'text-halo-color': colors.surface, 'text-halo-width': 2 },
   },
 ];
 
-export function addLayers(map) {
+/** An icon in white, 18 px wide and drawn at twice that. */
+async function whiteImage(icon) {
+  const image = new Image();
+  image.src = icon.replace('<svg ', "<svg fill='white' width='36' height='36' ");
+  await image.decode();
+  return image;
+}
+
+export async function addLayers(map) {
+  map.addImage('van', await whiteImage(bus), { pixelRatio: 2 });
   for (const source of ['route-lines', 'route-points'])
     map.addSource(source, { type: 'geojson', data: collection([]) });
   LAYERS.forEach((layer) => map.addLayer(layer));

@@ -7,6 +7,7 @@ import { useClock, useGet } from '../../api/queries.js';
 import { Press } from '../../components/Buttons.jsx';
 import { DateChooser } from '../../components/DateChooser.jsx';
 import { Figures } from '../../components/Figures.jsx';
+import { Notice } from '../../components/Notice.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Empty, Loaded } from '../../components/States.jsx';
 import { routeColor } from '../../routes/route-points.js';
@@ -100,6 +101,15 @@ function figuresOf(routes) {
   ];
 }
 
+function LateNotice() {
+  const openPlan = (
+    <Press size="xs" variant="white" flex="none" component={Link} href={useLinkTo()('/plan')}>
+      Open Plan
+    </Press>
+  );
+  return <Notice action={openPlan}>Optimizing again may bring late stops back into their windows.</Notice>;
+}
+
 function Board({ date, routes, now }) {
   const clock = useClock();
   const [openIds, setOpen] = useOpenRoutes(routes);
@@ -108,6 +118,7 @@ function Board({ date, routes, now }) {
     <>
       <Figures label="Progress" figures={figuresOf(routes)}>
         <NoMailNotice />
+        {routes.some((route) => lateCount(route.stops) > 0) && <LateNotice />}
       </Figures>
       <ListAndMap label="Routes" map={<LiveMap date={date} routes={routes} openIds={openIds} onSelect={setStopId} />}>
         <Attention routes={routes} onSelect={setStopId} />

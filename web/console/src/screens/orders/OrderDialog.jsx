@@ -41,7 +41,11 @@ export function OrderDialog({ title, order: given = {}, submitLabel, save, onSav
     <FormDialog form={form} title={title ?? titleOf(order)} size={980} submitLabel={submitLabel} onClose={onClose}>
       <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="lg">
         <Stack gap="sm">
-          <TextInput {...form.field('customerName', 'Customer name')} data-autofocus autoComplete="off" />
+          <TextInput
+            {...form.field('customerName', 'Customer name')}
+            data-autofocus={!order.needsNewDate || undefined}
+            autoComplete="off"
+          />
           <PlaceFields form={form} mapHeight={230} />
         </Stack>
         <Stack gap="sm">
@@ -54,7 +58,7 @@ export function OrderDialog({ title, order: given = {}, submitLabel, save, onSav
             />
             <TextInput {...form.field('reference', 'Reference')} placeholder="Optional" autoComplete="off" />
           </Pair>
-          <WindowFields form={form} zone={clock.zone} />
+          <WindowFields form={form} zone={clock.zone} isFirst={order.needsNewDate} />
           <Pair>
             <NumberInput {...form.field('serviceMin', 'Service minutes')} />
             <NumberInput {...form.field('load', 'Load')} />
@@ -75,7 +79,7 @@ export function OrderDialog({ title, order: given = {}, submitLabel, save, onSav
 
 const Pair = (props) => <Group grow gap="sm" align="start" {...props} />;
 
-function WindowFields({ form, zone }) {
+function WindowFields({ form, zone, isFirst }) {
   const startDate = useRef(form.values.windowStart.slice(0, 10));
 
   // Moving the start to another day takes the end with it.
@@ -91,7 +95,12 @@ function WindowFields({ form, zone }) {
   return (
     <div>
       <Pair>
-        <TextInput {...form.field('windowStart', 'Window start')} type="datetime-local" onChange={changeStart} />
+        <TextInput
+          {...form.field('windowStart', 'Window start')}
+          type="datetime-local"
+          data-autofocus={isFirst || undefined}
+          onChange={changeStart}
+        />
         <TextInput {...form.field('windowEnd', 'Window end')} type="datetime-local" />
       </Pair>
       <Text size="xs" c="dimmed" mt={4}>

@@ -69,7 +69,7 @@ export function OrderTable({ orders, date, onEdit }) {
     { title: 'Reference', width: 120, cell: (order) => <Clipped muted>{order.reference}</Clipped> },
     ...orderColumns(clock, date),
     { title: 'Service', width: 84, end: true, cell: (order) => `${order.serviceMin} min` },
-    { title: 'Status', width: 220, cell: status },
+    { title: 'Status', width: 200, cell: status },
     {
       title: 'Actions',
       unlabelled: true,

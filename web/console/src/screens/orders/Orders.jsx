@@ -13,6 +13,7 @@ import { toast } from '../../components/Toast.jsx';
 import { useChosenDate, useLinkTo } from '../../utils/chosen-date.js';
 import { countOf } from '../../utils/format.js';
 import { formatDate } from '../../utils/org-clock.js';
+import { sortedBy } from '../../utils/sorting.js';
 import { OrderDialog } from './OrderDialog.jsx';
 import { OrderTable } from './OrderTable.jsx';
 
@@ -26,6 +27,13 @@ const EMPTY = {
   found: { icon: search, title: 'No order matches', text: 'Try part of a name, an address or a reference.' },
 };
 
+const inDayOrder = ({ orders }) => ({
+  orders: sortedBy(
+    orders,
+    (order) => `${order.windowStart} ${order.windowEnd} ${order.reference ?? order.customerName}`,
+  ),
+});
+
 export function Orders() {
   const clock = useClock();
   const [date] = useChosenDate();
@@ -36,7 +44,7 @@ export function Orders() {
   const [editing, setEditing] = useState(null);
 
   const queries = {
-    date: useGet('/orders', { date }),
+    date: useGet('/orders', { date }, { select: inDayOrder }),
     undated: useGet('/orders', { needsNewDate: true }),
     found: useGet('/orders', { q }, { enabled: q !== '' }),
   };

@@ -32,6 +32,11 @@ function closeQuestion(plan) {
   };
 }
 
+const closedMessage = ({ status }) =>
+  status === 'closed'
+    ? 'Plan closed.'
+    : 'Pending stops are off the routes. The plan closes when the stops under way do.';
+
 const optimizeQuestion = (plan) => ({
   title: 'Optimize again?',
   text:
@@ -45,9 +50,9 @@ const optimizeQuestion = (plan) => ({
 export function PlanActions({ plan }) {
   const dispatch = usePlanChange(
     () => api.post(`/plans/${plan.id}/dispatch`, { planVersion: plan.version }),
-    'Dispatched. Follow the routes on Live.',
+    () => 'Dispatched. Follow the routes on Live.',
   );
-  const close = usePlanChange(() => api.post(`/plans/${plan.id}/close`), 'Plan closed.');
+  const close = usePlanChange(() => api.post(`/plans/${plan.id}/close`), closedMessage);
   const unsent = plan?.routes.filter((route) => !route.dispatchedAt && route.stops.length > 0) ?? [];
   const isIdle = Boolean(plan) && !plan.optimizing;
   const isRouted = Boolean(plan) && stopCount(plan) > 0;

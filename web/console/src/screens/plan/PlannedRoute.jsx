@@ -34,7 +34,7 @@ function Stops({ route, date, clock, isLocked, onPress }) {
       <StopLine
         number={index + 1}
         order={stop.order}
-        time={clock.time(stop.plannedArrival, date)}
+        time={clock.time(stop.outcomeAt ?? stop.checkInAt ?? stop.plannedArrival, date)}
         window={clock.window(stop.order, date)}
       >
         {stop.status !== 'Pending' && <StatusTag status={stop.status} />}

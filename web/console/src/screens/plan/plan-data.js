@@ -29,7 +29,10 @@ export function useProgress({ data: plan, dataUpdatedAt, refetch }) {
   return plan.optimizing && (latest.optimizing ?? { ...plan.optimizing, percent: 100 });
 }
 
-/** A write that answers with the live plan, which then needs no second trip. A refused one reloads it. */
+/**
+ * A write that answers with the live plan, which then needs no second trip. A refused one reloads it.
+ * `done` gives the message for the new plan.
+ */
 export const usePlanChange = (mutationFn, done) =>
   useMutation({
     mutationFn,
@@ -37,7 +40,7 @@ export const usePlanChange = (mutationFn, done) =>
       const { queryKey } = livePlanQuery(plan.date);
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, plan);
-      if (done) toast('success', done);
+      if (done) toast('success', done(plan));
       else dismissToast();
     },
     onError(error) {
