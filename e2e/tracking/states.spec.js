@@ -54,9 +54,18 @@ test('one open page follows a delivery through every state, each accessible at 3
   await expect(page.getByRole('status')).toHaveText(/^Delivered\. Today at/);
 });
 
-test('a delivery that is rescheduled, cancelled or unknown says what to do next', async ({ server, page }) => {
+test('a delivery that is rescheduled, cancelled or unknown says what to do next, in large text', async ({
+  server,
+  page,
+}) => {
   const { admin, van, stops, links } = await trackedDay(server, { stops: 2 });
+  const browserSettings = await page.context().newCDPSession(page);
+  await browserSettings.send('Page.enable');
+  await browserSettings.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
   await page.goto(links[0]);
+  await expectState(page, 'Scheduled', 'Your door');
+  await expect(page.getByRole('list', { name: 'Progress' })).toHaveCSS('font-size', '26px');
+
   await van.checkIn(stops[0]);
   await van.reschedule(stops[0], { note: 'Private note' });
   await expectState(page, 'Rescheduled', 'Harbour Couriers will set a new date.');

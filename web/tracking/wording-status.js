@@ -23,7 +23,7 @@ function windowNotice({ view: { state, firstWindow }, clock, now }) {
   return {
     icon: 'calendar',
     title: 'Your window has changed',
-    text: `It was ${clock.day(start, now)}, ${clock.span(start, end)}.`,
+    text: `Previously: ${clock.day(start, now)}, ${clock.span(start, end)}`,
   };
 }
 
@@ -41,9 +41,11 @@ export function noticesOf(moment) {
   ].filter(Boolean);
 }
 
-function whereTheDriverIs({ state, stopsAway, driverPos }) {
+function whereTheDriverIs({ view: { state, stopsAway, driverPos, etaAt, window }, now }) {
   if (state === 'arrived') return 'At your address';
   if (state === 'next' && stopsAway > 0) return 'At the stop before yours';
+  const isEarly = now < Date.parse(window.start) && Date.parse(etaAt) <= Date.parse(window.start);
+  if (state === 'next' && isEarly) return 'Coming when your window opens';
   if (state === 'next') return driverPos ? 'Driving to you now' : 'No stops before yours';
   if (stopsAway > 0) return `${stopsAway} ${stopsAway === 1 ? 'stop' : 'stops'} before yours`;
   return state === 'scheduled' ? "You're the first stop" : 'Your driver is on the route';
@@ -68,7 +70,7 @@ export function rowsOf(moment) {
     default: {
       const heard = lastHeardAt && `Last heard from the driver ${timeSince(moment, lastHeardAt)}`;
       const text = state === 'scheduled' ? "The driver hasn't set off yet" : heard;
-      return [{ icon: 'van', title: whereTheDriverIs(moment.view), text }];
+      return [{ icon: 'van', title: whereTheDriverIs(moment), text }];
     }
   }
 }

@@ -51,6 +51,13 @@ test('a delivery on another day names the day', () => {
   expect(words({ state: 'scheduled', ...dueIn(72 * 60) }).hero.caption).toBe('Estimated arrival on Friday 12 March');
 });
 
+test('a van that has to wait for the window is not said to be driving over now', () => {
+  const next = { state: 'next', stopsAway: 0, driverPos: { lat: 48.85, lng: 2.35 } };
+  const window = { start: inMinutes(150), end: inMinutes(270) };
+  expect(words({ ...next, ...dueIn(150), window }).rows[0].title).toBe('Coming when your window opens');
+  expect(words({ ...next, ...dueIn(5) }).rows[0].title).toBe('Driving to you now');
+});
+
 test('a late delivery says so, and keeps the promised window', () => {
   const { notices, record, title } = words({ late: true, ...dueIn(150) });
   expect(notices.map((notice) => notice.title)).toEqual(['Running late']);

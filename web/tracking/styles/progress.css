@@ -2,7 +2,7 @@
   display: flex;
   margin: 4px -8px;
   color: var(--muted);
-  font-size: min(var(--size-caption), 3.75vw);
+  font-size: var(--size-caption);
   line-height: 1.25;
   list-style: none;
   text-align: center;
@@ -65,5 +65,35 @@
 @media (width < 22rem) {
   .progress {
     margin-inline: -14px;
+  }
+}
+
+/* With large text four labels don't fit side by side, so the line runs down the page. */
+@media (width < 20rem) {
+  .progress {
+    flex-direction: column;
+    gap: 22px;
+    margin-inline: 0;
+    text-align: start;
+  }
+
+  .progress li {
+    display: flex;
+    align-items: center;
+    gap: 12px;
+  }
+
+  .progress .node {
+    flex: none;
+    margin: 0;
+  }
+
+  .progress li:not(:last-child)::after {
+    top: calc(50% + 22px);
+    left: 16px;
+    width: 4px;
+    height: calc(100% - 22px);
+    background-position: top;
+    background-size: 100% var(--filled, 0);
   }
 }
