@@ -24,3 +24,25 @@ export function fitInBox(places, { width, height, padding }) {
     y: height / 2 - (lat - middle.lat) * scale,
   });
 }
+
+const LABEL_SHIFTS = [
+  [0, 28],
+  [0, -28],
+  [40, 0],
+  [-40, 0],
+  [32, 24],
+  [-32, 24],
+  [32, -24],
+  [-32, -24],
+];
+// A label's half width and half height, each with a stop's radius added.
+const LABEL_REACH = { x: 40, y: 26 };
+
+/** Where beside `at` a label covers the fewest of the `taken` points, without leaving the box. */
+export function labelSpot(at, taken, { width }) {
+  const covered = ({ x, y }) =>
+    taken.filter((point) => Math.abs(point.x - x) < LABEL_REACH.x && Math.abs(point.y - y) < LABEL_REACH.y).length;
+  return LABEL_SHIFTS.map(([right, down]) => ({ x: at.x + right, y: at.y + down }))
+    .filter(({ x }) => x === at.x || (x > LABEL_REACH.x && x < width - LABEL_REACH.x))
+    .reduce((best, spot) => (covered(spot) < covered(best) ? spot : best));
+}

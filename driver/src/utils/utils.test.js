@@ -1,5 +1,5 @@
 import { formatDuration, formatWindow, inZone } from './format';
-import { fitInBox } from './mapFit';
+import { fitInBox, labelSpot } from './mapFit';
 import { hasRealStroke, signatureSvg } from './signature';
 
 test.each([
@@ -61,4 +61,12 @@ test('A map of one place centres it, and a map of several keeps them inside with
   expect(b.x).toBeLessThanOrEqual(260);
   // At 60° north a degree of longitude is half as long, so these two span a square.
   expect((a.y - b.y) / (b.x - a.x)).toBeCloseTo(1, 1);
+});
+
+test("A map's label moves to a side with no stop, and stays in the box", () => {
+  const at = { x: 50, y: 100 };
+  const [below, above] = [128, 72].map((y) => ({ x: 45, y }));
+  expect(labelSpot(at, [], { width: 300 })).toEqual({ x: 50, y: 128 });
+  expect(labelSpot(at, [below], { width: 300 })).toEqual({ x: 50, y: 72 });
+  expect(labelSpot(at, [below, above], { width: 300 })).toEqual({ x: 90, y: 100 });
 });

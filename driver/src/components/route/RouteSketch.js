@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Polyline, Rect, Text } from 'react-native-svg';
 import { words } from '../../i18n';
 import { colors, fonts, tones } from '../../theme';
-import { fitInBox } from '../../utils/mapFit';
+import { fitInBox, labelSpot } from '../../utils/mapFit';
 
 const Label = ({ x, y, size, fill, children }) => (
   <Text x={x} y={y + size * 0.36} fontSize={size} fontFamily={fonts.bold} fill={fill} textAnchor="middle">
@@ -11,28 +11,31 @@ const Label = ({ x, y, size, fill, children }) => (
   </Text>
 );
 
-/** Drawn above or below its place, where a stop at the same spot can't hide it. */
-function Tag({ at, shift, label, tone }) {
+function Tag({ spot, label, tone }) {
   return (
     <G>
-      <Circle cx={at.x} cy={at.y} r={6} fill={tone.ground} stroke={colors.surface} strokeWidth={2} />
-      <Rect x={at.x - 26} y={at.y + shift - 12} width={52} height={24} rx={12} fill={tone.ground} />
-      <Label x={at.x} y={at.y + shift} size={13} fill={tone.text}>
+      <Rect x={spot.x - 26} y={spot.y - 12} width={52} height={24} rx={12} fill={tone.ground} />
+      <Label x={spot.x} y={spot.y} size={13} fill={tone.text}>
         {label}
       </Label>
     </G>
   );
 }
 
+const Dot = ({ at, fill }) => <Circle cx={at.x} cy={at.y} r={6} fill={fill} stroke={colors.surface} strokeWidth={2} />;
+
+/** The tags are drawn last, so that no stop hides one, and beside their dots where they hide the fewest stops. */
 function Drawing({ depot, line, marks, fix, width, height }) {
   const place = fitInBox(fix ? [...line, fix] : line, { width, height, padding: 44 });
   const radius = marks.length > 40 ? 10 : 14;
   const points = line.map(place).map(({ x, y }) => `${x},${y}`);
+  const stops = marks.map(place);
+  const depotSpot = labelSpot(place(depot), stops, { width });
   return (
     <Svg width={width} height={height}>
       <Polyline points={points.join(' ')} fill="none" stroke={colors.accent} strokeWidth={3} strokeLinejoin="round" />
-      <Tag at={place(depot)} shift={28} label={words.map.depot} tone={{ ground: colors.text, text: colors.surface }} />
-      {fix && <Tag at={place(fix)} shift={-28} label={words.map.you} tone={tones.urgent} />}
+      <Dot at={place(depot)} fill={colors.text} />
+      {fix && <Dot at={place(fix)} fill={tones.urgent.ground} />}
       {marks.map(({ id, label, fill, ink, ...mark }) => {
         const { x, y } = place(mark);
         return (
@@ -44,6 +47,10 @@ function Drawing({ depot, line, marks, fix, width, height }) {
           </G>
         );
       })}
+      {fix && (
+        <Tag spot={labelSpot(place(fix), [...stops, depotSpot], { width })} label={words.map.you} tone={tones.urgent} />
+      )}
+      <Tag spot={depotSpot} label={words.map.depot} tone={{ ground: colors.text, text: colors.surface }} />
     </Svg>
   );
 }

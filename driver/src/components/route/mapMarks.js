@@ -8,7 +8,10 @@ function paintOf(stop, isNext) {
   return { fill: ground, ink: text, rank: 0 };
 }
 
-/** What both maps draw: the `line` from the depot and back, and the stops as `marks`, the most important last. */
+/**
+ * What both maps draw: the `line` from the depot and back, and the stops as `marks`, the most important last.
+ * Of two that are alike, that is the earlier stop.
+ */
 export function mapMarks({ depot, stops }, nextStopId) {
   const marks = stops.map((stop, index) => ({
     id: stop.id,
@@ -17,5 +20,5 @@ export function mapMarks({ depot, stops }, nextStopId) {
     lng: stop.order.lng,
     ...paintOf(stop, stop.id === nextStopId),
   }));
-  return { depot, line: [depot, ...marks, depot], marks: [...marks].sort((a, b) => a.rank - b.rank) };
+  return { depot, line: [depot, ...marks, depot], marks: [...marks].reverse().sort((a, b) => a.rank - b.rank) };
 }

@@ -1,7 +1,7 @@
 import { LIMITS } from '@route-manager/core/limits';
 import { RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { words } from '../../i18n';
 import { actions } from '../../store';
 import { useAction } from '../hooks/useAction';
@@ -23,8 +23,12 @@ const ICONS = {
   other: 'ellipsis-horizontal',
 };
 
+// Two columns fit on a 360 dp phone, which keeps the last reason and the note on screen.
+const REASON_WIDTH = 150;
+
 export function RescheduleSheet({ stopId, onRescheduled, onClose }) {
   const [reason, setReason] = useState(null);
+  const { fontScale } = useWindowDimensions();
   const [note, setNote] = useState('');
   const { run, error, clearError } = useAction();
 
@@ -59,7 +63,7 @@ export function RescheduleSheet({ stopId, onRescheduled, onClose }) {
             look={key === reason ? 'filled' : 'tinted'}
             onPress={() => choose(key)}
             align="left"
-            style={styles.reason}
+            style={[styles.reason, { flexBasis: REASON_WIDTH * fontScale }]}
           />
         ))}
       </View>
@@ -70,5 +74,5 @@ export function RescheduleSheet({ stopId, onRescheduled, onClose }) {
 
 const styles = StyleSheet.create({
   reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  reason: { flexGrow: 1, flexBasis: 160, minHeight: 52 },
+  reason: { flexGrow: 1, minHeight: 52 },
 });
