@@ -61,10 +61,11 @@ export function RootNavigator() {
             <Stack.Screen name="StopDetail" component={StopDetail} />
             <Stack.Screen name="Scanner" component={Scanner} />
             <Stack.Screen name="Proof" component={Proof} />
+            <Stack.Screen name="Photo" component={Photo} />
             {/* A stroke from the left edge must not swipe the screen away. */}
             <Stack.Screen name="Signature" component={Signature} options={{ gestureEnabled: false }} />
-            <Stack.Screen name="Photo" component={Photo} />
-            <Stack.Screen name="RouteMap" component={RouteMapScreen} />
+            {/* Nor must panning the map, where iOS would take a swipe from anywhere. */}
+            <Stack.Screen name="RouteMap" component={RouteMapScreen} options={{ fullScreenGestureEnabled: false }} />
           </>
         )}
       </Stack.Navigator>

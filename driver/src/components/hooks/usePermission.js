@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { words } from '../../i18n';
 import { openSystemSettings } from '../../services/links';
 import { showToast } from '../ui/Toast';
@@ -8,6 +8,10 @@ const UNKNOWN = { status: 'undetermined', canAskAgain: true };
 
 // A browser that can't report a permission may still grant it when asked.
 const orUnknown = (answer) => answer.catch(() => UNKNOWN);
+
+// Android reports a lapsed "Only this time" as a refusal that may be asked again.
+const isOpenQuestion = ({ status, canAskAgain }) =>
+  status === 'undetermined' || (Platform.OS === 'android' && status === 'denied' && canAskAgain);
 
 /**
  * Follows a device permission, given as `{ read, request }`, also across a visit to the system's settings.
@@ -20,7 +24,7 @@ export function usePermission(permission, { askAtOnce = false } = {}) {
     if (!permission) return undefined;
     const read = () => orUnknown(permission.read());
     read()
-      .then((found) => (askAtOnce && found.status === 'undetermined' ? orUnknown(permission.request()) : found))
+      .then((found) => (askAtOnce && isOpenQuestion(found) ? orUnknown(permission.request()) : found))
       .then(setAnswer);
     const listener = AppState.addEventListener('change', (state) => state === 'active' && read().then(setAnswer));
     return () => listener.remove();

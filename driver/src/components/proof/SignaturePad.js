@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { colors, radii, tones } from '../../theme';
 import { useDrawings } from '../hooks/useDrawings';
@@ -29,6 +29,12 @@ export function SignaturePad({ strokes, onChange, onDrawing, invalid }) {
     onChange((drawn) => [...drawn.slice(0, -1), [...(drawn.at(-1) ?? []), point]]);
   }
 
+  // The name's keyboard goes only once the finger is up, or the pad would move in mid-stroke.
+  function end() {
+    onDrawing(false);
+    Keyboard.dismiss();
+  }
+
   if (error) return <ErrorNotice error={error} />;
   return (
     <View
@@ -40,7 +46,7 @@ export function SignaturePad({ strokes, onChange, onDrawing, invalid }) {
       onResponderTerminationRequest={() => false}
       onResponderGrant={begin}
       onResponderMove={extend}
-      onResponderRelease={() => onDrawing(false)}
+      onResponderRelease={end}
       onResponderTerminate={() => onDrawing(false)}
     >
       <View style={styles.line}>
