@@ -57,7 +57,7 @@ export function Rows({ rows: given, date, isStored }) {
     { title: 'Line', width: 70, cell: (row) => row.line },
     { title: 'Reference', width: 100, cell: (row) => <Clipped muted>{row.order?.reference}</Clipped> },
     ...orderColumns(clock, date, (row) => row.order ?? {}),
-    { title: 'Result', width: 380, cell: result },
+    { title: 'Result', width: 440, cell: result },
   ];
   const choices = ['all', ...Object.keys(RESULTS)]
     .filter((name) => name in lists)

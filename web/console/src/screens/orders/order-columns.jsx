@@ -4,7 +4,7 @@ import { formatNumber } from '../../utils/format.js';
 /** The columns that every table of orders has. A row of an import may lack any field. */
 export const orderColumns = (clock, date, orderOf = (row) => row) =>
   [
-    { title: 'Customer', share: '15%', cell: (order) => <Clipped>{order.customerName}</Clipped> },
+    { title: 'Customer', share: '17%', cell: (order) => <Clipped>{order.customerName}</Clipped> },
     { title: 'Address', cell: (order) => <Clipped>{order.address}</Clipped> },
     {
       title: 'Window',
