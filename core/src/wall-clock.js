@@ -35,6 +35,7 @@ export function wallClock(timeZone, { hour12 }) {
   function ends(from, to) {
     const [start, end] = [time(from), time(to)];
     const days = dayNumber(to) - dayNumber(from);
+    if (days === 1 && dayNumber(new Date(to) - 1) === dayNumber(from)) return [start, 'midnight'];
     if (days > 1 || new Date(to) - new Date(from) >= DAY) return [start, `${date(to)}, ${end}`];
     const sameHalfOfDay = hour12 && days === 0 && start.slice(-2) === end.slice(-2);
     return [sameHalfOfDay ? start.slice(0, -3) : start, end];

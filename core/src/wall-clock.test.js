@@ -15,6 +15,7 @@ test.each([
   ['across noon names both', '2027-03-09T16:30:00Z', '2027-03-09T17:10:00Z', '11:30 am – 12:10 pm'],
   ['into the night needs no date', '2027-03-10T04:30:00Z', '2027-03-10T05:30:00Z', '11:30 pm – 12:30 am'],
   ['of a day names its end', '2027-03-09T14:00:00Z', '2027-03-10T14:00:00Z', '9:00 am – Wednesday 10 March, 9:00 am'],
+  ['that ends with its day says so', '2027-03-09T05:00:00Z', '2027-03-10T05:00:00Z', '12:00 am – midnight'],
   ['within one minute is a time', '2027-03-09T14:00:00Z', '2027-03-09T14:00:40Z', '9:00 am'],
   ['over a clock change follows the clock', '2027-03-14T06:30:00Z', '2027-03-14T07:30:00Z', '1:30 – 3:30 am'],
 ])('a span %s', (_title, from, to, words) => {

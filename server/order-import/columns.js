@@ -55,7 +55,7 @@ const DEFINED = [
     'Service minutes',
     'service time, service duration, time at stop, stop duration, duration, duree, duracion, dauer',
   ),
-  define('load', 'Load', 'load 1, weight, quantity, qty, poids, peso, gewicht'),
+  define('load', 'Load', 'load 1, weight, quantity, qty, boxes, poids, peso, gewicht'),
   define('barcodes', 'Barcodes', 'barcode, item barcodes, tracking number, code barres, codes barres'),
   define('urgent', 'Urgent', 'priority, priorite, prioridad, prioritat'),
   define('type', 'Order type', 'stop type, type of stop, task type'),

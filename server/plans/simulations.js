@@ -28,7 +28,12 @@ const UNNEEDED = { customerEmail: null, notes: null, barcodes: [] };
 function snapshotOf(day) {
   const vans = day.vans.filter(({ vehicle, stops }) => !vehicle.retiredAt || stops.length > 0);
   // An order that was tried twice in the day has two stops, and is simulated once.
-  const stopsOf = (van) => van.stops.filter((stop) => !stop.formerWindow);
+  const stops = vans.flatMap((van) => van.stops);
+  const present = [...stops.filter((stop) => !stop.formerWindow), ...day.waiting].map(({ order }) => order);
+  const isTriedAgain = (stop) =>
+    [...present, ...day.held].some(({ id }) => id === stop.orderId) ||
+    stops.findLast(({ orderId }) => orderId === stop.orderId) !== stop;
+  const stopsOf = (van) => van.stops.filter((stop) => !stop.formerWindow || !isTriedAgain(stop));
   const orders = [...vans.flatMap(stopsOf), ...day.waiting].map(({ order }) => order);
   return {
     baseline: totalsOfDay(day),

@@ -16,6 +16,7 @@ export function formatWindow(start, end, today, twelveHours = PHONE_USES_12_HOUR
   const sameHalfDay = twelveHours && start.format('YYYY-MM-DD A') === end.format('YYYY-MM-DD A');
   const from = sameHalfDay ? start.format('h:mm') : formatTime(start, twelveHours);
   const startDay = start.format('YYYY-MM-DD') === today ? '' : start.format('ddd ');
+  if (end.isSame(start.startOf('day').add(1, 'day'))) return `${startDay}${from}–${twelveHours ? '12:00 AM' : '24:00'}`;
   const endDay = end.diff(start, 'day') >= 1 ? end.format('ddd ') : '';
   return `${startDay}${from}–${endDay}${formatTime(end, twelveHours)}`;
 }

@@ -24,8 +24,11 @@ export function createOrgClock(zone) {
     today: () => DateTime.now().setZone(zone).toISODate(),
     dateOf: (instant) => local(instant).toISODate(),
     daysLater: (instant, days) => local(instant).plus({ days }).toUTC().toISO(),
-    window: ({ windowStart, windowEnd }, date) =>
-      `${time(windowStart, date)}–${time(windowEnd, local(windowStart).toISODate())}`,
+    window({ windowStart, windowEnd }, date) {
+      const day = local(windowStart).toISODate();
+      const endsWithDay = time(windowEnd, addDays(day, 1)) === '00:00';
+      return `${time(windowStart, date)}–${endsWithDay ? '24:00' : time(windowEnd, day)}`;
+    },
 
     /** The value of a datetime-local field. */
     toInput: (instant) => local(instant).toFormat(INPUT_FORMAT),
