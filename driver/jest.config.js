@@ -16,4 +16,4 @@ const projectFor = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
 });
 
-module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 60_000 };
+module.exports = { projects: ['ios', 'android'].map(projectFor), maxWorkers: 2, testTimeout: 60_000 };
