@@ -24,7 +24,7 @@ export function createLearning(services) {
   }
 
   const subscriptions = [
-    bus.subscribe('org', ({ orgId }) => models.delete(orgId)),
+    bus.subscribe('model', ({ orgId }) => models.delete(orgId)),
     bus.subscribe('resync', () => models.clear()),
   ];
 

@@ -51,5 +51,6 @@ export async function refit(services, org, signal) {
   const learned = await learnInWorker({ before, days, offsetMin }, signal);
 
   await queries.saveLearned(db, org.id, { ...learned, generation, learnedAt: toIso(now) });
-  services.bus.publish('org', { orgId: org.id });
+  // Each route takes the new model up within its minute. Recomputing a whole fleet at once would hold up its events.
+  services.bus.publish('model', { orgId: org.id });
 }
