@@ -1,6 +1,7 @@
 // Finds the rows that are orders already: imported before, or entered by hand, as a row that waited for a pin is.
 import { setImmediate } from 'node:timers/promises';
 import { DAY, toIso } from '@route-manager/core/time';
+import { groupBy } from '../group-by.js';
 import { dateIn } from '../org-time.js';
 import { likenessOf, sameDetails } from './keys.js';
 import { ordersByKey, ordersByReference, ordersEnteredByHand } from './queries.js';
@@ -28,16 +29,6 @@ export async function markImported(db, orgId, rows) {
   const byKey = new Map(rows.map((row) => [row.key, row]));
   for (const existing of await ordersByKey(db, orgId, [...byKey.keys()]))
     markDuplicate(byKey.get(existing.key), existing);
-}
-
-function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(item);
-  }
-  return groups;
 }
 
 async function markByReference({ db, org, columns }, rows) {

@@ -1,5 +1,6 @@
 // Lists a map's addresses: street names, the towns that each runs in, their houses, and the names of places.
 import { distanceM } from '@route-manager/core/geo';
+import { groupBy } from '../../group-by.js';
 import { middleOf } from '../extract/rings.js';
 import { placeWriter } from './places.js';
 import { ASIDE, numberKey, streetWords, wordsOf } from './words.js';
@@ -33,16 +34,6 @@ const numbersIn = (text) =>
 
 const rounded = (degrees) => Math.round(degrees * 1e6) / 1e6;
 const cellOf = ({ lat, lng }) => `${Math.round(lat * 100)} ${Math.round(lng * 100)}`;
-
-function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(item);
-  }
-  return groups;
-}
 
 function housesAt(doors) {
   const numbered = doors.flatMap((door) =>
