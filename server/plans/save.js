@@ -1,6 +1,7 @@
 // Writes outings to a live plan's routes and stops. A stop keeps its id wherever it goes.
 import { randomUUID } from 'node:crypto';
 import { toIso } from '@route-manager/core/time';
+import { windowOf } from '../orders/queries.js';
 import { setRoute } from '../stops/queries.js';
 import { reviseRoute } from '../stops/revise.js';
 import { parcelsOn } from './parcels.js';
@@ -69,8 +70,7 @@ async function saveOuting(trx, touch, outing, context) {
 async function takeBack(trx, parcels) {
   for (const { order, formerStop } of parcels) {
     if (order.needsNewDate) await updateRows(trx, 'orders', [order.id], { needsNewDate: false });
-    const formerWindow = { start: order.windowStart, end: order.windowEnd };
-    if (formerStop) await updateRows(trx, 'stops', [formerStop.id], { formerWindow });
+    if (formerStop) await updateRows(trx, 'stops', [formerStop.id], { formerWindow: windowOf(order) });
   }
 }
 

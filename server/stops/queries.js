@@ -5,18 +5,19 @@ import { toIso } from '@route-manager/core/time';
 export const stopRows = (db, routeId) =>
   db.selectFrom('stops').selectAll().where('routeId', '=', routeId).orderBy('seq').execute();
 
-/** The stops on these routes in sequence, each with its `order`. Removed stops that nobody began are left out. */
-export async function stopsOfRoutes(db, routeIds) {
+/** The stops on these routes in sequence, each with its `order`. Removed stops are included. */
+export async function everyStopOf(db, routeIds) {
   if (routeIds.length === 0) return [];
   const onRoutes = db.selectFrom('stops').where('routeId', 'in', routeIds);
   const stops = await onRoutes.selectAll().orderBy('seq').execute();
   const orders = await onRoutes.innerJoin('orders', 'orders.id', 'stops.orderId').selectAll('orders').execute();
   const byId = new Map(orders.map((order) => [order.id, order]));
   // Outside a transaction a stop can leave between the two reads. Its route's version has then moved on too.
-  return stops
-    .filter((stop) => isOnRoute(stop) && byId.has(stop.orderId))
-    .map((stop) => withOrder(stop, byId.get(stop.orderId)));
+  return stops.filter((stop) => byId.has(stop.orderId)).map((stop) => withOrder(stop, byId.get(stop.orderId)));
 }
+
+/** The same, without removed stops that nobody began. */
+export const stopsOfRoutes = async (db, routeIds) => (await everyStopOf(db, routeIds)).filter(isOnRoute);
 
 /** An attempt whose order has since got a new date keeps the window that it had. */
 export function withOrder(stop, order) {

@@ -1,24 +1,12 @@
 // The SQL behind links and customers' views.
 import { inChunks } from '../db/portable.js';
-import { stopRows, withOrder } from '../stops/queries.js';
+import { everyStopOf } from '../stops/queries.js';
 import { routesWithTracks } from './location-queries.js';
-
-/** Removed stops are included, since their links still answer. */
-async function everyStopOf(db, routeId) {
-  const stops = await stopRows(db, routeId);
-  const orders = await db
-    .selectFrom('stops')
-    .innerJoin('orders', 'orders.id', 'stops.orderId')
-    .selectAll('orders')
-    .where('routeId', '=', routeId)
-    .execute();
-  const byId = new Map(orders.map((order) => [order.id, order]));
-  return stops.filter((stop) => byId.has(stop.orderId)).map((stop) => withOrder(stop, byId.get(stop.orderId)));
-}
 
 /**
  * A route with its stops, its org's settings and the track of the driver who has it now. The track is read first: the
- * other way round, a fix from after a delivery could meet the stop still open.
+ * other way round, a fix from after a delivery could meet the stop still open. Removed stops are included, since their
+ * links still answer.
  */
 export async function routeWithTrack(db, routeId) {
   const row = await routesWithTracks(db)
@@ -32,7 +20,7 @@ export async function routeWithTrack(db, routeId) {
   const { name, timezone, trackingLinks, fix, beginnings, paused, resumedAt, depotLat, depotLng, ...route } = row;
   return {
     org: { name, timezone, trackingLinks },
-    route: { ...route, depot: { lat: depotLat, lng: depotLng }, stops: await everyStopOf(db, routeId) },
+    route: { ...route, depot: { lat: depotLat, lng: depotLng }, stops: await everyStopOf(db, [routeId]) },
     track: { fix, beginnings: beginnings ?? [], paused: Boolean(paused), resumedAt },
   };
 }
