@@ -1,5 +1,5 @@
-# Sourced by .ci/run. Installs PostgreSQL (Debian) and SeaweedFS (conda-forge) if they are missing, starts both on
-# loopback in a temporary folder, and stops them when the shell exits.
+# Sourced by .ci/run. Installs what is missing of PostgreSQL, nginx, Firefox, OpenSSL (Debian) and SeaweedFS (conda-forge).
+# Starts PostgreSQL and SeaweedFS on loopback in a temporary folder, and stops them when the shell exits.
 POSTGRES_PORT=${POSTGRES_PORT:-15432}
 S3_PORT=${S3_PORT:-18333}
 services=$(mktemp -d)
@@ -11,9 +11,13 @@ as_root=()
 as_postgres=()
 [ "$(id -u)" != 0 ] || as_postgres=(runuser -u postgres --)
 
-if ! compgen -G '/usr/lib/postgresql/*/bin/initdb' >/dev/null; then
+PATH=$PATH:/usr/sbin
+missing=()
+compgen -G '/usr/lib/postgresql/*/bin/initdb' >/dev/null || missing+=(postgresql)
+for program in nginx firefox-esr openssl; do command -v "$program" >/dev/null || missing+=("$program"); done
+if [ ${#missing[@]} -gt 0 ]; then
   "${as_root[@]}" apt-get update -qq
-  "${as_root[@]}" env DEBIAN_FRONTEND=noninteractive apt-get install -y -qq postgresql
+  "${as_root[@]}" env DEBIAN_FRONTEND=noninteractive apt-get install -y -qq "${missing[@]}"
 fi
 postgres_bin=$(printf '%s\n' /usr/lib/postgresql/*/bin | sort -V | tail -n 1)
 

@@ -2,8 +2,8 @@
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-/** `messages` holds mailparser's result for each email, with the envelope's `recipients`. */
-export async function startSmtp() {
+/** `messages` holds mailparser's result for each email, with the envelope's `recipients`. `options` go to smtp-server. */
+export async function startSmtp(options) {
   const messages = [];
   let server;
   let port = 0;
@@ -20,6 +20,7 @@ export async function startSmtp() {
           done();
         }, done);
       },
+      ...options,
     });
     await new Promise((resolve, reject) => server.on('error', reject).listen(port, '127.0.0.1', resolve));
     port = server.server.address().port;
