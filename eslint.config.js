@@ -7,8 +7,63 @@ const TESTS = ['**/*.test.{js,jsx}', '**/*.spec.js', '**/testing/**'];
 const PARTS = ['core', 'driver', 'server', 'web'];
 const APP_LAYERS = ['navigation', 'screens', 'components', 'store', 'services', 'utils'];
 
+// The server's floors, from the top, with the tables that each folder alone may write. A folder imports only from the
+// floors below its own.
+const SERVER_FLOORS = [
+  { cli: [] },
+  { demo: [] },
+  { live: [], reports: [] },
+  { mail: ['notifications'], learning: ['etaModels', 'rounds'], push: [] },
+  {
+    tracking: ['trackingTokens', 'shownTimes'],
+    plans: ['planRuns', 'simulations'],
+    'order-import': ['importedRows'],
+    phone: [],
+  },
+  { timelines: [], proofs: ['proofs'] },
+  { record: ['plans', 'routes', 'routeEvents', 'stops', 'stopDrivers', 'stopEvents', 'locationPoints', 'tracks'] },
+  { fleet: ['vehicles'], orders: ['orders', 'pins'] },
+  { accounts: ['orgs', 'users', 'sessions', 'passkeys', 'passkeyChallenges'], maps: [], optimizer: [] },
+  { http: [] },
+  { db: ['jobs'] },
+];
+const ASSEMBLY = ['server/app.js', 'server/services.js', 'server/start.js'];
+
+const floorZones = SERVER_FLOORS.flatMap((floor, level) =>
+  Object.keys(floor).map((folder) => {
+    const others = SERVER_FLOORS.slice(0, level + 1)
+      .flatMap(Object.keys)
+      .filter((other) => other !== folder);
+    return {
+      target: `server/${folder}`,
+      from: [...others.map((other) => `server/${other}`), ...(level > 1 ? ASSEMBLY : [])],
+    };
+  }),
+).filter(({ from }) => from.length > 0);
+
+const NO_EMPTY_CATCH = [
+  'CatchClause > BlockStatement[body.length=0]',
+  "CallExpression[callee.property.name='catch'] > :function > BlockStatement[body.length=0]",
+].map((selector) => ({ selector, message: 'Handle the error or let it rise.' }));
+
+const oneWriter = ([folder, tables]) => ({
+  files: [`server/${folder}/**`],
+  ignores: [...TESTS, 'server/db/migrations/**'],
+  rules: {
+    'no-restricted-syntax': [
+      'error',
+      ...NO_EMPTY_CATCH,
+      {
+        selector: `CallExpression[callee.property.name=/^(insertInto|updateTable|deleteFrom)$/]:not([arguments.0.value=/^(${tables.join('|')})$/])`,
+        message: 'Each table has one writer. Ask the folder that owns this one.',
+      },
+    ],
+  },
+});
+
 // Imports run one way: each part may use core and nothing else, and each layer of the app only those below it.
 const zones = [
+  ...floorZones,
   ...PARTS.map((part) => ({
     target: part,
     from: [...PARTS.filter((other) => other !== part && other !== 'core'), 'e2e', 'bench'],
@@ -39,14 +94,7 @@ export default [
     },
     rules: {
       eqeqeq: ['error', 'always', { null: 'ignore' }],
-      'no-restricted-syntax': [
-        'error',
-        { selector: 'CatchClause > BlockStatement[body.length=0]', message: 'Handle the error or let it rise.' },
-        {
-          selector: "CallExpression[callee.property.name='catch'] > :function > BlockStatement[body.length=0]",
-          message: 'Handle the error or let it rise.',
-        },
-      ],
+      'no-restricted-syntax': ['error', ...NO_EMPTY_CATCH],
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'no-var': 'error',
       'prefer-const': 'error',
@@ -59,6 +107,7 @@ export default [
     },
   },
   { files: ['**/*.{js,jsx}'], ignores: TESTS, rules: { 'import-x/no-restricted-paths': ['error', { zones }] } },
+  ...SERVER_FLOORS.flatMap(Object.entries).map(oneWriter),
   { files: ['core/**'], languageOptions: { globals: globals['shared-node-browser'] } },
   {
     files: ['*.js', 'server/**', 'scripts/**', 'bench/**', 'e2e/**', 'web/*.js', 'driver/{scripts,plugins}/**'],

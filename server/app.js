@@ -4,6 +4,7 @@ import rateLimit from '@fastify/rate-limit';
 import authRoutes from './accounts/auth-routes.js';
 import orgRoutes from './accounts/org-routes.js';
 import passkeyRoutes from './accounts/passkey-routes.js';
+import { userOfSession } from './accounts/sessions.js';
 import userRoutes from './accounts/user-routes.js';
 import fleetRoutes from './fleet/routes.js';
 import { correctDeviceClock } from './http/device-clock.js';
@@ -15,36 +16,40 @@ import { describeApi } from './http/openapi.js';
 import pageRoutes from './http/pages.js';
 import { useSchemas } from './http/schemas.js';
 import learningRoutes from './learning/routes.js';
+import liveRoutes from './live/routes.js';
 import mailRoutes from './mail/routes.js';
 import mapRoutes from './maps/routes.js';
 import importRoutes from './order-import/routes.js';
 import orderRoutes from './orders/routes.js';
+import driverRoutes from './phone/routes.js';
 import planRoutes from './plans/routes.js';
 import proofRoutes from './proofs/routes.js';
 import pushRoutes from './push/routes.js';
-import driverRoutes from './stops/driver-routes.js';
-import stopRoutes from './stops/planner-routes.js';
-import trackingRoutes from './tracking/routes.js';
+import orderEditRoutes from './record/order-routes.js';
+import { handOut } from './services.js';
+import customerRoutes from './tracking/routes.js';
 
+// Each subject's routes, and the parts that they are handed.
 const SUBJECTS = [
-  healthRoutes,
-  authRoutes,
-  passkeyRoutes,
-  orgRoutes,
-  userRoutes,
-  fleetRoutes,
-  orderRoutes,
-  importRoutes,
-  planRoutes,
-  driverRoutes,
-  stopRoutes,
-  proofRoutes,
-  pushRoutes,
-  trackingRoutes,
-  learningRoutes,
-  mailRoutes,
-  mapRoutes,
-  pageRoutes,
+  [healthRoutes],
+  [authRoutes],
+  [passkeyRoutes],
+  [orgRoutes],
+  [userRoutes],
+  [fleetRoutes],
+  [mapRoutes, 'maps'],
+  [orderRoutes, 'maps'],
+  [orderEditRoutes, 'maps', 'record'],
+  [proofRoutes, 'files'],
+  [importRoutes, 'maps', 'record'],
+  [planRoutes, 'maps', 'record', 'timelines', 'plans'],
+  [driverRoutes, 'record', 'timelines'],
+  [customerRoutes, 'tracking'],
+  [pushRoutes],
+  [learningRoutes],
+  [mailRoutes, 'mail'],
+  [liveRoutes, 'record', 'timelines', 'tracking', 'mail'],
+  [pageRoutes],
 ];
 
 export async function buildApp(app, services, { plugins = [], checkReplies = false }) {
@@ -52,9 +57,11 @@ export async function buildApp(app, services, { plugins = [], checkReplies = fal
   replyWithErrors(app);
   sendSecurityHeaders(app);
   correctDeviceClock(app, services);
-  guardRoutes(app, services);
+  guardRoutes(app, (token) => userOfSession(services, token));
   await app.register(compress, { encodings: ['gzip'], threshold: 2048, globalDecompression: false });
   await app.register(rateLimit, { global: false });
   await describeApi(app);
-  for (const routes of [...SUBJECTS, ...plugins]) await app.register(async (scope) => routes(scope, services));
+  for (const [routes, ...parts] of SUBJECTS)
+    await app.register(async (scope) => routes(scope, handOut(services, parts)));
+  for (const routes of plugins) await app.register(async (scope) => routes(scope, services));
 }

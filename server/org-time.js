@@ -10,11 +10,25 @@ export function dayBounds(zone, date) {
   return { from: toIso(start.toMillis()), to: toIso(start.plus({ days: 1 }).startOf('day').toMillis()) };
 }
 
-/** A vehicle's shift on a date, in epoch milliseconds. One that ends at or before its start ends the next day. */
-export function shiftOn(zone, date, { shiftStart, shiftEnd }) {
-  const endDate = shiftEnd <= shiftStart ? DateTime.fromISO(date, { zone: 'utc' }).plus({ days: 1 }).toISODate() : date;
+const dayAfter = (date) => DateTime.fromISO(date, { zone: 'utc' }).plus({ days: 1 }).toISODate();
+
+function hoursOn(zone, date, from, until) {
   const at = (day, time) => DateTime.fromISO(`${day}T${time}`, { zone }).toMillis();
-  return { start: at(date, shiftStart), end: at(endDate, shiftEnd) };
+  return { start: at(date, from), end: at(until <= from ? dayAfter(date) : date, until) };
+}
+
+/**
+ * A vehicle's shift on a date, as `start` and `end` in epoch milliseconds, and its `plannedBreak`. A shift that ends at or
+ * before its start ends the next day, and its break may then fall after midnight.
+ */
+export function shiftOn(zone, date, { shiftStart, shiftEnd, break: usual }) {
+  const shift = hoursOn(zone, date, shiftStart, shiftEnd);
+  const choices = usual ? [date, dayAfter(date)].map((day) => hoursOn(zone, day, usual.from, usual.until)) : [];
+  const hours = choices.find(({ start, end }) => end > shift.start && start < shift.end);
+  return {
+    ...shift,
+    plannedBreak: hours ? { minutes: usual.minutes, from: toIso(hours.start), until: toIso(hours.end) } : null,
+  };
 }
 
 /** The zone's UTC offsets from a month before `ms` to a month after, so that a phone needs no time zone data. */

@@ -1,11 +1,10 @@
-// Which GPS fixes are kept, and when tracking ends by itself.
+// Which GPS fixes a phone keeps.
 import { distanceM } from './geo.js';
-import { HOUR, SECOND } from './time.js';
+import { SECOND } from './time.js';
 
 const SAMPLE_MS = 30 * SECOND;
 const SAMPLE_M = 50;
 export const WORST_ACCURACY_M = 100;
-const OFF_DUTY_MS = 2 * HOUR;
 
 const isWithin = (value, lowest, highest) => Number.isFinite(value) && value >= lowest && value <= highest;
 
@@ -36,14 +35,4 @@ export function sampleFixes(lastKept, fixes) {
 export function onPhoneClock(timestamp, { now, skewMs }) {
   const isTrueTime = Math.abs(timestamp - (now + skewMs)) < Math.abs(timestamp - now);
   return Math.min(now, Math.round(isTrueTime ? timestamp - skewMs : timestamp));
-}
-
-/** True once the shift's end, the last stop event and the driver's own Start are all two hours past. */
-export function isOffDuty(route, { now, switchedOnAt = 0 }) {
-  const isLongPast = (instant) => !instant || now - Date.parse(instant) >= OFF_DUTY_MS;
-  return (
-    isLongPast(route.shiftEndAt) &&
-    now - switchedOnAt >= OFF_DUTY_MS &&
-    route.stops.every((stop) => stop.elsewhere || isLongPast(stop.checkOutAt ?? stop.outcomeAt ?? stop.checkInAt))
-  );
 }

@@ -20,33 +20,34 @@ export function learnedServiceSec(model, { driverId, at, ...stop }) {
 }
 
 /**
- * `{ legSec, serviceSec }` for each of `stops`, which are `[{ lat, lng, roadSec, serviceMin, windowStart? }]` in upcoming
- * order. The van sets off at `at` from `origin`, the depot or the last of the stops that it has `served`. When it is
- * `underWay`, the first `roadSec` is what is left of that leg. `pace` is above 1 on a day that is going slowly.
+ * The `timesOf` that `walk` takes, for a standing's calls. When the van is `enRoute`, the first of `roadSecs` is what is
+ * left of that leg. `pace` is above 1 on a day that is going slowly.
  */
-export function learnedTimes(model, { driverId, at, origin, served, underWay = false, pace = 1, stops }) {
-  if (!model.legs) return stops.map((stop) => ({ legSec: stop.roadSec, serviceSec: Math.round(stop.serviceMin * 60) }));
-  const route = { driverId, offsetMin: model.offsetMin, count: served + stops.length };
-  let leavesAt = at;
+export function learnedTimes(model, standing, { roadSecs, pace = 1 }) {
+  const { driverId, calls, visited, lastCall, enRoute, breakAllowanceMs } = standing;
+  if (!model.legs) return (i) => ({ legSec: roadSecs[i], serviceSec: Math.round(calls[i].serviceMin * 60) });
+  const route = { driverId, offsetMin: model.offsetMin, count: visited.length + calls.length };
   let usualSec = 0;
   let allowedSec = 0;
-  return stops.map((stop, i) => {
-    const index = served + i;
-    const from = i === 0 ? origin : stops[i - 1];
+  // Planned, declared and learned breaks are one allowance, so the learned ones count only beyond the others.
+  let uncountedSec = breakAllowanceMs / SECOND;
+  return (i, at) => {
+    const index = visited.length + i;
+    const from = calls[i - 1] ?? lastCall;
     // What sets a first leg apart is loading and getting away, which are over once the van is moving.
-    const visit = describeVisit({ ...route, at: leavesAt, from, stop, index, first: index === 0 && !underWay });
-    const usualLegSec = expectedLegSec(model, visit, stop.roadSec) * pace;
+    const visit = describeVisit({ ...route, at, from, stop: calls[i], index, first: index === 0 && !enRoute });
+    const usualLegSec = expectedLegSec(model, visit, roadSecs[i]) * pace;
     const serviceSec = Math.round(expectedServiceSec(model, visit) * pace);
-    usualSec += usualLegSec + (i === 0 ? 0 : model.breaks[visit.hour]);
-    // Usual times add up to less than a usual run of them takes, or to more. The org's median miss says by how much.
+    const breakSec = i === 0 ? 0 : model.breaks[visit.hour];
+    usualSec += usualLegSec + Math.max(0, breakSec - uncountedSec);
+    uncountedSec = Math.max(0, uncountedSec - breakSec);
+    // If ten usual stops add up to 60 minutes but ten in a row usually take 66, the org's median miss adds the other 6.
     const likelySec = withMiss(usualSec, missesAt(model, i + 1).middle);
     const legSec = Math.round(Math.max(usualLegSec / 2, likelySec - allowedSec));
     usualSec += serviceSec;
     allowedSec += legSec + serviceSec;
-    const opensAt = stop.windowStart ? Date.parse(stop.windowStart) : -Infinity;
-    leavesAt = Math.max(leavesAt + legSec * SECOND, opensAt) + serviceSec * SECOND;
     return { legSec, serviceSec };
-  });
+  };
 }
 
 /** How far the 80% range reaches either side of an ETA that lies `workSec` of driving and service away. */

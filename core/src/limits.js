@@ -3,6 +3,7 @@ export const LIMITS = {
   photosPerStop: 5,
   photoLongEdgePx: 1600,
   noteChars: 1000,
+  handoverChars: 120,
   voiceSec: 120,
   nameChars: 200,
   addressChars: 500,

@@ -23,6 +23,13 @@ export function isExpected(expected, code) {
   return expected.some((item) => barcodeKey(item) === key);
 }
 
+/** The codes that stand after a visit's `scan` and `unscan` events, which are in order. */
+export const scannedCodes = (events) =>
+  events.reduce((codes, { type, code }) => {
+    if (type === 'scan') return [...codes, code];
+    return type === 'unscan' ? codes.filter((other) => other !== code) : codes;
+  }, []);
+
 /** Scanning is optional, so a stop with no scans has no mismatch. */
 export function hasScanMismatch(expected, scanned) {
   const { unexpected, missing } = matchScans(expected, scanned);

@@ -14,6 +14,15 @@ export const RESCHEDULE_REASONS = {
   other: 'Other',
 };
 
+/** Who or what a delivery was left with. */
+export const HANDOVERS = {
+  customer: 'The customer',
+  someone_else: 'Someone else there',
+  neighbour: 'A neighbour',
+  reception: 'Reception',
+  safe_place: 'A safe place',
+};
+
 export const FORGOTTEN_CHECKOUT_MS = 15 * MINUTE;
 
 /** The fields of a stop that nobody has worked on. */
@@ -25,6 +34,9 @@ export const UNTOUCHED = {
   checkOutAssumed: false,
   rescheduleReason: null,
   rescheduleNote: null,
+  handover: null,
+  missing: [],
+  distanceM: null,
   proofIds: [],
   driverId: null,
 };
@@ -39,7 +51,17 @@ export const awaitsCheckOut = (stop) => isClosed(stop) && !stop.checkOutAt && !s
 /** A stop that the planner removed leaves its route, unless work on it had begun. */
 export const isOnRoute = (stop) => !stop.removed || stop.status !== 'Pending';
 
-/** Where this route's van is. A stop marked `elsewhere` was begun by a driver who had it before a move. */
+/** The last thing that the driver did at a stop. */
+export const lastActionAt = (stop) => stop.checkOutAt ?? stop.outcomeAt ?? stop.checkInAt;
+
+/**
+ * True when a stop's work was done in another van than the one that `driverId` drives. A visit that was over before its
+ * route changed hands was made in this one.
+ */
+export const isElsewhere = (stop, driverId) =>
+  Boolean(stop.driverId) && stop.driverId !== driverId && (stop.elsewhere || !stop.checkOutAt);
+
+/** Where this route's van is. */
 export const checkedInStop = (stops) => stops.find((stop) => stop.status === 'CheckedIn' && !stop.elsewhere);
 
 /** True when the event was made before the planner last reopened the stop. */
@@ -72,6 +94,9 @@ const CHANGES = {
 
   outcome(stop, event) {
     if (RANK[event.status] <= RANK[stop.status]) return null;
+    // A mistake only withdraws its own check-in.
+    const isGone = (stop.reopenedAt && stop.status === 'Pending') || predatesReopen(stop, event);
+    if (event.reason === 'checked_in_by_mistake' && (isGone || byAnotherDriver(stop, event))) return null;
     // A reopen stands against what the planner had seen, but not against news such as a delivery made offline.
     if (predatesReopen(stop, event) && RANK[event.status] <= RANK[stop.reopenedFrom]) return null;
     const sameVisit = stop.status === 'CheckedIn' && !byAnotherDriver(stop, event);
@@ -83,6 +108,9 @@ const CHANGES = {
       outcomeAt: sameVisit ? notBefore(event.at, stop.checkInAt) : event.at,
       rescheduleReason: rescheduled ? event.reason : null,
       rescheduleNote: rescheduled ? event.note || null : null,
+      handover: rescheduled ? null : (event.handover ?? null),
+      missing: rescheduled ? [] : (event.missing ?? []),
+      distanceM: event.distanceM ?? null,
       proofIds: event.proofIds ?? [],
       driverId: event.driverId ?? null,
     };
@@ -96,6 +124,7 @@ const CHANGES = {
   },
 
   scan: () => null,
+  unscan: () => null,
 };
 
 /** The fields that `event` changes on `stop`, or null when it changes none. */
@@ -117,6 +146,6 @@ export function forgottenCheckOuts(stops, now) {
     .map((stop) => ({ id: stop.id, checkOutAt: stop.outcomeAt, checkOutAssumed: true }));
 }
 
-/** True once every stop is closed and checked out of, or the planner has removed what was left. */
+/** True once every stop is closed, and checked out of unless another van served it. */
 export const isRouteFinished = (stops) =>
-  stops.every((stop) => stop.elsewhere || (isClosed(stop) && Boolean(stop.checkOutAt)));
+  stops.every((stop) => isClosed(stop) && (stop.elsewhere || Boolean(stop.checkOutAt)));

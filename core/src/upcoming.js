@@ -1,33 +1,56 @@
-// The order in which a route's open stops will be served. The list's highlight, the ETA, the emails and the position
-// that a customer may see all come from here. Every function takes a route's stops in sequence.
-import { checkedInStop, isClosed } from './stop-state.js';
+// The order in which a route's open stops will be served. Every function takes a route: its `stops` in sequence, and
+// what its driver has `said`.
+import { distanceM } from './geo.js';
+import { checkedInStop, isMistake, isOnRoute } from './stop-state.js';
 
-/** The stops that this route's van has been to, in the order that it went. */
-export const visitedStops = (stops) =>
+// The flats of one building share a point. Houses in a terrace are further apart than this.
+const ONE_DOOR_M = 2;
+
+export const atOneDoor = (a, b) => distanceM(a, b) <= ONE_DOOR_M;
+
+const isWaiting = (stop) => stop.status === 'Pending' && isOnRoute(stop);
+
+/** The stops that this route's van has been to, in the order that it went. A check-in by mistake is no visit. */
+export const visitedStops = ({ stops }) =>
   stops
-    .filter((stop) => stop.status !== 'Pending' && !stop.elsewhere)
+    .filter((stop) => stop.status !== 'Pending' && !stop.elsewhere && !isMistake(stop))
     .sort((a, b) => (a.checkInAt === b.checkInAt ? a.seq - b.seq : a.checkInAt < b.checkInAt ? -1 : 1));
 
-/** The checked-in stop, then Pending stops by sequence. One passed by two served stops in a row goes to the end. */
-export function upcomingStops(stops) {
-  const served = visitedStops(stops).filter(isClosed);
-  const passedBelow = served.reduce(
-    (highest, stop, i) => (i === 0 ? highest : Math.max(highest, Math.min(stop.seq, served[i - 1].seq))),
-    -Infinity,
-  );
-  const pending = stops.filter((stop) => stop.status === 'Pending');
-  const current = checkedInStop(stops);
+/** The first stop of each visit to a door. Handing over its other parcels says nothing of where the driver goes next. */
+export const visitedDoors = (route) =>
+  visitedStops(route).filter((stop, i, visited) => i === 0 || !atOneDoor(stop.order, visited[i - 1].order));
+
+const inTheirTurn = ({ stops, said }) => stops.filter((stop) => isWaiting(stop) && !said.putOff.includes(stop.id));
+
+/** A driver who has begun stops 3 and 4 in a row has passed over 2. */
+function pendingStops(route) {
+  const doors = visitedDoors(route);
+  const passedBelow = Math.max(...doors.slice(1).map((stop, i) => Math.min(stop.seq, doors[i].seq)));
+  const inTurn = inTheirTurn(route);
   return [
-    ...(current ? [current] : []),
-    ...pending.filter((stop) => stop.seq >= passedBelow),
-    ...pending.filter((stop) => stop.seq < passedBelow),
+    ...inTurn.filter((stop) => stop.seq >= passedBelow),
+    ...inTurn.filter((stop) => stop.seq < passedBelow),
+    ...route.said.putOff.flatMap((id) => route.stops.filter((stop) => stop.id === id && isWaiting(stop))),
   ];
 }
 
-/** True for any Pending stop but the first one, the next one and the one after the last visited. */
-export function isOutOfSequence(stops, stopId) {
-  const pending = stops.filter((stop) => stop.status === 'Pending');
-  const lastSeq = visitedStops(stops).at(-1)?.seq ?? -Infinity;
-  const expected = [pending[0], upcomingStops(stops)[0], pending.find((stop) => stop.seq > lastSeq)];
-  return !expected.some((stop) => stop?.id === stopId);
+/** The Pending stop that the driver has said they are driving to. */
+export const headingStop = ({ stops, said }) =>
+  stops.find((stop) => stop.id === said.heading?.stopId && isWaiting(stop));
+
+/** The checked-in stop, the one that the driver is heading for, the rest by sequence, then those passed over or put off. */
+export const upcomingStops = (route) =>
+  [...new Set([checkedInStop(route.stops), headingStop(route), ...pendingStops(route)])].filter(Boolean);
+
+/** The Pending stop that follows the last one visited, by sequence. */
+export function followingStop(route) {
+  const lastSeq = visitedDoors(route).at(-1)?.seq ?? -Infinity;
+  return inTheirTurn(route).find((stop) => stop.seq > lastSeq);
+}
+
+/** True for any stop but the first Pending one not put off, the one after the last visited, and others at their doors. */
+export function isOutOfSequence(route, stopId) {
+  const { order } = route.stops.find((stop) => stop.id === stopId);
+  const expected = [inTheirTurn(route)[0], pendingStops(route)[0], followingStop(route), visitedStops(route).at(-1)];
+  return !expected.some((stop) => stop && atOneDoor(stop.order, order));
 }

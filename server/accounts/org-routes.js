@@ -16,7 +16,7 @@ const response = {
 };
 
 export default async function orgRoutes(app, services) {
-  const describe = (org) => ({ ...org, notificationChannel: 'email', mailConfigured: services.mail.configured });
+  const describe = (org) => ({ ...org, notificationChannel: 'email', mailConfigured: services.mailConfigured });
 
   app.get(
     '/org',

@@ -23,10 +23,11 @@ export async function createOrg({ db, now }, { name, timezone, email, password, 
 export async function updateOrg({ db, bus }, id, { notificationChannel, ...changes }) {
   const org = await db.transaction().execute(async (trx) => {
     await lockOrg(trx, id);
-    const proofPolicy = { ...(await findOrg(trx, id)).proofPolicy, ...changes.proofPolicy };
+    const before = await findOrg(trx, id);
+    const merged = (field) => ({ [field]: { ...before[field], ...changes[field] } });
     return trx
       .updateTable('orgs')
-      .set({ ...changes, proofPolicy })
+      .set({ ...changes, ...merged('proofPolicy'), ...merged('contact') })
       .where('id', '=', id)
       .returningAll()
       .executeTakeFirst();

@@ -5,13 +5,15 @@ import { startSampleCalls, statusOf } from '../testing/sample-calls.js';
 
 // These grow with each day. Reading one whole, or all of one org's part, would slow down as history builds up.
 const GROWING =
-  'orders|plans|routes|stops|stopDrivers|stopEvents|proofs|locationPoints|tracks|trackingTokens|notifications';
+  'orders|plans|routes|stops|stopDrivers|stopEvents|routeEvents|proofs|locationPoints|tracks|trackingTokens|notifications';
 const READS_ALL = new RegExp(`^SCAN (${GROWING})\\b|^SEARCH (${GROWING}) .*(\\(orgId=\\?\\)$|AUTOMATIC)`);
 
 test("no call or timed job reads other days' or other orgs' rows", async () => {
   const prepare = vi.spyOn(Database.prototype, 'prepare');
   onTestFinished(() => prepare.mockRestore());
-  const options = { env: { DATABASE_URL: '' }, mailer: createFakeMailer() };
+  // Migrations do read whole tables, and are over by the time that routes are added.
+  const plugins = [async () => prepare.mockClear()];
+  const options = { env: { DATABASE_URL: '' }, mailer: createFakeMailer(), plugins };
   const { t, admin, driver, drive, stops, calls } = await startSampleCalls(options);
   await drive.deliver(stops[1]);
   for (const call of calls.filter(({ name }) => !name.includes('logout')))

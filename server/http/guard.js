@@ -1,5 +1,4 @@
 // Every route states who may call it, in `config.access`. One that does not stops the server from starting.
-import { userOfSession } from '../accounts/sessions.js';
 import { refusal } from '../errors.js';
 
 export const ACCESS = {
@@ -12,12 +11,12 @@ export const ACCESS = {
 
 export const bearerToken = (request) => request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
 
-export function guardRoutes(app, services) {
+export function guardRoutes(app, userOfSession) {
   app.decorateRequest('user', null);
 
   const admit = (roles) => async (request) => {
     const token = bearerToken(request);
-    request.user = token && (await userOfSession(services, token));
+    request.user = token && (await userOfSession(token));
     if (!request.user) throw refusal.signedOut();
     if (!roles.includes(request.user.role)) throw refusal.forbidden(roles);
   };

@@ -1,12 +1,16 @@
 // The shapes of replies that several subjects share. They feed the OpenAPI document.
 import { PROOF_KINDS } from '@route-manager/core/proof-policy';
 import { ROLES } from '@route-manager/core/schemas/user';
+import { HANDOVERS } from '@route-manager/core/stop-state';
 import { z } from 'zod';
 
 export const byId = z.object({ id: z.string() });
 export const isoTime = z.iso.datetime();
 export const point = z.object({ lat: z.number(), lng: z.number() });
+export const timeWindow = z.object({ start: isoTime, end: isoTime });
 export const done = z.object({ ok: z.literal(true) });
+
+export const fieldsOf = (shape, names) => shape.pick(Object.fromEntries(names.map((name) => [name, true])));
 
 export const errorShape = z.object({
   error: z.object({ code: z.string(), message: z.string(), details: z.unknown().optional() }),
@@ -26,7 +30,8 @@ export const orderShape = z.object({
   id: z.string(),
   reference: z.string().nullable(),
   customerName: z.string(),
-  customerEmail: z.string().nullable().optional().describe('Not sent to drivers'),
+  customerEmail: z.string().nullable(),
+  customerPhone: z.string().nullable(),
   address: z.string(),
   ...point.shape,
   windowStart: isoTime,
@@ -41,6 +46,8 @@ export const orderShape = z.object({
   createdAt: isoTime,
 });
 
+export const handoverShape = z.object({ to: z.enum(Object.keys(HANDOVERS)), detail: z.string().nullable() });
+
 export const stopShape = z.object({
   id: z.string(),
   routeId: z.string(),
@@ -54,6 +61,14 @@ export const stopShape = z.object({
   checkOutAt: isoTime.nullable(),
   rescheduleReason: z.string().nullable(),
   rescheduleNote: z.string().nullable(),
+  handover: handoverShape.nullable(),
+  missing: z.array(z.string()).describe('The codes of the items that a Completed stop did not get'),
+  distanceM: z.number().nullable().describe('How far from the door the phone was at the outcome'),
+  promise: timeWindow.nullable().describe('The slot that the customer was given'),
+  collectFrom: point
+    .extend({ id: z.string(), vehicleName: z.string() })
+    .nullable()
+    .describe('Where its parcels wait in another van'),
   attempt: z.number().describe('Rises with each reopen'),
   revision: z.number().describe('Rises with each change of status'),
   elsewhere: z.boolean().describe('Worked by a driver who had the stop before it was moved'),
@@ -68,6 +83,8 @@ export const sessionShape = z.object({ token: z.string(), user: userShape });
 export const orgShape = z.object({
   name: z.string(),
   timezone: z.string(),
+  contact: z.object({ phone: z.string().nullable(), email: z.string().nullable() }),
+  units: z.enum(['km', 'mi']),
   proofPolicy: z.object({ signature: z.boolean(), photo: z.boolean() }),
   customButton: z.object({ label: z.string(), urlTemplate: z.string() }).nullable(),
 });

@@ -3,7 +3,7 @@
 import { NO_HISTORY } from '@route-manager/core/learned';
 import { MINUTE } from '@route-manager/core/time';
 import { replay } from './replay.js';
-import { wasTimedAtTheDoor } from './rounds.js';
+import { wasTimedAtTheDoor } from '../timelines/rounds.js';
 
 export const ACCURACY_DAYS = 28;
 

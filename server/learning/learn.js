@@ -7,7 +7,7 @@ import { ACCURACY_DAYS, addToScore, noScore, outcomesOf } from './accuracy.js';
 import { fitBreaks } from './breaks.js';
 import { fitEffects } from './fit.js';
 import { addMisses, fadeMisses, noMisses, spreadOf } from './misses.js';
-import { timingsOf } from './rounds.js';
+import { timingsOf } from '../timelines/rounds.js';
 
 /** Older rounds have faded too far to matter. */
 export const HISTORY_DAYS = 84;

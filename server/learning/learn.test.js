@@ -14,8 +14,11 @@ const modelOf = (days) => learnNightly(days).at(-1).model;
 /** The times for a stop that is 300 s away by the router, in the middle of a round. */
 function timesAhead(model, options) {
   const stop = { lat: 43.715, lng: 7.415, roadSec: 300, serviceMin: 5 };
-  const ahead = { driverId: 'ada', at: Date.parse('2027-03-25T10:00Z'), origin: { lat: 43.7, lng: 7.41 }, served: 10 };
-  return learnedTimes(model, { ...ahead, stops: Array(10).fill(stop), ...options })[0];
+  const lastCall = { lat: 43.7, lng: 7.41 };
+  const ten = Array(10).fill(stop);
+  const standing = { driverId: 'ada', lastCall, visited: ten, calls: ten, breakAllowanceMs: 0, ...options };
+  const timesOf = learnedTimes(model, standing, { roadSecs: standing.calls.map((call) => call.roadSec), ...options });
+  return timesOf(0, options?.at ?? Date.parse('2027-03-25T10:00Z'));
 }
 
 const near = (value, share = 0.12) => expect.toSatisfy((found) => Math.abs(found / value - 1) < share, `near ${value}`);
@@ -51,9 +54,9 @@ test('lunch lengthens no ordinary leg, but a stop on the far side of it is expec
 
 test('loading at the depot counts in the first leg until the van is under way', () => {
   const model = modelOf(daysOf(12, [{ extraSec: (index) => (index === 0 ? 900 : 0) }]));
-  const first = { served: 0, at: Date.parse('2027-03-25T09:00Z') };
+  const first = { visited: [], at: Date.parse('2027-03-25T09:00Z') };
   expect(timesAhead(model, first).legSec).toEqual(near(1410, 0.2));
-  expect(timesAhead(model, { ...first, underWay: true }).legSec).toEqual(near(510, 0.2));
+  expect(timesAhead(model, { ...first, enRoute: true }).legSec).toEqual(near(510, 0.2));
 });
 
 test('a change of habit outweighs an older and longer history', () => {

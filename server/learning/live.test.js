@@ -81,7 +81,7 @@ test('a day is learned once it is over, again after a late sync, and is scored o
   const startAt = t.clock.now();
   const nightly = async () => {
     await t.services.jobs.run('learning');
-    return { ...(await admin.get('/eta/accuracy')), model: await t.services.learning.modelFor(org.id) };
+    return { ...(await admin.get('/eta/accuracy')), model: await t.services.timelines.modelFor(org.id) };
   };
   await setOff(t, driver, route);
   t.clock.advance(DAY / 4);

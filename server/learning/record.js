@@ -3,23 +3,11 @@ import { setImmediate } from 'node:timers/promises';
 import { toIso } from '@route-manager/core/time';
 import { IANAZone } from 'luxon';
 import { inChunks } from '../db/portable.js';
-import { stopsOfRoutes } from '../stops/queries.js';
+import { stopsOfRoutes } from '../record/queries.js';
+import { readRound } from '../timelines/read-round.js';
 import { plannedDates, saveRounds, startedRoutes } from './queries.js';
-import { drivenLegs, roundOf } from './rounds.js';
-
-// Live ETAs share the router, and never wait behind more than this many of our legs.
-const LEGS_AT_ONCE = 5;
 
 export const offsetMinAt = (timezone, ms) => IANAZone.create(timezone).offset(ms);
-
-/** The round of a route that has its `depot` and `stops`, as far as it has got. */
-export async function readRound(maps, route, offsetMin) {
-  const roadSecs = [];
-  for (const pairs of inChunks(drivenLegs(route), LEGS_AT_ONCE)) {
-    roadSecs.push(...(await maps.legs(pairs)).map((leg) => leg.seconds));
-  }
-  return roundOf(route, roadSecs, offsetMin);
-}
 
 const stampOf = (route) => `${route.version} ${route.lastHeardAt} ${route.finishedAt}`;
 

@@ -1,17 +1,26 @@
 // Customer emails. A change queues them in its own transaction, and they are sent after it commits.
 import { HOUR, SECOND, toIso } from '@route-manager/core/time';
-import { deleteOfStop, deleteWaiting, failOverdue, insertMissing, notificationsOfStops } from './queries.js';
+import { currentStopOf } from '../record/queries.js';
+import { followRoute } from './follow.js';
+import { deleteOfStop, failOverdue, notificationsOfStops } from './queries.js';
 import { createSender, SENT_AT_ONCE, SHELF_LIFE_MS, TOO_OLD } from './sender.js';
 import { createSmtpMailer } from './smtp-mailer.js';
 
 const NO_MAIL_SERVER = 'Not sent: no mail server is set.';
 
 export function createMail(services) {
-  const { bus, config, db, jobs, now } = services;
+  const { bus, config, db, jobs, now, record } = services;
   const smtp =
     config.smtpUrl && !services.mailer ? createSmtpMailer(config.smtpUrl, { connections: SENT_AT_ONCE }) : null;
   const mailer = services.mailer ?? smtp;
   const sender = mailer && createSender(services, mailer);
+
+  record.follow('route', (trx, routeId) => followRoute(trx, routeId, now()));
+  // What went to a mistyped address never reached the customer, so it is queued again.
+  record.follow('readdressed', async (trx, orderId) => {
+    const stop = await currentStopOf(trx, orderId);
+    if (stop) await deleteOfStop(trx, stop.id);
+  });
 
   const drain = async () => sender?.drain();
   const stopSending = () => sender?.close();
@@ -27,12 +36,6 @@ export function createMail(services) {
   );
 
   return {
-    configured: Boolean(mailer),
-    /** `emails` is `[{ orgId, stopId, kind, notBefore? }]`. Each goes once, however often it is queued. */
-    queue: (trx, emails) => insertMissing(trx, emails, toIso(now())),
-    drop: deleteWaiting,
-    /** Lets a stop's emails be queued again, for a customer whose address has changed. */
-    forget: deleteOfStop,
     drain,
     async forStops(handle, stopIds) {
       const notifications = await notificationsOfStops(handle, stopIds);

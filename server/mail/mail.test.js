@@ -160,7 +160,7 @@ test('an email that waited for more than a day is never sent', async () => {
 test('with no mail server nothing is marked sent, and the planner is told why', async () => {
   const { server, emailsOf } = await dayOn();
   const unsent = { sentAt: null, attempts: 0, error: 'Not sent: no mail server is set.' };
-  expect(server.services.mail.configured).toBe(false);
+  expect(server.services.mailConfigured).toBe(false);
   expect(await emailsOf()).toMatchObject([{ status: 'queued', ...unsent }]);
   server.clock.advance(DAY + SECOND);
   await server.services.jobs.run('expire-mail');

@@ -2,7 +2,6 @@
 // is its own transaction, so an import that is cut short is completed by sending the file again.
 import { setImmediate } from 'node:timers/promises';
 import { findOrg } from '../accounts/orgs.js';
-import { change } from '../change.js';
 import { locateAddresses } from '../orders/locate.js';
 import { insertOrders } from '../orders/queries.js';
 import { dateIn } from '../org-time.js';
@@ -30,7 +29,7 @@ async function locate({ services, org, columns }, rows) {
 }
 
 const store = ({ services, org }, rows) =>
-  change(services, org.id, async (trx) => {
+  services.record.change(org.id, async (trx) => {
     await markImported(trx, org.id, rows);
     const fresh = readyRows(rows);
     if (fresh.length === 0) return;

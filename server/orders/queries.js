@@ -31,16 +31,8 @@ export const ordersWithStops = (db, orgId) =>
     .selectAll('orders')
     .select(['stops.id as stopId', 'stops.status', 'stops.rescheduleReason']);
 
-/** The stop of the order's present attempt, if it has been planned. `dispatched` says that a driver may have it. */
-export async function currentStopOf(trx, orderId) {
-  const stop = await trx
-    .selectFrom('stops')
-    .innerJoin('routes', 'routes.id', 'stops.routeId')
-    .leftJoin('stopDrivers', 'stopDrivers.stopId', 'stops.id')
-    .selectAll('stops')
-    .select(['routes.date', 'routes.dispatchedAt', 'stopDrivers.driverId as sentTo'])
-    .where('orderId', '=', orderId)
-    .where('formerWindow', 'is', null)
-    .executeTakeFirst();
-  return stop && { ...stop, dispatched: Boolean(stop.dispatchedAt ?? stop.sentTo) };
+export async function setOrders(trx, ids, changes) {
+  for (const chunk of inChunks(ids)) await trx.updateTable('orders').set(changes).where('id', 'in', chunk).execute();
 }
+
+export const deleteOrderRow = (trx, id) => trx.deleteFrom('orders').where('id', '=', id).execute();

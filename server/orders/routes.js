@@ -1,19 +1,19 @@
 import { LIMITS } from '@route-manager/core/limits';
 import { date, text } from '@route-manager/core/schemas/fields';
-import { orderFields, orderInput } from '@route-manager/core/schemas/order';
+import { orderInput } from '@route-manager/core/schemas/order';
 import { z } from 'zod';
 import { findOrg } from '../accounts/orgs.js';
 import { findOwned } from '../db/owned.js';
 import { byId, orderShape, point, stopShape } from '../http/shapes.js';
-import { createOrder, deleteOrder, editOrder } from './edit.js';
+import { createOrder } from './create.js';
 import { listOrders } from './list.js';
 import { suggestAddresses } from './locate.js';
 
-const route = (summary, schema) => ({
+export const orderRoute = (summary, schema) => ({
   config: { access: 'planner' },
   schema: { tags: ['orders'], summary, ...schema },
 });
-const pinned = {
+export const pinned = {
   pinned: z
     .boolean()
     .optional()
@@ -21,14 +21,14 @@ const pinned = {
 };
 const listed = orderShape.extend({ stopId: z.string().nullable(), status: stopShape.shape.status.nullable() });
 const suggestion = point.extend({ label: z.string(), level: z.enum(['house', 'interpolated', 'street']) });
-const oneOrder = { params: byId, response: { 200: orderShape } };
+export const oneOrder = { params: byId, response: { 200: orderShape } };
 
 export default async function orderRoutes(app, services) {
   const { db } = services;
 
   app.get(
     '/orders',
-    route('List or search orders', {
+    orderRoute('List or search orders', {
       querystring: z.object({ date, needsNewDate: z.stringbool(), q: text(LIMITS.addressChars) }).partial(),
       response: { 200: z.object({ orders: z.array(listed) }) },
     }),
@@ -37,32 +37,20 @@ export default async function orderRoutes(app, services) {
 
   app.post(
     '/orders',
-    route('Add an order', { body: orderInput.safeExtend(pinned), response: { 201: orderShape } }),
+    orderRoute('Add an order', { body: orderInput.safeExtend(pinned), response: { 201: orderShape } }),
     async ({ user, body }, reply) => {
       reply.code(201);
       return createOrder(services, user.orgId, body);
     },
   );
 
-  app.get('/orders/:id', route('One order', oneOrder), ({ user, params }) =>
+  app.get('/orders/:id', orderRoute('One order', oneOrder), ({ user, params }) =>
     findOwned(db, 'orders', user.orgId, params.id),
-  );
-
-  app.patch(
-    '/orders/:id',
-    route('Edit an order', { ...oneOrder, body: orderFields.extend(pinned) }),
-    ({ user, params, body }) => editOrder(services, user.orgId, params.id, body),
-  );
-
-  app.delete(
-    '/orders/:id',
-    route('Delete an order, or cancel it once it has been dispatched', oneOrder),
-    ({ user, params }) => deleteOrder(services, user.orgId, params.id),
   );
 
   app.get(
     '/addresses',
-    route('Suggest addresses from the imported map and remembered pins', {
+    orderRoute('Suggest addresses from the imported map and remembered pins', {
       querystring: z.object({ q: text(LIMITS.addressChars) }),
       response: { 200: z.object({ suggestions: z.array(suggestion) }) },
     }),

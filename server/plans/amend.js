@@ -2,7 +2,6 @@
 // saved only if what it rests on is still so, and is otherwise worked out again: a driver's event, an edit or a cancel
 // that lands meanwhile is never overwritten.
 import { setImmediate } from 'node:timers/promises';
-import { change } from '../change.js';
 import { readDay } from './day.js';
 import { orderWithStop } from './queries.js';
 import { planRefusal } from './refusals.js';
@@ -14,7 +13,7 @@ const orderFacts = (order) => ORDER_FACTS.map((field) => order[field]);
 
 const vanFacts = ({ vehicle, route, driver, shift, stops }) => [
   [vehicle, shift, driver?.id],
-  route && [route.id, route.driverId, route.dispatchedAt, Boolean(route.startedAt)],
+  route && [route.id, route.driverId, route.dispatchedAt, Boolean(route.startedAt), route.said.revision],
   stops.map((stop) => [stop.id, stop.seq, stop.status, stop.elsewhere, orderFacts(stop.order)]),
 ];
 
@@ -39,7 +38,7 @@ async function stillHolds(trx, day, latest, { vans, loose = [] }) {
 
 /**
  * `propose(day)` returns `{ vans, loose, write }`: the vans and the unrouted `{ order, stop }` items that the change
- * rests on, and `write(trx, touch, latestDay)` to save it. It returns null when there is nothing to change.
+ * rests on, and `write(trx, latestDay)` to save it. It returns null when there is nothing to change.
  * `only` is as in readDay.
  */
 export async function amendPlan(services, orgId, planId, propose, only) {
@@ -50,10 +49,10 @@ export async function amendPlan(services, orgId, planId, propose, only) {
     const involved = new Set(proposal.vans.map(({ vehicle }) => vehicle.id));
     // SQLite's queries never yield, so drivers' calls that have queued up get their turn here.
     await setImmediate();
-    const saved = await change(services, orgId, async (trx, touch) => {
+    const saved = await services.record.change(orgId, async (trx) => {
       const latest = await readDay(trx, orgId, planId, ({ vehicle }) => involved.has(vehicle.id));
       if (!(await stillHolds(trx, day, latest, proposal))) return false;
-      await proposal.write(trx, touch, latest);
+      await proposal.write(trx, latest);
       return true;
     });
     if (saved) return;

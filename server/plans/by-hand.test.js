@@ -18,6 +18,7 @@ import {
   twoVansOut,
   windowOf,
 } from './testing/desk.js';
+import { requireRoom } from './faults.js';
 
 describe('by hand', () => {
   test('a move reaches both drivers, and leaves begun stops in their places', async () => {
@@ -53,11 +54,11 @@ describe('by hand', () => {
 
   test('the room check counts begun stops as well as Pending ones', async () => {
     const { desk, plan } = await twoVansOut();
-    const { db, plans } = desk.t.services;
+    const { db } = desk.t.services;
     await desk.vans[0].drive.deliver(stopOf(plan, 1));
     const withCapacity = async (capacity) => {
       await desk.admin.patch(`/vehicles/${desk.vans[0].id}`, { capacity });
-      return plans.requireRoom(db, plan.routes[0].id);
+      return requireRoom(db, plan.routes[0].id);
     };
     await expect(withCapacity(2)).resolves.toBeUndefined();
     await expect(withCapacity(1)).rejects.toMatchObject({ code: 'capacity' });

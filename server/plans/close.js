@@ -1,8 +1,10 @@
 import { checkedInStop } from '@route-manager/core/stop-state';
+import { setOrders } from '../orders/queries.js';
 import { dayBounds } from '../org-time.js';
+import { revisePlan, touchRoute } from '../record/writes.js';
 import { amendPlan } from './amend.js';
 import { requireLive } from './day.js';
-import { deleteRun, revisePlan, updateRows } from './queries.js';
+import { deleteRun } from './queries.js';
 import { saveOutings } from './save.js';
 import { opensAt, timeOutings } from './timetable.js';
 import { locateVans, pendingOrders } from './vans.js';
@@ -22,15 +24,15 @@ export const closePlan = (services, orgId, planId) =>
     const outings = await timeOutings(services.maps, emptied);
     return {
       vans: day.vans,
-      async write(trx, touch, latest) {
+      async write(trx, latest) {
         const left = [...vans.flatMap((van) => undelivered(day, van)), ...latest.waiting.map(({ order }) => order)];
         const leftIds = left.map((order) => order.id);
         await deleteRun(trx, planId);
-        await saveOutings(trx, touch, { day, outings, now: services.now(), reasons: {} });
-        await updateRows(trx, 'orders', leftIds, { needsNewDate: true });
+        await saveOutings(trx, { day, outings, reasons: {} });
+        await setOrders(trx, leftIds, { needsNewDate: true });
         await revisePlan(trx, planId, { status: 'closed' });
         // A driver who is at a door finishes there, and the plan closes with that stop.
-        for (const { route, stops } of day.vans) if (checkedInStop(stops)) touch(route.id);
+        for (const { route, stops } of day.vans) if (checkedInStop(stops)) touchRoute(trx, route.id);
       },
     };
   });

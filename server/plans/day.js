@@ -3,11 +3,12 @@
 //   vans     [{ vehicle, route, stops, driver, shift }]  one for each vehicle; route and driver may be null
 //   waiting  [{ order, stop }]  the date's orders that are on no route; stop is one that the planner removed, or null
 //   held     the date's orders that another day's route still has
+import { NOTHING_SAID } from '@route-manager/core/said';
 import { isOnRoute, UNTOUCHED } from '@route-manager/core/stop-state';
 import { findOrg } from '../accounts/orgs.js';
 import { findOwned } from '../db/owned.js';
 import { dayBounds, shiftOn } from '../org-time.js';
-import { stopsOfRoutes } from '../stops/queries.js';
+import { stopsOfRoutes } from '../record/queries.js';
 import { driversOf, findSimulation, ordersOffPlan, routesOfPlan, vehiclesOfPlan } from './queries.js';
 import { planRefusal } from './refusals.js';
 
@@ -44,7 +45,14 @@ async function readSimulation(db, plan) {
     const saved = simulation.routes.find(({ vehicleId }) => vehicleId === vehicle.id);
     if (!saved) return { vehicle, route: null, driver: null, stops: [] };
     const { visits, ...times } = saved;
-    const route = { ...times, id: vehicle.id, version: plan.version, dispatchedAt: null, startedAt: null };
+    const route = {
+      ...times,
+      id: vehicle.id,
+      version: plan.version,
+      said: NOTHING_SAID,
+      dispatchedAt: null,
+      startedAt: null,
+    };
     const stops = visits.map((visit, i) => {
       const order = unrouted.get(visit.orderId);
       unrouted.delete(order.id);
@@ -61,7 +69,7 @@ export async function readDay(db, orgId, planId, only = () => true) {
   const plan = await findOwned(db, 'plans', orgId, planId);
   const { timezone } = await findOrg(db, orgId);
   const { fleet, vans, ...rest } = await (plan.kind === 'live' ? readLive : readSimulation)(db, plan, timezone, only);
-  const hoursOf = (vehicle) => vehicle.shiftStart + vehicle.shiftEnd;
+  const hoursOf = (vehicle) => JSON.stringify([vehicle.shiftStart, vehicle.shiftEnd, vehicle.break]);
   const patterns = new Map(fleet.map((vehicle) => [hoursOf(vehicle), vehicle]));
   const shifts = new Map([...patterns].map(([hours, vehicle]) => [hours, shiftOn(timezone, plan.date, vehicle)]));
   const shiftOf = (vehicle) => shifts.get(hoursOf(vehicle));

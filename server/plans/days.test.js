@@ -104,5 +104,5 @@ test('through any day, each order is listed once, replans are drivable and true,
   let daysAgo = 0;
   const nextDate = () => toIso(Date.parse(at('12:00')) - daysAgo++ * 1440 * MINUTE).slice(0, 10);
   const property = fc.asyncProperty(aDay, (day) => liveThrough(desk, nextDate(), day));
-  await fc.assert(property, { seed: 1, numRuns: 8 });
+  await fc.assert(property, { endOnFailure: true, seed: 1, numRuns: 8 });
 });

@@ -1,23 +1,23 @@
 // Sends routes to their drivers, and changes who drives one.
+import { isDeepStrictEqual } from 'node:util';
 import { toIso } from '@route-manager/core/time';
-import { change } from '../change.js';
 import { findOwned } from '../db/owned.js';
 import { checkDriver } from '../fleet/vehicles.js';
-import { setRoute, setStop, stopRows } from '../stops/queries.js';
-import { reviseRoute } from '../stops/revise.js';
+import { changeDriver } from '../record/driver-change.js';
+import { revisePlan, sendToDriver } from '../record/writes.js';
 import { amendPlan } from './amend.js';
 import { requireLive, requireVersion } from './day.js';
-import { faultsOf } from './problems.js';
-import { entrustStops, revisePlan } from './queries.js';
+import { faultsOf } from './faults.js';
 import { planRefusal } from './refusals.js';
 import { requireIdle } from './runs.js';
-import { saveOutings, sendToDriver } from './save.js';
+import { saveOutings } from './save.js';
 import { overrunMs, timeOutings } from './timetable.js';
 import { asItStands, isPastReview, overdueMs, vansAt } from './vans.js';
 
 const vehicleHasChanged = ({ route, shift, depot }) =>
-  route.departAt < toIso(shift.start) ||
+  route.shiftStartAt !== toIso(shift.start) ||
   route.shiftEndAt !== toIso(shift.end) ||
+  !isDeepStrictEqual(route.plannedBreak, shift.plannedBreak) ||
   route.depotLat !== depot.lat ||
   route.depotLng !== depot.lng;
 
@@ -43,43 +43,22 @@ export function dispatchPlan(services, orgId, planId, { planVersion }) {
     if (faults.length > 0) throw planRefusal.unfit(faults);
     return {
       vans: day.vans,
-      async write(trx, touch, latest) {
+      async write(trx, latest) {
         requireVersion(latest, planVersion);
         await requireIdle(trx, planId, now());
-        await saveOutings(trx, touch, { day, outings, now: now() });
-        for (const { route, driver } of vans) {
-          await sendToDriver(trx, route.id, driver, toIso(now()));
-          touch(route.id);
-        }
+        await saveOutings(trx, { day, outings });
+        for (const { route, driver } of vans) await sendToDriver(trx, route.id, driver.id);
         await revisePlan(trx, planId, { status: 'dispatched' });
       },
     };
   });
 }
 
-/**
- * A stop that the former driver is checked in at must not hold up the new driver's first check-in, and whatever the new
- * driver did on the route before it was theirs now counts as this van's.
- */
-async function handOver(trx, routeId, driverId, now) {
-  await entrustStops(trx, routeId);
-  for (const stop of await stopRows(trx, routeId)) {
-    const elsewhere = stop.driverId !== driverId && (stop.elsewhere || stop.status === 'CheckedIn');
-    if (elsewhere !== stop.elsewhere) await setStop(trx, stop.id, { elsewhere, revision: stop.revision + 1 }, now);
-  }
-}
-
-/** Returns the id of the route's plan. The former driver can still report work on the stops that they were sent. */
-export const setDriver = (services, orgId, routeId, { driverId }) =>
-  change(services, orgId, async (trx, touch) => {
+/** Returns the id of the route's plan. */
+export const setDriver = ({ record }, orgId, routeId, { driverId }) =>
+  record.change(orgId, async (trx, now) => {
     const route = await findOwned(trx, 'routes', orgId, routeId);
     await checkDriver(trx, orgId, driverId);
-    if (route.driverId === driverId) return route.planId;
-    await setRoute(trx, routeId, { driverId });
-    await reviseRoute(trx, routeId, []);
-    if (route.dispatchedAt) {
-      await handOver(trx, routeId, driverId, services.now());
-      touch(routeId);
-    }
+    if (route.driverId !== driverId) await changeDriver(trx, route, driverId, now);
     return route.planId;
   });

@@ -9,7 +9,7 @@ import { amendPlan } from './amend.js';
 import { readDay, requireLive } from './day.js';
 import { isOverloaded } from './loads.js';
 import { looseParcel, mayCarry, parcelsOn } from './parcels.js';
-import { placesFor } from './places.js';
+import { seqsFor } from './seqs.js';
 import { buildProblem } from './problem.js';
 import { orderWithStop } from './queries.js';
 import { planRefusal, vanProblem } from './refusals.js';
@@ -94,7 +94,7 @@ export async function proposeInsertion(services, orgId, planId, orderId) {
     const index = outing.orders.indexOf(parcel.order);
     return {
       ...naming(van),
-      seq: placesFor(van.stops, outing.orders.length)[index],
+      seq: seqsFor(van.stops, outing.orders.length)[index],
       plannedArrival: outing.arrivals[index],
       late: lateMsOf(outing.arrivals[index], parcel.order) > 0,
       addedMin: rounded(addedMin),
@@ -123,6 +123,6 @@ export const insertOrder = (services, orgId, planId, request) =>
     return {
       vans: [van],
       loose: [item],
-      write: (trx, touch) => saveOutings(trx, touch, { day, outings: [outing], loose: [parcel], now: services.now() }),
+      write: (trx) => saveOutings(trx, { day, outings: [outing], loose: [parcel] }),
     };
   });

@@ -1,5 +1,6 @@
 // Moves one Pending stop by hand, within its route or to another. Every other stop keeps its order.
 import { findOwned } from '../db/owned.js';
+import { forgetLater } from '../record/route-events.js';
 import { amendPlan } from './amend.js';
 import { requireVersion } from './day.js';
 import { isOverloaded } from './loads.js';
@@ -15,6 +16,12 @@ function withOrderAt(target, order, seq) {
   const displaced = target.stops.find((stop) => stop.status === 'Pending' && stop.seq >= seq);
   const others = pendingOrders(target).filter((other) => other !== order);
   return others.toSpliced(displaced ? target.pending.indexOf(displaced) : others.length, 0, order);
+}
+
+function asIfNotPutOff(day, stopId) {
+  const without = (said) => ({ ...said, putOff: said.putOff.filter((id) => id !== stopId) });
+  const vans = day.vans.map((van) => ({ ...van, route: van.route && { ...van.route, said: without(van.route.said) } }));
+  return { ...day, vans };
 }
 
 async function checkHandover(maps, source, target, order) {
@@ -39,7 +46,7 @@ export async function moveStop(services, orgId, stopId, { seq, planVersion, ...d
   const { planId } = await findOwned(db, 'routes', orgId, routeId);
   const propose = async (day) => {
     requireVersion(day, planVersion);
-    const vans = await locateVans(services, day);
+    const vans = await locateVans(services, asIfNotPutOff(day, stopId));
     const target = findVan(vans, destination);
     const source = vans.find((van) => van.pending.some((stop) => stop.id === stopId));
     if (!source) throw planRefusal.stopBegun();
@@ -54,10 +61,11 @@ export async function moveStop(services, orgId, stopId, { seq, planVersion, ...d
     await checkShifts(maps, outings);
     return {
       vans: [source, target],
-      async write(trx, touch, latest) {
+      async write(trx, latest) {
         requireVersion(latest, planVersion);
         await requireIdle(trx, planId, now());
-        await saveOutings(trx, touch, { day, outings, now: now() });
+        await forgetLater(trx, day.vans.find((van) => van.route?.id === routeId).route, stopId);
+        await saveOutings(trx, { day, outings });
       },
     };
   };

@@ -1,28 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { ownedBy } from '../db/owned.js';
-import { inChunks } from '../db/portable.js';
-
-export async function ensureLivePlan(db, orgId, date) {
-  const find = () =>
-    ownedBy(db, 'plans', orgId).selectAll().where('date', '=', date).where('kind', '=', 'live').executeTakeFirst();
-  const found = await find();
-  if (found) return found;
-  await db
-    .insertInto('plans')
-    .values({ id: randomUUID(), orgId, date, kind: 'live', status: 'draft' })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  return find();
-}
-
-/** Sets fields of a plan and raises its version. */
-export const revisePlan = (trx, planId, fields = {}) =>
-  trx
-    .updateTable('plans')
-    .set({ ...fields, version: sql`version + 1` })
-    .where('id', '=', planId)
-    .execute();
 
 export const routesOfPlan = (db, planId) => db.selectFrom('routes').selectAll().where('planId', '=', planId).execute();
 
@@ -86,50 +63,11 @@ export const ordersOffPlan = (db, plan, { from, to }) =>
 export const orderWithStop = async (db, orgId, orderId) =>
   (await withCurrentStops(ownedBy(db, 'orders', orgId).where('orders.id', '=', orderId)))[0];
 
-export async function updateRows(trx, table, ids, fields) {
-  for (const chunk of inChunks(ids)) await trx.updateTable(table).set(fields).where('id', 'in', chunk).execute();
-}
-
-export async function deleteRows(trx, table, ids) {
-  for (const chunk of inChunks(ids)) await trx.deleteFrom(table).where('id', 'in', chunk).execute();
-}
-
-/** Adds stops, or gives existing ones their new place. It never writes a field that a driver's event sets. */
-export async function placeStops(trx, stops) {
-  const placed = ['routeId', 'seq', 'plannedArrival', 'removed', 'updatedAt'];
-  const newPlace = ({ ref }) => Object.fromEntries(placed.map((column) => [column, ref(`excluded.${column}`)]));
-  for (const chunk of inChunks(stops)) {
-    await trx
-      .insertInto('stops')
-      .values(chunk)
-      .onConflict((conflict) => conflict.column('id').doUpdateSet(newPlace))
-      .execute();
-  }
-}
-
-/** Lets the route's driver report work on each of its stops, now and after any later move. A removed one can return. */
-export const entrustStops = (trx, routeId) =>
+export const insertSimulation = (trx, planId, contents) =>
   trx
-    .insertInto('stopDrivers')
-    .columns(['stopId', 'driverId'])
-    .expression(
-      trx
-        .selectFrom('stops')
-        .innerJoin('routes', 'routes.id', 'stops.routeId')
-        .select(['stops.id', 'routes.driverId'])
-        .where('routes.id', '=', routeId)
-        .where('routes.driverId', 'is not', null),
-    )
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-
-export async function insertSimulation(trx, plan, contents) {
-  await trx.insertInto('plans').values(plan).execute();
-  await trx
     .insertInto('simulations')
-    .values({ planId: plan.id, ...contents })
+    .values({ planId, ...contents })
     .execute();
-}
 
 export const findSimulation = (db, planId) =>
   db.selectFrom('simulations').selectAll().where('planId', '=', planId).executeTakeFirstOrThrow();

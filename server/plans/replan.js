@@ -66,10 +66,10 @@ function replan(services, { orgId, id }, timeLimitMs, run) {
     return {
       vans,
       loose: day.waiting,
-      async write(trx, touch) {
+      async write(trx) {
         await run.finish(trx);
         if (day.simulation) await saveSimulated(trx, day.plan, outings, reasons);
-        else await saveOutings(trx, touch, { day, outings, loose, reasons, now: services.now(), replanned: true });
+        else await saveOutings(trx, { day, outings, loose, reasons, replanned: true });
       },
     };
   });

@@ -24,7 +24,7 @@ import {
 } from './testing/desk.js';
 
 const sorted = (route) => numbersOn(route).sort();
-const ahead = (route) => upcomingStops(route.stops).map(numberOf);
+const ahead = (route) => upcomingStops(route).map(numberOf);
 
 describe('an urgent order', () => {
   test('Acceptance 9: it reaches a driver who is mid-route as one update, and completed stops stay unchanged', async () => {

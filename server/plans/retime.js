@@ -1,4 +1,4 @@
-import { findRoute } from '../stops/queries.js';
+import { findRoute } from '../record/queries.js';
 import { amendPlan } from './amend.js';
 import { saveOutings } from './save.js';
 import { timeOutings } from './timetable.js';
@@ -10,7 +10,7 @@ export async function retime(services, orgId, routeId) {
   const propose = async (day) => {
     const vans = await locateVans(services, day);
     const outings = await timeOutings(services.maps, vans.map(asItStands));
-    return { vans, write: (trx, touch) => saveOutings(trx, touch, { day, outings, now: services.now() }) };
+    return { vans, write: (trx) => saveOutings(trx, { day, outings }) };
   };
   // A draft's route is gone once its last stop is.
   if (route) await amendPlan(services, orgId, route.planId, propose, (van) => isNamed(van, { routeId }));

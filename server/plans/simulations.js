@@ -4,14 +4,14 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@route-manager/core/limits';
 import { ORDER_DEFAULTS } from '@route-manager/core/schemas/order';
 import { toIso } from '@route-manager/core/time';
-import { change } from '../change.js';
 import { ownedBy } from '../db/owned.js';
 import { refusal } from '../errors.js';
 import { depotOf } from '../fleet/vehicles.js';
-import { withPlace } from '../orders/edit.js';
+import { withPlace } from '../orders/create.js';
 import { dateIn } from '../org-time.js';
+import { addPlan, deletePlan, revisePlan } from '../record/writes.js';
 import { readDay, requireLive } from './day.js';
-import { deleteRows, deleteRun, insertSimulation, revisePlan, updateSimulation } from './queries.js';
+import { deleteRun, insertSimulation, updateSimulation } from './queries.js';
 import { planRefusal } from './refusals.js';
 import { ROUTE_TIMES } from './timetable.js';
 import { totalsOfDay, totalsOfRoutes } from './totals.js';
@@ -47,11 +47,12 @@ function snapshotOf(day) {
 
 /** Returns the copy's id. */
 export const copyPlan = (services, orgId, planId, name = 'Simulation') =>
-  change(services, orgId, async (trx) => {
+  services.record.change(orgId, async (trx) => {
     const day = await readDay(trx, orgId, planId);
     requireLive(day);
     const plan = { ...day.plan, id: randomUUID(), kind: 'simulation', status: 'draft', version: 1 };
-    await insertSimulation(trx, plan, { ...snapshotOf(day), name, createdAt: toIso(services.now()) });
+    await addPlan(trx, plan);
+    await insertSimulation(trx, plan.id, { ...snapshotOf(day), name, createdAt: toIso(services.now()) });
     return plan.id;
   });
 
@@ -78,7 +79,7 @@ const without = (items, ids) => {
 export async function editSimulation(services, orgId, id, { name, ...changes }) {
   await requireSimulation(services.db, orgId, id);
   const added = await imagine(services, orgId, changes);
-  await change(services, orgId, async (trx) => {
+  await services.record.change(orgId, async (trx) => {
     const { plan, simulation, timezone } = await readDay(trx, orgId, id);
     if (name) await updateSimulation(trx, id, { name });
     if (Object.values(changes).every((list) => list.length === 0)) return;
@@ -107,7 +108,7 @@ export async function saveSimulated(trx, plan, outings, reasons) {
 }
 
 export const deleteSimulation = (services, orgId, id) =>
-  change(services, orgId, async (trx) => {
+  services.record.change(orgId, async (trx) => {
     await requireSimulation(trx, orgId, id);
-    await deleteRows(trx, 'plans', [id]);
+    await deletePlan(trx, id);
   });

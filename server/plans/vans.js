@@ -1,32 +1,16 @@
 // Where each van of a day stands at one moment: what it has done, what is left, and when and where it can go on from.
-import { isHeldOver } from '@route-manager/core/eta';
-import { checkedInStop } from '@route-manager/core/stop-state';
+import { NOTHING_SAID } from '@route-manager/core/said';
+import { standingOf } from '@route-manager/core/standing';
 import { MINUTE, SECOND, toIso } from '@route-manager/core/time';
-import { upcomingStops, visitedStops } from '@route-manager/core/upcoming';
+import { freeAt } from '@route-manager/core/timeline';
+import { upcomingStops } from '@route-manager/core/upcoming';
 import { refusal } from '../errors.js';
-import { newestFixes } from '../tracking/index.js';
+import { newestFixes } from '../record/location-queries.js';
 
 // A draft is not stale until its departure is this long past, or one that fills its shift could never be reviewed in time.
 const REVIEW_MS = 5 * MINUTE;
 
-// A fix from this long before the last check-in says less about where the van is than that stop does.
-const OUTDATED_FIX_MS = 5 * MINUTE;
-
 const roundUp = (ms, step) => Math.ceil(ms / step) * step;
-
-function latestPoint({ stops, visited, depot }, fix) {
-  const current = checkedInStop(stops);
-  if (current) return current.order;
-  const last = visited.at(-1);
-  const outdated = fix && last && Date.parse(last.checkInAt) - Date.parse(fix.at) > OUTDATED_FIX_MS;
-  return (outdated ? null : fix) ?? last?.order ?? depot;
-}
-
-function freeAt({ stops, started }, now, leadMs) {
-  const current = checkedInStop(stops);
-  if (current) return Math.max(now, Date.parse(current.checkInAt) + current.order.serviceMin * MINUTE);
-  return started ? now : roundUp(now + leadMs, MINUTE);
-}
 
 /** Why a van can be given no more work, if so. Once every shift is over, the day is planned as if it lay ahead. */
 function whyBarred({ vehicle, route, driver, shiftOver }, dayOver) {
@@ -35,33 +19,47 @@ function whyBarred({ vehicle, route, driver, shiftOver }, dayOver) {
   return route?.dispatchedAt && !driver ? 'no_driver' : null;
 }
 
-/** Orders whose window was edited to after the shift. They keep their stops, but nobody waits at a door for them. */
-function heldOverOrders({ route, stops, shift }, now) {
-  const held = route?.dispatchedAt
-    ? stops.filter((stop) => isHeldOver({ shiftEndAt: toIso(shift.end) }, stop, now))
-    : [];
-  return new Set(held.map((stop) => stop.order));
+/** The van's route as the timeline takes it. Until it has started, it follows its vehicle's depot and hours. */
+function routeOf({ vehicle, route, driver, stops, shift }, earliest) {
+  const { depotLat, depotLng } = route?.startedAt ? route : vehicle;
+  return {
+    said: NOTHING_SAID,
+    ...route,
+    stops,
+    driverId: driver?.id ?? null,
+    depot: { lat: depotLat, lng: depotLng },
+    shiftStartAt: route?.startedAt ? route.shiftStartAt : toIso(shift.start),
+    shiftEndAt: toIso(shift.end),
+    plannedBreak: shift.plannedBreak,
+    departAt: toIso(earliest),
+  };
 }
 
 /** `fixes` holds the newest fix by route id. `leadMs` is how long the planning itself may take. */
 export function vansAt(day, time, { fixes = new Map(), leadMs = 0 } = {}) {
-  // A simulation always has the whole day ahead of it.
-  const now = day.simulation ? 0 : time;
-  const dayOver = day.lastShiftEnd <= now;
-  return day.vans.map((base) => {
-    const { vehicle, route, stops, shift } = base;
-    const visited = visitedStops(stops);
-    const started = Boolean(route?.startedAt) || visited.length > 0;
-    const { depotLat, depotLng } = started ? route : vehicle;
-    const shiftOver = shift.end <= now;
-    const van = { ...base, visited, started, shiftOver, depot: { lat: depotLat, lng: depotLng } };
+  const dayOver = !day.simulation && day.lastShiftEnd <= time;
+  return day.vans.map((van) => {
+    const { route, shift } = van;
+    const shiftOver = !day.simulation && shift.end <= time;
+    // A simulation has its whole day ahead of it, and so has a draft whose shift is over.
+    const now = day.simulation || (shiftOver && !route?.dispatchedAt) ? 0 : roundUp(time, SECOND);
+    const facts = routeOf(van, Math.max(shift.start, roundUp(now + leadMs, MINUTE)));
+    const standing = standingOf(facts, { now, fix: fixes.get(route?.id) });
+    const { visited, started, origin } = standing;
     return {
       ...van,
-      pending: upcomingStops(stops).filter((stop) => stop.status === 'Pending'),
-      heldOver: heldOverOrders(van, now),
-      origin: latestPoint(van, started ? fixes.get(route.id) : null),
-      from: shiftOver ? shift.start : Math.max(shift.start, roundUp(freeAt(van, now, leadMs), SECOND)),
-      barred: whyBarred(van, dayOver),
+      facts,
+      standing,
+      visited,
+      started,
+      shiftOver,
+      depot: facts.depot,
+      pending: upcomingStops(facts).filter((stop) => stop.status === 'Pending'),
+      // A draft's stop is not held over: its window has to fit the shift before it goes out.
+      heldOver: new Set(route?.dispatchedAt ? standing.heldOver.map((stop) => stop.order) : []),
+      origin,
+      from: roundUp(freeAt(standing).at, SECOND),
+      barred: whyBarred({ ...van, shiftOver }, dayOver),
     };
   });
 }

@@ -2,10 +2,10 @@
 import { setImmediate } from 'node:timers/promises';
 import { upcomingStops, visitedStops } from '@route-manager/core/upcoming';
 import { findOwned } from '../db/owned.js';
-import { stopsOfRoutes } from '../stops/queries.js';
+import { stopsOfRoutes } from '../record/queries.js';
 import { readDay } from './day.js';
 import { loadOf } from './loads.js';
-import { problemsOf } from './problems.js';
+import { problemsOf } from './faults.js';
 import { REASONS } from './refusals.js';
 import { progressOf } from './runs.js';
 import { lateMinOf, totalsOfDay } from './totals.js';
@@ -78,6 +78,7 @@ async function routeWithStops(db, orgId, planId, routeId) {
 export async function viewPath({ db, maps }, orgId, planId, routeId) {
   const { route, stops } = await routeWithStops(db, orgId, planId, routeId);
   const depot = { lat: route.depotLat, lng: route.depotLng };
-  const driven = [...visitedStops(stops), ...upcomingStops(stops).filter((stop) => stop.status === 'Pending')];
+  const facts = { ...route, stops };
+  const driven = [...visitedStops(facts), ...upcomingStops(facts).filter((stop) => stop.status === 'Pending')];
   return { line: await maps.path([depot, ...driven.map(({ order: { lat, lng } }) => ({ lat, lng })), depot]) };
 }

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 import { findOwned } from '../db/owned.js';
 import { refusal } from '../errors.js';
-import { stopDispatchedTo } from '../stops/queries.js';
-import { idReused } from '../stops/refusals.js';
+import { stopDispatchedTo } from '../record/queries.js';
+import { idReused } from '../record/refusals.js';
 import { predatesReopen } from '@route-manager/core/stop-state';
 import { contentTypeOf } from './file-kind.js';
 

@@ -1,10 +1,9 @@
 import multipart from '@fastify/multipart';
 import { LIMITS } from '@route-manager/core/limits';
-import { number, requiredText } from '@route-manager/core/schemas/fields';
+import { number, phoneStamp, requiredText } from '@route-manager/core/schemas/fields';
 import { z } from 'zod';
 import { megabytes, parseOrRefuse, Refusal, refusal } from '../errors.js';
 import { byId, proofShape } from '../http/shapes.js';
-import { phoneStamp } from '../stops/event-input.js';
 import { proofFile, saveProof } from './proofs.js';
 
 const FORM_BYTES = 64 * 1024;

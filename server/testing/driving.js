@@ -27,6 +27,8 @@ export function driving(driver, clock) {
       report(stop, { type: 'outcome', status: 'Rescheduled', reason: 'nobody_home', ...fields }),
     checkOut: (stop, fields) => report(stop, { type: 'checkout', ...fields }),
     prove: (stop, fields) => driver.send('POST', '/proofs', proofForm({ ...stamp(), stopId: stop.id, ...fields })),
+    /** A route event, such as `say(route, 'heading', { stopId })`. */
+    say: (route, type, fields) => driver.send('POST', `/routes/${route.id}/events`, { ...stamp(), type, ...fields }),
     async deliver(stop) {
       await calls.checkIn(stop);
       await calls.complete(stop);

@@ -64,6 +64,7 @@ function inputs({ t, date, plan, route, stops, orders, driver }) {
         counter: 1,
       },
     },
+    'POST /routes/:id/events': { body: { ...stamp, type: 'later', stopId: stops[0].id, routeVersion: 1, counter: 1 } },
     'POST /proofs': {
       names: true,
       form: true,

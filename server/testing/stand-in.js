@@ -1,17 +1,15 @@
 // The stand-in for app tests: the real server on an in-memory database, with switches for a bad day. The switches act
 // on the driver's calls only, so a test's planner can go on working while the phone is cut off.
 import { setTimeout } from 'node:timers/promises';
-import { change } from '../change.js';
 import { findOwned } from '../db/owned.js';
-import { reviseRoute } from '../stops/revise.js';
+import { reviseRoute } from '../record/writes.js';
 import { launchServer } from './launch.js';
 
 /** A planner's edit that lands just before the event does, so that the 409 is the server's own. */
 async function editStopFirst(services, { user, params, body }) {
-  await change(services, user.orgId, async (trx, touch) => {
+  await services.record.change(user.orgId, async (trx) => {
     const { routeId } = await findOwned(trx, 'stops', user.orgId, params.id);
-    await reviseRoute(trx, routeId, [params.id]);
-    touch(routeId);
+    reviseRoute(trx, routeId, [params.id]);
   });
   body.routeVersion ??= 0;
 }

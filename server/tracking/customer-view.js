@@ -1,7 +1,6 @@
 // Everything that a link reveals: the org's name and this one delivery. Nothing else may be added to a view lightly.
 import { isDeepStrictEqual } from 'node:util';
-import { isHeldOver, isStale } from '@route-manager/core/eta';
-import { isOffDuty } from '@route-manager/core/gps';
+import { isOffDuty, isStale } from '@route-manager/core/standing';
 import { isMistake } from '@route-manager/core/stop-state';
 import { DAY, toIso } from '@route-manager/core/time';
 import { positionFor } from './position.js';
@@ -19,18 +18,22 @@ function endingOf({ route, asOf }, stop) {
   return stop.removed && stop.status !== 'CheckedIn' ? 'rescheduled' : null;
 }
 
-function stateOf({ route, turn, asOf }, stop) {
+function stateOf({ timeline }, stop) {
   if (stop.status === 'CheckedIn') return 'arrived';
-  if (!route.startedAt || isHeldOver(route, stop, asOf)) return 'scheduled';
-  return stop === turn.next ? 'next' : 'on_the_way';
+  if (!timeline.started || timeline.heldOver.includes(stop)) return 'scheduled';
+  return stop === timeline.next ? 'next' : 'on_the_way';
 }
 
 const NO_ESTIMATE = { etaAt: null, etaRange: null, stopsAway: null, estimated: false };
-const NO_VAN = { stale: false, paused: false, driverPos: null, lastHeardAt: null };
+const NO_VAN = { stale: false, paused: false, driverPos: null, breakUntil: null, lastHeardAt: null };
 
 // A view is served until the snapshot's `nextTickAt`, so no time in it is earlier than that.
-function estimateFor({ arrivals, nextTickAt }, stop, shown) {
+function estimateFor({ arrivals, timeline, nextTickAt }, stop, shown) {
   if (stop.status === 'CheckedIn') return { ...NO_ESTIMATE, etaAt: toIso(nextTickAt), stopsAway: 0 };
+  if (timeline.heldOver.includes(stop)) {
+    const { windowStart: from, windowEnd: to } = stop.order;
+    return { ...NO_ESTIMATE, etaAt: from, etaRange: { from, to } };
+  }
   // After a check-in by mistake, nobody can say when the van will come until the planner reopens the stop.
   if (!arrivals.has(stop.id)) return NO_ESTIMATE;
   const { stopsAway, estimated } = arrivals.get(stop.id);
@@ -39,13 +42,15 @@ function estimateFor({ arrivals, nextTickAt }, stop, shown) {
   return { etaAt: toIso(etaAt), etaRange: { from: toIso(from), to: toIso(to) }, stopsAway, estimated };
 }
 
-function vanFor({ route, track, asOf }, stop, state) {
+function vanFor(snapshot, stop, state) {
+  const { route, track, timeline, asOf } = snapshot;
   // The van at the door of a stop marked `elsewhere` is not this route's.
   if (state === 'scheduled' || stop.elsewhere) return NO_VAN;
   return {
-    stale: isStale(route, { now: asOf, fix: track.fix }),
+    stale: isStale(timeline, asOf),
     paused: track.paused,
-    driverPos: state === 'next' || state === 'arrived' ? positionFor(route, track, stop, asOf) : null,
+    driverPos: state === 'next' || state === 'arrived' ? positionFor(snapshot, stop) : null,
+    breakUntil: timeline.phase === 'on_break' ? toIso(timeline.takingBreak.until) : null,
     lastHeardAt: route.lastHeardAt,
   };
 }

@@ -107,7 +107,7 @@ describe('the shown time', () => {
       t.server.services.bus.publish('resync', {});
       expect(await view(stops[2])).toMatchObject({ etaAt, etaRange });
     }
-    advance(SECOND);
+    advance(25 * SECOND);
     await van.moveTo(along(-3));
     const delay = Date.parse((await view(stops[2])).etaAt) - Date.parse(etaAt);
     expect(delay).toBeGreaterThan(3 * LEG);

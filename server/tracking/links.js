@@ -4,7 +4,7 @@ import { SECOND } from '@route-manager/core/time';
 import { LRUCache } from 'lru-cache';
 import { insertTokens, linkByToken, routeIdOfStop, stopsWithoutToken } from './queries.js';
 import { linkExpired } from './refusals.js';
-import { createRouteCache } from './route-cache.js';
+import { createViews } from './views.js';
 
 // Letters and digits only: mail programs leave a trailing dash or underscore out of a link.
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
@@ -24,28 +24,28 @@ export async function issueMissingLinks(trx, routeId) {
 
 /** A link is `{ stopId, routeId }`, where `routeId` is the route that the stop was last seen on. */
 export function createLinks(services) {
-  const { db, now } = services;
+  const { db, now, timelines } = services;
   const known = new LRUCache({ max: CACHED_LINKS });
   const watchersByRoute = new Map();
   const notify = (routeId) => watchersByRoute.get(routeId)?.forEach((onChange) => onChange());
-  const routes = createRouteCache(services, notify);
+  const viewsOf = createViews(services, notify);
 
   // Time alone changes a view: ETAs slide, and a fix goes stale.
   const clock = setInterval(() => {
-    for (const routeId of watchersByRoute.keys()) if (!routes.isFresh(routeId)) notify(routeId);
+    for (const routeId of watchersByRoute.keys()) if (!timelines.isFresh(routeId)) notify(routeId);
   }, SECOND).unref();
 
   /** Follows a stop that has moved to another route. */
   async function entryOf(link) {
-    const entry = (await routes.viewsOf(link.routeId)).get(link.stopId);
+    const entry = (await viewsOf(link.routeId)).get(link.stopId);
     if (entry) return entry;
     const routeId = await routeIdOfStop(db, link.stopId);
     if (!routeId) return null;
     link.routeId = routeId;
-    const moved = (await routes.viewsOf(routeId)).get(link.stopId);
+    const moved = (await viewsOf(routeId)).get(link.stopId);
     if (moved) return moved;
     // The move was made by another process, whose announcement is still on its way.
-    routes.drop(routeId);
+    timelines.drop(routeId);
     return entryOf(link);
   }
 
@@ -63,7 +63,6 @@ export function createLinks(services) {
   }
 
   return {
-    snapshotOf: routes.snapshotOf,
     read,
 
     async find(token) {
@@ -99,15 +98,12 @@ export function createLinks(services) {
     async viewFor(stopId) {
       const routeId = await routeIdOfStop(db, stopId);
       if (!routeId) return null;
-      const snapshot = await routes.snapshotOf(routeId);
+      const snapshot = await timelines.snapshotOf(routeId);
       await snapshot?.refined;
       const entry = await entryOf({ stopId, routeId });
       return entry && now() < entry.expiresAt ? JSON.parse(entry.json) : null;
     },
 
-    close() {
-      clearInterval(clock);
-      routes.close();
-    },
+    close: () => clearInterval(clock),
   };
 }

@@ -1,9 +1,8 @@
 // The van's position as a customer may see it. Near a place that is somebody else's business, such as another
 // customer's door or the driver's home, it is snapped to a fixed grid.
-import { isStale, lastActionAt, SAME_PLACE_M } from '@route-manager/core/eta';
 import { distanceM } from '@route-manager/core/geo';
-import { checkedInStop, isMistake } from '@route-manager/core/stop-state';
-import { visitedStops } from '@route-manager/core/upcoming';
+import { isStale, SAME_SPOT_M } from '@route-manager/core/standing';
+import { isMistake, lastActionAt } from '@route-manager/core/stop-state';
 
 const PRIVATE_RADIUS_M = 200;
 const DEPOT_RADIUS_M = 100;
@@ -22,29 +21,34 @@ export function snapToGrid({ lat, lng }) {
   return { lat: row, lng: centre(lng, latStep / Math.cos((row * Math.PI) / 180), 180) };
 }
 
-function isSomewherePrivate(route, { fix, beginnings }, stop) {
-  const within = (metres) => (place) => distanceM(fix, place) <= metres;
-  const current = checkedInStop(route.stops);
+function isSomewherePrivate({ route, track, timeline }, stop) {
+  const { fix, current, visited } = timeline;
+  const within = (metres) => (point) => distanceM(fix, point) <= metres;
   if (current && current !== stop) return true;
+  if (route.said.breaks.some(({ endedAt }) => fix.at <= endedAt)) return true;
 
   const others = route.stops.filter((other) => other !== stop);
-  const served = visitedStops(others);
-  const lastServed = [served.at(-1), served.findLast((other) => !isMistake(other))];
+  const served = visited.filter((other) => other !== stop);
   // Stop events can arrive ahead of the points, which leaves the newest fix at a door further back.
-  const justLeft = served.filter((other) => lastServed.includes(other) || lastActionAt(other) >= fix.at);
-  if (justLeft.map((other) => other.order).some(within(PRIVATE_RADIUS_M))) return true;
+  const justLeft = served.filter((other) => other === served.at(-1) || lastActionAt(other) >= fix.at);
+  // A driver who checked in by mistake may have been standing at that door.
+  const mistaken = others.filter((other) => isMistake(other) && other.checkInAt >= (served.at(-1)?.checkInAt ?? ''));
+  if ([...justLeft, ...mistaken].map((other) => other.order).some(within(PRIVATE_RADIUS_M))) return true;
 
   // A van also stands at a door before the driver checks in, and after the planner reopens or cancels the stop.
-  const standsAway = (fix.speedMps ?? 0) < WALKING_MPS && !within(SAME_PLACE_M)(stop.order);
-  if (standsAway && others.map((other) => other.order).some(within(SAME_PLACE_M))) return true;
+  const standsAway = (fix.speedMps ?? 0) < WALKING_MPS && !within(SAME_SPOT_M)(stop.order);
+  if (standsAway && others.map((other) => other.order).some(within(SAME_SPOT_M))) return true;
 
-  return beginnings.filter((place) => distanceM(place, route.depot) > DEPOT_RADIUS_M).some(within(PRIVATE_RADIUS_M));
+  const spots = track.privateSpots.filter((spot) => distanceM(spot, route.depot) > DEPOT_RADIUS_M);
+  return spots.some(within(PRIVATE_RADIUS_M));
 }
 
 /** For a `stop` that is at most one stop away. Null when there is no fix that may be shown. */
-export function positionFor(route, track, stop, now) {
-  const { fix, paused, resumedAt } = track;
-  if (!fix || paused || isStale(route, { now, fix }) || (resumedAt && fix.at < resumedAt)) return null;
-  if (isSomewherePrivate(route, track, stop)) return { ...snapToGrid(fix), approximate: true };
+export function positionFor(snapshot, stop) {
+  const { track, timeline, asOf } = snapshot;
+  const { fix, phase } = timeline;
+  if (!fix || phase !== 'under_way' || isStale(timeline, asOf)) return null;
+  if (track.paused || (track.resumedAt && fix.at < track.resumedAt)) return null;
+  if (isSomewherePrivate(snapshot, stop)) return { ...snapToGrid(fix), approximate: true };
   return { lat: fix.lat, lng: fix.lng, approximate: false };
 }

@@ -12,7 +12,7 @@ const snapped = (n) => ({ ...snapToGrid(along(n)), approximate: true });
 async function drivenDay(...vans) {
   const day = await trackedDay(t, ...vans);
   function driveTo(n, fields) {
-    t.server.clock.advance(SECOND);
+    t.server.clock.advance(30 * SECOND);
     return day.van.moveTo(along(n), fields);
   }
   const positions = (stops = day.stops) => Promise.all(stops.map(async (stop) => (await day.view(stop)).driverPos));

@@ -1,29 +1,5 @@
 // The SQL behind links and customers' views.
 import { inChunks } from '../db/portable.js';
-import { everyStopOf } from '../stops/queries.js';
-import { routesWithTracks } from './location-queries.js';
-
-/**
- * A route with its stops, its org's settings and the track of the driver who has it now. The track is read first: the
- * other way round, a fix from after a delivery could meet the stop still open. Removed stops are included, since their
- * links still answer.
- */
-export async function routeWithTrack(db, routeId) {
-  const row = await routesWithTracks(db)
-    .innerJoin('orgs', 'orgs.id', 'routes.orgId')
-    .selectAll('routes')
-    .select(['orgs.name', 'orgs.timezone', 'orgs.trackingLinks'])
-    .select(['tracks.fix', 'tracks.beginnings', 'tracks.paused', 'tracks.resumedAt'])
-    .where('routes.id', '=', routeId)
-    .executeTakeFirst();
-  if (!row) return null;
-  const { name, timezone, trackingLinks, fix, beginnings, paused, resumedAt, depotLat, depotLng, ...route } = row;
-  return {
-    org: { name, timezone, trackingLinks },
-    route: { ...route, depot: { lat: depotLat, lng: depotLng }, stops: await everyStopOf(db, [routeId]) },
-    track: { fix, beginnings: beginnings ?? [], paused: Boolean(paused), resumedAt },
-  };
-}
 
 export async function routeIdOfStop(db, stopId) {
   const stop = await db.selectFrom('stops').select('routeId').where('id', '=', stopId).executeTakeFirst();
@@ -72,3 +48,5 @@ export const saveShownTimes = (db, routeId, times, updatedAt) =>
       conflict.column('routeId').doUpdateSet(({ ref }) => ({ times: ref('excluded.times'), updatedAt })),
     )
     .execute();
+
+export const deleteShownTimes = (db, before) => db.deleteFrom('shownTimes').where('updatedAt', '<', before).execute();

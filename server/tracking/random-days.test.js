@@ -1,9 +1,10 @@
 import { distanceM } from '@route-manager/core/geo';
+import { NOTHING_SAID } from '@route-manager/core/said';
 import { HOUR, MINUTE } from '@route-manager/core/time';
 import { isOutOfSequence, upcomingStops, visitedStops } from '@route-manager/core/upcoming';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { stopsOfRoutes } from '../stops/queries.js';
+import { stopsOfRoutes } from '../record/queries.js';
 import { DEPOT } from '../testing/day.js';
 import { snapToGrid } from './position.js';
 import { viewShape } from './shapes.js';
@@ -17,12 +18,12 @@ const OPEN = ['scheduled', 'on_the_way', 'next', 'arrived'];
 function checkPosition({ driverPos }, stop, routeStops, { points, paused }) {
   const { clock } = t.server;
   const today = routeStops.filter((other) => other.status !== 'Pending' || other.order.windowStart < clock.iso(HOUR));
-  const upcoming = upcomingStops(today);
+  const upcoming = upcomingStops({ stops: today, said: NOTHING_SAID });
   const current = upcoming.find((other) => other.status === 'CheckedIn');
   expect([current, upcoming.find((other) => other.status === 'Pending')]).toContain(stop);
   if (current && current !== stop) {
     const before = today.map((other) => (other === current ? { ...other, status: 'Pending' } : other));
-    expect(isOutOfSequence(before, current.id)).toBe(false);
+    expect(isOutOfSequence({ stops: before, said: NOTHING_SAID }, current.id)).toBe(false);
   }
 
   const fix = points.at(-1);
@@ -30,7 +31,7 @@ function checkPosition({ driverPos }, stop, routeStops, { points, paused }) {
   if (driverPos.approximate) return expect(driverPos).toMatchObject(snapToGrid(fix));
   expect(driverPos).toMatchObject({ lat: fix.lat, lng: fix.lng });
   expect(current ?? stop).toBe(stop);
-  const lastServed = visitedStops(routeStops).findLast((other) => other !== stop)?.order;
+  const lastServed = visitedStops({ stops: routeStops }).findLast((other) => other !== stop)?.order;
   const home = distanceM(points[0], DEPOT) > 100 && points[0];
   for (const place of [lastServed, home].filter(Boolean)) expect(distanceM(fix, place)).toBeGreaterThan(200);
 }
@@ -77,6 +78,6 @@ it('on random days shows no position that it may not, has no open ETA in the pas
     }
   }
 
-  await fc.assert(fc.asyncProperty(randomSteps, playAndCheck), { seed: 3, numRuns: 8 });
+  await fc.assert(fc.asyncProperty(randomSteps, playAndCheck), { endOnFailure: true, seed: 3, numRuns: 8 });
   expect([...seen]).toEqual(expect.arrayContaining([...OPEN, 'delivered', 'rescheduled', 'cancelled', true, false]));
 });

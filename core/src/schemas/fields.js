@@ -34,3 +34,6 @@ export const anyInstant = z.iso
   .transform((value) => new Date(value).toISOString());
 
 export const instant = anyInstant.refine(...inRange);
+
+/** What the phone puts on both events and proofs. */
+export const phoneStamp = { id, at: anyInstant };

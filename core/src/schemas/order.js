@@ -5,6 +5,7 @@ import { email, instant, latitude, longitude, number, optionalText, requiredText
 export const ORDER_DEFAULTS = {
   reference: null,
   customerEmail: null,
+  customerPhone: null,
   serviceMin: 5,
   load: 1,
   barcodes: [],
@@ -18,6 +19,7 @@ export const orderFields = z
     reference: optionalText(LIMITS.nameChars),
     customerName: requiredText(),
     customerEmail: optionalText(254).pipe(email.nullable()),
+    customerPhone: optionalText(LIMITS.nameChars),
     address: requiredText(LIMITS.addressChars),
     lat: latitude.nullable(),
     lng: longitude.nullable(),

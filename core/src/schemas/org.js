@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { STOP_ID_SLOT } from '../custom-button.js';
 import { LIMITS } from '../limits.js';
 import { emailTemplate } from './email-template.js';
-import { latitude, longitude, optionalText, requiredText } from './fields.js';
+import { email, latitude, longitude, optionalText, requiredText } from './fields.js';
 
 function isTimeZone(timeZone) {
   try {
@@ -25,6 +25,10 @@ export const orgChanges = z
   .object({
     name: requiredText(),
     timezone,
+    contact: z
+      .object({ phone: optionalText(LIMITS.nameChars), email: optionalText(254).pipe(email.nullable()) })
+      .partial(),
+    units: z.enum(['km', 'mi'], 'must be km or mi'),
     proofPolicy: z.object({ signature: z.boolean(), photo: z.boolean() }).partial(),
     customButton: customButton.nullable(),
     trackingLinks: z.boolean(),

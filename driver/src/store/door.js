@@ -43,7 +43,7 @@ export function createDoor({ device, rows, owner, signal, stores, inBackground }
   async function confirmSequence(place, confirmed) {
     const { id } = place.stop;
     const { stopIds } = confirmations.get();
-    if (stopIds.includes(id) || !isOutOfSequence(routeOf(place).stops, id)) return;
+    if (stopIds.includes(id) || !isOutOfSequence(routeOf(place), id)) return;
     if (!confirmed) throw new Failure('out_of_sequence');
     await confirmations.save({ stopIds: [...stopIds, id].slice(-CONFIRMATIONS_KEPT) });
   }
@@ -120,7 +120,7 @@ export function createDoor({ device, rows, owner, signal, stores, inBackground }
     checkOut: (stopId) =>
       atStep(stopId, ['checkOut', null], async (place) => {
         if (nextStep(place.stop) === 'checkOut') await record(place, { type: 'checkout' });
-        return upcomingStops(routeOf(place)?.stops ?? [])[0]?.id ?? null;
+        return (routeOf(place) && upcomingStops(routeOf(place))[0]?.id) ?? null;
       }),
   };
 

@@ -1,7 +1,8 @@
 // The ETAs on screen: the server's while they are fresh and it knows all that the phone does, and otherwise the same
 // sum worked out here from the leg times that it last gave.
-import { offlineEtas } from '@route-manager/core/eta';
-import { MINUTE } from '@route-manager/core/time';
+import { offlineTimeline } from '@route-manager/core/offline-timeline';
+import { MINUTE, toIso } from '@route-manager/core/time';
+import { etasByStop } from '@route-manager/core/timeline';
 
 const FRESH_MS = MINUTE / 2;
 // A tap's own screen is drawn first, and the ETAs that it moves follow.
@@ -17,7 +18,8 @@ export function createEtas({ device, clock, stores, publish, signal }, { routes,
   function etasOf(route, now) {
     const { etas = route.etas, at, progress } = heard.get(route.id) ?? {};
     const { fix } = stores.tracking.getState();
-    const worked = offlineEtas({ ...route, etas }, { now, fix: fix?.routeId === route.id ? fix : null });
+    const timeline = offlineTimeline({ ...route, etas }, { now, fix: fix?.routeId === route.id ? fix : null });
+    const worked = Object.fromEntries([...etasByStop(timeline, now)].map(([stopId, etaAt]) => [stopId, toIso(etaAt)]));
     if (!(Math.abs(now - at) < FRESH_MS) || progress !== progressOf(route)) return worked;
     const given = etas.filter(({ stopId }) => stopId in worked).map(({ stopId, etaAt }) => [stopId, etaAt]);
     return { ...worked, ...Object.fromEntries(given) };

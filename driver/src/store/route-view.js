@@ -1,6 +1,7 @@
 // Turns cached routes into the routes that the driver sees, and picks the one for Today. A stop that has not changed
 // stays the same object, so a tap redraws one row however long the route is.
-import { isOffDuty } from '@route-manager/core/gps';
+import { NOTHING_SAID } from '@route-manager/core/said';
+import { isOffDuty } from '@route-manager/core/standing';
 import { forgottenCheckOuts, isRouteFinished } from '@route-manager/core/stop-state';
 import { MINUTE, offsetAt, toIso } from '@route-manager/core/time';
 import { viewOfStop, visitAt } from './stop-view.js';
@@ -39,7 +40,10 @@ export function createViewer({ owner, clock }, outbox) {
     const memo = routeMemos.get(cached);
     if (memo && sameItems(memo.places, places)) return memo;
     const stops = places.map(({ stop }) => stop);
-    const view = { places, route: { ...cached, stops, finished: isRouteFinished(stops) } };
+    const view = {
+      places,
+      route: { said: NOTHING_SAID, shiftStartAt: cached.departAt, ...cached, stops, finished: isRouteFinished(stops) },
+    };
     routeMemos.set(cached, view);
     return view;
   };

@@ -76,7 +76,7 @@ export function createRoutes(day, outbox) {
       otherRoutes: sameItems(others, otherRoutes) ? otherRoutes : others,
       today,
       org,
-      nextStopId: upcomingStops(stops)[0]?.id ?? null,
+      nextStopId: (route && upcomingStops(route)[0]?.id) ?? null,
       checkedInStopId: atDoor?.id ?? null,
       checkOutStopId: stops.findLast(awaitsCheckOut)?.id ?? null,
       change,

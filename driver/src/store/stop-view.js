@@ -1,6 +1,6 @@
 // A stop as the driver sees it: the newest copy from the server with the unsent events on top, so that no poll can
 // undo a delivery.
-import { awaitsCheckOut, changesFrom, UNTOUCHED } from '@route-manager/core/stop-state';
+import { awaitsCheckOut, changesFrom, isElsewhere, UNTOUCHED } from '@route-manager/core/stop-state';
 
 // The fields that drivers' work and reopens change, and that `revision` counts. The rest belong to the route's version.
 const WORK_FIELDS = [...Object.keys(UNTOUCHED), 'attempt', 'reopenedAt', 'reopenedFrom', 'revision'];
@@ -43,7 +43,7 @@ export function viewOfStop(cached, items, { owner, corrected }) {
     if (changes) stop = { ...stop, ...changes };
   }
   // The server means "not by this route's driver". Here it means "not by me", which differs once a route changes hands.
-  const elsewhere = Boolean(stop.driverId) && stop.driverId !== owner && (stop.elsewhere || !stop.checkOutAt);
+  const elsewhere = isElsewhere(stop, owner);
   return elsewhere === stop.elsewhere ? stop : { ...stop, elsewhere };
 }
 

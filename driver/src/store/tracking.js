@@ -1,6 +1,7 @@
 // When the driver is tracked, and the third lane, which sends points and pauses. Each route has a switch
 // `{ mode, at, told, notice }`: 'on', 'paused' by the driver, or 'stopped' by the app. A check-in overrides only the last.
-import { isOffDuty, knownSpeed, onPhoneClock, sampleFixes } from '@route-manager/core/gps';
+import { knownSpeed, onPhoneClock, sampleFixes } from '@route-manager/core/gps';
+import { isOffDuty } from '@route-manager/core/standing';
 import { checkedInStop } from '@route-manager/core/stop-state';
 import { DAY, MINUTE, toIso } from '@route-manager/core/time';
 import { Failure, isRefusal } from '../services/failure.js';

@@ -10,7 +10,7 @@ const begun = (stop) => stop.status !== 'Pending';
 
 function parts(route) {
   const done = route.stops.filter(begun).sort((a, b) => ms(a.checkInAt) - ms(b.checkInAt) || a.seq - b.seq);
-  return { done, left: upcomingStops(route.stops).filter((stop) => !begun(stop)) };
+  return { done, left: upcomingStops(route).filter((stop) => !begun(stop)) };
 }
 
 export function checkEveryOrderOnce(plan, orders) {
@@ -40,7 +40,7 @@ export function checkDrivable(route, { capacity, shiftStart, shiftEnd }, now) {
   let at = last?.order ?? route.depot;
   let clock = last ? now : ms(route.departAt);
   if (last?.status === 'CheckedIn') clock = Math.max(now, ms(last.checkInAt) + last.order.serviceMin * 60_000);
-  clock = Math.max(clock, ms(`${route.date}T${shiftStart}Z`));
+  if (!last) clock = Math.max(clock, ms(`${route.date}T${shiftStart}Z`));
   for (const { order, plannedArrival, late } of left) {
     clock = Math.max(clock + straightLineLeg(at, order).seconds * 1000, ms(order.windowStart));
     expect([ms(plannedArrival), late]).toEqual([clock, clock > ms(order.windowEnd)]);

@@ -34,7 +34,11 @@ export const addDraftPlan = ({ db, now }, { orgId, date, departAt, vans, ordersO
     for (const [index, van] of vans.entries()) {
       const { vehicleId, depot, session } = van;
       const route = { id: randomUUID(), orgId, planId, date, vehicleId, driverId: session.user.id };
-      const shift = { departAt: toIso(departAt), shiftEndAt: toIso(departAt + 13 * HOUR) };
+      const shift = {
+        departAt: toIso(departAt),
+        shiftStartAt: toIso(departAt),
+        shiftEndAt: toIso(departAt + 13 * HOUR),
+      };
       await insertRows(trx, 'routes', [{ ...route, ...shift, depotLat: depot.lat, depotLng: depot.lng }]);
       const orders = await insertOrders(trx, orgId, ordersOf(van, index), now());
       const stops = orders.map((order, i) => {

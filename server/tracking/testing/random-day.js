@@ -1,4 +1,5 @@
 // Random days: what two drivers and a planner might do, in any order, with phones that lose their signal.
+import { distanceM } from '@route-manager/core/geo';
 import { DAY, HOUR, SECOND } from '@route-manager/core/time';
 import fc from 'fast-check';
 import { expect } from 'vitest';
@@ -42,7 +43,7 @@ function simulatePhone(phone, clock) {
   const heard = { points: [], paused: false };
   const outbox = { events: [], locations: [] };
   const begun = new Set();
-  let [online, paused, stops, current] = [true, false, [], null];
+  let [online, paused, stops, current, parked] = [true, false, [], null, along(0)];
 
   function checkIn(index) {
     const pending = stops.filter((stop) => stop.status === 'Pending' && !begun.has(`${stop.id} ${stop.attempt}`));
@@ -59,6 +60,9 @@ function simulatePhone(phone, clock) {
   }
 
   function drive(place, speedMps) {
+    // A jump that no van could make would not be believed.
+    clock.advance(Math.ceil(distanceM(parked, place) / 50) * SECOND);
+    parked = place;
     const point = phone.point(place, { speedMps });
     if (!paused) outbox.locations.push(() => phone.upload([point]).finally(() => heard.points.push(point)));
   }

@@ -1,0 +1,55 @@
+// What a driver has said about their route, beyond the work at its stops. The server folds each route event into the
+// route's `said`, and the phone folds in its unsent ones, so both arrive at the same thing:
+//
+//   heading    { stopId, at }, or null: the stop that they are driving to
+//   putOff     the ids of the stops left for later, in the order that they were put off
+//   breaks     [{ from, minutes, endedAt }]
+//   collected  the ids of the collections from other vans that they have made
+//   latest     the { at, counter } of the newest heading, break or check-in
+//   revision   rises with each change, so that a phone can tell the newer of two copies
+import { HOUR } from './time.js';
+
+export const BREAK_MINUTES = [15, 30, 45, 60];
+
+export const NOTHING_SAID = { heading: null, putOff: [], breaks: [], collected: [], latest: null, revision: 0 };
+
+/** Until this moment a route is not under way, whatever arrives from a phone. */
+export const dueAt = (route) => Date.parse(route.shiftStartAt) - 2 * HOUR;
+
+export const isWithinDay = (route, at) => Boolean(at) && Date.parse(at) >= dueAt(route);
+
+const without = (ids, id) => ids.filter((other) => other !== id);
+const endBreaks = ({ breaks }, at) => breaks.map((taken) => (taken.endedAt ? taken : { ...taken, endedAt: at }));
+
+// Each of these says what the driver is doing now, so it replaces the one before it.
+const DOINGS = {
+  heading: (said, { stopId, at }) => ({ heading: stopId ? { stopId, at } : null, breaks: endBreaks(said, at) }),
+  checkin: (said, { stopId, at }) => ({
+    heading: null,
+    putOff: without(said.putOff, stopId),
+    breaks: endBreaks(said, at),
+  }),
+  break: (said, { minutes, at }) => ({ breaks: [...endBreaks(said, at), { from: at, minutes, endedAt: null }] }),
+  break_end: (said, { at }) => ({ breaks: endBreaks(said, at) }),
+};
+
+const NEWS = {
+  later: ({ heading, putOff }, { stopId }) => ({
+    heading: heading?.stopId === stopId ? null : heading,
+    putOff: [...without(putOff, stopId), stopId],
+  }),
+  collected: ({ collected }, { collectionId }) => ({ collected: [...without(collected, collectionId), collectionId] }),
+};
+
+// A phone's clock can be set back between two taps, and its counter then tells their order.
+const isOutdated = ({ latest }, { at, counter }) =>
+  latest !== null && at < latest.at && !(latest.counter !== null && counter > latest.counter);
+
+/** The route's `said` after a route event or a check-in. It is the same object when the event changes nothing. */
+export function saidAfter(route, event) {
+  const { said } = route;
+  const { type, at, counter = null } = event;
+  if (type in NEWS) return { ...said, ...NEWS[type](said, event) };
+  if (!(type in DOINGS) || !isWithinDay(route, at) || isOutdated(said, event)) return said;
+  return { ...said, ...DOINGS[type](said, event), latest: { at, counter } };
+}

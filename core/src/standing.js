@@ -1,0 +1,187 @@
+// Where a route stands at one moment, read from recorded facts alone: its phase, where its van is, whose turn it is and
+// what lies ahead. The timeline adds the times. `now` is in epoch milliseconds, and `fix` is the route's newest believed
+// GPS point, or null.
+import { distanceM } from './geo.js';
+import { dueAt, isWithinDay } from './said.js';
+import { checkedInStop, isMistake, isOnRoute, isRouteFinished, lastActionAt, UNTOUCHED } from './stop-state.js';
+import { HOUR, MINUTE, SECOND } from './time.js';
+import { followingStop, headingStop, isOutOfSequence, upcomingStops, visitedDoors, visitedStops } from './upcoming.js';
+
+export const PHASES = ['not_due', 'waiting', 'under_way', 'on_break', 'over'];
+
+const STALE_AFTER_MS = 5 * MINUTE;
+const OFF_DUTY_MS = 2 * HOUR;
+
+/** Two points this close are one spot, give or take GPS. */
+export const SAME_SPOT_M = 50;
+
+/** True for a stop whose window was moved to after the shift, such as to another day, until that window is near. */
+export const isHeldOver = (route, stop, now) =>
+  stop.status === 'Pending' &&
+  stop.order.windowStart > route.shiftEndAt &&
+  Date.parse(stop.order.windowStart) > now + HOUR;
+
+/** True once the shift's end, the last stop event and the driver's own Start are all two hours past. */
+export function isOffDuty(route, { now, switchedOnAt = 0 }) {
+  const isLongPast = (instant) => !instant || now - Date.parse(instant) >= OFF_DUTY_MS;
+  return (
+    isLongPast(route.shiftEndAt) &&
+    now - switchedOnAt >= OFF_DUTY_MS &&
+    route.stops.every((stop) => stop.elsewhere || isLongPast(lastActionAt(stop)))
+  );
+}
+
+/** The collections still to make, as `{ id, lat, lng, vehicleName, stops }`. Beginning one of its stops proves one made. */
+export function openCollections({ stops, said }) {
+  const handedOver = stops.filter((stop) => stop.collectFrom && isOnRoute(stop));
+  const made = [...said.collected, ...visitedStops({ stops: handedOver }).map((stop) => stop.collectFrom.id)];
+  const open = new Map();
+  for (const stop of handedOver.filter(({ status }) => status === 'Pending')) {
+    const { id } = stop.collectFrom;
+    if (!made.includes(id)) open.set(id, { ...stop.collectFrom, stops: [...(open.get(id)?.stops ?? []), stop] });
+  }
+  return [...open.values()];
+}
+
+/** A call is anywhere that the van has to go. Service starts on a whole second, as it does in the optimizer. */
+export const callAt = (stop) => ({
+  kind: 'stop',
+  id: stop.id,
+  stop,
+  lat: stop.order.lat,
+  lng: stop.order.lng,
+  serviceMin: stop.order.serviceMin,
+  opensAt: Math.ceil(Date.parse(stop.order.windowStart) / SECOND) * SECOND,
+});
+
+/** Moving parcels between vans takes five minutes, and ten seconds for each stop. */
+const callToCollect = (collection) => ({
+  kind: 'collection',
+  id: collection.id,
+  collection,
+  lat: collection.lat,
+  lng: collection.lng,
+  serviceMin: 5 + collection.stops.length / 6,
+  opensAt: -Infinity,
+});
+
+/**
+ * The van fetches parcels before anything but the stop that it is driving to. A driver who heads for one of the stops
+ * that were handed over has their parcels.
+ */
+export function callsOf(route) {
+  const heading = headingStop(route);
+  const fetches = openCollections(route).filter(({ stops }) => !stops.includes(heading));
+  const calls = upcomingStops(route).flatMap((stop) => (stop.status === 'Pending' ? callAt(stop) : []));
+  calls.splice(heading ? 1 : 0, 0, ...fetches.map(callToCollect));
+  return calls;
+}
+
+// After an out-of-sequence check-in the driver may go on from there or turn back, so nobody is next until they say.
+function wasLastVisitExpected(route) {
+  const last = visitedDoors(route).at(-1);
+  if (!last) return true;
+  const visited = visitedStops(route);
+  const atThatDoor = visited.slice(visited.indexOf(last));
+  const stops = route.stops.map((stop) =>
+    atThatDoor.includes(stop) ? { ...stop, ...UNTOUCHED, removed: null } : stop,
+  );
+  return !isOutOfSequence({ ...route, stops }, last.id);
+}
+
+function turnOf(route, [first], heading) {
+  if (!first?.stop) return { next: null, soon: [] };
+  if (heading) return { next: heading, soon: [heading] };
+  const soon = [...new Set([first.stop, followingStop(route)])].filter(Boolean);
+  return { next: wasLastVisitExpected(route) ? first.stop : null, soon };
+}
+
+/** The break that the vehicle's plan still owes, less the breaks that the driver has declared. */
+function breaksOf({ said, plannedBreak }, now) {
+  const open = said.breaks.find(({ endedAt }) => !endedAt);
+  const endOf = ({ from, minutes, endedAt }) =>
+    endedAt ? Date.parse(endedAt) : Math.max(now, Math.min(now, Date.parse(from)) + minutes * MINUTE);
+  const restedMs = said.breaks.reduce((sum, taken) => sum + Math.max(0, endOf(taken) - Date.parse(taken.from)), 0);
+  const owedMs = plannedBreak ? plannedBreak.minutes * MINUTE - restedMs : 0;
+  // A break that was ended a few minutes early is not taken up again.
+  const isOwed = owedMs > (restedMs > 0 ? 10 * MINUTE : 0);
+  return {
+    takingBreak: open ? { from: Date.parse(open.from), until: endOf(open) } : null,
+    owedBreak: isOwed
+      ? { ms: owedMs, from: Date.parse(plannedBreak.from), until: Date.parse(plannedBreak.until) }
+      : null,
+    breakAllowanceMs: restedMs + Math.max(0, owedMs),
+  };
+}
+
+function phaseOf(route, now, { started, takingBreak }) {
+  if (now < dueAt(route)) return 'not_due';
+  const switchedOnAt = Math.max(...[route.startedAt, route.said.latest?.at].map((at) => (at ? Date.parse(at) : 0)));
+  const finished = route.stops.length > 0 && isRouteFinished(route.stops.filter(isOnRoute));
+  if (finished || isOffDuty(route, { now, switchedOnAt })) return 'over';
+  if (!started) return 'waiting';
+  return takingBreak ? 'on_break' : 'under_way';
+}
+
+/**
+ * phase        one of PHASES
+ * started      the van has left the depot within its day, so its parcels are aboard
+ * fix          the fix, unless it is from before the day
+ * freshUntil   the last moment at which the route is not stale. It goes by when the fix was captured, not uploaded
+ * current      the checked-in stop
+ * visited      the stops that the van has been to, `current` included
+ * heading      the stop that the driver says they are driving to
+ * next         the one Pending stop that is at most one stop away
+ * soon         the stops that are due their second email
+ * calls        where the van has yet to go, in order
+ * heldOver     Pending stops whose window is after the shift. Nobody waits at a door until tomorrow, so they are no calls
+ * owed         stops that were checked in by mistake, and wait for the planner to reopen them
+ * lastCall     the last stop visited, or the depot
+ * origin       where the van will drive from, and `enRoute` when that is a fix away from `lastCall`
+ * departAt     the earliest that it can, the current stop and any break aside
+ */
+export function standingOf(route, { now, fix: given = null }) {
+  const counts = (at) => now >= dueAt(route) && isWithinDay(route, at);
+  const fix = counts(given?.at) ? given : null;
+  const current = checkedInStop(route.stops) ?? null;
+  const visited = visitedStops(route);
+  const last = [current, visited.at(-1)].find((stop) => stop && counts(lastActionAt(stop)));
+  const started = Boolean(fix || last) || counts(route.startedAt) || counts(route.said.heading?.at);
+  const breaks = breaksOf(route, now);
+  const phase = phaseOf(route, now, { started, ...breaks });
+
+  const heldOver = route.stops.filter((stop) => isOnRoute(stop) && isHeldOver(route, stop, now));
+  const today = heldOver.length > 0 ? { ...route, stops: route.stops.filter((s) => !heldOver.includes(s)) } : route;
+  const heading = headingStop(today) ?? null;
+  const calls = callsOf(today);
+  const isOut = phase === 'under_way' || phase === 'on_break';
+
+  const lastCall = last?.order ?? route.depot;
+  // An action that a wrong clock dated in the future would otherwise outrank every fix until then.
+  const actedSinceFix = fix && last && lastActionAt(last) >= fix.at && Date.parse(lastActionAt(last)) <= now + MINUTE;
+  const enRoute =
+    Boolean(fix) && !(current && last === current) && !actedSinceFix && distanceM(fix, lastCall) > SAME_SPOT_M;
+  const heardAt = started && !route.finishedAt && (fix?.at ?? route.startedAt);
+  return {
+    now,
+    driverId: route.driverId,
+    phase,
+    started,
+    fix,
+    freshUntil: heardAt ? Date.parse(heardAt) + STALE_AFTER_MS : Infinity,
+    current,
+    visited,
+    heading,
+    ...turnOf(today, isOut ? calls : [], heading),
+    calls,
+    heldOver: heldOver.sort((a, b) => Date.parse(a.order.windowStart) - Date.parse(b.order.windowStart)),
+    owed: route.stops.filter((stop) => isMistake(stop) && !stop.removed && !stop.elsewhere),
+    ...breaks,
+    lastCall,
+    origin: enRoute ? fix : lastCall,
+    enRoute,
+    departAt: started ? now : Math.max(now, Date.parse(route.departAt)),
+  };
+}
+
+export const isStale = ({ freshUntil }, now) => now > freshUntil;

@@ -1,0 +1,92 @@
+// One route's timeline: where it stands, and when its van will be at each thing ahead. Plan, Live, the customer's page,
+// the emails, the phone offline and learning all read this. Instants are epoch milliseconds.
+//
+// An item has a `kind` ('stop', 'collection' or 'break'), and `etaAt` and `leaveAt`, when it begins and ends. A stop or
+// collection is its call, with:
+//
+//   legFrom, legSec   where the drive to it starts, and how long it takes
+//   arriveAt          when the van gets there. Until `etaAt` it waits
+//   serviceSec
+//   from, to          the 80% range of `etaAt`
+//   workSec           the driving and service between now and then
+//   stopsAway         the doors before its own, counting the one that the van is at
+import { walk } from './arrivals.js';
+import { arrivalSpread, learnedServiceSec, learnedTimes, NO_HISTORY } from './learned.js';
+import { callAt, standingOf } from './standing.js';
+import { SECOND } from './time.js';
+import { atOneDoor } from './upcoming.js';
+
+const pointOf = ({ lat, lng }) => ({ lat, lng });
+
+/** The `[from, to]` of the drive to each call, for asking the router. */
+export const legsAhead = ({ origin, calls }) =>
+  calls.map((call, i) => [pointOf(calls[i - 1] ?? origin), pointOf(call)]);
+
+/** When the van can drive on. Service or a break that runs over is taken to end now. */
+export function freeAt({ now, driverId, started, current, takingBreak, departAt }, model = NO_HISTORY) {
+  if (!current || !started) return { at: Math.max(departAt, takingBreak?.until ?? 0), currentServiceSec: 0 };
+  const checkInAt = Math.min(now, Date.parse(current.checkInAt));
+  const currentServiceSec = learnedServiceSec(model, { ...callAt(current), driverId, at: checkInAt });
+  return { at: Math.max(departAt, checkInAt + currentServiceSec * SECOND, takingBreak?.until ?? 0), currentServiceSec };
+}
+
+/** The same calls at a quick and a slow pace, so that a wait for a window absorbs delay. */
+function rangesOf(standing, start, timed, model) {
+  const atPace = (shiftOf) => {
+    let shiftedSec = 0;
+    return walk(standing.calls, start, (i) => {
+      const { legSec, serviceSec, workSec } = timed[i];
+      const moreSec = shiftOf(arrivalSpread(model, { workSec, stopsAhead: i + 1 })) - shiftedSec;
+      shiftedSec += moreSec;
+      return { legSec: legSec + moreSec, serviceSec };
+    });
+  };
+  const [quick, slow] = [atPace(({ earlySec }) => -earlySec), atPace(({ lateSec }) => lateSec)];
+  return timed.map(({ etaAt }, i) => ({
+    from: Math.min(etaAt, Math.max(quick[i].etaAt, standing.departAt)),
+    to: Math.max(etaAt, slow[i].etaAt),
+  }));
+}
+
+/**
+ * Times a standing's calls, in whatever order they are given. `roadSecs` has the router's time for each of `legsAhead`,
+ * `model` is what the org has learned, and `pace` is above 1 on a day that is going slowly.
+ */
+export function timeStanding(standing, { roadSecs, model = NO_HISTORY, pace = 1 }) {
+  const { calls, current, departAt, owedBreak, takingBreak } = standing;
+  const { at: startAt, currentServiceSec } = freeAt(standing, model);
+  const start = { startAt, owedBreak };
+  const timed = walk(calls, start, learnedTimes(model, standing, { roadSecs, pace }));
+  let workSec = (startAt - Math.max(departAt, takingBreak?.until ?? 0)) / SECOND;
+  for (const times of timed) {
+    times.workSec = workSec + times.legSec;
+    workSec = times.workSec + times.serviceSec;
+  }
+
+  const ranges = rangesOf(standing, start, timed, model);
+  const items = takingBreak ? [{ kind: 'break', etaAt: takingBreak.from, leaveAt: takingBreak.until }] : [];
+  let stopsAway = 0;
+  calls.forEach((call, i) => {
+    const { breakAt, ...times } = timed[i];
+    const before = calls[i - 1] ?? current?.order;
+    if (before && !atOneDoor(before, call)) stopsAway += 1;
+    if (breakAt !== null) items.push({ kind: 'break', etaAt: breakAt, leaveAt: breakAt + owedBreak.ms });
+    items.push({ ...call, ...times, ...ranges[i], legFrom: pointOf(calls[i - 1] ?? standing.origin), stopsAway });
+  });
+  return { ...standing, freeAt: startAt, currentServiceSec, items };
+}
+
+/** `legs(from, to)` gives the router's seconds. */
+export function timeline(route, { now, fix, legs, model, pace }) {
+  const standing = standingOf(route, { now, fix });
+  const roadSecs = legsAhead(standing).map(([from, to], i) => legs(from, to, standing.calls[i]));
+  return timeStanding(standing, { roadSecs, model, pace });
+}
+
+/** Each open stop's ETA by its id, in upcoming order. None is in the past. A held-over stop's is when its window opens. */
+export const etasByStop = ({ current, items, heldOver }, now) =>
+  new Map([
+    ...(current ? [[current.id, now]] : []),
+    ...items.filter(({ stop }) => stop).map(({ id, etaAt }) => [id, Math.max(now, etaAt)]),
+    ...heldOver.map((stop) => [stop.id, callAt(stop).opensAt]),
+  ]);

@@ -1,0 +1,102 @@
+// The calls of a driver's phone.
+import { LIMITS } from '@route-manager/core/limits';
+import { date } from '@route-manager/core/schemas/fields';
+import { z } from 'zod';
+import { refusal } from '../errors.js';
+import { errorBody } from '../http/error-reply.js';
+import { byId, errorShape } from '../http/shapes.js';
+import { recordLocations } from '../record/locations.js';
+import { stopChanged } from '../record/refusals.js';
+import { recordRouteEvent } from '../record/route-events.js';
+import { recordStopEvent } from '../record/stop-events.js';
+import { locationsInput, routeEventInput, stopEventInput } from './inputs.js';
+import { etasShape, phoneOrg, phoneRoute, phoneStop, saidShape } from './shapes.js';
+import { driverStop, etasOf, listRoutes, routeUpdates } from './views.js';
+
+const said = saidShape.nullable().describe("Null when the route is no longer this driver's");
+const corrected = (request) => ({ ...request.body, at: request.correctTime(request.body.at) });
+
+async function refuseLongBatch({ body }) {
+  if (Array.isArray(body?.points) && body.points.length > LIMITS.pointsPerBatch) {
+    throw refusal.tooLarge('This batch', `${LIMITS.pointsPerBatch} points`);
+  }
+}
+
+const route = (summary, schema) => ({ config: { access: 'driver' }, schema: { tags: ['driver'], summary, ...schema } });
+
+export default async function driverRoutes(app, services) {
+  app.get(
+    '/routes',
+    route("Your routes on a date. With no date: today's, tomorrow's and recent unfinished ones", {
+      querystring: z.object({ date: date.optional() }),
+      response: { 200: z.object({ routes: z.array(phoneRoute), org: phoneOrg }) },
+    }),
+    ({ user, query }) => listRoutes(services, user, query.date),
+  );
+
+  app.get(
+    '/routes/:id/updates',
+    route('The latest ETAs and settings, and the route if its version has changed', {
+      params: byId,
+      querystring: z.object({ sinceVersion: z.coerce.number('must be a number').optional() }),
+      response: {
+        200: z.object({
+          version: z.number(),
+          said: saidShape,
+          etas: etasShape,
+          route: phoneRoute.nullable(),
+          org: phoneOrg,
+        }),
+      },
+    }),
+    ({ user, params, query }) => routeUpdates(services, user, params.id, query.sinceVersion),
+  );
+
+  app.post(
+    '/stops/:id/events',
+    route('Report a check-in, scan, outcome or check-out. Safe to repeat; recorded with 409 too', {
+      params: byId,
+      body: stopEventInput,
+      response: { 200: z.object({ stop: phoneStop, said }), 409: errorShape.extend({ stop: phoneStop, said }) },
+    }),
+    async (request, reply) => {
+      const { stop, collided, ...rest } = await recordStopEvent(
+        services,
+        request.user,
+        request.params.id,
+        corrected(request),
+      );
+      const etas = stop.status === 'Pending' ? await etasOf(services, stop.routeId) : [];
+      reply.code(collided ? 409 : 200);
+      return { stop: driverStop(stop, etas), ...rest, ...(collided && errorBody(stopChanged())) };
+    },
+  );
+
+  app.post(
+    '/routes/:id/events',
+    route(
+      'Say where you are heading, put a stop off, take a break, or report a load scan or a collection. Safe to repeat',
+      {
+        params: byId,
+        body: routeEventInput,
+        response: { 200: z.object({ said, version: z.number() }) },
+      },
+    ),
+    (request) => recordRouteEvent(services, request.user, request.params.id, corrected(request)),
+  );
+
+  app.post(
+    '/locations',
+    {
+      ...route("Upload GPS points, or pause or resume tracking. Within its day, a route's first point starts it", {
+        body: locationsInput,
+        response: { 200: z.object({ stored: z.number().describe('New points'), routeVersion: z.number() }) },
+      }),
+      preValidation: refuseLongBatch,
+    },
+    (request) => {
+      const batch = { ...request.body, points: request.body.points.filter(Boolean) };
+      return recordLocations(services, request.user, batch, (at) => request.correctTime(at));
+    },
+  );
+}

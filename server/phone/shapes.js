@@ -1,0 +1,70 @@
+// What a phone is sent. Only the fields listed here reach it.
+import { z } from 'zod';
+import { fieldsOf, isoTime, orderShape, orgShape, point, stopShape } from '../http/shapes.js';
+
+export const phoneOrder = fieldsOf(orderShape, [
+  ...['id', 'reference', 'customerName', 'customerPhone', 'address', 'lat', 'lng', 'windowStart', 'windowEnd'],
+  ...['serviceMin', 'load', 'barcodes', 'urgent', 'notes', 'cancelledAt'],
+]).strict();
+
+export const phoneStop = z.strictObject({
+  ...stopShape.shape,
+  checkOutAssumed: z.boolean(),
+  proofIds: z.array(z.string()),
+  driverId: z.string().nullable().describe('Who gave the stop its status'),
+  reopenedAt: isoTime.nullable(),
+  reopenedFrom: stopShape.shape.status.nullable(),
+  changedVersion: z.number().describe("The route's version when the planner last changed this stop"),
+  order: phoneOrder,
+});
+
+export const phoneOrg = orgShape
+  .extend({ utcOffsets: z.array(z.object({ from: isoTime, minutes: z.number() })) })
+  .strict();
+
+export const saidShape = z
+  .object({
+    heading: z.object({ stopId: z.string(), at: isoTime }).nullable(),
+    putOff: z.array(z.string()),
+    breaks: z.array(z.object({ from: isoTime, minutes: z.number(), endedAt: isoTime.nullable() })),
+    collected: z.array(z.string()),
+    latest: z.object({ at: isoTime, counter: z.number().nullable() }).nullable(),
+    revision: z.number(),
+  })
+  .describe("What the driver's route events add up to");
+
+export const etasShape = z
+  .array(
+    z.object({
+      stopId: z.string().optional(),
+      collectionId: z.string().optional(),
+      etaAt: isoTime,
+      serviceSec: z.number(),
+      legSec: z.number(),
+      from: point,
+    }),
+  )
+  .describe('In upcoming order, with the times that keep them moving offline');
+
+export const phoneRoute = z.strictObject({
+  id: z.string(),
+  planId: z.string(),
+  date: z.string(),
+  version: z.number(),
+  vehicleId: z.string(),
+  vehicle: z.object({ id: z.string(), name: z.string() }),
+  driverId: z.string(),
+  depot: point,
+  shiftStartAt: isoTime,
+  departAt: isoTime,
+  shiftEndAt: isoTime,
+  plannedBreak: z.object({ minutes: z.number(), from: isoTime, until: isoTime }).nullable(),
+  distanceKm: z.number(),
+  durationMin: z.number(),
+  dispatchedAt: isoTime,
+  startedAt: isoTime.nullable(),
+  finishedAt: isoTime.nullable(),
+  said: saidShape,
+  etas: etasShape,
+  stops: z.array(phoneStop),
+});

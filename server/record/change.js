@@ -1,0 +1,60 @@
+// The day's record is written in a change: a transaction that holds the org, so that reading and then writing is safe
+// on both databases. The functions in writes.js note what they touch, and the change does the rest once: it raises
+// versions, settles routes and plans, tells its followers, and announces.
+import PQueue from 'p-queue';
+import { lockOrg } from '../db/portable.js';
+import { raiseVersions, settleRoute } from './settle.js';
+
+const notesByTransaction = new WeakMap();
+
+/**
+ * What the change that `trx` belongs to has done so far:
+ *
+ *   touched      ids of routes with any change
+ *   resent       ids of routes that their phones must fetch again
+ *   revised      by route id, the ids of the stops that the planner changed
+ *   mistimed     ids of routes whose planned times no longer fit their orders
+ *   readdressed  ids of orders with a new email address
+ */
+export const notesOf = (trx) => notesByTransaction.get(trx);
+
+export function createChanges({ db, bus, now }) {
+  const followers = { route: [], readdressed: [], mistimed: [] };
+  const queues = new Map();
+
+  // An org's changes wait here rather than at its lock, where each would hold a connection that a reader needs.
+  function inTurn(orgId, task) {
+    if (!queues.has(orgId)) queues.set(orgId, new PQueue({ concurrency: 1 }));
+    return queues.get(orgId).add(task);
+  }
+
+  async function transact(trx, orgId, notes, work) {
+    await lockOrg(trx, orgId);
+    notesByTransaction.set(trx, Object.assign(notes, { now: now() }));
+    const value = await work(trx, notes.now);
+    await raiseVersions(trx, notes);
+    for (const orderId of notes.readdressed) for (const follow of followers.readdressed) await follow(trx, orderId);
+    for (const routeId of notes.touched) {
+      if (await settleRoute(trx, routeId, notes.now)) for (const follow of followers.route) await follow(trx, routeId);
+    }
+    return value;
+  }
+
+  return {
+    /** Runs `work(trx, now)`. No mail, file or routing work belongs in it. */
+    async change(orgId, work) {
+      const [touched, resent, mistimed, readdressed] = Array.from({ length: 4 }, () => new Set());
+      const notes = { touched, resent, revised: new Map(), mistimed, readdressed };
+      const value = await inTurn(orgId, () => db.transaction().execute((trx) => transact(trx, orgId, notes, work)));
+      for (const routeId of touched) bus.publish('route', { orgId, routeId });
+      for (const routeId of mistimed) for (const follow of followers.mistimed) await follow(orgId, routeId);
+      return value;
+    },
+
+    /**
+     * How the floors above keep in step. Inside the transaction: 'readdressed' gets `(trx, orderId)`, and then 'route'
+     * gets `(trx, routeId)` for each dispatched route that changed. After it, 'mistimed' gets `(orgId, routeId)`.
+     */
+    follow: (topic, follower) => void followers[topic].push(follower),
+  };
+}

@@ -1,0 +1,97 @@
+// Takes in a phone's GPS points and its pauses, and forgets them when they are old.
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { isWithinDay } from '@route-manager/core/said';
+import { DAY, toIso } from '@route-manager/core/time';
+import * as queries from './location-queries.js';
+import { findRoute } from './queries.js';
+import { isNewest, linesOf, NO_POINTS, withPoints, withSwitch } from './track.js';
+import { setRoute } from './writes.js';
+
+const MAX_TRAIL_POINTS = 2000;
+
+/**
+ * Sorts by the phone's times and then corrects them. A point dated in the future would stay the newest, and fresh,
+ * until then, so it is brought back to now, in order.
+ */
+function inTimeOrder(points, correctTime, now) {
+  const sorted = points.toSorted((a, b) => Date.parse(a.at) - Date.parse(b.at));
+  return sorted.map((point, i) => {
+    const latest = now - (sorted.length - 1 - i);
+    return { ...point, at: toIso(Math.min(Date.parse(correctTime(point.at)), latest)) };
+  });
+}
+
+const fromAllPoints = async (trx, key, track, breaks) =>
+  withPoints({ ...track, ...NO_POINTS }, await queries.pointsOfTrack(trx, key), breaks);
+
+/** Works the track of the route's driver out again, after news of a time that its points already cover. */
+export async function retrace(trx, { id, driverId, said }, now) {
+  const key = { routeId: id, driverId };
+  const track = await queries.holdTrack(trx, key, toIso(now));
+  await queries.saveTrack(trx, key, await fromAllPoints(trx, key, track, said.breaks));
+}
+
+/** Gives how many points were new. A batch takes no change, since batches are the bulk of all writes. */
+async function storeBatch(trx, key, { points, turned, heardAt }) {
+  const { said } = await queries.markHeard(trx, key, heardAt);
+  const before = await queries.holdTrack(trx, key, heardAt);
+  const track = turned ? withSwitch(before, turned) : before;
+  const added = await queries.insertPoints(trx, key, points);
+  const inOrder = track === before && (added.length === 0 || isNewest(track, added[0]));
+  const breaks = said?.breaks ?? [];
+  await queries.saveTrack(
+    trx,
+    key,
+    inOrder ? withPoints(track, added, breaks) : await fromAllPoints(trx, key, track, breaks),
+  );
+  return added.length;
+}
+
+/** `points` are the batch's good ones, and `paused`, if given, is a switch made at `at`. */
+export async function recordLocations(services, driver, { routeId, points: given, paused, at }, correctTime) {
+  const { bus, db, record } = services;
+  const now = services.now();
+  const route = await queries.routeOnceHad(db, driver, routeId);
+  const points = inTimeOrder(given, correctTime, now);
+  const turned = paused == null ? null : { paused, at: toIso(at ? Math.min(Date.parse(correctTime(at)), now) : now) };
+  const batch = { points, turned, heardAt: toIso(now) };
+  const stored = await db.transaction().execute((trx) => storeBatch(trx, { routeId, driverId: driver.id }, batch));
+  bus.publish('fix', { orgId: driver.orgId, routeId });
+
+  // This goes by the batch rather than by what was new in it, so a repeat starts the route if the first try could not.
+  const first =
+    !route.startedAt && route.driverId === driver.id && points.find((point) => isWithinDay(route, point.at));
+  if (first) {
+    await record.change(driver.orgId, async (trx) => {
+      const { startedAt, dispatchedAt } = await findRoute(trx, routeId);
+      if (!startedAt) await setRoute(trx, routeId, { startedAt: first.at > dispatchedAt ? first.at : dispatchedAt });
+    });
+  }
+  return { stored, routeVersion: route.version };
+}
+
+function thinned(points, share) {
+  const count = Math.max(2, Math.floor(points.length * share));
+  if (points.length <= count) return points;
+  return Array.from({ length: count }, (_, i) => points[Math.round((i * (points.length - 1)) / (count - 1))]);
+}
+
+/** The lines that each of the route's drivers drove, oldest first. There is a gap between one and the next. */
+export async function trailsOf(db, routeId) {
+  const trails = [];
+  for (const { driverId, switches } of await queries.tracksOfRoute(db, routeId)) {
+    const points = await queries.pointsOfTrack(db, { routeId, driverId });
+    for (const line of linesOf(points, switches)) {
+      const shown = thinned(line, MAX_TRAIL_POINTS / points.length);
+      trails.push({ driverId, from: line[0].at, points: shown.map(({ lat, lng }) => [lng, lat]) });
+    }
+  }
+  return trails.sort((a, b) => Date.parse(a.from) - Date.parse(b.from));
+}
+
+/** Works in small steps, so that no driver's call waits behind it. */
+export async function deleteOldBreadcrumbs({ config, db, now }, signal) {
+  const before = toIso(now() - config.breadcrumbDays * DAY);
+  while (!signal.aborted && (await queries.deleteSomePoints(db, before))) await nextTurn();
+  await queries.deleteIdleTracks(db, before);
+}

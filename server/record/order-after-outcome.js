@@ -1,0 +1,27 @@
+// What a stop's new status means for its order.
+import { setOrder, windowOf } from '../orders/queries.js';
+import { currentStopOf } from './queries.js';
+import { dropDraftStop, reviseStop, setStop, withFlags } from './writes.js';
+
+/** A delivery can sync after the planner has given its order a new date. It must not go out a second time. */
+async function takeBackNewDate(trx, stop, order) {
+  const next = await currentStopOf(trx, stop.orderId);
+  if (next?.dispatched) {
+    const flags = withFlags(next, 'already_delivered');
+    if (next.status === 'Completed') return setStop(trx, next.id, { flags });
+    await reviseStop(trx, next.id, { flags, removed: 'cancelled', formerWindow: windowOf(order) });
+  } else if (next) {
+    await dropDraftStop(trx, next);
+  }
+  const { start, end } = stop.formerWindow;
+  await setOrder(trx, stop.orderId, { windowStart: start, windowEnd: end, needsNewDate: false });
+  await setStop(trx, stop.id, { formerWindow: null });
+}
+
+export async function followStatus(trx, stop, order) {
+  const delivered = stop.status === 'Completed';
+  if (stop.formerWindow) return delivered && takeBackNewDate(trx, stop, order);
+  const needsNewDate =
+    !order.cancelledAt && !delivered && (stop.status === 'Rescheduled' || stop.removed === 'postponed');
+  if (needsNewDate !== order.needsNewDate) await setOrder(trx, order.id, { needsNewDate });
+}

@@ -1,0 +1,71 @@
+// Editing and deleting an order, and what each means for its stop.
+import { isDeepStrictEqual } from 'node:util';
+import { orderInput } from '@route-manager/core/schemas/order';
+import { toIso } from '@route-manager/core/time';
+import { findOrg } from '../accounts/orgs.js';
+import { findOwned } from '../db/owned.js';
+import { parseOrRefuse } from '../errors.js';
+import { isPin, withPlace } from '../orders/create.js';
+import { rememberPin } from '../orders/locate.js';
+import { deleteOrderRow, setOrder, windowOf } from '../orders/queries.js';
+import { alreadyDelivered, driverAtStop, orderCancelled } from '../orders/refusals.js';
+import { dateIn } from '../org-time.js';
+import { notesOf } from './change.js';
+import { currentStopOf } from './queries.js';
+import { dropDraftStop, reviseStop, setStop } from './writes.js';
+
+/** Runs `work(trx, order, stop, now)` on the order and its current stop. */
+const changeOrder = ({ record }, orgId, id, work) =>
+  record.change(orgId, async (trx, now) =>
+    work(trx, await findOwned(trx, 'orders', orgId, id), await currentStopOf(trx, id), now),
+  );
+
+const sameWindow = (a, b) => a.windowStart === b.windowStart && a.windowEnd === b.windowEnd;
+
+async function followEdit(trx, stop, before, after) {
+  if (before.needsNewDate && !after.needsNewDate) return setStop(trx, stop.id, { formerWindow: windowOf(before) });
+  const { timezone } = await findOrg(trx, before.orgId);
+  if (!stop.dispatched && dateIn(timezone, Date.parse(after.windowStart)) !== stop.date)
+    return dropDraftStop(trx, stop);
+  const isFirstNewWindow = stop.dispatched && !stop.firstWindow && !sameWindow(before, after);
+  return reviseStop(trx, stop.id, isFirstNewWindow ? { firstWindow: windowOf(before) } : {});
+}
+
+export async function editOrder(services, orgId, id, input) {
+  const { address } = await findOwned(services.db, 'orders', orgId, id);
+  const pinned = await isPin(services, { address, ...input });
+  // A new address never keeps the old address's coordinates.
+  const lookUp = (input.address ?? address) !== address || input.lat === null || input.lng === null;
+  const edits = lookUp ? await withPlace(services, orgId, { address, ...input }) : input;
+
+  return changeOrder(services, orgId, id, async (trx, order, stop) => {
+    const fields = parseOrRefuse(orderInput, { ...order, ...(lookUp && { lat: null, lng: null }), ...edits });
+    if (pinned) await rememberPin(trx, orgId, fields);
+    if (isDeepStrictEqual({ ...order, ...fields }, order)) return order;
+    if (order.cancelledAt) throw orderCancelled();
+    if (stop?.status === 'Completed') throw alreadyDelivered();
+    if (stop?.status === 'CheckedIn' && !stop.removed) throw driverAtStop();
+
+    const edited = await setOrder(trx, id, {
+      ...fields,
+      needsNewDate: order.needsNewDate && sameWindow(order, fields),
+    });
+    if (order.customerEmail !== edited.customerEmail) notesOf(trx).readdressed.add(id);
+    if (stop) await followEdit(trx, stop, order, edited);
+    return edited;
+  });
+}
+
+/** An order that a driver may have seen is only cancelled, so that work done on it offline still has a home. */
+export const deleteOrder = (services, orgId, id) =>
+  changeOrder(services, orgId, id, async (trx, order, stop, now) => {
+    if (order.cancelledAt) return order;
+    if (stop?.status === 'Completed') throw alreadyDelivered();
+    if (stop?.dispatched) await reviseStop(trx, stop.id, { removed: 'cancelled' });
+    else if (stop) await dropDraftStop(trx, stop);
+
+    const cancelled = await setOrder(trx, id, { cancelledAt: toIso(now), needsNewDate: false });
+    const attempt = await trx.selectFrom('stops').select('id').where('orderId', '=', id).executeTakeFirst();
+    if (!attempt) await deleteOrderRow(trx, id);
+    return cancelled;
+  });

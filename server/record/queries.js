@@ -1,0 +1,98 @@
+// Reads of the day's record that several parts share.
+import { isOnRoute } from '@route-manager/core/stop-state';
+import { routesWithTracks } from './location-queries.js';
+
+/** Every stop row of a route in sequence, removed ones included, without orders. */
+export const stopRows = (db, routeId) =>
+  db.selectFrom('stops').selectAll().where('routeId', '=', routeId).orderBy('seq').execute();
+
+/** The stops on these routes in sequence, each with its `order`. Removed stops are included. */
+export async function everyStopOf(db, routeIds) {
+  if (routeIds.length === 0) return [];
+  const onRoutes = db.selectFrom('stops').where('routeId', 'in', routeIds);
+  const stops = await onRoutes.selectAll().orderBy('seq').execute();
+  const orders = await onRoutes.innerJoin('orders', 'orders.id', 'stops.orderId').selectAll('orders').execute();
+  const byId = new Map(orders.map((order) => [order.id, order]));
+  // Outside a transaction a stop can leave between the two reads. Its route's version has then moved on too.
+  return stops.filter((stop) => byId.has(stop.orderId)).map((stop) => withOrder(stop, byId.get(stop.orderId)));
+}
+
+/** The same, without removed stops that nobody began. */
+export const stopsOfRoutes = async (db, routeIds) => (await everyStopOf(db, routeIds)).filter(isOnRoute);
+
+/** An attempt whose order has since got a new date keeps the window that it had. */
+export function withOrder(stop, order) {
+  const window = stop.formerWindow;
+  return { ...stop, order: window ? { ...order, windowStart: window.start, windowEnd: window.end } : order };
+}
+
+export const findRoute = (db, id) => db.selectFrom('routes').selectAll().where('id', '=', id).executeTakeFirst();
+
+/** The stop, if it was ever dispatched to this driver. */
+export const stopDispatchedTo = (db, driverId, stopId) =>
+  db
+    .selectFrom('stops')
+    .innerJoin('stopDrivers', 'stopDrivers.stopId', 'stops.id')
+    .selectAll('stops')
+    .where('stopDrivers.stopId', '=', stopId)
+    .where('stopDrivers.driverId', '=', driverId)
+    .executeTakeFirst();
+
+/** Dispatched routes, each with its vehicle's name. */
+export const routesOfDriver = (db, driverId) =>
+  db
+    .selectFrom('routes')
+    .innerJoin('vehicles', 'vehicles.id', 'routes.vehicleId')
+    .selectAll('routes')
+    .select('vehicles.name as vehicleName')
+    .where('routes.driverId', '=', driverId)
+    .where('routes.dispatchedAt', 'is not', null);
+
+export const eventsOfStop = (db, stopId) =>
+  db
+    .selectFrom('stopEvents')
+    .innerJoin('users', 'users.id', 'stopEvents.userId')
+    .selectAll('stopEvents')
+    .select('users.displayName as userName')
+    .where('stopId', '=', stopId)
+    .orderBy('at')
+    .orderBy('counter', (order) => order.nullsLast())
+    .orderBy('receivedAt')
+    .execute();
+
+/**
+ * A route with its stops, its org's settings and the track of the driver who has it now. The track is read first: the
+ * other way round, a fix from after a delivery could meet the stop still open. Removed stops are included, since their
+ * links still answer.
+ */
+export async function routeWithTrack(db, routeId) {
+  const row = await routesWithTracks(db)
+    .innerJoin('orgs', 'orgs.id', 'routes.orgId')
+    .selectAll('routes')
+    .select(['orgs.name', 'orgs.timezone', 'orgs.trackingLinks', 'orgs.contact'])
+    .select(['tracks.fix', 'tracks.privateSpots', 'tracks.paused', 'tracks.resumedAt'])
+    .where('routes.id', '=', routeId)
+    .executeTakeFirst();
+  if (!row) return null;
+  const { name, timezone, trackingLinks, contact, fix, privateSpots, paused, resumedAt, depotLat, depotLng, ...route } =
+    row;
+  return {
+    org: { name, timezone, trackingLinks, contact },
+    route: { ...route, depot: { lat: depotLat, lng: depotLng }, stops: await everyStopOf(db, [routeId]) },
+    track: { fix, privateSpots: privateSpots ?? [], paused: Boolean(paused), resumedAt },
+  };
+}
+
+/** The stop of the order's present attempt, if it has been planned. `dispatched` says that a driver may have it. */
+export async function currentStopOf(trx, orderId) {
+  const stop = await trx
+    .selectFrom('stops')
+    .innerJoin('routes', 'routes.id', 'stops.routeId')
+    .leftJoin('stopDrivers', 'stopDrivers.stopId', 'stops.id')
+    .selectAll('stops')
+    .select(['routes.date', 'routes.dispatchedAt', 'stopDrivers.driverId as sentTo'])
+    .where('orderId', '=', orderId)
+    .where('formerWindow', 'is', null)
+    .executeTakeFirst();
+  return stop && { ...stop, dispatched: Boolean(stop.dispatchedAt ?? stop.sentTo) };
+}

@@ -1,0 +1,79 @@
+// Holds each route's snapshot until the route changes or its minute is up. A change in this process drops it before its
+// writer gets a reply, so what is read from here is never outdated.
+import { MINUTE } from '@route-manager/core/time';
+import { LRUCache } from 'lru-cache';
+import { createLivePace } from './live-pace.js';
+import { createModels } from './models.js';
+import { createRoadLegs } from './road-legs.js';
+import { takeSnapshot } from './snapshot.js';
+
+export const CACHED_ROUTES = 2000;
+
+export function createTimelines({ bus, db, log, maps, now }) {
+  const modelFor = createModels({ bus, db });
+  const paceOf = createLivePace({ maps, log });
+  const roadLegs = createRoadLegs({ maps, log });
+  const entries = new LRUCache({ max: CACHED_ROUTES });
+  const watchers = [];
+
+  const notify = (routeId) => watchers.forEach((onChange) => onChange(routeId));
+  const isCurrent = (entry) => entries.peek(entry.routeId) === entry;
+  const isFresh = (entry) => Boolean(entry) && now() < entry.validUntil;
+
+  function drop(routeId) {
+    entries.delete(routeId);
+    notify(routeId);
+  }
+
+  async function learnedFor(route) {
+    const model = await modelFor(route.orgId);
+    return { model, pace: await paceOf(model, route) };
+  }
+
+  async function load(entry) {
+    const snapshot = await takeSnapshot({ db, now, learnedFor, roadLegs }, entry.routeId);
+    entry.orgId = snapshot?.route.orgId;
+    entry.validUntil = snapshot?.validUntil ?? 0;
+    snapshot?.refined
+      ?.then((refined) => {
+        entry.snapshot = Promise.resolve(refined);
+        if (isCurrent(entry)) notify(entry.routeId);
+      })
+      .catch((error) => log.error({ err: error }, 'ETAs could not be refined'));
+    return snapshot;
+  }
+
+  /** The same promise for as long as the snapshot holds. */
+  function snapshotOf(routeId) {
+    const known = entries.get(routeId);
+    if (isFresh(known)) return known.snapshot;
+    const entry = { routeId, orgId: null, validUntil: now() + MINUTE };
+    entry.snapshot = load(entry).catch((error) => {
+      // A failure is the caller's to report, and is not kept.
+      if (isCurrent(entry)) entries.delete(routeId);
+      throw error;
+    });
+    entries.set(routeId, entry);
+    // Whoever finds that the minute is up first does so for the open pages too.
+    if (known) notify(routeId);
+    return entry.snapshot;
+  }
+
+  const dropWhere = (test) => [...entries.values()].filter(test).forEach(({ routeId }) => drop(routeId));
+  bus.subscribe('route', ({ routeId }) => drop(routeId));
+  bus.subscribe('fix', ({ routeId }) => drop(routeId));
+  // An entry that is still loading does not know its org yet.
+  bus.subscribe('org', ({ orgId }) => dropWhere((entry) => entry.orgId === orgId || !entry.orgId));
+  bus.subscribe('resync', () => dropWhere(() => true));
+
+  return {
+    modelFor,
+    snapshotOf,
+    drop,
+    isFresh: (routeId) => isFresh(entries.peek(routeId)),
+    /** True while `snapshotOf` would still give this promise. */
+    holds: (routeId, snapshot) => entries.peek(routeId)?.snapshot === snapshot,
+    /** `onChange` is called with the id of each route whose snapshot may have changed. */
+    watch: (onChange) => void watchers.push(onChange),
+  };
+}
