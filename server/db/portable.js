@@ -15,9 +15,6 @@ export const primary = (column) => column.primaryKey().notNull();
 export const defaulting = (value) => (column) => column.notNull().defaultTo(value);
 export const belongsTo = (table) => (column) => column.notNull().references(`${table}.id`);
 
-/** For `$call`: leaves out rows that another process has claimed. SQLite has one writer, so it needs nothing. */
-export const skipLocked = (db) => (query) => (isPostgres(db) ? query.forUpdate().skipLocked() : query);
-
 /** Holds the org until the transaction ends. SQLite's transactions already exclude each other. */
 export async function lockOrg(trx, orgId) {
   if (isPostgres(trx)) await trx.selectFrom('orgs').select('id').where('id', '=', orgId).forNoKeyUpdate().execute();

@@ -6,9 +6,10 @@ import { driving } from '../testing/driving.js';
 import { createFakeMailer } from '../testing/fake-mailer.js';
 import { startServer } from '../testing/server.js';
 import { startSmtp } from '../testing/smtp.js';
+import { RETRY_AFTER_MS } from './attempt.js';
 import { createMail } from './index.js';
-import { leaseDue } from './queries.js';
-import { LEASE_MS, RETRY_AFTER_MS, SENT_AT_ONCE } from './sender.js';
+import { leaseNext } from './leases.js';
+import { LEASE_MS, SENT_AT_ONCE } from './sender.js';
 
 async function dayOn(serverOptions, dayOptions) {
   const server = await startServer(serverOptions);
@@ -113,9 +114,11 @@ test('two senders on one database send each email once', async () => {
 test('a shutdown finishes the emails in flight, and leaves the rest for the next start', async () => {
   const { server, mailer, after } = await dayWithMailer({ down: true, stops: SENT_AT_ONCE + 1 });
   const { jobs } = server.services;
+  let answer;
+  const answered = new Promise((resolve) => (answer = resolve));
   mailer.send = async (message) => {
-    mailer.messages.push(message);
-    await jobs.close();
+    if (mailer.messages.push(message) === SENT_AT_ONCE) answer(jobs.close());
+    await answered;
   };
   await after(RETRY_AFTER_MS[0]);
   expect(mailer.messages).toHaveLength(SENT_AT_ONCE);
@@ -127,7 +130,7 @@ test('a shutdown finishes the emails in flight, and leaves the rest for the next
 test('an email held by a process that died is left alone until its lease ends, and then goes', async () => {
   const { server, mailer, after } = await dayWithMailer({ down: true });
   server.clock.advance(RETRY_AFTER_MS[0]);
-  await leaseDue(server.services.db, { at: server.clock.iso(), until: server.clock.iso(LEASE_MS), limit: 1 });
+  await leaseNext(server.services.db, { at: server.clock.iso(), until: server.clock.iso(LEASE_MS) });
   mailer.down = false;
   await after(LEASE_MS - SECOND);
   expect(mailer.messages).toHaveLength(0);

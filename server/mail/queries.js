@@ -1,6 +1,6 @@
-// The notifications table, which is also the queue of emails.
+// Queueing emails in the notifications table, and reading them back. The sender's side of it is in leases.js.
 import { randomUUID } from 'node:crypto';
-import { inChunks, skipLocked } from '../db/portable.js';
+import { inChunks } from '../db/portable.js';
 
 const SHOWN = ['id', 'stopId', 'kind', 'channel', 'status', 'attempts', 'nextAttemptAt', 'sentAt', 'error'];
 
@@ -49,47 +49,6 @@ export async function deleteWaiting(trx, stopIds, kind) {
 }
 
 export const deleteOfStop = (trx, stopId) => trx.deleteFrom('notifications').where('stopId', '=', stopId).execute();
-
-/** Takes due emails in one statement, so that no other process takes them before `until`. */
-export function leaseDue(db, { at, until, limit }) {
-  const due = db
-    .selectFrom('notifications')
-    .select('id')
-    .where('status', '=', 'queued')
-    .where('nextAttemptAt', '<=', at)
-    .orderBy('nextAttemptAt')
-    .limit(limit)
-    .$call(skipLocked(db));
-  return db
-    .with(
-      (cte) => cte('due').materialized(),
-      () => due,
-    )
-    .updateTable('notifications')
-    .set((column) => ({ sending: true, nextAttemptAt: until, attempts: column('attempts', '+', 1) }))
-    .where('id', 'in', (query) => query.selectFrom('due').select('id'))
-    .returningAll()
-    .execute();
-}
-
-/** Records how an attempt ended, unless the lease ran out and another process has begun the next. */
-export const settle = (db, { id, attempts }, changes) =>
-  db
-    .updateTable('notifications')
-    .set({ sending: false, nextAttemptAt: null, ...changes })
-    .where('id', '=', id)
-    .where('attempts', '=', attempts)
-    .execute();
-
-export const deleteNotification = (db, { id }) => db.deleteFrom('notifications').where('id', '=', id).execute();
-
-export const failOverdue = (db, dueBefore, error) =>
-  db
-    .updateTable('notifications')
-    .set({ status: 'failed', sending: false, nextAttemptAt: null, error })
-    .where('status', '=', 'queued')
-    .where('nextAttemptAt', '<', dueBefore)
-    .execute();
 
 export const recipientOf = (db, stopId) =>
   stopsWithOrders(db)

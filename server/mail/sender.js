@@ -1,103 +1,114 @@
-// Works through the queue. Each email is written at the moment that it is sent, so a retry carries the newest ETA.
-import { setImmediate as nextTurn } from 'node:timers/promises';
-import { DAY, MINUTE, SECOND, toIso } from '@route-manager/core/time';
-import addressparser from 'nodemailer/lib/addressparser';
-import { deleteNotification, leaseDue, recipientOf, settle } from './queries.js';
-import { oneLine, renderEmail } from './render.js';
+// Works through the queue, a few emails at a time. Each is chosen only when a place is free, so an urgent one never
+// waits behind others that were taken earlier, and a slow one holds up nothing but its own place.
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { HOUR, MINUTE, SECOND, toIso } from '@route-manager/core/time';
+import { Refusal } from '../errors.js';
+import { attempt, RETRY_AFTER_MS, SHELF_LIFE_MS, TOO_OLD } from './attempt.js';
+import { bringForward, failOverdue, leaseNext, requeueFailed } from './leases.js';
+import { createPace } from './pace.js';
 
 export const SENT_AT_ONCE = 5;
-export const RETRY_AFTER_MS = [30 * SECOND, 4 * MINUTE, 30 * MINUTE];
 export const LEASE_MS = 5 * MINUTE;
-/** An email that could not go for this long is no longer news. */
-export const SHELF_LIFE_MS = DAY;
-export const TOO_OLD = 'Not sent: it was more than a day old.';
+export const NO_MAIL_SERVER = 'Not sent: no mail server is set.';
 
-const MAX_ATTEMPTS = RETRY_AFTER_MS.length + 1;
-const CLOSED = ['delivered', 'rescheduled', 'cancelled'];
+const POLL_MS = 5 * SECOND;
+const LONGEST_WAIT_MS = Math.max(LEASE_MS, ...RETRY_AFTER_MS);
 
-const isOvertaken = (kind, view) => CLOSED.includes(view.state) || (kind === 'next' && view.state === 'arrived');
-
-export function createSender(services, mailer) {
-  const { config, db, log, now } = services;
+/** With no `mailer` nothing is sent, and the queue only expires. */
+export function createSender({ bus, db, jobs, log, now }, { mailer, compose }) {
+  const pace = createPace();
+  const closing = new AbortController();
+  const inFlight = new Map();
+  const turns = {};
   let running = null;
   let wanted = false;
-  let closed = false;
+  let wake;
 
-  function senderFor(orgName) {
-    const [{ name, address }] = addressparser(config.mailFrom ?? `no-reply@${publicHost()}`, { flatten: true });
-    return { name: name || oneLine(orgName), address };
+  function lookAgain() {
+    wanted = true;
+    wake?.();
   }
 
-  const publicHost = () => new URL(services.publicUrl()).hostname;
-
-  /** The message, or null when there is no longer anything to tell, or anyone to tell it to. */
-  async function compose({ id, stopId, kind }) {
-    const { customerName, customerEmail, emailTemplate } = await recipientOf(db, stopId);
-    const view = customerEmail && (await services.tracking.viewFor(stopId));
-    if (!view || isOvertaken(kind, view)) return null;
-    const link = await services.tracking.urlFor(stopId);
-    const from = senderFor(view.orgName);
-    return {
-      from,
-      to: customerEmail,
-      // The same on every attempt, so a mailbox can tell a repeat after a crash from a new email.
-      messageId: `<${id}@${from.address.split('@').at(-1)}>`,
-      headers: { 'Auto-Submitted': 'auto-generated' },
-      ...renderEmail({ template: emailTemplate, kind, customerName, view, link }),
-    };
+  function begin(notification) {
+    const sending = attempt({ db, log, now, mailer, compose, pace }, notification)
+      .catch((error) => log.error({ err: error }, "An email's attempt was not recorded"))
+      .finally(() => {
+        inFlight.delete(notification.id);
+        lookAgain();
+      });
+    inFlight.set(notification.id, sending);
   }
 
-  function recordFailure(notification, error) {
-    // The error's text can hold the customer's address, so only the planner sees it.
-    log.warn({ code: error.code, smtpCode: error.responseCode, id: notification.id }, 'An email was not sent');
-    const wait = RETRY_AFTER_MS[notification.attempts - 1];
-    const next = wait ? { nextAttemptAt: toIso(now() + wait) } : { status: 'failed' };
-    return settle(db, notification, { ...next, error: oneLine(error.message).slice(0, 300) });
+  async function beginNext() {
+    const busy = [...inFlight.keys()];
+    const next = await leaseNext(db, { at: toIso(now()), until: toIso(now() + LEASE_MS), busy, turns });
+    if (!next) return;
+    wanted = true;
+    begin(next);
   }
 
-  async function attempt(notification) {
-    const giveUp = (error) =>
-      settle(db, notification, { status: 'failed', attempts: notification.attempts - 1, error });
-    if (notification.attempts > MAX_ATTEMPTS) return giveUp('The server stopped during the last attempt.');
-    if (now() - Date.parse(notification.createdAt) > SHELF_LIFE_MS) return giveUp(TOO_OLD);
-    let message;
-    try {
-      message = await compose(notification);
-      if (message) await mailer.send(message);
-    } catch (error) {
-      return recordFailure(notification, error);
-    }
-    if (!message) return deleteNotification(db, notification);
-    return settle(db, notification, { status: 'sent', sentAt: toIso(now()), error: null });
+  // While an email hangs the timed job is still waiting for it, so retries that fall due are looked for here.
+  async function untilWanted() {
+    const poll = setTimeout(lookAgain, POLL_MS);
+    await new Promise((resolve) => (wake = resolve));
+    clearTimeout(poll);
   }
+
+  // Even with no wait, the request that queued the email replies first, and others get in between emails.
+  const pause = (ms) => (ms > 0 ? sleep(ms, null, { signal: closing.signal }).catch(() => null) : nextTurn());
 
   async function work() {
     try {
-      while (wanted) {
-        // Lets the request that queued the email reply first, and others in between batches.
-        await nextTurn();
-        if (closed) return;
+      while (wanted || inFlight.size > 0) {
+        if (!wanted) await untilWanted();
+        await pause(pace.waitMs());
+        if (closing.signal.aborted) return;
         wanted = false;
-        const batch = await leaseDue(db, { at: toIso(now()), until: toIso(now() + LEASE_MS), limit: SENT_AT_ONCE });
-        const results = await Promise.allSettled(batch.map(attempt));
-        const broken = results.find(({ status }) => status === 'rejected');
-        if (broken) throw broken.reason;
-        wanted ||= batch.length > 0;
+        if (inFlight.size < SENT_AT_ONCE) await beginNext();
       }
     } finally {
       running = null;
     }
   }
 
+  /** Resolves once nothing is due or in flight. */
+  async function drain() {
+    if (!mailer) return;
+    lookAgain();
+    await (running ??= work());
+  }
+
+  async function stop() {
+    closing.abort();
+    lookAgain();
+    await Promise.allSettled([running]);
+    await Promise.all(inFlight.values());
+  }
+
+  const unsubscribe = bus.subscribe('route', drain);
+  // Picks up retries, and what a restart or a dead peer left behind.
+  jobs.every('send-mail', POLL_MS, async (shutdown) => {
+    // A shutdown waits for its jobs, and must not wait for the whole queue.
+    shutdown.addEventListener('abort', stop);
+    // No email is ever put off for this long, unless the clock was ahead at the time.
+    await bringForward(db, toIso(now() + LONGEST_WAIT_MS + MINUTE), toIso(now()));
+    await drain();
+  });
+  jobs.every('expire-mail', HOUR, () =>
+    failOverdue(db, toIso(now() - SHELF_LIFE_MS), mailer ? TOO_OLD : NO_MAIL_SERVER),
+  );
+
   return {
-    /** Resolves once nothing is due. */
-    drain() {
-      wanted = true;
-      return (running ??= work());
+    drain,
+    /** A repeat, or an email that has not failed, changes nothing. */
+    async sendAgain(id) {
+      if (!mailer) throw new Refusal(409, 'no_mail_server', NO_MAIL_SERVER);
+      await requeueFailed(db, id, toIso(now()));
+      drain().catch((error) => log.error({ err: error }, 'The email queue could not be read'));
     },
-    async close() {
-      closed = true;
-      await Promise.allSettled([running]);
+    close() {
+      unsubscribe();
+      return stop();
     },
   };
 }

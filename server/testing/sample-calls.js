@@ -83,6 +83,12 @@ export async function startSampleCalls(serverOptions) {
   const prepare = (app) => app.addHook('onRoute', (route) => route.method !== 'HEAD' && routes.push(route));
   const day = await startDay({}, { ...serverOptions, prepare });
   const { admin, drive, driver, plan, route, stops } = day;
+  const [failedEmail] = (await day.detail(stops.at(-1))).notifications;
+  await day.t.services.db
+    .updateTable('notifications')
+    .set({ status: 'failed' })
+    .where('id', '=', failedEmail.id)
+    .execute();
   const things = {
     users: driver.user.id,
     vehicles: route.vehicle.id,
@@ -92,6 +98,7 @@ export async function startSampleCalls(serverOptions) {
     routes: route.id,
     stops: stops[0].id,
     proofs: (await drive.prove(stops[0], { kind: 'photo', file: PNG })).body.proof.id,
+    notifications: failedEmail.id,
     track: (await day.detail(stops[0])).trackingUrl.split('/').at(-1),
   };
 
