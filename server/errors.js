@@ -22,6 +22,8 @@ export const refusal = {
   tooMany: (what, retryAfterSec) =>
     new Refusal(429, 'too_many', `Too many ${what}. Try again in ${retryAfterSec} seconds.`, { retryAfterSec }),
   unavailable: (part) => new Refusal(503, 'unavailable', `${part} can't be reached. Nothing was lost; try again.`),
+  storage: (cause) =>
+    new Refusal(503, 'storage', `The server can't save: ${cause}. Nothing was lost; try again later.`),
 };
 
 /** Parses with a zod schema, and refuses with every problem named. */

@@ -5,6 +5,7 @@ import { buildApp } from './app.js';
 import { UsageError } from './errors.js';
 import { sendError } from './http/error-reply.js';
 import { loggerOptions } from './http/logging.js';
+import { endStalls } from './http/stalls.js';
 import { createServices } from './services.js';
 
 const SHUTDOWN_GRACE_MS = 20 * SECOND;
@@ -34,6 +35,7 @@ export async function startApp({ config, now, mailer, plugins, prepare, checkRep
     requestTimeout: 30 * MINUTE,
     frameworkErrors: sendError,
   });
+  endStalls(app.server);
   const localUrl = () => `http://localhost:${app.server.address()?.port ?? config.port}`;
   const publicUrl = () => config.publicUrl ?? localUrl();
   const services = await createServices({ config, log: app.log, publicUrl, now, mailer });

@@ -4,35 +4,83 @@ import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import { DATABASE_FILE } from '../db/open.js';
+import PQueue from 'p-queue';
+import { DATABASE_FILE, PROOFS_FOLDER, UNFINISHED_FILE } from '../db/sqlite-folder.js';
+import { diskFault, flushFile, flushFolder, requireWritableFolder } from '../disk.js';
 import { UsageError } from '../errors.js';
-import { PROOFS_FOLDER } from '../proofs/file-store.js';
 
-export async function backup({ dataDir, databaseUrl, s3Url }, dir) {
-  if (databaseUrl)
-    throw new UsageError('DATABASE_URL is set. Back PostgreSQL up with pg_dump, then copy the proof files.');
-  const source = path.join(dataDir, DATABASE_FILE);
-  if (!existsSync(source))
-    throw new UsageError(`There is no database in ${dataDir}. Set DATA_DIR to the server's folder.`);
-  await fs.mkdir(dir, { recursive: true, mode: 0o700 });
-  if ((await fs.readdir(dir)).length > 0) throw new UsageError(`${dir} is not empty. Give a new or empty folder.`);
+const COPIED_AT_ONCE = 16;
+const MISSING_SHOWN = 20;
 
-  // The copy takes its real name last, so a backup that was cut short can't pass for a whole one.
-  const partial = path.join(dir, `${DATABASE_FILE}.partial`);
-  const database = new Database(source, { readonly: true });
+function reading(file, work) {
+  const database = new Database(file, { readonly: true });
   try {
-    database.prepare('vacuum into ?').run(partial);
+    return work(database);
   } finally {
     database.close();
   }
-  const proofs = path.join(dataDir, PROOFS_FOLDER);
-  if (existsSync(proofs)) {
-    await fs.cp(proofs, path.join(dir, PROOFS_FOLDER), {
-      recursive: true,
-      filter: (file) => !file.endsWith('.partial'),
-    });
+}
+
+/** Gives the keys of the files that are not there. */
+async function copyProofs(keys, from, to) {
+  const missing = [];
+  const queue = new PQueue({ concurrency: COPIED_AT_ONCE });
+  let failure;
+  async function copy(key) {
+    const [source, target] = [from, to].map((folder) => path.join(folder, PROOFS_FOLDER, key));
+    if (!existsSync(source)) return missing.push(key);
+    await fs.mkdir(path.dirname(target), { recursive: true });
+    await fs.copyFile(source, target);
+    await flushFile(target);
   }
-  await fs.rename(partial, path.join(dir, DATABASE_FILE));
+  for (const key of keys) {
+    await queue.onEmpty();
+    if (failure) break;
+    queue.add(() => copy(key).catch((error) => (failure = error)));
+  }
+  await queue.onIdle();
+  if (failure) throw failure;
+  return missing;
+}
+
+// The copy takes its real name last, so a backup that was cut short can't pass for a whole one.
+async function copyInstallation({ dataDir, s3Url }, dir) {
+  const unfinished = path.join(dir, UNFINISHED_FILE);
+  await fs.writeFile(unfinished, '');
+  reading(path.join(dataDir, DATABASE_FILE), (database) => database.prepare('vacuum into ?').run(unfinished));
+  const keys = reading(unfinished, (database) =>
+    database.prepare('select distinct fileKey from proofs where fileKey is not null').pluck().all(),
+  );
+  const missing = await copyProofs(keys, dataDir, dir);
+  await flushFile(unfinished);
+  await fs.rename(unfinished, path.join(dir, DATABASE_FILE));
+  await flushFolder(dir);
+  return s3Url ? [] : missing;
+}
+
+export async function backup(config, dir) {
+  const { dataDir, databaseUrl, s3Url } = config;
+  if (databaseUrl)
+    throw new UsageError('DATABASE_URL is set. Back PostgreSQL up with pg_dump, then copy the proof files.');
+  if (!existsSync(path.join(dataDir, DATABASE_FILE)))
+    throw new UsageError(`There is no database in ${dataDir}. Set DATA_DIR to the server's folder.`);
+  await requireWritableFolder(dir);
+  if ((await fs.readdir(dir)).length > 0) throw new UsageError(`${dir} is not empty. Give a new or empty folder.`);
+
+  const missing = await copyInstallation(config, dir).catch((error) => {
+    const cause = diskFault(error) ?? error.message;
+    throw new UsageError(`The backup of ${dataDir} to ${dir} was cut short, and can't be restored: ${cause}.`);
+  });
+  if (missing.length > 0) {
+    const shown = missing
+      .sort()
+      .slice(0, MISSING_SHOWN)
+      .map((key) => path.join(dataDir, PROOFS_FOLDER, key));
+    const lacking = missing.length === 1 ? '1 proof file is' : `${missing.length} proof files are`;
+    throw new UsageError(
+      `${lacking} missing from the server, and so from this backup. The rest is in ${dir}, and can be restored.\n${shown.join('\n')}`,
+    );
+  }
 
   console.log(
     `Backed up to ${dir}. To restore, start the server with DATA_DIR set to that folder and import the map again.`,

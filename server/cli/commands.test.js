@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import fs from 'node:fs/promises';
 import http from 'node:http';
+import path from 'node:path';
 import { expect, test, vi } from 'vitest';
+import { PROOFS_FOLDER } from '../db/sqlite-folder.js';
 import { httpClient, signIn } from '../testing/client.js';
 import { runCommand } from '../testing/command.js';
 import { PASSWORD } from '../testing/day.js';
@@ -49,7 +52,7 @@ test('kill -9 loses nothing that the server acknowledged', async () => {
     expect(String(await planner.get(`/proofs/${id}/file`))).toContain(id);
 });
 
-test('a backup taken while the server runs restores its deliveries, proof and sessions', async () => {
+test('a backup taken while the server runs restores its deliveries, proof and sessions, and names a missing file', async () => {
   const env = { DATA_DIR: await tempFolder() };
   const { admin, driver, stops, clock } = await operatedDay(env);
   const drive = driving(driver, clock);
@@ -64,6 +67,14 @@ test('a backup taken while the server runs restores its deliveries, proof and se
   const planner = httpClient((await serve({ DATA_DIR: copy })).url, admin.token);
   expect((await planner.get(`/stops/${stops[0].id}`)).status).toBe('Completed');
   expect(await planner.get(`/proofs/${proof.id}/file`)).toEqual(PNG);
+
+  await fs.rm(path.join(env.DATA_DIR, PROOFS_FOLDER, proof.fileKey));
+  const [lacking, second] = await Promise.all([
+    runCommand(['backup', await tempFolder()], { env }),
+    runCommand(['serve'], { env: { ...env, PORT: '0' } }),
+  ]);
+  expect(lacking).toEqual({ code: 1, output: expect.stringMatching(`^1 proof file is missing.*\n.*${proof.fileKey}`) });
+  expect(second).toEqual({ code: 1, output: expect.stringContaining(`already running on ${env.DATA_DIR}`) });
 });
 
 test('a locked-out admin resets their password, and a shutdown finishes the request in flight', async () => {

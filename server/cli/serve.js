@@ -1,6 +1,8 @@
+import { lockFolder } from '../db/sqlite-folder.js';
 import { startApp } from '../start.js';
 
 export async function serve(config) {
+  if (!config.databaseUrl) process.once('exit', await lockFolder(config.dataDir));
   const { services, url, close } = await startApp({ config });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, close);
 

@@ -1,11 +1,16 @@
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import { DAY, HOUR, SECOND } from '@route-manager/core/time';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createTestDatabase } from '../testing/database.js';
 import { makeTempFolder, removeFolder } from '../testing/launch.js';
+import { tempFolder } from '../testing/operator.js';
 import { startServer } from '../testing/server.js';
 import { createJobs } from './jobs.js';
 import { loadMigrations, migrate, openDatabase } from './open.js';
 import { isPostgres } from './portable.js';
+import { DATABASE_FILE, PROOFS_FOLDER, UNFINISHED_FILE } from './sqlite-folder.js';
 
 async function emptyDatabase() {
   const [dataDir, database] = await Promise.all([makeTempFolder(), createTestDatabase()]);
@@ -68,4 +73,42 @@ test('a timed job is taken by one process only', async () => {
   await vi.waitUntil(() => runs.own === 3, { timeout: 20_000 });
   await Promise.all(processes.map((jobs) => jobs.close()));
   expect(runs.shared).toBe(1);
+});
+
+test('timed jobs go on after the clock has been a day ahead, also through a restart', async () => {
+  const { services, clock } = await startServer();
+  let runs = 0;
+  function start() {
+    const jobs = createJobs(services);
+    jobs.every('hourly', HOUR, () => runs++);
+    jobs.start();
+    onTestFinished(jobs.close);
+    return jobs;
+  }
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => vi.useRealTimers());
+  async function runsAfter(jump, expected) {
+    clock.advance(jump);
+    await expect.poll(() => (vi.advanceTimersByTime(SECOND), runs), { timeout: 20_000 }).toBe(expected);
+  }
+
+  const first = start();
+  await runsAfter(DAY, 1);
+  await runsAfter(-DAY, 2);
+  await runsAfter(DAY, 3);
+  await first.close();
+  start();
+  await runsAfter(-DAY, 4);
+});
+
+test.each([
+  ['has no database yet', (file) => fs.rename(file, path.join(file, '..', UNFINISHED_FILE)), 'but no'],
+  ['has only proof files', (file) => fs.rm(file).then(() => fs.mkdir(path.join(file, '..', PROOFS_FOLDER))), 'but no'],
+  ['has half a database', (file) => fs.truncate(file, 20_000), 'is damaged'],
+  ['has an empty database', (file) => fs.truncate(file, 0), 'is empty'],
+])('a backup that was cut short and %s is refused', async (_case, cutShort, cause) => {
+  const dataDir = await tempFolder();
+  await (await openDatabase({ dataDir })).destroy();
+  await cutShort(path.join(dataDir, DATABASE_FILE));
+  await expect(openDatabase({ dataDir })).rejects.toThrow(new RegExp(`^${dataDir}.*${cause}.*was cut short`));
 });

@@ -54,13 +54,27 @@ function openSqlite(file) {
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   const statements = new LRUCache({ max: 500, memoMethod: (text) => prepareDecoding(database, text) });
-  return { prepare: (text) => statements.memo(text), close: () => database.close() };
+  return {
+    prepare: (text) => statements.memo(text),
+    inTransaction: () => database.inTransaction,
+    close: () => database.close(),
+  };
 }
 
 class ImmediateDriver extends SqliteDriver {
+  constructor(config) {
+    super(config);
+    this.database = config.database;
+  }
+
   // A deferred transaction fails at its first write if another process, such as `org create`, wrote since it began.
   async beginTransaction(connection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  // On a full disk SQLite rolls back by itself, and a second rollback's error would hide the cause.
+  async rollbackTransaction(connection) {
+    if (this.database.inTransaction()) await super.rollbackTransaction(connection);
   }
 }
 

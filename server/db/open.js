@@ -1,10 +1,10 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { Kysely, Migrator } from 'kysely';
+import { requireWritableFolder } from '../disk.js';
 import { UsageError } from '../errors.js';
 import { postgresDialect, sqliteDialect } from './dialects.js';
-
-export const DATABASE_FILE = 'route-manager.sqlite';
+import { databaseFileIn, explainSqlite } from './sqlite-folder.js';
 
 const MIGRATIONS = new URL('./migrations/', import.meta.url);
 
@@ -29,15 +29,17 @@ export async function migrate(db, migrations) {
 
 /** Opens PostgreSQL when `databaseUrl` is set and the embedded SQLite file otherwise, and migrates it. */
 export async function openDatabase({ databaseUrl, dataDir, inMemory }, onError = console.error) {
-  await fs.mkdir(dataDir, { recursive: true, mode: 0o700 });
-  const file = inMemory ? ':memory:' : path.join(dataDir, DATABASE_FILE);
-  const db = new Kysely({ dialect: databaseUrl ? postgresDialect(databaseUrl, onError) : sqliteDialect(file) });
+  await requireWritableFolder(dataDir);
+  const file = databaseUrl || inMemory ? ':memory:' : await databaseFileIn(dataDir);
+  let db;
   try {
+    db = new Kysely({ dialect: databaseUrl ? postgresDialect(databaseUrl, onError) : sqliteDialect(file) });
     await migrate(db, await loadMigrations());
+    return db;
   } catch (error) {
-    await db.destroy();
-    if (error instanceof UsageError || !databaseUrl) throw error;
+    await db?.destroy();
+    if (error instanceof UsageError) throw error;
+    if (!databaseUrl) throw explainSqlite(file, error);
     throw new UsageError(`The database at DATABASE_URL can't be used: ${error.message || error.code}`);
   }
-  return db;
 }

@@ -6,7 +6,7 @@ import { signIn } from '../testing/client.js';
 import { PASSWORD } from '../testing/day.js';
 import { tempFolder } from '../testing/operator.js';
 import { startServer } from '../testing/server.js';
-import { DATABASE_FILE } from './open.js';
+import { DATABASE_FILE } from './sqlite-folder.js';
 
 const FIXTURES = path.join(import.meta.dirname, 'fixtures');
 

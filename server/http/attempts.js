@@ -5,11 +5,15 @@ import { refusal } from '../errors.js';
  * `await count(request)` refuses with 429 past `max` in `windowMs`; `await forgive(request)` takes one back.
  */
 export function limitAttempts(app, { what, max, windowMs, key }) {
-  const limiter = app.createRateLimit({ max, timeWindow: windowMs, cache: 50_000, ...(key && { keyGenerator: key }) });
+  const create = () =>
+    app.createRateLimit({ max, timeWindow: windowMs, cache: 50_000, ...(key && { keyGenerator: key }) });
+  let limiter = create();
   return {
     async count(request) {
-      const { isExceeded, ttlInSeconds } = await limiter(request);
-      if (isExceeded) throw refusal.tooMany(what, ttlInSeconds);
+      const { isExceeded, ttl, ttlInSeconds } = await limiter(request);
+      // These were counted while the clock was ahead, and would lock people out until it got there again.
+      if (ttl > 2 * windowMs) limiter = create();
+      else if (isExceeded) throw refusal.tooMany(what, ttlInSeconds);
     },
     forgive: (request) => limiter(request, { refund: true }),
   };

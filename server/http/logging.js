@@ -11,7 +11,13 @@ function describeError(error) {
   };
 }
 
-export const loggerOptions = (config, stream) => ({
+// The log may be a file on the disk that has just filled up. A line that can't be written must not end the server.
+function standardOutput() {
+  if (process.stdout.listenerCount('error') === 0) process.stdout.on('error', () => null);
+  return process.stdout;
+}
+
+export const loggerOptions = (config, stream = standardOutput()) => ({
   level: config.logLevel,
   stream,
   serializers: {

@@ -1,5 +1,6 @@
 // An upload is judged by its bytes, never by its name or declared type.
-import { fileTypeFromBuffer } from 'file-type';
+import fs from 'node:fs/promises';
+import { fileTypeFromFile } from 'file-type';
 import { Refusal } from '../errors.js';
 
 const PICTURES = { jpg: 'image/jpeg', png: 'image/png', webp: 'image/webp' };
@@ -31,10 +32,10 @@ function isPlainDrawing(bytes) {
 }
 
 /** The content type to store for a proof's file. Refuses a file that is not what its kind needs. */
-export async function contentTypeOf(kind, bytes) {
-  const format = kind === 'signature' && isPlainDrawing(bytes) ? 'svg' : (await fileTypeFromBuffer(bytes))?.ext;
-  const contentType = ACCEPTED[kind][format];
+export async function contentTypeOf(kind, file) {
+  const contentType = ACCEPTED[kind][(await fileTypeFromFile(file))?.ext];
   if (contentType) return contentType;
+  if (kind === 'signature' && isPlainDrawing(await fs.readFile(file))) return ACCEPTED.signature.svg;
   const formats = Object.keys(ACCEPTED[kind]).join(', ');
   throw new Refusal(415, 'wrong_file_type', `The file is not a ${kind}. It must be one of: ${formats}.`);
 }

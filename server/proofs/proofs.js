@@ -1,18 +1,13 @@
-import { createHash } from 'node:crypto';
 import { findOwned } from '../db/owned.js';
 import { refusal } from '../errors.js';
 import { stopDispatchedTo } from '../record/queries.js';
 import { idReused } from '../record/refusals.js';
 import { predatesReopen } from '@route-manager/core/stop-state';
 import { contentTypeOf } from './file-kind.js';
+import { storeDown } from './refusals.js';
 
 const describe = (proof) => ({ ...proof, synced: true });
 const findProof = (db, id) => db.selectFrom('proofs').selectAll().where('id', '=', id).executeTakeFirst();
-
-const storeDown = (log) => (error) => {
-  log.error({ err: error }, 'The file store failed');
-  throw refusal.unavailable('The file store');
-};
 
 export const proofsOfStop = async (db, stopId) =>
   (await db.selectFrom('proofs').selectAll().where('stopId', '=', stopId).orderBy('at').orderBy('id').execute()).map(
@@ -20,11 +15,10 @@ export const proofsOfStop = async (db, stopId) =>
   );
 
 // A file is named by its content, so no repeat or race can put other bytes under a stored proof.
-async function storeFile({ files, log }, orgId, kind, bytes) {
-  const contentType = await contentTypeOf(kind, bytes);
-  const hash = createHash('sha256').update(bytes).digest('hex');
+async function storeFile({ files, log }, orgId, kind, { path, hash }) {
+  const contentType = await contentTypeOf(kind, path);
   const fileKey = `${orgId}/${hash.slice(0, 2)}/${hash}`;
-  await files.put(fileKey, bytes).catch(storeDown(log));
+  await files.put(fileKey, path).catch(storeDown(log));
   return { fileKey, contentType };
 }
 
@@ -52,7 +46,7 @@ export async function saveProof(services, driver, { file, ...fields }) {
 export async function proofFile({ db, files, log }, user, id) {
   const { fileKey, contentType, driverId } = await findOwned(db, 'proofs', user.orgId, id);
   if (user.role === 'driver' && driverId !== user.id) throw refusal.notFound('proof');
-  const bytes = fileKey && (await files.get(fileKey).catch(storeDown(log)));
-  if (!bytes) throw refusal.notFound('file');
-  return { bytes, contentType };
+  const file = fileKey && (await files.get(fileKey).catch(storeDown(log)));
+  if (!file) throw refusal.notFound('file');
+  return { ...file, contentType };
 }

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
+import http from 'node:http';
 import path from 'node:path';
 import { LIMITS } from '@route-manager/core/limits';
+import { HOUR } from '@route-manager/core/time';
 import { expect, test } from 'vitest';
+import { PROOFS_FOLDER } from '../db/sqlite-folder.js';
 import { PNG } from '../testing/driving.js';
 import { startDay } from '../testing/server.js';
-import { PROOFS_FOLDER } from './file-store.js';
 
 const svg = (inside) => Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 9 9">${inside}</svg>`);
 
@@ -62,4 +64,29 @@ test('while the file store is down a photo is told to retry and events go on', a
   await fs.rm(inTheWay);
   await drive.prove(stops[0], photo);
   expect((await detail(stops[0])).proofUploading).toBe(0);
+});
+
+test('an upload goes to disk as it arrives, and nothing is left of one that is dropped, refused or crashed on', async () => {
+  const { t, driver, drive, stops } = await startDay({ stops: 1 });
+  const { incoming } = t.services.files;
+  const sizes = async () => {
+    const names = await fs.readdir(incoming);
+    return Promise.all(names.map(async (name) => (await fs.stat(path.join(incoming, name))).size));
+  };
+  const headers = { authorization: `Bearer ${driver.token}`, 'content-type': 'multipart/form-data; boundary=b' };
+  const upload = http.request(`${t.url}/proofs`, { method: 'POST', headers }).on('error', () => null);
+  upload.write('--b\r\nContent-Disposition: form-data; name="file"; filename="proof"\r\n\r\n');
+  upload.write(Buffer.alloc(1_000_000));
+  await expect.poll(sizes, { timeout: 20_000 }).toEqual([1_000_000]);
+  upload.destroy();
+  await expect.poll(sizes, { timeout: 20_000 }).toEqual([]);
+
+  expect((await drive.prove(stops[0], { kind: 'voice', file: PNG })).status).toBe(415);
+  expect(await sizes()).toEqual([]);
+
+  const leftOver = path.join(incoming, 'left-over');
+  await fs.writeFile(leftOver, PNG);
+  await fs.utimes(leftOver, 0, new Date(t.clock.now() - 2 * HOUR));
+  await t.restart();
+  expect(await sizes()).toEqual([]);
 });

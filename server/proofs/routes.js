@@ -1,16 +1,15 @@
 import multipart from '@fastify/multipart';
 import { LIMITS } from '@route-manager/core/limits';
 import { number, phoneStamp, requiredText } from '@route-manager/core/schemas/fields';
+import { HOUR } from '@route-manager/core/time';
 import { z } from 'zod';
-import { megabytes, parseOrRefuse, Refusal, refusal } from '../errors.js';
+import { parseOrRefuse } from '../errors.js';
 import { byId, proofShape } from '../http/shapes.js';
 import { proofFile, saveProof } from './proofs.js';
-
-const FORM_BYTES = 64 * 1024;
-const tooLarge = () => refusal.tooLarge('The file', megabytes(LIMITS.proofFileBytes));
+import { FORM_LIMITS, sweepUploads, Upload, withForm } from './upload.js';
 
 const numeric = (rule) => z.coerce.number('must be a number').pipe(rule).optional();
-const file = z.custom(Buffer.isBuffer, 'is required').meta({ type: 'string', format: 'binary' });
+const file = z.custom((value) => value instanceof Upload, 'is required').meta({ type: 'string', format: 'binary' });
 const proof = z.object({ ...phoneStamp, stopId: requiredText(), attempt: numeric(number(0, 1e6).int()) });
 
 const proofInput = z.discriminatedUnion(
@@ -25,25 +24,15 @@ const proofInput = z.discriminatedUnion(
   'must be signature, photo, note or voice',
 );
 
-async function readForm(request) {
-  if (Number(request.headers['content-length']) > LIMITS.proofFileBytes + FORM_BYTES) throw tooLarge();
-  const form = new Map();
-  try {
-    for await (const part of request.parts()) {
-      // Forms send each line break as two characters, which must not push a full note over its limit.
-      form.set(part.fieldname, part.file ? await part.toBuffer() : String(part.value).replaceAll('\r\n', '\n'));
-    }
-  } catch (error) {
-    if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge();
-    throw new Refusal(400, 'bad_form', `The multipart form can't be read: ${error.message}.`);
-  }
-  return Object.fromEntries(form);
-}
-
 export default async function proofRoutes(app, services) {
-  await app.register(multipart, {
-    limits: { fileSize: LIMITS.proofFileBytes, files: 1, fields: 20, fieldSize: FORM_BYTES },
-  });
+  const { files, now } = services;
+  await app.register(multipart, { limits: FORM_LIMITS });
+
+  // Not a timed job, which only one machine would run.
+  const sweep = () => sweepUploads(files.incoming, now());
+  const sweeping = setInterval(sweep, HOUR).unref();
+  app.addHook('onClose', async () => clearInterval(sweeping));
+  await sweep();
 
   app.post(
     '/proofs',
@@ -56,25 +45,28 @@ export default async function proofRoutes(app, services) {
         response: { 200: z.object({ proof: proofShape }) },
       },
     },
-    async (request) => {
-      const fields = parseOrRefuse(proofInput, await readForm(request));
-      return { proof: await saveProof(services, request.user, { ...fields, at: request.correctTime(fields.at) }) };
-    },
+    (request) =>
+      withForm(request, files.incoming, async (form) => {
+        const fields = parseOrRefuse(proofInput, form);
+        return { proof: await saveProof(services, request.user, { ...fields, at: request.correctTime(fields.at) }) };
+      }),
   );
 
   app.get(
     '/proofs/:id/file',
     {
       config: { access: 'user' },
+      compress: false,
       schema: { tags: ['stops'], summary: "A proof's file, as it was uploaded", params: byId },
     },
     async ({ user, params }, reply) => {
-      const { bytes, contentType } = await proofFile(services, user, params.id);
+      const { stream, size, contentType } = await proofFile(services, user, params.id);
       reply.type(contentType).headers({
+        ...(size && { 'content-length': size }),
         'content-disposition': 'attachment',
         'content-security-policy': "default-src 'none'; sandbox",
       });
-      return bytes;
+      return reply.send(stream);
     },
   );
 }

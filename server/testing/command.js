@@ -5,16 +5,18 @@ import path from 'node:path';
 
 const MAIN = path.resolve(import.meta.dirname, '../cli/main.js');
 
-export function startCommand(args, env) {
-  const child = spawn(process.execPath, [MAIN, ...args], { env: { PATH: process.env.PATH, ...env } });
+/** `through` is a command that runs the rest of its arguments, such as `unshare`. */
+export function startCommand(args, env, through = []) {
+  const [program, ...rest] = [...through, process.execPath, MAIN, ...args];
+  const child = spawn(program, rest, { env: { PATH: process.env.PATH, ...env } });
   const run = { child, output: '', ended: once(child, 'close').then(([code]) => code) };
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (run.output += chunk));
   return run;
 }
 
 /** Gives `{ code, output }` once the command has ended. */
-export async function runCommand(args, { env, input = '' } = {}) {
-  const run = startCommand(args, env);
+export async function runCommand(args, { env, input = '', through } = {}) {
+  const run = startCommand(args, env, through);
   run.child.stdin.end(input);
   return { code: await run.ended, output: run.output };
 }
