@@ -8,6 +8,7 @@ import { driving, PNG } from '../../server/testing/driving.js';
 import { emptyInstallation, operatedDay, serve } from '../../server/testing/operator.js';
 import { startSmtp } from '../../server/testing/smtp.js';
 import { openStream } from '../../server/tracking/testing/stream.js';
+import { tokenOf } from './support.js';
 
 const { TEST_DATABASE_URL, TEST_DATABASE_RESTART, TEST_S3_URL } = process.env;
 if (!TEST_DATABASE_URL || !TEST_DATABASE_RESTART || !TEST_S3_URL) throw new Error('Run these checks through .ci/run.');
@@ -32,7 +33,7 @@ async function twoMachines(stops) {
     admin: httpClient(server.url, day.admin.token),
     drive: driving(httpClient(server.url, day.driver.token), day.clock),
     async watch(stop) {
-      const token = (await this.admin.get(`/stops/${stop.id}`)).trackingUrl.split('/').at(-1);
+      const token = await tokenOf(this.admin, stop);
       const page = await openStream(`${server.url}/track/${token}/stream`);
       onTestFinished(page.close);
       await page.until();

@@ -1,4 +1,4 @@
-// Checks that need PostgreSQL, S3 or the package registry. `.ci/run` starts the services and runs them, one file at a
+// Checks that are slow, or need other programs or the registry. `.ci/run` starts the services and runs them, one file at a
 // time because one of them restarts the database.
 import { defineConfig } from 'vitest/config';
 

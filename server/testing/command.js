@@ -22,8 +22,8 @@ export async function runCommand(args, { env, input = '', through } = {}) {
 }
 
 /** Starts `serve` on a loopback port. Gives `{ url, pid, output, stop(signal) }`; `stop` gives the exit code. */
-export async function spawnServer(env) {
-  const run = startCommand(['serve'], { PORT: '0', HOST: '127.0.0.1', ...env });
+export async function spawnServer(env, through) {
+  const run = startCommand(['serve'], { PORT: '0', HOST: '127.0.0.1', ...env }, through);
   const url = await new Promise((resolve, reject) => {
     run.child.stdout.on('data', function findUrl() {
       const ready = run.output.match(/Ready at (\S+)\n/);

@@ -21,17 +21,17 @@ export async function emptyInstallation() {
   return { DATA_DIR: await tempFolder(), ...(database.url && { DATABASE_URL: database.url }) };
 }
 
-export async function serve(env) {
-  const server = await spawnServer(env);
+export async function serve(env, through) {
+  const server = await spawnServer(env, through);
   onTestFinished(() => server.stop('SIGKILL'));
   return server;
 }
 
 /** Starts a server, creates an org while it runs, and dispatches a day. Gives `dispatchedDay` with `server` and `clock`. */
-export async function operatedDay(env, options) {
-  const server = await serve(env);
+export async function operatedDay(env, { through, ...options } = {}) {
+  const server = await serve(env, through);
   const args = ['org', 'create', '--name', 'Quay Vans', '--timezone', morningZone(Date.now()), '--email', ADMIN_EMAIL];
-  const { code, output } = await runCommand(args, { env, input: `${PASSWORD}\n` });
+  const { code, output } = await runCommand(args, { env, through, input: `${PASSWORD}\n` });
   if (code !== 0) throw new Error(output);
   const clock = createClock();
   const admin = await signIn(server.url, ADMIN_EMAIL, PASSWORD);
