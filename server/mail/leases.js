@@ -64,11 +64,14 @@ export const failOverdue = (db, dueBefore, error) =>
 export const bringForward = (db, dueAfter, at) =>
   queued(db).set({ nextAttemptAt: at }).where('nextAttemptAt', '>', dueAfter).execute();
 
-/** Puts a failed email back in the queue, with all of its retries and a new shelf life. */
-export const requeueFailed = (db, id, at) =>
+/** Puts failed emails back in the queue, with all of their retries and a new shelf life. */
+const requeued = (db, at) =>
   db
     .updateTable('notifications')
     .set({ status: 'queued', attempts: 0, error: null, nextAttemptAt: at, createdAt: at })
-    .where('id', '=', id)
-    .where('status', '=', 'failed')
-    .execute();
+    .where('status', '=', 'failed');
+
+export const requeueFailed = (db, id, at) => requeued(db, at).where('id', '=', id).execute();
+
+export const requeueYoung = (db, { error, createdAfter, at }) =>
+  requeued(db, at).where('error', '=', error).where('createdAt', '>', createdAfter).execute();

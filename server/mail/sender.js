@@ -4,7 +4,7 @@ import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promi
 import { HOUR, MINUTE, SECOND, toIso } from '@route-manager/core/time';
 import { Refusal } from '../errors.js';
 import { attempt, RETRY_AFTER_MS, SHELF_LIFE_MS, TOO_OLD } from './attempt.js';
-import { bringForward, failOverdue, leaseNext, requeueFailed } from './leases.js';
+import { bringForward, failOverdue, leaseNext, requeueFailed, requeueYoung } from './leases.js';
 import { createPace } from './pace.js';
 
 export const SENT_AT_ONCE = 5;
@@ -94,9 +94,12 @@ export function createSender({ bus, db, jobs, log, now }, { mailer, compose }) {
     await bringForward(db, toIso(now() + LONGEST_WAIT_MS + MINUTE), toIso(now()));
     await drain();
   });
-  jobs.every('expire-mail', HOUR, () =>
-    failOverdue(db, toIso(now() - SHELF_LIFE_MS), mailer ? TOO_OLD : NO_MAIL_SERVER),
-  );
+  jobs.every('expire-mail', HOUR, async () => {
+    const oldest = toIso(now() - SHELF_LIFE_MS);
+    await failOverdue(db, oldest, mailer ? TOO_OLD : NO_MAIL_SERVER);
+    // These only looked a day old, to a clock that has since gone back.
+    await requeueYoung(db, { error: TOO_OLD, createdAfter: oldest, at: toIso(now()) });
+  });
 
   return {
     drain,

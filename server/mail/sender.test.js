@@ -103,18 +103,18 @@ test('a password goes unencrypted only to a mail server on this machine', async 
   expect(onAuth.mock.calls[0][0].password).toBe('secret');
 });
 
-test('a retry that was set while the clock was a day ahead goes once the clock is back', async () => {
-  const mailer = createFakeMailer();
-  const { server, days, sender, queue } = await queueFor(mailer, 1);
-  await sender.drain();
-  mailer.down = true;
-  server.clock.advance(DAY);
+test('emails that were retried or expired while the clock was a day ahead go once it is back', async () => {
+  const mailer = Object.assign(createFakeMailer(), { down: true });
+  const { server, days, sender, queue, rows } = await queueFor(mailer, 1);
+  server.clock.advance(DAY + SECOND);
   await queue('next', days[0]);
   await sender.drain();
+  expect((await rows()).map(({ status }) => status).sort()).toEqual(['failed', 'queued']);
+
   mailer.down = false;
-  server.clock.advance(SECOND - DAY);
-  await server.services.jobs.run('send-mail');
-  expect(mailer.messages.map(({ to }) => to)).toEqual(['dispatched@org0.example', 'next@org0.example']);
+  server.clock.advance(-DAY);
+  for (const job of ['expire-mail', 'send-mail']) await server.services.jobs.run(job);
+  expect(mailer.messages.map(({ to }) => to)).toEqual(['next@org0.example', 'dispatched@org0.example']);
 });
 
 test('a planner sends a failed email again, and asking twice sends it once', async () => {
