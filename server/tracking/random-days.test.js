@@ -22,7 +22,7 @@ function checkPosition({ driverPos }, stop, routeStops, { points, paused }) {
   const current = upcoming.find((other) => other.status === 'CheckedIn');
   expect([current, upcoming.find((other) => other.status === 'Pending')]).toContain(stop);
   if (current && current !== stop) {
-    const before = today.map((other) => (other === current ? { ...other, status: 'Pending' } : other));
+    const before = today.map((other) => (other === current ? { ...other, status: 'Pending', removed: null } : other));
     expect(isOutOfSequence({ stops: before, said: NOTHING_SAID }, current.id)).toBe(false);
   }
 
