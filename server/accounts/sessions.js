@@ -18,7 +18,7 @@ export async function startSession({ db, now }, user) {
   return { token, user: Object.fromEntries(USER_COLUMNS.map((column) => [column, user[column]])) };
 }
 
-export async function userOfSession({ db, now }, token) {
+export async function userOfSession({ db, log, now }, token) {
   const tokenHash = hashOf(token);
   const row = await db
     .selectFrom('sessions')
@@ -30,11 +30,13 @@ export async function userOfSession({ db, now }, token) {
 
   const { expiresAt, ...user } = row;
   if (expiresAt < toIso(now() + LIFETIME_MS - DAY)) {
+    // Reading must still work when the disk is full. The next request renews it.
     await db
       .updateTable('sessions')
       .set({ expiresAt: toIso(now() + LIFETIME_MS) })
       .where('tokenHash', '=', tokenHash)
-      .execute();
+      .execute()
+      .catch((error) => log.warn({ err: error }, 'A session could not be renewed'));
   }
   return user;
 }

@@ -1,10 +1,11 @@
 import { once } from 'node:events';
 import http from 'node:http';
-import { DAY } from '@route-manager/core/time';
+import { DAY, MINUTE } from '@route-manager/core/time';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { sampleOrder } from '../testing/day.js';
 import { startDay, startServer } from '../testing/server.js';
+import { along, trackedDay } from '../tracking/testing/day.js';
 import { limitAttempts } from './attempts.js';
 
 const PUBLIC = { config: { access: 'public' } };
@@ -19,6 +20,39 @@ test('a full database answers 503 with the cause, and takes the same call once t
   expect(reply).toMatchObject({ status: 503, body: { error: { message: expect.stringContaining('disk is full') } } });
   await limitPages('1000000');
   expect((await admin.send('POST', '/orders', order)).status).toBeLessThan(300);
+});
+
+test('while nothing can be saved, /health fails with the cause, and customers and planners can still read', async () => {
+  const server = await startServer({ env: { DATABASE_URL: '', LOG_LEVEL: 'silent' } });
+  const { admin, stops, van, view } = await trackedDay({ server }, 2);
+  await van.moveTo(along(0));
+  await sql`pragma query_only = on`.execute(server.services.db);
+  expect((await view(stops[1])).etaAt).toEqual(expect.any(String));
+  expect((await server.guest.send('GET', '/health')).body.error.message).toMatch('read-only');
+  server.clock.advance(2 * DAY);
+  expect((await admin.send('GET', '/org')).status).toBe(200);
+});
+
+test("after the clock has been a day ahead, a customer's page follows the clock and the van again", async () => {
+  const server = await startServer();
+  const { stops, van, view } = await trackedDay({ server }, 2);
+  await van.moveTo(along(0));
+  const { etaAt } = await view(stops[0]);
+  server.clock.advance(DAY);
+  await view(stops[0]);
+  server.clock.advance(-DAY);
+  expect((await view(stops[0])).etaAt).toBe(etaAt);
+
+  server.clock.advance(DAY);
+  await van.moveTo(along(0.1));
+  await van.pause();
+  server.clock.advance(MINUTE - DAY);
+  await van.pause(false);
+  for (const share of [0.2, 0.8]) {
+    server.clock.advance(MINUTE);
+    await van.moveTo(along(share));
+  }
+  expect((await view(stops[0])).driverPos).toMatchObject(along(0.8));
 });
 
 test('attempts that were counted while the clock was a day ahead lock nobody out once it is back', async () => {

@@ -102,3 +102,6 @@ export async function deleteSomePoints(db, at) {
 }
 
 export const deleteIdleTracks = (db, at) => db.deleteFrom('tracks').where('updatedAt', '<', at).execute();
+
+export const deletePointsAfter = (trx, key, at) =>
+  trx.deleteFrom('locationPoints').$call(ofTrack(key)).where('at', '>', at).execute();

@@ -1,7 +1,7 @@
 // Takes in a phone's GPS points and its pauses, and forgets them when they are old.
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isWithinDay } from '@route-manager/core/said';
-import { DAY, toIso } from '@route-manager/core/time';
+import { DAY, MINUTE, toIso } from '@route-manager/core/time';
 import * as queries from './location-queries.js';
 import { findRoute } from './queries.js';
 import { isNewest, linesOf, NO_POINTS, withPoints, withSwitch } from './track.js';
@@ -31,11 +31,21 @@ export async function retrace(trx, { id, driverId, said }, now) {
   await queries.saveTrack(trx, key, await fromAllPoints(trx, key, track, said.breaks));
 }
 
+/** What was stored while the server's clock was ahead would outrank all real news until then. Points go; a pause stays. */
+async function withoutFuture(trx, key, track, now) {
+  const isFuture = (dated) => Boolean(dated) && Date.parse(dated.at) > now + MINUTE;
+  if (![track.fix, track.switches.at(-1)].some(isFuture)) return track;
+  await queries.deletePointsAfter(trx, key, toIso(now));
+  const switches = track.switches.map((each) => (isFuture(each) ? { ...each, at: toIso(now - MINUTE) } : each));
+  return switches.reduce(withSwitch, { ...track, switches: [] });
+}
+
 /** Gives how many points were new. A batch takes no change, since batches are the bulk of all writes. */
 async function storeBatch(trx, key, { points, turned, heardAt }) {
   const { said } = await queries.markHeard(trx, key, heardAt);
   const before = await queries.holdTrack(trx, key, heardAt);
-  const track = turned ? withSwitch(before, turned) : before;
+  const known = await withoutFuture(trx, key, before, Date.parse(heardAt));
+  const track = turned ? withSwitch(known, turned) : known;
   const added = await queries.insertPoints(trx, key, points);
   const inOrder = track === before && (added.length === 0 || isNewest(track, added[0]));
   const breaks = said?.breaks ?? [];

@@ -18,7 +18,8 @@ export function createTimelines({ bus, db, log, maps, now }) {
 
   const notify = (routeId) => watchers.forEach((onChange) => onChange(routeId));
   const isCurrent = (entry) => entries.peek(entry.routeId) === entry;
-  const isFresh = (entry) => Boolean(entry) && now() < entry.validUntil;
+  // One that was made while the clock was ahead would otherwise hold until the clock got there again.
+  const isFresh = (entry) => Boolean(entry) && entry.madeAt <= now() && now() < entry.validUntil;
 
   function drop(routeId) {
     entries.delete(routeId);
@@ -47,7 +48,7 @@ export function createTimelines({ bus, db, log, maps, now }) {
   function snapshotOf(routeId) {
     const known = entries.get(routeId);
     if (isFresh(known)) return known.snapshot;
-    const entry = { routeId, orgId: null, validUntil: now() + MINUTE };
+    const entry = { routeId, orgId: null, madeAt: now(), validUntil: now() + MINUTE };
     entry.snapshot = load(entry).catch((error) => {
       // A failure is the caller's to report, and is not kept.
       if (isCurrent(entry)) entries.delete(routeId);

@@ -11,7 +11,7 @@ import { saveShownTimes, shownTimesOf } from './queries.js';
 import { steadyTimes } from './steady.js';
 
 /** Gives `viewsOf`. `onChange` is called with the id of each route whose views may have changed. */
-export function createViews({ bus, db, timelines }, onChange) {
+export function createViews({ bus, db, log, timelines }, onChange) {
   const self = randomUUID();
   const entries = new LRUCache({ max: CACHED_ROUTES });
 
@@ -26,8 +26,11 @@ export function createViews({ bus, db, timelines }, onChange) {
     // One save for each snapshot: two processes that disagree, say with one's router down, must not answer each other forever.
     if (moved && !refined && !entry.hasSaved && timelines.holds(route.id, entry.snapshot)) {
       entry.hasSaved = true;
-      await saveShownTimes(db, route.id, shown, toIso(asOf));
-      bus.publish('shown', { routeId: route.id, by: self });
+      // A page must still open when the disk is full.
+      await saveShownTimes(db, route.id, shown, toIso(asOf)).then(
+        () => bus.publish('shown', { routeId: route.id, by: self }),
+        (error) => log.warn({ err: error }, "Customers' times could not be saved"),
+      );
     }
     return shown;
   }
