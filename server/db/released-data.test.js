@@ -1,33 +1,100 @@
+// What each release stored opens in this one, on SQLite and, with TEST_DATABASE_URL, on PostgreSQL.
 import fs from 'node:fs';
 import path from 'node:path';
+import { MINUTE } from '@route-manager/core/time';
 import Database from 'better-sqlite3';
-import { expect, test } from 'vitest';
+import { Kysely } from 'kysely';
+import { expect, onTestFinished, test } from 'vitest';
 import { signIn } from '../testing/client.js';
+import { createTestDatabase } from '../testing/database.js';
 import { PASSWORD } from '../testing/day.js';
+import { driving } from '../testing/driving.js';
+import { createFakeMailer } from '../testing/fake-mailer.js';
 import { tempFolder } from '../testing/operator.js';
 import { startServer } from '../testing/server.js';
+import { postgresDialect } from './dialects.js';
 import { DATABASE_FILE } from './sqlite-folder.js';
+import { loadMigrations, migrate } from './open.js';
 
 const FIXTURES = path.join(import.meta.dirname, 'fixtures');
 
-test.each(fs.readdirSync(FIXTURES))('the database in %s opens whole', async (dump) => {
+/** Gives PostgreSQL the tables that the release's own migrations make, and then its rows. */
+async function copyToPostgres(stored, url) {
+  const db = new Kysely({ dialect: postgresDialect(url, console.error) });
+  const all = await loadMigrations();
+  const released = stored.prepare('select name from kysely_migration').pluck().all();
+  await migrate(db, Object.fromEntries(released.map((name) => [name, all[name]])));
+  const copied = new Set(['kysely_migration', 'kysely_migration_lock']);
+  async function copy(table) {
+    if (copied.has(table)) return;
+    copied.add(table);
+    for (const key of stored.pragma(`foreign_key_list("${table}")`)) await copy(key.table);
+    const rows = stored.prepare(`select * from "${table}"`).all();
+    if (rows.length > 0) await db.insertInto(table).values(rows).execute();
+  }
+  for (const { name } of await db.introspection.getTables()) await copy(name);
+  await db.destroy();
+}
+
+async function startOn(dump, options) {
   const dataDir = await tempFolder();
   const stored = new Database(path.join(dataDir, DATABASE_FILE));
   stored.pragma('foreign_keys = OFF');
-  stored.exec(fs.readFileSync(path.join(FIXTURES, dump), 'utf8')).close();
-
-  const t = await startServer({ env: { DATA_DIR: dataDir, DATABASE_URL: '' } });
+  stored.exec(fs.readFileSync(path.join(FIXTURES, dump), 'utf8'));
+  const { url = '', drop } = await createTestDatabase();
+  onTestFinished(drop);
+  if (url) await copyToPostgres(stored, url);
+  stored.close();
+  const t = await startServer({ env: { DATA_DIR: dataDir, DATABASE_URL: url }, ...options });
   const admin = await signIn(t.url, 'admin@example.com', PASSWORD);
   const plan = await admin.post('/plans', { date: '2027-03-18' });
-  const stops = await Promise.all(plan.routes[0].stops.map(({ id }) => admin.get(`/stops/${id}`)));
+  const detailsOf = ({ routes }) => Promise.all(routes[0].stops.map(({ id }) => admin.get(`/stops/${id}`)));
+  const viewOf = (stop) => t.guest.get(`/track/${stop.trackingUrl.split('/').at(-1)}`);
+  const trails = async () => (await admin.get(`/routes/${plan.routes[0].id}/breadcrumbs`)).trails;
+  return { t, admin, plan, stops: await detailsOf(plan), detailsOf, viewOf, trails };
+}
+
+test('a worked day that 0.1.0 stored opens whole', async () => {
+  const { admin, plan, stops, viewOf, trails } = await startOn('release-0.1.0.sql');
   expect(stops).toMatchObject([
     { status: 'Completed', scans: [{ matched: true }], proofs: [{ signerName: 'Edda' }] },
     { status: 'Rescheduled', order: { needsNewDate: true } },
     { status: 'Pending' },
   ]);
-  expect((await t.guest.get(`/track/${stops[2].trackingUrl.split('/').at(-1)}`)).state).toBe('next');
-  expect((await admin.get(`/routes/${plan.routes[0].id}/breadcrumbs`)).trails).toMatchObject([
-    { points: [[7.41, 43.731]] },
-  ]);
+  expect((await viewOf(stops[2])).state).toBe('next');
+  expect(await trails()).toMatchObject([{ points: [[7.41, 43.731]] }]);
   expect((await admin.get(`/plans/${plan.id}/simulations`)).simulations).toHaveLength(1);
 });
+
+test.each(fs.readdirSync(FIXTURES).filter((name) => name.startsWith('mid-day')))(
+  "%s opens whole, sends no email for its past, and is finished with the first release's calls",
+  async (dump) => {
+    const mailer = createFakeMailer();
+    const day = await startOn(dump, { at: '2027-03-18T08:26:00.000Z', mailer });
+    const { t, admin, plan, stops, viewOf } = day;
+    expect(stops).toMatchObject([
+      { status: 'Completed', scans: [{ matched: true }], proofs: [{ signerName: 'Edda' }] },
+      { status: 'Rescheduled', order: { needsNewDate: true } },
+      { status: 'CheckedIn' },
+      { status: 'Pending' },
+      { status: 'Pending' },
+    ]);
+    const states = (await Promise.all(stops.map(viewOf))).map(({ state }) => state);
+    expect(states).toEqual(['delivered', 'rescheduled', 'arrived', 'next', 'on_the_way']);
+    expect((await day.trails()).flatMap(({ points }) => points)).toHaveLength(5);
+    // Its driver had switched tracking on for tomorrow's route too.
+    const [tomorrow] = await day.detailsOf(await admin.post('/plans', { date: '2027-03-19' }));
+    expect(await viewOf(tomorrow)).toMatchObject({ state: 'scheduled', driverPos: null });
+
+    for (let minute = 0; minute < 4; minute++) {
+      for (const job of t.services.jobs.names()) await t.services.jobs.run(job);
+      t.clock.advance(MINUTE);
+    }
+    expect(mailer.messages).toEqual([]);
+
+    const { email } = (await admin.get('/users')).users.find(({ role }) => role === 'driver');
+    const drive = driving(await signIn(t.url, email, PASSWORD), t.clock);
+    for (const stop of stops.slice(2)) expect((await drive.deliver(stop)).body.stop.status).toBe('Completed');
+    expect((await admin.get(`/plans/${plan.id}`)).status).toBe('closed');
+  },
+);
