@@ -1,6 +1,7 @@
 // Address search. The street is chosen first, by its name alone, and the number is then looked up exactly on that
 // street, so a number that doesn't exist never leads to a house on a street that merely looks similar.
 import { distanceM } from '@route-manager/core/geo';
+import { isNumberedByBlock, withBlock } from './blocks.js';
 import { interpolate } from './interpolate.js';
 import { isNumberFirst, labelOf } from './label.js';
 import { FIT, readLocalities } from './localities.js';
@@ -19,6 +20,7 @@ export function openSearch(db, { country, centre }) {
   const localities = readLocalities(db, country);
   const housesNumbered = db.prepare('SELECT * FROM houses WHERE nameId = ? AND key = ?');
   const housesOf = db.prepare('SELECT * FROM houses WHERE nameId = ?');
+  const keysOf = db.prepare('SELECT DISTINCT key FROM houses WHERE nameId = ?').pluck();
   const stretchesOf = db.prepare('SELECT town, 1 AS isTownGuessed, lat, lng FROM streets WHERE nameId = ?');
 
   /** Each street that the text could mean, with its cheapest reading, the cheapest first. */
@@ -63,15 +65,19 @@ export function openSearch(db, { country, centre }) {
     return places.map((place) => ({ match, place, level, fit: fitOf(place) }));
   }
 
-  function housesFor(match) {
-    const found = match.number.keys.map((key) => housesNumbered.all(match.street.id, key)).find(({ length }) => length);
-    return judged(match, found ?? [], 'house').filter(({ fit }) => fit > FIT.contradicted);
+  /** What `find(key)` gives for the number as typed or else, on a street that is numbered by block, with its hyphen. */
+  function byNumber(match, keys, level, find) {
+    const blockKey = withBlock(keys[0]);
+    const typed = keys.map(find).find(({ length }) => length);
+    const found = typed ?? (blockKey && isNumberedByBlock(keysOf.all(match.street.id)) ? find(blockKey) : []);
+    return judged(match, found, level).filter(({ fit }) => fit > FIT.contradicted);
   }
 
+  const housesFor = (match) =>
+    byNumber(match, match.number.keys, 'house', (key) => housesNumbered.all(match.street.id, key));
+
   const neighboursFor = (match) =>
-    judged(match, interpolate(match.number.keys[0], housesOf.all(match.street.id)), 'interpolated').filter(
-      ({ fit }) => fit > FIT.contradicted,
-    );
+    byNumber(match, [match.number.keys[0]], 'interpolated', (key) => interpolate(key, housesOf.all(match.street.id)));
 
   const bestOf = (matches) => matches.filter(({ cost, number }) => number && cost <= matches[0].cost + TIE);
   const present = ({ match, place, level }) => ({

@@ -19,6 +19,7 @@ const STREETS = [
   [ASHBY, 'Park Avenue', ['8']],
   [ASHBY, '218th Street', ['87-19', '87-23']],
   [ASHBY, '219th Street', ['87-40']],
+  [ASHBY, 'Mill Row', ['10-12', '14-16', '18']],
   [ASHBY, "Saint Mary's Lane", ['3']],
   [ASHBY, 'Yrjönkatu', ['21']],
   [ASHBY, 'Iso Roobertinkatu', ['4']],
@@ -82,6 +83,7 @@ test.each([
   ['99 High St N', inAshby('99 High Street North')],
   ['7 N Main St', inAshby('7 North Main Street')],
   ['87 19 218 st', inAshby('87-19 218th Street')],
+  ['8719 218th St', inAshby('87-19 218th Street')],
   ['3 St Marys Ln', inAshby("3 Saint Mary's Lane")],
   ['Yrjonk. 21 B 14, 54001 Ashby', inAshby('21 Yrjönkatu')],
   ['Haupt Str. 6', inAshby('6 Hauptstraße')],
@@ -123,6 +125,9 @@ test.each([
   '87-40 218th Street',
   '87-19 217th Street',
   '87 218th Street',
+  '8721 218th Street',
+  '8740 218th Street',
+  '1012 Mill Row',
   'Heggastrasse 8',
 ])('"%s" does not exist, and never gives another house', async (text) => {
   expect((await maps.suggest(text)).filter(({ level }) => level === 'house')).toEqual([]);
@@ -145,6 +150,7 @@ test('a missing number between two neighbours is interpolated, and any other giv
   for (const neighbour of ['87-19 218th St', '87-23 218th St']) {
     expect(distanceM(between, await maps.findHouse(neighbour))).toBeCloseTo(20, 0);
   }
+  expect((await maps.suggest('8721 218th St'))[0]).toEqual(between);
   expect(await maps.suggest('87-22 218th St')).toMatchObject([{ label: '218th Street, Ashby', level: 'street' }]);
 });
 
