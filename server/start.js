@@ -26,8 +26,9 @@ async function listen(app, { port, host }) {
  * apply to all of them. With `runJobs: false`, timed work runs only through `services.jobs.run`.
  */
 export async function startApp({ config, now, mailer, plugins, prepare, checkReplies, runJobs = true, logStream }) {
+  let isOver = false;
   const app = Fastify({
-    logger: loggerOptions(config, logStream),
+    logger: loggerOptions(config, { stream: logStream, isMuted: () => isOver }),
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustProxy,
     bodyLimit: LIMITS.jsonBodyBytes,
@@ -48,6 +49,9 @@ export async function startApp({ config, now, mailer, plugins, prepare, checkRep
     await app.close();
     clearInterval(idle);
     clearTimeout(grace);
+    await services.jobs.close();
+    // What still runs is work for callers who have gone. It fails as the database closes, which is no fault.
+    isOver = true;
     await services.close();
   }
   const close = () => (closing ??= shutDown());

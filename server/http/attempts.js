@@ -1,4 +1,4 @@
-import { refusal } from '../errors.js';
+import { Refusal, refusal } from '../errors.js';
 
 /**
  * Counts attempts that should be rare, by the caller's address unless `key(request)` says otherwise.
@@ -10,11 +10,13 @@ export function limitAttempts(app, { what, max, windowMs, key }) {
   let limiter = create();
   return {
     async count(request) {
+      // A closed connection has no address left to count by, and nobody to answer.
+      if (!request.ip) throw new Refusal(400, 'abandoned', 'The connection has closed.');
       const { isExceeded, ttl, ttlInSeconds } = await limiter(request);
       // These were counted while the clock was ahead, and would lock people out until it got there again.
       if (ttl > 2 * windowMs) limiter = create();
       else if (isExceeded) throw refusal.tooMany(what, ttlInSeconds);
     },
-    forgive: (request) => limiter(request, { refund: true }),
+    forgive: async (request) => request.ip && limiter(request, { refund: true }),
   };
 }

@@ -89,3 +89,21 @@ test('a request whose caller has gone logs no error when a shutdown closes the d
   await server.guest.get('/health');
   expect(log).toEqual([]);
 });
+
+test('an attempt whose caller has gone is dropped with no error', async () => {
+  const log = [];
+  let counted;
+  async function limited(app) {
+    const tries = limitAttempts(app, { what: 'tries', max: 1, windowMs: 60_000 });
+    app.get(
+      '/limited',
+      PUBLIC,
+      (request) => (counted = once(request.socket.destroy(), 'close').then(() => tries.count(request))),
+    );
+  }
+  const { url, guest } = await startServer({ plugins: [limited], logStream: { write: (line) => log.push(line) } });
+  await once(http.get(`${url}/limited`), 'error');
+  await expect(counted).rejects.toThrow('connection has closed');
+  await guest.get('/health');
+  expect(log).toEqual([]);
+});

@@ -10,9 +10,7 @@ export function toRefusal(error, request) {
   }
   if (error.statusCode >= 400 && error.statusCode < 500)
     return new Refusal(error.statusCode, 'bad_request', error.message);
-  // A shutdown waits only for callers who are still there, and closes the database under the rest.
-  const abandoned = request.socket.destroyed && !request.server.server.listening;
-  if (!abandoned) request.log.error({ err: error, req: request }, 'A request failed');
+  request.log.error({ err: error, req: request }, 'A request failed');
   if (isConnectionError(error)) return refusal.unavailable('The database');
   if (diskFault(error)) return refusal.storage(diskFault(error));
   return new Refusal(500, 'internal', 'The server failed to handle this request. Try again.');

@@ -17,9 +17,14 @@ function standardOutput() {
   return process.stdout;
 }
 
-export const loggerOptions = (config, stream = standardOutput()) => ({
+export const loggerOptions = (config, { stream = standardOutput(), isMuted }) => ({
   level: config.logLevel,
   stream,
+  hooks: {
+    logMethod(entry, write) {
+      if (!isMuted()) write.apply(this, entry);
+    },
+  },
   serializers: {
     err: describeError,
     req: (request) => ({ method: request.method, route: request.routeOptions?.url }),
