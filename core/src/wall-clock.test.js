@@ -29,3 +29,21 @@ test("days are counted on the zone's calendar, on the night that the clocks chan
   expect(twelve.day('2027-03-15T04:15:00Z', now)).toBe('Monday 15 March');
   expect(twelve.day('2027-03-12T12:00:00Z', now)).toBe('Yesterday');
 });
+
+const OFFSETS = [
+  { from: '2027-03-01T00:00:00Z', minutes: -300 },
+  { from: '2027-03-14T07:00:00Z', minutes: -240 },
+];
+
+test.each([
+  ['to midnight', '2027-03-09T05:00:00Z', '2027-03-10T05:00:00Z', 'Any time'],
+  ['to 23:59', '2027-03-09T05:00:00Z', '2027-03-10T04:59:00Z', 'Any time'],
+  ['of a day that loses an hour', '2027-03-14T05:00:00Z', '2027-03-15T04:00:00Z', 'Sun 14 Mar, Any time'],
+  ['of most of a day', '2027-03-09T05:01:00Z', '2027-03-10T05:00:00Z', '00:01–24:00'],
+  ['of two days', '2027-03-09T05:00:00Z', '2027-03-11T05:00:00Z', '00:00–Thu 11 Mar 00:00'],
+  ['on another day', '2027-03-15T13:00:00Z', '2027-03-15T15:00:00Z', 'Mon 15 Mar 09:00–11:00'],
+])('a window %s reads the same from a zone and from its offsets', (_title, start, end, words) => {
+  for (const zone of ['America/New_York', OFFSETS]) {
+    expect(wallClock(zone, { hour12: false, compact: true }).window({ start, end }, '2027-03-09')).toBe(words);
+  }
+});
