@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/components/CrashBoundary';
+import { TapShield } from './src/components/ui/DoubleTap';
 import { Toast } from './src/components/ui/Toast';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { useFontsSettled } from './src/services/fonts';
@@ -32,6 +33,7 @@ export function App() {
           </CrashBoundary>
           <Toast />
         </View>
+        <TapShield />
       </PaperProvider>
     </SafeAreaProvider>
   );

@@ -8,7 +8,19 @@ import { clipboard } from 'expo-clipboard';
 import { disk } from 'expo-file-system';
 import { links } from 'expo-linking';
 import { Platform } from 'react-native';
-import { appGoes, atTheDoor, button, launchApp, openApp, savedFiles, shows, showTab, tap, wait } from './testing/app';
+import {
+  appGoes,
+  atTheDoor,
+  button,
+  flip,
+  launchApp,
+  openApp,
+  savedFiles,
+  shows,
+  showTab,
+  tap,
+  wait,
+} from './testing/app';
 import { device, phone } from './testing/test-device';
 
 jest.mock('./src/services/device', () => require('./testing/test-device'));
@@ -38,8 +50,7 @@ describe('Getting started', () => {
     await tap('Allow always');
     shows('Hello, Sam');
     expect(phone.hardware.gpsRunning).toBe(false);
-    fireEvent.press(screen.getByRole('switch'));
-    await wait();
+    await flip(/Tracking/);
     expect(phone.hardware.gpsRunning).toBe(true);
   });
 
@@ -224,7 +235,7 @@ describe('The rest of the day', () => {
     await tap('Dismiss');
 
     await showTab('Settings');
-    fireEvent.press(screen.getByRole('switch', { name: /Alert sound/ }));
+    await flip(/Alert sound/);
     await showTab('Today');
     await removeLastStop();
     shows('Removed Customer 5.');

@@ -29,6 +29,12 @@ export async function tap(name) {
   await wait();
 }
 
+export async function flip(name) {
+  await wait(500);
+  fireEvent.press(screen.getByRole('switch', { name }));
+  await wait();
+}
+
 export async function showTab(name) {
   fireEvent.press(screen.getByRole('tab', { name }));
   await wait();

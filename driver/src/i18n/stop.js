@@ -81,6 +81,7 @@ export const camera = {
   preview: 'The photo just taken',
   retake: 'Retake',
   accept: 'Use photo',
+  discardQuestion: 'Discard this photo?',
   noCamera: 'A photo must be taken live, so it needs the camera.',
 };
 

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Trouble } from '../components/Trouble';
+import { noteUncovering } from '../components/ui/DoubleTap';
 import { words } from '../i18n';
 import { BatteryWarningScreen } from '../screens/BatteryWarningScreen';
 import { PhotoScreen } from '../screens/PhotoScreen';
@@ -51,7 +52,7 @@ export function RootNavigator() {
 
   const signedIn = status === 'signedIn';
   return (
-    <NavigationContainer theme={THEME} linking={linking} documentTitle={TITLE}>
+    <NavigationContainer theme={THEME} linking={linking} documentTitle={TITLE} onStateChange={noteUncovering}>
       <Stack.Navigator screenOptions={PUSHED} screenLayout={screenLayout}>
         {!signedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
         {signedIn && !warned && <Stack.Screen name="BatteryWarning" component={BatteryWarningScreen} />}

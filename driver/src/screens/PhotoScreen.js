@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../components/hooks/useAction';
+import { useLeaveQuestion } from '../components/hooks/useLeaveQuestion';
 import { Viewfinder } from '../components/stop/Viewfinder';
 import { Button } from '../components/ui/Button';
 import { ErrorNotice } from '../components/ui/Notice';
@@ -15,6 +16,7 @@ import { colors } from '../theme';
 const Shutter = ({ busy, disabled, onPress }) => (
   <Touchable
     aria-label={words.camera.shutter}
+    guard
     disabled={disabled || busy}
     onPress={onPress}
     style={[styles.ring, disabled && styles.unavailable]}
@@ -32,12 +34,13 @@ export function PhotoScreen({ navigation, stop }) {
   const [ready, setReady] = useState(false);
   const [photo, setPhoto] = useState(null);
   const { run, busy, error, clearError } = useAction({ slow: true });
+  const { question, leaveSaved } = useLeaveQuestion(words.camera.discardQuestion, Boolean(photo));
 
   const take = () => run(async () => setPhoto(await camera.current.takePhoto()));
   const accept = () =>
     run(async () => {
       await actions.addProof(stop.id, { kind: 'photo', ...photo });
-      navigation.goBack();
+      leaveSaved();
     });
 
   function retake() {
@@ -74,6 +77,7 @@ export function PhotoScreen({ navigation, stop }) {
                 look="veiled"
                 icon="refresh"
                 label={words.camera.retake}
+                guard
                 onPress={retake}
                 style={[styles.choice, styles.retake]}
               />
@@ -81,6 +85,7 @@ export function PhotoScreen({ navigation, stop }) {
                 look="white"
                 icon="checkmark"
                 label={words.camera.accept}
+                guard
                 onPress={accept}
                 style={styles.choice}
               />
@@ -90,6 +95,7 @@ export function PhotoScreen({ navigation, stop }) {
           )}
         </View>
       </View>
+      {question}
     </View>
   );
 }

@@ -1,11 +1,10 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { LIMITS } from '@route-manager/core/limits';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useAction } from '../components/hooks/useAction';
+import { useLeaveQuestion } from '../components/hooks/useLeaveQuestion';
 import { SignaturePad } from '../components/proof/SignaturePad';
 import { Band } from '../components/ui/Band';
 import { Button } from '../components/ui/Button';
-import { ConfirmSheet } from '../components/ui/ConfirmSheet';
 import { Dock } from '../components/ui/Dock';
 import { Field } from '../components/ui/Field';
 import { MainButton } from '../components/ui/MainButton';
@@ -21,29 +20,19 @@ export function SignatureScreen({ navigation, stop }) {
   const [strokes, setStrokes] = useState([]);
   const [signerName, setSignerName] = useState('');
   const [drawing, setDrawing] = useState(false);
-  const [saved, setSaved] = useState(false);
-  const [leaving, setLeaving] = useState(null);
   const { run, error } = useAction();
   const { signature } = words;
   const { customerName } = stop.order;
 
   const signed = hasRealStroke(strokes);
-  usePreventRemove(!saved && (signed || signerName !== ''), ({ data }) => setLeaving(data.action));
-  useEffect(() => {
-    if (saved) navigation.goBack();
-  }, [saved, navigation]);
+  const { question, leaveSaved } = useLeaveQuestion(signature.discardQuestion, signed || signerName !== '');
 
   const save = () =>
     run(async () => {
       if (!signed) throw new Failure('stroke_missing');
       await actions.addProof(stop.id, { kind: 'signature', signerName, svg: signatureSvg(strokes) });
-      setSaved(true);
+      leaveSaved();
     });
-
-  function discard() {
-    setLeaving(null);
-    requestAnimationFrame(() => navigation.dispatch(leaving));
-  }
 
   const unsigned = error?.code === 'stroke_missing' && !signed;
   const unnamed = error?.code === 'name_missing' && !signerName.trim();
@@ -55,6 +44,7 @@ export function SignatureScreen({ navigation, stop }) {
           look="plain"
           icon="backspace-outline"
           label={signature.clear}
+          guard
           onPress={() => setStrokes([])}
           style={styles.clear}
         />
@@ -91,17 +81,7 @@ export function SignatureScreen({ navigation, stop }) {
         )}
         <SignaturePad strokes={strokes} onChange={setStrokes} onDrawing={setDrawing} invalid={unsigned} />
       </Scroll>
-      {leaving && (
-        <ConfirmSheet
-          title={signature.discardQuestion}
-          confirm={words.discard}
-          icon="trash-outline"
-          danger
-          cancel={words.keep}
-          onConfirm={discard}
-          onClose={() => setLeaving(null)}
-        />
-      )}
+      {question}
     </Screen>
   );
 }

@@ -102,7 +102,7 @@ export function StopDetailScreen({ navigation, stop }) {
             onConfirm={() => takeStep(true)}
             onClose={clearError}
           />
-          <MainButton label={main.label} icon={main.icon} guard onPress={() => takeStep(false)} />
+          <MainButton label={main.label} icon={main.icon} onPress={() => takeStep(false)} />
         </>
       )}
     </Dock>

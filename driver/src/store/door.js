@@ -15,6 +15,8 @@ import { nextStep } from './stop-view.js';
 const OUT_OF_VIEW_MS = 2 * SECOND;
 const CONFIRMATIONS_KEPT = 200;
 
+export const DOOR_ACTIONS = ['checkIn', 'scan', 'addProof', 'removeProof', 'complete', 'reschedule', 'checkOut'];
+
 export function createDoor({ device, rows, owner, signal, stores, inBackground }, { outbox, routes, onRecorded }) {
   const inTurn = createTurns();
   const confirmations = rows.record(`confirmed/${owner}`, { defaults: { stopIds: [] }, signal });

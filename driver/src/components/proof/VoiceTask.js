@@ -41,7 +41,7 @@ export function VoiceTask({ row, saved, stopId }) {
 
   function renderRow() {
     if (saved.length > 0) return <SavedVoice row={row} proof={saved.at(-1)} />;
-    if (status !== 'denied') return <Row {...row} onPress={record} />;
+    if (status !== 'denied') return <Row {...row} guard onPress={record} />;
     return (
       <Notice
         tone="neutral"

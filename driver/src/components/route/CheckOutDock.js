@@ -17,7 +17,7 @@ export function CheckOutDock({ onCheckedOut }) {
   return (
     <Dock aboveTabs>
       <ErrorNotice error={error} />
-      <MainButton key={stopId} label={words.stops.checkOut} icon="exit-outline" guard onPress={checkOut} />
+      <MainButton key={stopId} label={words.stops.checkOut} icon="exit-outline" onPress={checkOut} />
     </Dock>
   );
 }

@@ -4,11 +4,11 @@ import { MainButton } from './MainButton';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-/** One question. Its button comes up under the thumb that raised it, so it is guarded against a double tap. */
+/** One question, with its answer as the main button. */
 export function ConfirmSheet({ title, body, confirm, icon, danger, cancel = words.cancel, onConfirm, onClose }) {
   const footer = (
     <>
-      <MainButton label={confirm} icon={icon} danger={danger} guard onPress={onConfirm} />
+      <MainButton label={confirm} icon={icon} danger={danger} onPress={onConfirm} />
       <Button label={cancel} look="plain" onPress={onClose} />
     </>
   );

@@ -1,33 +1,16 @@
-import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radii, shadows, tones } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const SETTLE_MS = 500;
-
-/** True once `meaning` has been the same for half a second. */
-function useSettled(meaning) {
-  const [settledOn, setSettledOn] = useState(null);
-  useEffect(() => {
-    if (!meaning) return undefined;
-    const timer = setTimeout(() => setSettledOn(meaning), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [meaning]);
-  return !meaning || settledOn === meaning;
-}
-
-/**
- * A screen's one main action. Check in, Complete and Check out share one spot, so they pass `guard`: the button then
- * ignores taps for a moment after it appears or its label changes, and a double tap can't take two steps.
- */
-export function MainButton({ label, icon, onPress, busy = false, guard = false, danger = false }) {
-  const settled = useSettled(guard ? label : null);
+/** A screen's one main action. Every screen and sheet has it in the same spot, so it is always guarded. */
+export function MainButton({ label, icon, onPress, busy = false, danger = false }) {
   return (
     <Touchable
       onPress={onPress}
-      disabled={!settled || busy}
+      guard={label}
+      disabled={busy}
       aria-busy={busy}
       style={[styles.button, danger && styles.danger]}
     >

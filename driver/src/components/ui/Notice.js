@@ -36,9 +36,11 @@ export function Notice({ tone = 'warning', icon = 'alert-circle', title, text, a
             </Text>
           </View>
         </View>
-        {onDismiss && <IconButton icon="close" label={words.dismiss} color={color} onPress={onDismiss} />}
+        {onDismiss && <IconButton icon="close" label={words.dismiss} color={color} guard onPress={onDismiss} />}
       </View>
-      {action && <Button look="white" label={action.label} onPress={action.onPress} style={styles.action} />}
+      {action && (
+        <Button look="white" guard={action.label} label={action.label} onPress={action.onPress} style={styles.action} />
+      )}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { words } from '../../i18n';
 import { colors, gap, gutter, maxWidth, radii, veils } from '../../theme';
 import { Button } from './Button';
+import { noteUncovering, TapShield } from './DoubleTap';
 import { IconButton } from './IconButton';
 import { MainButton } from './MainButton';
 import { Scroll } from './Screen';
@@ -23,6 +24,7 @@ export function Sheet({ title, onClose, unsaved = false, footer, children }) {
   const insets = useSafeAreaInsets();
   const rise = useRise();
   const [asking, setAsking] = useState(false);
+  useEffect(() => noteUncovering, []);
   const close = () => (unsaved ? setAsking(true) : onClose());
 
   return (
@@ -37,7 +39,7 @@ export function Sheet({ title, onClose, unsaved = false, footer, children }) {
             <Text variant="title" heading={2} style={styles.title}>
               {title}
             </Text>
-            <IconButton icon="close" label={words.close} color={colors.muted} onPress={close} />
+            <IconButton icon="close" label={words.close} color={colors.muted} guard onPress={close} />
           </View>
           <Scroll contentStyle={styles.body}>{children}</Scroll>
           <View style={styles.footer}>
@@ -55,6 +57,7 @@ export function Sheet({ title, onClose, unsaved = false, footer, children }) {
           </View>
         </Animated.View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

@@ -19,6 +19,7 @@ export function SwitchRow({ value, onChange, ...rest }) {
   return (
     <Row
       look={value ? 'on' : 'raised'}
+      guard
       role="switch"
       aria-checked={value}
       onPress={() => onChange(!value)}
