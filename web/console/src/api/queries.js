@@ -2,6 +2,7 @@
 import { QueryClient, useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { toast } from '../components/Toast.jsx';
+import { showDistancesIn } from '../utils/format.js';
 import { createOrgClock } from '../utils/org-clock.js';
 import { sortedBy } from '../utils/sorting.js';
 import { api } from './http.js';
@@ -40,7 +41,13 @@ const SLOW_TO_CHANGE = { staleTime: 30_000 };
 const usersByName = ({ users }) => sortedBy(users, (user) => user.displayName);
 const vehiclesByName = ({ vehicles }) => sortedBy(vehicles, (vehicle) => vehicle.name);
 
-export const useOrgQuery = () => useGet('/org', undefined, SLOW_TO_CHANGE);
+async function readOrg({ signal }) {
+  const org = await api.get('/org', undefined, signal);
+  showDistancesIn(org.units);
+  return org;
+}
+
+export const useOrgQuery = () => useGet('/org', undefined, { ...SLOW_TO_CHANGE, queryFn: readOrg });
 export const useMeQuery = () => useGet('/auth/me', undefined, { ...SLOW_TO_CHANGE, select: (reply) => reply.user });
 export const useUsers = () => useGet('/users', undefined, { ...SLOW_TO_CHANGE, select: usersByName });
 export const useVehicles = () => useGet('/vehicles', undefined, { select: vehiclesByName });

@@ -33,8 +33,11 @@ export function useRuleForm(options) {
     );
 
   function validate(values) {
-    const issues = rule.safeParse(toBody(values)).error?.issues ?? [];
-    const problems = issues.map(({ path, message }) => ({ field: path.join('.'), message }));
+    const issues = rule.safeParse(toBody(values), { reportInput: true }).error?.issues ?? [];
+    const problems = issues.map(({ path, input, message }) => ({
+      field: path.join('.'),
+      message: input?.problem ?? message,
+    }));
     return { ...atFields(problems), ...check?.(values) };
   }
 

@@ -1,7 +1,27 @@
 // Between what fields hold and what the server takes.
+import { degreesOf, readingsOf } from '@route-manager/core/written-numbers';
 
-/** A number field holds text while it is empty or ends in a point or a zero. */
-export const typedNumber = (value) => (value === '' ? '' : Number(value));
+// Each gives a number, '' for an empty field, or `{ problem }`, which every rule refuses and the form shows at its field.
+const numberReader = (read) => (value) => {
+  const text = String(value).trim();
+  return text && (read(text) ?? { problem: `must be a number, but is “${text}”` });
+};
+
+/** Either decimal mark is taken, and 1.125 means what the console means by it. "1,200" and "1.200" are asked about. */
+export const typedNumber = numberReader((text) => {
+  const { point, comma = point } = readingsOf(text);
+  if (point === undefined || point === comma || text === String(point)) return point ?? comma;
+  return { problem: `could be ${Math.max(point, comma)} or ${Math.min(point, comma)}. Type the one that you mean` };
+});
+
+export const typedDegrees = numberReader(degreesOf);
+
+/** The fields of `after` that differ from `before`. Sending only these lets a colleague's edit of another one stand. */
+export function changedFields(before, after, together = []) {
+  const differs = (field) => JSON.stringify(after[field]) !== JSON.stringify(before[field]);
+  const isSent = (field) => (together.find((fields) => fields.includes(field)) ?? [field]).some(differs);
+  return Object.fromEntries(Object.entries(after).filter(([field]) => isSent(field)));
+}
 
 /** The form's values for a place. `placedBy` says where its position came from. */
 export const placeValues = ({ address, lat, lng } = {}) => ({
@@ -11,7 +31,7 @@ export const placeValues = ({ address, lat, lng } = {}) => ({
   placedBy: lat == null ? 'none' : 'saved',
 });
 
-export const typedPosition = ({ lat, lng }) => ({ lat: typedNumber(lat), lng: typedNumber(lng) });
+export const typedPosition = ({ lat, lng }) => ({ lat: typedDegrees(lat), lng: typedDegrees(lng) });
 
 export const requirePin = ({ lat, lng }) =>
   lat === '' && lng === ''

@@ -1,5 +1,35 @@
 import { expect, test } from 'vitest';
-import { withTypedNumber } from './values.js';
+import { changedFields, typedDegrees, typedNumber, withTypedNumber } from './values.js';
+
+test.each([
+  [' ', ''],
+  [1.125, 1.125],
+  ['0', 0],
+  ['2.50', 2.5],
+  ['2,5', 2.5],
+  ['0,125', 0.125],
+  ['1 200', 1200],
+  ['1,200.5', 1200.5],
+  ['1.200.000', 1_200_000],
+  ['1,200', { problem: 'could be 1200 or 1.2. Type the one that you mean' }],
+  ['1.200', { problem: 'could be 1200 or 1.2. Type the one that you mean' }],
+  ['1:30', { problem: 'must be a number, but is “1:30”' }],
+  ['1h30', { problem: 'must be a number, but is “1h30”' }],
+  ['5-10', { problem: 'must be a number, but is “5-10”' }],
+  ['0x10', { problem: 'must be a number, but is “0x10”' }],
+])('a number typed as "%s" is read as %j', (typed, read) => {
+  expect(typedNumber(typed)).toEqual(read);
+});
+
+test('a typed coordinate keeps its side of the globe, and its one mark is the decimal one', () => {
+  expect(['40,712', '40.700', '73.9° W', 0].map(typedDegrees)).toEqual([40.712, 40.7, -73.9, 0]);
+  expect(typedDegrees('40°42′')).toHaveProperty('problem');
+});
+
+test('only changed fields are sent, with those that belong to them', () => {
+  const before = { name: 'Van', lat: 1, lng: 2, break: { minutes: 30 } };
+  expect(changedFields(before, { ...structuredClone(before), lat: 3 }, [['lat', 'lng']])).toEqual({ lat: 3, lng: 2 });
+});
 
 test.each([
   ['220 jamaica av', 'Jamaica Avenue, Hollis', '220 Jamaica Avenue, Hollis'],
