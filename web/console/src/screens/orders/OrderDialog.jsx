@@ -1,9 +1,10 @@
-import { Checkbox, Group, NumberInput, SimpleGrid, Stack, Text, Textarea, TextInput } from '@mantine/core';
+import { Checkbox, Group, SimpleGrid, Stack, Text, Textarea, TextInput } from '@mantine/core';
 import { orderInput } from '@route-manager/core/schemas/order';
 import { useRef, useState } from 'react';
 import { api } from '../../api/http.js';
 import { useClock } from '../../api/queries.js';
 import { FormDialog } from '../../forms/Form.jsx';
+import { NumberField } from '../../forms/NumberField.jsx';
 import { PlaceFields } from '../../forms/PlaceFields.jsx';
 import { useRuleForm } from '../../forms/useRuleForm.js';
 import { useChosenDate } from '../../utils/chosen-date.js';
@@ -60,8 +61,8 @@ export function OrderDialog({ title, order: given = {}, submitLabel, save, onSav
           </Pair>
           <WindowFields form={form} zone={clock.zone} isFirst={order.needsNewDate} />
           <Pair>
-            <NumberInput {...form.field('serviceMin', 'Service minutes')} />
-            <NumberInput {...form.field('load', 'Load')} />
+            <NumberField {...form.field('serviceMin', 'Service minutes')} />
+            <NumberField {...form.field('load', 'Load')} />
           </Pair>
           <Pair>
             <Textarea {...form.field('barcodes', 'Barcodes')} rows={4} placeholder="One on each line" />

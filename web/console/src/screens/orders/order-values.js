@@ -1,6 +1,6 @@
 // Between an order as the server has it and as its form shows it.
 import { ORDER_DEFAULTS } from '@route-manager/core/schemas/order';
-import { placeValues, typedNumber } from '../../forms/values.js';
+import { changedFields, placeValues, typedDegrees, typedNumber } from '../../forms/values.js';
 import { daysBetween } from '../../utils/org-clock.js';
 
 const WINDOW = ['windowStart', 'windowEnd'];
@@ -32,7 +32,7 @@ export function orderBody(clock, values, order) {
   // A time that wasn't touched keeps its seconds, and its side of a clock change.
   const instant = (end) =>
     order[end] && clock.toInput(order[end]) === values[end] ? order[end] : clock.fromInput(values[end]);
-  const degrees = (value) => (value === '' ? null : Number(value));
+  const degrees = (value) => (value === '' ? null : typedDegrees(value));
   return {
     ...values,
     lat: degrees(values.lat),
@@ -53,10 +53,4 @@ export const skippedTimes = (clock, values) =>
     ]),
   );
 
-/** Only what the planner changed, so that a colleague's edit of another field stands. */
-export function orderChanges(order, body) {
-  const changed = (field) => JSON.stringify(body[field]) !== JSON.stringify(order[field]);
-  const moved = ['address', 'lat', 'lng'].some(changed);
-  const sentTogether = [...(moved ? ['address', 'lat', 'lng'] : []), ...(WINDOW.some(changed) ? WINDOW : [])];
-  return Object.fromEntries(Object.entries(body).filter(([field]) => changed(field) || sentTogether.includes(field)));
-}
+export const orderChanges = (order, body) => changedFields(order, body, [['address', 'lat', 'lng'], WINDOW]);
