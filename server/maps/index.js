@@ -82,9 +82,9 @@ export function createMaps({ config, log, now }) {
   return {
     /** The imported map's `{ id, bounds, centre }`, or null. */
     current,
-    /** For each `[from, to]`: `{ seconds, metres, estimated }`. */
+    /** For each `[from, to]`: `{ seconds, metres, estimated }`. A point with `isVan` may be on a motorway. */
     legs,
-    /** `{ size, seconds, metres, estimated }`, row by row, with -1 for no road link. `onProgress` gets 0 to 1. */
+    /** The times between all of some points, for a search: see roads/matrix.js. */
     matrix: onRoads('matrix'),
     /** `[lng, lat]` points along the streets. */
     path: onRoads('path'),

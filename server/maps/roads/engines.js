@@ -62,7 +62,8 @@ export function localEngine(folder, log) {
   return {
     bulkWidth: Math.min(os.availableParallelism(), 4),
     liveWidth: 1,
-    block: { short: 40, pairs: 200_000 },
+    // A block is kept to about a second on a large map, since whoever comes next has to wait for one.
+    block: { searches: 8, long: 1250, pairs: 10_000 },
     /** A process that died is replaced, and the question put once more. */
     ask: (action, request, options) =>
       askOnce({ action, request }, options).catch(() => askOnce({ action, request }, options)),
@@ -85,7 +86,7 @@ export function remoteEngine(url) {
   return {
     bulkWidth: 2,
     liveWidth: 4,
-    block: { short: 50, pairs: 2500 },
+    block: { searches: 50, long: 2500, pairs: 2500 },
     async ask(action, request, { timeoutMs }) {
       const call = new AbortController();
       const timer = setTimeout(() => call.abort(), timeoutMs);

@@ -1,7 +1,9 @@
 // The questions that we put to Valhalla, in our own units. There are two queues, so that a live ETA's leg never waits
-// behind a planner's matrix. Every call throws RouterDown when Valhalla can't answer.
+// behind a planner's matrix. In the second, orgs' plans take turns, and a question from no org is urgent and goes first.
+// Every call throws RouterDown when Valhalla can't answer.
 import polyline from '@mapbox/polyline';
 import PQueue from 'p-queue';
+import { createTurns } from '../../turns.js';
 
 /** A point further than this from a road has no road link. Valhalla's own default is 35 km. */
 const SNAP_M = 500;
@@ -12,79 +14,101 @@ export const REST_MS = 10_000;
 /** Valhalla's codes for too many pairs, too far apart, unconnected regions, no road near, no path, and "unknown". */
 const NO_WAY = [150, 154, 170, 171, 442, 499];
 
-export class RouterDown extends Error {}
+class RouterDown extends Error {}
 
-const location = ({ lat, lng }) => ({ lat, lon: lng, search_cutoff: SNAP_M });
+/** For `catch`: gives `fallback` when the router is down. */
+export const orWhenDown = (fallback) => (error) => {
+  if (error instanceof RouterDown) return fallback;
+  throw error;
+};
+
+/** A search that is cut short may miss a quicker, longer way, so it goes this many times as far as it is trusted. */
+const OVERSHOOT = 2;
+/** Nobody stops at a door from these roads, however near they pass. */
+const AT_A_DOOR = { max_road_class: 'trunk', exclude_tunnel: true, exclude_ramp: true };
+
+const location = ({ lat, lng, isVan }) => ({
+  lat,
+  lon: lng,
+  search_cutoff: SNAP_M,
+  search_filter: isVan ? undefined : AT_A_DOOR,
+});
+const legOf = (seconds, km) => ({ seconds: Math.round(seconds), metres: Math.round(km * 1000) });
 const halves = (list) => [list.slice(0, list.length >> 1), list.slice(list.length >> 1)];
 
 export function createRouter(engine, { log, now }) {
   const live = new PQueue({ concurrency: engine.liveWidth });
   const bulk = new PQueue({ concurrency: engine.bulkWidth });
-  let restUntil = -Infinity;
+  const inTurn = createTurns(engine.bulkWidth);
+  let failedAt = -Infinity;
+  const isResting = () => Math.abs(now() - failedAt) < REST_MS;
   let isClosed = false;
 
   /** Gives `read(result)`, or null when Valhalla knows of no way. */
-  function ask(action, request, read, { isBulk, priority, signal }) {
+  function ask(action, request, read, { isBulk, priority = 0, orgId, signal }) {
     const task = async () => {
       signal?.throwIfAborted();
-      if (isClosed || now() < restUntil) throw new RouterDown();
+      if (isClosed || isResting()) throw new RouterDown();
       try {
         const { result, refusal } = await engine.ask(action, { costing: 'auto', ...request }, isBulk ? BULK : LIVE);
         if (NO_WAY.includes(refusal)) return null;
         if (!result) throw new Error(`Valhalla refused with code ${refusal}.`);
         return read(result);
       } catch (error) {
-        if (!isClosed && now() >= restUntil) log.warn({ err: error }, 'Routing failed, so travel times are estimates');
-        restUntil = now() + REST_MS;
+        if (!isClosed && !isResting()) log.warn({ err: error }, 'Routing failed, so travel times are estimates');
+        failedAt = now();
         throw new RouterDown();
       }
     };
-    return (isBulk ? bulk : live).add(task, { priority: priority ?? 0 });
+    if (!isBulk) return live.add(task, { priority });
+    return inTurn(orgId, () => bulk.add(task, { priority: orgId ? 0 : 1 }));
   }
 
   const route = (from, to, read, options) =>
     ask('route', { locations: [from, to].map(location), directions_type: 'none' }, ({ trip }) => read(trip), options);
 
-  async function block(sources, targets, signal) {
-    const request = { sources: sources.map(location), targets: targets.map(location), verbose: false };
+  async function block(sources, targets, options) {
+    const { withinM } = options;
+    const request = {
+      sources: sources.map(location),
+      targets: targets.map(location),
+      verbose: false,
+      expansion_max_distance: withinM && Math.round(OVERSHOOT * withinM),
+    };
     const read = ({ sources_to_targets: { durations, distances } }) =>
-      durations.map((seconds, row) => ({ seconds, km: distances[row] }));
-    const rows = await ask('matrix', request, read, { isBulk: true, signal });
+      durations.map((times, row) =>
+        times.map((seconds, column) => {
+          const km = distances[row][column];
+          return seconds === null || km * 1000 > withinM ? null : legOf(seconds, km);
+        }),
+      );
+    const rows = await ask('matrix', request, read, { ...options, isBulk: true });
     if (rows) return rows;
 
     // One far or unconnected point gets a whole block refused, so it is narrowed down by halves.
-    if (sources.length === 1 && targets.length === 1) return [{ seconds: [null], km: [null] }];
+    if (sources.length === 1 && targets.length === 1) return [[null]];
     if (sources.length >= targets.length) {
-      return (await Promise.all(halves(sources).map((half) => block(half, targets, signal)))).flat();
+      return (await Promise.all(halves(sources).map((half) => block(half, targets, options)))).flat();
     }
-    const [left, right] = await Promise.all(halves(targets).map((half) => block(sources, half, signal)));
-    return left.map(({ seconds, km }, i) => ({
-      seconds: [...seconds, ...right[i].seconds],
-      km: [...km, ...right[i].km],
-    }));
+    const [left, right] = await Promise.all(halves(targets).map((half) => block(sources, half, options)));
+    return left.map((legs, row) => [...legs, ...right[row]]);
   }
 
   /** Whether each point has a road near it. */
-  async function nearRoad(points, signal) {
+  async function nearRoad(points, options) {
     const read = (found) => found.map(({ edges }) => edges?.length > 0);
-    const answers = await ask('locate', { locations: points.map(location) }, read, { isBulk: true, signal });
+    const answers = await ask('locate', { locations: points.map(location) }, read, { ...options, isBulk: true });
     if (answers || points.length === 1) return answers ?? [false];
-    return (await Promise.all(halves(points).map((half) => nearRoad(half, signal)))).flat();
+    return (await Promise.all(halves(points).map((half) => nearRoad(half, options)))).flat();
   }
 
   return {
     width: engine.bulkWidth,
     blockLimits: engine.block,
-    /** A row for each source: `{ seconds, km }`, with null where no way was found. */
+    /** A row of legs for each source, with null where no way was found, or none of at most `withinM`. */
     block,
     /** `{ seconds, metres }` or null. */
-    leg: (from, to, options = {}) =>
-      route(
-        from,
-        to,
-        ({ summary }) => ({ seconds: Math.round(summary.time), metres: Math.round(summary.length * 1000) }),
-        options,
-      ),
+    leg: (from, to, options = {}) => route(from, to, ({ summary }) => legOf(summary.time, summary.length), options),
     /** `[lng, lat]` points or null. Drawing can wait, so legs go first. */
     shape: (from, to) =>
       route(from, to, ({ legs }) => polyline.toGeoJSON(legs[0].shape, 6).coordinates, { priority: -1 }),

@@ -1,59 +1,52 @@
-// A square table of road times and distances between distinct points, and the work on it that needs no router.
+// A square table of road times and distances between some points, filled from the legs that are known.
 import { setImmediate } from 'node:timers/promises';
 
 export const UNREACHABLE = -1;
 export const UNKNOWN = -2;
+/** Valhalla's matrix found no way. Its route search tries more roads, and still may. */
+export const MISSED = -3;
 const CELLS_PER_TURN = 50_000;
 
-/** Points within about a metre of each other are the same point. */
-export const keyOf = ({ lat, lng }) => `${lat.toFixed(5)},${lng.toFixed(5)}`;
-
-/** Calls `visit` for each row, and lets the server answer requests in between. `visit` may return its cost in cells. */
-export async function eachRow(size, visit) {
+/** Calls `visit` for each of `rows`, and lets the server answer requests in between. */
+export async function eachRow(rows, visit) {
   let cells = 0;
-  for (let row = 0; row < size; row++) {
-    cells += visit(row) ?? size;
+  for (const row of rows) {
+    visit(row);
+    cells += rows.length;
     if (cells < CELLS_PER_TURN) continue;
     cells = 0;
     await setImmediate();
   }
 }
 
-/** A table of `points` with every cell that `earlier` holds copied in, and the rest unknown. */
-export async function newTable(points, earlier) {
+/** `onRoad` lists the places, as indexes into `points`, that the router can be asked about. Their `keys` differ. */
+export async function openTable({ points, keys, onRoad }, known) {
   const size = points.length;
-  const [seconds, metres] = [new Int32Array(size * size), new Int32Array(size * size)];
-  const before = points.map((point) => earlier?.index.get(keyOf(point)) ?? -1);
-  await eachRow(size, (from) => {
-    for (let to = 0; to < size; to++) {
-      const isKnown = before[from] >= 0 && before[to] >= 0;
-      const cell = isKnown ? before[from] * earlier.size + before[to] : 0;
-      seconds[from * size + to] = isKnown ? earlier.seconds[cell] : from === to ? 0 : UNKNOWN;
-      if (isKnown) metres[from * size + to] = earlier.metres[cell];
-    }
+  const [seconds, metres] = [new Int32Array(size * size).fill(UNKNOWN), new Int32Array(size * size)];
+  const placeOf = new Map(onRoad.map((place) => [keys[place], place]));
+  function fill(from, to, leg) {
+    if (to === undefined || seconds[from * size + to] >= 0) return;
+    seconds[from * size + to] = leg.seconds;
+    metres[from * size + to] = leg.metres ?? 0;
+  }
+  await eachRow(onRoad, (from) => {
+    seconds[from * size + from] = 0;
+    known.eachFrom(keys[from], (key, leg) => fill(from, placeOf.get(key), leg));
   });
-  return { points, size, seconds, metres, index: new Map(points.map((point, i) => [keyOf(point), i])) };
-}
-
-/** Fills each unknown cell with the quickest way through one other point, where there is one. */
-export function fillThroughOthers({ size, seconds, metres }) {
-  return eachRow(size, (from) => {
-    const row = from * size;
-    if (!seconds.subarray(row, row + size).includes(UNKNOWN)) return size;
-    const [known, gaps] = [[], []];
-    for (let to = 0; to < size; to++) {
-      if (seconds[row + to] === UNKNOWN) gaps.push(to);
-      else if (seconds[row + to] >= 0) known.push(to);
-    }
-    for (const via of known) {
-      for (const to of gaps) {
-        const onward = seconds[via * size + to];
-        const total = seconds[row + via] + onward;
-        if (onward < 0 || (seconds[row + to] >= 0 && seconds[row + to] <= total)) continue;
-        seconds[row + to] = total;
-        metres[row + to] = metres[row + via] + metres[via * size + to];
-      }
-    }
-    return size + known.length * gaps.length;
-  });
+  return {
+    points,
+    onRoad,
+    size,
+    seconds,
+    metres,
+    at: (from, to) => seconds[from * size + to],
+    /** Takes the router's answers from one place, as `[to, leg]` pairs. */
+    record(from, found) {
+      for (const [to, leg] of found) fill(from, to, leg);
+      known.add(
+        keys[from],
+        found.map(([to, leg]) => [keys[to], leg]),
+      );
+    },
+  };
 }

@@ -146,7 +146,7 @@ describe('on awkward roads', () => {
     const trapped = at([1000, -110]);
     const others = Array.from({ length: 20 }, (_, i) => at([-2950 + 140 * i, 0]));
     const legs = await maps.legs(others.map((other) => [trapped, other]));
-    const { seconds } = await maps.matrix([trapped, ...others]);
+    const { seconds } = await maps.matrix([trapped, ...others], { depots: [0] });
     legs.forEach((leg, i) => expect(seconds[i + 1]).toBeCloseTo(leg.seconds, -1));
     expect(legs.some(({ estimated }) => estimated)).toBe(false);
   });

@@ -1,0 +1,83 @@
+// Chooses which legs of a table to ask the router for. A search from one place to all the others covers the whole
+// region, so in a large table only a few hubs get one, and every other place is asked about its own neighbourhood.
+import { setImmediate } from 'node:timers/promises';
+import { crc32 } from 'node:zlib';
+import { distanceM } from '@route-manager/core/geo';
+import { keyOf } from './known-legs.js';
+import { eachRow, UNKNOWN } from './table.js';
+
+/** Up to this many places, every one is a hub. */
+export const SMALL_TABLE = 300;
+const HUBS = 24;
+const GROUP = 25;
+const NEIGHBOURS = 150;
+/** In an urgent table, a place with fewer known legs than this has not been planned before. */
+const FEW_LEGS = 3;
+
+const knownFrom = ({ onRoad, at }, from) => onRoad.reduce((count, to) => count + Number(at(from, to) !== UNKNOWN), -1);
+
+/** The places whose legs to and from all the others are asked for. `depots` always are. */
+export function hubsOf(table, { depots, isUrgent }) {
+  const { points, onRoad } = table;
+  const withDepots = (places) => [...new Set([...onRoad.filter((place) => depots.includes(place)), ...places])];
+  const isSmall = onRoad.length <= SMALL_TABLE;
+  if (isSmall) return isUrgent ? withDepots(onRoad.filter((place) => knownFrom(table, place) < FEW_LEGS)) : onRoad;
+  // Drawn by lot, but the same lot each time, so that one more order finds its hubs' legs known.
+  const lots = points.map((point) => crc32(keyOf(point)));
+  return withDepots(onRoad.toSorted((a, b) => lots[a] - lots[b]).slice(0, HUBS));
+}
+
+/** `{ sources, targets }` blocks that cover the unknown legs from the hubs, and those to them. */
+export function hubBlocks({ onRoad, at }, hubs) {
+  const unknownFrom = (from, targets) => targets.filter((to) => at(from, to) === UNKNOWN);
+  const fresh = new Set(hubs.filter((hub) => unknownFrom(hub, onRoad).length >= onRoad.length / 2));
+  const isHub = new Set(hubs);
+  const covering = (sources, targets) => ({
+    sources: sources.filter((from) => targets.some((to) => at(from, to) === UNKNOWN)),
+    targets: targets.filter((to) => sources.some((from) => at(from, to) === UNKNOWN)),
+  });
+  const others = onRoad.filter((place) => !fresh.has(place));
+  return [
+    { sources: [...fresh], targets: onRoad },
+    covering(others, hubs),
+    covering(
+      hubs.filter((hub) => !fresh.has(hub)),
+      onRoad.filter((place) => !isHub.has(place)),
+    ),
+  ].filter(({ sources }) => sources.length > 0);
+}
+
+/** Halves `places` across their longer side until each part is small. */
+function groupsOf(points, places) {
+  if (places.length <= GROUP) return places.length > 0 ? [places] : [];
+  const [northwards, eastwards] = ['lat', 'lng'].map((axis) => {
+    const sorted = places.toSorted((a, b) => points[a][axis] - points[b][axis]);
+    const first = points[sorted[0]];
+    return { sorted, span: distanceM(first, { ...first, [axis]: points[sorted.at(-1)][axis] }) };
+  });
+  const { sorted } = northwards.span > eastwards.span ? northwards : eastwards;
+  return [sorted.slice(0, sorted.length >> 1), sorted.slice(sorted.length >> 1)].flatMap((half) =>
+    groupsOf(points, half),
+  );
+}
+
+/** `{ sources, targets, withinM }` blocks, from each place whose neighbourhood is not known yet. */
+export async function neighbourhoodBlocks(table, hubs) {
+  const { points, onRoad } = table;
+  if (onRoad.length <= SMALL_TABLE) return [];
+  const unsurveyed = [];
+  await eachRow(onRoad, (place) => knownFrom(table, place) <= hubs.length + FEW_LEGS && unsurveyed.push(place));
+  const isWanted = new Set(unsurveyed);
+  const blocks = [];
+  const groups = groupsOf(points, onRoad).map((group) => group.filter((place) => isWanted.has(place)));
+  for (const sources of groups.filter((group) => group.length > 0)) {
+    const mean = (axis) => sources.reduce((sum, place) => sum + points[place][axis], 0) / sources.length;
+    const centre = { lat: mean('lat'), lng: mean('lng') };
+    const away = points.map((point) => distanceM(centre, point));
+    const near = onRoad.toSorted((a, b) => away[a] - away[b]).slice(0, NEIGHBOURS);
+    const targets = [...new Set([...near, ...sources])];
+    blocks.push({ sources, targets, withinM: 1.25 * Math.max(400, ...targets.map((place) => away[place])) });
+    await setImmediate();
+  }
+  return blocks;
+}
