@@ -178,7 +178,7 @@ export function standingOf(route, { now, fix: given = null }) {
     owed: route.stops.filter((stop) => isMistake(stop) && !stop.removed && !stop.elsewhere),
     ...breaks,
     lastCall,
-    origin: enRoute ? fix : lastCall,
+    origin: enRoute ? { ...fix, isVan: true } : lastCall,
     enRoute,
     departAt: started ? now : Math.max(now, Date.parse(route.departAt)),
   };

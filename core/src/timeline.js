@@ -18,9 +18,9 @@ import { atOneDoor } from './upcoming.js';
 
 const pointOf = ({ lat, lng }) => ({ lat, lng });
 
-/** The `[from, to]` of the drive to each call, for asking the router. */
+/** The `[from, to]` of the drive to each call, for asking the router. Only a van may be on a motorway. */
 export const legsAhead = ({ origin, calls }) =>
-  calls.map((call, i) => [pointOf(calls[i - 1] ?? origin), pointOf(call)]);
+  calls.map((call, i) => [calls[i - 1] ?? origin, call].map(({ lat, lng, isVan }) => ({ lat, lng, isVan })));
 
 /** When the van can drive on. Service or a break that runs over is taken to end now. */
 export function freeAt({ now, driverId, started, current, takingBreak, departAt }, model = NO_HISTORY) {

@@ -30,28 +30,40 @@ function rebuildAround(centre, solution, insertion, random) {
   for (const job of freed) insertion.nearby(job);
 }
 
-/** Leaves the best routes found in `solution`. `spent(rounds)` is the share of the budget that is gone. */
-export function anneal(solution, { insertion, random, spent }) {
+/** `spent(rounds)` is the share of the budget that is gone. */
+export function startAnnealing(solution, { insertion, random, spent }) {
   const leg = meanLeg(solution);
   let best = snapshot(solution);
-  let current = best;
-  solution.keep();
-  for (let rounds = 0, share = spent(0); share < 1; rounds += ROUNDS_PER_LOOK, share = spent(rounds)) {
-    const temperature = leg * HOT * (COLD / HOT) ** share;
-    const leftOut = current.missing > 0 ? solution.leftOut() : [];
-    for (let round = 0; round < ROUNDS_PER_LOOK; round++) {
-      const helpLeftOut = leftOut.length > 0 && random() < LEFT_OUT_CHANCE;
-      const centre = helpLeftOut ? pick(random, leftOut) : below(random, solution.network.jobs.length);
-      rebuildAround(centre, solution, insertion, random);
-      const result = { missing: solution.missing, cost: solution.cost };
-      if (isBetter(result, current, -temperature * Math.log(1 - random()))) {
-        solution.keep();
-        current = result;
-        if (isBetter(current, best)) best = snapshot(solution);
-      } else {
-        solution.undo();
+  let rounds = 0;
+  let share = spent(0);
+
+  function runTo(until) {
+    let current = snapshot(solution);
+    solution.keep();
+    for (; share < until; rounds += ROUNDS_PER_LOOK, share = spent(rounds)) {
+      const temperature = leg * HOT * (COLD / HOT) ** share;
+      const leftOut = current.missing > 0 ? solution.leftOut() : [];
+      for (let round = 0; round < ROUNDS_PER_LOOK; round++) {
+        const helpLeftOut = leftOut.length > 0 && random() < LEFT_OUT_CHANCE;
+        const centre = helpLeftOut ? pick(random, leftOut) : below(random, solution.network.jobs.length);
+        rebuildAround(centre, solution, insertion, random);
+        const result = { missing: solution.missing, cost: solution.cost };
+        if (isBetter(result, current, -temperature * Math.log(1 - random()))) {
+          solution.keep();
+          current = result;
+          if (isBetter(current, best)) best = snapshot(solution);
+        } else {
+          solution.undo();
+        }
       }
     }
   }
-  solution.setRoutes(best.routes);
+
+  return {
+    /** Goes on from `solution` until this share of the budget is gone. */
+    runTo,
+    bestRoutes: () => best.routes,
+    /** For when costs have changed, and plans found earlier can't be compared with those to come. */
+    forgetBest: () => (best = snapshot(solution)),
+  };
 }

@@ -1,7 +1,10 @@
-// Greedy insertion: each job in turn goes to the place where it adds least.
-import { LATE_WEIGHT } from './network.js';
+// Greedy insertion: each job in turn goes to the place where it adds least. What a place adds is worked out from
+// the times stored at its two ends. With a break or margins that is only the least that it could add, and a place that
+// still looks the best is then timed in full.
+import { costOf, LATE_WEIGHT } from './cost.js';
 import { pick } from './random.js';
 import { LEFT_OUT } from './solution.js';
+import { newTotals } from './timing.js';
 
 const NEAR = 50;
 // Overlooking a place now and then keeps the search from rebuilding the routes that it just took apart.
@@ -12,11 +15,19 @@ export class Insertion {
   #after = 0;
   #late = false;
   #blink = 0;
+  #totals = newTotals();
+  #isByDriveAlone;
+  #isExact;
+  #quickest;
 
   constructor(solution, random) {
     this.solution = solution;
     this.network = solution.network;
     this.random = random;
+    const { goal, jobs, vehicles } = solution.network;
+    this.#isByDriveAlone = goal.waitWeight === 0;
+    this.#quickest = Math.min(...vehicles.map(({ servicePace }) => servicePace));
+    this.#isExact = !jobs.some(({ margin }) => margin) && !vehicles.some(({ rest }) => rest);
   }
 
   /** Tries every place on every route. A job that fits nowhere stays out. */
@@ -32,7 +43,7 @@ export class Insertion {
     const { neighbours, opens, closes, service } = this.network;
     const { vehicleOf, previous, next, leaves, safeArrival } = this.solution;
     const near = neighbours[job];
-    const doneBy = opens[job] + service[job];
+    const doneBy = opens[job] + service[job] * this.#quickest;
     const due = closes[job];
     this.#cost = Infinity;
     this.#blink = BLINK;
@@ -82,47 +93,88 @@ export class Insertion {
   }
 
   #tryAfter(node, job) {
-    const { drive, opens, closes, service } = this.network;
-    const { next, onward, leaves, safeArrival, lastArrival } = this.solution;
+    const { drive, opens, closes, service, vehicles } = this.network;
+    const { vehicleOf, next, onward, leaves, safeArrival, lastArrival } = this.solution;
+    const vehicle = vehicleOf[node];
+    const { legPace, servicePace } = vehicles[vehicle];
     const following = next[node];
-    const there = drive(node, job);
-    const back = drive(job, following);
+    const there = Math.round(drive(node, job) * legPace);
+    const back = Math.round(drive(job, following) * legPace);
     const detour = there + back - onward[node];
-    if (detour >= this.#cost) return;
+    if (detour >= this.#cost && this.#isByDriveAlone) return;
 
+    const stay = Math.round(service[job] * servicePace);
     const begins = Math.max(leaves[node] + there, opens[job]);
-    const arrives = begins + service[job] + back;
+    const arrives = begins + stay + back;
     if (arrives > lastArrival[following]) return;
     let late = Math.max(0, begins - closes[job]);
     const overSafe = Math.max(0, arrives - safeArrival[following]);
-    if (detour + LATE_WEIGHT * (late + overSafe) >= this.#cost) return;
+    // Where waiting counts, the job and its detour may fill some.
+    const least = this.#isByDriveAlone ? detour : Math.min(0, detour) - stay;
+    if (least + LATE_WEIGHT * (late + overSafe) >= this.#cost) return;
     if (overSafe > 0) late += this.#addedLateness(following, arrives);
 
-    const cost = detour + LATE_WEIGHT * late;
+    let cost = this.#leastAdded(node, job, { there, stay, back, begins, late });
     if (cost >= this.#cost || this.random() < this.#blink) return;
+    if (!this.#isExact) cost = this.solution.price(vehicle, this.#routeWith(job, node)) - this.#costNow(vehicle);
+    if (cost >= this.#cost) return;
     this.#cost = cost;
     this.#after = node;
     this.#late = late > 0;
   }
 
+  /** A route that has lost a stop may need a missing road for now, and has a finite cost here all the same. */
+  #costNow(vehicle) {
+    return costOf(this.network.goal, this.solution.totals[vehicle], this.solution.share);
+  }
+
+  #leastAdded(node, job, { there, stay, back, begins, late }) {
+    const { goal, aims, closes, vehicles } = this.network;
+    const { vehicleOf, next, onward, busyFrom, safeArrival, totals, share } = this.solution;
+    const vehicle = vehicleOf[node];
+    const { from, worked, leavesLater } = vehicles[vehicle];
+    const now = totals[vehicle];
+    const following = next[node];
+    const detour = there + back - onward[node];
+    const then = this.#totals;
+    then.drive = now.drive + detour;
+    then.late = now.late + late;
+    then.tight = now.tight + Math.max(0, Math.min(begins, closes[job]) - aims[job]);
+    then.rest = now.rest;
+    then.busy = now.busy + detour + stay;
+    if (!this.#isByDriveAlone) {
+      const arrives = begins + stay + back;
+      const toFollowing = then.busy - worked - busyFrom[following];
+      const forJob = Math.max(aims[job], begins) - (toFollowing - back - stay);
+      const forRest = Math.max(safeArrival[following], arrives) - toFollowing;
+      const departs = leavesLater ? Math.min(now.latest, forJob, forRest) : from;
+      const ends = Math.max(now.ends, arrives + busyFrom[following]);
+      then.wait = Math.max(0, ends - departs - (then.busy - worked) - now.rest);
+    }
+    return costOf(goal, then, share) - this.#costNow(vehicle);
+  }
+
   /** How much later the stops from `node` on become, all told, when the vehicle reaches it at `arrives`. */
   #addedLateness(node, arrives) {
-    const { opens, closes, service } = this.network;
-    const { next, onward, leaves, safeArrival } = this.solution;
+    const { opens, closes } = this.network;
+    const { next, begins, busyFrom, safeArrival } = this.solution;
     let added = 0;
     for (let at = node, clock = arrives; clock > safeArrival[at]; at = next[at]) {
-      const begins = Math.max(clock, opens[at]);
-      added += Math.max(0, begins - Math.max(closes[at], leaves[at] - service[at]));
-      clock = begins + service[at] + onward[at];
+      const begin = Math.max(clock, opens[at]);
+      added += Math.max(0, begin - Math.max(closes[at], begins[at]));
+      clock = begin + busyFrom[at] - busyFrom[next[at]];
     }
     return added;
   }
 
+  #routeWith(job, after) {
+    const route = this.solution.routes[this.solution.vehicleOf[after]];
+    // A vehicle's start is in no list, and its -1 puts the job first.
+    return route.toSpliced(route.indexOf(after) + 1, 0, job);
+  }
+
   #takeBest(job) {
     if (this.#cost === Infinity) return;
-    const vehicle = this.solution.vehicleOf[this.#after];
-    const route = this.solution.routes[vehicle];
-    // A vehicle's start is in no list, and its -1 puts the job first.
-    this.solution.setRoute(vehicle, route.toSpliced(route.indexOf(this.#after) + 1, 0, job));
+    this.solution.setRoute(this.solution.vehicleOf[this.#after], this.#routeWith(job, this.#after));
   }
 }

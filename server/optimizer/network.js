@@ -1,8 +1,8 @@
 // A problem laid out for the search. Every job is a node, and so are each vehicle's start and end, so that one set of
 // flat arrays describes any two neighbours on a route.
+import { GOALS } from './cost.js';
 
-/** What a second of lateness costs, in seconds of driving. */
-export const LATE_WEIGHT = 1000;
+export { LATE_WEIGHT } from './cost.js';
 
 // Longer than any shift, so a route that needs a missing road never fits one.
 export const NO_ROAD = 10_000_000;
@@ -29,17 +29,25 @@ function findNeighbours({ jobs, drive }) {
 }
 
 /** Vehicles of one kind are interchangeable. A kind is named by its first vehicle. */
-function findKinds({ jobs, vehicles }) {
+export function findKinds({ jobs, vehicles }) {
   const limits = [...new Set(jobs.map((job) => job.allowed))].filter(Boolean);
-  const keys = vehicles.map(({ start, end, from, until, capacity }, vehicle) =>
-    [start, end, from, until, capacity, ...limits.map((allowed) => allowed[vehicle])].join(),
-  );
+  const keys = vehicles.map((fields, vehicle) => JSON.stringify([fields, limits.map((allowed) => allowed[vehicle])]));
   return keys.map((key) => keys.indexOf(key));
 }
 
-export function buildNetwork({ travel, jobs, vehicles }) {
+/** Every vehicle has every field, in one order. */
+function inFull({ start, end, from, until, capacity, ...given }, goal) {
+  const { legPace = 1, servicePace = 1, worked = 0, rest = null, underWay = false } = given;
+  const leavesLater = goal.waitWeight > 0 && !underWay;
+  return { start, end, from, until, capacity, legPace, servicePace, worked, rest, underWay, leavesLater };
+}
+
+export function buildNetwork({ travel, jobs, vehicles: given, goal: goalName = 'driving' }) {
+  const goal = GOALS[goalName];
+  const vehicles = given.map((vehicle) => inFull(vehicle, goal));
   const { size } = travel;
-  const seconds = travel.seconds.includes(-1) ? travel.seconds.map((leg) => (leg < 0 ? NO_ROAD : leg)) : travel.seconds;
+  const seconds = new Int32Array(travel.seconds);
+  for (let cell = seconds.indexOf(-1); cell >= 0; cell = seconds.indexOf(-1, cell)) seconds[cell] = NO_ROAD;
   const nodes = [
     ...jobs,
     ...vehicles.flatMap(({ start, end, from, until }) =>
@@ -50,13 +58,17 @@ export function buildNetwork({ travel, jobs, vehicles }) {
   const allowed = jobs.map((job) => job.allowed ?? null);
   const drive = (from, to) => seconds[place[from] * size + place[to]];
   return {
+    goal,
     jobs,
     vehicles,
+    seconds,
+    confirmed: new Set(),
     nodeCount: nodes.length,
     startOf: (vehicle) => jobs.length + 2 * vehicle,
     endOf: (vehicle) => jobs.length + 2 * vehicle + 1,
     drive,
     opens: Float64Array.from(nodes, (node) => node.opens),
+    aims: Float64Array.from(nodes, (node) => node.closes - (node.margin ?? 0)),
     closes: Float64Array.from(nodes, (node) => node.closes),
     service: Float64Array.from(nodes, (node) => node.service),
     load: Float64Array.from(jobs, (job) => job.load),

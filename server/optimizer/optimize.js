@@ -1,18 +1,25 @@
-// The optimizer: a pure function of a travel matrix. It minimizes drive time plus 1000 times lateness, within each
-// vehicle's capacity and shift. All times are whole seconds, and loads are whole numbers.
+// The optimizer: a pure function of a travel matrix. It minimizes its goal's cost (cost.js), within each vehicle's
+// capacity and shift. All times are whole seconds, and loads are whole numbers.
 //
-//   travel    { size, seconds }  row-major and one-way; -1 where there is no road
-//   vehicles  [{ start, end, from, until, capacity }]  start and end are places in the matrix
-//   jobs      [{ place, opens, closes, service, load, priority?, allowed? }]
-//             A higher priority (0 to 2) is placed first. `allowed` holds a boolean for each vehicle.
+//   goal      'driving', 'hours' or 'even'
+//   travel    { size, seconds, guessed? }  row-major and one-way; -1 where there is no road. `guessed` marks with 1 the
+//             legs whose times are only guesses, and none of those is on a route that comes back
+//   vehicles  [{ start, end, from, until, capacity }]  start and end are places in the matrix. Optional:
+//               rest                  { seconds, from, until }, the break that is owed
+//               legPace, servicePace  what its driver takes, as multiples of the times given
+//               underWay, worked      that it has left already, and the seconds of work behind it
+//   jobs      [{ place, opens, closes, service, load, margin?, priority?, allowed? }]
+//             Service should start `margin` before `closes`. A higher priority (0 to 2) is placed first. `allowed`
+//             holds a boolean for each vehicle.
 //   starts    plans to improve on, the one in use first; each is a list of jobs for every vehicle
-import { anneal, isBetter, snapshot } from './annealing.js';
+import { isBetter, snapshot, startAnnealing } from './annealing.js';
 import { withFamiliarVehicles } from './familiar.js';
 import { inFirstOrder } from './insertion-order.js';
 import { Insertion } from './insertion.js';
 import { buildNetwork } from './network.js';
 import { seededRandom } from './random.js';
 import { reasonFor } from './reasons.js';
+import { allowGuesses, correctLegs, correctPaces, correctShifts, shareOutWork } from './revisions.js';
 import { Solution } from './solution.js';
 import { twoOpt } from './two-opt.js';
 
@@ -21,6 +28,17 @@ const roundsFor = (jobCount) => 25 * jobCount ** 2;
 
 // The share of the time limit that is left for the last 2-opt and the reply.
 const RESERVE = 0.02;
+
+// The shares of the budget at which the search takes stock. It asks for a review only once it has cooled, since a hot
+// plan is full of legs that won't be kept, and only if it is long enough to be worth the wait.
+const STAGES = [0.1, 0.25, 0.4, 0.55, 0.7, 0.85];
+const COOL = 0.7;
+const LONG_MS = 1000;
+const LAST_STAGE = 0.96;
+const LAST_REVIEWS = 4;
+const SHIFT_REVIEWS = 10;
+
+const ALL_WELL = { legs: [], paces: [], ends: [] };
 
 /** Makes a whole plan of `routes`: drops what may no longer stay, inserts every other job, and runs 2-opt. */
 function complete(solution, routes, { insertion, random, outOfTime }) {
@@ -34,16 +52,67 @@ function complete(solution, routes, { insertion, random, outOfTime }) {
   return snapshot(solution);
 }
 
-/** Returns `{ routes, unassigned: [{ job, reason }] }`, where jobs are indexes and there is a route for each vehicle. */
-export function optimize(problem, { timeLimitMs, seed = 1, onProgress }) {
-  const began = performance.now();
+const bestOf = (plans) => plans.reduce((best, plan) => (isBetter(plan, best) ? plan : best));
+
+function improve(solution, { travel, vehicles, starts = [] }, search) {
+  const { network } = solution;
+  const { review } = search;
+  const mend = () => complete(solution, solution.routes, search);
+  const startWithBestOf = (plans) =>
+    solution.setRoutes(bestOf(plans.map((routes) => complete(solution, routes, search))).routes);
+  const isCorrected = (answer) => [correctLegs(network, answer), correctPaces(network, answer)].includes(true);
+
+  for (const routes of starts) isCorrected(review(routes));
+  startWithBestOf([...starts, vehicles.map(() => [])]);
+  if (shareOutWork(solution)) mend();
+  const annealing = startAnnealing(solution, search);
+  for (const stage of STAGES) {
+    annealing.runTo(stage);
+    const isReviewed = stage >= COOL && search.isLong && isCorrected(review(solution.routes));
+    if (shareOutWork(solution) || isReviewed) {
+      mend();
+      annealing.forgetBest();
+    }
+  }
+
+  // The search ends on true times alone.
+  if (travel.guessed) {
+    annealing.runTo(LAST_STAGE);
+    solution.setRoutes(annealing.bestRoutes());
+    for (let i = 1; correctLegs(network, review(solution.routes)) && i < LAST_REVIEWS; i++) mend();
+    allowGuesses(network, travel, false);
+    mend();
+    annealing.forgetBest();
+  }
+  annealing.runTo(1);
+  startWithBestOf([...starts.slice(0, 1).filter((routes) => routes.flat().length > 0), annealing.bestRoutes()]);
+  solution.setRoutes(withFamiliarVehicles(solution.routes, starts[0] ?? [], network.kinds));
+  for (let i = 0; i < SHIFT_REVIEWS && correctShifts(solution, review(solution.routes), vehicles); i++) mend();
+  if (travel.guessed) allowGuesses(network, travel, true);
+}
+
+/**
+ * Returns `{ routes, unassigned: [{ job, reason }] }`, where jobs are indexes and there is a route for each vehicle.
+ * `review(routes)` is asked now and then how those routes really go, and gives `{ legs, paces, ends }`: see
+ * revisions.js. The clock stops while it answers.
+ */
+export function optimize(problem, { timeLimitMs, seed = 1, onProgress, review = () => ALL_WELL }) {
+  let began = performance.now();
   const timeSpent = () => (performance.now() - began) / timeLimitMs;
-  const { jobs, vehicles, starts = [] } = problem;
+  const { jobs, vehicles } = problem;
   const solution = new Solution(buildNetwork(problem));
   const random = seededRandom(seed);
+  const timedReview = (routes) => {
+    const asked = performance.now();
+    const corrections = review(routes);
+    began += performance.now() - asked;
+    return corrections;
+  };
   const search = {
     random,
     insertion: new Insertion(solution, random),
+    review: timedReview,
+    isLong: timeLimitMs >= LONG_MS,
     outOfTime: () => timeSpent() >= 1,
     spent(rounds) {
       // Time counts in whole hundredths, so that it has no say in a search that the rounds will end first.
@@ -53,13 +122,7 @@ export function optimize(problem, { timeLimitMs, seed = 1, onProgress }) {
     },
   };
 
-  if (jobs.length > 0 && vehicles.length > 0) {
-    const firstPlans = [...starts, vehicles.map(() => [])].map((routes) => complete(solution, routes, search));
-    solution.setRoutes(firstPlans.reduce((best, plan) => (isBetter(plan, best) ? plan : best)).routes);
-    anneal(solution, search);
-    complete(solution, solution.routes, search);
-    solution.setRoutes(withFamiliarVehicles(solution.routes, starts[0] ?? [], solution.network.kinds));
-  }
+  if (jobs.length > 0 && vehicles.length > 0) improve(solution, problem, search);
   return {
     routes: solution.routes,
     unassigned: solution.leftOut().map((job) => ({ job, reason: reasonFor(solution, job) })),

@@ -1,17 +1,16 @@
 import { NO_ROAD } from './network.js';
 
 /** Why a job was left out: each test narrows the vehicles, and the first that leaves none is the reason. */
-export function reasonFor({ network, room }, job) {
-  const { vehicles, jobs, drive, mayCarry, startOf, endOf, opens, closes, service } = network;
+export function reasonFor(solution, job) {
+  const { network, room } = solution;
+  const { vehicles, jobs, drive, mayCarry, startOf, endOf } = network;
   const there = (vehicle) => drive(startOf(vehicle), job);
   const back = (vehicle) => drive(job, endOf(vehicle));
-  const homeAt = (vehicle) =>
-    Math.max(opens[startOf(vehicle)] + there(vehicle), opens[job]) + service[job] + back(vehicle);
   const tests = [
     ['no_vehicle', (vehicle) => mayCarry(vehicle, job)],
     ['unreachable', (vehicle) => there(vehicle) < NO_ROAD && back(vehicle) < NO_ROAD],
     ['capacity', (vehicle) => jobs[job].load <= vehicles[vehicle].capacity],
-    ['shift', (vehicle) => homeAt(vehicle) <= closes[endOf(vehicle)]],
+    ['shift', (vehicle) => solution.price(vehicle, [job]) < Infinity],
     ['capacity', (vehicle) => jobs[job].load <= room[vehicle]],
   ];
   let able = vehicles.map((_, vehicle) => vehicle);

@@ -1,25 +1,35 @@
 // The routes that the search is working on. Beside each route's jobs it keeps, for every node, when the vehicle leaves
 // it and how late it could arrive there, which lets an insertion be priced without walking the route.
-import { LATE_WEIGHT } from './network.js';
+import { costOf } from './cost.js';
+import { newTotals, Timing } from './timing.js';
 
 export const LEFT_OUT = -1;
 
 export class Solution {
   /** The routes changed since `keep`, as they were then. */
   #before = new Map();
+  #timing;
+  #trial = newTotals();
 
   constructor(network) {
     const { nodeCount, jobs, vehicles } = network;
     this.network = network;
+    this.#timing = new Timing(network);
     /** Each vehicle's jobs in order. A list is replaced and never edited, so holding one is enough to go back to it. */
     this.routes = vehicles.map(() => []);
     this.costs = new Float64Array(vehicles.length);
+    this.totals = vehicles.map(newTotals);
+    /** The work that each van would have if all had the same. */
+    this.share = Infinity;
     this.room = new Float64Array(vehicles.length);
     this.vehicleOf = new Int32Array(nodeCount).fill(LEFT_OUT);
     this.next = new Int32Array(nodeCount);
     this.previous = new Int32Array(nodeCount);
-    this.onward = new Int32Array(nodeCount);
+    this.onward = new Float64Array(nodeCount);
+    this.begins = new Float64Array(nodeCount);
     this.leaves = new Float64Array(nodeCount);
+    /** The driving and service that is left on arriving. */
+    this.busyFrom = new Float64Array(nodeCount);
     /** The latest arrival that makes no stop from here on late, or later than it is. */
     this.safeArrival = new Float64Array(nodeCount);
     /** The latest arrival that still ends the route within the shift. */
@@ -29,7 +39,7 @@ export class Solution {
     vehicles.forEach((_, vehicle) => this.#lay(vehicle, []));
   }
 
-  /** Drive time plus weighted lateness, or Infinity when a route breaks a hard constraint. */
+  /** The routes' costs together, or Infinity when a route breaks a hard constraint. */
   get cost() {
     let sum = 0;
     for (let vehicle = 0; vehicle < this.costs.length; vehicle++) sum += this.costs[vehicle];
@@ -47,6 +57,13 @@ export class Solution {
 
   setRoutes(routes) {
     routes.forEach((route, vehicle) => this.setRoute(vehicle, route));
+  }
+
+  /** What the vehicle's route would cost if it were this one. Its load is not looked at. */
+  price(vehicle, route, totals = this.#trial) {
+    const { goal, vehicles } = this.network;
+    this.#timing.time(vehicle, route, totals);
+    return route.length > 0 && totals.ends > vehicles[vehicle].until ? Infinity : costOf(goal, totals, this.share);
   }
 
   keep() {
@@ -74,50 +91,39 @@ export class Solution {
     }
     this.missing = missing;
     this.routes[vehicle] = route;
-    this.#timeForwards(vehicle, route);
-    this.#timeBackwards(vehicle);
+    const cost = this.price(vehicle, route, this.totals[vehicle]);
+    this.#link(vehicle, route);
+    this.costs[vehicle] = route.length > 0 && this.room[vehicle] < 0 ? Infinity : cost;
   }
 
-  #timeForwards(vehicle, route) {
-    const { load, vehicles, drive, opens, closes, service, startOf, endOf } = this.network;
-    const { next, previous, onward, leaves } = this;
-    const end = endOf(vehicle);
-    let at = startOf(vehicle);
-    let room = vehicles[vehicle].capacity;
-    let cost = 0;
-    this.vehicleOf[at] = vehicle;
-    leaves[at] = opens[at];
-    for (let i = 0; i <= route.length; i++) {
-      const node = i < route.length ? route[i] : end;
-      const leg = drive(at, node);
-      const begins = Math.max(leaves[at] + leg, opens[node]);
-      next[at] = node;
-      previous[node] = at;
-      onward[at] = leg;
-      leaves[node] = begins + service[node];
-      cost += leg;
-      if (node !== end) {
-        cost += LATE_WEIGHT * Math.max(0, begins - closes[node]);
-        room -= load[node];
-      }
-      at = node;
-    }
-    const broken = route.length > 0 && (room < 0 || leaves[end] > closes[end]);
-    this.costs[vehicle] = broken ? Infinity : cost;
-    this.room[vehicle] = room;
-  }
-
-  #timeBackwards(vehicle) {
-    const { closes, service, startOf, endOf } = this.network;
-    const { previous, onward, leaves, safeArrival, lastArrival } = this;
+  /** Goes back along the route that has just been timed, and notes at each node what lies ahead of it. */
+  #link(vehicle, route) {
+    const { load, closes, vehicles, startOf, endOf } = this.network;
+    const { next, previous, onward, begins, leaves, busyFrom, safeArrival, lastArrival } = this;
+    const { legs, begins: beginsAt, leaves: leavesAt } = this.#timing.soonest;
     const start = startOf(vehicle);
-    const end = endOf(vehicle);
-    safeArrival[end] = lastArrival[end] = closes[end];
-    for (let after = end, job = previous[end]; job !== start; after = job, job = previous[job]) {
-      const needs = service[job] + onward[job];
-      const noLater = Math.max(closes[job], leaves[job] - service[job]);
-      safeArrival[job] = Math.min(noLater, safeArrival[after] - needs);
+    let after = endOf(vehicle);
+    let room = vehicles[vehicle].capacity;
+    safeArrival[after] = lastArrival[after] = closes[after];
+    for (let i = route.length - 1; i >= 0; i--) {
+      const job = route[i];
+      const needs = leavesAt[i] - beginsAt[i] + legs[i + 1];
+      next[job] = after;
+      previous[after] = job;
+      onward[job] = legs[i + 1];
+      begins[job] = beginsAt[i];
+      leaves[job] = leavesAt[i];
+      busyFrom[job] = busyFrom[after] + needs;
+      safeArrival[job] = Math.min(Math.max(closes[job], beginsAt[i]), safeArrival[after] - needs);
       lastArrival[job] = lastArrival[after] - needs;
+      room -= load[job];
+      after = job;
     }
+    next[start] = after;
+    previous[after] = start;
+    onward[start] = legs[0];
+    leaves[start] = vehicles[vehicle].from;
+    this.vehicleOf[start] = vehicle;
+    this.room[vehicle] = room;
   }
 }

@@ -3,14 +3,14 @@
 
 function reverseOnce(solution, vehicle, from) {
   const { drive } = solution.network;
-  const { previous, next, onward } = solution;
+  const { previous, next } = solution;
   const route = solution.routes[vehicle];
   const before = previous[route[from]];
   const cost = solution.costs[vehicle];
-  let forwards = onward[before] + onward[route[from]];
+  let forwards = drive(before, route[from]) + drive(route[from], next[route[from]]);
   let backwards = 0;
   for (let to = from + 1; to < route.length; to++) {
-    forwards += onward[route[to]];
+    forwards += drive(route[to], next[route[to]]);
     backwards += drive(route[to], route[to - 1]);
     if (drive(before, route[to]) + backwards + drive(route[from], next[route[to]]) >= forwards) continue;
     const stretch = route.slice(from, to + 1).reverse();

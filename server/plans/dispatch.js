@@ -12,7 +12,7 @@ import { planRefusal } from './refusals.js';
 import { requireIdle } from './runs.js';
 import { saveOutings } from './save.js';
 import { overrunMs, timeOutings } from './timetable.js';
-import { asItStands, isPastReview, overdueMs, vansAt } from './vans.js';
+import { asItStands, isPastReview, locateVans, overdueMs } from './vans.js';
 
 const vehicleHasChanged = ({ route, shift, depot }) =>
   route.shiftStartAt !== toIso(shift.start) ||
@@ -34,7 +34,7 @@ export function dispatchPlan(services, orgId, planId, { planVersion }) {
   return amendPlan(services, orgId, planId, async (day) => {
     requireLive(day);
     await requireIdle(db, planId, now());
-    const vans = vansAt(day, now()).filter((van) => van.pending.length > 0 && !van.route.dispatchedAt);
+    const vans = (await locateVans(services, day)).filter((van) => van.pending.length > 0 && !van.route.dispatchedAt);
     if (vans.length === 0 && day.dispatched) return null;
     if (vans.length === 0) throw planRefusal.nothingToDispatch();
 

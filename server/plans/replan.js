@@ -28,21 +28,22 @@ function parcelsOf(day, vans) {
 
 /** `earlier` is what the run's last attempt found, if there was one. */
 async function search(services, day, { run, timeLimitMs, earlier }) {
-  const { db, maps, now, plans } = services;
+  const { db, maps, now, plans, timelines } = services;
+  const { orgId } = day.plan;
   const { signal, progress } = run;
   const fixes = earlier?.fixes ?? (await fixesOf(db, day));
   const before = vansAt(day, now(), { fixes });
   const wanted = [before, parcelsOf(day, before).parcels];
   const onProgress = (share) => earlier || progress.fill(100 * share);
   const known = earlier && pointsOf(...wanted).every(earlier.roads.has);
-  const roads = known ? earlier.roads : await gatherRoadsFor(maps, ...wanted, { signal, onProgress });
+  const roads = known ? earlier.roads : await gatherRoadsFor(maps, ...wanted, { orgId, signal, onProgress });
 
-  const vans = vansAt(day, now(), { fixes, leadMs: timeLimitMs });
+  const vans = vansAt(day, now(), { fixes, leadMs: timeLimitMs, model: await timelines.modelFor(orgId) });
   const { parcels, loose } = parcelsOf(day, vans);
   const problem = buildProblem({ vans, parcels, roads, mayCarry, priorityOf, starts: earlier ? [earlier.start] : [] });
   run.phase = 'search';
   const watched = earlier ? undefined : progress.fill(0);
-  const [result] = await plans.optimizer.solve([problem], { timeLimitMs, signal, progress: watched });
+  const [result] = await plans.optimizer.solve([problem], { timeLimitMs, orgId, signal, progress: watched });
 
   const sequences = vans.map((van, i) => ({ van, orders: result.routes[i].map((job) => parcels[job].order) }));
   return {
@@ -56,9 +57,10 @@ async function search(services, day, { run, timeLimitMs, earlier }) {
   };
 }
 
-function replan(services, { orgId, id }, timeLimitMs, run) {
+function replan(services, { orgId, id }, { timeLimitMs, goal }, run) {
   let earlier = null;
-  return amendPlan(services, orgId, id, async (day) => {
+  return amendPlan(services, orgId, id, async (read) => {
+    const day = { ...read, plan: { ...read.plan, goal } };
     const limit = earlier ? Math.min(timeLimitMs, MEND_MS) : timeLimitMs;
     earlier = await search(services, day, { run, timeLimitMs: limit, earlier });
     const { vans, loose, sequences, roads, reasons } = earlier;
@@ -75,11 +77,16 @@ function replan(services, { orgId, id }, timeLimitMs, run) {
   });
 }
 
-export async function startOptimizing(services, orgId, planId, timeLimitSec) {
+export async function startOptimizing(
+  services,
+  orgId,
+  planId,
+  { timeLimitSec = LIMITS.optimizeSec, goal = 'driving' },
+) {
   const { plan, vans, waiting } = await readDay(services.db, orgId, planId);
   const orderCount = waiting.length + sum(vans, (van) => van.stops.length);
   if (orderCount > LIMITS.planOrders) throw planRefusal.tooManyOrders();
   if (vans.length > LIMITS.planVehicles) throw planRefusal.tooManyVehicles();
   const timeLimitMs = Math.min(timeLimitSec * SECOND, searchMsFor(orderCount));
-  await services.plans.runs.start(plan.id, (run) => replan(services, plan, timeLimitMs, run));
+  await services.plans.runs.start(plan.id, (run) => replan(services, plan, { timeLimitMs, goal }, run));
 }

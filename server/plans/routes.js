@@ -11,7 +11,7 @@ import { insertOrder, proposeInsertion } from './insert.js';
 import { moveStop } from './move.js';
 import { simulationsOn } from './queries.js';
 import { startOptimizing } from './replan.js';
-import { pathShape, planShape, progressShape, proposalsShape, simulationsShape } from './shapes.js';
+import { goalShape, pathShape, planShape, progressShape, proposalsShape, simulationsShape } from './shapes.js';
 import { copyPlan, deleteSimulation, editSimulation } from './simulations.js';
 import { viewPath, viewPlan, viewProgress } from './view.js';
 
@@ -54,11 +54,11 @@ function planRoutes(app, services) {
   app.post(
     '/plans/:id/optimize',
     route('Start optimizing. After dispatch, this replans the Pending stops', {
-      body: optionalBody({ timeLimitSec: number(0.1, LIMITS.optimizeSec) }),
+      body: optionalBody({ timeLimitSec: number(0.1, LIMITS.optimizeSec), goal: goalShape }),
       response: { 202: progressShape },
     }),
     async ({ user, params, body }, reply) => {
-      await startOptimizing(services, user.orgId, params.id, body?.timeLimitSec ?? LIMITS.optimizeSec);
+      await startOptimizing(services, user.orgId, params.id, body ?? {});
       reply.code(202);
       return viewProgress(services, user.orgId, params.id);
     },

@@ -16,7 +16,7 @@ const FAILED = 'Optimizing failed, and the plan is unchanged. The server log has
 export async function progressOf(db, planId, now) {
   const run = await findRun(db, planId);
   if (!run) return { optimizing: null, optimizeError: null };
-  const error = run.error ?? (now - Date.parse(run.heardAt) > QUIET_MS ? INTERRUPTED : null);
+  const error = run.error ?? (Math.abs(now - Date.parse(run.heardAt)) > QUIET_MS ? INTERRUPTED : null);
   return { optimizing: error ? null : { phase: run.phase, percent: run.percent }, optimizeError: error };
 }
 

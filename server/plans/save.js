@@ -89,5 +89,10 @@ export async function saveOutings(trx, { day, outings, loose = [], replanned = f
   if (emptied.length > 0 && day.dispatched) record.touchRoute(trx, day.dispatchedRoute.id);
   const open = day.dispatched ? 'dispatched' : 'draft';
   const totals = totalsOfRoutes(await routesOfPlan(trx, plan.id));
-  await record.revisePlan(trx, plan.id, { ...totals, reasons, status: placed.size > 0 ? open : undefined });
+  await record.revisePlan(trx, plan.id, {
+    ...totals,
+    reasons,
+    goal: replanned ? plan.goal : undefined,
+    status: placed.size > 0 ? open : undefined,
+  });
 }

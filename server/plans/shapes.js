@@ -1,6 +1,7 @@
 // The replies of the plan calls, for the OpenAPI document.
 import { z } from 'zod';
 import { isoTime, orderShape, point, stopShape } from '../http/shapes.js';
+import { GOALS } from '../optimizer/cost.js';
 import { REASONS } from './refusals.js';
 
 const number = z.number();
@@ -8,10 +9,15 @@ const text = z.string();
 const vehicle = z.object({ id: text, name: text, capacity: number });
 const hypothetical = { hypothetical: z.boolean() };
 
+export const goalShape = z
+  .enum(Object.keys(GOALS), 'must be driving, hours or even')
+  .describe('Least driving (the default), fewest hours or even workloads');
+
 const totals = z.object({
   km: number,
   minutes: number.describe('From depot to depot, with waiting and service'),
   driveMin: number,
+  waitMin: number.optional(),
   vehicles: number,
   stops: number,
   lateStops: number,
@@ -37,6 +43,7 @@ const route = z.object({
   distanceKm: number,
   durationMin: number,
   driveMin: number,
+  waitMin: number.describe('At doors, for their windows to open'),
   load: number,
   estimated: z.boolean(),
   dispatchedAt: isoTime.nullable(),
@@ -57,6 +64,7 @@ export const planShape = progressShape.extend({
   date: text,
   kind: z.enum(['live', 'simulation']),
   status: z.enum(['draft', 'dispatched', 'closed']),
+  goal: goalShape,
   totalsKm: number,
   totalsMin: number,
   totals,

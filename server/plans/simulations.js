@@ -104,7 +104,7 @@ export async function saveSimulated(trx, plan, outings, reasons) {
       return savedRoute(van.vehicle, times, visits);
     });
   await updateSimulation(trx, plan.id, { routes });
-  await revisePlan(trx, plan.id, { ...totalsOfRoutes(routes), reasons });
+  await revisePlan(trx, plan.id, { ...totalsOfRoutes(routes), reasons, goal: plan.goal });
 }
 
 export const deleteSimulation = (services, orgId, id) =>

@@ -4,6 +4,9 @@
 import { callAt, callsOf } from '@route-manager/core/standing';
 import { MINUTE, SECOND, toIso } from '@route-manager/core/time';
 import { legsAhead, timeStanding } from '@route-manager/core/timeline';
+import { GOALS } from '../optimizer/cost.js';
+import { LATER_TRIES } from '../optimizer/timing.js';
+import { deadlineOf, marginMsOf } from './deadlines.js';
 import { gatherLegs, isAnyCutOff } from './roads.js';
 import { seqsFor } from './seqs.js';
 
@@ -19,6 +22,7 @@ export const ROUTE_TIMES = [
   'distanceKm',
   'driveMin',
   'durationMin',
+  'waitMin',
   'estimated',
   'unreachable',
 ];
@@ -36,7 +40,7 @@ const legsOfDay = ({ depot, visited }, calls) =>
   legsAlong([depot, ...visited.map((stop) => stop.order), ...calls, depot]);
 
 /** The van's calls if its Pending stops were these orders. What its driver has said still comes first. */
-function callsFor({ van, orders }) {
+export function callsFor({ van, orders }) {
   const known = new Map(van.pending.map((stop) => [stop.orderId, stop]));
   const due = orders.filter((order) => !van.heldOver.has(order));
   const seqs = seqsFor(van.stops, due.length);
@@ -51,20 +55,65 @@ function callsFor({ van, orders }) {
   return callsOf({ ...van.facts, stops: stops.sort((a, b) => a.seq - b.seq) });
 }
 
-function timeOuting({ van, orders }, calls, leg) {
-  const roadSecs = legsAhead({ origin: van.origin, calls }).map((pair) => leg(...pair).seconds);
+function leavingAt(departAt, { standing, model }, calls, { roadSecs, homeSec }) {
+  const { items, freeAt } = timeStanding({ ...standing, calls, departAt }, { roadSecs, model });
+  let [clock, waitMs] = [freeAt, 0];
+  const timed = [];
+  // A break that the driver is on now is behind `freeAt`.
+  for (const item of items.slice(standing.takingBreak ? 1 : 0)) {
+    waitMs += item.etaAt - clock - (item.legSec ?? 0) * SECOND;
+    clock = item.leaveAt;
+    if (item.kind !== 'break') timed.push({ ...item, waitedMs: waitMs });
+  }
+  return { departAt, items, timed, waitMs, returns: clock + homeSec * SECOND };
+}
+
+/** Turns as much of the waiting as puts no stop at risk into a later start, by the optimizer's rule in its timing.js. */
+function leavingLater(van, soonest, timeFrom) {
+  const marginMs = marginMsOf(van);
+  const ofStops = ({ timed }, valueOf) =>
+    timed.filter(({ stop }) => stop).map((item) => valueOf(item, deadlineOf(item.stop, marginMs)));
+  const lateMs = (times) =>
+    sum(
+      ofStops(times, ({ etaAt }, { closes }) => Math.max(0, etaAt - closes)),
+      Number,
+    );
+  const slacks = ofStops(soonest, ({ etaAt, waitedMs }, { aims }) => waitedMs + Math.max(0, aims - etaAt));
+  let delaySec = Math.min(soonest.waitMs, ...slacks) / SECOND;
+  for (let tries = 0; delaySec > 0 && tries < LATER_TRIES; tries++, delaySec = Math.floor(delaySec / 2)) {
+    const later = timeFrom(soonest.departAt + delaySec * SECOND);
+    if (lateMs(later) <= lateMs(soonest) && later.returns <= Math.max(soonest.returns, van.shift.end)) return later;
+  }
+  return soonest;
+}
+
+/** The timeline of these calls, with when the van leaves and `returns`. `secondsOf(from, to)` is the router's time. */
+export function timeAhead(van, calls, secondsOf) {
+  const roadSecs = legsAhead({ origin: van.origin, calls }).map((pair) => secondsOf(...pair));
+  const roads = { roadSecs, homeSec: secondsOf(calls.at(-1) ?? van.origin, van.depot) };
+  const timeFrom = (departAt) => leavingAt(departAt, van, calls, roads);
+  const { departAt } = van.standing;
+  if (van.started || calls.length === 0) return timeFrom(departAt);
+
   // A van that has not left waits at the depot rather than at its first door.
-  const leaves = van.started || calls.length === 0 ? 0 : calls[0].opensAt - roadSecs[0] * SECOND;
-  const departAt = Math.max(van.standing.departAt, leaves);
-  const { items, freeAt } = timeStanding({ ...van.standing, calls, departAt }, { roadSecs });
-  const etas = new Map(items.filter(({ stop }) => stop).map(({ stop, etaAt }) => [stop.order, etaAt]));
+  const [{ opensAt: opens }] = calls;
+  const firstLeg = () => timeFrom(Math.max(departAt, opens - roadSecs[0] * SECOND)).timed[0].legSec;
+  const soonest = timeFrom(Math.max(departAt, opens - (van.model.legs ? firstLeg() : roadSecs[0]) * SECOND));
+  return GOALS[van.goal].waitWeight > 0 ? leavingLater(van, soonest, timeFrom) : soonest;
+}
+
+function timeOuting({ van, orders }, calls, leg) {
+  const { departAt, timed, waitMs, returns } = timeAhead(van, calls, (from, to) => leg(from, to).seconds);
+  const etas = new Map(timed.filter(({ stop }) => stop).map(({ stop, etaAt }) => [stop.order, etaAt]));
   const arrivals = orders.map((order) => toIso(etas.get(order) ?? opensAt(order)));
   const departs = van.started ? Date.parse(van.route.departAt) : departAt;
-  const returns = (items.at(-1)?.leaveAt ?? freeAt) + leg(calls.at(-1) ?? van.origin, van.depot).seconds * SECOND;
   const legs = legsOfDay(van, calls).map((pair) => leg(...pair));
-  const driveMin = sum(legs, ({ seconds }) => seconds) / 60;
+  const roadSecsAhead = legsAhead({ origin: van.origin, calls }).map((pair) => leg(...pair).seconds);
+  const learnedSec = sum(timed, ({ legSec }) => legSec) - sum(roadSecsAhead, Number);
+  const driveMin = (sum(legs, ({ seconds }) => seconds) + learnedSec) / 60;
   // A van that set off early, or whose shift is over, has spent time that its timetable no longer shows.
-  const busyMin = driveMin + sum([...van.visited.map((stop) => stop.order), ...calls], (call) => call.serviceMin);
+  const busyMin =
+    driveMin + sum(van.visited, ({ order }) => order.serviceMin) + sum(timed, ({ serviceSec }) => serviceSec) / 60;
   const times = {
     depotLat: van.depot.lat,
     depotLng: van.depot.lng,
@@ -76,6 +125,7 @@ function timeOuting({ van, orders }, calls, leg) {
     distanceKm: rounded(sum(legs, ({ metres }) => metres) / 1000),
     driveMin: rounded(driveMin),
     durationMin: rounded(Math.max(busyMin, (returns - departs) / MINUTE)),
+    waitMin: rounded(waitMs / MINUTE),
     estimated: legs.some(({ estimated }) => estimated),
   };
   return { van, orders, arrivals, times, lateMs: sum([...orders.keys()], (i) => lateMsOf(arrivals[i], orders[i])) };

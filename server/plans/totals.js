@@ -16,6 +16,7 @@ export function totalsOfDay({ plan, vans, waiting, held }) {
     km: plan.totalsKm,
     minutes: plan.totalsMin,
     driveMin: rounded(sum(working, (van) => van.route.driveMin)),
+    waitMin: rounded(sum(working, (van) => van.route.waitMin)),
     vehicles: working.length,
     stops: lateness.length,
     lateStops: lateness.filter(Boolean).length,

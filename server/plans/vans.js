@@ -1,4 +1,5 @@
 // Where each van of a day stands at one moment: what it has done, what is left, and when and where it can go on from.
+import { NO_HISTORY } from '@route-manager/core/learned';
 import { NOTHING_SAID } from '@route-manager/core/said';
 import { standingOf } from '@route-manager/core/standing';
 import { MINUTE, SECOND, toIso } from '@route-manager/core/time';
@@ -35,8 +36,8 @@ function routeOf({ vehicle, route, driver, stops, shift }, earliest) {
   };
 }
 
-/** `fixes` holds the newest fix by route id. `leadMs` is how long the planning itself may take. */
-export function vansAt(day, time, { fixes = new Map(), leadMs = 0 } = {}) {
+/** `fixes` holds the newest fix by route id. `leadMs` is how long the planning itself may take. Only timing needs `model`. */
+export function vansAt(day, time, { fixes = new Map(), leadMs = 0, model = NO_HISTORY } = {}) {
   const dayOver = !day.simulation && day.lastShiftEnd <= time;
   return day.vans.map((van) => {
     const { route, shift } = van;
@@ -49,6 +50,8 @@ export function vansAt(day, time, { fixes = new Map(), leadMs = 0 } = {}) {
     return {
       ...van,
       facts,
+      model,
+      goal: day.plan.goal,
       standing,
       visited,
       started,
@@ -58,7 +61,7 @@ export function vansAt(day, time, { fixes = new Map(), leadMs = 0 } = {}) {
       // A draft's stop is not held over: its window has to fit the shift before it goes out.
       heldOver: new Set(route?.dispatchedAt ? standing.heldOver.map((stop) => stop.order) : []),
       origin,
-      from: roundUp(freeAt(standing).at, SECOND),
+      from: roundUp(freeAt(standing, model).at, SECOND),
       barred: whyBarred({ ...van, shiftOver }, dayOver),
     };
   });
@@ -70,7 +73,8 @@ export const fixesOf = (db, day) =>
     day.vans.filter(({ route }) => route?.startedAt).map(({ route }) => route.id),
   );
 
-export const locateVans = async ({ db, now }, day) => vansAt(day, now(), { fixes: await fixesOf(db, day) });
+export const locateVans = async ({ db, now, timelines }, day) =>
+  vansAt(day, now(), { fixes: await fixesOf(db, day), model: await timelines.modelFor(day.plan.orgId) });
 
 /** A request names a van by its route or, when it has none yet, by its vehicle. */
 export const isNamed = ({ route, vehicle }, { routeId, vehicleId }) =>
