@@ -17,6 +17,12 @@ export const LIMITS = {
   importBytes: 20 * 1024 * 1024,
   importRows: 50_000,
   importColumns: 200,
+  /** Blank ones too. A spreadsheet can save all 1,048,576 of its rows. */
+  importLines: 1_100_000,
+  unpackedWorkbookBytes: 100 * 1024 * 1024,
+  listedOrders: 50_000,
+  foundOrders: 500,
+  ordersAtOnce: 5000,
   optimizeSec: 30,
   planOrders: 5000,
   planVehicles: 1000,

@@ -13,6 +13,13 @@ export const ORDER_DEFAULTS = {
   notes: null,
 };
 
+/** The barcodes in a list such as "A1, A2", typed or in a file's cell. */
+export const splitCodes = (text) =>
+  text
+    .split(/[;,|\n]/)
+    .map((code) => code.trim())
+    .filter(Boolean);
+
 /** Any of an order's fields, as in an edit. */
 export const orderFields = z
   .object({
