@@ -1,5 +1,6 @@
 // Just enough of the server for tests of screens: it signs anyone in, gives one route, and takes or refuses what is
 // sent. The browser tests are the ones that talk to the real server.
+import { NOTHING_SAID, saidAfter } from '@route-manager/core/said';
 import { changesFrom, UNTOUCHED } from '@route-manager/core/stop-state';
 import { HOUR, toIso } from '@route-manager/core/time';
 import { AxiosError } from 'axios';
@@ -37,6 +38,8 @@ export function createScriptedServer() {
     version: 1,
     vehicle: { name: 'Van 1' },
     depot: { lat: 43, lng: 7.4 },
+    shiftStartAt: toIso(NOW),
+    said: NOTHING_SAID,
     departAt: toIso(NOW),
     shiftEndAt: toIso(NOW + 9 * HOUR),
     distanceKm: 12,
@@ -46,19 +49,26 @@ export function createScriptedServer() {
   };
   const server = { org, route, routes: [route], online: true, refusal: null, events: [], answer };
 
+  function hear(event) {
+    server.events.push(event);
+    route.said = { ...saidAfter(route, event), revision: route.said.revision + 1 };
+    return route.said;
+  }
+
   function takeEvent(stopId, event) {
     if (server.refusal) return { status: 422, data: { error: server.refusal } };
     const stop = route.stops.find(({ id }) => id === stopId);
     Object.assign(stop, changesFrom(stop, { ...event, driverId: user.id }), { revision: stop.revision + 1 });
-    server.events.push(event);
-    return { data: { stop } };
+    return { data: { stop, said: hear({ ...event, stopId }) } };
   }
 
   function replyTo({ url, data }) {
     if (url === '/auth/login') return { data: { token: 'token', user } };
-    if (url === '/auth/logout') return { data: {} };
+    if (url === '/auth/logout' || url === '/health') return { data: {} };
     if (url === '/routes') return { data: { routes: server.routes, org } };
-    if (url.endsWith('/updates')) return { data: { version: route.version, etas: [], route: null, org } };
+    if (url.endsWith('/updates'))
+      return { data: { version: route.version, said: route.said, etas: [], route: null, org } };
+    if (url === `/routes/${route.id}/events`) return { data: { said: hear(JSON.parse(data)), version: route.version } };
     if (url.endsWith('/events')) return takeEvent(url.split('/')[2], JSON.parse(data));
     return null;
   }

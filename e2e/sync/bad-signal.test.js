@@ -180,7 +180,7 @@ test('an outbox stored in format 1 opens and syncs, and a row from a newer forma
   const fixture = await readFile(new URL('./fixtures/outbox-format-1.json', import.meta.url), 'utf8');
   const ids = { OWNER: driver.user.id, STOP: stops[0].id, ROUTE: stops[0].routeId };
   const { rows, files } = JSON.parse(fixture.replaceAll(/OWNER|STOP|ROUTE/g, (name) => ids[name]));
-  const newer = [`outbox/${ids.OWNER}/newer`, JSON.stringify({ format: 2, value: {} })];
+  const newer = [`outbox/${ids.OWNER}/newer`, JSON.stringify({ format: 99, value: {} })];
   phone.kill();
   for (const [key, row] of Object.entries(rows)) phone.hardware.rows.set(key, JSON.stringify(row));
   for (const [name, text] of Object.entries(files)) phone.hardware.files.set(name, text);

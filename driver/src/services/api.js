@@ -27,6 +27,7 @@ export const driverCalls = (request) => ({
   passkeyChallenge: () => request({ url: '/auth/passkeys/options', data: {}, isAnswer: isChallenge }),
   addPasskey: (response) => request({ url: '/auth/passkeys', data: { response }, isAnswer: isNotAPage }),
 
+  readClock: () => request({ url: '/health', isAnswer: isNotAPage }),
   routes: () => request({ url: '/routes', isAnswer: (reply) => Array.isArray(reply.routes) }),
   updates: (routeId, sinceVersion) =>
     request({
@@ -46,6 +47,8 @@ export const driverCalls = (request) => ({
 
   sendEvent: (stopId, event) =>
     request({ url: `/stops/${stopId}/events`, data: event, isAnswer: (reply) => reply.stop?.id === stopId }),
+  sendRouteEvent: (routeId, event) =>
+    request({ url: `/routes/${routeId}/events`, data: event, isAnswer: (reply) => Number.isInteger(reply.version) }),
   sendProof: (fields, file) =>
     request({
       url: '/proofs',

@@ -24,6 +24,8 @@ export const device = {
   onNetworkChange,
   newId,
   now: () => Date.now(),
+  /** Milliseconds that setting the clock leaves alone. They may stand still while the phone sleeps. */
+  uptime: () => performance.now(),
   /** Returns the function that cancels it. */
   later(ms, run) {
     const timer = setTimeout(run, ms);

@@ -1,6 +1,6 @@
 // The one place that talks to the network. A call succeeds only on our own API's acknowledgement, so a Wi-Fi login
 // page or a proxy's error page counts as no answer at all, whatever its status.
-import { SECOND, toIso } from '@route-manager/core/time';
+import { SECOND } from '@route-manager/core/time';
 import axios from 'axios';
 import { Failure } from './failure.js';
 
@@ -42,10 +42,10 @@ function failureOf({ status, data }) {
  * Returns `request({ url, data, form, params, token, isAnswer, quiet, timeout, signal })`. `onContact` hears whether
  * the server answered, except for `quiet` requests that fail: those are long ones, which say little about the signal.
  */
-export function createHttp({ device, serverUrl, onContact, onServerTime }) {
+export function createHttp({ device, clock, serverUrl, onContact }) {
   const client = axios.create({ validateStatus: null, ...(device.adapter && { adapter: device.adapter }) });
 
-  async function exchange({ url, data, form, params, token, timeout = TIMEOUT_MS, signal }) {
+  async function exchange({ url, data, form, params, token, timeout = TIMEOUT_MS, signal }, sentAt) {
     const controller = new AbortController();
     const abort = () => controller.abort();
     const stall = form && watchForStall(device, abort);
@@ -59,7 +59,7 @@ export function createHttp({ device, serverUrl, onContact, onServerTime }) {
         method: data || form ? 'post' : 'get',
         data: form ?? data,
         headers: {
-          'X-Device-Time': toIso(device.now()),
+          'X-Device-Time': sentAt,
           Authorization: token && `Bearer ${token}`,
         },
         timeout: form ? 0 : timeout,
@@ -77,14 +77,15 @@ export function createHttp({ device, serverUrl, onContact, onServerTime }) {
 
   return async function request({ isAnswer, quiet = false, ...options }) {
     if (!serverUrl()) throw new Failure('no_server');
-    const response = await exchange(options);
+    const sent = clock.stamp();
+    const response = await exchange(options, sent.at);
     if (options.signal?.aborted) throw new Failure('cancelled');
     const succeeded = response.status >= 200 && response.status < 300;
     // A 409 that carries the stop means that the event was applied beside a planner's change.
     const answered = (succeeded || response.status === 409) && isAnswer(response.data ?? {}, response.status);
     const failure = answered ? null : failureOf(response);
     const reached = failure?.code !== 'unreachable';
-    if (reached && !quiet) onServerTime(Date.parse(response.headers['x-server-time']));
+    if (reached && !quiet) clock.heard(Date.parse(response.headers['x-server-time']), sent);
     if (reached || !quiet) onContact(reached);
     if (failure) throw failure;
     return response.data;

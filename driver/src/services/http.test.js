@@ -14,6 +14,7 @@ const { createHttp } = require('./http');
 function sentBy(call) {
   const request = createHttp({
     device: { now: () => 0, later: () => jest.fn() },
+    clock: { stamp: () => ({ at: new Date(0).toISOString(), era: 0 }) },
     serverUrl: () => 'https://depot.test',
   });
   return new Promise((resolve) => {

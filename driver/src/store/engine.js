@@ -12,6 +12,7 @@ import { openWorkday } from './workday.js';
 
 const DRIVER_ACTIONS = [
   ...['checkIn', 'scan', 'addProof', 'removeProof', 'complete', 'reschedule', 'checkOut'],
+  ...['headFor', 'putOff', 'startBreak', 'endBreak', 'collected', 'recordLoad'],
   ...['refresh', 'retry', 'showRoute', 'dismissChange', 'setTracking', 'dismissTrackingNotice'],
 ];
 
@@ -33,8 +34,8 @@ export function createEngine(device) {
   const receiver = createReceiver({ device, stores });
   const request = createHttp({
     device,
+    clock,
     serverUrl: () => stores.settings.getState().serverUrl,
-    onServerTime: clock.heard,
     onContact(reached) {
       if (!workday || stores.outbox.getState().offline === !reached) return;
       stores.outbox.setState({ offline: !reached });

@@ -9,16 +9,21 @@ const FRESH_MS = MINUTE / 2;
 const AFTER_TAP_MS = 300;
 
 const minuteOf = (instant) => instant?.slice(0, 16);
-const progressOf = (route) => route.stops.map(({ id, status }) => id + status).join();
+const progressOf = (route) => JSON.stringify([route.stops.map(({ id, status }) => id + status), route.said]);
 
 export function createEtas({ device, clock, stores, publish, signal }, { routes, outbox }) {
   const heard = new Map();
   let cancel = null;
 
-  function etasOf(route, now) {
-    const { etas = route.etas, at, progress } = heard.get(route.id) ?? {};
+  function timelineOf(route, now) {
     const { fix } = stores.tracking.getState();
-    const timeline = offlineTimeline({ ...route, etas }, { now, fix: fix?.routeId === route.id ? fix : null });
+    const etas = heard.get(route.id)?.etas ?? route.etas;
+    return offlineTimeline({ ...route, etas }, { now, fix: fix?.routeId === route.id ? fix : null });
+  }
+
+  function etasOf(route, timeline) {
+    const { etas, at, progress } = heard.get(route.id) ?? {};
+    const { now } = timeline;
     const worked = Object.fromEntries([...etasByStop(timeline, now)].map(([stopId, etaAt]) => [stopId, toIso(etaAt)]));
     if (!(Math.abs(now - at) < FRESH_MS) || progress !== progressOf(route)) return worked;
     const given = etas.filter(({ stopId }) => stopId in worked).map(({ stopId, etaAt }) => [stopId, etaAt]);
@@ -30,10 +35,12 @@ export function createEtas({ device, clock, stores, publish, signal }, { routes,
     cancel = null;
     const shown = stores.etas.getState().byStop;
     const open = routes.all().filter((route) => !route.finished);
-    const etas = open.flatMap((route) => Object.entries(etasOf(route, clock.now())));
+    const timelines = new Map(open.map((route) => [route.id, timelineOf(route, clock.now())]));
+    const etas = open.flatMap((route) => Object.entries(etasOf(route, timelines.get(route.id))));
     // Rows show minutes, so one is redrawn only when its minute changes.
     const steady = etas.map(([id, etaAt]) => [id, minuteOf(shown[id]) === minuteOf(etaAt) ? shown[id] : etaAt]);
-    publish('etas', { byStop: Object.fromEntries(steady) });
+    const timeline = timelines.get(stores.routes.getState().route?.id) ?? null;
+    publish('etas', { byStop: Object.fromEntries(steady), timeline });
   }
 
   signal.addEventListener('abort', () => cancel?.());

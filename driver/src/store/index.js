@@ -13,12 +13,15 @@ export const { actions, start: startApp } = engine;
 export const useSession = (select) => useStore(stores.session, select);
 export const useSettings = (select) => useStore(stores.settings, select);
 export const useRoutes = (select) => useStore(stores.routes, select);
+export const useDoor = (select) => useStore(stores.door, select);
 export const useOutbox = (select) => useStore(stores.outbox, select);
 export const useTracking = (select) => useStore(stores.tracking, select);
 
 export const useStop = (stopId) => useRoutes(({ places }) => places.get(stopId)?.stop);
 export const useVisit = (stopId) => useRoutes(({ places }) => places.get(stopId)?.visit ?? NO_VISIT);
 export const useEta = (stopId) => useStore(stores.etas, ({ byStop }) => byStop[stopId] ?? null);
+/** Core's timeline of the route on screen, or null once it is finished. It follows a tap by a moment. */
+export const useTimeline = (select) => useStore(stores.etas, ({ timeline }) => select(timeline));
 
 /** An address for a photo or a recording; null until it is ready. */
 export function useProofUri(proof) {

@@ -1,6 +1,7 @@
-// One driver's stop events and proofs, a row each. An item is `waiting`, `refused` or `sent`. A sent event keeps the
-// server's reply until the cached route holds it too, so every step is one write and a kill between any two is safe.
-import { HOUR, toIso } from '@route-manager/core/time';
+// One driver's stop events, route events and proofs, a row each. An item is `waiting`, `refused` or `sent`. A sent event
+// keeps the server's reply until the cached route holds it too, so every step is one write and a kill between any two is
+// safe. Items that are added together share one row at first, so that all of them are saved or none.
+import { HOUR } from '@route-manager/core/time';
 import { saving, UNREADABLE } from './rows.js';
 
 const EXTENSIONS = { 'image/jpeg': 'jpg', 'image/svg+xml': 'svg', 'audio/mp4': 'm4a', 'audio/webm': 'webm' };
@@ -8,11 +9,14 @@ const NO_ITEMS = [];
 
 const inOrder = (a, b) => a.counter - b.counter || (a.id < b.id ? -1 : 1);
 const laneOf = (item) => (item.event ? 'events' : 'proofs');
+const subjectOf = (item) => item.stopId ?? item.routeId;
+const aboutStop = (stop) => ({ stopId: stop.id, stopName: stop.order.customerName, attempt: stop.attempt });
 
-export function createOutbox({ device, rows, owner, signal, inBackground }, onChange) {
+export function createOutbox({ device, rows, clock, owner, signal, inBackground }, onChange) {
   const prefix = `outbox/${owner}/`;
   const items = new Map();
-  const byStop = new Map();
+  const bySubject = new Map();
+  const sharedRows = new Map();
   const waiting = { events: new Map(), proofs: new Map() };
   const refused = new Map();
   const sent = new Map();
@@ -25,32 +29,78 @@ export function createOutbox({ device, rows, owner, signal, inBackground }, onCh
 
   function index(id, item) {
     if (item === UNREADABLE) return void unreadable.add(id);
+    if (item?.together) {
+      sharedRows.set(id, item.together);
+      return item.together.forEach(indexShared);
+    }
     const former = items.get(id);
-    const stopId = (item ?? former)?.stopId;
-    const others = (byStop.get(stopId) ?? NO_ITEMS).filter((other) => other !== former);
+    if (!item && !former) return void sharedRows.delete(id);
+    const subject = subjectOf(item ?? former);
+    const others = (bySubject.get(subject) ?? NO_ITEMS).filter((other) => other !== former);
     if (former) groupOf(former).delete(id);
     if (item) {
       groupOf(item).set(id, item);
       items.set(id, item);
       counter = Math.max(counter, item.counter);
     } else items.delete(id);
-    const ofStop = item ? [...others, item].sort(inOrder) : others;
-    if (ofStop.length > 0) byStop.set(stopId, ofStop);
-    else byStop.delete(stopId);
+    const ofSubject = item ? [...others, item].sort(inOrder) : others;
+    if (ofSubject.length > 0) bySubject.set(subject, ofSubject);
+    else bySubject.delete(subject);
   }
+
+  // An item's own row is newer than the one that it shared.
+  const indexShared = (item) => items.has(item.id) || index(item.id, item);
 
   function show(item) {
     index(item.id, item);
     onChange();
   }
 
+  /** Leaves the shared rows that hold any of `leaving` with only their other items. */
+  async function unshare(leaving) {
+    const ids = new Set(leaving.map(({ id }) => id));
+    for (const [rowId, together] of sharedRows) {
+      const rest = together.filter(({ id }) => !ids.has(id) && items.has(id));
+      if (rest.length === together.length) continue;
+      await (rest.length > 0 ? rows.write(prefix + rowId, { together: rest }) : rows.remove([prefix + rowId]));
+      if (rest.length > 0) sharedRows.set(rowId, rest);
+      else sharedRows.delete(rowId);
+    }
+  }
+
+  const isInUse = (name) => [...items.values()].some(({ file }) => file?.name === name);
+
   // The row goes first: a file with no row is swept up later, but a row with no file could never be sent.
   async function remove(unwanted) {
     if (unwanted.length === 0) return;
+    await unshare(unwanted);
     await rows.remove(unwanted.map(({ id }) => prefix + id));
     unwanted.forEach(({ id }) => index(id, null));
     onChange();
-    for (const { file } of unwanted) if (file) await saving(() => device.files.remove(file.name));
+    for (const { file } of unwanted)
+      if (file && !isInUse(file.name)) await saving(() => device.files.remove(file.name));
+  }
+
+  async function save(works) {
+    const stamp = clock.stamp();
+    counter = Math.max(counter, highest.get().counter);
+    const added = works.map((work) => ({
+      id: device.newId(),
+      counter: (counter += 1),
+      ...stamp,
+      ...work,
+      state: 'waiting',
+    }));
+    const [rowId, row] = added.length > 1 ? [device.newId(), { together: added }] : [added[0].id, added[0]];
+    try {
+      await rows.write(prefix + rowId, row);
+    } catch (error) {
+      // AsyncStorage on iOS remembers a row that it failed to write, and would save it along with the next one.
+      await inBackground(rows.remove([prefix + rowId]));
+      throw error;
+    }
+    index(rowId, row);
+    onChange();
   }
 
   async function keepFile(id, capture) {
@@ -71,18 +121,21 @@ export function createOutbox({ device, rows, owner, signal, inBackground }, onCh
         signal,
       );
       const [found] = await Promise.all([rows.readAll(prefix), highest.load()]);
-      const isItem = (item) => item && item !== UNREADABLE;
-      for (const [key, item] of found) if (item === UNREADABLE) unreadable.add(key.slice(prefix.length));
-      for (const item of found
-        .map(([, value]) => value)
-        .filter(isItem)
-        .sort(inOrder))
-        index(item.id, item);
+      const stored = new Map();
+      for (const [key, row] of found) {
+        const id = key.slice(prefix.length);
+        if (row === UNREADABLE) unreadable.add(id);
+        else if (row?.together) sharedRows.set(id, row.together);
+        else if (row) stored.set(id, row);
+      }
+      for (const item of [...sharedRows.values()].flat()) if (!stored.has(item.id)) stored.set(item.id, item);
+      for (const item of [...stored.values()].sort(inOrder)) index(item.id, item);
     },
 
     get: (id) => items.get(id),
     /** The same array until one of the stop's items changes. */
-    ofStop: (stopId) => byStop.get(stopId) ?? NO_ITEMS,
+    ofStop: (stopId) => bySubject.get(stopId) ?? NO_ITEMS,
+    ofRoute: (routeId) => bySubject.get(routeId) ?? NO_ITEMS,
     waiting: (lane) => waiting[lane].values(),
     pendingCount: () => waiting.events.size + waiting.proofs.size,
     refused: () => [...refused.values()],
@@ -92,21 +145,18 @@ export function createOutbox({ device, rows, owner, signal, inBackground }, onCh
     /** `work` is `{ event }` or `{ proof }`, and `capture` is the proof's file as `{ uri | text, type }`. */
     async add(stop, work, capture) {
       const id = device.newId();
-      const at = toIso(device.now());
       const file = capture && (await keepFile(id, capture));
-      counter = Math.max(counter, highest.get().counter) + 1;
-      const about = { stopId: stop.id, stopName: stop.order.customerName, attempt: stop.attempt };
-      const item = { id, counter, at, ...about, ...work, file, state: 'waiting' };
       try {
-        await rows.write(prefix + id, item);
+        await save([{ id, ...aboutStop(stop), ...work, file }]);
       } catch (error) {
-        // AsyncStorage on iOS remembers a row that it failed to write, and would save it along with the next one.
-        await inBackground(rows.remove([prefix + id]));
         if (file) await inBackground(device.files.remove(file.name));
         throw error;
       }
-      show(item);
     },
+
+    /** Each work also has its `stop`. A proof may have an `id`, for an outcome to name, and another item's `file`. */
+    addTogether: (works) => save(works.map(({ stop, ...work }) => ({ ...aboutStop(stop), ...work }))),
+    addToRoute: (route, event) => save([{ routeId: route.id, event }]),
 
     /** Records the server's answer. It counts even if the write fails: after a restart the item just goes again. */
     async settle(id, answer) {
@@ -131,9 +181,9 @@ export function createOutbox({ device, rows, owner, signal, inBackground }, onCh
     async sweepFiles() {
       if (unreadable.size > 0) return;
       for (const name of await device.files.names()) {
-        const [fileOwner, keptAt, id] = name.split('.');
+        const [fileOwner, keptAt] = name.split('.');
         const isOld = Math.abs(device.now() - Number(keptAt)) > HOUR;
-        if (fileOwner === owner && isOld && !items.has(id)) await device.files.remove(name);
+        if (fileOwner === owner && isOld && !isInUse(name)) await device.files.remove(name);
       }
     },
   };

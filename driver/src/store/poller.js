@@ -26,6 +26,7 @@ export function createPoller({ api, device, signal, stores, inBackground }, { ro
       const reply = await api.updates(route.id, (held ?? route).version);
       routes.receiveOrg(reply.org);
       if (reply.route) routes.cache.receive(reply.route);
+      else routes.cache.receiveSaid(route.id, reply.said);
       etas.receive(route.id, reply.etas);
     }
   }

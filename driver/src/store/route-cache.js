@@ -3,6 +3,7 @@
 import { outlineOf, summarizeChange } from '@route-manager/core/route-changes';
 import { checkedInStop } from '@route-manager/core/stop-state';
 import { createTurns } from './in-turn.js';
+import { itemsOn, newestSaid } from './route-view.js';
 import { UNREADABLE } from './rows.js';
 import { isAtDoor, withNewerWork, withReplies } from './stop-view.js';
 
@@ -10,7 +11,8 @@ const asAnnounced = (stop) => ({ ...stop, attempt: stop.announcedAttempt ?? stop
 
 function withWorkOf(route, other) {
   const copies = new Map(other.stops.map((stop) => [stop.id, stop]));
-  return { ...route, stops: route.stops.map((stop) => withNewerWork(stop, copies.get(stop.id))) };
+  const said = other.id === route.id && other.said.revision > route.said.revision ? other.said : route.said;
+  return { ...route, said, stops: route.stops.map((stop) => withNewerWork(stop, copies.get(stop.id))) };
 }
 
 export function createRouteCache({ device, rows, owner, signal, inBackground }, { outbox, viewOf }) {
@@ -47,13 +49,13 @@ export function createRouteCache({ device, rows, owner, signal, inBackground }, 
 
   // A stop that was taken away after the driver served it stays until the server has the whole visit.
   function merged({ route, held }) {
-    const { stops } = withWorkOf(held, route);
+    const { stops, said } = withWorkOf(held, route);
     const listed = new Set(stops.map(({ id }) => id));
     const shown = viewOf(route).route.stops;
     const served = route.stops
       .filter(({ id }, i) => !listed.has(id) && shown[i].driverId === owner)
       .filter(({ id }) => outbox.ofStop(id).length > 0 && !isOnAnotherRoute(id, route.id));
-    return { ...held, stops: [...served, ...stops].sort((a, b) => a.seq - b.seq) };
+    return { ...held, said, stops: [...served, ...stops].sort((a, b) => a.seq - b.seq) };
   }
 
   /** The entry with its held version applied, or the same entry if the driver is still at the door. */
@@ -93,6 +95,10 @@ export function createRouteCache({ device, rows, owner, signal, inBackground }, 
 
     entries: () => [...entries.values()].sort((a, b) => (a.route.departAt < b.route.departAt ? -1 : 1)),
     receive,
+    receiveSaid(routeId, said) {
+      const entry = entries.get(routeId);
+      if (said.revision > entry?.route.said.revision) put({ ...entry, route: { ...entry.route, said } });
+    },
     erase: () => inTurn(async () => rows.remove(await rows.keys(prefix))),
 
     /** Takes the whole list. A cached route that is not on it is no longer this driver's. */
@@ -117,12 +123,16 @@ export function createRouteCache({ device, rows, owner, signal, inBackground }, 
           .map((entry) => put({ ...entry, seen: null, change: null })),
       ),
 
-    /** Copies the replies for these stops into their routes, and resolves once that is on disk. */
-    async absorbReplies(stopIds) {
-      const concerned = [...entries.values()].filter(({ route }) => route.stops.some(({ id }) => stopIds.has(id)));
+    /** Copies the replies to `items` into their routes, and resolves once that is on disk. */
+    async absorbReplies(items) {
+      const ids = new Set(items.map(({ stopId, routeId }) => stopId ?? routeId));
+      const concerned = [...entries.values()].filter(({ route }) =>
+        [route, ...route.stops].some(({ id }) => ids.has(id)),
+      );
       for (const entry of concerned) {
         const stops = entry.route.stops.map((stop) => withReplies(stop, outbox.ofStop(stop.id)));
-        entries.set(entry.route.id, { ...entry, route: { ...entry.route, stops } });
+        const said = newestSaid(entry.route, itemsOn(entry.route, outbox));
+        entries.set(entry.route.id, { ...entry, route: { ...entry.route, stops, said } });
       }
       await Promise.all(concerned.map(({ route }) => persist(route.id)));
     },

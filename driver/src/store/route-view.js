@@ -1,12 +1,25 @@
 // Turns cached routes into the routes that the driver sees, and picks the one for Today. A stop that has not changed
 // stays the same object, so a tap redraws one row however long the route is.
-import { NOTHING_SAID } from '@route-manager/core/said';
+import { isWithinDay, saidAfter } from '@route-manager/core/said';
 import { isOffDuty } from '@route-manager/core/standing';
 import { forgottenCheckOuts, isRouteFinished } from '@route-manager/core/stop-state';
 import { MINUTE, offsetAt, toIso } from '@route-manager/core/time';
 import { viewOfStop, visitAt } from './stop-view.js';
 
 export const sameItems = (a, b) => a.length === b.length && a.every((item, i) => item === b[i]);
+
+/** The newest `said` that the server has sent, with the route itself or in reply to one of `items`. */
+export const newestSaid = (route, items) =>
+  items.reduce(
+    (newest, { reply }) =>
+      reply?.routeId === route.id && reply.said?.revision > newest.revision ? reply.said : newest,
+    route.said,
+  );
+
+export const itemsOn = (route, outbox) => [
+  ...outbox.ofRoute(route.id),
+  ...route.stops.flatMap(({ id }) => outbox.ofStop(id)),
+];
 
 export function createViewer({ owner, clock }, outbox) {
   const stopMemos = new WeakMap();
@@ -24,6 +37,21 @@ export function createViewer({ owner, clock }, outbox) {
     return memo.place;
   }
 
+  function saidOf(cached, former) {
+    const items = itemsOn(cached, outbox);
+    const unsent = items
+      .filter(({ event, state }) => event && state === 'waiting')
+      .sort((a, b) => a.counter - b.counter);
+    const said = unsent.reduce(
+      (before, item) => {
+        const event = { stopId: item.stopId, ...item.event, at: clock.corrected(item), counter: item.counter };
+        return saidAfter({ ...cached, said: before }, event);
+      },
+      newestSaid(cached, items),
+    );
+    return JSON.stringify(said) === JSON.stringify(former) ? former : said;
+  }
+
   /** `{ route, places }`, where each place is `{ stop, visit, routeId }`. */
   return function viewOf(cached) {
     const plain = cached.stops.map((stop) => placeOf(stop, cached.id));
@@ -38,12 +66,12 @@ export function createViewer({ owner, clock }, outbox) {
       return place.checkedOut;
     });
     const memo = routeMemos.get(cached);
-    if (memo && sameItems(memo.places, places)) return memo;
+    const events = outbox.ofRoute(cached.id);
+    if (memo?.events === events && sameItems(memo.places, places)) return memo;
     const stops = places.map(({ stop }) => stop);
-    const view = {
-      places,
-      route: { said: NOTHING_SAID, shiftStartAt: cached.departAt, ...cached, stops, finished: isRouteFinished(stops) },
-    };
+    const said = saidOf(cached, memo?.route.said);
+    const loaded = events.flatMap(({ event }) => (event.type === 'load' ? event.code : []));
+    const view = { events, places, route: { ...cached, stops, said, loaded, finished: isRouteFinished(stops) } };
     routeMemos.set(cached, view);
     return view;
   };
@@ -51,13 +79,14 @@ export function createViewer({ owner, clock }, outbox) {
 
 export const dateAt = (org, now) => toIso(now + offsetAt(org.utcOffsets, now) * MINUTE).slice(0, 10);
 
-/** A night route while its shift runs, then today's, then an earlier one that is only overrunning. */
+/** A night route while its shift runs, then today's or one that starts just after midnight, then an earlier one that is only overrunning. */
 export function routeForToday(routes, { today, now }) {
   const earlier = routes.filter((route) => route.date < today && !route.finished);
   const todays = routes.filter((route) => route.date === today);
   return (
     earlier.findLast((route) => now < Date.parse(route.shiftEndAt)) ??
     todays.find((route) => !route.finished) ??
+    routes.find((route) => route.date > today && isWithinDay(route, toIso(now))) ??
     todays.at(-1) ??
     earlier.findLast((route) => !isOffDuty(route, { now })) ??
     null

@@ -15,13 +15,18 @@ function placesOf(views) {
   return places;
 }
 
+const leavingIn = ({ route, held }) =>
+  held
+    ? route.stops.map(({ id }) => id).filter((id) => !held.stops.some((stop) => stop.id === id && !stop.removed))
+    : [];
+
 export function createRoutes(day, outbox) {
   const { device, rows, owner, signal, clock, stores, publish, inBackground } = day;
   const viewOf = createViewer(day, outbox);
   const cache = createRouteCache(day, { outbox, viewOf });
   const saved = rows.record(`org/${owner}`, { defaults: { org: null }, signal });
   const alerted = new WeakSet();
-  let chosenId = null;
+  let chosen = null;
   let heard = null;
 
   /** Why the planner took away the stop that the driver is at, if they did. */
@@ -61,18 +66,23 @@ export function createRoutes(day, outbox) {
     const routes = views.map((view) => view.route).filter((route) => route.stops.length > 0);
     const now = clock.now();
     const today = org && dateAt(org, now);
-    const route = routes.find(({ id }) => id === chosenId) ?? routeForToday(routes, { today, now });
+    const usual = routeForToday(routes, { today, now });
+    // A choice lasts for the day that it was made on. Another day's route is only looked at.
+    const route = (chosen?.on === today && routes.find(({ id }) => id === chosen.routeId)) || usual;
+    const todays = route?.date === usual?.date ? route : usual;
     const entry = entries.find((each) => each.route.id === route?.id);
     const stops = route?.stops ?? [];
     const atDoor = checkedInStop(stops);
     const others = routes.filter((other) => other !== route && (!other.finished || other.date === today));
-    const { otherRoutes } = stores.routes.getState();
+    const leaving = entries.flatMap(leavingIn);
+    const { otherRoutes, leavingIds } = stores.routes.getState();
     const change = entry?.change ?? entries.find((each) => each.route.gone && each.change)?.change ?? null;
     const withdrawn = withdrawnOf(atDoor, entry);
 
     publish('routes', {
       load: loadState(route),
       route,
+      todayRouteId: todays?.id ?? null,
       otherRoutes: sameItems(others, otherRoutes) ? otherRoutes : others,
       today,
       org,
@@ -81,20 +91,22 @@ export function createRoutes(day, outbox) {
       checkOutStopId: stops.findLast(awaitsCheckOut)?.id ?? null,
       change,
       withdrawn,
+      leavingIds: sameItems(leaving, leavingIds) ? leavingIds : leaving,
       places: placesOf(views),
     });
     alertOnce([change, withdrawn], quietly);
   }
 
   const placeOf = (stopId) => stores.routes.getState().places.get(stopId);
+  /** Every cached route as the driver sees it. */
+  const all = () => cache.entries().map((entry) => viewOf(entry.route).route);
 
   return {
     cache,
     show,
     placeOf,
     load: () => Promise.all([cache.load(), saved.load()]),
-    /** Every cached route as the driver sees it. */
-    all: () => cache.entries().map((entry) => viewOf(entry.route).route),
+    all,
 
     /** Notes whether the last attempt to fetch routes got an answer. */
     heardFromServer(answered) {
@@ -106,7 +118,9 @@ export function createRoutes(day, outbox) {
 
     /** Drops the sent items of visits that are over, and with them their files. */
     async tidy() {
-      const isOver = ({ stopId, attempt }) => {
+      const open = new Set(all().flatMap((route) => (route.finished ? [] : route.id)));
+      const isOver = ({ stopId, routeId, attempt, event }) => {
+        if (!stopId) return event.type !== 'load' || !open.has(routeId);
         const stop = placeOf(stopId)?.stop;
         const isOpen = stop && ['outcome', 'checkOut'].includes(nextStep(stop));
         const isAllSent = outbox.ofStop(stopId).every((item) => item.proof || item.state === 'sent');
@@ -116,15 +130,15 @@ export function createRoutes(day, outbox) {
       // Proofs go first and need no write, so a full disk is freed by sending.
       await outbox.remove(over.filter((item) => item.proof));
       const events = over.filter((item) => item.event);
-      await cache.absorbReplies(new Set(events.map(({ stopId }) => stopId)));
+      await cache.absorbReplies(events);
       if (!signal.aborted) await outbox.forgetSent(events);
     },
 
+    choose(routeId) {
+      chosen = { routeId, on: stores.routes.getState().today };
+    },
+
     actions: {
-      async showRoute(routeId) {
-        chosenId = routeId;
-        show();
-      },
       async dismissChange() {
         const written = cache.dismissChanges(stores.routes.getState().change);
         show();

@@ -2,15 +2,15 @@
 // is left as it is, so that no upgrade or downgrade drops work.
 import { Failure } from '../services/failure.js';
 import { createTurns } from './in-turn.js';
+import { FORMAT, upgraded } from './migrations.js';
 
-const FORMAT = 1;
 export const UNREADABLE = Symbol('unreadable');
 
-function decode(text) {
+function decode(key, text) {
   if (text === null) return null;
   try {
     const { format, value } = JSON.parse(text);
-    return format === FORMAT && value ? value : UNREADABLE;
+    return format >= 1 && format <= FORMAT && value ? upgraded(key, value, format) : UNREADABLE;
   } catch {
     return UNREADABLE;
   }
@@ -29,11 +29,12 @@ export function createRows(storage) {
   let watchers = [];
   const isLive = ({ signal }) => !signal?.aborted;
   storage.onChangeElsewhere?.((key, text) => {
-    for (const { prefix, listener } of watchers.filter(isLive)) if (key.startsWith(prefix)) listener(key, decode(text));
+    for (const { prefix, listener } of watchers.filter(isLive))
+      if (key.startsWith(prefix)) listener(key, decode(key, text));
   });
 
   const keys = async (prefix) => (await storage.keys()).filter((key) => key.startsWith(prefix));
-  const readMany = async (wanted) => (await storage.read(wanted)).map(([key, text]) => [key, decode(text)]);
+  const readMany = async (wanted) => (await storage.read(wanted)).map(([key, text]) => [key, decode(key, text)]);
 
   const rows = {
     keys,

@@ -1,4 +1,4 @@
-// The outbox's two lanes. Stop events never wait for a proof, and a refused item steps aside for the rest.
+// The outbox's two lanes. Events never wait for a proof, and a refused item steps aside for the rest.
 import { Failure, isRefusal } from '../services/failure.js';
 import { createLane } from './lane.js';
 import { workOn } from './stop-view.js';
@@ -7,13 +7,17 @@ import { workOn } from './stop-view.js';
 export function createSender(day, { outbox, isHeld, onConflict }) {
   const { api, device, inBackground } = day;
 
-  async function sendEvent({ id, stopId, at, attempt, counter, event }) {
-    const { stop, error } = await api.sendEvent(stopId, { id, at, attempt, counter, ...event });
-    const reply = { ...workOn(stop), routeId: stop.routeId, removed: stop.removed };
+  async function sendEvent({ id, stopId, routeId, attempt, counter, event }, at) {
+    if (!stopId) {
+      const { said } = await api.sendRouteEvent(routeId, { id, at, counter, ...event });
+      return { answer: { state: 'sent', reply: { routeId, said } } };
+    }
+    const { stop, said, error } = await api.sendEvent(stopId, { id, at, attempt, counter, ...event });
+    const reply = { ...workOn(stop), routeId: stop.routeId, removed: stop.removed, said };
     return { answer: { state: 'sent', reply }, conflict: Boolean(error) };
   }
 
-  async function sendProof({ id, stopId, at, attempt, proof, file }) {
+  async function sendProof({ id, stopId, attempt, proof, file }, at) {
     const part = file && (await device.files.formPart(file.name, file.type));
     if (file && !part) return { answer: { state: 'refused', refusal: { code: 'file_missing', message: null } } };
     await api.sendProof({ id, stopId, at, attempt, ...proof }, part);
@@ -34,7 +38,7 @@ export function createSender(day, { outbox, isHeld, onConflict }) {
     createLane(day, async () => {
       const item = firstDue(lane);
       if (!item) return false;
-      const { answer, conflict } = await send(item).catch(asRefusal);
+      const { answer, conflict } = await send(item, await day.timeToSend(item)).catch(asRefusal);
       await inBackground(outbox.settle(item.id, answer));
       if (conflict) onConflict();
       return true;

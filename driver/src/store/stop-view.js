@@ -1,5 +1,6 @@
 // A stop as the driver sees it: the newest copy from the server with the unsent events on top, so that no poll can
 // undo a delivery.
+import { scannedCodes } from '@route-manager/core/scans';
 import { awaitsCheckOut, changesFrom, isElsewhere, UNTOUCHED } from '@route-manager/core/stop-state';
 
 // The fields that drivers' work and reopens change, and that `revision` counts. The rest belong to the route's version.
@@ -37,7 +38,7 @@ export function viewOfStop(cached, items, { owner, corrected }) {
     const changes = changesFrom(stop, {
       ...item.event,
       attempt: item.attempt,
-      at: corrected(item.at),
+      at: corrected(item),
       driverId: owner,
     });
     if (changes) stop = { ...stop, ...changes };
@@ -52,7 +53,7 @@ export function visitAt(stop, items) {
   const current = items.filter((item) => item.attempt === stop.attempt);
   if (current.length === 0) return NO_VISIT;
   return {
-    scans: current.filter(({ event }) => event?.type === 'scan').map(({ event }) => event.code),
+    scans: scannedCodes(current.flatMap(({ event }) => event ?? [])),
     proofs: current
       .filter((item) => item.proof)
       .map(({ id, at, proof, file }) => ({ id, at, ...proof, file: file?.name ?? null, removable: isAtDoor(stop) })),

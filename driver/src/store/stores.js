@@ -5,6 +5,8 @@ const SIGNED_OUT = {
   routes: {
     load: 'loading',
     route: null,
+    /** The route that is being worked. `route` is the one on screen, which may be a preview of another day's. */
+    todayRouteId: null,
     otherRoutes: [],
     today: null,
     org: null,
@@ -13,11 +15,14 @@ const SIGNED_OUT = {
     checkOutStopId: null,
     change: null,
     withdrawn: null,
+    /** The stops that a held version takes off their route. */
+    leavingIds: [],
     refreshing: false,
     /** By stop id, for every cached route: `{ stop, visit, routeId }`. */
     places: new Map(),
   },
-  etas: { byStop: {} },
+  door: { draft: null, lostRecording: null },
+  etas: { byStop: {}, timeline: null },
   outbox: { offline: false, pending: 0, refused: [] },
   tracking: { on: false, available: false, notice: null, fix: null },
 };
@@ -28,6 +33,7 @@ export function createStores(device) {
     session: createStore(() => ({ status: 'opening', user: null, expired: false })),
     settings: createStore(() => ({ serverUrl: device.defaultServerUrl, soundOn: true, batteryWarningSeen: false })),
     routes: createStore(() => SIGNED_OUT.routes),
+    door: createStore(() => SIGNED_OUT.door),
     etas: createStore(() => SIGNED_OUT.etas),
     outbox: createStore(() => SIGNED_OUT.outbox),
     tracking: createStore(() => ({

@@ -105,7 +105,9 @@ export function createTracking(day, { routes, onRouteVersion }) {
       }));
       if (points.length === 0) return false;
       lastKept = points.at(-1);
-      publish('tracking', { fix: { routeId, lat: lastKept.lat, lng: lastKept.lng, at: clock.corrected(lastKept.at) } });
+      publish('tracking', {
+        fix: { routeId, lat: lastKept.lat, lng: lastKept.lng, at: toIso(Date.parse(lastKept.at) + clock.skewMs()) },
+      });
       await buffer.add(routeId, points).catch(() => publish('tracking', { notice: 'storage_full' }));
       return true;
     },

@@ -6,6 +6,7 @@ import { createDoor } from './door.js';
 import { createEtas } from './etas.js';
 import { createOutbox } from './outbox.js';
 import { createPoller } from './poller.js';
+import { createRouteEvents } from './route-events.js';
 import { createRoutes } from './routes.js';
 import { createSender } from './sender.js';
 import { isAtDoor } from './stop-view.js';
@@ -26,16 +27,21 @@ function refusalsOf(outbox) {
 }
 
 export async function openWorkday(context, { user, api, signal }) {
-  const { device, stores, inBackground } = context;
+  const { device, clock, stores, inBackground } = context;
   const publish = (name, state) => signal.aborted || stores[name].setState(state);
-  const day = { ...context, owner: user.id, api, signal, publish };
+  async function timeToSend(stamp) {
+    if (clock.isInDoubt(stamp)) await api.readClock();
+    return clock.forServer(stamp);
+  }
+  const day = { ...context, owner: user.id, api, signal, publish, timeToSend };
   let opened = false;
   let cancelTick = null;
 
   const outbox = createOutbox(day, onOutboxChange);
   const routes = createRoutes(day, outbox);
   const etas = createEtas(day, { routes, outbox });
-  const door = createDoor(day, { outbox, routes, onRecorded: () => sender.events.wake() });
+  const recording = { outbox, routes, onRecorded: () => sender.events.wake() };
+  const door = createDoor(day, recording);
   const poll = createPoller(day, { routes, etas, onPolled });
   const tracking = createTracking(day, { routes, onRouteVersion });
   const sender = createSender(day, { outbox, isHeld, onConflict: () => poll({ list: true }) });
@@ -132,7 +138,13 @@ export async function openWorkday(context, { user, api, signal }) {
 
     actions: {
       ...door.actions,
+      ...createRouteEvents(day, recording),
       ...routes.actions,
+      async showRoute(routeId) {
+        routes.choose(routeId);
+        show();
+        etas.show();
+      },
       ...tracking.actions,
       async retry(itemId) {
         outbox.retry(itemId);

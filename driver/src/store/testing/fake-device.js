@@ -121,6 +121,7 @@ export function createFakeDevice({
     chime: async () => void (state.chimes += 1),
     newId: () => globalThis.crypto.randomUUID(),
     now,
+    uptime: timerNow,
     later,
     isInFront: () => hardware.inFront,
     onFrontChange: listen('front'),
