@@ -3,6 +3,7 @@
 import { Failure } from '../services/failure.js';
 import { createHttp } from '../services/http.js';
 import { createClock } from './clock.js';
+import { DOOR_ACTIONS } from './door.js';
 import { createReceiver } from './receiver.js';
 import { createRows } from './rows.js';
 import { createSession } from './session.js';
@@ -11,7 +12,7 @@ import { clearDriverState, createStores } from './stores.js';
 import { openWorkday } from './workday.js';
 
 const DRIVER_ACTIONS = [
-  ...['checkIn', 'scan', 'addProof', 'removeProof', 'complete', 'reschedule', 'checkOut'],
+  ...DOOR_ACTIONS,
   ...['headFor', 'putOff', 'startBreak', 'endBreak', 'collected', 'recordLoad'],
   ...['refresh', 'retry', 'showRoute', 'dismissChange', 'setTracking', 'dismissTrackingNotice'],
 ];
