@@ -3,7 +3,7 @@
 // GPS point, or null.
 import { distanceM } from './geo.js';
 import { dueAt, isWithinDay } from './said.js';
-import { checkedInStop, isMistake, isOnRoute, isRouteFinished, lastActionAt, UNTOUCHED } from './stop-state.js';
+import { checkedInStop, isOnRoute, isRouteFinished, isStillOwed, lastActionAt, UNTOUCHED } from './stop-state.js';
 import { HOUR, MINUTE, SECOND } from './time.js';
 import { followingStop, headingStop, isOutOfSequence, upcomingStops, visitedDoors, visitedStops } from './upcoming.js';
 
@@ -175,7 +175,7 @@ export function standingOf(route, { now, fix: given = null }) {
     ...turnOf(today, isOut ? calls : [], heading),
     calls,
     heldOver: heldOver.sort((a, b) => Date.parse(a.order.windowStart) - Date.parse(b.order.windowStart)),
-    owed: route.stops.filter((stop) => isMistake(stop) && !stop.removed && !stop.elsewhere),
+    owed: route.stops.filter(isStillOwed),
     ...breaks,
     lastCall,
     origin: enRoute ? { ...fix, isVan: true } : lastCall,

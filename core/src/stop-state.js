@@ -46,6 +46,8 @@ const RANK = { Pending: 0, CheckedIn: 1, Rescheduled: 2, Completed: 3 };
 
 export const isClosed = (stop) => stop.status === 'Completed' || stop.status === 'Rescheduled';
 export const isMistake = (stop) => stop.status === 'Rescheduled' && stop.rescheduleReason === 'checked_in_by_mistake';
+/** Checked in by mistake, and waiting for the planner to reopen it. */
+export const isStillOwed = (stop) => isMistake(stop) && !stop.removed && !stop.elsewhere;
 export const awaitsCheckOut = (stop) => isClosed(stop) && !stop.checkOutAt && !stop.elsewhere;
 
 /** A stop that the planner removed leaves its route, unless work on it had begun. */
