@@ -1,56 +1,58 @@
 // The planner's live board: every dispatched route of a date, with exact positions and whatever needs attention.
-import { hasScanMismatch, scannedCodes } from '@route-manager/core/scans';
 import { isStale } from '@route-manager/core/standing';
 import { isMistake, isOnRoute } from '@route-manager/core/stop-state';
-import { toIso } from '@route-manager/core/time';
-import { etasByStop } from '@route-manager/core/timeline';
 import { findOrg } from '../accounts/orgs.js';
-import { groupBy } from '../group-by.js';
 import { dateIn } from '../org-time.js';
 import { pick } from '../pick.js';
-import { dispatchedRoutes, emailsOfPlan, livePlanOn, proofsOfPlan, scansOfPlan } from './queries.js';
+import { isOnDuty, readDay } from '../plans/day.js';
+import { follow, timesOf } from '../plans/following.js';
+import { attentionOf, evidenceOf } from './flags.js';
+import { dispatchedRoutes, livePlanOn, proofsOf } from './queries.js';
 import { LIVE_ORDER_FIELDS, LIVE_STOP_FIELDS } from './shapes.js';
 
-async function workOnPlan(db, planId) {
-  const scanned = groupBy(await scansOfPlan(db, planId), (event) => event.stopId);
-  const emails = await emailsOfPlan(db, planId);
-  return {
-    scanned,
-    proofIds: new Set((await proofsOfPlan(db, planId)).map(({ id }) => id)),
-    emailFailed: new Set(emails.filter(({ status }) => status === 'failed').map(({ stopId }) => stopId)),
-  };
-}
+const UNASSIGNED_LISTED = 100;
 
-function liveStop(stop, etaAt, { scanned, proofIds, emailFailed }) {
-  const servedAt = stop.checkInAt ?? etaAt;
-  return Object.assign(pick(stop, LIVE_STOP_FIELDS), {
-    etaAt,
-    late: servedAt !== null && servedAt > stop.order.windowEnd,
+function liveStop(stop, etas, { evidence, proofIds }) {
+  const attention = attentionOf(stop, evidence);
+  const has = (flag) => attention.some(({ name }) => name === flag);
+  return Object.assign(pick(stop, LIVE_STOP_FIELDS), timesOf(stop, etas), {
+    attention,
     flags: stop.flags,
     mistake: isMistake(stop),
-    scanMismatch: hasScanMismatch(stop.order.barcodes, scannedCodes(scanned.get(stop.id) ?? [])),
-    emailFailed: emailFailed.has(stop.id),
+    scanMismatch: has('scan_mismatch'),
+    emailFailed: has('email_failed'),
     proofUploading: stop.proofIds.some((id) => !proofIds.has(id)),
     order: pick(stop.order, LIVE_ORDER_FIELDS),
   });
 }
 
-function liveRoute({ vehicleId, name, driverId, displayName }, snapshot, work, now) {
+/** The van and driver of a row from `namedRoute`. */
+export const crewOf = ({ vehicleId, name, driverId, displayName }) => ({
+  vehicle: { id: vehicleId, name },
+  driver: driverId && { id: driverId, displayName },
+});
+
+function liveRoute(row, snapshot, work, now) {
   const { route, track, timeline, arrivals } = snapshot;
-  const etas = new Map([...etasByStop(timeline, now)].map(([stopId, etaAt]) => [stopId, toIso(etaAt)]));
+  const { etas, course } = follow(snapshot, now);
   return {
     ...pick(route, ['id', 'version', 'depot', 'departAt', 'startedAt', 'finishedAt', 'lastHeardAt']),
-    vehicle: { id: vehicleId, name },
-    driver: driverId && { id: driverId, displayName },
-    phase: timeline.phase,
-    upcoming: [...etas.keys()],
-    breakUntil: timeline.takingBreak && toIso(timeline.takingBreak.until),
+    ...crewOf(row),
+    ...course,
+    offRoad: !isOnDuty({ retiredAt: row.retiredAt, ...work.vehicleDays[row.vehicleId] }),
+    phoneBehind: row.phoneVersion !== row.version,
     paused: track.paused,
     stale: isStale(timeline, now),
     estimated: [...arrivals.values()].some((arrival) => arrival.estimated),
     position: timeline.fix,
-    stops: route.stops.filter(isOnRoute).map((stop) => liveStop(stop, etas.get(stop.id) ?? null, work)),
+    stops: route.stops.filter(isOnRoute).map((stop) => liveStop(stop, etas, work)),
   };
+}
+
+async function unassignedOf(db, orgId, planId) {
+  const { waiting, held, unlisted } = await readDay(db, orgId, planId, () => false);
+  const orders = [...waiting.map(({ order }) => order), ...held].sort((a, b) => b.urgent - a.urgent);
+  return { count: orders.length + unlisted, orders: orders.slice(0, UNASSIGNED_LISTED) };
 }
 
 const byVehicleName = new Intl.Collator('en', { numeric: true });
@@ -59,10 +61,18 @@ const byVehicleName = new Intl.Collator('en', { numeric: true });
 export async function liveBoard({ db, now, timelines }, orgId, date) {
   date ??= dateIn((await findOrg(db, orgId)).timezone, now());
   const plan = await livePlanOn(db, orgId, date);
-  if (!plan) return { date, planId: null, routes: [] };
+  const rows = plan ? await dispatchedRoutes(db, plan.id) : [];
+  if (rows.length === 0) return { date, planId: plan?.id ?? null, routes: [] };
 
-  const rows = (await dispatchedRoutes(db, plan.id)).sort((a, b) => byVehicleName.compare(a.name, b.name));
-  const snapshots = await Promise.all(rows.map(({ id }) => timelines.snapshotOf(id)));
-  const work = await workOnPlan(db, plan.id);
-  return { date, planId: plan.id, routes: rows.map((row, i) => liveRoute(row, snapshots[i], work, now())) };
+  rows.sort((a, b) => byVehicleName.compare(a.name, b.name));
+  const routeIds = rows.map(({ id }) => id);
+  const snapshots = await Promise.all(routeIds.map((id) => timelines.snapshotOf(id)));
+  const proofIds = new Set((await proofsOf(db, routeIds)).map(({ id }) => id));
+  const work = { evidence: await evidenceOf(db, snapshots), proofIds, vehicleDays: plan.vehicleDays };
+  return {
+    date,
+    planId: plan.id,
+    unassigned: await unassignedOf(db, orgId, plan.id),
+    routes: rows.map((row, i) => liveRoute(row, snapshots[i], work, now())),
+  };
 }

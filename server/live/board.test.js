@@ -56,6 +56,68 @@ describe('GET /live', () => {
   });
 });
 
+describe('what needs attention', () => {
+  it('is a miss, a part delivery, a far outcome or a parcel not loaded, until it is seen', async () => {
+    const { admin, van, stops, routes } = await trackedDay(t, 5);
+    const unseen = async () =>
+      (await admin.get('/live')).routes[0].stops.map(({ attention }) =>
+        attention.flatMap(({ name, seen }) => (seen ? [] : name)),
+      );
+    t.server.clock.advance(MINUTE);
+    for (const { order } of stops.slice(0, 4)) await van.say(routes[0], 'load', { code: order.barcodes[0] });
+    expect((await unseen()).flat()).toEqual([]);
+
+    await van.reschedule(stops[0]);
+    await van.complete(stops[1], { missing: stops[1].order.barcodes, distanceM: 301 });
+    await van.complete(stops[2], { distanceM: 300 });
+    expect(await unseen()).toEqual([['missed'], ['part_delivery', 'far_from_door'], [], [], ['not_loaded']]);
+
+    await admin.post(`/stops/${stops[0].id}/seen`);
+    await admin.post(`/stops/${stops[1].id}/seen`, { flags: ['far_from_door'] });
+    expect((await unseen()).slice(0, 2)).toEqual([[], ['part_delivery']]);
+    await admin.post(`/stops/${stops[0].id}/reopen`);
+    t.server.clock.advance(MINUTE);
+    await van.reschedule(stops[0]);
+    expect((await unseen())[0]).toEqual(['missed']);
+  });
+
+  it('is an order on no route, and a phone that lacks the latest change', async () => {
+    const { admin, van, stops, order } = await trackedDay(t, 2);
+    const isBehind = async () => (await admin.get('/live')).routes[0].phoneBehind;
+    const poll = (version) => van.client.get(`/routes/${van.routeId}/updates?sinceVersion=${version}`);
+    expect(await isBehind()).toBe(true);
+    const [{ version }] = (await van.client.get('/routes')).routes;
+    expect(await isBehind()).toBe(false);
+    await admin.delete(`/orders/${stops[1].orderId}`);
+    const update = await poll(version);
+    expect(await isBehind()).toBe(true);
+    await poll(update.version);
+    expect(await isBehind()).toBe(false);
+
+    const { id } = await admin.post('/orders', order());
+    expect((await admin.get('/live')).unassigned).toMatchObject({ count: 1, orders: [{ id }] });
+  });
+});
+
+describe('GET /stops/{id}', () => {
+  it('names the van, the driver, the stop that a stray code belongs to, and the note that stands', async () => {
+    const { admin, van, stops, routes } = await trackedDay(t, 1, 1);
+    const [other] = routes[1].stops;
+    await van.checkIn(stops[0]);
+    for (const code of ['X9', other.order.barcodes[0]]) await van.scan(stops[0], code);
+    for (const text of ['In the porch', 'In the shed']) {
+      t.server.clock.advance(MINUTE);
+      await van.prove(stops[0], { kind: 'note', text });
+    }
+    expect(await admin.get(`/stops/${stops[0].id}`)).toMatchObject({
+      vehicle: { name: 'Van 1' },
+      driver: { displayName: 'Driver 1' },
+      strays: [{ stopId: other.id, customerName: other.order.customerName, vehicleName: 'Van 2' }],
+      proofs: [{ replaced: true }, { text: 'In the shed', replaced: false }],
+    });
+  });
+});
+
 describe("the driver's ETAs", () => {
   it('are the ones that the phone works out for itself once it is offline', async () => {
     const { van, stops } = await trackedDay(t, [{}, {}, { windowStart: t.server.clock.iso(HOUR) }, {}]);

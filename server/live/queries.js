@@ -1,29 +1,32 @@
-// The SQL behind the console's live board. Each query starts from one plan, so none grows with other days.
+// The SQL behind the console's live board. Each query starts from one plan or its routes, so none grows with other days.
 import { ownedBy } from '../db/owned.js';
 
 export const livePlanOn = (db, orgId, date) =>
-  ownedBy(db, 'plans', orgId).select('id').where('date', '=', date).where('kind', '=', 'live').executeTakeFirst();
+  ownedBy(db, 'plans', orgId)
+    .select(['id', 'vehicleDays'])
+    .where('date', '=', date)
+    .where('kind', '=', 'live')
+    .executeTakeFirst();
 
-export const dispatchedRoutes = (db, planId) =>
+const namedRoutes = (db) =>
   db
     .selectFrom('routes')
     .innerJoin('vehicles', 'vehicles.id', 'routes.vehicleId')
     .leftJoin('users', 'users.id', 'routes.driverId')
     .select(['routes.id', 'routes.vehicleId', 'vehicles.name', 'routes.driverId', 'users.displayName'])
-    .where('planId', '=', planId)
-    .where('dispatchedAt', 'is not', null)
-    .execute();
+    .select(['routes.version', 'routes.phoneVersion', 'vehicles.retiredAt']);
 
-const ofPlan = (db, planId, table) =>
-  db
-    .selectFrom('routes')
-    .innerJoin('stops', 'stops.routeId', 'routes.id')
-    .innerJoin(table, `${table}.stopId`, 'stops.id')
-    .where('routes.planId', '=', planId);
+export const namedRoute = (db, id) => namedRoutes(db).where('routes.id', '=', id).executeTakeFirst();
+
+export const dispatchedRoutes = (db, planId) =>
+  namedRoutes(db).where('planId', '=', planId).where('dispatchedAt', 'is not', null).execute();
+
+const ofRoutes = (db, routeIds, table) =>
+  db.selectFrom('stops').innerJoin(table, `${table}.stopId`, 'stops.id').where('stops.routeId', 'in', routeIds);
 
 /** The scans, and those taken back, of each stop's latest attempt. */
-export const scansOfPlan = (db, planId) =>
-  ofPlan(db, planId, 'stopEvents')
+export const scansOf = (db, routeIds) =>
+  ofRoutes(db, routeIds, 'stopEvents')
     .select(['stopId', 'type', 'code'])
     .where('type', 'in', ['scan', 'unscan'])
     .orderBy('at')
@@ -31,8 +34,29 @@ export const scansOfPlan = (db, planId) =>
     .whereRef('stopEvents.attempt', '=', 'stops.attempt')
     .execute();
 
-export const proofsOfPlan = (db, planId) => ofPlan(db, planId, 'proofs').select('proofs.id').execute();
+export const loadScansOf = (db, routeIds) =>
+  db
+    .selectFrom('routeEvents')
+    .select(['routeId', 'code', 'at'])
+    .where('routeId', 'in', routeIds)
+    .where('type', '=', 'load')
+    .orderBy('at')
+    .execute();
+
+export const proofsOf = (db, routeIds) => ofRoutes(db, routeIds, 'proofs').select('proofs.id').execute();
 
 // The status is read, not filtered on, or SQLite would start from its index and walk every org's failures.
-export const emailsOfPlan = (db, planId) =>
-  ofPlan(db, planId, 'notifications').select(['stopId', 'notifications.status']).execute();
+export const emailsOf = (db, routeIds) =>
+  ofRoutes(db, routeIds, 'notifications').select(['stopId', 'notifications.status']).execute();
+
+/** Every stop of a plan with the codes that it expects. Those of the route `routeId` come first. */
+export const expectedCodes = (db, planId, routeId) =>
+  db
+    .selectFrom('routes')
+    .innerJoin('vehicles', 'vehicles.id', 'routes.vehicleId')
+    .innerJoin('stops', 'stops.routeId', 'routes.id')
+    .innerJoin('orders', 'orders.id', 'stops.orderId')
+    .select(['stops.id', 'orders.customerName', 'orders.barcodes', 'vehicles.name as vehicleName'])
+    .where('routes.planId', '=', planId)
+    .orderBy((eb) => eb('routes.id', '=', routeId), 'desc')
+    .execute();

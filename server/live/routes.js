@@ -5,8 +5,9 @@ import { byId } from '../http/shapes.js';
 import { reopenStop } from '../plans/reopen.js';
 import { trailsOf } from '../record/locations.js';
 import { liveBoard } from './board.js';
+import { FLAGS } from './flags.js';
 import { detailShape, liveShape, trailsShape } from './shapes.js';
-import { stopDetail } from './stop-detail.js';
+import { markSeen, stopDetail } from './stop-detail.js';
 
 const route = (summary, schema) => ({ config: { access: 'planner' }, schema: { tags: ['live'], summary, ...schema } });
 const oneStop = { tags: ['stops'], params: byId, response: { 200: detailShape } };
@@ -34,6 +35,18 @@ export default async function liveRoutes(app, services) {
     '/stops/:id',
     route('A stop with its order, history, scans, proof, emails and link', oneStop),
     ({ user, params }) => stopDetail(services, user.orgId, params.id),
+  );
+
+  app.post(
+    '/stops/:id/seen',
+    route("Mark a stop's flags as seen: those named, or all of them", {
+      ...oneStop,
+      body: z.object({ flags: z.array(z.enum(FLAGS)).optional() }).nullish(),
+    }),
+    async ({ user, params, body }) => {
+      await markSeen(services, user.orgId, params.id, body?.flags);
+      return stopDetail(services, user.orgId, params.id);
+    },
   );
 
   app.post('/stops/:id/reopen', route('Put a stop back to Pending', oneStop), async ({ user, params }) => {

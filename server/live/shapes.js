@@ -1,7 +1,8 @@
 // The replies of Live and of a stop's panel.
-import { PHASES } from '@route-manager/core/standing';
 import { z } from 'zod';
 import { fieldsOf, isoTime, orderShape, point, proofShape, stopShape } from '../http/shapes.js';
+import { courseShape } from '../plans/course-shape.js';
+import { FLAGS } from './flags.js';
 
 export const LIVE_STOP_FIELDS = [
   'id',
@@ -27,9 +28,17 @@ export const LIVE_ORDER_FIELDS = [
   'urgent',
 ];
 
+const attention = z.array(z.object({ name: z.enum(FLAGS), seen: z.boolean() })).describe('Every flag that it has');
+const crew = {
+  vehicle: z.object({ id: z.string(), name: z.string() }),
+  driver: z.object({ id: z.string(), displayName: z.string() }).nullable(),
+};
+
 const liveStop = fieldsOf(stopShape, LIVE_STOP_FIELDS).extend({
   etaAt: isoTime.nullable(),
   late: z.boolean(),
+  lateMin: z.number(),
+  attention,
   flags: z.array(z.string()).describe("Collisions between the driver's work and the planner's"),
   mistake: z.boolean(),
   scanMismatch: z.boolean(),
@@ -38,19 +47,17 @@ const liveStop = fieldsOf(stopShape, LIVE_STOP_FIELDS).extend({
   order: fieldsOf(orderShape, LIVE_ORDER_FIELDS),
 });
 
-const liveRoute = z.object({
+const liveRoute = courseShape.extend({
   id: z.string(),
   version: z.number(),
-  vehicle: z.object({ id: z.string(), name: z.string() }),
-  driver: z.object({ id: z.string(), displayName: z.string() }).nullable(),
+  ...crew,
   depot: point,
   departAt: isoTime,
   startedAt: isoTime.nullable(),
   finishedAt: isoTime.nullable(),
   lastHeardAt: isoTime.nullable(),
-  phase: z.enum(PHASES),
-  upcoming: z.array(z.string()).describe('The ids of the open stops, in the order that they will be served'),
-  breakUntil: isoTime.nullable(),
+  offRoad: z.boolean(),
+  phoneBehind: z.boolean().describe("The driver's phone is not known to have this version"),
   paused: z.boolean(),
   stale: z.boolean(),
   estimated: z.boolean(),
@@ -58,7 +65,15 @@ const liveRoute = z.object({
   stops: z.array(liveStop),
 });
 
-export const liveShape = z.object({ date: z.iso.date(), planId: z.string().nullable(), routes: z.array(liveRoute) });
+export const liveShape = z.object({
+  date: z.iso.date(),
+  planId: z.string().nullable(),
+  routes: z.array(liveRoute),
+  unassigned: z
+    .object({ count: z.number(), orders: z.array(orderShape).describe('The first 100, urgent ones first') })
+    .optional()
+    .describe('Given once a route is dispatched'),
+});
 
 export const trailsShape = z.object({
   trails: z.array(
@@ -69,9 +84,9 @@ export const trailsShape = z.object({
 const codes = z.array(z.string());
 const happened = z.object({ id: z.string(), at: isoTime, attempt: z.number(), userName: z.string() });
 export const detailShape = stopShape.extend({
-  flags: z.array(
-    z.enum(['moved', 'cancelled', 'postponed', 'reopened', 'two_drivers', 'already_delivered', 'left_checked_in']),
-  ),
+  ...crew,
+  attention,
+  flags: z.array(z.enum(FLAGS)),
   events: z.array(
     happened.extend({
       type: z.enum(['checkin', 'outcome', 'checkout', 'reopen', 'unscan']),
@@ -82,7 +97,10 @@ export const detailShape = stopShape.extend({
   ),
   scans: z.array(happened.extend({ code: z.string(), matched: z.boolean() })),
   scanResult: z.object({ matched: codes, unexpected: codes, missing: codes }),
-  proofs: z.array(proofShape),
+  strays: z
+    .array(z.object({ code: z.string(), stopId: z.string(), customerName: z.string(), vehicleName: z.string() }))
+    .describe('The unexpected codes that belong to other stops'),
+  proofs: z.array(proofShape.extend({ replaced: z.boolean().describe('A later one of its kind stands in its place') })),
   proofUploading: z.number().describe('Proofs that the outcome names and that have not arrived'),
   otherAttempts: z
     .array(stopShape.pick({ id: true, status: true, outcomeAt: true }))

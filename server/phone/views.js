@@ -5,6 +5,7 @@ import { findOrg } from '../accounts/orgs.js';
 import { refusal } from '../errors.js';
 import { dateIn, utcOffsetsAround } from '../org-time.js';
 import { pick } from '../pick.js';
+import { notePhoneVersion } from '../record/phone-version.js';
 import { routesOfDriver, stopsOfRoutes } from '../record/queries.js';
 import { phoneOrder, phoneOrg, phoneRoute, phoneStop } from './shapes.js';
 
@@ -66,6 +67,7 @@ export async function listRoutes(services, driver, date) {
     .$call(date ? (query) => query.where('date', '=', date) : current(org.timezone, now()))
     .orderBy('departAt')
     .execute();
+  for (const route of routes) await notePhoneVersion(services, route);
   return { routes: await Promise.all(routes.map((route) => driverRoute(services, route))), org: driverOrg(org, now()) };
 }
 
@@ -73,6 +75,7 @@ export async function routeUpdates(services, driver, id, sinceVersion) {
   const { db, now } = services;
   const row = await routesOfDriver(db, driver.id).where('routes.id', '=', id).executeTakeFirst();
   if (!row) throw refusal.notFound('route');
+  await notePhoneVersion(services, row, sinceVersion);
   const route = row.version === sinceVersion ? null : await driverRoute(services, row);
   const etas = route?.etas ?? (await etasOf(services, id));
   return { version: row.version, said: row.said, etas, route, org: driverOrg(await findOrg(db, driver.orgId), now()) };

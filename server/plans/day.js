@@ -3,19 +3,57 @@
 //   vans     [{ vehicle, route, stops, driver, shift }]  one for each vehicle; route and driver may be null
 //   waiting  [{ order, stop }]  the date's orders that are on no route; stop is one that the planner removed, or null
 //   held     the date's orders that another day's route still has
+//   unlisted how many more of those two there are, on a date that has more than a plan can hold
+import { LIMITS } from '@route-manager/core/limits';
 import { NOTHING_SAID } from '@route-manager/core/said';
 import { isOnRoute, UNTOUCHED } from '@route-manager/core/stop-state';
+import { DAY, toIso } from '@route-manager/core/time';
 import { findOrg } from '../accounts/orgs.js';
 import { findOwned } from '../db/owned.js';
 import { dayBounds, shiftOn } from '../org-time.js';
 import { stopsOfRoutes } from '../record/queries.js';
-import { driversOf, findSimulation, ordersOffPlan, routesOfPlan, vehiclesOfPlan } from './queries.js';
+import {
+  countOf,
+  driversOf,
+  findSimulation,
+  ordersOffPlan,
+  routesOfPlan,
+  vehiclesOfPlan,
+  withCurrentStops,
+} from './queries.js';
 import { planRefusal } from './refusals.js';
+
+export const isOnDuty = (vehicle) => !vehicle.retiredAt && !vehicle.offRoad;
+
+/** Gives a function from each of these vehicles to its shift on the date. Most of a fleet share a few patterns. */
+function shiftsOn(timezone, date, fleet) {
+  const keyOf = (vehicle) => JSON.stringify([vehicle.shiftStart, vehicle.shiftEnd, vehicle.break]);
+  const patterns = new Map(fleet.map((vehicle) => [keyOf(vehicle), vehicle]));
+  const shifts = new Map([...patterns].map(([key, vehicle]) => [key, shiftOn(timezone, date, vehicle)]));
+  return (vehicle) => shifts.get(keyOf(vehicle));
+}
+
+/**
+ * A date's orders are those that open between `from` and `to`. With a night shift, so are those that open before
+ * `night.until` and can't wait for the next day's vans, since they close by `night.closeBy`.
+ */
+export function hoursOf(timezone, date, fleet) {
+  const bounds = dayBounds(timezone, date);
+  const shifts = fleet.filter(isOnDuty).map(shiftsOn(timezone, date, fleet));
+  const lastEnd = Math.max(...shifts.map(({ end }) => end));
+  if (lastEnd <= Date.parse(bounds.to)) return { ...bounds, night: null };
+  const closeBy = Math.max(lastEnd, Math.min(...shifts.map(({ start }) => start)) + DAY);
+  return { ...bounds, night: { until: toIso(lastEnd), closeBy: toIso(closeBy) } };
+}
+
+/** The plan's vehicles as they are on its date. */
+export const fleetOf = async (db, plan) =>
+  (await vehiclesOfPlan(db, plan)).map((vehicle) => ({ ...vehicle, ...plan.vehicleDays[vehicle.id] }));
 
 async function readLive(db, plan, timezone, only) {
   const routes = new Map((await routesOfPlan(db, plan.id)).map((route) => [route.vehicleId, route]));
   const drivers = new Map((await driversOf(db, plan.orgId)).map((driver) => [driver.id, driver]));
-  const fleet = await vehiclesOfPlan(db, plan);
+  const fleet = await fleetOf(db, plan);
   const vans = fleet
     .map((vehicle) => {
       const route = routes.get(vehicle.id) ?? null;
@@ -26,7 +64,8 @@ async function readLive(db, plan, timezone, only) {
   const byRoute = new Map(vans.filter((van) => van.route).map((van) => [van.route.id, van]));
   for (const stop of await stopsOfRoutes(db, [...byRoute.keys()])) byRoute.get(stop.routeId).stops.push(stop);
 
-  const offPlan = await ordersOffPlan(db, plan, dayBounds(timezone, plan.date));
+  const orders = ordersOffPlan(db, plan, hoursOf(timezone, plan.date, fleet));
+  const offPlan = await withCurrentStops(orders.orderBy('orders.windowStart').limit(LIMITS.planOrders + 1));
   const isHeld = ({ stop }) => Boolean(stop && isOnRoute(stop));
   return {
     fleet,
@@ -34,6 +73,7 @@ async function readLive(db, plan, timezone, only) {
     dispatchedRoute: [...routes.values()].find((route) => route.dispatchedAt),
     waiting: offPlan.filter((item) => !isHeld(item)),
     held: offPlan.filter(isHeld).map(({ order }) => order),
+    unlisted: offPlan.length > LIMITS.planOrders ? (await countOf(orders)) - offPlan.length : 0,
     simulation: null,
   };
 }
@@ -61,7 +101,7 @@ async function readSimulation(db, plan) {
     return { vehicle, route, driver: null, stops };
   });
   const waiting = [...unrouted.values()].map((order) => ({ order, stop: null }));
-  return { fleet: simulation.vehicles, vans, waiting, held: [], simulation };
+  return { fleet: simulation.vehicles, vans, waiting, held: [], unlisted: 0, simulation };
 }
 
 /** `only({ vehicle, route })` narrows a live day's vans, which spares a small change from reading every stop. */
@@ -69,17 +109,15 @@ export async function readDay(db, orgId, planId, only = () => true) {
   const plan = await findOwned(db, 'plans', orgId, planId);
   const { timezone } = await findOrg(db, orgId);
   const { fleet, vans, ...rest } = await (plan.kind === 'live' ? readLive : readSimulation)(db, plan, timezone, only);
-  const hoursOf = (vehicle) => JSON.stringify([vehicle.shiftStart, vehicle.shiftEnd, vehicle.break]);
-  const patterns = new Map(fleet.map((vehicle) => [hoursOf(vehicle), vehicle]));
-  const shifts = new Map([...patterns].map(([hours, vehicle]) => [hours, shiftOn(timezone, plan.date, vehicle)]));
-  const shiftOf = (vehicle) => shifts.get(hoursOf(vehicle));
+  const shiftOf = shiftsOn(timezone, plan.date, fleet);
   return {
     ...rest,
     plan,
+    fleet,
     timezone,
     vans: vans.map((van) => ({ ...van, shift: shiftOf(van.vehicle) })),
     dispatched: Boolean(rest.dispatchedRoute),
-    lastShiftEnd: Math.max(...fleet.filter((vehicle) => !vehicle.retiredAt).map((vehicle) => shiftOf(vehicle).end)),
+    lastShiftEnd: Math.max(...fleet.filter(isOnDuty).map((vehicle) => shiftOf(vehicle).end)),
   };
 }
 

@@ -24,44 +24,56 @@ export const driversOf = (db, orgId) =>
     .where('active', '=', true)
     .execute();
 
-/** Orders, each with its current stop if it has one, and that stop's plan. */
-async function withCurrentStops(query) {
-  const rows = await query
+const ordersWithRoutes = (db, orgId) =>
+  ownedBy(db, 'orders', orgId)
     .leftJoin('stops', (join) => join.onRef('stops.orderId', '=', 'orders.id').on('stops.formerWindow', 'is', null))
-    .leftJoin('routes', 'routes.id', 'stops.routeId')
+    .leftJoin('routes', 'routes.id', 'stops.routeId');
+
+/** Orders as `{ order, stop }`, each with its current stop if it has one, oldest first. */
+export async function withCurrentStops(query) {
+  const rows = await query
     .selectAll('orders')
-    .select([
-      'stops.id as stopId',
-      'stops.routeId',
-      'stops.status',
-      'stops.removed',
-      'stops.updatedAt',
-      'routes.planId',
-    ])
-    .orderBy('orders.createdAt')
-    .orderBy('orders.id')
+    .select(['stops.id as stopId', 'stops.routeId', 'stops.status', 'stops.removed', 'stops.updatedAt'])
+    .select(['stops.collectFrom', 'routes.planId'])
     .execute();
-  return rows.map(({ stopId, routeId, status, removed, updatedAt, planId, ...order }) => ({
-    order,
-    stop: stopId && { id: stopId, routeId, status, removed, updatedAt, planId },
-  }));
+  return rows
+    .sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1))
+    .map(({ stopId, routeId, status, removed, updatedAt, collectFrom, planId, ...order }) => ({
+      order,
+      stop: stopId && { id: stopId, routeId, status, removed, updatedAt, collectFrom, planId },
+    }));
 }
 
-/** The orders between two instants that are still to be delivered and are on none of this plan's routes. */
-export const ordersOffPlan = (db, plan, { from, to }) =>
-  withCurrentStops(
-    ownedBy(db, 'orders', plan.orgId)
-      .where('orders.windowStart', '>=', from)
-      .where('orders.windowStart', '<', to)
-      .where('orders.cancelledAt', 'is', null)
-      .where('orders.needsNewDate', '=', false)
-      .where(
-        sql`(stops.id is null or (stops.status = 'Pending' and (stops.removed is not null or routes."planId" <> ${plan.id})))`,
-      ),
-  );
+/** A query for the orders that open between two instants, and are neither cancelled nor in need of a new date. */
+export const ordersDue = (db, orgId, from, to) =>
+  ordersWithRoutes(db, orgId)
+    .where('orders.windowStart', '>=', from)
+    .where('orders.windowStart', '<', to)
+    .where('orders.cancelledAt', 'is', null)
+    .where('orders.needsNewDate', '=', false);
+
+/**
+ * A query for the plan's orders that are still to be delivered and are on none of its routes. `hours` are as `hoursOf`
+ * gives them. An order that another day's route is to serve within its shift is that day's, as at night.
+ */
+export function ordersOffPlan(db, plan, { from, to, night }) {
+  const isLoose = sql`(stops.id is null or (stops.status = 'Pending' and stops.removed is not null))`;
+  const isHeld = sql`(stops.status = 'Pending' and routes."planId" <> ${plan.id} and orders."windowStart" < ${to}
+    and (orders."windowStart" >= routes."shiftEndAt" or routes.date > ${plan.date}))`;
+  return ordersDue(db, plan.orgId, from, night?.until ?? to)
+    .where((eb) => eb.or([isLoose, isHeld]))
+    .$if(Boolean(night), (query) =>
+      query.where((eb) => eb('orders.windowStart', '<', to).or('orders.windowEnd', '<=', night.closeBy)),
+    );
+}
+
+export const idsOf = async (orders) => (await orders.select('orders.id').execute()).map(({ id }) => id);
+
+export const countOf = async (orders) =>
+  Number((await orders.select((eb) => eb.fn.countAll().as('count')).executeTakeFirst()).count);
 
 export const orderWithStop = async (db, orgId, orderId) =>
-  (await withCurrentStops(ownedBy(db, 'orders', orgId).where('orders.id', '=', orderId)))[0];
+  (await withCurrentStops(ordersWithRoutes(db, orgId).where('orders.id', '=', orderId)))[0];
 
 export const insertSimulation = (trx, planId, contents) =>
   trx

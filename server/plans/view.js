@@ -19,7 +19,7 @@ function stopView(stop) {
 }
 
 function routeView(day, van) {
-  const { depotLat, depotLng, ...route } = van.route;
+  const { depotLat, depotLng, phoneVersion: _, ...route } = van.route;
   return {
     finishedAt: null,
     ...route,

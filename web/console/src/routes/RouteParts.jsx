@@ -1,5 +1,5 @@
 // The parts that Plan and Live both list routes with.
-import { alarmOutline, chevronDown, chevronForward } from 'ionicons/icons';
+import { alarmOutline, buildOutline, chevronDown, chevronForward } from 'ionicons/icons';
 import { Icon } from '../components/Icon.jsx';
 import { Tag, UrgentTag } from '../components/Tag.jsx';
 import classes from './routes.module.css';
@@ -61,3 +61,5 @@ export const StopLine = ({ number, order, time, window, children }) => (
 );
 
 export const LateTag = ({ label = 'Late' }) => <Tag tone="error" icon={alarmOutline} label={label} />;
+
+export const OFF_ROAD = { tone: 'warning', icon: buildOutline, label: 'Off the road' };

@@ -13,12 +13,12 @@ export const isFaded = (route, openIds) => openIds.size > 0 && !openIds.has(rout
 export function routePoints(routes, openIds) {
   const depots = new Map(routes.map(({ depot }) => [`${depot.lat},${depot.lng}`, depot]));
   const stopsOf = (route, index) =>
-    route.stops.map((stop, i) => ({
+    route.stops.map((stop) => ({
       id: stop.id,
       lat: stop.order.lat,
       lng: stop.order.lng,
       kind: openIds.has(route.id) ? 'stop' : 'dot',
-      label: String(i + 1),
+      label: String(stop.number),
       color: routeColor(index),
       hollow: isClosed(stop),
       faded: isFaded(route, openIds),

@@ -162,6 +162,21 @@
   font-size: var(--mantine-font-size-xs);
 }
 
+.interlude {
+  gap: 14px;
+  min-height: 34px;
+  padding-left: 16px;
+  color: var(--muted);
+  font-size: var(--mantine-font-size-xs);
+}
+
+.below {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 3px;
+  padding: 0 12px 8px;
+}
+
 .row[data-lifted] {
   opacity: 0.35;
 }

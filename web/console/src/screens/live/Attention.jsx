@@ -1,32 +1,30 @@
+import { RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
 import { Press } from '../../components/Buttons.jsx';
 import { Tag } from '../../components/Tag.jsx';
 import classes from '../../routes/routes.module.css';
 import { ShortList } from '../../routes/ShortList.jsx';
 import { flagsOf } from '../stop/flags.js';
 import { ReopenButton } from '../stop/ReopenButton.jsx';
+import { SeenButton } from '../stop/SeenButton.jsx';
 
-/** Every flagged stop of the day. Mistaken check-ins come first, since a customer waits on each. */
+const labelOf = (flag, stop) => (flag.name === 'missed' ? RESCHEDULE_REASONS[stop.rescheduleReason] : flag.label);
+
+/** Every stop of the day with a flag that is not yet seen. Mistaken check-ins come first, since a customer waits on each. */
 export function Attention({ routes, onSelect }) {
   const flagged = routes
-    .flatMap((route) => route.stops.map((stop) => ({ route, stop, flags: flagsOf(stop) })))
+    .flatMap((route) => route.stops.map((stop) => ({ route, stop, flags: flagsOf(stop).filter(({ seen }) => !seen) })))
     .filter(({ flags }) => flags.length > 0)
     .sort((a, b) => b.stop.mistake - a.stop.mistake);
   return (
     <ShortList title="Needs attention" items={flagged}>
       {({ route, stop, flags }) => (
-        <li key={stop.id} className={classes.row}>
-          <span className={classes.who}>
-            <strong className="clip">{stop.order.customerName}</strong>
-            <span className="clip">{route.vehicle.name}</span>
-          </span>
-          <span className={classes.tags}>
-            {flags.map((flag) => (
-              <Tag key={flag.label} {...flag} />
-            ))}
-          </span>
-          {stop.mistake ? (
-            <ReopenButton stop={stop} />
-          ) : (
+        <li key={stop.id}>
+          <div className={classes.row}>
+            <span className={classes.who}>
+              <strong className="clip">{stop.order.customerName}</strong>
+              <span className="clip">{route.vehicle.name}</span>
+            </span>
+            {flags.some(({ name }) => name === 'mistake' || name === 'missed') && <ReopenButton stop={stop} />}
             <Press
               size="xs"
               flex="none"
@@ -35,7 +33,13 @@ export function Attention({ routes, onSelect }) {
             >
               Review
             </Press>
-          )}
+            <SeenButton stop={stop} flags={flags} />
+          </div>
+          <div className={classes.below}>
+            {flags.map((flag) => (
+              <Tag key={flag.name} {...flag} label={labelOf(flag, stop)} />
+            ))}
+          </div>
         </li>
       )}
     </ShortList>

@@ -12,18 +12,20 @@ import { Screen } from '../../components/Screen.jsx';
 import { Empty, Loaded } from '../../components/States.jsx';
 import { routeColor } from '../../routes/route-points.js';
 import { ListAndMap } from '../../routes/RouteParts.jsx';
+import { inRunningOrder, runningLate } from '../../routes/running-order.js';
 import { useOpenRoutes } from '../../routes/useOpenRoutes.js';
 import { useChosenDate, useLinkTo } from '../../utils/chosen-date.js';
 import { formatNumber } from '../../utils/format.js';
 import { OrderDialog } from '../orders/OrderDialog.jsx';
 import { InsertDialog } from '../plan/InsertDialog.jsx';
+import { Unassigned } from '../plan/Unassigned.jsx';
 import { NoMailNotice } from '../settings/NoMailNotice.jsx';
 import { StopPanel } from '../stop/StopPanel.jsx';
 import { AccuracyPanel } from './AccuracyPanel.jsx';
 import { Attention } from './Attention.jsx';
 import { LiveMap } from './LiveMap.jsx';
 import { LiveRoute } from './LiveRoute.jsx';
-import { lateCount } from './route-state.js';
+import { isOut } from './route-state.js';
 
 const POLL_MS = 4000;
 const URGENT_WINDOW_MS = 2 * HOUR;
@@ -35,11 +37,13 @@ function urgentOrder(clock, date) {
   return { urgent: true, ...(date === clock.today() && soon) };
 }
 
+const asRunning = (live) => ({ ...live, routes: live.routes.map(inRunningOrder) });
+
 export function Live() {
   const clock = useClock();
   const [date] = useChosenDate();
   const linkTo = useLinkTo();
-  const query = useGet('/live', { date }, { refetchInterval: POLL_MS });
+  const query = useGet('/live', { date }, { refetchInterval: POLL_MS, select: asRunning });
   const [showsAccuracy, accuracy] = useDisclosure();
   const [isAdding, adding] = useDisclosure();
   const [inserting, setInserting] = useState(null);
@@ -57,9 +61,9 @@ export function Live() {
   return (
     <Screen title="Live" beside={<DateChooser />} actions={actions}>
       <Loaded query={query} what="the routes">
-        {({ routes }) =>
+        {({ routes, unassigned }) =>
           routes.length > 0 ? (
-            <Board key={date} date={date} routes={routes} now={query.dataUpdatedAt} />
+            <Board key={date} date={date} routes={routes} unassigned={unassigned} now={query.dataUpdatedAt} />
           ) : (
             <Empty
               icon={radioOutline}
@@ -88,16 +92,17 @@ export function Live() {
   );
 }
 
-function figuresOf(routes) {
+function figuresOf(routes, unassigned) {
   const stops = routes.flatMap((route) => route.stops);
   const having = (...statuses) => stops.filter((stop) => statuses.includes(stop.status)).length;
   const counted = (label, count, tone) => [label, formatNumber(count), count > 0 ? tone : undefined];
   return [
-    ['Vans out', `${routes.filter((route) => route.startedAt && !route.finishedAt).length} of ${routes.length}`],
+    ['Vans out', `${routes.filter(isOut).length} of ${routes.length}`],
     counted('Stops left', having('Pending', 'CheckedIn')),
     counted('Completed', having('Completed')),
     counted('Rescheduled', having('Rescheduled'), 'warning'),
-    counted('Running late', lateCount(stops), 'error'),
+    counted('Running late', runningLate(stops), 'error'),
+    counted('Unassigned', unassigned.count, 'warning'),
   ];
 }
 
@@ -110,18 +115,19 @@ function LateNotice() {
   return <Notice action={openPlan}>Optimizing again may bring late stops back into their windows.</Notice>;
 }
 
-function Board({ date, routes, now }) {
+function Board({ date, routes, unassigned, now }) {
   const clock = useClock();
   const [openIds, setOpen] = useOpenRoutes(routes);
   const [stopId, setStopId] = useState(null);
   return (
     <>
-      <Figures label="Progress" figures={figuresOf(routes)}>
+      <Figures label="Progress" figures={figuresOf(routes, unassigned)}>
         <NoMailNotice />
-        {routes.some((route) => lateCount(route.stops) > 0) && <LateNotice />}
+        {routes.some((route) => runningLate(route.stops) > 0) && <LateNotice />}
       </Figures>
       <ListAndMap label="Routes" map={<LiveMap date={date} routes={routes} openIds={openIds} onSelect={setStopId} />}>
         <Attention routes={routes} onSelect={setStopId} />
+        <Unassigned date={date} items={unassigned.orders.map((order) => ({ order }))} count={unassigned.count} />
         {routes.map((route, index) => (
           <LiveRoute
             key={route.id}

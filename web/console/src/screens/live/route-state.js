@@ -1,11 +1,19 @@
 import { isClosed } from '@route-manager/core/stop-state';
 import { MINUTE } from '@route-manager/core/time';
-import { checkmarkCircle, cloudOfflineOutline, navigate, pause, timeOutline } from 'ionicons/icons';
+import { cafeOutline, checkmarkCircle, cloudOfflineOutline, navigate, pause, timeOutline } from 'ionicons/icons';
+import { OFF_ROAD } from '../../routes/RouteParts.jsx';
 import { formatMinutes } from '../../utils/format.js';
 
-export function stateOf(route) {
+export const isOut = ({ phase }) => phase === 'under_way' || phase === 'on_break';
+
+export function stateOf(route, time) {
+  if (route.offRoad) return OFF_ROAD;
   if (route.finishedAt) return { tone: 'success', icon: checkmarkCircle, label: 'Finished' };
-  if (!route.startedAt) return { tone: 'neutral', icon: timeOutline, label: 'Not started' };
+  if (route.phase === 'over' && route.upcoming.length > 0)
+    return { tone: 'warning', icon: timeOutline, label: 'Unfinished' };
+  if (route.phase === 'on_break')
+    return { tone: 'neutral', icon: cafeOutline, label: `Break until ${time(route.breakUntil)}` };
+  if (!isOut(route)) return { tone: 'neutral', icon: timeOutline, label: 'Not started' };
   if (route.paused) return { tone: 'warning', icon: pause, label: 'Tracking paused' };
   if (route.stale) return { tone: 'warning', icon: cloudOfflineOutline, label: 'Position stale' };
   return { tone: 'active', icon: navigate, label: 'On the road' };
@@ -18,4 +26,3 @@ export function lastHeard({ lastHeardAt }, now) {
 }
 
 export const closedCount = (stops) => stops.filter(isClosed).length;
-export const lateCount = (stops) => stops.filter((stop) => stop.late && !isClosed(stop)).length;

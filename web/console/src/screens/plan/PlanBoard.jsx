@@ -46,7 +46,13 @@ export function PlanBoard({ plan }) {
   return (
     <DragArea onDrop={drop}>
       <ListAndMap label="Routes" map={<PlanMap plan={plan} openIds={openIds} onSelect={reveal} />}>
-        <Unassigned plan={plan} />
+        <Unassigned
+          date={plan.date}
+          items={plan.unassigned}
+          count={plan.totals.unassigned}
+          isFresh={routes.length === 0 && plan.unassigned.every(({ reason }) => reason === 'not_planned')}
+          isLocked={Boolean(plan.optimizing)}
+        />
         {routes.map((route, index) => (
           <PlannedRoute
             key={route.id}

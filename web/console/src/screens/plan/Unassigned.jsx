@@ -12,17 +12,16 @@ import { InsertDialog } from './InsertDialog.jsx';
 
 const WAITING = { title: 'Waiting to be planned', tone: 'neutral', atFirst: 30 };
 
-/** Orders that are on no route, each with its reason. */
-export function Unassigned({ plan }) {
+/** Orders that are on no route, each with any `message` that says why. `isFresh` is for a date with no routes yet. */
+export function Unassigned({ date, items, count, isFresh, isLocked }) {
   const clock = useClock();
   const [editing, setEditing] = useState(null);
   const [inserting, setInserting] = useState(null);
-  const isFresh = plan.routes.length === 0 && plan.unassigned.every(({ reason }) => reason === 'not_planned');
 
   const row = ({ order, message }) => (
     <li key={order.id}>
       <div className={classes.row}>
-        <StopLine order={order} time={`Load ${formatNumber(order.load)}`} window={clock.window(order, plan.date)} />
+        <StopLine order={order} time={`Load ${formatNumber(order.load)}`} window={clock.window(order, date)} />
         <IconPress icon={createOutline} label={`Edit ${order.customerName}`} onClick={() => setEditing(order)} />
         {!isFresh && (
           <Press
@@ -30,14 +29,14 @@ export function Unassigned({ plan }) {
             flex="none"
             ml={-6}
             aria-label={`Insert ${order.customerName}`}
-            disabled={Boolean(plan.optimizing)}
+            disabled={isLocked}
             onClick={() => setInserting(order)}
           >
             Insert
           </Press>
         )}
       </div>
-      {!isFresh && (
+      {!isFresh && message && (
         <Text size="xs" c="warning" px="sm" pb={6} mt={-2} pos="relative">
           {message}
         </Text>
@@ -46,7 +45,7 @@ export function Unassigned({ plan }) {
   );
   return (
     <>
-      <ShortList title="Unassigned" items={plan.unassigned} {...(isFresh && WAITING)}>
+      <ShortList title="Unassigned" items={items} count={count} {...(isFresh && WAITING)}>
         {row}
       </ShortList>
       {editing && <OrderDialog order={editing} onClose={() => setEditing(null)} />}

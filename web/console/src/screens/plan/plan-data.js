@@ -3,14 +3,21 @@ import { useEffect } from 'react';
 import { api } from '../../api/http.js';
 import { queryClient, refreshAll, useGet } from '../../api/queries.js';
 import { dismissToast, toast } from '../../components/Toast.jsx';
+import { inRunningOrder } from '../../routes/running-order.js';
 import { sortedBy } from '../../utils/sorting.js';
 
 const BUSY_POLL_MS = 400;
 const IDLE_POLL_MS = 5000;
 
 const livePlanQuery = (date) => ({ queryKey: ['plan', date], queryFn: () => api.post('/plans', { date }) });
-const byVehicleName = (plan) => ({ ...plan, routes: sortedBy(plan.routes, (route) => route.vehicle.name) });
-export const useLivePlan = (date) => useQuery({ ...livePlanQuery(date), select: byVehicleName });
+const asListed = (plan) => ({
+  ...plan,
+  routes: sortedBy(plan.routes, (route) => route.vehicle.name).map(inRunningOrder),
+});
+// What drivers do raises no version, so a plan that they are working on is read again and again.
+const whileDriven = ({ state }) => state.data?.status === 'dispatched' && IDLE_POLL_MS;
+export const useLivePlan = (date) =>
+  useQuery({ ...livePlanQuery(date), select: asListed, refetchInterval: whileDriven });
 
 export const stopCount = (plan) => plan.routes.reduce((sum, route) => sum + route.stops.length, 0);
 export const hasOrders = (plan) => stopCount(plan) + plan.unassigned.length > 0;

@@ -129,6 +129,7 @@ export function Proofs({ proofs, stamp }) {
           )}
           <Text component="figcaption" size="xs" c="dimmed">
             {CAPTIONS[proof.kind](proof)} · {stamp(proof)}
+            {proof.replaced && <strong> · Replaced by a later one</strong>}
           </Text>
         </Stack>
       ))}

@@ -1,4 +1,3 @@
-import { isMistake } from '@route-manager/core/stop-state';
 import { arrowUndoOutline } from 'ionicons/icons';
 import { api } from '../../api/http.js';
 import { useAction } from '../../api/queries.js';
@@ -11,11 +10,11 @@ const QUESTION = {
   yes: 'Reopen',
 };
 
-/** A check-in that the driver called a mistake reopens with no question. */
+/** A stop that was not delivered reopens with no question. */
 export function ReopenButton({ stop }) {
   const reopen = useAction(() => api.post(`/stops/${stop.id}/reopen`), { done: 'Stop reopened.' });
   async function press() {
-    if (isMistake(stop) || (await ask(QUESTION))) reopen.mutate();
+    if (stop.status === 'Rescheduled' || (await ask(QUESTION))) reopen.mutate();
   }
   return (
     <Press size="xs" flex="none" icon={arrowUndoOutline} loading={reopen.isPending} onClick={press}>

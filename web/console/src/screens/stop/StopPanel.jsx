@@ -1,6 +1,6 @@
 import { Group, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
+import { HANDOVERS, RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
 import { createOutline } from 'ionicons/icons';
 import { useClock, useGet } from '../../api/queries.js';
 import { Press } from '../../components/Buttons.jsx';
@@ -10,17 +10,18 @@ import { Notice } from '../../components/Notice.jsx';
 import { Loaded } from '../../components/States.jsx';
 import { StatusTag, UrgentTag } from '../../components/Tag.jsx';
 import { useChosenDate } from '../../utils/chosen-date.js';
-import { countOf, formatNumber } from '../../utils/format.js';
+import { countOf, formatMetres, formatNumber } from '../../utils/format.js';
 import { OrderDialog } from '../orders/OrderDialog.jsx';
-import { COLLISIONS } from './flags.js';
+import { flagsOf } from './flags.js';
 import { Proofs } from './Proofs.jsx';
 import { ReopenButton } from './ReopenButton.jsx';
+import { SeenButton } from './SeenButton.jsx';
 import { Customer, History, Scans, Section } from './StopSections.jsx';
 
 const POLL_MS = 3000;
 const REMOVED = {
   cancelled: 'This order was cancelled.',
-  postponed: 'This stop left its route when the plan was closed.',
+  postponed: 'This stop was taken off its route.',
 };
 
 /** Everything about one stop. `onSelect` gets another stop's id, or null to close. */
@@ -42,7 +43,7 @@ function StopDetails({ stop, onSelect }) {
   const [date] = useChosenDate();
   const time = (instant) => clock.time(instant, date);
   const stamp = (proof) => (stop.attempt > 1 ? `${time(proof.at)}, attempt ${proof.attempt}` : time(proof.at));
-  const { order, proofs, proofUploading } = stop;
+  const { order, handover, promise, proofs, proofUploading } = stop;
   const [isEditing, editing] = useDisclosure();
   const canEdit = !stop.formerWindow && (order.needsNewDate || (stop.status === 'Pending' && !stop.removed));
   const canReopen = !stop.formerWindow && (stop.status !== 'Pending' || stop.removed === 'postponed');
@@ -62,16 +63,28 @@ function StopDetails({ stop, onSelect }) {
         </Group>
       </Group>
       {stop.removed && <Notice>{REMOVED[stop.removed]}</Notice>}
-      {stop.flags.map((flag) => (
-        <Notice key={flag} tone="warning">
-          {COLLISIONS[flag].text}
+      {flagsOf(stop).map((flag) => (
+        <Notice
+          key={flag.name}
+          tone={flag.seen ? 'neutral' : 'warning'}
+          action={!flag.seen && <SeenButton stop={stop} flags={[flag]} variant="white" />}
+        >
+          {flag.text}
         </Notice>
       ))}
       <Facts
         facts={[
           ['Reason', [RESCHEDULE_REASONS[stop.rescheduleReason], stop.rescheduleNote].filter(Boolean).join(': ')],
+          ['Handed to', handover && [HANDOVERS[handover.to], handover.detail].filter(Boolean).join(': ')],
+          ['Not handed over', stop.missing.join(', ')],
+          ['From the door', stop.distanceM !== null && formatMetres(stop.distanceM)],
+          ['Van', stop.vehicle.name],
+          ['Driver', stop.driver?.displayName],
+          ['Parcels from', stop.collectFrom?.vehicleName],
           ['Address', order.address],
+          ['Phone', order.customerPhone],
           ['Window', clock.window(order, date)],
+          ['Promised', promise && clock.window({ windowStart: promise.start, windowEnd: promise.end }, date)],
           ['Planned', time(stop.plannedArrival)],
           ['ETA', stop.status === 'Pending' && stop.etaAt && time(stop.etaAt)],
           ['Reference', order.reference],
@@ -86,7 +99,7 @@ function StopDetails({ stop, onSelect }) {
         {proofs.length > 0 && <Proofs proofs={proofs} stamp={stamp} />}
         {proofs.length + proofUploading === 0 && <Text c="dimmed">No proof has been collected.</Text>}
       </Section>
-      <Scans stop={stop} />
+      <Scans stop={stop} onSelect={onSelect} />
       <Customer stop={stop} time={time} />
       <History stop={stop} time={time} onSelect={onSelect} />
       {isEditing && <OrderDialog order={order} onClose={editing.close} />}

@@ -1,10 +1,11 @@
 import { Anchor, CopyButton, Group, Stack, Text, Title } from '@mantine/core';
+import { asPrinted } from '@route-manager/core/scans';
 import { RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
 import { copyOutline } from 'ionicons/icons';
-import { useOrg } from '../../api/queries.js';
+import { api } from '../../api/http.js';
+import { useAction, useOrg } from '../../api/queries.js';
 import { Press } from '../../components/Buttons.jsx';
 import { Facts } from '../../components/Facts.jsx';
-import { Notice } from '../../components/Notice.jsx';
 import { countOf } from '../../utils/format.js';
 
 export const Section = ({ title, children }) => (
@@ -14,7 +15,9 @@ export const Section = ({ title, children }) => (
   </Stack>
 );
 
-export function Scans({ stop: { scans, scanResult, attempt, order } }) {
+const StopLink = (props) => <Anchor component="button" size="sm" ta="start" underline="always" {...props} />;
+
+export function Scans({ stop: { scans, scanResult, strays, attempt, order }, onSelect }) {
   if (!scans.some((scan) => scan.attempt === attempt)) {
     return (
       order.barcodes.length > 0 && (
@@ -27,26 +30,40 @@ export function Scans({ stop: { scans, scanResult, attempt, order } }) {
   const { matched, unexpected, missing } = scanResult;
   return (
     <Section title="Items">
-      {unexpected.length + missing.length > 0 && <Notice tone="warning">The scans don’t match the order.</Notice>}
       <Facts
         facts={[
           ['Matched', matched.join(', ')],
-          ['Unexpected', unexpected.join(', ')],
+          ['Unexpected', unexpected.map(asPrinted).join(', ')],
           ['Missing', missing.join(', ')],
         ]}
       />
+      {strays.map(({ code, stopId, customerName, vehicleName }) => (
+        <StopLink key={code} onClick={() => onSelect(stopId)}>
+          {asPrinted(code)} belongs to {customerName}, on {vehicleName}
+        </StopLink>
+      ))}
     </Section>
   );
 }
 
-const EMAILS = { dispatched: 'First email', next: 'Second email' };
+const EMAILS = { dispatched: 'First email', next: 'Second email', update: 'Update' };
 
-function emailState({ status, sentAt, error, attempts }, time) {
+function SendAgain({ id }) {
+  const send = useAction(() => api.post(`/notifications/${id}/send-again`));
+  return (
+    <Press size="xs" display="block" mt={4} loading={send.isPending} onClick={() => send.mutate()}>
+      Send again
+    </Press>
+  );
+}
+
+function emailState({ id, status, sentAt, error, attempts }, time) {
   if (status === 'sent') return `Sent at ${time(sentAt)}`;
   if (status === 'failed')
     return (
       <Text span c="error">
         Failed after {countOf(attempts, 'attempt')}. {error}
+        <SendAgain id={id} />
       </Text>
     );
   return error ? `Waiting. ${error}` : 'Waiting to be sent';
@@ -100,20 +117,24 @@ export function Customer({ stop: { order, notifications, trackingUrl }, time }) 
 
 const EVENTS = { checkin: 'Checked in', checkout: 'Checked out', reopen: 'Reopened' };
 
-function describeEvent({ type, status, reason, note }) {
+function describeEvent({ type, status, reason, note, code }) {
+  if (type === 'unscan') return `Took back the scan ${asPrinted(code)}`;
   if (type !== 'outcome') return EVENTS[type];
   return [status, RESCHEDULE_REASONS[reason], note && `“${note}”`].filter(Boolean).join(' · ');
 }
 
-export function History({ stop: { events, otherAttempts }, time, onSelect }) {
+export function History({ stop: { events, otherAttempts, checkOutAt, checkOutAssumed }, time, onSelect }) {
   if (events.length + otherAttempts.length === 0) return null;
+  const assumed = checkOutAssumed ? [[time(checkOutAt), 'Check-out assumed, since the driver made none']] : [];
   return (
     <Section title="History">
-      <Facts facts={events.map((event) => [time(event.at), `${describeEvent(event)} (${event.userName})`])} />
+      <Facts
+        facts={[...events.map((event) => [time(event.at), `${describeEvent(event)} (${event.userName})`]), ...assumed]}
+      />
       {otherAttempts.map(({ id, status, outcomeAt }) => (
-        <Anchor key={id} component="button" size="sm" ta="start" underline="always" onClick={() => onSelect(id)}>
+        <StopLink key={id} onClick={() => onSelect(id)}>
           Another attempt: {status} {outcomeAt && time(outcomeAt)}
-        </Anchor>
+        </StopLink>
       ))}
     </Section>
   );

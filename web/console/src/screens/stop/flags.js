@@ -1,17 +1,43 @@
 // What a planner should know about a stop, each as a short label and a sentence.
-import { alertCircle, barcodeOutline, cloudUploadOutline, gitCompareOutline, mailOutline } from 'ionicons/icons';
+import {
+  alertCircle,
+  barcodeOutline,
+  calendarOutline,
+  cloudUploadOutline,
+  cubeOutline,
+  gitCompareOutline,
+  locateOutline,
+  mailOutline,
+} from 'ionicons/icons';
 
-const collision = (label, text) => ({ tone: 'warning', icon: gitCompareOutline, label, text });
+const flag = (icon, label, text, tone = 'warning') => ({ tone, icon, label, text });
+const collision = (label, text) => flag(gitCompareOutline, label, text);
 
-export const COLLISIONS = {
+const FLAGS = {
+  mistake: flag(
+    alertCircle,
+    'Checked in by mistake',
+    'The driver checked in here by mistake. Reopen the stop.',
+    'error',
+  ),
+  missed: flag(
+    calendarOutline,
+    'Not delivered',
+    'This order was not delivered. Reopen the stop, or give it a new date.',
+  ),
+  part_delivery: flag(cubeOutline, 'Delivered in part', 'Some items were not handed over.'),
+  far_from_door: flag(locateOutline, 'Far from the door', 'The phone was far from the door at the outcome.'),
+  not_loaded: flag(cubeOutline, 'Not in the load check', 'A parcel of this order was not scanned in the load check.'),
+  scan_mismatch: flag(barcodeOutline, 'Scan mismatch', 'The scans don’t match the order.'),
+  email_failed: flag(mailOutline, 'Email failed', 'An email to the customer could not be sent.', 'error'),
   moved: collision('Worked after a move', 'A driver worked on this stop after it had been given to another.'),
   cancelled: collision(
     'Worked after cancelling',
     'The driver worked on this stop before hearing that it was cancelled.',
   ),
   postponed: collision(
-    'Worked after closing',
-    'The driver worked on this stop before hearing that the plan was closed.',
+    'Worked after removal',
+    'The driver worked on this stop before hearing that it had left the route.',
   ),
   reopened: collision('Outcome before reopening', 'An outcome from before this stop was reopened arrived afterwards.'),
   two_drivers: collision('Two drivers', 'Two drivers worked on this stop. Proof from both is kept.'),
@@ -19,20 +45,14 @@ export const COLLISIONS = {
     'Already delivered',
     'An earlier attempt turned out to have delivered this order, so this stop was not needed.',
   ),
-};
-
-const ALERTS = {
-  mistake: { tone: 'error', icon: alertCircle, label: 'Checked in by mistake' },
-  scanMismatch: { tone: 'warning', icon: barcodeOutline, label: 'Scan mismatch' },
-  emailFailed: { tone: 'error', icon: mailOutline, label: 'Email failed' },
+  left_checked_in: collision(
+    'Left checked in',
+    'A former driver checked in here and gave no outcome, so the stop was offered to its new driver.',
+  ),
 };
 
 export const PROOF_UPLOADING = { tone: 'neutral', icon: cloudUploadOutline, label: 'Proof uploading' };
 
-/** The flags of a stop on the live board. */
-export const flagsOf = (stop) => [
-  ...Object.keys(ALERTS)
-    .filter((name) => stop[name])
-    .map((name) => ALERTS[name]),
-  ...stop.flags.map((name) => COLLISIONS[name]),
-];
+/** A stop's flags with their looks. One that has been seen is grey. */
+export const flagsOf = (stop) =>
+  stop.attention.map(({ name, seen }) => ({ ...FLAGS[name], ...(seen && { tone: 'neutral' }), name, seen }));

@@ -1,0 +1,66 @@
+// What a planner should know about a stop. A flag that has been marked as seen comes back when its cause happens again.
+import { isFarFromDoor } from '@route-manager/core/door-distance';
+import { hasScanMismatch, matchParcels, scannedCodes } from '@route-manager/core/scans';
+import { isMistake, isOnRoute } from '@route-manager/core/stop-state';
+import { groupBy } from '../group-by.js';
+import { emailsOf, loadScansOf, scansOf } from './queries.js';
+
+const COLLISIONS = [
+  'moved',
+  'cancelled',
+  'postponed',
+  'reopened',
+  'two_drivers',
+  'already_delivered',
+  'left_checked_in',
+];
+
+// A miss is dealt with once its order has a new date or is cancelled.
+const isOwed = (stop) => stop.status === 'Rescheduled' && !stop.formerWindow && !stop.order.cancelledAt;
+
+const TESTS = {
+  mistake: (stop) => isOwed(stop) && isMistake(stop),
+  missed: (stop) => isOwed(stop) && !isMistake(stop),
+  part_delivery: (stop) => stop.missing.length > 0,
+  far_from_door: isFarFromDoor,
+  not_loaded: (stop, { notLoaded }) => notLoaded.has(stop.id),
+  scan_mismatch: (stop, { scanned }) => hasScanMismatch(stop.order.barcodes, scannedCodes(scanned.get(stop.id) ?? [])),
+  email_failed: (stop, { failedEmails }) => failedEmails.has(stop.id),
+};
+
+export const FLAGS = [...Object.keys(TESTS), ...COLLISIONS];
+
+/** A load check is done once the van has left. It can't have covered an order that came later, or from another van. */
+function stopsNotLoaded({ route, timeline }, scans) {
+  if (!scans || !timeline.started) return [];
+  const codes = scans.map(({ code }) => code);
+  const isCovered = (stop) => !stop.collectFrom && stop.order.createdAt <= scans.at(-1).at;
+  const { missing } = matchParcels(route.stops.filter(isOnRoute), codes);
+  return missing.flatMap(({ stop }) => (stop.status === 'Pending' && isCovered(stop) ? stop.id : []));
+}
+
+/** What the flags of these routes' stops rest on, beyond the stops themselves. */
+export async function evidenceOf(db, snapshots) {
+  const routeIds = snapshots.map(({ route }) => route.id);
+  const loads = groupBy(await loadScansOf(db, routeIds), (scan) => scan.routeId);
+  const failed = (await emailsOf(db, routeIds)).filter(({ status }) => status === 'failed');
+  return {
+    scanned: groupBy(await scansOf(db, routeIds), (scan) => scan.stopId),
+    failedEmails: groupBy(failed, (email) => email.stopId),
+    notLoaded: new Set(snapshots.flatMap((snapshot) => stopsNotLoaded(snapshot, loads.get(snapshot.route.id)))),
+  };
+}
+
+function markOf(name, stop, { failedEmails }) {
+  if (COLLISIONS.includes(name)) return name;
+  return `${name} ${name === 'email_failed' ? failedEmails.get(stop.id).length : stop.attempt}`;
+}
+
+/** Each of a stop's flags as `{ name, seen, mark }`. The stop keeps the `mark` of one that has been seen. */
+export const flagsOf = (stop, evidence) =>
+  [...Object.keys(TESTS).filter((name) => TESTS[name](stop, evidence)), ...stop.flags].map((name) => {
+    const mark = markOf(name, stop, evidence);
+    return { name, seen: stop.seen.includes(mark), mark };
+  });
+
+export const attentionOf = (stop, evidence) => flagsOf(stop, evidence).map(({ name, seen }) => ({ name, seen }));

@@ -1,0 +1,50 @@
+// How a dispatched route is going, read from its timeline. Plan and Live both show this, so they tell one story.
+import { isOnRoute } from '@route-manager/core/stop-state';
+import { MINUTE, toIso } from '@route-manager/core/time';
+import { etasByStop } from '@route-manager/core/timeline';
+
+/** Whole minutes past the order's window, rounded up so that a late stop never shows as 0. */
+export const lateMinAt = (instant, order) =>
+  instant ? Math.max(0, Math.ceil((Date.parse(instant) - Date.parse(order.windowEnd)) / MINUTE)) : 0;
+
+/** A stop's ETA, and its lateness when it was served or as it is expected. `etas` are by stop id. */
+export function timesOf(stop, etas) {
+  const etaAt = etas.has(stop.id) ? toIso(etas.get(stop.id)) : null;
+  const lateMin = lateMinAt(stop.checkInAt ?? etaAt, stop.order);
+  return { etaAt, late: lateMin > 0, lateMin };
+}
+
+/** The breaks and collections ahead, each with the stop that follows it. */
+const interludesOf = ({ items }) =>
+  items.flatMap(({ kind, etaAt, leaveAt, collection }, i) => {
+    if (kind === 'stop') return [];
+    return {
+      kind,
+      from: toIso(etaAt),
+      until: toIso(leaveAt),
+      beforeStopId: items.slice(i).find(({ stop }) => stop)?.id ?? null,
+      collection: collection
+        ? {
+            vehicleName: collection.vehicleName,
+            lat: collection.lat,
+            lng: collection.lng,
+            stops: collection.stops.length,
+          }
+        : null,
+    };
+  });
+
+/** `etas` are by stop id, and `course` is what a reply says of the route. */
+export function follow({ route, timeline }, now) {
+  const etas = etasByStop(timeline, now);
+  const isWaiting = (id) => route.stops.some((stop) => stop.id === id && stop.status === 'Pending' && isOnRoute(stop));
+  const course = {
+    phase: timeline.phase,
+    upcoming: [...etas.keys()],
+    headingStopId: timeline.heading?.id ?? null,
+    putOff: route.said.putOff.filter((id) => isWaiting(id) && id !== timeline.heading?.id),
+    breakUntil: timeline.takingBreak && toIso(timeline.takingBreak.until),
+    interludes: interludesOf(timeline),
+  };
+  return { etas, course };
+}
