@@ -26,6 +26,7 @@ import planRoutes from './plans/routes.js';
 import proofRoutes from './proofs/routes.js';
 import pushRoutes from './push/routes.js';
 import orderEditRoutes from './record/order-routes.js';
+import reportRoutes from './reports/routes.js';
 import { handOut } from './services.js';
 import customerRoutes from './tracking/routes.js';
 
@@ -49,6 +50,7 @@ const SUBJECTS = [
   [learningRoutes],
   [mailRoutes, 'mail'],
   [liveRoutes, 'record', 'timelines', 'tracking', 'mail'],
+  [reportRoutes],
   [pageRoutes],
 ];
 

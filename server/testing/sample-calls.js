@@ -49,6 +49,8 @@ function inputs({ t, date, plan, route, stops, orders, driver }) {
     'PATCH /routes/:id': { body: { driverId: driver.user.id } },
     'POST /stops/:id/move': { body: { routeId: route.id, seq: 2, planVersion: plan.version } },
     'GET /live': { query: { date } },
+    'GET /reports/stops.csv': { query: { from: date, to: date } },
+    'DELETE /auth/passkeys': { query: { id: 'x' } },
     'GET /routes': { query: { date } },
     'GET /routes/:id/updates': { query: { sinceVersion: 1 } },
     'POST /stops/:id/events': {

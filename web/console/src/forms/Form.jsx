@@ -15,7 +15,7 @@ export const Form = ({ form, buttons, children }) => (
 
 export function FormDialog({ form, title, size, submitLabel = 'Save', onClose, children }) {
   async function close() {
-    if (!form.isDirty() || (await askToDiscard())) onClose();
+    if (!form.isUnsaved || (await askToDiscard())) onClose();
   }
   const buttons = (
     <Group justify="end" gap="xs" mt="xs">

@@ -24,7 +24,8 @@ export function useRuleForm(options) {
   } = options;
   const [failure, setFailure] = useState(null);
   const form = useForm({ initialValues, validate });
-  useUnsaved(guarded && form.isDirty());
+  const isUnsaved = guarded && form.isDirty();
+  useUnsaved(isUnsaved);
 
   // Reversed, so that a field shows its first problem.
   const atFields = (problems) =>
@@ -70,6 +71,7 @@ export function useRuleForm(options) {
   return {
     ...form,
     failure,
+    isUnsaved,
 
     onSubmit(event) {
       // React would pass it on to the form of a dialog below this one.

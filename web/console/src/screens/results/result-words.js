@@ -1,0 +1,12 @@
+import { resultsOf } from '@route-manager/core/results';
+import { formatMinutes } from '../../utils/format.js';
+
+/** "6 h 12 min worked · 95% on time" for a finished route of Live, and otherwise null. */
+export function resultWords(route) {
+  const results = route.finishedAt && resultsOf(route);
+  if (!results) return null;
+  const { minutes, delivered, onTime } = results;
+  // Rounded down, so that 100% means every one.
+  const share = delivered > 0 ? `${Math.floor((100 * onTime) / delivered)}% on time` : 'none delivered';
+  return `${formatMinutes(minutes)} worked · ${share}`;
+}
