@@ -1,7 +1,7 @@
 // Cuts one vector tile out of the stored shapes. It runs in a worker thread.
 import { gzipSync } from 'node:zlib';
+import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import GeoJSONVT from 'geojson-vt';
-import vtPbf from 'vt-pbf';
 import { withOpenMap } from '../open-map.js';
 import { MAX_ZOOM } from './kinds.js';
 
@@ -38,6 +38,6 @@ export default withOpenMap((db) => {
         ),
       ])
       .filter(([, layer]) => layer?.features.length > 0);
-    return gzipSync(vtPbf.fromGeojsonVt(Object.fromEntries(layers), { version: 2, extent: EXTENT }));
+    return gzipSync(fromGeojsonVt(Object.fromEntries(layers), { version: 2, extent: EXTENT }));
   };
 });
