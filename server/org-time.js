@@ -10,6 +10,13 @@ export function dayBounds(zone, date) {
   return { from: toIso(start.toMillis()), to: toIso(start.plus({ days: 1 }).startOf('day').toMillis()) };
 }
 
+/** An order's window at the same hours on another date, whatever the clocks do in between. */
+export function windowOn(zone, date, { windowStart, windowEnd }) {
+  const days = (Date.parse(date) - Date.parse(dateIn(zone, Date.parse(windowStart)))) / DAY;
+  const moved = (instant) => (days ? toIso(DateTime.fromISO(instant, { zone }).plus({ days }).toMillis()) : instant);
+  return { windowStart: moved(windowStart), windowEnd: moved(windowEnd) };
+}
+
 const dayAfter = (date) => DateTime.fromISO(date, { zone: 'utc' }).plus({ days: 1 }).toISODate();
 
 function hoursOn(zone, date, from, until) {

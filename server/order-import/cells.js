@@ -1,5 +1,5 @@
 // Readers for the cells that hold codes and keywords.
-import { foldText } from '../orders/locate.js';
+import { foldText } from '../fold-text.js';
 import { BadCell, quoted } from './refusals.js';
 
 /** What exports write where there is no value. */

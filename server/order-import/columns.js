@@ -1,6 +1,6 @@
 // The fields that a file can hold, and which of its columns is which.
 import { refusal } from '../errors.js';
-import { foldText } from '../orders/locate.js';
+import { foldText } from '../fold-text.js';
 import { quoted } from './refusals.js';
 
 const define = (field, label, names, required = false) => ({ field, label, required, names: names.split(', ') });

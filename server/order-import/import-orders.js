@@ -16,7 +16,7 @@ async function locate({ services, org, columns }, rows) {
   const unplaced = () => rows.filter((row) => row.order.lat === null);
   const lookUp = async (some, addressOf) => {
     const places = await locateAddresses(services, org.id, some.map(addressOf));
-    some.forEach((row, i) => Object.assign(row.order, places[i]));
+    some.forEach((row, i) => Object.assign(row.order, places[i] && { lat: places[i].lat, lng: places[i].lng }));
   };
   await lookUp(unplaced(), (row) => row.order.address);
   const inBuildings = unplaced().filter((row) => row.building !== row.order.address);

@@ -1,7 +1,7 @@
 // What makes two rows the same order: a reference on one date, or with no reference, the customer, address, window and
 // barcodes. Rows alike in all of those are as many orders as the file lists.
 import { createHash } from 'node:crypto';
-import { foldText } from '../orders/locate.js';
+import { foldText } from '../fold-text.js';
 
 const digest = (...parts) => createHash('sha256').update(JSON.stringify(parts)).digest('base64url').slice(0, 22);
 

@@ -31,4 +31,7 @@ export const rememberRows = (trx, orgId, rows) =>
   trx
     .insertInto('importedRows')
     .values(rows.map(({ key, order }) => ({ orgId, key, orderId: order.id })))
+    .onConflict((conflict) =>
+      conflict.columns(['orgId', 'key']).doUpdateSet(({ ref }) => ({ orderId: ref('excluded.orderId') })),
+    )
     .execute();

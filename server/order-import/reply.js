@@ -1,15 +1,7 @@
-// An import's reply can run to megabytes, so it is sent in pieces and never built as one string.
+// An import's reply with its progress, as lines of JSON.
 import { PassThrough, Readable } from 'node:stream';
 import { errorBody, toRefusal } from '../http/error-reply.js';
-
-function* resultJson({ batches, ...summary }) {
-  yield `${JSON.stringify(summary).slice(0, -1)},"rows":[`;
-  for (const [i, batch] of batches.entries()) yield (i === 0 ? '' : ',') + batch.slice(1, -1);
-  yield ']}';
-}
-
-export const sendResult = (reply, result) =>
-  reply.type('application/json; charset=utf-8').send(Readable.from(resultJson(result), { objectMode: false }));
+import { jsonInPieces } from '../orders/long-reply.js';
 
 /** Sends a line for each step of `run(onProgress)`, then one with its result or its error. */
 export async function sendWithProgress(reply, run) {
@@ -18,7 +10,7 @@ export async function sendWithProgress(reply, run) {
   reply.type('application/x-ndjson').header('x-accel-buffering', 'no').send(lines);
   try {
     const result = await run((progress) => write({ progress }));
-    Readable.from(['{"result":', ...resultJson(result), '}\n']).pipe(lines);
+    Readable.from(['{"result":', ...jsonInPieces(result, 'rows'), '}\n']).pipe(lines);
   } catch (error) {
     write(errorBody(toRefusal(error, reply.request)));
     lines.end();

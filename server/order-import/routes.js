@@ -1,8 +1,9 @@
 import { LIMITS } from '@route-manager/core/limits';
 import { z } from 'zod';
+import { sendInPieces } from '../orders/long-reply.js';
 import { importOrders } from './import-orders.js';
 import { createReader } from './reader.js';
-import { sendResult, sendWithProgress } from './reply.js';
+import { sendWithProgress } from './reply.js';
 import { importOptions, importShape } from './shapes.js';
 import { TEMPLATE } from './template.js';
 
@@ -40,7 +41,7 @@ export default async function orderImportRoutes(app, services) {
     async ({ user, query: { progress, ...options }, body = Buffer.alloc(0) }, reply) => {
       const run = (onProgress) =>
         importOrders(services, reader, { ...options, orgId: user.orgId, bytes: body, onProgress });
-      return progress ? sendWithProgress(reply, run) : sendResult(reply, await run(() => {}));
+      return progress ? sendWithProgress(reply, run) : sendInPieces(reply, await run(() => {}), 'rows');
     },
   );
 }

@@ -1,22 +1,37 @@
 import { randomUUID } from 'node:crypto';
 import { ORDER_DEFAULTS } from '@route-manager/core/schemas/order';
 import { toIso } from '@route-manager/core/time';
-import { ownedBy } from '../db/owned.js';
 import { inChunks } from '../db/portable.js';
+import { SEARCHED_FIELDS, searchedText } from '../fold-text.js';
 import { dayBounds } from '../org-time.js';
+
+const insertTexts = (trx, orders) =>
+  trx
+    .insertInto('orderTexts')
+    .values(orders.map((order) => ({ orderId: order.id, orgId: order.orgId, text: searchedText(order) })))
+    .execute();
 
 /** Stores orders that `orderInput` has passed and that have coordinates. Gives the rows. */
 export async function insertOrders(trx, orgId, orders, now) {
   const fresh = { orgId, needsNewDate: false, cancelledAt: null, createdAt: toIso(now) };
   const rows = orders.map((order) => ({ id: randomUUID(), ...ORDER_DEFAULTS, ...order, ...fresh }));
-  for (const chunk of inChunks(rows)) await trx.insertInto('orders').values(chunk).execute();
+  for (const chunk of inChunks(rows)) {
+    await trx.insertInto('orders').values(chunk).execute();
+    await insertTexts(trx, chunk);
+  }
   return rows;
 }
 
 export const windowOf = (order) => ({ start: order.windowStart, end: order.windowEnd });
 
-export const setOrder = (trx, id, changes) =>
-  trx.updateTable('orders').set(changes).where('id', '=', id).returningAll().executeTakeFirst();
+export async function setOrder(trx, id, changes) {
+  const order = await trx.updateTable('orders').set(changes).where('id', '=', id).returningAll().executeTakeFirst();
+  if (SEARCHED_FIELDS.some((field) => field in changes)) {
+    await trx.deleteFrom('orderTexts').where('orderId', '=', id).execute();
+    await insertTexts(trx, [order]);
+  }
+  return order;
+}
 
 /** Narrows a query on orders to one of the org's dates. */
 export function onDate(org, date) {
@@ -24,13 +39,29 @@ export function onDate(org, date) {
   return (query) => query.where('orders.windowStart', '>=', from).where('orders.windowStart', '<', to);
 }
 
-/** The org's orders, each with the id and status of its current stop. */
-export const ordersWithStops = (db, orgId) =>
-  ownedBy(db, 'orders', orgId)
-    .leftJoin('stops', (join) => join.onRef('stops.orderId', '=', 'orders.id').on('stops.formerWindow', 'is', null))
-    .selectAll('orders')
-    .select(['stops.id as stopId', 'stops.status', 'stops.rescheduleReason']);
+/** A cancelled order is in no list, unless a driver with no signal delivered it all the same. */
+export function listable({ or, eb, exists, selectFrom }) {
+  const stops = selectFrom('stops').select('stops.id').whereRef('stops.orderId', '=', 'orders.id');
+  return or([eb('orders.cancelledAt', 'is', null), exists(stops.where('stops.status', '=', 'Completed'))]);
+}
 
+/** Each with the id and status of its current stop, and the van that has it. */
+export const ordersWithStops = (db, ids) =>
+  db
+    .selectFrom('orders')
+    .leftJoin('stops', (join) => join.onRef('stops.orderId', '=', 'orders.id').on('stops.formerWindow', 'is', null))
+    .leftJoin('routes', (join) =>
+      join
+        .onRef('routes.id', '=', 'stops.routeId')
+        .on((eb) => eb.or([eb('stops.removed', 'is', null), eb('stops.status', '<>', 'Pending')])),
+    )
+    .leftJoin('vehicles', 'vehicles.id', 'routes.vehicleId')
+    .selectAll('orders')
+    .select(['stops.id as stopId', 'stops.status', 'stops.rescheduleReason', 'vehicles.name as vehicleName'])
+    .where('orders.id', 'in', ids)
+    .execute();
+
+/** For fields that no search reads. */
 export async function setOrders(trx, ids, changes) {
   for (const chunk of inChunks(ids)) await trx.updateTable('orders').set(changes).where('id', 'in', chunk).execute();
 }

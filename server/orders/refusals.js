@@ -9,3 +9,10 @@ export const driverAtStop = () =>
   new Refusal(409, 'stop_begun', 'The driver has checked in at this stop. Reopen the stop to edit its order.');
 export const alreadyDelivered = () =>
   new Refusal(409, 'already_delivered', 'This order was delivered. Reopen its stop to change it.');
+export const idTaken = () => new Refusal(409, 'id_taken', 'This id is in use. Give each order a new UUID.');
+export const sameDate = () =>
+  new Refusal(
+    409,
+    'same_date',
+    'This order was already on that date. Choose another, or edit it to give it other hours.',
+  );

@@ -1,13 +1,14 @@
 import { LIMITS } from '@route-manager/core/limits';
-import { date, text } from '@route-manager/core/schemas/fields';
+import { date, id, text } from '@route-manager/core/schemas/fields';
 import { orderInput } from '@route-manager/core/schemas/order';
 import { z } from 'zod';
 import { findOrg } from '../accounts/orgs.js';
 import { findOwned } from '../db/owned.js';
-import { byId, orderShape, point, stopShape } from '../http/shapes.js';
+import { byId, done, orderShape, point, stopShape } from '../http/shapes.js';
 import { createOrder } from './create.js';
 import { listOrders } from './list.js';
-import { suggestAddresses } from './locate.js';
+import { forgetPin, suggestAddresses } from './locate.js';
+import { sendInPieces } from './long-reply.js';
 
 export const orderRoute = (summary, schema) => ({
   config: { access: 'planner' },
@@ -19,8 +20,14 @@ export const pinned = {
     .optional()
     .describe('Remember these coordinates for this address. By default, only if the map lacks it'),
 };
-const listed = orderShape.extend({ stopId: z.string().nullable(), status: stopShape.shape.status.nullable() });
-const suggestion = point.extend({ label: z.string(), level: z.enum(['house', 'interpolated', 'street']) });
+const listed = orderShape.extend({
+  stopId: z.string().nullable(),
+  status: stopShape.shape.status.nullable(),
+  vehicleName: z.string().nullable(),
+});
+const more = z.boolean().describe(`Over ${LIMITS.foundOrders} orders match, and only so many are listed`);
+const ownId = id.optional().describe('A UUID of your own, with which the call is safe to repeat');
+const suggestion = point.extend({ label: z.string(), level: z.enum(['pin', 'house', 'interpolated', 'street']) });
 export const oneOrder = { params: byId, response: { 200: orderShape } };
 
 export default async function orderRoutes(app, services) {
@@ -30,14 +37,18 @@ export default async function orderRoutes(app, services) {
     '/orders',
     orderRoute('List or search orders', {
       querystring: z.object({ date, needsNewDate: z.stringbool(), q: text(LIMITS.addressChars) }).partial(),
-      response: { 200: z.object({ orders: z.array(listed) }) },
+      response: { 200: z.object({ orders: z.array(listed), more }) },
     }),
-    async ({ user, query }) => ({ orders: await listOrders(db, await findOrg(db, user.orgId), query) }),
+    async ({ user, query }, reply) =>
+      sendInPieces(reply, await listOrders(db, await findOrg(db, user.orgId), query), 'orders'),
   );
 
   app.post(
     '/orders',
-    orderRoute('Add an order', { body: orderInput.safeExtend(pinned), response: { 201: orderShape } }),
+    orderRoute('Add an order', {
+      body: orderInput.safeExtend({ ...pinned, id: ownId }),
+      response: { 201: orderShape },
+    }),
     async ({ user, body }, reply) => {
       reply.code(201);
       return createOrder(services, user.orgId, body);
@@ -57,5 +68,17 @@ export default async function orderRoutes(app, services) {
     async ({ user, query }) => ({
       suggestions: await suggestAddresses(services, await findOrg(db, user.orgId), query.q),
     }),
+  );
+
+  app.delete(
+    '/pins',
+    orderRoute('Forget the pin for an address. Orders that it placed stay where they are', {
+      querystring: z.object({ address: text(LIMITS.addressChars) }),
+      response: { 200: done },
+    }),
+    async ({ user, query }) => {
+      await forgetPin(db, user.orgId, query.address);
+      return { ok: true };
+    },
   );
 }

@@ -1,6 +1,7 @@
 // Editing and deleting an order, and what each means for its stop.
 import { isDeepStrictEqual } from 'node:util';
 import { orderInput } from '@route-manager/core/schemas/order';
+import { isClosed } from '@route-manager/core/stop-state';
 import { toIso } from '@route-manager/core/time';
 import { findOrg } from '../accounts/orgs.js';
 import { findOwned } from '../db/owned.js';
@@ -22,8 +23,15 @@ const changeOrder = ({ record }, orgId, id, work) =>
 
 const sameWindow = (a, b) => a.windowStart === b.windowStart && a.windowEnd === b.windowEnd;
 
+/** Ends an attempt, so that the order gets a new stop and link when it is planned again. */
+function releaseStop(trx, stop, order) {
+  if (!stop.dispatched) return dropDraftStop(trx, stop);
+  const formerWindow = windowOf(order);
+  if (isClosed(stop) || stop.removed) return setStop(trx, stop.id, { formerWindow });
+  return reviseStop(trx, stop.id, { formerWindow, removed: 'postponed' });
+}
+
 async function followEdit(trx, stop, before, after) {
-  if (before.needsNewDate && !after.needsNewDate) return setStop(trx, stop.id, { formerWindow: windowOf(before) });
   const { timezone } = await findOrg(trx, before.orgId);
   if (!stop.dispatched && dateIn(timezone, Date.parse(after.windowStart)) !== stop.date)
     return dropDraftStop(trx, stop);
@@ -31,41 +39,47 @@ async function followEdit(trx, stop, before, after) {
   return reviseStop(trx, stop.id, isFirstNewWindow ? { firstWindow: windowOf(before) } : {});
 }
 
+/** A dispatched order keeps its stop whatever its window becomes, unless it needed a new date or `leavesRoute`. */
+export async function applyEdits(trx, order, stop, edits, { leavesRoute = false } = {}) {
+  const fields = parseOrRefuse(orderInput, { ...order, ...edits });
+  if (isDeepStrictEqual({ ...order, ...fields }, order)) return order;
+  if (order.cancelledAt) throw orderCancelled();
+  if (stop?.status === 'Completed') throw alreadyDelivered();
+  if (stop?.status === 'CheckedIn' && !stop.removed && !order.needsNewDate) throw driverAtStop();
+
+  const needsNewDate = order.needsNewDate && sameWindow(order, fields);
+  const edited = await setOrder(trx, order.id, { ...fields, needsNewDate });
+  if (order.customerEmail !== edited.customerEmail) notesOf(trx).readdressed.add(order.id);
+  if (stop && (leavesRoute || needsNewDate !== order.needsNewDate)) await releaseStop(trx, stop, order);
+  else if (stop) await followEdit(trx, stop, order, edited);
+  return edited;
+}
+
 export async function editOrder(services, orgId, id, input) {
   const { address } = await findOwned(services.db, 'orders', orgId, id);
   const pinned = await isPin(services, { address, ...input });
   // A new address never keeps the old address's coordinates.
   const lookUp = (input.address ?? address) !== address || input.lat === null || input.lng === null;
-  const edits = lookUp ? await withPlace(services, orgId, { address, ...input }) : input;
+  const edits = lookUp ? { lat: null, lng: null, ...(await withPlace(services, orgId, { address, ...input })) } : input;
 
   return changeOrder(services, orgId, id, async (trx, order, stop) => {
-    const fields = parseOrRefuse(orderInput, { ...order, ...(lookUp && { lat: null, lng: null }), ...edits });
-    if (pinned) await rememberPin(trx, orgId, fields);
-    if (isDeepStrictEqual({ ...order, ...fields }, order)) return order;
-    if (order.cancelledAt) throw orderCancelled();
-    if (stop?.status === 'Completed') throw alreadyDelivered();
-    if (stop?.status === 'CheckedIn' && !stop.removed) throw driverAtStop();
-
-    const edited = await setOrder(trx, id, {
-      ...fields,
-      needsNewDate: order.needsNewDate && sameWindow(order, fields),
-    });
-    if (order.customerEmail !== edited.customerEmail) notesOf(trx).readdressed.add(id);
-    if (stop) await followEdit(trx, stop, order, edited);
+    const edited = await applyEdits(trx, order, stop, edits);
+    if (pinned) await rememberPin(trx, orgId, edited);
     return edited;
   });
 }
 
 /** An order that a driver may have seen is only cancelled, so that work done on it offline still has a home. */
-export const deleteOrder = (services, orgId, id) =>
-  changeOrder(services, orgId, id, async (trx, order, stop, now) => {
-    if (order.cancelledAt) return order;
-    if (stop?.status === 'Completed') throw alreadyDelivered();
-    if (stop?.dispatched) await reviseStop(trx, stop.id, { removed: 'cancelled' });
-    else if (stop) await dropDraftStop(trx, stop);
+export async function cancelOrder(trx, order, stop, now) {
+  if (order.cancelledAt) return order;
+  if (stop?.status === 'Completed') throw alreadyDelivered();
+  if (stop?.dispatched) await reviseStop(trx, stop.id, { removed: 'cancelled' });
+  else if (stop) await dropDraftStop(trx, stop);
 
-    const cancelled = await setOrder(trx, id, { cancelledAt: toIso(now), needsNewDate: false });
-    const attempt = await trx.selectFrom('stops').select('id').where('orderId', '=', id).executeTakeFirst();
-    if (!attempt) await deleteOrderRow(trx, id);
-    return cancelled;
-  });
+  const cancelled = await setOrder(trx, order.id, { cancelledAt: toIso(now), needsNewDate: false });
+  const attempt = await trx.selectFrom('stops').select('id').where('orderId', '=', order.id).executeTakeFirst();
+  if (!attempt) await deleteOrderRow(trx, order.id);
+  return cancelled;
+}
+
+export const deleteOrder = (services, orgId, id) => changeOrder(services, orgId, id, cancelOrder);

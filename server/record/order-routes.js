@@ -1,6 +1,17 @@
+import { LIMITS } from '@route-manager/core/limits';
+import { date } from '@route-manager/core/schemas/fields';
 import { orderFields } from '@route-manager/core/schemas/order';
+import { z } from 'zod';
 import { oneOrder, orderRoute, pinned } from '../orders/routes.js';
+import { cancelOrders, moveOrders } from './order-batches.js';
 import { deleteOrder, editOrder } from './order-edits.js';
+
+const orderIds = z.array(z.string()).max(LIMITS.ordersAtOnce, `must be at most ${LIMITS.ordersAtOnce} orders`);
+const skipped = z.array(z.object({ id: z.string(), code: z.string(), message: z.string() }));
+const manyOrders = (fields) => ({
+  body: z.object({ orderIds, ...fields }),
+  response: { 200: z.object({ changed: z.number(), skipped }) },
+});
 
 export default async function orderEditRoutes(app, services) {
   app.patch(
@@ -13,5 +24,15 @@ export default async function orderEditRoutes(app, services) {
     '/orders/:id',
     orderRoute('Delete an order, or cancel it once it has been dispatched', oneOrder),
     ({ user, params }) => deleteOrder(services, user.orgId, params.id),
+  );
+
+  app.post(
+    '/orders/move',
+    orderRoute('Give many orders a new date, at the same hours', manyOrders({ date })),
+    ({ user, body }) => moveOrders(services, user.orgId, body),
+  );
+
+  app.post('/orders/cancel', orderRoute('Delete or cancel many orders', manyOrders()), ({ user, body }) =>
+    cancelOrders(services, user.orgId, body),
   );
 }

@@ -35,6 +35,9 @@ function inputs({ t, date, plan, route, stops, orders, driver }) {
     'GET /orders': { query: { date, q: 'Customer' } },
     'POST /orders': { body: order },
     'PATCH /orders/:id': { body: order },
+    'POST /orders/move': { body: { orderIds: [orders.at(-1).id], date } },
+    'POST /orders/cancel': { body: { orderIds: [orders[0].id] } },
+    'DELETE /pins': { query: { address: '4 Harbour Road' } },
     'POST /orders/import': {
       query: { date, dateOrder: 'dmy', columns: '{}' },
       body: CSV,
