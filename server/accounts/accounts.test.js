@@ -69,6 +69,14 @@ describe('signing in', () => {
     for (let n = 0; n < 12; n++) expect((await login(driver.email, PASSWORD)).status).toBe(200);
   });
 
+  test('works again at once when an admin resets a locked-out password', async () => {
+    const { admin, driver, login } = await setUp();
+    await Promise.all(Array.from({ length: 10 }, (_, n) => login(driver.email, `guess ${n}`)));
+    expect((await login(driver.email, PASSWORD)).status).toBe(429);
+    await admin.patch(`/users/${driver.user.id}`, { password: PASSWORD });
+    expect((await login(driver.email, PASSWORD)).status).toBe(200);
+  });
+
   test('with a made-up passkey is refused', async () => {
     const { t, driver } = await setUp();
     await driver.post('/auth/passkeys/options');
@@ -77,6 +85,18 @@ describe('signing in', () => {
     );
     expect((await t.guest.send('POST', '/auth/passkey-login', { response: { id: 'x' } })).status).toBe(401);
   });
+});
+
+test('a passkey is listed and removed only by its owner', async () => {
+  const { t, admin, driver } = await setUp();
+  const passkey = { id: 'k'.repeat(1364), createdAt: t.clock.iso() };
+  const row = { ...passkey, userId: driver.user.id, publicKey: '', counter: 0 };
+  await t.services.db.insertInto('passkeys').values(row).execute();
+  expect(await admin.get('/auth/passkeys')).toEqual({ passkeys: [] });
+  expect((await admin.send('DELETE', `/auth/passkeys?id=${passkey.id}`)).status).toBe(404);
+  expect(await driver.get('/auth/passkeys')).toEqual({ passkeys: [{ ...passkey, lastUsedAt: null }] });
+  await driver.delete(`/auth/passkeys?id=${passkey.id}`);
+  expect(await driver.get('/auth/passkeys')).toEqual({ passkeys: [] });
 });
 
 test('the association files name the phone builds', async () => {

@@ -20,16 +20,19 @@ export default async function authRoutes(app, services) {
 
   // Only wrong passwords count. One driver's mistakes lock out neither the depot that shares their address nor that
   // driver on another network; the wider limits are for guessing spread over many accounts or addresses.
+  // They are counted against the stored password, so a reset lifts them, whichever process or command makes it.
+  app.decorateRequest('guessedAt', '');
   const failures = { what: 'wrong passwords', windowMs: 15 * MINUTE };
   const limits = [
-    limitAttempts(app, { ...failures, max: 10, key: (request) => `${request.ip} ${emailOf(request)}` }),
-    limitAttempts(app, { ...failures, max: 100, key: emailOf }),
+    limitAttempts(app, { ...failures, max: 10, key: (request) => `${request.ip} ${request.guessedAt}` }),
+    limitAttempts(app, { ...failures, max: 100, key: (request) => request.guessedAt }),
     limitAttempts(app, { ...failures, max: 1000 }),
   ];
 
   async function checkPassword(request, typed) {
-    for (const limit of limits) await limit.count(request);
     const user = await userByEmail(db, emailOf(request));
+    request.guessedAt = user?.passwordHash ?? `nobody ${emailOf(request)}`;
+    for (const limit of limits) await limit.count(request);
     if (!(await isPasswordOf(user, typed))) return null;
     for (const limit of limits) await limit.forgive(request);
     return user;

@@ -2,14 +2,25 @@ import { MINUTE } from '@route-manager/core/time';
 import { z } from 'zod';
 import { refusal } from '../errors.js';
 import { limitAttempts } from '../http/attempts.js';
-import { done, sessionShape } from '../http/shapes.js';
-import { addPasskey, registrationOptions, signInOptions, userWithPasskey } from './passkeys.js';
+import { done, isoTime, sessionShape } from '../http/shapes.js';
+import {
+  addPasskey,
+  listPasskeys,
+  registrationOptions,
+  removePasskey,
+  signInOptions,
+  userWithPasskey,
+} from './passkeys.js';
 import { startSession } from './sessions.js';
 
 const tags = ['sign-in'];
 const options = { 200: z.looseObject({ challenge: z.string() }).describe('WebAuthn options, as JSON') };
+const passkeyId = z.object({ id: z.string('is required').max(2000) });
+const passkeys = z.object({
+  passkeys: z.array(passkeyId.extend({ createdAt: isoTime, lastUsedAt: isoTime.nullable() })),
+});
 const body = z.object({
-  response: z.looseObject({ id: z.string().max(2000) }).describe("The authenticator's answer, as JSON"),
+  response: passkeyId.loose().describe("The authenticator's answer, as JSON"),
 });
 const route = (access, summary, schema) => ({ config: { access }, schema: { tags, summary, ...schema } });
 
@@ -25,6 +36,20 @@ export default async function passkeyRoutes(app, services) {
     await addPasskey(services, request.user, request.body.response);
     return { ok: true };
   });
+
+  app.get('/auth/passkeys', route('user', 'Your passkeys', { response: { 200: passkeys } }), async ({ user }) => ({
+    passkeys: await listPasskeys(services.db, user.id),
+  }));
+
+  // A passkey's id can be longer than the router allows a part of a path to be.
+  app.delete(
+    '/auth/passkeys',
+    route('user', 'Remove one of your passkeys', { querystring: passkeyId, response: { 200: done } }),
+    async ({ user, query }) => {
+      await removePasskey(services.db, user.id, query.id);
+      return { ok: true };
+    },
+  );
 
   app.post(
     '/auth/passkey-login/options',

@@ -1,5 +1,6 @@
 // Passkeys belong to the host of PUBLIC_URL. Challenges are rows, so any server process can finish what another began.
 import { MINUTE, toIso } from '@route-manager/core/time';
+import { refusal } from '../errors.js';
 import { badPasskey, unknownPasskey } from './refusals.js';
 
 const CHALLENGE_MS = 5 * MINUTE;
@@ -74,6 +75,19 @@ export async function addPasskey(services, user, response) {
   if (!added) throw badPasskey();
 }
 
+export const listPasskeys = (db, userId) =>
+  db
+    .selectFrom('passkeys')
+    .select(['id', 'createdAt', 'lastUsedAt'])
+    .where('userId', '=', userId)
+    .orderBy('createdAt')
+    .execute();
+
+export async function removePasskey(db, userId, id) {
+  const removing = db.deleteFrom('passkeys').where('userId', '=', userId).where('id', '=', id);
+  if (!(await removing.returning('id').executeTakeFirst())) throw refusal.notFound('passkey');
+}
+
 export async function signInOptions(services) {
   const { generateAuthenticationOptions } = await webauthn();
   const options = await generateAuthenticationOptions({ rpID: relyingPartyId(services), userVerification: 'required' });
@@ -93,7 +107,7 @@ export async function userWithPasskey(services, response) {
   if (!result.verified || !user.active) throw unknownPasskey();
   await db
     .updateTable('passkeys')
-    .set({ counter: result.authenticationInfo.newCounter })
+    .set({ counter: result.authenticationInfo.newCounter, lastUsedAt: toIso(services.now()) })
     .where('id', '=', passkey.id)
     .execute();
   return user;

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { byId } from '../http/shapes.js';
 import { createVehicle, listVehicles, retireVehicle, updateVehicle } from './vehicles.js';
 
-const vehicle = vehicleInput.required().extend({ id: z.string() });
+const vehicle = vehicleInput.required().extend({ id: z.string(), depotAddress: z.string().nullable() });
 const route = (summary, schema) => ({ config: { access: 'planner' }, schema: { tags: ['fleet'], summary, ...schema } });
 
 export default async function fleetRoutes(app, services) {

@@ -16,7 +16,8 @@ export async function checkDriver(db, orgId, driverId) {
 export async function depotOf(db, orgId, { depotLat, depotLng }) {
   if (depotLat !== undefined && depotLng !== undefined) return { depotLat, depotLng };
   const { depot } = await findOrg(db, orgId);
-  if (depot && depotLat === depotLng) return { depotLat: depot.lat, depotLng: depot.lng };
+  if (depot && depotLat === depotLng)
+    return { depotLat: depot.lat, depotLng: depot.lng, depotAddress: depot.address ?? null };
   throw refusal.invalid([
     { field: 'depotLat', message: "and depotLng are both required, unless the org's depot is set" },
   ]);
@@ -31,9 +32,11 @@ export async function createVehicle(db, orgId, fields) {
 export async function updateVehicle(db, orgId, id, changes) {
   const vehicle = await findOwned(db, 'vehicles', orgId, id);
   if (changes.driverId && changes.driverId !== vehicle.driverId) await checkDriver(db, orgId, changes.driverId);
+  // A depot that moves must not keep its old address.
+  const moves = ['depotLat', 'depotLng'].some((field) => field in changes && changes[field] !== vehicle[field]);
   return db
     .updateTable('vehicles')
-    .set({ orgId, ...changes })
+    .set({ orgId, ...(moves && { depotAddress: null }), ...changes })
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirst();

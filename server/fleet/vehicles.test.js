@@ -1,3 +1,4 @@
+import { fitsInShift } from '@route-manager/core/schemas/vehicle';
 import { expect, test } from 'vitest';
 import { addUser, createTestOrg, sampleVehicle } from '../testing/day.js';
 import { startServer } from '../testing/server.js';
@@ -15,6 +16,28 @@ test("a vehicle takes the org's depot when it has none, and leaves the list when
   });
   await admin.delete(`/vehicles/${id}`);
   expect((await admin.get('/vehicles')).vehicles).toEqual([]);
+});
+
+test("a depot's address stays with its point", async () => {
+  const { admin } = await createTestOrg(await startServer());
+  await admin.patch('/org', { depot: { lat: 1, lng: 2, address: '1 Quay' } });
+  const { id } = await admin.post('/vehicles', sampleVehicle({ depotLat: undefined, depotLng: undefined }));
+  const addressAfter = async (changes) => (await admin.patch(`/vehicles/${id}`, changes)).depotAddress;
+  expect(await addressAfter({ capacity: 7, depotLat: 1, depotLng: 2 })).toBe('1 Quay');
+  expect(await addressAfter({ depotLat: 3, depotAddress: '3 Dock' })).toBe('3 Dock');
+  expect(await addressAfter({ depotLat: 4 })).toBeNull();
+});
+
+test.each([
+  ['08:00-18:00', '12:00-14:00', true],
+  ['08:00-12:15', '12:00-14:00', false],
+  ['13:00-18:00', '12:00-14:00', true],
+  ['22:00-06:00', '01:00-03:00', true],
+  ['22:00-06:00', '12:00-14:00', false],
+  ['08:00-08:00', '03:00-04:00', true],
+])('in the shift %s, half an hour within %s fits: %s', (shift, hours, fits) => {
+  const [[shiftStart, shiftEnd], [from, until]] = [shift.split('-'), hours.split('-')];
+  expect(fitsInShift({ shiftStart, shiftEnd, break: { minutes: 30, from, until } })).toBe(fits);
 });
 
 test("a vehicle's usual driver is one of the org's own drivers", async () => {

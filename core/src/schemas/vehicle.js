@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { id, latitude, longitude, number, requiredText, timeOfDay } from './fields.js';
+import { LIMITS } from '../limits.js';
+import { id, latitude, longitude, number, optionalText, requiredText, timeOfDay } from './fields.js';
 
 const minuteOf = (time) => 60 * Number(time.slice(0, 2)) + Number(time.slice(3, 5));
 const minutesBetween = (from, until) => (minuteOf(until) - minuteOf(from) + 1440) % 1440;
@@ -12,6 +13,14 @@ const vehicleBreak = z
     error: 'must leave room for the whole break',
   });
 
+/** Whether the break's hours and the shift have the whole break in common. Either may run past midnight. */
+export function fitsInShift({ shiftStart, shiftEnd, break: { minutes, from, until } }) {
+  const shiftLength = minutesBetween(shiftStart, shiftEnd) || 1440;
+  const opens = minutesBetween(shiftStart, from);
+  const shared = (start) => Math.min(shiftLength, start + minutesBetween(from, until)) - Math.max(0, start);
+  return Math.max(shared(opens), shared(opens - 1440)) >= minutes;
+}
+
 /** With no depot of its own, a new vehicle takes the org's. */
 export const vehicleInput = z.object({
   name: requiredText(),
@@ -20,6 +29,7 @@ export const vehicleInput = z.object({
   shiftEnd: timeOfDay,
   depotLat: latitude.optional(),
   depotLng: longitude.optional(),
+  depotAddress: optionalText(LIMITS.addressChars).optional(),
   break: vehicleBreak.nullable().optional(),
   driverId: id.nullable().optional(),
 });

@@ -6,7 +6,8 @@ import { capitalize } from '../utils/format.js';
 import { useUnsaved } from './unsaved.js';
 
 /**
- * - `toBody(values)` turns what was typed into what `rule` checks, and `save(body, values)` sends it.
+ * - `toBody(values)` turns what was typed into what `rule` checks, and `save(body, values, before)` sends it.
+ *   `before` is the values that the user began with.
  * - `check(values)` gives `{ field: message }` for problems that the rule can't see.
  * - `fieldOf` names the form's field for a path in the body, or for a refusal's code.
  * - `guarded: false` lets the form be left with no question.
@@ -58,7 +59,7 @@ export function useRuleForm(options) {
   async function send(values) {
     setFailure(null);
     try {
-      const reply = await save(rule.parse(toBody(values)), values);
+      const reply = await save(rule.parse(toBody(values)), values, form.getInitialValues());
       await refreshAll();
       form.resetDirty(values);
       onSaved?.(reply);

@@ -2,11 +2,10 @@ import { Menu, UnstyledButton } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { fingerPrint, keyOutline, logOutOutline, personCircleOutline } from 'ionicons/icons';
 import { call } from '../../api/http.js';
-import { addPasskey } from '../../api/passkeys.js';
-import { useAction } from '../../api/queries.js';
 import { keepSession } from '../../api/session.js';
 import { Icon } from '../../components/Icon.jsx';
 import { mayLeave } from '../../forms/unsaved.js';
+import { PasskeysDialog } from './PasskeysDialog.jsx';
 import { PasswordDialog } from './PasswordDialog.jsx';
 
 async function signOut() {
@@ -18,7 +17,7 @@ async function signOut() {
 
 export function AccountMenu({ user, className }) {
   const [changingPassword, passwordDialog] = useDisclosure();
-  const passkey = useAction(addPasskey, { done: 'Passkey added. Use it the next time you sign in.' });
+  const [showsPasskeys, passkeysDialog] = useDisclosure();
   return (
     <>
       <Menu position="bottom-end" shadow="md" withinPortal={false} withInitialFocusPlaceholder={false}>
@@ -29,8 +28,8 @@ export function AccountMenu({ user, className }) {
           </UnstyledButton>
         </Menu.Target>
         <Menu.Dropdown>
-          <Menu.Item leftSection={<Icon icon={fingerPrint} />} onClick={() => passkey.mutate()}>
-            Add a passkey
+          <Menu.Item leftSection={<Icon icon={fingerPrint} />} onClick={passkeysDialog.open}>
+            Passkeys
           </Menu.Item>
           <Menu.Item leftSection={<Icon icon={keyOutline} />} onClick={passwordDialog.open}>
             Change password
@@ -40,6 +39,7 @@ export function AccountMenu({ user, className }) {
           </Menu.Item>
         </Menu.Dropdown>
       </Menu>
+      {showsPasskeys && <PasskeysDialog onClose={passkeysDialog.close} />}
       {changingPassword && <PasswordDialog onClose={passwordDialog.close} />}
     </>
   );

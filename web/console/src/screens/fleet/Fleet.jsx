@@ -1,6 +1,14 @@
 import { Group } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { add, busOutline, createOutline, personAddOutline, personOutline, trashOutline } from 'ionicons/icons';
+import {
+  add,
+  banOutline,
+  busOutline,
+  createOutline,
+  personAddOutline,
+  personOutline,
+  trashOutline,
+} from 'ionicons/icons';
 import { useState } from 'react';
 import { api } from '../../api/http.js';
 import { useAction, useIsAdmin, useOrg, useUsers, useVehicles } from '../../api/queries.js';
@@ -9,8 +17,10 @@ import { Clipped, DataTable } from '../../components/DataTable.jsx';
 import { ask } from '../../components/Questions.jsx';
 import { Heading, Screen } from '../../components/Screen.jsx';
 import { Empty, Loaded } from '../../components/States.jsx';
+import { Tag } from '../../components/Tag.jsx';
 import { UserDialog } from '../settings/UserDialogs.jsx';
 import { UserTable } from '../settings/UserTable.jsx';
+import { whyNotDriving } from './drivers.js';
 import { vehicleColumns } from './vehicle-columns.jsx';
 import { VehicleDialog } from './VehicleDialog.jsx';
 
@@ -47,7 +57,9 @@ export function Fleet() {
         <VehicleDialog
           title={editing.id ? 'Edit vehicle' : 'Add vehicle'}
           vehicle={editing}
-          save={(body) => (editing.id ? api.patch(`/vehicles/${editing.id}`, body) : api.post('/vehicles', body))}
+          save={(body, changes) =>
+            editing.id ? api.patch(`/vehicles/${editing.id}`, changes) : api.post('/vehicles', body)
+          }
           onClose={() => setEditing(null)}
         />
       )}
@@ -55,6 +67,9 @@ export function Fleet() {
     </Screen>
   );
 }
+
+const usualBreak = ({ break: usual }) =>
+  usual ? `${usual.minutes} min, ${usual.from}–${usual.until}` : <Clipped muted>None</Clipped>;
 
 function Vehicles({ vehicles, users = [], onEdit }) {
   const { depot } = useOrg();
@@ -67,9 +82,17 @@ function Vehicles({ vehicles, users = [], onEdit }) {
     if (await ask({ title: `Remove ${vehicle.name}?`, text, yes: 'Remove', no: 'Keep', danger: true }))
       retire.mutate(vehicle);
   }
-  const driver = ({ driverId }) => (
-    <Clipped muted={!driverId}>{driverId ? users.find((user) => user.id === driverId)?.displayName : 'None'}</Clipped>
-  );
+  function driver({ driverId }) {
+    if (!driverId) return <Clipped muted>None</Clipped>;
+    const user = users.find(({ id }) => id === driverId);
+    const why = user && whyNotDriving(user);
+    return (
+      <Group gap={6} wrap="nowrap">
+        <Clipped>{user?.displayName}</Clipped>
+        {why && <Tag tone="warning" icon={banOutline} label={why} />}
+      </Group>
+    );
+  }
   const buttons = (vehicle) => (
     <Group gap={0} justify="end" wrap="nowrap">
       <IconPress icon={createOutline} label={`Edit ${vehicle.name}`} onClick={() => onEdit(vehicle)} />
@@ -78,6 +101,7 @@ function Vehicles({ vehicles, users = [], onEdit }) {
   );
   const columns = [
     ...vehicleColumns(depot),
+    { title: 'Break', width: 176, cell: usualBreak },
     { title: 'Usual driver', cell: driver },
     { title: 'Actions', unlabelled: true, width: 88, cell: buttons },
   ];

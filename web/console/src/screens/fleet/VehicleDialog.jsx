@@ -1,17 +1,30 @@
-import { Group, NativeSelect, NumberInput, SimpleGrid, Stack, TextInput } from '@mantine/core';
-import { vehicleInput } from '@route-manager/core/schemas/vehicle';
+import { Group, NativeSelect, SimpleGrid, Stack, Switch, TextInput } from '@mantine/core';
+import { fitsInShift, vehicleInput } from '@route-manager/core/schemas/vehicle';
 import { useOrg, useUsers } from '../../api/queries.js';
 import { FormDialog } from '../../forms/Form.jsx';
+import { NumberField } from '../../forms/NumberField.jsx';
 import { PlaceFields } from '../../forms/PlaceFields.jsx';
 import { useRuleForm } from '../../forms/useRuleForm.js';
-import { placeValues, requirePin, typedNumber, typedPosition } from '../../forms/values.js';
+import { changedFields, placeValues, requirePin, typedNumber, typedPosition } from '../../forms/values.js';
 import { driverOptions } from './drivers.js';
-import { endsNextDay, isAtDepot } from './vehicle-columns.jsx';
+import { depotAddressOf, endsNextDay } from './vehicle-columns.jsx';
+
+const LUNCH = { minutes: 30, from: '12:00', until: '14:00' };
+const DEPOT = ['depotAddress', 'depotLat', 'depotLng'];
 
 function valuesOf(vehicle, depot) {
   const { name = '', capacity = '', shiftStart = '08:00', shiftEnd = '18:00', driverId, depotLat, depotLng } = vehicle;
-  const place = depotLat === undefined || isAtDepot(vehicle, depot) ? depot : { lat: depotLat, lng: depotLng };
-  return { name, capacity, shiftStart, shiftEnd, driverId: driverId ?? '', ...placeValues(place ?? {}) };
+  const own = depotLat !== undefined && { address: depotAddressOf(vehicle, depot), lat: depotLat, lng: depotLng };
+  return {
+    name,
+    capacity,
+    shiftStart,
+    shiftEnd,
+    hasBreak: Boolean(vehicle.break),
+    break: vehicle.break ?? LUNCH,
+    driverId: driverId ?? '',
+    ...placeValues(own || (depot ?? {})),
+  };
 }
 
 function toBody(values) {
@@ -19,21 +32,39 @@ function toBody(values) {
   return {
     ...values,
     capacity: typedNumber(values.capacity),
+    break: values.hasBreak ? { ...values.break, minutes: typedNumber(values.break.minutes) } : null,
     driverId: values.driverId || null,
+    depotAddress: values.address,
     depotLat: lat,
     depotLng: lng,
   };
 }
 
+function check(values) {
+  const { data } = vehicleInput.safeParse(toBody(values));
+  const isOutside = data?.break && !fitsInShift(data);
+  return { ...requirePin(values), ...(isOutside && { 'break.from': 'The break must fit in the shift.' }) };
+}
+
+const BreakFields = ({ form }) => (
+  <Group grow gap="sm" align="start">
+    <NumberField {...form.field('break.minutes', 'Break minutes')} />
+    <TextInput {...form.field('break.from', 'Not before')} type="time" />
+    <TextInput {...form.field('break.until', 'Over by')} type="time" />
+  </Group>
+);
+
+/** `save(body, changes)` gets the whole vehicle, and the fields that were edited. */
 export function VehicleDialog({ title, vehicle = {}, withDriver = true, save, onClose }) {
   const users = useUsers().data;
   const form = useRuleForm({
     initialValues: valuesOf(vehicle, useOrg().depot),
     rule: vehicleInput,
     toBody,
-    check: requirePin,
-    fieldOf: { depotLat: 'lat', depotLng: 'lng' },
-    save,
+    check,
+    fieldOf: { depotAddress: 'address', depotLat: 'lat', depotLng: 'lng' },
+    save: (body, _values, before) =>
+      save(body, changedFields(vehicleInput.safeParse(toBody(before)).data ?? {}, body, [DEPOT])),
     onSaved: onClose,
   });
   const drivers = driverOptions(
@@ -45,7 +76,7 @@ export function VehicleDialog({ title, vehicle = {}, withDriver = true, save, on
       <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="lg">
         <Stack gap="sm">
           <TextInput {...form.field('name', 'Name')} data-autofocus autoComplete="off" />
-          <NumberInput {...form.field('capacity', 'Capacity')} description="In the same unit as an order’s load." />
+          <NumberField {...form.field('capacity', 'Capacity')} description="In the same unit as an order’s load." />
           <Group grow gap="sm" align="start">
             <TextInput {...form.field('shiftStart', 'Shift start')} type="time" />
             <TextInput
@@ -54,6 +85,8 @@ export function VehicleDialog({ title, vehicle = {}, withDriver = true, save, on
               description={endsNextDay(form.values) && 'On the next day.'}
             />
           </Group>
+          <Switch {...form.field('hasBreak', 'Plan a break', { type: 'checkbox' })} />
+          {form.values.hasBreak && <BreakFields form={form} />}
           {withDriver && (
             <NativeSelect
               {...form.field('driverId', 'Usual driver')}

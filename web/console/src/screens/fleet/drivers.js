@@ -1,6 +1,15 @@
-/** The active drivers as a select's options, with `current` kept even if they can no longer be chosen. */
+/** Why a user can't be given a route, or null when they can. */
+export const whyNotDriving = ({ active, role }) =>
+  !active ? 'Deactivated' : role === 'driver' ? null : 'Not a driver';
+
+/** The active drivers as a select's options, with `current` kept, and marked, if they can no longer be chosen. */
 export function driverOptions(users = [], current) {
-  const drivers = users.filter((user) => user.role === 'driver' && user.active);
-  const isListed = !current?.id || drivers.some((driver) => driver.id === current.id);
-  return [...drivers, ...(isListed ? [] : [current])].map(({ id, displayName }) => ({ value: id, label: displayName }));
+  const options = users
+    .filter((user) => !whyNotDriving(user) || user.id === current?.id)
+    .map((user) => {
+      const why = whyNotDriving(user);
+      return { value: user.id, label: why ? `${user.displayName} (${why.toLowerCase()})` : user.displayName };
+    });
+  // The users may still be loading.
+  return options.length === 0 && current?.id ? [{ value: current.id, label: current.displayName }] : options;
 }

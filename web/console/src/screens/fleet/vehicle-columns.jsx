@@ -2,12 +2,14 @@ import { Clipped } from '../../components/DataTable.jsx';
 import { formatNumber } from '../../utils/format.js';
 
 export const endsNextDay = ({ shiftStart, shiftEnd }) => shiftEnd !== '' && shiftEnd <= shiftStart;
-export const isAtDepot = (vehicle, depot) => vehicle.depotLat === depot?.lat && vehicle.depotLng === depot?.lng;
+const isAtDepot = (vehicle, depot) => vehicle.depotLat === depot?.lat && vehicle.depotLng === depot?.lng;
+
+export const depotAddressOf = (vehicle, depot) =>
+  vehicle.depotAddress ?? (isAtDepot(vehicle, depot) ? depot.address : null);
 
 const depotName = (vehicle, depot) =>
-  isAtDepot(vehicle, depot)
-    ? (depot.address ?? 'Main depot')
-    : `${vehicle.depotLat.toFixed(4)}, ${vehicle.depotLng.toFixed(4)}`;
+  depotAddressOf(vehicle, depot) ??
+  (isAtDepot(vehicle, depot) ? 'Main depot' : `${vehicle.depotLat.toFixed(4)}, ${vehicle.depotLng.toFixed(4)}`);
 
 /** The columns that every table of vehicles has. `depot` is the org's. */
 export const vehicleColumns = (depot) => [

@@ -17,9 +17,12 @@ const PLACEHOLDERS = Object.entries(EMAIL_PLACEHOLDERS).map(([name, meaning]) =>
 ]);
 
 export function CustomerSettings() {
-  const { emailTemplate, trackingLinks, notificationChannel } = useOrg();
+  const { notificationChannel } = useOrg();
   const form = useSettingsForm({
-    initialValues: { trackingLinks, emailTemplate: emailTemplate ?? DEFAULT_EMAIL_TEMPLATE },
+    valuesOf: ({ trackingLinks, emailTemplate }) => ({
+      trackingLinks,
+      emailTemplate: emailTemplate ?? DEFAULT_EMAIL_TEMPLATE,
+    }),
     toBody: (values) => ({ ...values, emailTemplate: isDefault(values.emailTemplate) ? null : values.emailTemplate }),
   });
   return (

@@ -1,12 +1,12 @@
-import { useIsAdmin, useOrg } from '../../api/queries.js';
+import { useIsAdmin } from '../../api/queries.js';
 import { PlaceFields } from '../../forms/PlaceFields.jsx';
 import { placeValues, requirePin, typedPosition } from '../../forms/values.js';
 import { Card, SettingsForm, useSettingsForm } from './SettingsForm.jsx';
 
 export function DepotSettings() {
-  const { depot } = useOrg();
   const form = useSettingsForm({
-    initialValues: placeValues(depot ?? {}),
+    valuesOf: ({ depot }) => placeValues(depot ?? {}),
+    whole: true,
     toBody: (values) => ({ depot: { address: values.address, ...typedPosition(values) } }),
     check: requirePin,
     fieldOf: { 'depot.address': 'address', 'depot.lat': 'lat', 'depot.lng': 'lng' },

@@ -1,18 +1,16 @@
 import { Switch, TextInput } from '@mantine/core';
 import { STOP_ID_SLOT } from '@route-manager/core/custom-button';
-import { useOrg } from '../../api/queries.js';
 import { Card, SettingsForm, useSettingsForm } from './SettingsForm.jsx';
 
 const SWITCH = { type: 'checkbox' };
 
 export function DriverAppSettings() {
-  const { proofPolicy, customButton } = useOrg();
   const form = useSettingsForm({
-    initialValues: {
+    valuesOf: ({ proofPolicy, customButton }) => ({
       proofPolicy,
       hasButton: Boolean(customButton),
       customButton: customButton ?? { label: '', urlTemplate: '' },
-    },
+    }),
     toBody: (values) => ({ ...values, customButton: values.hasButton ? values.customButton : null }),
   });
   return (

@@ -5,6 +5,7 @@ import { Press } from '../../components/Buttons.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { useLinkTo } from '../../utils/chosen-date.js';
+import { CompanySettings } from './CompanySettings.jsx';
 import { CustomerSettings } from './CustomerSettings.jsx';
 import { DepotSettings } from './DepotSettings.jsx';
 import { DriverAppSettings } from './DriverAppSettings.jsx';
@@ -12,6 +13,7 @@ import { Users } from './Users.jsx';
 
 const SECTIONS = [
   { name: 'depot', label: 'Depot', Section: DepotSettings },
+  { name: 'company', label: 'Company', Section: CompanySettings },
   { name: 'customers', label: 'Notifications', Section: CustomerSettings },
   { name: 'driver-app', label: 'Driver app', Section: DriverAppSettings },
   { name: 'users', label: 'Users', Section: Users },

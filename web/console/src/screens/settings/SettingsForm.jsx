@@ -1,20 +1,48 @@
 import { Box, Group, Stack, Text, Title } from '@mantine/core';
 import { orgChanges } from '@route-manager/core/schemas/org';
 import { checkmark } from 'ionicons/icons';
+import { useEffect, useEffectEvent } from 'react';
 import { api } from '../../api/http.js';
-import { useIsAdmin } from '../../api/queries.js';
+import { useIsAdmin, useOrg } from '../../api/queries.js';
 import { Press } from '../../components/Buttons.jsx';
 import { toast } from '../../components/Toast.jsx';
 import { Form } from '../../forms/Form.jsx';
 import { useRuleForm } from '../../forms/useRuleForm.js';
+import { changedFields } from '../../forms/values.js';
 
-export const useSettingsForm = (options) =>
-  useRuleForm({
+/** `mine`, with each value that was left as in `before` taken from `theirs`. */
+function merged(before, mine, theirs) {
+  if (typeof mine !== 'object') return mine === before ? theirs : mine;
+  return Object.fromEntries(Object.keys(mine).map((key) => [key, merged(before[key], mine[key], theirs[key])]));
+}
+
+/**
+ * `valuesOf(org)` gives the form's values. Only what this admin changed is saved, so that another's change stands,
+ * unless the values are one `whole`. An untouched form follows the org.
+ */
+export function useSettingsForm({ valuesOf, toBody = (values) => values, whole, ...options }) {
+  const org = useOrg();
+  const form = useRuleForm({
+    initialValues: valuesOf(org),
     rule: orgChanges,
-    save: (body) => api.patch('/org', body),
+    toBody,
+    async save(_body, values, before) {
+      const theirs = valuesOf(await api.get('/org'));
+      const wanted = whole && form.isDirty() ? values : merged(before, values, theirs);
+      return api.patch('/org', changedFields(toBody(theirs), toBody(wanted)));
+    },
     onSaved: () => toast('success', 'Settings saved.'),
     ...options,
   });
+
+  const isUntouched = !form.isDirty();
+  const follow = useEffectEvent(() => {
+    form.setValues(valuesOf(org));
+    form.resetDirty(valuesOf(org));
+  });
+  useEffect(() => void (isUntouched && follow()), [org, isUntouched]);
+  return form;
+}
 
 /** An admin edits and saves it, and a planner only reads it. */
 export function SettingsForm({ form, children }) {

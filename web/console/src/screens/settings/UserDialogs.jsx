@@ -1,10 +1,11 @@
-import { NativeSelect, PasswordInput, TextInput } from '@mantine/core';
+import { NativeSelect, PasswordInput, Text, TextInput } from '@mantine/core';
 import { LIMITS } from '@route-manager/core/limits';
 import { ROLES, userChanges, userInput } from '@route-manager/core/schemas/user';
 import { api } from '../../api/http.js';
 import { toast } from '../../components/Toast.jsx';
 import { FormDialog } from '../../forms/Form.jsx';
 import { useRuleForm } from '../../forms/useRuleForm.js';
+import { changedFields } from '../../forms/values.js';
 import { capitalize } from '../../utils/format.js';
 
 const ROLE_OPTIONS = ROLES.map((role) => ({ value: role, label: capitalize(role) }));
@@ -30,7 +31,8 @@ export function UserDialog({ title, user, onClose }) {
     initialValues: { displayName, email, role, ...(!id && { password: '' }) },
     rule: id ? userChanges : userInput,
     fieldOf: { last_admin: 'role' },
-    save: (body) => (id ? api.patch(`/users/${id}`, body) : api.post('/users', body)),
+    save: (body, values, before) =>
+      id ? api.patch(`/users/${id}`, changedFields(before, values)) : api.post('/users', body),
     onSaved: onClose,
   });
   return (
@@ -49,12 +51,19 @@ export function ResetPasswordDialog({ user, onClose }) {
     rule: userChanges,
     save: (body) => api.patch(`/users/${user.id}`, body),
     onSaved() {
-      toast('success', `Password reset. ${user.displayName} must sign in again.`);
+      toast(
+        'success',
+        `Password reset. ${user.displayName} ${user.active ? 'must sign in again' : 'can sign in once activated'}.`,
+      );
       onClose();
     },
   });
   return (
     <FormDialog form={form} title={`Reset the password of ${user.displayName}`} onClose={onClose}>
+      <Text>
+        This signs them out everywhere and removes their passkeys. If wrong passwords have locked them out, the new one
+        works at once.
+      </Text>
       <NewPassword form={form} label="New password" data-autofocus />
     </FormDialog>
   );

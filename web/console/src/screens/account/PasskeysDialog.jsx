@@ -1,0 +1,71 @@
+import { Group, Stack, Text } from '@mantine/core';
+import { add, fingerPrint } from 'ionicons/icons';
+import { api } from '../../api/http.js';
+import { addPasskey } from '../../api/passkeys.js';
+import { useAction, useClock, useGet } from '../../api/queries.js';
+import { Press } from '../../components/Buttons.jsx';
+import { Dialog } from '../../components/Dialog.jsx';
+import { Icon } from '../../components/Icon.jsx';
+import { ask } from '../../components/Questions.jsx';
+import { Loaded } from '../../components/States.jsx';
+import { formatDate } from '../../utils/org-clock.js';
+
+const QUESTION = {
+  title: 'Remove this passkey?',
+  text: 'It will no longer sign you in. To sign out a device that is signed in now, change your password too.',
+  yes: 'Remove',
+  no: 'Keep',
+  danger: true,
+};
+
+function Passkey({ passkey: { id, createdAt, lastUsedAt } }) {
+  const clock = useClock();
+  const when = (instant) => `${formatDate(clock.dateOf(instant))}, ${clock.time(instant, clock.dateOf(instant))}`;
+  const remove = useAction(() => api.delete(`/auth/passkeys?${new URLSearchParams({ id })}`), {
+    done: 'Passkey removed.',
+  });
+  return (
+    <Group component="li" wrap="nowrap" gap="sm">
+      <Icon icon={fingerPrint} size={22} />
+      <Stack gap={0} flex={1}>
+        <Text fw={600}>Added {when(createdAt)}</Text>
+        {lastUsedAt && <Text c="dimmed">Last used {when(lastUsedAt)}</Text>}
+      </Stack>
+      <Press
+        size="xs"
+        variant="subtle"
+        loading={remove.isPending}
+        onClick={async () => (await ask(QUESTION)) && remove.mutate()}
+      >
+        Remove
+      </Press>
+    </Group>
+  );
+}
+
+export function PasskeysDialog({ onClose }) {
+  const query = useGet('/auth/passkeys');
+  const adding = useAction(addPasskey, { done: 'Passkey added. Use it the next time you sign in.' });
+  return (
+    <Dialog title="Passkeys" onClose={onClose}>
+      <Stack gap="md">
+        <Loaded query={query} what="your passkeys">
+          {({ passkeys }) =>
+            passkeys.length > 0 ? (
+              <Stack component="ul" gap="sm" m={0} p={0}>
+                {passkeys.map((passkey) => (
+                  <Passkey key={passkey.id} passkey={passkey} />
+                ))}
+              </Stack>
+            ) : (
+              <Text c="dimmed">You have none yet. A passkey signs you in with your fingerprint, face or PIN.</Text>
+            )
+          }
+        </Loaded>
+        <Press main icon={add} ml="auto" loading={adding.isPending} onClick={() => adding.mutate()}>
+          Add a passkey
+        </Press>
+      </Stack>
+    </Dialog>
+  );
+}

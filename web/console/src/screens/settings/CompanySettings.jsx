@@ -1,0 +1,54 @@
+import { Group, NativeSelect, TextInput } from '@mantine/core';
+import { useOrg } from '../../api/queries.js';
+import { Card, SettingsForm, useSettingsForm } from './SettingsForm.jsx';
+
+const UNITS = [
+  { value: 'km', label: 'Kilometres' },
+  { value: 'mi', label: 'Miles' },
+];
+
+// A browser lists each zone under one of its names, which may not be the one that the org was made with.
+const zonesWith = (current) => [...new Set([current, 'UTC', ...Intl.supportedValuesOf('timeZone')])].sort();
+
+export function CompanySettings() {
+  const org = useOrg();
+  const form = useSettingsForm({
+    valuesOf: ({ name, timezone, units, contact }) => ({
+      name,
+      timezone,
+      units,
+      contact: { phone: contact.phone ?? '', email: contact.email ?? '' },
+    }),
+  });
+  return (
+    <SettingsForm form={form}>
+      <Card title="Company">
+        <TextInput
+          {...form.field('name', 'Name')}
+          autoComplete="off"
+          description="Customers see it in emails and on the tracking page."
+        />
+        <Group grow gap="sm" align="start">
+          <NativeSelect
+            {...form.field('timezone', 'Time zone')}
+            data={zonesWith(org.timezone)}
+            description={
+              form.values.timezone !== org.timezone &&
+              'Orders that you already have keep their moment, so their windows will read differently.'
+            }
+          />
+          <NativeSelect {...form.field('units', 'Distances')} data={UNITS} />
+        </Group>
+      </Card>
+      <Card
+        title="Contact"
+        text="Customers see both, and their replies go to the email. Drivers can call the phone from the app."
+      >
+        <Group grow gap="sm" align="start">
+          <TextInput {...form.field('contact.phone', 'Phone')} type="tel" placeholder="Optional" autoComplete="off" />
+          <TextInput {...form.field('contact.email', 'Email')} type="email" placeholder="Optional" autoComplete="off" />
+        </Group>
+      </Card>
+    </SettingsForm>
+  );
+}
