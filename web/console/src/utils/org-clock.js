@@ -2,12 +2,13 @@
 import { DAY } from '@route-manager/core/time';
 import { DateTime } from 'luxon';
 
+const DATE_FORMAT = 'ccc d LLL yyyy';
 const INPUT_FORMAT = "yyyy-MM-dd'T'HH:mm";
 
 export const addDays = (date, days) => DateTime.fromISO(date, { zone: 'utc' }).plus({ days }).toISODate();
 export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY;
 export const isDate = (text) => /^(19[7-9]|2[01]\d)\d-\d\d-\d\d$/.test(text) && DateTime.fromISO(text).isValid;
-export const formatDate = (date) => DateTime.fromISO(date, { locale: 'en' }).toFormat('ccc d LLL yyyy');
+export const formatDate = (date) => DateTime.fromISO(date, { locale: 'en' }).toFormat(DATE_FORMAT);
 
 export function createOrgClock(zone) {
   const local = (instant) => DateTime.fromISO(instant, { zone, locale: 'en' });
@@ -23,6 +24,7 @@ export function createOrgClock(zone) {
     time,
     today: () => DateTime.now().setZone(zone).toISODate(),
     dateOf: (instant) => local(instant).toISODate(),
+    dateAndTime: (instant) => local(instant).toFormat(`${DATE_FORMAT}, HH:mm`),
     daysLater: (instant, days) => local(instant).plus({ days }).toUTC().toISO(),
     window({ windowStart, windowEnd }, date) {
       const day = local(windowStart).toISODate();

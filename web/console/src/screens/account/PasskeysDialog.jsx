@@ -8,7 +8,6 @@ import { Dialog } from '../../components/Dialog.jsx';
 import { Icon } from '../../components/Icon.jsx';
 import { ask } from '../../components/Questions.jsx';
 import { Loaded } from '../../components/States.jsx';
-import { formatDate } from '../../utils/org-clock.js';
 
 const QUESTION = {
   title: 'Remove this passkey?',
@@ -20,7 +19,6 @@ const QUESTION = {
 
 function Passkey({ passkey: { id, createdAt, lastUsedAt } }) {
   const clock = useClock();
-  const when = (instant) => `${formatDate(clock.dateOf(instant))}, ${clock.time(instant, clock.dateOf(instant))}`;
   const remove = useAction(() => api.delete(`/auth/passkeys?${new URLSearchParams({ id })}`), {
     done: 'Passkey removed.',
   });
@@ -28,8 +26,8 @@ function Passkey({ passkey: { id, createdAt, lastUsedAt } }) {
     <Group component="li" wrap="nowrap" gap="sm">
       <Icon icon={fingerPrint} size={22} />
       <Stack gap={0} flex={1}>
-        <Text fw={600}>Added {when(createdAt)}</Text>
-        {lastUsedAt && <Text c="dimmed">Last used {when(lastUsedAt)}</Text>}
+        <Text fw={600}>Added {clock.dateAndTime(createdAt)}</Text>
+        {lastUsedAt && <Text c="dimmed">Last used {clock.dateAndTime(lastUsedAt)}</Text>}
       </Stack>
       <Press
         size="xs"

@@ -1,31 +1,13 @@
-// Proof files need the Bearer header, so each is fetched and shown from memory.
 import { Box, Loader, SimpleGrid, Stack, Text, UnstyledButton } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { PROOF_KINDS } from '@route-manager/core/proof-policy';
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
-import { call } from '../../api/http.js';
+import { useState } from 'react';
 import { Press } from '../../components/Buttons.jsx';
 import { Dialog } from '../../components/Dialog.jsx';
 import { Notice } from '../../components/Notice.jsx';
-
-const CAPTIONS = {
-  signature: (proof) => `Signed by ${proof.signerName}`,
-  photo: () => 'Photo',
-  note: () => 'Note',
-  voice: (proof) => (proof.durationSec ? `Voice recording, ${Math.round(proof.durationSec)} s` : 'Voice recording'),
-};
-
-/** A ref that gives its element the blob as its source, for as long as the element lasts. */
-const useSource = (blob) =>
-  useCallback(
-    (element) => {
-      const url = URL.createObjectURL(blob);
-      element.src = url;
-      return () => URL.revokeObjectURL(url);
-    },
-    [blob],
-  );
+import { fileQuery, useSource } from './proof-files.js';
+import { captionOf } from './stop-words.js';
 
 function Picture({ blob, proof, onError }) {
   const [isEnlarged, enlarged] = useDisclosure();
@@ -82,12 +64,7 @@ const Recording = ({ blob, onError }) => (
 
 function ProofFile({ proof }) {
   const [isUnreadable, setUnreadable] = useState(false);
-  const file = useQuery({
-    queryKey: ['proof', proof.id],
-    queryFn: async ({ signal }) => (await call('GET', `/proofs/${proof.id}/file`, { signal })).blob(),
-    staleTime: 'static',
-    gcTime: 60_000,
-  });
+  const file = useQuery(fileQuery(proof));
   if (file.error) {
     const retry = (
       <Press size="xs" color="error" variant="outline" onClick={() => file.refetch()}>
@@ -128,7 +105,7 @@ export function Proofs({ proofs, stamp }) {
             <ProofFile proof={proof} />
           )}
           <Text component="figcaption" size="xs" c="dimmed">
-            {CAPTIONS[proof.kind](proof)} · {stamp(proof)}
+            {captionOf(proof)} · {stamp(proof)}
             {proof.replaced && <strong> · Replaced by a later one</strong>}
           </Text>
         </Stack>

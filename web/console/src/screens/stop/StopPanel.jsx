@@ -1,6 +1,6 @@
 import { Group, Stack, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import { HANDOVERS, RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
+import { isClosed, isMistake } from '@route-manager/core/stop-state';
 import { createOutline } from 'ionicons/icons';
 import { useClock, useGet } from '../../api/queries.js';
 import { Press } from '../../components/Buttons.jsx';
@@ -13,9 +13,11 @@ import { useChosenDate } from '../../utils/chosen-date.js';
 import { countOf, formatMetres, formatNumber } from '../../utils/format.js';
 import { OrderDialog } from '../orders/OrderDialog.jsx';
 import { flagsOf } from './flags.js';
+import { PrintProof } from './PrintProof.jsx';
 import { Proofs } from './Proofs.jsx';
 import { ReopenButton } from './ReopenButton.jsx';
 import { SeenButton } from './SeenButton.jsx';
+import { handoverOf, reasonOf } from './stop-words.js';
 import { Customer, History, Scans, Section } from './StopSections.jsx';
 
 const POLL_MS = 3000;
@@ -43,7 +45,7 @@ function StopDetails({ stop, onSelect }) {
   const [date] = useChosenDate();
   const time = (instant) => clock.time(instant, date);
   const stamp = (proof) => (stop.attempt > 1 ? `${time(proof.at)}, attempt ${proof.attempt}` : time(proof.at));
-  const { order, handover, promise, proofs, proofUploading } = stop;
+  const { order, promise, proofs, proofUploading } = stop;
   const [isEditing, editing] = useDisclosure();
   const canEdit = !stop.formerWindow && (order.needsNewDate || (stop.status === 'Pending' && !stop.removed));
   const canReopen = !stop.formerWindow && (stop.status !== 'Pending' || stop.removed === 'postponed');
@@ -54,6 +56,7 @@ function StopDetails({ stop, onSelect }) {
         <StatusTag status={stop.status} />
         {order.urgent && <UrgentTag />}
         <Group gap={6} ml="auto">
+          {isClosed(stop) && !isMistake(stop) && <PrintProof stop={stop} />}
           {canEdit && (
             <Press size="xs" icon={createOutline} onClick={editing.open}>
               {order.needsNewDate ? 'New date' : 'Edit order'}
@@ -74,8 +77,8 @@ function StopDetails({ stop, onSelect }) {
       ))}
       <Facts
         facts={[
-          ['Reason', [RESCHEDULE_REASONS[stop.rescheduleReason], stop.rescheduleNote].filter(Boolean).join(': ')],
-          ['Handed to', handover && [HANDOVERS[handover.to], handover.detail].filter(Boolean).join(': ')],
+          ['Reason', reasonOf(stop)],
+          ['Handed to', handoverOf(stop)],
           ['Not handed over', stop.missing.join(', ')],
           ['From the door', stop.distanceM !== null && formatMetres(stop.distanceM)],
           ['Van', stop.vehicle.name],
