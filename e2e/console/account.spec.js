@@ -15,8 +15,10 @@ test('a planner adds a passkey and changes their password, and signs in with eac
   await addVirtualAuthenticator(page);
   await signInToConsole(page, planner);
 
-  await chooseFromAccount(page, 'Add a passkey');
-  await expect(page.getByText('Passkey added.')).toBeVisible();
+  await chooseFromAccount(page, 'Passkeys');
+  await press(page, 'Add a passkey');
+  await expect(dialog(page, 'Passkeys').getByRole('listitem')).toContainText('Added');
+  await page.keyboard.press('Escape');
   await chooseFromAccount(page, 'Change password');
   await fillIn(page, { 'Current password': 'not my password', 'New password': 'a fresh new password' });
   await press(page, 'Save');
@@ -42,8 +44,15 @@ test('a planner adds a passkey and changes their password, and signs in with eac
   await expect(page.getByRole('switch', { name: 'Require a photo' })).toBeDisabled();
   await expect(page.getByRole('button', { name: 'Save' })).toHaveCount(0);
 
+  await chooseFromAccount(page, 'Passkeys');
+  await expect(dialog(page, 'Passkeys').getByRole('listitem')).toContainText('Last used');
+  await press(page, 'Remove');
+  await press(dialog(page, 'Remove this passkey?'), 'Remove');
+  await expect(page.getByText('You have none yet.')).toBeVisible();
+  await page.keyboard.press('Escape');
   await chooseFromAccount(page, 'Sign out');
-  await expect(page.getByRole('button', { name: 'Use a passkey' })).toBeVisible();
+  await press(page, 'Use a passkey');
+  await expect(page.getByRole('alert')).toContainText('This passkey was not accepted.');
   await signInToConsole(page, { ...planner, password: 'a fresh new password' });
 });
 

@@ -101,6 +101,18 @@ body {
   background-color: var(--input-border);
 }
 
+/* Mantine greys a disabled control, which would make one that is on look off to a planner who only reads it. */
+.mantine-Switch-input:checked:disabled + .mantine-Switch-track,
+.mantine-Radio-radio:checked:disabled {
+  background-color: var(--brand);
+}
+
+.mantine-Radio-radio:checked:disabled + .mantine-Radio-icon {
+  color: var(--on-brand);
+  opacity: 1;
+  transform: none;
+}
+
 .mantine-Checkbox-input:not(:checked),
 .mantine-Radio-radio:not(:checked) {
   border-color: var(--input-border);

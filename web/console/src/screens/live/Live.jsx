@@ -19,6 +19,7 @@ import { formatNumber } from '../../utils/format.js';
 import { OrderDialog } from '../orders/OrderDialog.jsx';
 import { InsertDialog } from '../plan/InsertDialog.jsx';
 import { Unassigned } from '../plan/Unassigned.jsx';
+import { ResultsButton } from '../results/ResultsButton.jsx';
 import { NoMailNotice } from '../settings/NoMailNotice.jsx';
 import { StopPanel } from '../stop/StopPanel.jsx';
 import { AccuracyPanel } from './AccuracyPanel.jsx';
@@ -50,6 +51,7 @@ export function Live() {
 
   const actions = (
     <>
+      <ResultsButton />
       <Press icon={statsChartOutline} onClick={accuracy.open}>
         ETA accuracy
       </Press>

@@ -5,6 +5,7 @@ import { CourseTags, Interludes, stopTime } from '../../routes/Course.jsx';
 import { LateTag, RouteCard, RouteHeader, StopLine } from '../../routes/RouteParts.jsx';
 import classes from '../../routes/routes.module.css';
 import { runningLate } from '../../routes/running-order.js';
+import { resultWords } from '../results/result-words.js';
 import { flagsOf, PROOF_UPLOADING } from '../stop/flags.js';
 import { closedCount, lastHeard, stateOf } from './route-state.js';
 
@@ -12,7 +13,11 @@ export function LiveRoute({ route, color, date, clock, now, isOpen, setOpen, onS
   const { stops, vehicle, driver } = route;
   const late = runningLate(stops);
   const time = (at) => clock.time(at, date);
-  const summary = [driver?.displayName, `${closedCount(stops)} of ${stops.length} done`, lastHeard(route, now)];
+  const summary = [
+    driver?.displayName,
+    `${closedCount(stops)} of ${stops.length} done`,
+    resultWords(route) ?? lastHeard(route, now),
+  ];
   return (
     <RouteCard name={vehicle.name} color={color}>
       <RouteHeader

@@ -18,14 +18,17 @@ function someCodes(codes) {
   let length = 0;
   const shown = codes.filter((code) => (length += code.length + 2) <= CODES_CHARS);
   if (shown.length === codes.length) return codes.join(', ');
-  return shown.length > 0 ? `${shown.join(', ')} and ${codes.length - shown.length} more` : countOf(codes.length, 'code');
+  return shown.length > 0
+    ? `${shown.join(', ')} and ${codes.length - shown.length} more`
+    : countOf(codes.length, 'code');
 }
 
 const isPicture = ({ kind }) => kind === 'signature' || kind === 'photo';
 
 function factsOf(stop, proofs, clock) {
   const { order, promise, status } = stop;
-  const span = (start, end) => `${formatDate(clock.dateOf(start))}, ${clock.window({ windowStart: start, windowEnd: end }, clock.dateOf(start))}`;
+  const span = (start, end) =>
+    `${formatDate(clock.dateOf(start))}, ${clock.window({ windowStart: start, windowEnd: end }, clock.dateOf(start))}`;
   const outcome = stop.events.findLast((event) => event.type === 'outcome' && event.status === status);
   return [
     ['Reference', order.reference],
@@ -52,7 +55,11 @@ function factsOf(stop, proofs, clock) {
 function Picture({ blob }) {
   const source = useSource(blob);
   const [isUnreadable, setUnreadable] = useState(false);
-  return isUnreadable ? <p>This browser can’t open the file.</p> : <img ref={source} alt="" onError={() => setUnreadable(true)} />;
+  return isUnreadable ? (
+    <p>This browser can’t open the file.</p>
+  ) : (
+    <img ref={source} alt="" onError={() => setUnreadable(true)} />
+  );
 }
 
 /** For a stop that has an outcome. It gives the proof that stands, from the attempt that ended so. */
