@@ -4,6 +4,7 @@ import { randomBytes } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
+import { cantWrite, diskFault } from '../disk.js';
 import { UsageError } from '../errors.js';
 import { addressWriter } from './addresses/writer.js';
 import { coverageRecorder } from './coverage.js';
@@ -55,15 +56,18 @@ export async function importMap({ file, dataDir, onProgress }) {
       last = fraction;
     };
   };
-  const folder = makeStagingFolder(dataDir);
+  let folder;
   try {
+    folder = makeStagingFolder(dataDir);
     const { roads, addresses, ...extent } = await buildDatabase(file, folder, report);
     const { country, drivingSide } = await countryAt(extent.centre);
     const canRoute = hasValhalla();
     if (canRoute) await buildRoads({ file, folder: filesOf(folder).roads, drivingSide }, report('Building roads'));
     swapIn(dataDir, folder, { id: randomBytes(6).toString('hex'), canRoute, country, ...extent });
     return { roads, addresses, drivingSide, canRoute };
+  } catch (error) {
+    throw diskFault(error) ? cantWrite(path.join(dataDir, 'map'), error) : error;
   } finally {
-    fs.rmSync(folder, { recursive: true, force: true });
+    if (folder) fs.rmSync(folder, { recursive: true, force: true });
   }
 }

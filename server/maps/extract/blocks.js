@@ -4,13 +4,23 @@ import { pipeline } from 'node:stream/promises';
 import { OSMTransform } from 'osm-pbf-parser-node';
 import { UsageError } from '../../errors.js';
 
+function refusalFor(cause) {
+  // The parser reads zlib only, and names what else it meets as the file does: raw, lz4_data, zstd_data.
+  const packing = /^inflating (?:OBSOLETE_)?(raw|[a-z0-9]+(?=_data))/.exec(cause.message)?.[1];
+  if (!packing) return new UsageError('The map file is damaged or cut short. Download it again.', { cause });
+  return new UsageError(
+    `The map file is ${packing === 'raw' ? 'uncompressed' : `compressed with ${packing}`}, and only the usual zlib ` +
+      'compression can be read. Convert it with: osmium cat FILE -o map.osm.pbf',
+  );
+}
+
 // The parser throws from inside its stream callbacks, where nothing can catch it.
 class Parser extends OSMTransform {
   #guard(step, done) {
     try {
       step();
     } catch (cause) {
-      done(new UsageError('The map file is damaged or cut short. Download it again.', { cause }));
+      done(refusalFor(cause));
     }
   }
 

@@ -2,10 +2,16 @@
 // in memory, so they wait in a scratch database for the ways that use them.
 import fs from 'node:fs';
 import Database from 'better-sqlite3';
+import { UsageError } from '../../errors.js';
 import { readBlocks } from './blocks.js';
 import { isRing, toPolygons } from './rings.js';
 
 const SCALE = 1e7;
+/** Even an extract that is cut along a border has this share of its ways' nodes. */
+const LEAST_NODES_FOUND = 0.5;
+const NODES_ON_WAYS =
+  'The map file keeps its coordinates on its ways and leaves out their nodes, which the road builder needs. Import ' +
+  'the extract that it was made from, or make it again with: osmium add-locations-to-ways --keep-untagged-nodes';
 
 function openScratch(file) {
   const db = new Database(file);
@@ -19,6 +25,9 @@ function openScratch(file) {
   const putWay = db.prepare('INSERT OR REPLACE INTO ways VALUES (?, ?)');
   const getRefs = db.prepare('SELECT refs FROM ways WHERE id = ?').pluck();
   const getPoints = db.prepare('SELECT x, y FROM json_each(?) AS ref LEFT JOIN nodes ON nodes.id = ref.value').raw();
+  const getShareFound = db
+    .prepare('SELECT avg(ref.value IN (SELECT id FROM nodes)) FROM ways, json_each(ways.refs) AS ref')
+    .pluck();
 
   return {
     addNode: ({ id, lat, lon }) => putNode.run(id, Math.round(lon * SCALE), Math.round(lat * SCALE)),
@@ -32,6 +41,8 @@ function openScratch(file) {
       }
       return lines.filter((line) => line.length > 0);
     },
+    /** The share of all ways' nodes that the file has. */
+    nodesFound: () => getShareFound.get() ?? 1,
     close() {
       db.close();
       fs.rmSync(file);
@@ -63,9 +74,11 @@ function shapeOf(item, scratch) {
 /** A feature is `{ type, id, tags, members?, point?, lines, polygons }`, with coordinates as GeoJSON has them. */
 export async function readFeatures(file, scratchFile, onProgress, onFeature) {
   const scratch = openScratch(scratchFile);
+  let hasLocationsOnWays = false;
   try {
     await readBlocks(file, (items, done) => {
       for (const item of items) {
+        hasLocationsOnWays ||= item.optional_features?.includes('LocationsOnWays');
         if (item.type === 'node') scratch.addNode(item);
         if (item.type === 'way') scratch.addWay(item);
         const { type, id, tags, members } = item;
@@ -73,6 +86,7 @@ export async function readFeatures(file, scratchFile, onProgress, onFeature) {
       }
       onProgress(done);
     });
+    if (hasLocationsOnWays && scratch.nodesFound() < LEAST_NODES_FOUND) throw new UsageError(NODES_ON_WAYS);
   } finally {
     scratch.close();
   }

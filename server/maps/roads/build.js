@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
 import readline from 'node:readline';
+import { requireRoom } from '../../disk.js';
 import { UsageError } from '../../errors.js';
 import { builderPath, valhallaConfig } from './valhalla.js';
 
@@ -45,6 +46,8 @@ export async function buildRoads({ file, folder, drivingSide }, onProgress) {
   });
   const [code, signal] = await once(builder, 'close');
   fs.rmSync(link, { force: true });
+  // On a full disk the builder dies of SIGBUS, or writes short files and says nothing.
+  await requireRoom(folder);
   if (code !== 0) {
     throw new UsageError(
       `Valhalla could not build roads from ${file} (${signal ?? `exit ${code}`}). ${complaint}`.trim(),

@@ -49,6 +49,16 @@ export async function writeCounty(file, origin = WISCONSIN) {
     ],
     { name: 'Gated Yard' },
   );
+  // A motorway 15 m behind the houses on the ring's east side, which joins the ring only at its corners.
+  road(
+    [
+      [3000, 0],
+      [3030, 100],
+      [3030, 3900],
+      [3000, 4000],
+    ],
+    { highway: 'motorway', oneway: 'yes' },
+  );
   // Valhalla takes a network of under 50 junctions for an island.
   for (let x = -2900; x < 3000; x += 100)
     road([
