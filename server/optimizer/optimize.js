@@ -19,7 +19,7 @@ import { Insertion } from './insertion.js';
 import { buildNetwork } from './network.js';
 import { seededRandom } from './random.js';
 import { reasonFor } from './reasons.js';
-import { allowGuesses, correctLegs, correctPaces, correctShifts, shareOutWork } from './revisions.js';
+import { correctLegs, correctPaces, correctShifts, setWary, shareOutWork } from './revisions.js';
 import { Solution } from './solution.js';
 import { twoOpt } from './two-opt.js';
 
@@ -35,8 +35,7 @@ const STAGES = [0.1, 0.25, 0.4, 0.55, 0.7, 0.85];
 const COOL = 0.7;
 const LONG_MS = 1000;
 const LAST_STAGE = 0.96;
-const LAST_REVIEWS = 4;
-const SHIFT_REVIEWS = 10;
+const LAST_REVIEWS = 20;
 
 const ALL_WELL = { legs: [], paces: [], ends: [] };
 
@@ -61,6 +60,12 @@ function improve(solution, { travel, vehicles, starts = [] }, search) {
   const startWithBestOf = (plans) =>
     solution.setRoutes(bestOf(plans.map((routes) => complete(solution, routes, search))).routes);
   const isCorrected = (answer) => [correctLegs(network, answer), correctPaces(network, answer)].includes(true);
+  function settle(isWrong) {
+    // No 2-opt here: it would only go looking for more guesses to like.
+    for (let i = 0; i < LAST_REVIEWS && isWrong(review(solution.routes)); i++) {
+      complete(solution, solution.routes, { ...search, outOfTime: () => true });
+    }
+  }
 
   for (const routes of starts) isCorrected(review(routes));
   startWithBestOf([...starts, vehicles.map(() => [])]);
@@ -75,20 +80,20 @@ function improve(solution, { travel, vehicles, starts = [] }, search) {
     }
   }
 
-  // The search ends on true times alone.
+  // The search ends on true times.
   if (travel.guessed) {
     annealing.runTo(LAST_STAGE);
     solution.setRoutes(annealing.bestRoutes());
-    for (let i = 1; correctLegs(network, review(solution.routes)) && i < LAST_REVIEWS; i++) mend();
-    allowGuesses(network, travel, false);
+    settle((answer) => correctLegs(network, answer));
+    setWary(network, travel, true);
     mend();
     annealing.forgetBest();
   }
   annealing.runTo(1);
   startWithBestOf([...starts.slice(0, 1).filter((routes) => routes.flat().length > 0), annealing.bestRoutes()]);
   solution.setRoutes(withFamiliarVehicles(solution.routes, starts[0] ?? [], network.kinds));
-  for (let i = 0; i < SHIFT_REVIEWS && correctShifts(solution, review(solution.routes), vehicles); i++) mend();
-  if (travel.guessed) allowGuesses(network, travel, true);
+  if (travel.guessed) setWary(network, travel, false);
+  settle((answer) => correctLegs(network, answer) || correctShifts(solution, answer, vehicles));
 }
 
 /**

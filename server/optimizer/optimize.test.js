@@ -155,3 +155,22 @@ test('with no time at all, the first plan is still whole, and progress ends at 1
   expect(unassigned).toEqual([]);
   expect(shares).toEqual([1]);
 });
+
+test('no guessed leg is kept unconfirmed, and a route that its true times make too long is cut', () => {
+  const truth = line(...Array.from({ length: 13 }, (_, i) => 100 * i));
+  const guessed = Uint8Array.from(truth.seconds, (seconds) => seconds > 100);
+  const travel = { ...truth, seconds: truth.seconds.map((seconds, cell) => (guessed[cell] ? 10 : seconds)), guessed };
+  const jobs = Array.from({ length: 12 }, (_, i) => job(i + 1));
+  const problem = { travel, jobs, vehicles: [van({ until: 1650 })] };
+  const confirmed = new Set();
+  const cellsOf = ([route]) => [...route, -1].map((to, i) => ((route[i - 1] ?? -1) + 1) * truth.size + to + 1);
+  function review(routes) {
+    const cells = cellsOf(routes).filter((cell) => guessed[cell] && !confirmed.has(cell));
+    for (const cell of cells) confirmed.add(cell);
+    return { legs: cells.map((cell) => [cell, truth.seconds[cell]]), paces: [], ends: [] };
+  }
+  const { routes } = solve(problem, { review });
+  expect(cellsOf(routes).filter((cell) => guessed[cell] && !confirmed.has(cell))).toEqual([]);
+  expect(costOf({ ...problem, travel: truth }, routes)).toBeLessThan(Infinity);
+  expect(routes[0].length).toBeGreaterThan(0);
+});

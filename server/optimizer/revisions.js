@@ -3,6 +3,7 @@ import { findKinds, NO_ROAD } from './network.js';
 
 // The share is set a little low, so that all vans are beyond it and each has a reason to pass work to a less busy one.
 const SHARE = 0.9;
+const WARY_SEC = 240;
 
 /** Under a goal of even workloads, sets each van's share from the work that there now is. Says whether it did. */
 export function shareOutWork(solution) {
@@ -43,9 +44,9 @@ export function correctShifts({ network, routes, totals }, { ends }, given) {
   return over.length > 0;
 }
 
-/** A guessed leg that is not allowed is as good as no road. */
-export function allowGuesses({ seconds, confirmed }, { guessed }, isAllowed) {
-  const shift = isAllowed ? -NO_ROAD : NO_ROAD;
+/** While the search is wary, a guessed leg looks so much longer that it is used only where nothing else will do. */
+export function setWary({ seconds, confirmed }, { guessed }, isWary) {
+  const shift = isWary ? WARY_SEC : -WARY_SEC;
   for (let cell = 0; cell < seconds.length; cell++) if (guessed[cell]) seconds[cell] += shift;
   for (const cell of confirmed) seconds[cell] -= shift;
 }

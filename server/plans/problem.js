@@ -59,13 +59,18 @@ export function buildProblem({ vans, parcels, roads, mayCarry, priorityOf, start
   const marginMs = anyVan ? marginMsOf(anyVan) : 0;
   const vehicles = vans.map((van) => vehicleOf(van, outsetOf(van, roads), roads));
   const headedFor = new Map(vans.map(({ standing }, i) => [standing.heading?.orderId, vehicles[i]]));
+  const putOff = new Set(vans.flatMap(({ facts }) => facts.said.putOff));
   const stays = parcels.map(({ order }) => (isLearned ? staySecOf(anyVan, order) : Math.round(order.serviceMin * 60)));
 
-  function visitOf({ order, stop, promised }, job) {
+  function visitOf({ order, stop, home, promised }, job) {
     // The stop that a driver is heading for is already in the van's start, and takes no time there.
     const { start, from } = headedFor.get(order.id) ?? {};
     if (from) return { place: start, opens: from, closes: from, service: 0 };
-    const { closes, aims } = deadlineOf({ order, promise: promised ? stop.promise : null }, marginMs);
+    // One that its driver has put off is served last whatever its window, so that must not bend the order of the rest.
+    const { closes, aims } =
+      home && putOff.has(stop.id)
+        ? { closes: home.shift.end, aims: home.shift.end }
+        : deadlineOf({ order, promise: promised ? stop.promise : null }, marginMs);
     const window = { opens: opensAt(order) / SECOND, closes: closes / SECOND, margin: (closes - aims) / SECOND };
     return { place: roads.placeOf(order), service: stays[job], ...window };
   }

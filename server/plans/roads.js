@@ -29,6 +29,7 @@ async function gatherRoads(maps, points, { depots, ...options }) {
         ? { seconds: seconds[cell], metres: metres[cell], estimated }
         : null;
     },
+    isJoined: (from, to) => seconds[cellOf(from, to)] >= 0,
     /** The best time at hand, which may be a guess. */
     secondsOf: (from, to) =>
       seconds[cellOf(from, to)] >= 0 ? seconds[cellOf(from, to)] : straightLineLeg(from, to).seconds,
@@ -62,14 +63,14 @@ export async function gatherRoadsFor(maps, vans, parcels, options) {
     depots: vans.map(({ depot }) => depot),
     ...options,
   });
-  for (const { origin, depot } of vans) if (!roads.leg(origin, depot)) roads.estimateFrom(origin);
+  for (const { origin, depot } of vans) if (!roads.isJoined(origin, depot)) roads.estimateFrom(origin);
   return roads;
 }
 
 /** Whether any of the orders has no road to or from the depot. A leg alone can't tell: with no road, it is estimated. */
 export async function isAnyCutOff(maps, depot, orders) {
   const roads = await gatherRoads(maps, [depot, ...orders], { depots: [depot] });
-  return orders.some((order) => !roads.leg(depot, order) || !roads.leg(order, depot));
+  return orders.some((order) => !roads.isJoined(depot, order) || !roads.isJoined(order, depot));
 }
 
 /** Looks up the legs between `pairs` of points. Those in `roads` keep the times that the optimizer saw. */

@@ -17,25 +17,21 @@ function flatten(points) {
 }
 
 /**
- * Gives `guess(from, to)` in seconds. A leg is taken to go at the pace of two that are known and much like it: from the
- * hub beside its start to its end, and from its start to the hub beside its end.
+ * Gives `guess(from, to)` in seconds. Where the way back is not known either, a leg is taken to go at the pace of two
+ * that are much like it: from the hub beside each of its ends to the other end.
  */
 export function createGuesser({ points, at }, hubs) {
   const away = flatten(points);
-  const nearestHub = (timeOf) =>
-    Int32Array.from(points, (_, place) =>
-      hubs.reduce(
-        (best, hub) => (timeOf(hub, place) >= 0 && (best < 0 || timeOf(hub, place) < timeOf(best, place)) ? hub : best),
-        -1,
-      ),
-    );
-  const [hubBefore, hubAfter] = [nearestHub(at), nearestHub((hub, place) => at(place, hub))];
+  const nearer = (place) => (best, hub) =>
+    at(hub, place) >= 0 && (best < 0 || at(hub, place) < at(best, place)) ? hub : best;
+  const hubOf = Int32Array.from(points, (_, place) => hubs.reduce(nearer(place), -1));
   return (from, to) => {
-    const first = hubBefore[from];
-    const last = hubAfter[to];
+    if (at(to, from) >= 0) return at(to, from);
+    const first = hubOf[from];
+    const last = hubOf[to];
     const onwards = first < 0 ? UNREACHABLE : at(first, to);
-    const towards = last < 0 ? UNREACHABLE : at(from, last);
-    if (onwards < 0 || towards < 0) return straightLineLeg(points[from], points[to]).seconds;
-    return Math.round((CAUTION * away(from, to) * (onwards + towards)) / (away(first, to) + away(from, last)));
+    const back = last < 0 ? UNREACHABLE : at(last, from);
+    if (onwards < 0 || back < 0) return straightLineLeg(points[from], points[to]).seconds;
+    return Math.round((CAUTION * away(from, to) * (onwards + back)) / (away(first, to) + away(last, from)));
   };
 }

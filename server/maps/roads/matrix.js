@@ -12,6 +12,17 @@ import { eachRow, openTable, UNKNOWN, UNREACHABLE } from './table.js';
 
 const POINTS_PER_LOCATE = 250;
 
+/** A number for each place, the same for those that have ways to and from the same depots. No route leaves a region. */
+function regionsOf({ points, at }, depots) {
+  const regions = new Map();
+  return Int32Array.from(points, (_, place) => {
+    const ways = depots
+      .map((depot) => Number(at(depot, place) === UNREACHABLE || at(place, depot) === UNREACHABLE))
+      .join('');
+    return regions.get(ways) ?? regions.set(ways, regions.size).get(ways);
+  });
+}
+
 /**
  * Gives `matrix(points, options)`, whose result is row by row:
  *
@@ -20,7 +31,7 @@ const POINTS_PER_LOCATE = 250;
  *   confirm(cells)          puts the true times in place of those guesses
  *   estimated               whether any leg is a straight-line estimate
  *
- * The options are `depots`, the indexes of the points that need true times to and from all the others; `orgId`, whose
+ * The options are `depots`, the indexes of the points that routes begin and end at; `orgId`, whose
  * turn it takes; `isUrgent`, to ask only about points that are new; `signal`; and `onProgress`, which gets 0 to 1.
  */
 export function createMatrices({ router, coverage, known }) {
@@ -37,7 +48,7 @@ export function createMatrices({ router, coverage, known }) {
     );
   }
 
-  return async function matrix(points, { depots = [], isUrgent = false, onProgress, ...asker } = {}) {
+  return async function matrix(points, { depots: given = [0], isUrgent = false, onProgress, ...asker } = {}) {
     const places = [...points.keys()];
     const keys = points.map(keyOf);
     const firstAt = new Map(keys.map((key, place) => [key, place]).reverse());
@@ -47,8 +58,10 @@ export function createMatrices({ router, coverage, known }) {
     const isStranded = keys.map((key, i) => coverage && nearRoad.get(key) === false && isInside(coverage, points[i]));
     const onRoad = places.filter((place) => isOnRoad[place] && twinOf[place] === place);
     const table = await openTable({ points, keys, onRoad }, known);
-    const hubs = hubsOf(table, { depots: depots.map((place) => twinOf[place]), isUrgent });
-    if (isUp) isUp = await gather(table, router, { hubs, onProgress, asker }).then(() => true, orWhenDown(false));
+    const depots = [...new Set(given.map((place) => twinOf[place]))].filter((place) => isOnRoad[place]);
+    const hubs = hubsOf(table, { depots, isUrgent });
+    if (isUp)
+      isUp = await gather(table, router, { hubs, depots, onProgress, asker }).then(() => true, orWhenDown(false));
 
     const { size, seconds, metres } = table;
     const result = { size, seconds, metres, guessed: null, estimated: !router, confirm };
@@ -72,6 +85,7 @@ export function createMatrices({ router, coverage, known }) {
     }
 
     const guess = onRoad.length > 0 && createGuesser(table, hubs);
+    const regionOf = regionsOf(table, depots);
     await eachRow(places, (from) => {
       asker.signal?.throwIfAborted();
       for (let to = 0, cell = from * size; to < size; to++, cell++) {
@@ -82,14 +96,14 @@ export function createMatrices({ router, coverage, known }) {
         else if (twin !== cell) {
           [seconds[cell], metres[cell]] = [seconds[twin], metres[twin]];
           if (result.guessed) result.guessed[cell] = result.guessed[twin];
+        } else if (isUp && isOnRoad[from] && isOnRoad[to] && regionOf[from] !== regionOf[to]) {
+          seconds[cell] = UNREACHABLE;
         } else if (isUp && isOnRoad[from] && isOnRoad[to]) {
           seconds[cell] = guess(from, to);
           (result.guessed ??= new Uint8Array(size * size))[cell] = 1;
         } else estimate(cell);
       }
     });
-    const atDepots = depots.flatMap((depot) => places.flatMap((place) => [depot * size + place, place * size + depot]));
-    await confirm([...new Set(atDepots)].filter((cell) => result.guessed?.[cell]));
     onProgress?.(1);
     return result;
   };

@@ -22,26 +22,54 @@ beforeEach(async () => {
   return () => maps.close().then(valhalla.close);
 });
 
-test("a matrix past Valhalla's stock limit is asked in blocks, and a new point costs one row and one column", async () => {
+test("a matrix past Valhalla's stock limit is asked in blocks, and a new point costs one row beside the depot's", async () => {
   const points = alongTheRing(61);
   const first = await maps.matrix(points.slice(0, 60));
   expect(first.estimated).toBe(false);
   expect(first.metres[59]).toBeCloseTo(59 * 40, -1.5);
 
   valhalla.asked.length = 0;
-  const extended = await maps.matrix(points.toReversed());
-  expect(asked('matrix').map(({ sources, targets }) => [sources.length, targets.length])).toEqual(
-    expect.arrayContaining([
-      [1, 61],
-      [60, 1],
-    ]),
-  );
-  expect(valhalla.asked).toHaveLength(3);
-  expect(cellOf(extended, 60, 1)).toBe(cellOf(first, 0, 59));
+  const extended = await maps.matrix([points[0], ...points.slice(1).toReversed()]);
+  expect(asked('matrix').map(({ sources, targets }) => sources.length * targets.length)).toEqual([2 * 61]);
+  expect(cellOf(extended, 60, 2)).toBe(cellOf(first, 1, 59));
+  // The legs to the new point are guessed from those back, until one is wanted.
+  expect(extended.guessed[2 * 61 + 1]).toBe(1);
+  await extended.confirm([2 * 61 + 1]);
+  expect([extended.guessed[2 * 61 + 1], extended.metres[2 * 61 + 1]]).toEqual([0, expect.closeTo(40, -0.5)]);
 
+  valhalla.asked.length = 0;
   await maps.matrix(points.slice(5, 20));
-  await maps.legs([[points[3], points[60]]]);
-  expect(valhalla.asked).toHaveLength(3);
+  await maps.legs([[points[60], points[3]]]);
+  expect(valhalla.asked).toEqual([]);
+});
+
+test('a time is never taken from a backward search, which Valhalla gets wrong', async () => {
+  const points = alongTheRing(30);
+  await maps.matrix(points.slice(0, 27));
+  const { guessed } = await maps.matrix(points);
+  expect(guessed).toBeNull();
+  expect(asked('matrix').filter(({ sources, targets }) => sources.length > targets.length)).toEqual([]);
+});
+
+test("an org's blocks take turns with another org's many, and an urgent one goes before both", async () => {
+  const rowOf = (north, count) => Array.from({ length: count }, (_, i) => at([-2900 + 40 * i, north]));
+  const many = [1, 2, 3].map((n) => rowOf(3 * n, 101));
+  const [few, urgent] = [rowOf(20, 4), rowOf(30, 3)];
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  valhalla.intercept = (action) => action === 'matrix' && released;
+  const cancel = new AbortController();
+  const large = many.map((points) => maps.matrix(points, { orgId: 'large', signal: cancel.signal }).catch(() => null));
+  await expect.poll(() => asked('matrix').length).toBe(2);
+  valhalla.asked.length = 0;
+  const small = [maps.matrix(few, { orgId: 'small' }), maps.matrix(urgent, { isUrgent: true })];
+  release();
+  await Promise.all(small);
+  expect(valhalla.asked[0].locations).toHaveLength(3);
+  // The large org wants 21 blocks.
+  expect(asked('matrix').length).toBeLessThan(9);
+  cancel.abort();
+  await Promise.all(large);
 });
 
 test("many small matrices don't push the day's out of the cache", async () => {

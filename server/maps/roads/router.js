@@ -68,7 +68,11 @@ export function createRouter(engine, { log, now }) {
     ask('route', { locations: [from, to].map(location), directions_type: 'none' }, ({ trip }) => read(trip), options);
 
   async function block(sources, targets, options) {
-    const { withinM } = options;
+    const { withinM, isCheck } = options;
+    // With more sources than targets Valhalla searches backwards, and finds ways up to twice as long as the best.
+    if (sources.length > targets.length && !isCheck) {
+      return (await Promise.all(halves(sources).map((half) => block(half, targets, options)))).flat();
+    }
     const request = {
       sources: sources.map(location),
       targets: targets.map(location),
@@ -105,7 +109,10 @@ export function createRouter(engine, { log, now }) {
   return {
     width: engine.bulkWidth,
     blockLimits: engine.block,
-    /** A row of legs for each source, with null where no way was found, or none of at most `withinM`. */
+    /**
+     * A row of legs for each source, with null where no way was found, or none of at most `withinM`. With `isCheck`,
+     * it is quick for many sources and few targets, but only says whether there is a way.
+     */
     block,
     /** `{ seconds, metres }` or null. */
     leg: (from, to, options = {}) => route(from, to, ({ summary }) => legOf(summary.time, summary.length), options),

@@ -4,46 +4,41 @@ import { setImmediate } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 import { distanceM } from '@route-manager/core/geo';
 import { keyOf } from './known-legs.js';
-import { eachRow, UNKNOWN } from './table.js';
+import { eachRow, JOINED, UNKNOWN, UNREACHABLE } from './table.js';
 
 /** Up to this many places, every one is a hub. */
 export const SMALL_TABLE = 300;
-const HUBS = 24;
+const HUBS = 40;
 const GROUP = 25;
 const NEIGHBOURS = 150;
 /** In an urgent table, a place with fewer known legs than this has not been planned before. */
 const FEW_LEGS = 3;
+/** A hub that lacks fewer legs than this, as after one more order, is not searched from again: they are guessed. */
+const WORTH_A_SEARCH = 0.02;
 
-const knownFrom = ({ onRoad, at }, from) => onRoad.reduce((count, to) => count + Number(at(from, to) !== UNKNOWN), -1);
+const timedFrom = ({ onRoad, at }, from) => onRoad.reduce((count, to) => count + Number(at(from, to) >= 0), -1);
 
-/** The places whose legs to and from all the others are asked for. `depots` always are. */
+/** The places whose legs to all the others are asked for. `depots` always are. */
 export function hubsOf(table, { depots, isUrgent }) {
   const { points, onRoad } = table;
-  const withDepots = (places) => [...new Set([...onRoad.filter((place) => depots.includes(place)), ...places])];
+  const withDepots = (places) => [...new Set([...depots, ...places])];
   const isSmall = onRoad.length <= SMALL_TABLE;
-  if (isSmall) return isUrgent ? withDepots(onRoad.filter((place) => knownFrom(table, place) < FEW_LEGS)) : onRoad;
+  if (isSmall) return isUrgent ? withDepots(onRoad.filter((place) => timedFrom(table, place) < FEW_LEGS)) : onRoad;
   // Drawn by lot, but the same lot each time, so that one more order finds its hubs' legs known.
   const lots = points.map((point) => crc32(keyOf(point)));
   return withDepots(onRoad.toSorted((a, b) => lots[a] - lots[b]).slice(0, HUBS));
 }
 
-/** `{ sources, targets }` blocks that cover the unknown legs from the hubs, and those to them. */
-export function hubBlocks({ onRoad, at }, hubs) {
-  const unknownFrom = (from, targets) => targets.filter((to) => at(from, to) === UNKNOWN);
-  const fresh = new Set(hubs.filter((hub) => unknownFrom(hub, onRoad).length >= onRoad.length / 2));
-  const isHub = new Set(hubs);
-  const covering = (sources, targets) => ({
-    sources: sources.filter((from) => targets.some((to) => at(from, to) === UNKNOWN)),
-    targets: targets.filter((to) => sources.some((from) => at(from, to) === UNKNOWN)),
-  });
-  const others = onRoad.filter((place) => !fresh.has(place));
+/** A `{ sources, targets }` block for the hubs' unknown legs, and one that `isCheck` of who can get back to a depot. */
+export function hubBlocks({ onRoad, at }, { hubs, depots }) {
+  const lacking = (hub) => onRoad.filter((to) => [UNKNOWN, JOINED].includes(at(hub, to))).length;
+  const isWanted = (hub) => lacking(hub) > (depots.includes(hub) ? 0 : WORTH_A_SEARCH * onRoad.length);
+  const searched = new Set(hubs.filter(isWanted));
+  const isUnchecked = (from) => !searched.has(from) && depots.some((depot) => at(from, depot) === UNKNOWN);
+  const targets = onRoad.filter((to) => [...searched].some((hub) => at(hub, to) < UNREACHABLE));
   return [
-    { sources: [...fresh], targets: onRoad },
-    covering(others, hubs),
-    covering(
-      hubs.filter((hub) => !fresh.has(hub)),
-      onRoad.filter((place) => !isHub.has(place)),
-    ),
+    { sources: [...searched], targets },
+    { sources: onRoad.filter(isUnchecked), targets: depots, isCheck: true },
   ].filter(({ sources }) => sources.length > 0);
 }
 
@@ -62,11 +57,11 @@ function groupsOf(points, places) {
 }
 
 /** `{ sources, targets, withinM }` blocks, from each place whose neighbourhood is not known yet. */
-export async function neighbourhoodBlocks(table, hubs) {
+export async function neighbourhoodBlocks(table) {
   const { points, onRoad } = table;
   if (onRoad.length <= SMALL_TABLE) return [];
   const unsurveyed = [];
-  await eachRow(onRoad, (place) => knownFrom(table, place) <= hubs.length + FEW_LEGS && unsurveyed.push(place));
+  await eachRow(onRoad, (place) => timedFrom(table, place) < FEW_LEGS && unsurveyed.push(place));
   const isWanted = new Set(unsurveyed);
   const blocks = [];
   const groups = groupsOf(points, onRoad).map((group) => group.filter((place) => isWanted.has(place)));

@@ -5,6 +5,8 @@ export const UNREACHABLE = -1;
 export const UNKNOWN = -2;
 /** Valhalla's matrix found no way. Its route search tries more roads, and still may. */
 export const MISSED = -3;
+/** There is a way, but its time is not known. */
+export const JOINED = -4;
 const CELLS_PER_TURN = 50_000;
 
 /** Calls `visit` for each of `rows`, and lets the server answer requests in between. */

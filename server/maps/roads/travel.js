@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { createKnownLegs, keyOf } from './known-legs.js';
 import { createMatrices } from './matrix.js';
 import { orWhenDown } from './router.js';
-import { MISSED, UNREACHABLE } from './table.js';
+import { UNREACHABLE } from './table.js';
 
 const NO_ROUTE = false;
 
@@ -30,7 +30,7 @@ export function createTravel(router, coverage) {
     const [fromKey, toKey] = [keyOf(from), keyOf(to)];
     if (router && fromKey === toKey) return { seconds: 0, metres: 0, estimated: false };
     const planned = known.get(fromKey, toKey);
-    const found = planned && planned.seconds !== MISSED ? planned : await lookUp(legs, from, to);
+    const found = planned?.seconds >= UNREACHABLE ? planned : await lookUp(legs, from, to);
     return found && found.seconds !== UNREACHABLE ? { ...found, estimated: false } : straightLineLeg(from, to);
   }
 

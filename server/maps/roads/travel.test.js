@@ -146,9 +146,23 @@ describe('on awkward roads', () => {
     const trapped = at([1000, -110]);
     const others = Array.from({ length: 20 }, (_, i) => at([-2950 + 140 * i, 0]));
     const legs = await maps.legs(others.map((other) => [trapped, other]));
-    const { seconds } = await maps.matrix([trapped, ...others], { depots: [0] });
-    legs.forEach((leg, i) => expect(seconds[i + 1]).toBeCloseTo(leg.seconds, -1));
+    const matrix = await maps.matrix([...others, trapped]);
+    const cells = others.map((_, to) => 20 * matrix.size + to);
+    await matrix.confirm(cells.filter((cell) => matrix.guessed?.[cell]));
+    expect(cells.map((cell) => matrix.seconds[cell])).toEqual(legs.map(({ seconds }) => seconds));
     expect(legs.some(({ estimated }) => estimated)).toBe(false);
+  });
+
+  test('a house is on its street though a motorway runs nearer behind it, and a van there is on the motorway', async () => {
+    const [opposite, house] = [at([2980, 2000]), at([3020, 2005])];
+    const [across, fromVan] = await maps.legs([
+      [house, opposite],
+      [{ ...house, isVan: true }, opposite],
+    ]);
+    expect(across.metres).toBeLessThan(20);
+    expect(fromVan.metres).toBeGreaterThan(3000);
+    const { metres } = await maps.matrix([opposite, house]);
+    expect(Math.max(...metres)).toBeLessThan(20);
   });
 
   test('a point that Valhalla chokes on costs nobody else their road times', async () => {
