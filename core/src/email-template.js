@@ -4,9 +4,9 @@
 export const EMAIL_PLACEHOLDERS = {
   customerName: "The customer's name",
   orgName: "Your organization's name",
-  status: '"is scheduled for Tuesday 9 March" on dispatch, and later "is next" or "is on its way"',
+  status: '"is scheduled for Tuesday 9 March" on dispatch, and later "is planned next", "is next" or "is on its way"',
   eta: 'The estimated arrival, such as "between 10:20 and 10:50 am"',
-  window: 'The promised window, such as "9:00 am – 12:00 pm"',
+  window: 'The promised window, such as "10:00 – 11:00 am"',
   date: 'The day of the delivery, such as "Tuesday 9 March"',
   address: 'The delivery address',
   link: 'The tracking link, in the body only. Every email also has a button for it',

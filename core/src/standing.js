@@ -116,7 +116,8 @@ function breaksOf({ said, plannedBreak }, now) {
 
 function phaseOf(route, now, { started, takingBreak }) {
   if (now < dueAt(route)) return 'not_due';
-  const switchedOnAt = Math.max(...[route.startedAt, route.said.latest?.at].map((at) => (at ? Date.parse(at) : 0)));
+  const signsOfLife = [route.dispatchedAt, route.startedAt, route.said.latest?.at];
+  const switchedOnAt = Math.max(...signsOfLife.map((at) => (at ? Date.parse(at) : 0)));
   const finished = route.stops.length > 0 && isRouteFinished(route.stops.filter(isOnRoute));
   if (finished || isOffDuty(route, { now, switchedOnAt })) return 'over';
   if (!started) return 'waiting';

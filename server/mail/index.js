@@ -1,24 +1,23 @@
 // Customer emails. A change queues them in its own transaction, and they are sent after it commits.
-import { currentStopOf } from '../record/queries.js';
+import { SECOND } from '@route-manager/core/time';
 import { compose } from './compose.js';
 import { followRoute } from './follow.js';
-import { deleteOfStop, notificationsOfStops } from './queries.js';
+import { deleteOfOrder, notificationsOfStops } from './queries.js';
+import { reviewRoutes } from './review.js';
 import { createSender, NO_MAIL_SERVER, SENT_AT_ONCE } from './sender.js';
 import { createSmtpMailer } from './smtp-mailer.js';
 
 export function createMail(services) {
-  const { config, now, record } = services;
+  const { config, jobs, now, record } = services;
   const smtp =
     config.smtpUrl && !services.mailer ? createSmtpMailer(config.smtpUrl, { connections: SENT_AT_ONCE }) : null;
   const mailer = services.mailer ?? smtp;
   const sender = createSender(services, { mailer, compose: (notification) => compose(services, notification) });
 
-  record.follow('route', (trx, routeId) => followRoute(trx, routeId, now()));
+  record.follow('route', (trx, _routeId, found) => followRoute(trx, found, now()));
   // What went to a mistyped address never reached the customer, so it is queued again.
-  record.follow('readdressed', async (trx, orderId) => {
-    const stop = await currentStopOf(trx, orderId);
-    if (stop) await deleteOfStop(trx, stop.id);
-  });
+  record.follow('readdressed', deleteOfOrder);
+  jobs.every('review-forecasts', 30 * SECOND, (shutdown) => reviewRoutes(services, shutdown));
 
   return {
     drain: sender.drain,

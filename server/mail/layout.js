@@ -1,5 +1,6 @@
 // The HTML around the org's words. Mail programs understand only tables and inline styles, and fetch nothing for it.
 import { colors, fontSizes, radii } from '@route-manager/core/tokens';
+import { LinkifyIt } from 'linkify-it';
 import { markup } from './markup.js';
 
 const FONT = "Inter, -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif";
@@ -11,14 +12,37 @@ const type = (size, weight, color) =>
 const disc = (radius, place) =>
   `radial-gradient(circle at ${place}, rgba(255,255,255,0.05) ${radius}px, transparent ${radius + 1}px)`;
 
-export const linkTo = (url) => markup`<a href="${url}" style="color:${colors.brand};">${url}</a>`;
+const linkify = new LinkifyIt({ fuzzyLink: true });
 
-const band = ({ orgName, heading, arrival, date }) => markup`
+export const linkTo = (url, text = url) => markup`<a href="${url}" style="color:${colors.brand};">${text}</a>`;
+
+// Outlook ignores `white-space`, so indents are kept with spaces that can't collapse.
+const withSpaces = (text) => text.replaceAll('\t', '    ').replace(/ {2,}/g, (run) => '\u00A0'.repeat(run.length));
+
+/** An admin's own text, with its web and email addresses as links. */
+export function withLinks(text) {
+  let done = 0;
+  const pieces = (linkify.match(text) ?? []).map(({ index, lastIndex, url, raw }) => {
+    const before = text.slice(done, index);
+    done = lastIndex;
+    return [withSpaces(before), linkTo(url, raw)];
+  });
+  return [...pieces.flat(), withSpaces(text.slice(done))];
+}
+
+/** Each line is text, or a list of pieces. */
+export const paragraphs = (lines) =>
+  lines.map((line, i) => {
+    const [first, ...rest] = [line].flat(2);
+    return markup`${i > 0 ? markup`<br>` : ''}${first.replace(/^ /, '\u00A0')}${rest}`;
+  });
+
+const band = ({ orgName, heading, headline, caption }) => markup`
 <tr><td bgcolor="${colors.brand}" style="padding:24px 24px 28px;border-radius:${radii.large}px ${radii.large}px 0 0;background-image:${disc(130, '96% 0')},${disc(70, '100% 62%')};">
   <p style="${type(fontSizes.body, 700, colors.onBrand)}">${orgName}</p>
   <h1 style="${type(fontSizes.lead, 400, colors.onBrandMuted)}padding-top:28px;">${heading}</h1>
-  <p style="${type(fontSizes.display, 700, colors.onBrand)}">${arrival}</p>
-  <p style="${type(fontSizes.body, 400, colors.onBrandMuted)}">Estimated for ${date}</p>
+  <p style="${type(fontSizes.display, 700, colors.onBrand)}">${headline}</p>
+  <p style="${type(fontSizes.body, 400, colors.onBrandMuted)}">${caption}</p>
 </td></tr>`;
 
 const fact = ([label, value], i) => markup`
@@ -27,11 +51,17 @@ const fact = ([label, value], i) => markup`
   <p style="${type(fontSizes.body, 700, colors.text)}">${value}</p>
 </td></tr>`;
 
-const button = (link) => markup`
+const button = ({ link, action }) => markup`
 <table ${TABLE} style="margin-top:24px;"><tr><td align="center" bgcolor="${colors.brand}" style="border-radius:${radii.medium}px;">
-  <a href="${link}" style="${type(fontSizes.lead, 700, colors.onBrand)}display:block;padding:17px;text-decoration:none;">Track your delivery</a>
-</td></tr></table>
-<p style="${type(fontSizes.caption, 400, colors.muted)}padding-top:14px;text-align:center;">Live times, and a map when you're next.</p>`;
+  <a href="${link}" style="${type(fontSizes.lead, 700, colors.onBrand)}display:block;padding:17px;text-decoration:none;">${action}</a>
+</td></tr></table>`;
+
+const contact = ({ text, href }) => markup`
+<p style="${type(fontSizes.body, 700, colors.text)}padding-top:10px;text-align:center;">${href ? linkTo(href, text) : text}</p>`;
+
+const help = ({ orgName, contacts }) => markup`
+<p style="${type(fontSizes.caption, 400, colors.muted)}padding-top:24px;text-align:center;">Questions? Contact ${orgName}</p>
+${contacts.map(contact)}`;
 
 export const emailLayout = (email) => markup`<!doctype html>
 <html lang="en">
@@ -43,14 +73,15 @@ export const emailLayout = (email) => markup`<!doctype html>
 <title>${email.subject}</title>
 </head>
 <body style="margin:0;background:${colors.tint};">
-<div style="display:none;">Arriving ${email.eta}, ${email.date}.</div>
+<div style="display:none;">${[email.headline, email.caption].filter(Boolean).join('. ')}.</div>
 <table ${TABLE}><tr><td align="center" style="padding:20px 12px;">
 <table ${TABLE} style="max-width:520px;text-align:left;">
 ${band(email)}
 <tr><td bgcolor="${colors.surface}" style="padding:28px 24px;border-radius:0 0 ${radii.large}px ${radii.large}px;">
   <p style="${type(fontSizes.body, 400, colors.text)}">${email.message}</p>
-  ${email.link && button(email.link)}
+  ${email.link && button(email)}
   <table ${TABLE} bgcolor="${colors.tint}" style="margin-top:24px;border-radius:${radii.medium}px;">${email.facts.map(fact)}</table>
+  ${email.contacts.length > 0 ? help(email) : ''}
 </td></tr>
 </table>
 </td></tr></table>

@@ -11,10 +11,15 @@ export function previewEmail(services, org, { kind, ...template }) {
     orgName: org.name,
     timezone: org.timezone,
     state: kind === 'next' ? 'next' : 'scheduled',
+    heading: true,
+    contact: org.contact,
+    reference: 'A-1042',
+    promise: { start: after(60), end: after(120) },
+    etaAt: after(95),
     window: { start: after(0), end: after(180) },
     etaRange: { from: after(from), to: after(to) },
     destination: { address: '12 Example Street' },
   };
   const link = org.trackingLinks ? `${services.publicUrl()}/t/example` : null;
-  return renderEmail({ template, kind, customerName: 'Sam Example', view, link });
+  return renderEmail({ template, news: kind, customerName: 'Sam Example', view, link });
 }

@@ -1,67 +1,130 @@
-// Writes an email's subject, plain text and HTML from the org's template and the customer's view of their stop.
+// Writes an email's subject, plain text and HTML from the customer's view of their stop. The first two emails take their
+// words from the org's template, and updates have their own.
+import { contactsOf, windowsOf } from '@route-manager/core/delivery-words';
 import { DEFAULT_EMAIL_TEMPLATE, templatePieces } from '@route-manager/core/email-template';
 import { wallClock } from '@route-manager/core/wall-clock';
-import { emailLayout, linkTo } from './layout.js';
-import { markup } from './markup.js';
+import { emailLayout, linkTo, paragraphs, withLinks } from './layout.js';
+import { UPDATES } from './updates.js';
 
 export const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 
-const fill = (template, values) => templatePieces(template).map(({ text, placeholder }) => text ?? values[placeholder]);
+const fill = (template, values, asText = String) =>
+  templatePieces(template).map(({ text, placeholder }) => (placeholder ? values[placeholder] : asText(text)));
 
-function wordsFor(kind, view) {
-  if (view.state === 'arrived') return { heading: 'Your driver has arrived', status: 'has arrived' };
-  if (kind === 'next' && view.state === 'next') return { heading: "You're next", status: 'is next' };
-  // After an out-of-sequence check-in, the following stop is told, though it may not be the one that is served next.
-  if (kind === 'next' && view.state === 'on_the_way') return { heading: 'On the way', status: 'is on its way' };
-  return { heading: 'Your delivery is scheduled', status: null };
+function statusOf(news, { state, heading }, date) {
+  if (state === 'arrived') return ['Your driver has arrived', 'has arrived'];
+  if (news === 'dispatched') return ['Your delivery is scheduled', `is scheduled for ${date}`];
+  // The van is over half an hour away, or after an out-of-sequence check-in may serve another stop first.
+  if (state !== 'next') return ['On the way', 'is on its way'];
+  return heading ? ["You're next", 'is next'] : ["You're planned next", 'is planned next'];
 }
 
-function timesOf({ timezone, etaAt, etaRange, window }) {
-  // An email can't know its reader's habit, and "am" and "pm" can't be misread.
-  const clock = wallClock(timezone, { hour12: true });
-  const { from, to } = etaRange ?? (etaAt ? { from: etaAt, to: etaAt } : { from: window.start, to: window.end });
-  const arrival = clock.span(from, to);
-  const date = clock.date(from);
-  const promised = clock.span(window.start, window.end);
+function spanInWords(clock, span, caption) {
+  const [date, headline] = [clock.date(span.start), clock.window(span)];
+  const isOneTime = headline === clock.time(span.start);
+  const between = isOneTime ? `at about ${headline}` : `between ${clock.ends(span.start, span.end).join(' and ')}`;
   return {
-    arrival,
     date,
-    eta: arrival === clock.time(from) ? `at about ${arrival}` : `between ${clock.ends(from, to).join(' and ')}`,
-    window: clock.date(window.start) === date ? promised : `${clock.date(window.start)}, ${promised}`,
+    headline,
+    caption: `${caption} ${date}`,
+    inSentence: clock.isWholeDay(span) ? 'at any time' : between,
   };
 }
 
-/** `link` is null when the org has switched links off. A line of the template that holds `{link}` is then left out. */
-export function renderEmail({ template, kind, customerName, view, link }) {
+/** The `estimate`, and what the email leads with as `coming`: the promise while it holds, until the van is close. */
+function timesOf(clock, news, { etaAt, etaRange, window, newWindow, promise, late }) {
+  const range = !newWindow && etaAt && { start: etaRange?.from ?? etaAt, end: etaRange?.to ?? etaAt };
+  const estimate = spanInWords(clock, range || newWindow || window, range ? 'Estimated for' : 'On');
+  const holds = promise && !late && news !== 'next' && !(etaAt < promise.start);
+  return {
+    estimate: { ...estimate, isRange: Boolean(range) },
+    coming: holds ? spanInWords(clock, promise, 'Promised for') : estimate,
+  };
+}
+
+function fromTemplate({ template, news, view, link, values, estimate, coming, clock }) {
   const { subject, body } = template ?? DEFAULT_EMAIL_TEMPLATE;
-  const { arrival, ...times } = timesOf(view);
-  const { heading, status } = wordsFor(kind, view);
+  const [heading, status] = statusOf(news, view, coming.date);
+  const [[, promised]] = windowsOf(view);
+  const all = {
+    ...values,
+    link,
+    status,
+    eta: estimate.inSentence,
+    date: coming.date,
+    window: windowOn(clock, promised, coming.date),
+  };
+  const inHtml = { ...all, eta: all.eta.replace(/ ([ap]m)/g, '\u00A0$1'), link: link && linkTo(link) };
+  const lines = body.split(/\r\n?|\n/).filter((line) => link || !line.includes('{link}'));
+  return {
+    ...{ heading, headline: coming.headline, caption: coming.caption, hasLink: body.includes('{link}') },
+    subject: fill(subject, all).join(''),
+    text: fill(lines.join('\n'), all).join(''),
+    lines: lines.map((line) => fill(line, inHtml, withLinks)),
+  };
+}
+
+function asUpdate({ news, values, ...facts }) {
+  const { subject, sentences, ...band } = UPDATES[news](facts);
+  const lines = [`Hello ${values.customerName},`, '', oneLine(sentences.filter(Boolean).join(' '))];
+  return { ...band, subject: `Your delivery from ${values.orgName} ${subject}`, text: lines.join('\n'), lines };
+}
+
+const windowOn = (clock, window, date) =>
+  clock.date(window.start) === date ? clock.window(window) : `${clock.date(window.start)}, ${clock.window(window)}`;
+
+/**
+ * `news` is 'dispatched', 'next' or one of UPDATES, and `before` is what an update's reader was last told. `link` is null
+ * when there is none to give, and a line of the template that holds `{link}` is then left out.
+ */
+export function renderEmail({ template, news, customerName, view, before, link }) {
+  // An email can't know its reader's habit, and "am" and "pm" can't be misread.
+  const clock = wallClock(view.timezone, { hour12: true });
+  const { estimate, coming } = timesOf(clock, news, view);
   const values = {
-    ...times,
-    status: status ?? `is scheduled for ${times.date}`,
     customerName: oneLine(customerName),
     orgName: oneLine(view.orgName),
     address: oneLine(view.destination.address),
+  };
+  const write = news in UPDATES ? asUpdate : fromTemplate;
+  const { text, lines, hasLink, ...words } = write({
+    template,
+    news,
+    view,
+    before,
+    link,
+    values,
+    estimate,
+    coming,
+    clock,
+  });
+
+  const isComing = !['cancelled', 'missed', 'delivered'].includes(news);
+  const facts = [
+    ...(isComing ? windowsOf(view).map(([name, window]) => [name, windowOn(clock, window, coming.date)]) : []),
+    isComing && estimate.isRange && ['Estimated arrival', `${estimate.date}, ${estimate.headline}`],
+    ['Delivery address', values.address],
+    view.reference && ['Reference', oneLine(view.reference)],
+  ].filter(Boolean);
+  const contacts = contactsOf(view.contact);
+  const action = isComing ? 'Track your delivery' : 'See your delivery';
+  const subject = oneLine(words.subject);
+  const parts = [
+    text,
+    facts.map((fact) => fact.join(': ')).join('\n'),
+    link && !hasLink && `${action}:\n${link}`,
+    contacts.length > 0 &&
+      [`Contact ${values.orgName}:`, ...contacts.map((contact) => oneLine(contact.text))].join('\n'),
+  ];
+  const email = {
+    ...words,
+    subject,
+    orgName: values.orgName,
+    message: paragraphs(lines),
+    facts,
+    contacts,
+    action,
     link,
   };
-  const lines = body.split(/\r\n?|\n/).filter((line) => link || !line.includes('{link}'));
-  const facts = [
-    ['Promised window', values.window],
-    ['Delivering to', values.address],
-  ];
-  const filledSubject = oneLine(fill(subject, values).join(''));
-
-  const text = [
-    fill(lines.join('\n'), values).join(''),
-    [['Estimated arrival', `${values.date}, ${arrival}`], ...facts].map((fact) => fact.join(': ')).join('\n'),
-    link && !body.includes('{link}') && `Track your delivery:\n${link}`,
-  ];
-  const valuesInHtml = { ...values, eta: values.eta.replace(/ ([ap]m)/g, '\u00A0$1'), link: link && linkTo(link) };
-  const message = lines.map((line, i) => markup`${i > 0 ? markup`<br>` : ''}${fill(line, valuesInHtml)}`);
-
-  return {
-    subject: filledSubject,
-    text: `${text.filter(Boolean).join('\n\n')}\n`,
-    html: String(emailLayout({ ...values, subject: filledSubject, heading, arrival, message, facts })),
-  };
+  return { subject, text: `${parts.filter(Boolean).join('\n\n')}\n`, html: String(emailLayout(email)) };
 }

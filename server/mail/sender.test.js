@@ -27,7 +27,10 @@ async function queueFor(mailer, ...counts) {
   async function queue(kind, { org, stops }) {
     const times = { createdAt: server.clock.iso(), nextAttemptAt: server.clock.iso() };
     const row = { id: randomUUID(), orgId: org.id, stopId: stops.at(-1).id, kind, ...times };
-    await db.insertInto('notifications').values(row).execute();
+    await db
+      .insertInto('notifications')
+      .values({ ...row, orderId: stops.at(-1).orderId, number: 0 })
+      .execute();
   }
   return { server, days, sender, queue, rows: () => db.selectFrom('notifications').selectAll().execute() };
 }

@@ -3,6 +3,7 @@
 // versions, settles routes and plans, tells its followers, and announces.
 import PQueue from 'p-queue';
 import { lockOrg } from '../db/portable.js';
+import { routeWithTrack } from './queries.js';
 import { raiseVersions, settleRoute } from './settle.js';
 
 const notesByTransaction = new WeakMap();
@@ -15,6 +16,7 @@ const notesByTransaction = new WeakMap();
  *   revised      by route id, the ids of the stops that the planner changed
  *   mistimed     ids of routes whose planned times no longer fit their orders
  *   readdressed  ids of orders with a new email address
+ *   afterwards   what its followers want done once it has committed, before its caller gets a reply
  */
 export const notesOf = (trx) => notesByTransaction.get(trx);
 
@@ -35,7 +37,9 @@ export function createChanges({ db, bus, now }) {
     await raiseVersions(trx, notes);
     for (const orderId of notes.readdressed) for (const follow of followers.readdressed) await follow(trx, orderId);
     for (const routeId of notes.touched) {
-      if (await settleRoute(trx, routeId, notes.now)) for (const follow of followers.route) await follow(trx, routeId);
+      if (!(await settleRoute(trx, routeId, notes.now))) continue;
+      const found = await routeWithTrack(trx, routeId);
+      for (const follow of followers.route) await follow(trx, routeId, found);
     }
     return value;
   }
@@ -44,16 +48,18 @@ export function createChanges({ db, bus, now }) {
     /** Runs `work(trx, now)`. No mail, file or routing work belongs in it. */
     async change(orgId, work) {
       const [touched, resent, mistimed, readdressed] = Array.from({ length: 4 }, () => new Set());
-      const notes = { touched, resent, revised: new Map(), mistimed, readdressed };
+      const notes = { touched, resent, revised: new Map(), mistimed, readdressed, afterwards: [] };
       const value = await inTurn(orgId, () => db.transaction().execute((trx) => transact(trx, orgId, notes, work)));
       for (const routeId of touched) bus.publish('route', { orgId, routeId });
       for (const routeId of mistimed) for (const follow of followers.mistimed) await follow(orgId, routeId);
+      await Promise.all(notes.afterwards.map((task) => task()));
       return value;
     },
 
     /**
      * How the floors above keep in step. Inside the transaction: 'readdressed' gets `(trx, orderId)`, and then 'route'
-     * gets `(trx, routeId)` for each dispatched route that changed. After it, 'mistimed' gets `(orgId, routeId)`.
+     * gets `(trx, routeId, { org, route, track })` for each dispatched route that changed. After it, 'mistimed' gets
+     * `(orgId, routeId)`.
      */
     follow: (topic, follower) => void followers[topic].push(follower),
   };

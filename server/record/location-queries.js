@@ -11,7 +11,7 @@ export const holdTrack = (trx, { routeId, driverId }, updatedAt) =>
     .insertInto('tracks')
     .values({ routeId, driverId, privateSpots: [], paused: false, updatedAt })
     .onConflict((conflict) => conflict.columns(['routeId', 'driverId']).doUpdateSet({ updatedAt }))
-    .returning(['fix', 'recent', 'privateSpots', 'switches', 'paused', 'resumedAt'])
+    .returning(['fix', 'movedTo', 'recent', 'privateSpots', 'switches', 'paused', 'resumedAt'])
     .executeTakeFirstOrThrow();
 
 const ofTrack =

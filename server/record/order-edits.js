@@ -13,7 +13,7 @@ import { alreadyDelivered, driverAtStop, orderCancelled } from '../orders/refusa
 import { dateIn } from '../org-time.js';
 import { notesOf } from './change.js';
 import { currentStopOf } from './queries.js';
-import { dropDraftStop, reviseStop, setStop } from './writes.js';
+import { dropDraftStop, reviseStop, setStop, touchAttempts } from './writes.js';
 
 /** Runs `work(trx, order, stop, now)` on the order and its current stop. */
 const changeOrder = ({ record }, orgId, id, work) =>
@@ -50,6 +50,7 @@ export async function applyEdits(trx, order, stop, edits, { leavesRoute = false 
   const needsNewDate = order.needsNewDate && sameWindow(order, fields);
   const edited = await setOrder(trx, order.id, { ...fields, needsNewDate });
   if (order.customerEmail !== edited.customerEmail) notesOf(trx).readdressed.add(order.id);
+  await touchAttempts(trx, order.id);
   if (stop && (leavesRoute || needsNewDate !== order.needsNewDate)) await releaseStop(trx, stop, order);
   else if (stop) await followEdit(trx, stop, order, edited);
   return edited;
@@ -77,6 +78,7 @@ export async function cancelOrder(trx, order, stop, now) {
   else if (stop) await dropDraftStop(trx, stop);
 
   const cancelled = await setOrder(trx, order.id, { cancelledAt: toIso(now), needsNewDate: false });
+  await touchAttempts(trx, order.id);
   const attempt = await trx.selectFrom('stops').select('id').where('orderId', '=', order.id).executeTakeFirst();
   if (!attempt) await deleteOrderRow(trx, order.id);
   return cancelled;

@@ -1,5 +1,6 @@
 // Reads of the day's record that several parts share.
 import { isOnRoute } from '@route-manager/core/stop-state';
+import { windowOf } from '../orders/queries.js';
 import { routesWithTracks } from './location-queries.js';
 
 /** Every stop row of a route in sequence, removed ones included, without orders. */
@@ -20,10 +21,15 @@ export async function everyStopOf(db, routeIds) {
 /** The same, without removed stops that nobody began. */
 export const stopsOfRoutes = async (db, routeIds) => (await everyStopOf(db, routeIds)).filter(isOnRoute);
 
-/** An attempt whose order has since got a new date keeps the window that it had. */
+/** An attempt whose order has since got a new date keeps the window that it had, and has the new one as `orderWindow`. */
 export function withOrder(stop, order) {
   const window = stop.formerWindow;
-  return { ...stop, order: window ? { ...order, windowStart: window.start, windowEnd: window.end } : order };
+  if (!window) return { ...stop, order };
+  return {
+    ...stop,
+    order: { ...order, windowStart: window.start, windowEnd: window.end },
+    orderWindow: windowOf(order),
+  };
 }
 
 export const findRoute = (db, id) => db.selectFrom('routes').selectAll().where('id', '=', id).executeTakeFirst();
@@ -70,16 +76,16 @@ export async function routeWithTrack(db, routeId) {
     .innerJoin('orgs', 'orgs.id', 'routes.orgId')
     .selectAll('routes')
     .select(['orgs.name', 'orgs.timezone', 'orgs.trackingLinks', 'orgs.contact'])
-    .select(['tracks.fix', 'tracks.privateSpots', 'tracks.paused', 'tracks.resumedAt'])
+    .select(['tracks.fix', 'tracks.movedTo', 'tracks.privateSpots', 'tracks.paused', 'tracks.resumedAt'])
     .where('routes.id', '=', routeId)
     .executeTakeFirst();
   if (!row) return null;
-  const { name, timezone, trackingLinks, contact, fix, privateSpots, paused, resumedAt, depotLat, depotLng, ...route } =
-    row;
+  const { name, timezone, trackingLinks, contact, ...rest } = row;
+  const { fix, movedTo, privateSpots, paused, resumedAt, depotLat, depotLng, ...route } = rest;
   return {
     org: { name, timezone, trackingLinks, contact },
     route: { ...route, depot: { lat: depotLat, lng: depotLng }, stops: await everyStopOf(db, [routeId]) },
-    track: { fix, privateSpots: privateSpots ?? [], paused: Boolean(paused), resumedAt },
+    track: { fix, movedTo, privateSpots: privateSpots ?? [], paused: Boolean(paused), resumedAt },
   };
 }
 

@@ -1,20 +1,24 @@
 // A track sums up what one driver's phone has reported on one route, so that no view has to read the points:
 //
 //   fix           the newest believed point
+//   movedTo       the first point at the spot where the van is now, which tells how long it has stood there
 //   recent        the last few points, `believed` and `doubted`, by which the next ones are judged
 //   switches      every pause and resume as { paused, at }, in order. `paused` and `resumedAt` follow from them
 //   privateSpots  where tracking began or resumed, or a break was taken. Any of them may be the driver's home
 import { CONVINCING_POINTS, isReachable, weighPoints } from '@route-manager/core/believed';
+import { distanceM } from '@route-manager/core/geo';
 import { MINUTE } from '@route-manager/core/time';
 
 // A phone can report a position cached hours ago before its first real one, so each long silence starts anew.
 const NEW_BEGINNING_AFTER_MS = 30 * MINUTE;
+const MOVED_M = 100;
 const MAX_SWITCHES = 500;
 const MAX_SPOTS = 200;
 
-export const NO_POINTS = { fix: null, recent: { believed: [], doubted: [] }, privateSpots: [] };
+export const NO_POINTS = { fix: null, movedTo: null, recent: { believed: [], doubted: [] }, privateSpots: [] };
 
 const byTime = (a, b) => Date.parse(a.at) - Date.parse(b.at);
+const lastMove = (spot, point) => (!spot || (point.at > spot.at && distanceM(spot, point) > MOVED_M) ? point : spot);
 const isResume = ({ paused }, i, switches) => !paused && switches[i - 1]?.paused;
 
 /** The track after the driver paused or resumed at `at`. Switches may arrive in any order, and more than once. */
@@ -48,6 +52,7 @@ export function withPoints(track, points, breaks) {
   return {
     ...track,
     fix: believed.at(-1) ?? null,
+    movedTo: believed.reduce(lastMove, track.movedTo),
     recent: { believed: believed.slice(-CONVINCING_POINTS), doubted },
     privateSpots: [...track.privateSpots, ...spots.map(({ lat, lng, at }) => ({ lat, lng, at }))].slice(-MAX_SPOTS),
   };

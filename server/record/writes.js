@@ -12,6 +12,12 @@ const stamp = (trx) => ({ updatedAt: toIso(notesOf(trx).now) });
 /** Has the route settled, followed and announced although nothing was written to it. */
 export const touchRoute = (trx, routeId) => void notesOf(trx).touched.add(routeId);
 
+/** The link and the emails of an earlier attempt follow its order, so they hear of an edit too. */
+export async function touchAttempts(trx, orderId) {
+  const attempts = trx.selectFrom('stops').select('routeId').where('orderId', '=', orderId);
+  for (const { routeId } of await attempts.where('formerWindow', 'is not', null).execute()) touchRoute(trx, routeId);
+}
+
 /** Makes the driver's phone fetch the route again. */
 export function resendRoute(trx, routeId) {
   touchRoute(trx, routeId);

@@ -1,82 +1,122 @@
-// Everything that a link reveals: the org's name and this one delivery. Nothing else may be added to a view lightly.
+// Everything that a link reveals: the org's name and contact, and this one delivery. Nothing else may be added lightly.
 import { isDeepStrictEqual } from 'node:util';
-import { isOffDuty, isStale } from '@route-manager/core/standing';
+import { isStale } from '@route-manager/core/standing';
 import { isMistake } from '@route-manager/core/stop-state';
 import { DAY, toIso } from '@route-manager/core/time';
+import { windowOf } from '../orders/queries.js';
+import { doingOf, isNext } from './driver.js';
+import { endingOf, itemsOf, newWindowOf } from './fate.js';
 import { positionFor } from './position.js';
 import { printedTimes } from './steady.js';
 
 export const expiryOf = (stop) => Date.parse(stop.order.windowEnd) + DAY;
 
-/** How a stop ended for its customer, or null while they should still expect the van. */
-function endingOf({ route, asOf }, stop) {
-  if (stop.status === 'Completed' || stop.flags.includes('already_delivered')) return 'delivered';
-  if (stop.removed === 'cancelled') return 'cancelled';
-  if (stop.formerWindow || (stop.status === 'Rescheduled' && !isMistake(stop))) return 'rescheduled';
-  // Nobody reopened it while the driver was still out, so the van is not coming.
-  if (isMistake(stop) && isOffDuty(route, { now: asOf })) return 'rescheduled';
-  return stop.removed && stop.status !== 'CheckedIn' ? 'rescheduled' : null;
-}
+const NOTHING_KNOWN = {
+  ...{ promise: null, firstPromise: null, newWindow: null },
+  ...{ etaAt: null, etaRange: null, stopsAway: null, estimated: false, late: false, overdue: false },
+  ...{
+    stale: false,
+    paused: false,
+    heading: false,
+    driver: null,
+    driverPos: null,
+    breakUntil: null,
+    lastHeardAt: null,
+  },
+  ...{ arrivedAt: null, closedAt: null, reason: null, handover: null, items: null },
+};
 
-function stateOf({ timeline }, stop) {
-  if (stop.status === 'CheckedIn') return 'arrived';
-  if (!timeline.started || timeline.heldOver.includes(stop)) return 'scheduled';
-  return stop === timeline.next ? 'next' : 'on_the_way';
-}
+const unlessSame = (first, present) => (first && !isDeepStrictEqual(first, present) ? first : null);
 
-const NO_ESTIMATE = { etaAt: null, etaRange: null, stopsAway: null, estimated: false };
-const NO_VAN = { stale: false, paused: false, driverPos: null, breakUntil: null, lastHeardAt: null };
+const deliveredBy = (stop) =>
+  stop?.status === 'Completed' && { closedAt: stop.outcomeAt, handover: stop.handover, items: itemsOf(stop) };
+
+const missOf = (stop) =>
+  stop.status === 'Rescheduled' && !isMistake(stop) && { closedAt: stop.outcomeAt, reason: stop.rescheduleReason };
+
+/** The view of a stop that this route's van is not going to, or null. */
+function offTheRoute({ route, asOf }, stop, deliveries) {
+  const delivery = deliveredBy(stop) || deliveredBy(deliveries.get(stop.orderId));
+  const ending = delivery ? 'delivered' : endingOf(route, stop, asOf);
+  if (ending === 'missed') return { state: 'rescheduled', ...missOf(stop) };
+  if (ending) return { state: ending, ...delivery };
+  const newWindow = newWindowOf(route, stop, asOf);
+  if (!newWindow) return null;
+  if (stop.formerWindow) return { state: 'rescheduled', newWindow, ...missOf(stop) };
+  const { start: from, end: to } = newWindow;
+  return { state: 'scheduled', newWindow, ...(from > toIso(asOf) && { etaAt: from, etaRange: { from, to } }) };
+}
 
 // A view is served until the snapshot's `nextTickAt`, so no time in it is earlier than that.
 function estimateFor({ arrivals, timeline, nextTickAt }, stop, shown) {
-  if (stop.status === 'CheckedIn') return { ...NO_ESTIMATE, etaAt: toIso(nextTickAt), stopsAway: 0 };
-  if (timeline.heldOver.includes(stop)) {
-    const { windowStart: from, windowEnd: to } = stop.order;
-    return { ...NO_ESTIMATE, etaAt: from, etaRange: { from, to } };
-  }
+  if (timeline.phase === 'over' && !isMistake(stop)) return { overdue: true };
+  if (stop.status === 'CheckedIn') return { etaAt: toIso(nextTickAt), stopsAway: 0 };
   // After a check-in by mistake, nobody can say when the van will come until the planner reopens the stop.
-  if (!arrivals.has(stop.id)) return NO_ESTIMATE;
+  if (!arrivals.has(stop.id)) return {};
   const { stopsAway, estimated } = arrivals.get(stop.id);
   const earliest = Math.max(nextTickAt, Date.parse(stop.order.windowStart));
   const { etaAt, from, to } = printedTimes(shown[stop.id], earliest);
   return { etaAt: toIso(etaAt), etaRange: { from: toIso(from), to: toIso(to) }, stopsAway, estimated };
 }
 
+function stateOf(snapshot, stop, { etaAt }) {
+  if (stop.status === 'CheckedIn') return 'arrived';
+  if (!snapshot.timeline.started) return 'scheduled';
+  return isNext(snapshot, stop, Date.parse(etaAt)) ? 'next' : 'on_the_way';
+}
+
 function vanFor(snapshot, stop, state) {
   const { route, track, timeline, asOf } = snapshot;
   // The van at the door of a stop marked `elsewhere` is not this route's.
-  if (state === 'scheduled' || stop.elsewhere) return NO_VAN;
+  if (state === 'scheduled' || stop.elsewhere) return {};
+  const driver = doingOf(snapshot, stop);
   return {
     stale: isStale(timeline, asOf),
     paused: track.paused,
+    heading: state === 'next' && timeline.heading === stop,
+    driver,
     driverPos: state === 'next' || state === 'arrived' ? positionFor(snapshot, stop) : null,
-    breakUntil: timeline.phase === 'on_break' ? toIso(timeline.takingBreak.until) : null,
+    breakUntil: driver === 'on_break' ? toIso(timeline.takingBreak.until) : null,
     lastHeardAt: route.lastHeardAt,
   };
 }
 
-/** `shown` holds the steady times of the snapshot's Pending stops, by stop id. */
-export function customerView(snapshot, stop, shown) {
-  const { org, asOf } = snapshot;
-  const { lat, lng, address, windowStart, windowEnd } = stop.order;
-  const window = { start: windowStart, end: windowEnd };
-  const firstWindow = isDeepStrictEqual(stop.firstWindow, window) ? null : stop.firstWindow;
-  const delivery = {
+function onTheRoute(snapshot, stop, shown) {
+  const { promise, promiseBasis, order } = stop;
+  const estimate = estimateFor(snapshot, stop, shown);
+  const state = stateOf(snapshot, stop, estimate);
+  const isAwaited = state !== 'arrived' && !estimate.overdue;
+  return {
+    state,
+    promise,
+    firstPromise: unlessSame(promiseBasis?.first, promise),
+    ...estimate,
+    late: isAwaited && (estimate.etaAt ?? toIso(snapshot.asOf)) > (promise?.end ?? order.windowEnd),
+    arrivedAt: state === 'arrived' ? stop.checkInAt : null,
+    ...vanFor(snapshot, stop, state),
+  };
+}
+
+/**
+ * `shown` holds the steady times of the snapshot's Pending stops, by stop id. `deliveries` holds, by order id, the stops
+ * that delivered what this route's earlier attempts did not.
+ */
+export function customerView(snapshot, stop, { shown, deliveries }) {
+  const { org } = snapshot;
+  const { lat, lng, address, reference } = stop.order;
+  const window = windowOf(stop.order);
+  const away = offTheRoute(snapshot, stop, deliveries);
+  return {
     orgName: org.name,
     timezone: org.timezone,
-    window,
-    firstWindow,
+    contact: org.contact,
+    reference,
     destination: { lat, lng, address },
+    window,
+    firstWindow: unlessSame(stop.firstWindow, window),
+    ...NOTHING_KNOWN,
+    ...(away
+      ? { promise: away.state === 'delivered' ? stop.promise : null, ...away }
+      : onTheRoute(snapshot, stop, shown)),
   };
-
-  const ending = endingOf(snapshot, stop);
-  if (ending) {
-    const closedAt =
-      stop.status === 'Completed' || (ending === 'rescheduled' && !isMistake(stop)) ? stop.outcomeAt : null;
-    return { ...delivery, state: ending, ...NO_ESTIMATE, late: false, ...NO_VAN, closedAt };
-  }
-  const state = stateOf(snapshot, stop);
-  const estimate = estimateFor(snapshot, stop, shown);
-  const late = state !== 'arrived' && (estimate.etaAt ?? toIso(asOf)) > window.end;
-  return { ...delivery, state, ...estimate, late, ...vanFor(snapshot, stop, state), closedAt: null };
 }

@@ -2,7 +2,9 @@
 import { randomInt } from 'node:crypto';
 import { SECOND } from '@route-manager/core/time';
 import { LRUCache } from 'lru-cache';
-import { insertTokens, linkByToken, routeIdOfStop, stopsWithoutToken } from './queries.js';
+import { setStop } from '../record/writes.js';
+import { fateOf } from './fate.js';
+import { insertTokens, linkByToken, linkedStopsOf, routeIdOfStop, stopsWithoutToken } from './queries.js';
 import { linkExpired } from './refusals.js';
 import { createViews } from './views.js';
 
@@ -22,8 +24,16 @@ export async function issueMissingLinks(trx, routeId) {
   );
 }
 
-/** A link is `{ stopId, routeId }`, where `routeId` is the route that the stop was last seen on. */
-export function createLinks(services) {
+/** Whoever has one of the order's links is not its customer any more. Those links end, and each stop gets a new one. */
+export async function replaceLinks(trx, orderId) {
+  for (const { stopId, generation } of await linkedStopsOf(trx, orderId)) {
+    await setStop(trx, stopId, { linkGeneration: generation + 1 });
+    await insertTokens(trx, [{ token: newToken(), stopId, generation: generation + 1 }]);
+  }
+}
+
+/** A link is `{ stopId, routeId, generation }`, where `routeId` is the route that the stop was last seen on. */
+export function createLinks(services, promises) {
   const { db, now, timelines } = services;
   const known = new LRUCache({ max: CACHED_LINKS });
   const watchersByRoute = new Map();
@@ -52,8 +62,9 @@ export function createLinks(services) {
   /** The view as JSON text. */
   async function read(link) {
     const entry = await entryOf(link);
-    if (!entry?.linksOn || now() >= entry.expiresAt) throw linkExpired();
-    return entry.json;
+    const isOpen = entry?.snapshot.org.trackingLinks && link.generation >= entry.stop.linkGeneration;
+    if (!isOpen || now() >= entry.expiresAt) throw linkExpired();
+    return entry.json();
   }
 
   function listen(routeId, onChange) {
@@ -94,14 +105,19 @@ export function createLinks(services) {
       };
     },
 
-    /** The view for an email, which is worth waiting for road times. Null once the link would have expired. */
-    async viewFor(stopId) {
+    /** What an email needs, which is worth waiting for its promise and for road times. `review` may renew the promise. */
+    async newsFor(stopId, { review } = {}) {
       const routeId = await routeIdOfStop(db, stopId);
       if (!routeId) return null;
-      const snapshot = await timelines.snapshotOf(routeId);
-      await snapshot?.refined;
+      await promises.give(routeId);
+      if (review) await promises.review(routeId);
+      const present = await timelines.snapshotOf(routeId);
+      await present?.refined;
       const entry = await entryOf({ stopId, routeId });
-      return entry && now() < entry.expiresAt ? JSON.parse(entry.json) : null;
+      if (!entry) return null;
+      const { snapshot, stop, expiresAt, json } = entry;
+      const fate = fateOf(snapshot.route, stop, snapshot.asOf);
+      return { view: JSON.parse(json()), fate, routeId: stop.routeId, expired: now() >= expiresAt };
     },
 
     close: () => clearInterval(clock),

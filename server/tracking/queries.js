@@ -9,7 +9,7 @@ export async function routeIdOfStop(db, stopId) {
 const tokensWithStops = (db) => db.selectFrom('trackingTokens').innerJoin('stops', 'stops.id', 'trackingTokens.stopId');
 
 export const linkByToken = (db, token) =>
-  tokensWithStops(db).select(['stopId', 'routeId']).where('token', '=', token).executeTakeFirst();
+  tokensWithStops(db).select(['stopId', 'routeId', 'generation']).where('token', '=', token).executeTakeFirst();
 
 /** The stop's token, unless its org has switched links off. */
 export async function openTokenOf(db, stopId) {
@@ -17,6 +17,7 @@ export async function openTokenOf(db, stopId) {
     .innerJoin('orgs', 'orgs.id', 'stops.orgId')
     .select('token')
     .where('stopId', '=', stopId)
+    .whereRef('generation', '=', 'linkGeneration')
     .where('orgs.trackingLinks', '=', true)
     .executeTakeFirst();
   return link?.token ?? null;
@@ -30,6 +31,22 @@ export const stopsWithoutToken = (db, routeId) =>
     .where('routeId', '=', routeId)
     .where('token', 'is', null)
     .execute();
+
+export const linkedStopsOf = (db, orderId) =>
+  tokensWithStops(db)
+    .select(['stopId', 'generation'])
+    .where('orderId', '=', orderId)
+    .whereRef('generation', '=', 'linkGeneration')
+    .execute();
+
+/** The stops that delivered these orders, by order id. */
+export async function deliveriesOf(db, orders) {
+  if (orders.length === 0) return new Map();
+  const ids = orders.map(({ id }) => id);
+  const stops = await db.selectFrom('stops').selectAll().where('orderId', 'in', ids).execute();
+  const withOrder = (stop) => [stop.orderId, { ...stop, order: orders[ids.indexOf(stop.orderId)] }];
+  return new Map(stops.filter(({ status }) => status === 'Completed').map(withOrder));
+}
 
 export async function insertTokens(trx, rows) {
   for (const chunk of inChunks(rows)) await trx.insertInto('trackingTokens').values(chunk).execute();

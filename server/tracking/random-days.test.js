@@ -36,14 +36,15 @@ function checkPosition({ driverPos }, stop, routeStops, { points, paused }) {
   for (const place of [lastServed, home].filter(Boolean)) expect(distanceM(fix, place)).toBeGreaterThan(200);
 }
 
-function checkTimes({ state, etaAt, etaRange, window, late }, stop) {
+function checkTimes({ state, etaAt, etaRange, window, newWindow, promise, late, overdue }, stop) {
   const now = t.server.clock.iso();
   expect(state === 'delivered').toBe(stop?.status === 'Completed');
-  if (!OPEN.includes(state)) return expect(etaAt).toBeNull();
+  if (!OPEN.includes(state) || overdue) return expect(etaAt).toBeNull();
+  if (newWindow) return expect([state, promise]).toEqual(['scheduled', null]);
   if (stop.rescheduleReason === 'checked_in_by_mistake') return expect(etaAt).toBeNull();
   expect(etaAt >= now).toBe(true);
   if (state === 'arrived') return expect(stop.status).toBe('CheckedIn');
-  expect([stop.status, late]).toEqual(['Pending', etaAt > window.end]);
+  expect([stop.status, late]).toEqual(['Pending', etaAt > (promise ?? window).end]);
   const times = [now > window.start ? now : window.start, etaRange.from, etaAt, etaRange.to];
   expect(times).toEqual(times.toSorted());
 }
@@ -74,7 +75,8 @@ it('on random days shows no position that it may not, has no open ETA in the pas
     const counts = await day.emailCounts(everyStop);
     for (const [i, { id }] of everyStop.entries()) {
       const sent = (await mail.forStops(db, [id])).filter(({ status }) => status === 'sent');
-      expect(counts[i]).toBe(new Set(sent.map(({ kind }) => kind)).size);
+      expect(counts[i]).toBe(sent.length);
+      expect(sent.filter(({ kind }) => kind === 'dispatched').length).toBeLessThanOrEqual(1);
     }
   }
 

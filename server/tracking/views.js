@@ -7,7 +7,7 @@ import { toIso } from '@route-manager/core/time';
 import { LRUCache } from 'lru-cache';
 import { CACHED_ROUTES } from '../timelines/index.js';
 import { customerView, expiryOf } from './customer-view.js';
-import { saveShownTimes, shownTimesOf } from './queries.js';
+import { deliveriesOf, saveShownTimes, shownTimesOf } from './queries.js';
 import { steadyTimes } from './steady.js';
 
 /** Gives `viewsOf`. `onChange` is called with the id of each route whose views may have changed. */
@@ -19,8 +19,9 @@ export function createViews({ bus, db, log, timelines }, onChange) {
     if (arrivals.size === 0) return {};
     const before = await shownTimesOf(db, route.id);
     const shown = {};
-    for (const { id, order } of route.stops) {
-      if (arrivals.has(id)) shown[id] = steadyTimes(before[id], arrivals.get(id), { ...order, now: asOf });
+    for (const { id, order, promise } of route.stops.filter((stop) => arrivals.has(stop.id))) {
+      const bounds = { now: asOf, windowStart: order.windowStart, windowEnd: promise?.end ?? order.windowEnd };
+      shown[id] = steadyTimes(before[id], arrivals.get(id), bounds);
     }
     const moved = Object.keys(shown).some((id) => shown[id] !== before[id]);
     // One save for each snapshot: two processes that disagree, say with one's router down, must not answer each other forever.
@@ -40,11 +41,13 @@ export function createViews({ bus, db, log, timelines }, onChange) {
       const snapshot = await entry.snapshot;
       if (!snapshot) return new Map();
       const shown = await settleShownTimes(entry, snapshot);
-      const viewOf = (stop) => ({
-        json: JSON.stringify(customerView(snapshot, stop, shown)),
-        expiresAt: expiryOf(stop),
-        linksOn: snapshot.org.trackingLinks,
-      });
+      const retried = snapshot.route.stops.filter((stop) => stop.formerWindow).map(({ order }) => order);
+      const known = { shown, deliveries: await deliveriesOf(db, retried) };
+      const viewOf = (stop) => {
+        let json;
+        const write = () => (json ??= JSON.stringify(customerView(snapshot, stop, known)));
+        return { snapshot, stop, expiresAt: expiryOf(stop), json: write };
+      };
       return new Map(snapshot.route.stops.map((stop) => [stop.id, viewOf(stop)]));
     } catch (error) {
       entry.views = null;
@@ -59,7 +62,7 @@ export function createViews({ bus, db, log, timelines }, onChange) {
     onChange(routeId);
   });
 
-  /** Each of the route's stops by id, as `{ json, expiresAt, linksOn }`. */
+  /** Each of the route's stops by id, as `{ snapshot, stop, expiresAt, json() }`. */
   return function viewsOf(routeId) {
     const snapshot = timelines.snapshotOf(routeId);
     if (entries.get(routeId)?.snapshot !== snapshot) entries.set(routeId, { snapshot, views: null, hasSaved: false });

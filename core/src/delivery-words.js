@@ -1,0 +1,48 @@
+// How a delivery went, in its customer's terms. The page and the emails say the same, from the customer's view.
+
+const MISSES = {
+  nobody_home: 'Nobody answered the door.',
+  no_access: "The driver couldn't get access.",
+  wrong_address: "The driver couldn't find you at this address.",
+  refused: 'The delivery was turned down at the door.',
+  damaged: 'Your order was found to be damaged.',
+  missing_parcel: "Your order wasn't on the van.",
+  out_of_time: 'The driver ran out of time.',
+  other: "The driver couldn't complete the delivery.",
+};
+
+const LEFT_WITH = {
+  customer: 'Handed to you',
+  someone_else: 'Handed to someone at your address',
+  neighbour: 'Left with a neighbour',
+  reception: 'Left at reception',
+  safe_place: 'Left in a safe place',
+};
+
+/** With no reason, the day was closed without word from the driver, whose phone may yet report a delivery. */
+export const missInWords = ({ reason }) => MISSES[reason] ?? 'We have no record that it was delivered.';
+
+export const handoverInWords = ({ to }) => LEFT_WITH[to];
+
+export const itemsInWords = ({ delivered, ordered }) =>
+  `${delivered} of ${ordered} ${ordered === 1 ? 'item' : 'items'} delivered`;
+
+/** The promise, and the window beside it unless they are the same, each as `[name, { start, end }]`. */
+export function windowsOf({ promise, window, newWindow }) {
+  if (newWindow) return [['New delivery window', newWindow]];
+  const isSame = promise?.start === window.start && promise.end === window.end;
+  return [promise && ['Promised window', promise], !isSame && ['Delivery window', window]].filter(Boolean);
+}
+
+/** The org's phone and email, each as `{ kind, text, href }`. A number that can't be dialled has no `href`. */
+export function contactsOf({ phone, email }) {
+  // "+44 (0)20 …" is dialled without its 0, and an extension or a second number is left for the caller to read.
+  const digits = phone
+    ?.replace(/^(\+\d+\s*)\(0\)/, '$1')
+    .match(/\+?\(?\d[\d\s().-]{3,}/)?.[0]
+    .replace(/[^+\d]/g, '');
+  return [
+    phone && { kind: 'phone', text: phone, href: digits ? `tel:${digits}` : null },
+    email && { kind: 'email', text: email, href: `mailto:${encodeURIComponent(email).replace('%40', '@')}` },
+  ].filter(Boolean);
+}

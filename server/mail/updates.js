@@ -1,0 +1,73 @@
+// The fixed wording of the update emails. Each gives the end of its `subject`, the band's `heading`, `headline` and
+// `caption`, and the `sentences` of its body.
+import { handoverInWords, itemsInWords, missInWords } from '@route-manager/core/delivery-words';
+
+const when = ({ clock, view }) => view.closedAt && `${clock.date(view.closedAt)} at ${clock.time(view.closedAt)}`;
+
+const theMiss = (facts) => [
+  facts.view.reason && `We couldn't deliver your order on ${when(facts)}.`,
+  missInWords(facts.view),
+];
+
+const newTime = ({ coming }, subject, heading, ...sentences) => ({
+  ...{ subject, heading, headline: coming.headline, caption: coming.caption },
+  sentences: [...sentences, `We now expect to reach you on ${coming.date}, ${coming.inSentence}.`],
+});
+
+const promisedBefore = ({ clock, before }) =>
+  before.promise && `We had promised ${clock.window(before.promise).replace(' – ', ' to ')}.`;
+
+export const UPDATES = {
+  cancelled: () => ({
+    subject: 'has been cancelled',
+    heading: 'Your delivery',
+    headline: 'Cancelled',
+    sentences: ["This delivery has been cancelled, so there's no need to wait for it."],
+  }),
+
+  missed: (facts) => ({
+    subject: 'needs a new date',
+    heading: facts.view.reason ? "We couldn't deliver" : 'Your delivery',
+    headline: 'New date needed',
+    caption: when(facts),
+    sentences: [...theMiss(facts), "We'll email you when there is a new date."],
+  }),
+
+  moved(facts) {
+    const { clock, coming, before, view } = facts;
+    const isNewDate = clock.date(before.window.start) !== coming.date;
+    const subject = isNewDate ? `is now coming on ${coming.date}` : 'has a new time';
+    const why =
+      view.reason && !before.ending ? theMiss(facts) : [`Your delivery has a new ${isNewDate ? 'date' : 'time'}.`];
+    return newTime(facts, subject, isNewDate ? 'New delivery date' : 'New delivery time', ...why);
+  },
+
+  back: (facts) => newTime(facts, 'is coming after all', 'Coming after all', 'Your delivery is going ahead after all.'),
+
+  late: (facts) =>
+    newTime(facts, 'is running late', 'Running late', "Sorry, we're running late.", promisedBefore(facts)),
+
+  early: (facts) =>
+    newTime(
+      facts,
+      'is coming earlier',
+      'Coming earlier',
+      "We'll be with you earlier than we said.",
+      promisedBefore(facts),
+    ),
+
+  delivered(facts) {
+    const { handover, items } = facts.view;
+    return {
+      subject: items ? 'has been delivered in part' : 'has been delivered',
+      heading: handover ? handoverInWords(handover) : 'Your order',
+      headline: items ? 'Delivered in part' : 'Delivered',
+      caption: when(facts),
+      sentences: [
+        facts.view.closedAt ? `We delivered on ${when(facts)}.` : 'Your order has been delivered already.',
+        items && `${itemsInWords(items)}. Please contact us about the rest.`,
+        handover && `${[handoverInWords(handover), handover.detail?.replace(/\.$/, '')].filter(Boolean).join(': ')}.`,
+      ],
+    };
+  },
+};

@@ -1,0 +1,44 @@
+// What has become of a delivery, as its customer should understand it. The page and the update emails both go by this.
+import { isHeldOver, isOffDuty } from '@route-manager/core/standing';
+import { isMistake } from '@route-manager/core/stop-state';
+import { windowOf } from '../orders/queries.js';
+
+/** The window of an order that is now to come after this stop's route, or null. */
+export function newWindowOf(route, stop, now) {
+  if (stop.order.needsNewDate || stop.order.cancelledAt) return null;
+  if (stop.formerWindow) return stop.orderWindow;
+  const isAfterShift = stop.status === 'Pending' && stop.order.windowStart > route.shiftEndAt;
+  const isLeftOut = isAfterShift && (stop.removed || isHeldOver(route, stop, now) || isOffDuty(route, { now }));
+  return isLeftOut ? windowOf(stop.order) : null;
+}
+
+/** 'delivered', 'cancelled', 'missed', or null while the customer should expect it, on this route or at a new date. */
+export function endingOf(route, stop, now) {
+  if (stop.status === 'Completed' || stop.flags.includes('already_delivered')) return 'delivered';
+  if (stop.removed === 'cancelled' || stop.order.cancelledAt) return 'cancelled';
+  if (newWindowOf(route, stop, now)) return null;
+  if (stop.formerWindow) return 'missed';
+  // Until the driver is off duty, the planner may yet reopen it.
+  if (isMistake(stop)) return stop.removed || isOffDuty(route, { now }) ? 'missed' : null;
+  if (stop.status === 'CheckedIn') return null;
+  return stop.status === 'Rescheduled' || stop.removed || stop.order.needsNewDate ? 'missed' : null;
+}
+
+/** `{ delivered, ordered }` for a stop that was Completed in part, or null. */
+export function itemsOf({ missing, order }) {
+  const ordered = Math.max(order.barcodes.length, missing.length);
+  return missing.length > 0 ? { delivered: ordered - missing.length, ordered } : null;
+}
+
+/** The facts that an email must not be left wrong about. */
+export function fateOf(route, stop, now) {
+  const newWindow = newWindowOf(route, stop, now);
+  return {
+    ending: endingOf(route, stop, now),
+    window: newWindow ?? windowOf(stop.order),
+    promise: newWindow ? null : stop.promise,
+    expectedAt: newWindow ? null : (stop.promiseBasis?.etaAt ?? null),
+    leftWith: stop.handover?.to ?? null,
+    inPart: stop.missing.length > 0,
+  };
+}
