@@ -1,4 +1,5 @@
 // Readers for the cells that hold codes and keywords.
+import { splitCodes } from '@route-manager/core/schemas/order';
 import { foldText } from '../fold-text.js';
 import { BadCell, quoted } from './refusals.js';
 
@@ -8,21 +9,20 @@ export const isNothing = (text) => /^(?:|-+|—|n\/a|#n\/a|null|none|nan|\\n)$/i
 /** A value with full-width characters made plain, and without the ".0" that some exports give every whole number. */
 export const plainValue = (text) => text.normalize('NFKC').replace(/^([1-9]\d*)\.0$/, '$1');
 
-/** A reference or barcode, without the `="…"` or apostrophe that stops a spreadsheet from treating it as a number. */
+/** Without the `="…"` or apostrophe that stops a spreadsheet from treating it as a number. */
+export const unguarded = (text) => text.replace(/^="(.*)"$|^'(.*)$/s, '$1$2');
+
+/** A reference or barcode. */
 export function readCode(text) {
   const [damaged] = text.match(/(?<![\w.-])\d(?:[.,]\d{1,20})?e\+\d{1,3}\b/i) ?? [];
   if (damaged) {
     const remedy = 'Format the column as text and enter it again';
     throw new BadCell(`is ${quoted(damaged)}: the spreadsheet made it a number and dropped digits. ${remedy}`);
   }
-  return text.replace(/^="(.*)"$|^'(.*)$/s, '$1$2');
+  return unguarded(text);
 }
 
-export const readBarcodes = (text) =>
-  readCode(text)
-    .split(/[;,|\n]/)
-    .map((code) => code.trim())
-    .filter(Boolean);
+export const readBarcodes = (text) => splitCodes(readCode(text));
 
 const meanings = (groups) => {
   const known = new Map(groups.flatMap(([words, meaning]) => words.split(', ').map((word) => [word, meaning])));

@@ -88,7 +88,8 @@ export function readMoment(typed) {
   const dated = readDated(text) ?? (word && WEEKDAYS.has(foldText(word)) ? readDated(afterWord) : null);
   if (dated) return dated;
   const time = readClock(text);
-  return time && { time };
+  // Nothing in "2" or "2:30" says that it is not in the afternoon.
+  return time && { time: { ...time, isBare: /^(?:[1-9](?:[:.]\d\d){0,2}|1[01])$/.test(text) } };
 }
 
 function inOrder({ year, pair, month, day }, dateOrder) {

@@ -1,10 +1,10 @@
-// Finds the rows that are orders already: imported before, or entered by hand, as a row that waited for a pin is.
-import { setImmediate } from 'node:timers/promises';
+// Finds the rows that are orders already: by the key of a row that was imported before, or by a reference.
 import { DAY, toIso } from '@route-manager/core/time';
+import { foldText } from '../fold-text.js';
 import { groupBy } from '../group-by.js';
 import { dateIn } from '../org-time.js';
-import { likenessOf, sameDetails } from './keys.js';
-import { ordersByKey, ordersByReference, ordersEnteredByHand } from './queries.js';
+import { sameDetails } from './keys.js';
+import { ordersByReference, rowsByKey } from './queries.js';
 
 // References such as 1, 2, 3 come round every day, so one on another date is another order, and only worth a warning.
 const NEARBY_DAYS = 7;
@@ -15,7 +15,7 @@ export function note(row, level, message, field = null, column = null) {
   row.problems.push({ level, field, column, message });
 }
 
-function markDuplicate(row, existing) {
+export function markDuplicate(row, existing) {
   if (existing.cancelledAt) note(row, 'warning', 'This order is already here, and has been cancelled.');
   else if (sameDetails(row.order, existing)) note(row, 'notice', 'This order is already here.');
   else note(row, 'warning', 'This order is already here with other details, which an import does not change.');
@@ -23,15 +23,18 @@ function markDuplicate(row, existing) {
   row.order.id = existing.id;
 }
 
-/** Marks the rows that were imported before. Inside `change`, this also settles a race between two imports. */
+/** Marks the rows that were imported or pinned before. Inside `change`, this also settles a race between two imports. */
 export async function markImported(db, orgId, rows) {
   if (rows.length === 0) return;
   const byKey = new Map(rows.map((row) => [row.key, row]));
-  for (const existing of await ordersByKey(db, orgId, [...byKey.keys()]))
-    markDuplicate(byKey.get(existing.key), existing);
+  for (const { key, held, ...existing } of await rowsByKey(db, orgId, [...byKey.keys()])) {
+    if (existing.id) markDuplicate(byKey.get(key), existing);
+    else byKey.get(key).wasHeld = held;
+  }
 }
 
-async function markByReference({ db, org, columns }, rows) {
+/** Marks the rows whose reference is on an order that was entered by hand or came from another row. */
+export async function markByReference({ db, org, columns }, rows) {
   if (rows.length === 0) return;
   const starts = rows.map((row) => Date.parse(row.order.windowStart));
   const span = {
@@ -43,31 +46,19 @@ async function markByReference({ db, org, columns }, rows) {
   const dateOf = (order) => dateIn(org.timezone, Date.parse(order.windowStart));
   for (const row of rows) {
     const away = (order) => Math.abs(Date.parse(order.windowStart) - Date.parse(row.order.windowStart));
+    const isCustomers = (order) => foldText(order.customerName) === foldText(row.order.customerName);
     const nearby = (byReference.get(row.order.reference) ?? []).filter((order) => away(order) < NEARBY_DAYS * DAY);
-    const sameDay = nearby.find((order) => away(order) < 2 * DAY && dateOf(order) === row.date);
-    const moved = nearby.find((order) => order.customerName === row.order.customerName);
-    if (sameDay) markDuplicate(row, sameDay);
-    else if (moved) {
-      const message = `This customer has another order with this reference on ${dateOf(moved)}.`;
+    const sameDay = nearby.filter((order) => away(order) < 2 * DAY && dateOf(order) === row.date);
+    const moved = nearby.find(isCustomers);
+    // Yesterday's number 7 may have been moved to today, and is not today's number 7.
+    const same =
+      sameDay.find((order) => isCustomers(order) || !order.key) ??
+      nearby.find((order) => row.wasHeld && !order.key && isCustomers(order));
+    const other = moved ?? sameDay[0];
+    if (same) markDuplicate(row, same);
+    else if (other) {
+      const message = `${moved ? 'This' : 'Another'} customer has another order with this reference on ${dateOf(other)}.`;
       note(row, 'warning', message, 'reference', columns.reference);
     }
   }
-}
-
-/** Gives a function that marks a batch's rows which match an order that was entered or moved by hand. */
-export function createHandMatcher(context) {
-  const { db, org } = context;
-  const unclaimed = new Map();
-  return async function markEnteredByHand(rows) {
-    const referenced = rows.filter((row) => row.order.reference);
-    await markByReference(context, referenced);
-    for (const row of rows.filter(({ order }) => !order.reference)) {
-      if (!unclaimed.has(row.date)) {
-        unclaimed.set(row.date, groupBy(await ordersEnteredByHand(db, org, row.date), likenessOf));
-        await setImmediate();
-      }
-      const existing = unclaimed.get(row.date).get(likenessOf(row.order))?.pop();
-      if (existing) markDuplicate(row, existing);
-    }
-  };
 }

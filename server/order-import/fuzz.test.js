@@ -5,7 +5,16 @@ import { fixture, useImportServer } from './testing/importing.js';
 
 const newOrg = useImportServer();
 
-const FILES = ['day-first', 'split-address', 'french-excel', 'excel-barcodes', 'bad-rows', 'clock-changes'];
+const FILES = [
+  'day-first',
+  'split-address',
+  'french-excel',
+  'excel-barcodes',
+  'bad-rows',
+  'clock-changes',
+  'shop-items',
+  'looks-right',
+];
 const SCRAPS = [...'",;\t\r\n\0-/.:', '""', '9999', '0000', '24:00', '1e999', '+99:99', '__proto__', 'constructor'];
 
 const scrap = fc.oneof(fc.constantFrom(...SCRAPS.map((text) => Buffer.from(text))), fc.uint8Array({ maxLength: 3 }));

@@ -6,69 +6,102 @@ import { locateAddresses } from '../orders/locate.js';
 import { insertOrders } from '../orders/queries.js';
 import { dateIn } from '../org-time.js';
 import { FIELDS } from './columns.js';
-import { createHandMatcher, markImported, note, readyRows } from './duplicates.js';
-import { rememberRows } from './queries.js';
+import { markByReference, markImported, note, readyRows } from './duplicates.js';
+import { headersKeyOf, heldOrderId, marksOf } from './keys.js';
+import { createLookalikeMatcher } from './lookalikes.js';
+import { mappingsOf, rememberMapping, rememberRows } from './queries.js';
 import { unanswered } from './refusals.js';
 
-export const STATUSES = ['ready', 'imported', 'duplicate', 'needs_pin', 'refused'];
+export const STATUSES = ['ready', 'imported', 'duplicate', 'needs_pin', 'skipped', 'refused'];
+const NOT_ON_MAP = 'This exact house is not on the map. Drop a pin for it, or add its coordinates to the file.';
 
 async function locate({ services, org, columns }, rows) {
   const unplaced = () => rows.filter((row) => row.order.lat === null);
   const lookUp = async (some, addressOf) => {
-    const places = await locateAddresses(services, org.id, some.map(addressOf));
-    some.forEach((row, i) => Object.assign(row.order, places[i] && { lat: places[i].lat, lng: places[i].lng }));
+    const spots = await locateAddresses(services, org.id, some.map(addressOf));
+    some.forEach((row, i) => {
+      if (spots[i]) Object.assign(row.order, { lat: spots[i].lat, lng: spots[i].lng });
+      if (spots[i]?.level === 'pin') note(row, 'notice', 'Placed at the pin that was dropped for this address.');
+    });
   };
-  await lookUp(unplaced(), (row) => row.order.address);
-  const inBuildings = unplaced().filter((row) => row.building !== row.order.address);
+  const sought = () => unplaced().filter((row) => !row.doubt);
+  await lookUp(sought(), (row) => row.order.address);
+  const inBuildings = sought().filter((row) => row.building !== row.order.address);
   await lookUp(inBuildings, (row) => row.building);
   for (const row of unplaced()) {
+    const field = row.doubt ? 'lat' : 'address';
     row.status = 'needs_pin';
-    const message = 'This exact house is not on the map. Drop a pin for it, or add its coordinates to the file.';
-    note(row, 'warning', message, 'address', columns.address);
+    row.order.id = heldOrderId(org.id, row.key);
+    note(row, 'warning', row.doubt ?? NOT_ON_MAP, field, columns[field]);
   }
 }
 
+const originOf = ({ key, status, date, order }) => ({
+  key,
+  orderId: order.id,
+  held: status === 'needs_pin',
+  date: order.reference ? null : date,
+  marks: order.reference ? null : marksOf(order),
+});
+
+/** Stores the ready ones among `rows`, and remembers which order each of them is. */
 const store = ({ services, org }, rows) =>
   services.record.change(org.id, async (trx) => {
-    await markImported(trx, org.id, rows);
+    const unsaved = rows.filter((row) => row.status !== 'duplicate');
+    await markImported(trx, org.id, unsaved);
     const fresh = readyRows(rows);
-    if (fresh.length === 0) return;
-    const orders = fresh.map((row) => row.order);
+    // A row that waits on someone's screen keeps the id that it has there, so that pinning it later adds nothing.
+    const orders = fresh.map((row) => (row.wasHeld ? { ...row.order, id: heldOrderId(org.id, row.key) } : row.order));
     const stored = await insertOrders(trx, org.id, orders, services.now());
     fresh.forEach((row, i) => Object.assign(row, { status: 'imported', order: { id: stored[i].id, ...row.order } }));
-    await rememberRows(trx, org.id, fresh);
+    await rememberRows(trx, org.id, rows.map(originOf));
   });
+
+const resultOf = ({ line, status, order, problems, building }) => ({
+  line,
+  status,
+  order,
+  problems,
+  ...(status === 'needs_pin' && { building }),
+});
 
 /** Gives the reply without its rows, and `batches`: the rows' results, as JSON arrays. */
 export async function importOrders(services, reader, { orgId, bytes, preview, date, onProgress, ...answers }) {
   const { db } = services;
   const org = await findOrg(db, orgId);
-  const options = { ...answers, timezone: org.timezone, chosenDate: date ?? dateIn(org.timezone, services.now()) };
+  const { timezone, depot } = org;
+  const mappings = await mappingsOf(db, orgId);
+  const options = { ...answers, timezone, depot, mappings, chosenDate: date ?? dateIn(timezone, services.now()) };
   onProgress({ stage: 'reading', done: 0, total: 0 });
-  const file = await reader.read(bytes, options, (progress) => onProgress({ stage: 'reading', ...progress }));
-  const { headers, columns, questions, total } = file;
-  if (questions.length > 0 && !preview) throw unanswered(questions);
+  const read = await reader.read(bytes, options, (progress) => onProgress({ stage: 'reading', ...progress }));
+  const { total, keys, batches: unread, ...file } = read;
+  if (file.questions.length > 0 && !preview) throw unanswered(file.questions);
+  if (!preview && (answers.columns || file.remembered)) {
+    const headersKey = headersKeyOf(file.headers);
+    await rememberMapping(db, orgId, headersKey, { ...mappings[headersKey], ...answers.columns }, services.now());
+  }
 
-  const context = { services, db, org, columns };
-  const markEnteredByHand = createHandMatcher(context);
+  const context = { services, db, org, columns: file.columns, keys };
+  const markLookalikes = createLookalikeMatcher(context);
   const counts = Object.fromEntries(STATUSES.map((status) => [status, 0]));
   const batches = [];
   let done = 0;
-  for (const batch of file.batches) {
+  for (const batch of unread) {
     const rows = JSON.parse(batch);
     await markImported(db, orgId, readyRows(rows));
-    await markEnteredByHand(readyRows(rows));
+    const unknown = readyRows(rows);
+    const referenced = unknown.filter(({ order }) => order.reference);
+    await markByReference(context, referenced);
+    await markLookalikes(readyRows(rows));
     await locate(context, readyRows(rows));
     await setImmediate();
-    if (!preview && readyRows(rows).length > 0) await store(context, readyRows(rows));
+    if (!preview && unknown.length > 0) await store(context, unknown);
 
     for (const row of rows) counts[row.status] += 1;
-    batches.push(JSON.stringify(rows.map(({ line, status, order, problems }) => ({ line, status, order, problems }))));
+    batches.push(JSON.stringify(rows.map(resultOf)));
     done += rows.length;
     onProgress({ stage: preview ? 'locating' : 'saving', done, total });
     await setImmediate();
   }
-
-  const ignored = headers.filter((header) => !Object.values(columns).includes(header));
-  return { imported: counts.imported, counts, headers, columns, ignored, fields: FIELDS, questions, batches };
+  return { imported: counts.imported, counts, ...file, fields: FIELDS, batches };
 }

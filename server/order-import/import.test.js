@@ -1,4 +1,5 @@
 import { LIMITS } from '@route-manager/core/limits';
+import { zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { fixture, useImportServer } from './testing/importing.js';
 
@@ -10,6 +11,13 @@ const many = (count, referenceOf) =>
   csv(...Array.from({ length: count }, (_, i) => `${referenceOf(i)},Customer ${i % 300},1 Quay,43.7,7.4,1`));
 const statuses = ({ rows }) => rows.map((row) => row.status);
 const jsonLines = (bytes) => String(bytes).trim().split('\n').map(JSON.parse);
+
+function hugeZip() {
+  const zip = Buffer.from(zipSync({ sheet: new Uint8Array(9) }, { level: 0 }));
+  const declaredSize = zip.indexOf('PK\x01\x02') + 24;
+  zip.writeUInt32LE(2 ** 31, declaredSize);
+  return zip;
+}
 
 describe('a preview', () => {
   test('stores nothing, and follows the columns that the planner chooses', async () => {
@@ -35,6 +43,20 @@ describe('a preview', () => {
     });
     const { rows } = await upload(file, { columns, dateOrder: 'mdy' });
     expect(rows).toMatchObject([{ status: 'imported', order: { windowStart: '2027-02-03T23:00:00.000Z' } }]);
+  });
+
+  test('uses the columns that the org last imported these headers with', async () => {
+    const [org, other] = [await newOrg(), await newOrg()];
+    const file = 'Wer,Wo,Notes\nAda,1 Quay,Private';
+    const columns = JSON.stringify({ customerName: 'Wer', address: 'Wo', notes: null });
+    await org.upload(file, { columns, preview: true });
+    expect((await org.upload(file, { preview: true })).questions).toHaveLength(1);
+    await org.upload(file, { columns });
+    expect(await org.upload('Wo,Wer,Notes\n2 Quay,Bo,Private', { preview: true })).toMatchObject({
+      remembered: true,
+      rows: [{ order: { customerName: 'Bo', notes: null } }],
+    });
+    expect((await other.upload(file, { preview: true })).questions).toHaveLength(1);
   });
 
   test('of the template uses every one of its columns', async () => {
@@ -80,6 +102,13 @@ describe('importing again', () => {
     expect(again.rows[2].order).toMatchObject({ lat: 43.71, lng: 7.41 });
   });
 
+  test("doesn't take yesterday's number 1, moved to today, for today's", async () => {
+    const { admin, upload } = await newOrg();
+    const { rows } = await upload(csv('1,Ada,1 Quay,43.7,7.4,1'));
+    await admin.post('/orders/move', { orderIds: [rows[0].order.id], date: '2027-03-19' });
+    expect(statuses(await upload(csv('1,Bo,2 Quay,43.7,7.4,1'), { date: '2027-03-19' }))).toEqual(['imported']);
+  });
+
   test('takes a reference on another date, or in another org, for another order', async () => {
     const [first, second] = [await newOrg(), await newOrg()];
     const file = csv('1,Ada,1 Quay,43.7,7.4,1');
@@ -116,6 +145,8 @@ test('a file is read whatever type the browser gives it', async () => {
 test.each([
   ['too many bytes', () => 'x'.repeat(LIMITS.importBytes + 1), {}, 413, '20 MB'],
   ['too many rows', () => csv('a,b\n'.repeat(LIMITS.importRows + 1)), {}, 413, '50000 rows'],
+  ['too many blank lines', () => csv('\r\n'.repeat(LIMITS.importLines)), {}, 413, 'lines, blank or not'],
+  ['a huge sheet', hugeZip, {}, 413, 'unpacked'],
   ['too many columns', () => HEADER + ',x'.repeat(LIMITS.importColumns), {}, 413, '200 columns'],
   ['nothing in it', () => ' \n,,\n', {}, 422, 'empty'],
   ['no header', () => 'Ada,1 Quay,43.7,7.4', {}, 422, 'Line 1 holds an order'],

@@ -1,21 +1,6 @@
-// Numbers as people and spreadsheets write them. Most show which mark is the decimal one; "1,250" and "1.250" do not.
+// A file's numbers, and its decimal mark.
+import { degreesOf, readingsOf } from '@route-manager/core/written-numbers';
 import { BadCell, quoted } from './refusals.js';
-
-const LONGEST = 40;
-const PATTERNS = {
-  point: /^[+-]?(?=\.?\d)(?:[1-9]\d{0,2}(?:[, '’]\d{3})+|\d*)(?:\.\d*)?(?:e[+-]?\d+)?$/i,
-  comma: /^[+-]?(?=,?\d)(?:[1-9]\d{0,2}(?:[. '’]\d{3})+|\d*)(?:,\d*)?(?:e[+-]?\d+)?$/i,
-};
-
-/** The number that `text` is with each decimal mark, or undefined where it is none. */
-function readingsOf(typed) {
-  const text = typed.replace(/^'/, '').replace(/^[−–]/, '-');
-  const fits = (mark) => text.length <= LONGEST && PATTERNS[mark].test(text);
-  return {
-    point: fits('point') ? Number(text.replace(/[, '’]/g, '')) : undefined,
-    comma: fits('comma') ? Number(text.replace(/[. '’]/g, '').replace(',', '.')) : undefined,
-  };
-}
 
 const notANumber = (text) => new BadCell(`must be a number, but is ${quoted(text)}`);
 
@@ -26,12 +11,10 @@ export function readNumber(text, decimalMark) {
   return value;
 }
 
-/** No coordinate reaches a thousand, so its one mark is always the decimal one. */
 export function readCoordinate(text) {
-  const [, digits, side = ''] = text.match(/^([^°NSEW]{1,40}?) ?°? ?([NSEW])?$/) ?? [null, text];
-  const value = readingsOf(digits.replace(',', '.')).point;
+  const value = degreesOf(text);
   if (value === undefined) throw notANumber(text);
-  return side === 'S' || side === 'W' ? -Math.abs(value) : value;
+  return value;
 }
 
 /** "5", "5 min", or a spreadsheet's "00:05" or "1:30:00". */

@@ -1,37 +1,73 @@
+import { toIso } from '@route-manager/core/time';
 import { ownedBy } from '../db/owned.js';
 import { onDate } from '../orders/queries.js';
 
-/** The orders that rows with these keys became, each with its `key`. */
-export const ordersByKey = (db, orgId, keys) =>
+const MAPPINGS_USED = 100;
+
+/** What became of the rows with these keys: each is its `key`, whether it was `held`, and its order's fields or nulls. */
+export const rowsByKey = (db, orgId, keys) =>
   ownedBy(db, 'importedRows', orgId)
-    .innerJoin('orders', 'orders.id', 'importedRows.orderId')
+    .leftJoin('orders', (join) => join.onRef('orders.id', '=', 'orderId').on('orders.orgId', '=', orgId))
     .selectAll('orders')
-    .select('importedRows.key')
+    .select(['importedRows.key', 'importedRows.held'])
     .where('importedRows.key', 'in', keys)
     .execute();
 
-export const ordersByReference = (db, orgId, references, { from, to }) =>
-  ownedBy(db, 'orders', orgId)
-    .selectAll()
-    .where('reference', 'in', references)
-    .where('windowStart', '>=', from)
-    .where('windowStart', '<', to)
-    .execute();
-
-/** A date's orders that no imported row stands for. */
-export const ordersEnteredByHand = (db, org, date) =>
-  ownedBy(db, 'orders', org.id)
+/** An order is in it once for each row that it came from, with that row's `key` and `marks`, or once with nulls. */
+const withOrigins = (query) =>
+  query
     .leftJoin('importedRows', 'importedRows.orderId', 'orders.id')
     .selectAll('orders')
-    .$call(onDate(org, date))
-    .where('importedRows.orderId', 'is', null)
+    .select(['importedRows.key', 'importedRows.held', 'importedRows.marks'])
     .execute();
 
+export const ordersByReference = (db, orgId, references, { from, to }) =>
+  withOrigins(
+    ownedBy(db, 'orders', orgId)
+      .where('reference', 'in', references)
+      .where('windowStart', '>=', from)
+      .where('windowStart', '<', to),
+  );
+
+export const ordersById = (db, ids) => withOrigins(db.selectFrom('orders').where('orders.id', 'in', ids));
+
+export const orderIdsOn = (db, org, date, { unreferenced }) =>
+  ownedBy(db, 'orders', org.id)
+    .select('orders.id')
+    .$call(onDate(org, date))
+    .$if(unreferenced, (query) => query.where((eb) => eb(eb.fn.coalesce('reference', eb.val('')), '=', '')))
+    .execute();
+
+/** The rows with no reference that files gave for a date, wherever their orders are now. */
+export const rowsFor = (db, orgId, date) =>
+  ownedBy(db, 'importedRows', orgId).select(['orderId', 'held']).where('date', '=', date).execute();
+
+/** `rows` is `[{ key, orderId, held, date, marks }]`. A row that was ever held stays so. */
 export const rememberRows = (trx, orgId, rows) =>
   trx
     .insertInto('importedRows')
-    .values(rows.map(({ key, order }) => ({ orgId, key, orderId: order.id })))
+    .values(rows.map((row) => ({ orgId, ...row })))
     .onConflict((conflict) =>
-      conflict.columns(['orgId', 'key']).doUpdateSet(({ ref }) => ({ orderId: ref('excluded.orderId') })),
+      conflict.columns(['orgId', 'key']).doUpdateSet(({ ref, or }) => ({
+        orderId: ref('excluded.orderId'),
+        held: or([ref('excluded.held'), ref('importedRows.held')]),
+      })),
     )
+    .execute();
+
+/** The org's latest choices of columns, by their files' headers. */
+export async function mappingsOf(db, orgId) {
+  const rows = await ownedBy(db, 'importMappings', orgId)
+    .selectAll()
+    .orderBy('usedAt', 'desc')
+    .limit(MAPPINGS_USED)
+    .execute();
+  return Object.fromEntries(rows.map(({ headersKey, columns }) => [headersKey, columns]));
+}
+
+export const rememberMapping = (db, orgId, headersKey, columns, now) =>
+  db
+    .insertInto('importMappings')
+    .values({ orgId, headersKey, columns, usedAt: toIso(now) })
+    .onConflict((conflict) => conflict.columns(['orgId', 'headersKey']).doUpdateSet({ columns, usedAt: toIso(now) }))
     .execute();

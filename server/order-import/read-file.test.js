@@ -15,6 +15,7 @@ const rowOf = async (cells, options) => (await readRows([cells], options)).rows[
 test.each([
   ['semicolons and decimal commas', Papa.unparse(CELLS, { delimiter: ';' }).replace(/(\d)\.(\d)/g, '$1,$2')],
   ['tabs in UTF-16', iconv.encode(Papa.unparse(CELLS, { delimiter: '\t' }), 'utf16')],
+  ['a byte-order mark', `\uFEFF${CLEAN}`],
   ['Windows-1252', iconv.encode(CLEAN, 'win1252')],
   ['old Mac line endings', CLEAN.replaceAll('\n', '\r')],
   ['a title, and a separator hint', `sep=;\nOrders, March\n\n${Papa.unparse(CELLS, { delimiter: ';' })}`],
@@ -52,9 +53,24 @@ describe('dates and times', () => {
     ['2-4 pm', '13', '15'],
     ['9–1pm', '08', '12'],
     ['22:00 - 00:00', '21', '23'],
+    ['11-1', '10', '12'],
+    ['9am-5', '08', '16'],
+    ['5-7', '16', '18'],
+    ['7-9', '06', '08'],
+    ['1-3 am', '00', '02'],
+    ['02:00-04:00', '01', '03'],
   ])('the window %s is read from one column', async (text, from, to) => {
     const { order } = await rowOf({ 'Time window': text });
     expect([order.windowStart, order.windowEnd]).toEqual([from, to].map((hour) => `2027-03-18T${hour}:00:00.000Z`));
+  });
+
+  test('4:00 is at night, with a warning, in a file that shows a 24-hour clock', async () => {
+    const { rows, assumptions } = await readRows([{ Slot: '4:00-6:00' }, { Slot: '14:00-16:00' }]);
+    expect(rows[0]).toMatchObject({
+      order: { windowStart: '2027-03-18T03:00:00.000Z' },
+      problems: [{ level: 'warning' }],
+    });
+    expect(assumptions).toMatchObject([{ option: 'clock', value: '24' }]);
   });
 
   test('day or month first is asked only when it matters and nothing shows it', async () => {
@@ -92,6 +108,12 @@ describe('numbers', () => {
 });
 
 test.each([
+  [{ Phone: '+1 718 555 0101' }, { customerPhone: '+1 718 555 0101' }],
+  [{ Phone: 'ask at desk' }, { customerPhone: 'ask at desk' }],
+  [
+    { Name: '', Company: 'Acme' },
+    { customerName: 'Acme', address: '1 Quay' },
+  ],
   [{ 'Service time': '00:15' }, { serviceMin: 15 }],
   [{ 'Duration (min)': '15 min' }, { serviceMin: 15 }],
   [{ 'Duration (hours)': '2' }, { serviceMin: 5 }],
@@ -127,11 +149,21 @@ test.each([
   [{ Barcodes: 'A1;4,00638E+12' }, 'error', 'dropped digits'],
   [{ Latitude: '43.7', Longitude: '' }, 'error', 'given together'],
   [{ Name: '' }, 'error', 'is required'],
+  [{ Phone: '1.71856E+10' }, 'warning', 'lost digits'],
   [{ Load: '#N/A' }, 'warning', 'so the default is used'],
   [{ Priority: 'soonish' }, 'warning', 'not urgent'],
 ])('%j gives one %s, at its column', async (cells, level, words) => {
   const [column] = Object.keys(cells);
   expect((await rowOf(cells)).problems).toMatchObject([{ level, column, message: expect.stringContaining(words) }]);
+});
+
+test('a file whose every row is swapped is held when the depot shows it, and a far depot alone holds nothing', async () => {
+  const rows = [1, 2, 3].map((Ref) => ({ Ref, lat: 7.42, lng: 43.74 }));
+  const doubts = async (depot) => (await readRows(rows, { depot })).rows.map((row) => row.doubt);
+  expect(await doubts({ lat: 43.7, lng: 7.4 })).toEqual(
+    Array(3).fill(expect.stringContaining('from the depot, and look swapped')),
+  );
+  expect(await doubts({ lat: 51, lng: 0 })).toEqual(Array(3).fill(undefined));
 });
 
 test('a row with two bad coordinates names both and keeps neither', async () => {

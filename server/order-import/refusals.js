@@ -2,8 +2,11 @@ import { Refusal } from '../errors.js';
 
 export const emptyFile = () => new Refusal(422, 'empty_file', 'The file is empty.');
 
-export const notCsv = (kind) =>
-  new Refusal(422, 'not_csv', `This is ${kind}, not a CSV file. In your spreadsheet, save it as "CSV UTF-8".`);
+export const unreadable = (kind) =>
+  new Refusal(422, 'not_csv', `This is ${kind}. In your spreadsheet, save it as .xlsx or as "CSV UTF-8".`);
+
+export const tooBigToRead = () =>
+  new Refusal(413, 'too_large', 'The file has too many cells to read. Copy just the orders into a new file.');
 
 export const noHeader = (line) =>
   new Refusal(422, 'no_header', `Line ${line} holds an order, not column names. Add a row above it that names them.`);

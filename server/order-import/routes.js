@@ -32,8 +32,8 @@ export default async function orderImportRoutes(app, services) {
       config: { access: 'planner', documentedBody: z.string().describe("The file's bytes, in any common encoding") },
       schema: {
         tags: ['orders'],
-        summary: 'Import or preview orders from a CSV file. Safe to repeat',
-        consumes: ['text/csv'],
+        summary: 'Import or preview orders from a CSV or .xlsx file. Safe to repeat',
+        consumes: ['text/csv', 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet'],
         querystring: importOptions,
         response: { 200: importShape },
       },

@@ -2,6 +2,7 @@ import { date } from '@route-manager/core/schemas/fields';
 import { z } from 'zod';
 import { orderShape } from '../http/shapes.js';
 import { FIELDS } from './columns.js';
+import { ENCODINGS } from './encodings.js';
 import { STATUSES } from './import-orders.js';
 
 const field = z.enum(FIELDS.map((each) => each.field));
@@ -22,6 +23,9 @@ export const importOptions = z
     progress: z.stringbool().describe('Reply with lines of JSON: {progress} many times, then {result} or {error}'),
     dateOrder: z.enum(['dmy', 'mdy'], 'must be dmy or mdy'),
     decimalMark: z.enum(['point', 'comma'], 'must be point or comma'),
+    clock: z.enum(['12', '24'], 'must be 12 or 24').describe('How to read times that have no am or pm'),
+    encoding: z.enum(Object.keys(ENCODINGS), `must be one of ${Object.keys(ENCODINGS).join(', ')}`),
+    sheet: z.string().describe("The name of a workbook's sheet"),
     columns: z
       .string()
       .transform(parseJson)
@@ -37,11 +41,14 @@ const problem = z.object({
   message: z.string(),
 });
 
+const choices = z.array(z.object({ value: z.string(), label: z.string() }));
+const assumption = z.object({ option: z.string(), label: z.string(), value: z.string(), message: z.string(), choices });
+
 const question = z.object({
   code: z.string(),
   option: z.string(),
   message: z.string(),
-  choices: z.array(z.object({ value: z.string(), label: z.string() })),
+  choices,
 });
 
 const coordinate = z.number().nullable();
@@ -50,6 +57,14 @@ const rowOrder = orderShape
   .extend({ lat: coordinate, lng: coordinate })
   .partial();
 
+const row = z.object({
+  line: z.number(),
+  status: z.enum(STATUSES),
+  order: rowOrder,
+  problems: z.array(problem),
+  building: z.string().optional().describe('Of a row that needs a pin: its address without the flat'),
+});
+
 export const importShape = z.object({
   imported: z.number(),
   counts: z.record(z.enum(STATUSES), z.number()),
@@ -57,6 +72,8 @@ export const importShape = z.object({
   columns: z.partialRecord(field, z.string()),
   ignored: z.array(z.string()),
   fields: z.array(z.object({ field, label: z.string(), required: z.boolean() })),
+  remembered: z.boolean().describe('Columns were chosen for these headers before, and that choice was used'),
+  assumptions: z.array(assumption).describe('How the file was read, where an option can say otherwise'),
   questions: z.array(question).describe('In a preview only. While there are any, there are no rows.'),
-  rows: z.array(z.object({ line: z.number(), status: z.enum(STATUSES), order: rowOrder, problems: z.array(problem) })),
+  rows: z.array(row),
 });

@@ -3,9 +3,11 @@ import { toIso } from '@route-manager/core/time';
 import { DateTime } from 'luxon';
 import { dayBounds } from '../org-time.js';
 import { isoDateOf, readMoment } from './dates.js';
+import { afternoonReading } from './hours.js';
 import { BadCell, quoted } from './refusals.js';
 
 const isMidnight = (time) => time.hour === 0 && time.minute === 0 && time.second === 0;
+const clockText = ({ hour, minute }) => [hour, minute].map((part) => String(part).padStart(2, '0')).join(':');
 
 /** The two ends of "09:00-11:00" or "9 am to 1 pm", or null. */
 export function splitWindow(text) {
@@ -27,12 +29,13 @@ function momentOf(text, example, context) {
 }
 
 /** `{ instant, notice }`. An hour that the clocks skip is refused, and one that they repeat is taken the first time. */
-function instantOf(date, { zone: ownZone, ...clock }, timezone) {
+function instantOf(date, { zone: ownZone, hour, minute, second }, timezone) {
+  const clock = { hour, minute, second };
   const zone = ownZone ?? timezone;
   if (clock.hour === 24) return { instant: dayBounds(zone, date).to };
   const [year, month, day] = date.split('-').map(Number);
   const local = DateTime.fromObject({ year, month, day, ...clock }, { zone });
-  const shown = `${String(clock.hour).padStart(2, '0')}:${String(clock.minute).padStart(2, '0')}`;
+  const shown = clockText(clock);
   if (local.hour !== clock.hour || local.minute !== clock.minute) {
     throw new BadCell(`is ${shown}, which does not exist on ${date} because the clocks go forward`);
   }
@@ -65,6 +68,14 @@ export function readWindow(texts, context) {
   if (notes.length > 0) return { notes };
   if (day.time && !isMidnight(day.time)) {
     notes.push({ level: 'notice', field: 'date', message: `is ${quoted(texts.date)}, and only its date is used` });
+  }
+
+  const afternoon = !start.date && !end.date && afternoonReading(start.time, end.time);
+  if (afternoon) {
+    if (context.clock === '12') [start.time, end.time] = [afternoon.start, afternoon.end];
+    const field = start.time ? 'windowStart' : 'windowEnd';
+    const read = [start, end].map(({ time }, i) => (time ? clockText(time) : ['00:00', '24:00'][i])).join('–');
+    notes.push({ level: 'warning', field, message: `has no am or pm, and is read as ${read}` });
   }
 
   const resolve = (field, date, time) =>

@@ -13,6 +13,7 @@ export default async function readInWorker({ bytes, options, port }) {
     return {
       ...layout,
       total: rows.length,
+      keys: new Set(rows.flatMap((row) => row.key ?? [])),
       batches: [...inChunks(rows, BATCH_ROWS)].map((some) => JSON.stringify(some)),
     };
   } catch (error) {

@@ -9,7 +9,7 @@ import { readFile } from '../read-file.js';
 export const DATE = '2027-03-18';
 const TIMEZONE = 'Europe/Monaco';
 
-export const fixture = (name) => fs.readFileSync(new URL(`../fixtures/${name}.csv`, import.meta.url));
+export const fixture = (name, type = 'csv') => fs.readFileSync(new URL(`../fixtures/${name}.${type}`, import.meta.url));
 
 /** Reads a file's text or bytes as the worker does. */
 export const read = (file, options) =>

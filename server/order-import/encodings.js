@@ -1,0 +1,22 @@
+// The encodings that a planner can choose, by the names that both the detector and the decoder know.
+export const ENCODINGS = {
+  'utf-8': 'Unicode (UTF-8)',
+  cp1252: 'Western European (Windows-1252)',
+  cp1250: 'Central European (Windows-1250)',
+  cp1251: 'Cyrillic (Windows-1251)',
+  cp1253: 'Greek (Windows-1253)',
+  cp1254: 'Turkish (Windows-1254)',
+  cp1255: 'Hebrew (Windows-1255)',
+  cp1256: 'Arabic (Windows-1256)',
+  cp1257: 'Baltic (Windows-1257)',
+  cp1258: 'Vietnamese (Windows-1258)',
+  cp874: 'Thai (Windows-874)',
+  'mac-roman': 'Western European (Mac)',
+  cp850: 'Western European (DOS)',
+  'iso8859-2': 'Central European (ISO 8859-2)',
+  'koi8-r': 'Cyrillic (KOI8-R)',
+  cp932: 'Japanese (Shift JIS)',
+  gb18030: 'Simplified Chinese (GB 18030)',
+  big5hkscs: 'Traditional Chinese (Big5)',
+  cp949: 'Korean (Windows-949)',
+};
