@@ -84,7 +84,7 @@ export function createMatrices({ router, coverage, known }) {
       );
     }
 
-    const guess = onRoad.length > 0 && createGuesser(table, hubs);
+    const guess = isUp && onRoad.length > 0 && (await createGuesser(table, hubs));
     const regionOf = regionsOf(table, depots);
     await eachRow(places, (from) => {
       asker.signal?.throwIfAborted();
