@@ -1,18 +1,17 @@
 // When a plan wants each stop's service to have begun: at the latest, and with a margin to spare.
-import { arrivalSpread } from '@route-manager/core/learned';
 import { MINUTE, SECOND } from '@route-manager/core/time';
 import { GOALS } from '../optimizer/cost.js';
 
-/** The margin is how late one van in ten is, this far into its day. */
-const TYPICAL = { workSec: 3 * 60 * 60, stopsAhead: 24 };
+/** A learned time is a usual one, so about half of all arrivals come after it, and few more than this much. */
+const LEARNED_MARGIN_MS = 40 * MINUTE;
 /** A van that may leave later would otherwise be planned to arrive in a window's last second. */
-const LEAST_WHEN_LEAVING_LATER_MS = 15 * MINUTE;
+const LEAVING_LATER_MARGIN_MS = 15 * MINUTE;
 const MOST_OF_WINDOW = 1 / 3;
 
 /** With no history and the default goal it is 0, which leaves the plain formula. */
 export function marginMsOf({ model, goal }) {
-  const learnedMs = model.legs ? arrivalSpread(model, TYPICAL).lateSec * SECOND : 0;
-  return Math.max(learnedMs, GOALS[goal].waitWeight > 0 ? LEAST_WHEN_LEAVING_LATER_MS : 0);
+  if (model.legs) return LEARNED_MARGIN_MS;
+  return GOALS[goal].waitWeight > 0 ? LEAVING_LATER_MARGIN_MS : 0;
 }
 
 /** `{ closes, aims }`, on whole seconds. A promise takes the window's place, unless the window has since left it behind. */
