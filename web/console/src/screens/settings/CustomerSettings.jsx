@@ -30,7 +30,10 @@ export function CustomerSettings() {
       <NoMailNotice />
       <SimpleGrid cols={{ base: 1, md: 2 }} maw={1380} style={{ alignItems: 'start' }}>
         <SettingsForm form={form}>
-          <Card title="Notifications" text="Customers are told at dispatch, and again when they are next.">
+          <Card
+            title="Notifications"
+            text="Customers are told at dispatch, when they are next, and when their delivery changes."
+          >
             <Group role="radiogroup" aria-label="Channel">
               <Radio label="Email" checked={notificationChannel === 'email'} readOnly />
               <Radio

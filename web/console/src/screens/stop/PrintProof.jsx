@@ -5,7 +5,7 @@ import { printOutline } from 'ionicons/icons';
 import { useState } from 'react';
 import { useClock, useOrg } from '../../api/queries.js';
 import { Press } from '../../components/Buttons.jsx';
-import { countOf, formatMetres } from '../../utils/format.js';
+import { capitalize, countOf, formatMetres } from '../../utils/format.js';
 import { formatDate } from '../../utils/org-clock.js';
 import classes from './PrintProof.module.css';
 import { fileQuery, useSource } from './proof-files.js';
@@ -40,9 +40,10 @@ function factsOf(stop, proofs, clock) {
     [stop.missing.length > 0 ? 'Completed in part' : status, clock.dateAndTime(stop.outcomeAt)],
     ['Reason', reasonOf(stop)],
     ['Handed to', handoverOf(stop)],
+    ...proofs.filter(({ kind }) => kind === 'signature').map((proof) => ['Signed by', proof.signerName]),
     ['Scanned', someCodes(stop.scanResult.matched)],
     ['Not handed over', someCodes(stop.missing)],
-    ['Driver’s phone', stop.distanceM !== null && `${formatMetres(stop.distanceM)} from the address`],
+    ['Recorded', stop.distanceM !== null && `${formatMetres(stop.distanceM)} from the address`],
     ['Driver', outcome?.userName],
     ['Van', !stop.elsewhere && stop.vehicle.name],
     ...proofs
@@ -93,7 +94,7 @@ export function PrintProof({ stop }) {
           {pictures.map((proof, i) => (
             <figure key={proof.id}>
               <figcaption>
-                {captionOf(proof)} · {clock.dateAndTime(proof.at)}
+                {capitalize(proof.kind)} · {clock.dateAndTime(proof.at)}
               </figcaption>
               {files[i].data ? <Picture blob={files[i].data} /> : <p>The file could not be loaded.</p>}
             </figure>
