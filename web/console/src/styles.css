@@ -107,6 +107,10 @@ body {
   background-color: var(--brand);
 }
 
+fieldset:disabled :is(.mantine-Switch-label, .mantine-Radio-label) {
+  color: var(--text);
+}
+
 .mantine-Radio-radio:checked:disabled + .mantine-Radio-icon {
   color: var(--on-brand);
   opacity: 1;

@@ -46,7 +46,10 @@ export function Scans({ stop: { scans, scanResult, strays, attempt, order }, onS
   );
 }
 
-const EMAILS = { dispatched: 'First email', next: 'Second email', update: 'Update' };
+const EMAILS = { dispatched: 'First email', next: 'Second email' };
+const UPDATES = { delivered: 'Update: delivered', cancelled: 'Update: cancelled', missed: 'Update: missed' };
+
+const emailName = ({ kind, ending }) => EMAILS[kind] ?? UPDATES[ending] ?? 'Update';
 
 function SendAgain({ id }) {
   const send = useAction(() => api.post(`/notifications/${id}/send-again`));
@@ -76,7 +79,7 @@ export function Customer({ stop: { order, notifications, trackingUrl }, time }) 
       <Facts
         facts={[
           ['Email', order.customerEmail ?? 'None given'],
-          ...notifications.map((email) => [EMAILS[email.kind], emailState(email, time)]),
+          ...notifications.map((email) => [emailName(email), emailState(email, time)]),
         ]}
       />
       {trackingUrl ? (
