@@ -21,6 +21,7 @@ import mailRoutes from './mail/routes.js';
 import mapRoutes from './maps/routes.js';
 import importRoutes from './order-import/routes.js';
 import orderRoutes from './orders/routes.js';
+import { checkAcknowledged } from './phone/receipts.js';
 import driverRoutes from './phone/routes.js';
 import planRoutes from './plans/routes.js';
 import proofRoutes from './proofs/routes.js';
@@ -60,6 +61,7 @@ export async function buildApp(app, services, { plugins = [], checkReplies = fal
   sendSecurityHeaders(app);
   correctDeviceClock(app, services);
   guardRoutes(app, (token) => userOfSession(services, token));
+  checkAcknowledged(app, services);
   await app.register(compress, { encodings: ['gzip'], threshold: 2048, globalDecompression: false });
   await app.register(rateLimit, { global: false });
   await describeApi(app);

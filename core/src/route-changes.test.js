@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { outlineOf, summarizeChange } from './route-changes.js';
+import { followedBy, summarizeChange as summary } from './route-changes.js';
 
 const stop = (id, { order, ...fields } = {}) => ({
   id,
@@ -9,7 +9,6 @@ const stop = (id, { order, ...fields } = {}) => ({
   ...fields,
 });
 const [a, b, c] = ['a', 'b', 'c'].map((id) => stop(id));
-const summary = (before, after) => summarizeChange(outlineOf(before), outlineOf(after));
 
 test("the driver's own progress and new planned times are no change", () => {
   expect(summary([a, b, c], [stop('a', { status: 'Completed' }), { ...b, plannedArrival: 'later' }, c])).toBeNull();
@@ -32,4 +31,15 @@ test('a reopened stop is named once, and not as added', () => {
     added: [],
     reordered: false,
   });
+});
+
+test('a change that undoes one on screen is news, and keeps the rest of the banner', () => {
+  const moved = stop('a', { order: { address: 'Mill Lane' } });
+  const shown = summary([a], [moved, b, c]);
+  expect(followedBy(shown, summary([moved, b, c], [a, b]))).toMatchObject({
+    added: [{ name: 'b' }],
+    removed: [{ name: 'c' }],
+    edited: [{ address: 'a Road', addressChanged: true }],
+  });
+  expect(followedBy(shown, null)).toBe(shown);
 });

@@ -64,7 +64,8 @@ export function createScriptedServer() {
 
   function replyTo({ url, data }) {
     if (url === '/auth/login') return { data: { token: 'token', user } };
-    if (url === '/auth/logout' || url === '/health') return { data: {} };
+    if (url === '/auth/logout') return { data: {} };
+    if (url === '/receipts') return { data: { missing: [] } };
     if (url === '/routes') return { data: { routes: server.routes, org } };
     if (url.endsWith('/updates'))
       return { data: { version: route.version, said: route.said, etas: [], route: null, org } };

@@ -28,11 +28,18 @@ const DAYS = {
     [step('faults', 0, ['loginPage', 'loginPage']), checkIn],
   ],
   "each request carries the phone's clock": [/not on the server/, [checkIn], -3_600_000],
+  'each request names what was acknowledged': [
+    /not on the server/,
+    [checkIn, step('backUp'), step('work', 4), step('restore')],
+  ],
+  'a change to the clock is noticed': [/not on the server/, [step('signal', 0), checkIn, step('setClock', 2)]],
 };
 
 test.each(Object.keys(SABOTAGE))('the simulation fails unless %s', SLOW, async (safeguard) => {
   const [fault, steps, clockError = 0] = DAYS[safeguard];
-  const property = everyDayEndsWell(await startServer({ inMemory: true }), { sabotage: SABOTAGE[safeguard] });
+  const property = everyDayEndsWell(await startServer({ env: { DATABASE_URL: undefined } }), {
+    sabotage: SABOTAGE[safeguard],
+  });
   const examples = [[{ clockErrors: [clockError, 0], steps }]];
   const { errorInstance } = await fc.check(property, { examples, numRuns: 1, endOnFailure: true });
   expect(errorInstance?.message).toMatch(fault);

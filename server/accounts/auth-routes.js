@@ -6,7 +6,7 @@ import { limitAttempts } from '../http/attempts.js';
 import { bearerToken } from '../http/guard.js';
 import { done, sessionShape, userShape } from '../http/shapes.js';
 import { isPasswordOf } from './passwords.js';
-import { wrongPassword, wrongSignIn } from './refusals.js';
+import { deactivated, wrongPassword, wrongSignIn } from './refusals.js';
 import { deleteExpiredSessions, endSession, startSession } from './sessions.js';
 import { updateUser, userByEmail } from './users.js';
 
@@ -52,6 +52,8 @@ export default async function authRoutes(app, services) {
     async (request) => {
       const user = await checkPassword(request, request.body.password);
       if (!user) throw wrongSignIn();
+      // Only someone who knows the password learns that the account exists.
+      if (!user.active) throw deactivated();
       return startSession(services, user);
     },
   );

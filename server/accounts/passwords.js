@@ -9,5 +9,5 @@ let decoyHash;
 /** Checks against a decoy when there is no such user, so that an unknown email takes as long as a wrong password. */
 export async function isPasswordOf(user, password) {
   const stored = user?.passwordHash ?? (await (decoyHash ??= hashPassword(randomUUID())));
-  return (await verify(stored, password.normalize('NFKC'))) && Boolean(user?.active);
+  return (await verify(stored, password.normalize('NFKC'))) && Boolean(user);
 }

@@ -1,6 +1,8 @@
 import { Refusal } from '../errors.js';
 
 export const wrongSignIn = () => new Refusal(401, 'wrong_sign_in', 'The email or password is wrong.');
+export const deactivated = () =>
+  new Refusal(401, 'deactivated', 'This account has been deactivated. Ask the office to turn it back on.');
 export const wrongPassword = () => new Refusal(422, 'wrong_password', 'The current password is wrong.');
 export const unknownPasskey = () =>
   new Refusal(401, 'passkey_refused', 'This passkey was not accepted. Sign in with your password.');

@@ -8,7 +8,10 @@ const OPEN_TO = [
   [/^GET \/(health|openapi\.json|\.well-known\/.*|map(\/.*)?|track\/.*|(console|driver)(\/\*)?|t\/.*)?$/, 'anyone'],
   [/^POST \/auth\/(login|passkey-login(\/options)?)$/, 'anyone'],
   [/^\w+ \/auth\/|^GET \/proofs\/:id\/file$/, ['driver', 'planner', 'admin']],
-  [/^GET \/(routes|routes\/:id\/updates|push.*)$|^POST \/((stops|routes)\/:id\/events|proofs|locations)$/, ['driver']],
+  [
+    /^GET \/(routes|routes\/:id\/updates|push.*)$|^POST \/((stops|routes)\/:id\/events|proofs|locations|receipts)$/,
+    ['driver'],
+  ],
   [/^(PATCH|POST|DELETE) \/(org|users|users\/:id)$/, ['admin']],
   [/./, ['planner', 'admin']],
 ];

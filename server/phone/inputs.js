@@ -57,7 +57,10 @@ const outcome = event
 export const stopEventInput = z.discriminatedUnion(
   'type',
   [
-    event.extend({ type: z.enum(['checkin', 'checkout']) }),
+    event.extend({
+      type: z.enum(['checkin', 'checkout']),
+      afterRestore: z.boolean('must be true or false').nullish().describe('Made before the phone learned of a restore'),
+    }),
     event.extend({ type: z.enum(['scan', 'unscan']), code }),
     outcome,
   ],
@@ -84,6 +87,8 @@ export const routeEventInput = z.discriminatedUnion(
   ],
   'must be heading, later, break, break_end, load or collected',
 );
+
+export const receiptsInput = z.object({ ids: z.array(id, 'must be a list of ids').max(1000, 'must be 1,000 at most') });
 
 const gpsPoint = z.object({
   id: requiredText(64),

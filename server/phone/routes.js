@@ -9,7 +9,8 @@ import { recordLocations } from '../record/locations.js';
 import { stopChanged } from '../record/refusals.js';
 import { recordRouteEvent } from '../record/route-events.js';
 import { recordStopEvent } from '../record/stop-events.js';
-import { locationsInput, routeEventInput, stopEventInput } from './inputs.js';
+import { locationsInput, receiptsInput, routeEventInput, stopEventInput } from './inputs.js';
+import { missingWork } from './receipts.js';
 import { etasShape, phoneOrg, phoneRoute, phoneStop, saidShape } from './shapes.js';
 import { driverStop, etasOf, listRoutes, routeUpdates } from './views.js';
 
@@ -83,6 +84,15 @@ export default async function driverRoutes(app, services) {
       },
     ),
     (request) => recordRouteEvent(services, request.user, request.params.id, corrected(request)),
+  );
+
+  app.post(
+    '/receipts',
+    route('Which of your events and proofs the server does not have, as after a restore from a backup', {
+      body: receiptsInput,
+      response: { 200: z.object({ missing: z.array(z.string()) }) },
+    }),
+    async ({ user, body }) => ({ missing: await missingWork(services.db, user, body.ids) }),
   );
 
   app.post(

@@ -7,6 +7,23 @@ export const phoneOrder = fieldsOf(orderShape, [
   ...['serviceMin', 'load', 'barcodes', 'urgent', 'notes', 'cancelledAt'],
 ]).strict();
 
+const visitShape = z
+  .object({
+    attempt: z.number(),
+    scans: z.array(z.object({ id: z.string(), type: z.enum(['scan', 'unscan']), code: z.string() })),
+    proofs: z.array(
+      z.object({
+        id: z.string(),
+        kind: z.string(),
+        at: isoTime,
+        text: z.string().nullable(),
+        signerName: z.string().nullable(),
+        durationSec: z.number().nullable(),
+      }),
+    ),
+  })
+  .describe('With a route, on the stop that its driver is checked in at: what they have sent, from any phone');
+
 export const phoneStop = z.strictObject({
   ...stopShape.shape,
   checkOutAssumed: z.boolean(),
@@ -16,6 +33,7 @@ export const phoneStop = z.strictObject({
   reopenedFrom: stopShape.shape.status.nullable(),
   changedVersion: z.number().describe("The route's version when the planner last changed this stop"),
   order: phoneOrder,
+  visit: visitShape.optional(),
 });
 
 export const phoneOrg = orgShape

@@ -1,4 +1,5 @@
 // Routes and stops as a driver's phone is given them.
+import { checkedInStop } from '@route-manager/core/stop-state';
 import { DAY, toIso } from '@route-manager/core/time';
 import { etasByStop } from '@route-manager/core/timeline';
 import { findOrg } from '../accounts/orgs.js';
@@ -35,16 +36,31 @@ export const driverStop = (stop, etas) => ({
 
 const driverOrg = (org, now) => ({ ...pick(org, ORG), utcOffsets: utcOffsetsAround(org.timezone, now) });
 
+async function visitOf(db, { id, attempt, driverId }) {
+  const made = (table, maker) =>
+    db
+      .selectFrom(table)
+      .where('stopId', '=', id)
+      .where('attempt', '=', attempt)
+      .where(maker, '=', driverId)
+      .orderBy('at');
+  const scans = made('stopEvents', 'userId').select(['id', 'type', 'code']).where('type', 'in', ['scan', 'unscan']);
+  const proofs = made('proofs', 'driverId').select(['id', 'kind', 'at', 'text', 'signerName', 'durationSec']);
+  return { attempt, scans: await scans.orderBy('counter').execute(), proofs: await proofs.execute() };
+}
+
 // The route's row is read before its stops, so a change in between leaves the version behind and is fetched again.
 async function driverRoute(services, route) {
   const stops = await stopsOfRoutes(services.db, [route.id]);
   const etas = await etasOf(services, route.id);
+  const atDoor = checkedInStop(stops);
+  const visit = atDoor && (await visitOf(services.db, atDoor));
   return {
     ...pick(route, ROUTE),
     vehicle: { id: route.vehicleId, name: route.vehicleName },
     depot: { lat: route.depotLat, lng: route.depotLng },
     etas,
-    stops: stops.map((stop) => driverStop(stop, etas)),
+    stops: stops.map((stop) => driverStop(stop === atDoor ? { ...stop, visit } : stop, etas)),
   };
 }
 

@@ -12,7 +12,7 @@ import {
 import { toIso } from '@route-manager/core/time';
 import { findOwned } from '../db/owned.js';
 import { refusal } from '../errors.js';
-import { recordForgottenCheckOuts } from './loose-ends.js';
+import { recordForgottenCheckOuts, takeBackCheckIn } from './loose-ends.js';
 import { followStatus } from './order-after-outcome.js';
 import { findRoute, stopDispatchedTo, stopRows, withOrder } from './queries.js';
 import { alreadyCheckedIn, idReused } from './refusals.js';
@@ -52,11 +52,13 @@ async function storeEvent(trx, stop, order, event, now) {
   return false;
 }
 
-async function applyChanges(trx, { stop, route, order, event }, changes) {
+async function applyChanges(trx, { stop, route, order, event }, changes, now) {
   const own = route.driverId === event.driverId;
   const others = (await stopRows(trx, route.id)).filter((other) => other.id !== stop.id);
   const current = own && event.type === 'checkin' && checkedInStop(others);
-  if (current) throw alreadyCheckedIn(current.id);
+  if (current && !event.afterRestore) throw alreadyCheckedIn(current.id);
+  // The phone had seen the other stop reopened, and the backup had not.
+  if (current) await takeBackCheckIn(trx, current, now);
 
   const seq = isOnRoute(stop) ? stop.seq : seqOnReturn(stop, others);
   const elsewhere = isElsewhere({ ...stop, ...changes }, route.driverId);
@@ -95,7 +97,7 @@ export const recordStopEvent = ({ record }, driver, stopId, input) =>
     const changes = isOvertaken(stop, event) ? null : changesFrom(stop, event);
     const said = await hear(trx, facts, changes, now);
     if (flags.length > 0) await setStop(trx, stop.id, { flags: withFlags(stop, ...flags) });
-    if (changes) await applyChanges(trx, facts, changes);
+    if (changes) await applyChanges(trx, facts, changes, now);
     touchRoute(trx, route.id);
     return {
       stop: withOrder(await findOwned(trx, 'stops', driver.orgId, stopId), withOrder(stop, order).order),

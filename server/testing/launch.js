@@ -48,8 +48,10 @@ export async function launchServer({ env, at, inMemory = false, ...options } = {
     get services() {
       return running.services;
     },
-    async restart() {
+    /** `whileDown()` runs between the stop and the start. */
+    async restart(whileDown) {
       await running.close();
+      await whileDown?.();
       running = await start(Number(new URL(url).port));
     },
     async close() {

@@ -56,6 +56,7 @@ function inputs({ t, date, plan, route, stops, orders, driver }) {
     'DELETE /auth/passkeys': { query: { id: 'x' } },
     'GET /routes': { query: { date } },
     'GET /routes/:id/updates': { query: { sinceVersion: 1 } },
+    'POST /receipts': { body: { ids: [stamp.id] } },
     'POST /stops/:id/events': {
       body: {
         ...stamp,

@@ -21,18 +21,19 @@ export const signInCalls = (request) => ({
   withPasskey: (response) => request({ url: '/auth/passkey-login', data: { response }, isAnswer: isSession }),
 });
 
-/** `request` must add the driver's token. */
+/** `request` must add the driver's token, and to a `checked` call the work that the server last acknowledged. */
 export const driverCalls = (request) => ({
   signOut: () => request({ url: '/auth/logout', data: {}, quiet: true, isAnswer: isNotAPage }),
   passkeyChallenge: () => request({ url: '/auth/passkeys/options', data: {}, isAnswer: isChallenge }),
   addPasskey: (response) => request({ url: '/auth/passkeys', data: { response }, isAnswer: isNotAPage }),
 
-  readClock: () => request({ url: '/health', isAnswer: isNotAPage }),
-  routes: () => request({ url: '/routes', isAnswer: (reply) => Array.isArray(reply.routes) }),
+  routes: () => request({ url: '/routes', checked: true, isAnswer: (reply) => Array.isArray(reply.routes) }),
+  receipts: (ids) => request({ url: '/receipts', data: { ids }, isAnswer: (reply) => Array.isArray(reply.missing) }),
   updates: (routeId, sinceVersion) =>
     request({
       url: `/routes/${routeId}/updates`,
       params: { sinceVersion },
+      checked: true,
       isAnswer: (reply) => Number.isInteger(reply.version),
     }),
   nudge: (cursor, signal) =>
@@ -46,16 +47,33 @@ export const driverCalls = (request) => ({
     }),
 
   sendEvent: (stopId, event) =>
-    request({ url: `/stops/${stopId}/events`, data: event, isAnswer: (reply) => reply.stop?.id === stopId }),
+    request({
+      url: `/stops/${stopId}/events`,
+      data: event,
+      checked: true,
+      isAnswer: (reply) => reply.stop?.id === stopId,
+    }),
   sendRouteEvent: (routeId, event) =>
-    request({ url: `/routes/${routeId}/events`, data: event, isAnswer: (reply) => Number.isInteger(reply.version) }),
+    request({
+      url: `/routes/${routeId}/events`,
+      data: event,
+      checked: true,
+      isAnswer: (reply) => Number.isInteger(reply.version),
+    }),
   sendProof: (fields, file) =>
     request({
       url: '/proofs',
       form: formOf(fields, file),
+      checked: true,
       quiet: true,
       isAnswer: (reply) => reply.proof?.id === fields.id,
     }),
   sendLocations: (batch) =>
-    request({ url: '/locations', data: batch, quiet: true, isAnswer: (reply) => Number.isInteger(reply.stored) }),
+    request({
+      url: '/locations',
+      data: batch,
+      checked: true,
+      quiet: true,
+      isAnswer: (reply) => Number.isInteger(reply.stored),
+    }),
 });

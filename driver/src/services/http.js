@@ -35,17 +35,18 @@ function watchForStall({ now, later }, abort) {
 function failureOf({ status, data }) {
   const { code, message, details } = data?.error ?? {};
   const isOurs = typeof code === 'string' && typeof message === 'string';
-  return isOurs && status < 500 ? new Failure(code, { message, details, status }) : new Failure('unreachable');
+  if (isOurs && status < 500) return new Failure(code, { message, details, status });
+  return new Failure('unreachable', { details: { proxyStatus: status } });
 }
 
 /**
- * Returns `request({ url, data, form, params, token, isAnswer, quiet, timeout, signal })`. `onContact` hears whether
+ * Returns `request({ url, data, form, params, token, acknowledged, isAnswer, quiet, timeout, signal })`. `onContact` hears whether
  * the server answered, except for `quiet` requests that fail: those are long ones, which say little about the signal.
  */
 export function createHttp({ device, clock, serverUrl, onContact }) {
   const client = axios.create({ validateStatus: null, ...(device.adapter && { adapter: device.adapter }) });
 
-  async function exchange({ url, data, form, params, token, timeout = TIMEOUT_MS, signal }, sentAt) {
+  async function exchange({ url, data, form, params, token, acknowledged, timeout = TIMEOUT_MS, signal }, sentAt) {
     const controller = new AbortController();
     const abort = () => controller.abort();
     const stall = form && watchForStall(device, abort);
@@ -60,6 +61,7 @@ export function createHttp({ device, clock, serverUrl, onContact }) {
         data: form ?? data,
         headers: {
           'X-Device-Time': sentAt,
+          'X-Acknowledged': acknowledged,
           Authorization: token && `Bearer ${token}`,
         },
         timeout: form ? 0 : timeout,

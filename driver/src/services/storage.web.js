@@ -16,6 +16,8 @@ export const storage = {
     await delMany(unwanted, rows);
     otherTabs.postMessage(unwanted.map((key) => [key, null]));
   },
+  /** Without this, a browser that is short of space may empty the site's storage, unsent work and all. */
+  persist: async () => navigator.storage?.persist?.(),
   onChangeElsewhere(listener) {
     otherTabs.addEventListener('message', ({ data }) => data.forEach(([key, text]) => listener(key, text)));
   },

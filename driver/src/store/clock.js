@@ -17,9 +17,13 @@ const changeIn = (jumps) => jumps.reduce((sum, { changeMs }) => sum + changeMs, 
 /** The jumps that are not `settled`, once `restMs` more of a change is known to lie among them. */
 function withRest(open, restMs) {
   const roomIn = ({ jumpMs, changeMs }) => jumpMs - changeMs;
-  const tightest = open.filter((jump) => roomIn(jump) > restMs - JUMP_MS).sort((a, b) => roomIn(a) - roomIn(b))[0];
-  const chosen = (restMs > 0 ? tightest : open.findLast(({ changeMs }) => changeMs !== 0)) ?? open.at(-1);
-  return open.map((jump) => (jump === chosen ? { ...jump, changeMs: jump.changeMs + restMs } : jump));
+  const adding = (chosen, ms) =>
+    open.map((jump) => (jump === chosen ? { ...jump, changeMs: jump.changeMs + ms } : jump));
+  const byRoom = open.filter((jump) => restMs > 0 && roomIn(jump) > 0).sort((a, b) => roomIn(a) - roomIn(b));
+  const [tightest, widest] = [byRoom.find((jump) => roomIn(jump) > restMs - NOISE_MS), byRoom.at(-1)];
+  // No one jump is long enough, so the clock was put forward more than once.
+  if (widest && !tightest) return withRest(adding(widest, roomIn(widest)), restMs - roomIn(widest));
+  return adding(tightest ?? open.findLast(({ changeMs }) => changeMs !== 0) ?? open.at(-1), restMs);
 }
 
 export function createClock({ device, rows, inBackground }) {

@@ -4,6 +4,7 @@ import { Failure } from '../services/failure.js';
 import { createHttp } from '../services/http.js';
 import { createClock } from './clock.js';
 import { DOOR_ACTIONS } from './door.js';
+import { itemsIn } from './outbox.js';
 import { createReceiver } from './receiver.js';
 import { createRows } from './rows.js';
 import { createSession } from './session.js';
@@ -13,8 +14,8 @@ import { openWorkday } from './workday.js';
 
 const DRIVER_ACTIONS = [
   ...DOOR_ACTIONS,
-  ...['headFor', 'putOff', 'startBreak', 'endBreak', 'collected', 'recordLoad'],
-  ...['refresh', 'retry', 'showRoute', 'dismissChange', 'setTracking', 'dismissTrackingNotice'],
+  ...['headFor', 'putOff', 'startBreak', 'endBreak', 'collected'],
+  ...['refresh', 'retry', 'discard', 'showRoute', 'dismissChange', 'setTracking', 'dismissTrackingNotice'],
 ];
 
 export function createEngine(device) {
@@ -45,7 +46,7 @@ export function createEngine(device) {
   });
   const context = { device, stores, rows, clock, receiver, request, inBackground };
   const settings = createSettings(context);
-  const session = createSession(context, onSession);
+  const session = createSession(context, { onChange: onSession, beforeSignIn: settings.prepareFor });
 
   async function onSession(current, { expired }) {
     const userId = current?.user.id ?? null;
@@ -53,12 +54,18 @@ export function createEngine(device) {
     if (!current) stores.session.setState({ status: 'signedOut', user: null, expired });
     clearDriverState(stores);
     device.crashReports.setUser(userId);
-    if (!current) return void (await inBackground(receiver.want(false)));
+    if (!current) return void (await Promise.all([receiver.want(false), findUnsent()].map(inBackground)));
     const opened = await openWorkday(context, current);
     if (current.signal.aborted) return;
     workday = opened;
     stores.session.setState({ status: 'signedIn', user: current.user, expired: false });
     if (started && device.isInFront()) workday.resume();
+  }
+
+  // Sign-in says only that there is some, since whoever holds the phone may not be its owner.
+  async function findUnsent() {
+    const items = (await rows.readAll('outbox/')).flatMap(([, row]) => itemsIn(row));
+    stores.session.setState({ hasUnsent: items.some(({ state }) => state !== 'sent') });
   }
 
   async function load() {

@@ -1,6 +1,7 @@
 // How a row that an earlier release stored becomes one of today's. A row is upgraded as it is read, and goes back to disk
 // in the new format when it next changes, so an upgrade needs no free space and a kill during one harms nothing.
 import { NOTHING_SAID } from '@route-manager/core/said';
+import { toIso } from '@route-manager/core/time';
 
 const NEW_WORK = { handover: null, missing: [], distanceM: null };
 
@@ -18,11 +19,21 @@ const routeFrom1 = (route) => ({
   })),
 });
 
+// Format 1 had one switch for each route. The one that is on becomes the last turn.
+function trackingFrom1(byRoute) {
+  const switches = Object.entries(byRoute).sort(([, a], [, b]) => (a.mode === 'on') - (b.mode === 'on') || a.at - b.at);
+  return {
+    turns: switches.map(([routeId, { mode, at, told }]) => ({ routeId, mode, at: toIso(at), era: 0, told })),
+    notice: switches.find(([, { notice }]) => notice)?.[1].notice ?? null,
+  };
+}
+
 // By the first part of a row's key. A row that is not named has not changed.
 const FROM_1 = {
-  routes: ({ route, held, ...rest }) => ({ ...rest, route: routeFrom1(route), held: held && routeFrom1(held) }),
+  routes: ({ route, held, change }) => ({ change, route: routeFrom1(route), held: held && routeFrom1(held) }),
   org: ({ org }) => ({ org: org && { contact: { phone: null, email: null }, units: 'km', ...org } }),
   outbox: (item) => ({ ...item, era: 0, reply: item.reply && { ...NEW_WORK, ...item.reply } }),
+  tracking: trackingFrom1,
   points: (row) => ({ ...row, era: 0 }),
 };
 

@@ -1,13 +1,16 @@
 // One driver's stop events, route events and proofs, a row each. An item is `waiting`, `refused` or `sent`. A sent event
 // keeps the server's reply until the cached route holds it too, so every step is one write and a kill between any two is
 // safe. Items that are added together share one row at first, so that all of them are saved or none.
-import { HOUR } from '@route-manager/core/time';
+import { createTurns } from './in-turn.js';
 import { saving, UNREADABLE } from './rows.js';
 
 const EXTENSIONS = { 'image/jpeg': 'jpg', 'image/svg+xml': 'svg', 'audio/mp4': 'm4a', 'audio/webm': 'webm' };
 const NO_ITEMS = [];
 
-const inOrder = (a, b) => a.counter - b.counter || (a.id < b.id ? -1 : 1);
+export const inOrder = (a, b) => a.counter - b.counter || (a.id < b.id ? -1 : 1);
+/** The items in a row of the outbox or of the copies. */
+export const itemsIn = (row) => (!row || row === UNREADABLE ? [] : (row.together ?? [row]));
+
 const laneOf = (item) => (item.event ? 'events' : 'proofs');
 const subjectOf = (item) => item.stopId ?? item.routeId;
 const aboutStop = (stop) => ({ stopId: stop.id, stopName: stop.order.customerName, attempt: stop.attempt });
@@ -23,6 +26,8 @@ export function createOutbox({ device, rows, clock, owner, signal, inBackground 
   const unreadable = new Set();
   // Rows are dropped once they are sent, so the highest counter is kept apart from them.
   const highest = rows.record(`counter/${owner}`, { defaults: { counter: 0 }, signal });
+  const inTurn = createTurns();
+  let newest = 0;
   let counter = 0;
 
   const groupOf = (item) => ({ waiting: waiting[laneOf(item)], refused, sent })[item.state];
@@ -41,7 +46,7 @@ export function createOutbox({ device, rows, clock, owner, signal, inBackground 
     if (item) {
       groupOf(item).set(id, item);
       items.set(id, item);
-      counter = Math.max(counter, item.counter);
+      newest = Math.max(newest, item.counter);
     } else items.delete(id);
     const ofSubject = item ? [...others, item].sort(inOrder) : others;
     if (ofSubject.length > 0) bySubject.set(subject, ofSubject);
@@ -68,22 +73,20 @@ export function createOutbox({ device, rows, clock, owner, signal, inBackground 
     }
   }
 
-  const isInUse = (name) => [...items.values()].some(({ file }) => file?.name === name);
-
-  // The row goes first: a file with no row is swept up later, but a row with no file could never be sent.
-  async function remove(unwanted) {
+  async function removeRows(unwanted) {
     if (unwanted.length === 0) return;
     await unshare(unwanted);
     await rows.remove(unwanted.map(({ id }) => prefix + id));
     unwanted.forEach(({ id }) => index(id, null));
     onChange();
-    for (const { file } of unwanted)
-      if (file && !isInUse(file.name)) await saving(() => device.files.remove(file.name));
   }
+
+  // A write may have to wait for room, and must not then overtake a later one.
+  const persist = (id) => inTurn(() => items.has(id) && rows.write(prefix + id, items.get(id)));
 
   async function save(works) {
     const stamp = clock.stamp();
-    counter = Math.max(counter, highest.get().counter);
+    counter = Math.max(counter, newest, highest.get().counter);
     const added = works.map((work) => ({
       id: device.newId(),
       counter: (counter += 1),
@@ -106,7 +109,7 @@ export function createOutbox({ device, rows, clock, owner, signal, inBackground 
   async function keepFile(id, capture) {
     const { type } = capture;
     const name = [owner, device.now(), id, EXTENSIONS[type.split(';')[0]] ?? 'bin'].join('.');
-    await saving(() => device.files.keep(name, capture));
+    await rows.growing(() => device.files.keep(name, capture));
     return { name, type };
   }
 
@@ -133,6 +136,9 @@ export function createOutbox({ device, rows, clock, owner, signal, inBackground 
     },
 
     get: (id) => items.get(id),
+    all: () => [...items.values()],
+    /** The counter of the newest item that is saved. */
+    counter: () => Math.max(newest, highest.get().counter),
     /** The same array until one of the stop's items changes. */
     ofStop: (stopId) => bySubject.get(stopId) ?? NO_ITEMS,
     ofRoute: (routeId) => bySubject.get(routeId) ?? NO_ITEMS,
@@ -161,9 +167,8 @@ export function createOutbox({ device, rows, clock, owner, signal, inBackground 
     /** Records the server's answer. It counts even if the write fails: after a restart the item just goes again. */
     async settle(id, answer) {
       if (!items.has(id)) return;
-      const item = { ...items.get(id), ...answer };
-      show(item);
-      await rows.write(prefix + id, item);
+      show({ ...items.get(id), ...answer });
+      await persist(id);
     },
 
     /** Needs no write: the row stays refused until the server gives another answer. */
@@ -171,20 +176,44 @@ export function createOutbox({ device, rows, clock, owner, signal, inBackground 
       if (refused.has(id)) show({ ...refused.get(id), state: 'waiting', refusal: undefined });
     },
 
-    remove,
-    async forgetSent(unwanted) {
-      if (unwanted.some((item) => item.event && item.counter > highest.get().counter)) await highest.save({ counter });
-      await remove(unwanted);
+    /** Lets the rest of its lane go first. */
+    stepAside: (id) => items.has(id) && index(id, items.get(id)),
+
+    /** For a server that has gone back: `lost` waits again, each item in its old turn, and no earlier reply counts. */
+    async sendAgain(lost) {
+      const waitingAgain = new Map([...lost, ...waiting.events.values()].map((item) => [item.id, item]));
+      const changed = [
+        ...[...sent.values()].filter(({ id, reply }) => reply && !waitingAgain.has(id)),
+        ...[...waitingAgain.values()]
+          .sort(inOrder)
+          .map((item) => ({ ...item, state: 'waiting', restores: (item.restores ?? 0) + 1 })),
+      ];
+      changed.forEach((item) => index(item.id, { ...item, reply: undefined }));
+      onChange();
+      await Promise.all(changed.map(({ id }) => persist(id)));
     },
 
-    /** Removes files whose row was never written. A recent one may be another tab's, whose row is on its way. */
-    async sweepFiles() {
-      if (unreadable.size > 0) return;
-      for (const name of await device.files.names()) {
-        const [fileOwner, keptAt] = name.split('.');
-        const isOld = Math.abs(device.now() - Number(keptAt)) > HOUR;
-        if (fileOwner === owner && isOld && !isInUse(name)) await device.files.remove(name);
-      }
+    // The row goes first: a file with no row is swept up later, but a row with no file could never be sent.
+    async remove(unwanted) {
+      await removeRows(unwanted);
+      const isUsed = ({ name }) => [...items.values()].some(({ file }) => file?.name === name);
+      for (const { file } of unwanted) if (file && !isUsed(file)) await saving(() => device.files.remove(file.name));
+    },
+
+    /** Leaves the items' files, which copies may name. */
+    async forget(unwanted) {
+      if (unwanted.some((item) => item.event && item.counter > highest.get().counter))
+        await highest.save({ counter: newest });
+      await inTurn(() => removeRows(unwanted));
+    },
+
+    /** For an item that can never be sent. */
+    async discard(id) {
+      if (refused.has(id)) return inTurn(() => removeRows([refused.get(id)].filter(Boolean)));
+      if (!unreadable.has(id)) return;
+      await rows.remove([prefix + id]);
+      unreadable.delete(id);
+      onChange();
     },
   };
 }

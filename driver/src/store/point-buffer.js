@@ -14,15 +14,15 @@ export function createPointBuffer({ device, rows, owner, signal }) {
 
   const numberOf = (key) => Number.parseInt(key.slice(prefix.length), 10);
 
-  async function append(routeId, points) {
-    const hasRoom = filling?.routeId === routeId && filling.points.length < POINTS_PER_ROW;
-    const row = hasRoom ? filling : { key: `${prefix}${(number += 1)}-${device.newId()}`, routeId, points: [] };
+  async function append({ routeId, era, points }) {
+    const hasRoom = filling?.routeId === routeId && filling.era === era && filling.points.length < POINTS_PER_ROW;
+    const row = hasRoom ? filling : { key: `${prefix}${(number += 1)}-${device.newId()}`, routeId, era, points: [] };
     const room = POINTS_PER_ROW - row.points.length;
     const next = { ...row, points: [...row.points, ...points.slice(0, room)] };
     // A write that fails may still leave its row, which must not stay unsent.
-    await rows.write(row.key, { routeId, points: next.points }).finally(() => keys.add(row.key));
+    await rows.write(row.key, { routeId, era, points: next.points }).finally(() => keys.add(row.key));
     filling = next;
-    if (points.length > room) await append(routeId, points.slice(room));
+    if (points.length > room) await append({ routeId, era, points: points.slice(room) });
   }
 
   // Points that were added while the row was on its way stay for the next request.
@@ -42,7 +42,14 @@ export function createPointBuffer({ device, rows, owner, signal }) {
       number = found.length > 0 ? numberOf(found.at(-1)) : 0;
     },
 
-    add: (routeId, points) => inTurn(() => append(routeId, points)),
+    /** `before()` is awaited first, in the batch's turn. */
+    add: (batch, before) =>
+      inTurn(async () => {
+        await before();
+        await append(batch);
+      }),
+    /** Later points begin a new row, so that they can't join one that is about to be sent. */
+    endRow: () => void inTurn(() => (filling = null)),
 
     /** Sends the oldest row with `send(batch)`. Resolves to false if there was none. */
     async sendOldest(send) {

@@ -1,19 +1,39 @@
 // Keeps the cached routes up to date, one fetch at a time so that an old answer never follows a newer one.
 import { MINUTE } from '@route-manager/core/time';
-import { Failure } from '../services/failure.js';
 import { createTurns } from './in-turn.js';
 
 // Most polls only ask whether the open routes changed. The whole list is larger, and also shows new routes.
 const LIST_EVERY_MS = 5 * MINUTE;
 
-export function createPoller({ api, device, signal, stores, inBackground }, { routes, etas, onPolled }) {
+/** Versions and revisions only rise. An answer that is behind what was known before it was asked for shows a restore. */
+function hasGoneBack(known, { version, said, stops = [] }) {
+  if (!known) return false;
+  const revisions = new Map(known.stops.map(({ id, revision }) => [id, revision]));
+  const isBehind = ({ id, revision }) => revision < revisions.get(id);
+  return version < known.version || said.revision < known.saidRevision || stops.some(isBehind);
+}
+
+export function createPoller({ api, device, signal, stores, inBackground }, { routes, etas, keeper, onPolled }) {
   const inTurn = createTurns();
   let listedAt = null;
   let listWanted = false;
   let next = null;
 
+  /** By route id, the newest of all that the phone has heard, on screen or held. */
+  function knownRoutes() {
+    const shown = routes.all();
+    return new Map(
+      routes.cache.entries().map(({ route, held }, i) => {
+        const { version, said } = held ?? route;
+        return [route.id, { ...shown[i], version, saidRevision: Math.max(said.revision, shown[i].said.revision) }];
+      }),
+    );
+  }
+
   async function fetchList() {
+    const known = knownRoutes();
     const reply = await api.routes();
+    if (reply.routes.some((route) => hasGoneBack(known.get(route.id), route))) await keeper.recover();
     listedAt = device.now();
     routes.receiveOrg(reply.org);
     routes.cache.receiveAll(reply.routes);
@@ -21,18 +41,20 @@ export function createPoller({ api, device, signal, stores, inBackground }, { ro
   }
 
   async function fetchUpdates() {
-    const open = new Set(routes.all().flatMap((route) => (route.finished ? [] : [route.id])));
-    for (const { route, held } of routes.cache.entries().filter((entry) => open.has(entry.route.id))) {
-      const reply = await api.updates(route.id, (held ?? route).version);
+    for (const [routeId, known] of knownRoutes()) {
+      if (known.finished) continue;
+      const reply = await api.updates(routeId, known.version);
+      // What the driver did on another phone raises no version, and shows only in `said`.
+      const isAhead = !reply.route && reply.said.revision > knownRoutes().get(routeId)?.saidRevision;
+      if (isAhead || hasGoneBack(known, reply.route ?? reply)) return fetchList();
       routes.receiveOrg(reply.org);
       if (reply.route) routes.cache.receive(reply.route);
-      else routes.cache.receiveSaid(route.id, reply.said);
-      etas.receive(route.id, reply.etas);
+      etas.receive(routeId, reply.etas);
     }
   }
 
   function fetchNews() {
-    const { route } = stores.routes.getState();
+    const route = routes.all().find(({ id }) => id === stores.routes.getState().todayRouteId);
     const isListOld = listedAt === null || Math.abs(device.now() - listedAt) >= LIST_EVERY_MS;
     if (listWanted || isListOld || !route || route.finished) {
       listWanted = false;
@@ -46,16 +68,11 @@ export function createPoller({ api, device, signal, stores, inBackground }, { ro
   async function run() {
     next = null;
     if (signal.aborted) return;
-    try {
-      await fetchNews();
-      routes.heardFromServer(true);
-    } catch (error) {
-      if (!(error instanceof Failure)) device.crashReports.report(error);
-      routes.heardFromServer(false);
-    }
+    const answered = (await inBackground(fetchNews().then(() => 'answered'))) === 'answered';
+    routes.heardFromServer(answered);
     if (signal.aborted) return;
     onPolled();
-    await inBackground(routes.tidy());
+    await inBackground(keeper.tidy({ answered }));
   }
 
   /** Resolves after a fetch that began after this call. Never rejects. */

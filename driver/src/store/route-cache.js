@@ -1,6 +1,6 @@
-// The driver's routes as the server last sent them, a row each. An entry is `{ route, held, seen, change }`: the
-// version on screen, a newer one that waits while a stop is checked in, and the banner with the outline it starts from.
-import { outlineOf, summarizeChange } from '@route-manager/core/route-changes';
+// The driver's routes as the server last sent them, a row each. An entry is `{ route, held, change }`: the
+// version on screen, a newer one that waits while a stop is checked in, and the banner that has not been dismissed.
+import { followedBy, summarizeChange } from '@route-manager/core/route-changes';
 import { checkedInStop } from '@route-manager/core/stop-state';
 import { createTurns } from './in-turn.js';
 import { itemsOn, newestSaid } from './route-view.js';
@@ -8,6 +8,12 @@ import { UNREADABLE } from './rows.js';
 import { isAtDoor, withNewerWork, withReplies } from './stop-view.js';
 
 const asAnnounced = (stop) => ({ ...stop, attempt: stop.announcedAttempt ?? stop.attempt });
+
+const asOldest = (route) => ({
+  ...route,
+  said: { ...route.said, revision: -1 },
+  stops: route.stops.map((stop) => ({ ...stop, revision: -1 })),
+});
 
 function withWorkOf(route, other) {
   const copies = new Map(other.stops.map((stop) => [stop.id, stop]));
@@ -61,19 +67,20 @@ export function createRouteCache({ device, rows, owner, signal, inBackground }, 
   /** The entry with its held version applied, or the same entry if the driver is still at the door. */
   function released(entry) {
     const isSameVersion = entry.held.version === entry.route.version && !entry.held.gone;
-    if (isSameVersion) return { ...entry, route: merged(entry), held: null };
-    if (isStillAtDoor(entry)) return entry;
+    if (!isSameVersion && isStillAtDoor(entry)) return entry;
     const route = merged(entry);
     const [before, after] = [entry.route, route].map((version) => viewOf(version).route.stops);
-    const seen = entry.seen ?? outlineOf(before.map(asAnnounced));
-    const change = summarizeChange(seen, outlineOf(after));
-    const isSameBanner = JSON.stringify(change) === JSON.stringify(entry.change);
-    return { route, held: null, seen: change && seen, change: isSameBanner ? entry.change : change };
+    return { route, held: null, change: followedBy(entry.change, summarizeChange(before.map(asAnnounced), after)) };
   }
 
   function receive(route) {
     const entry = entries.get(route.id);
-    put(entry ? released({ ...entry, held: route }) : { route, held: null, seen: null, change: null });
+    put(entry ? released({ ...entry, held: route }) : { route, held: null, change: null });
+  }
+
+  function withAllReplies(route) {
+    const stops = route.stops.map((stop) => withReplies(stop, outbox.ofStop(stop.id)));
+    return { ...route, stops, said: newestSaid(route, itemsOn(route, outbox)) };
   }
 
   // Each browser tab polls for itself. But a tab that drops sent events leaves their replies only in its routes.
@@ -95,10 +102,19 @@ export function createRouteCache({ device, rows, owner, signal, inBackground }, 
 
     entries: () => [...entries.values()].sort((a, b) => (a.route.departAt < b.route.departAt ? -1 : 1)),
     receive,
-    receiveSaid(routeId, said) {
+    changeOf: (routeId) => entries.get(routeId)?.change,
+    /** Raises a banner that names all of a route's stops. */
+    announce(routeId) {
       const entry = entries.get(routeId);
-      if (said.revision > entry?.route.said.revision) put({ ...entry, route: { ...entry.route, said } });
+      put({ ...entry, change: entry.change ?? summarizeChange([], viewOf(entry.route).route.stops) });
     },
+    /** For a server that has gone back: what is on screen stays, but gives way to whatever the server says next. */
+    rewind: () =>
+      Promise.all(
+        [...entries.values()].map(({ route, held, change }) =>
+          put({ route: asOldest(withAllReplies(route)), held: held && asOldest(held), change }),
+        ),
+      ),
     erase: () => inTurn(async () => rows.remove(await rows.keys(prefix))),
 
     /** Takes the whole list. A cached route that is not on it is no longer this driver's. */
@@ -120,7 +136,7 @@ export function createRouteCache({ device, rows, owner, signal, inBackground }, 
       Promise.all(
         [...entries.values()]
           .filter((entry) => entry.change && entry.change === change)
-          .map((entry) => put({ ...entry, seen: null, change: null })),
+          .map((entry) => put({ ...entry, change: null })),
       ),
 
     /** Copies the replies to `items` into their routes, and resolves once that is on disk. */
@@ -129,11 +145,7 @@ export function createRouteCache({ device, rows, owner, signal, inBackground }, 
       const concerned = [...entries.values()].filter(({ route }) =>
         [route, ...route.stops].some(({ id }) => ids.has(id)),
       );
-      for (const entry of concerned) {
-        const stops = entry.route.stops.map((stop) => withReplies(stop, outbox.ofStop(stop.id)));
-        const said = newestSaid(entry.route, itemsOn(entry.route, outbox));
-        entries.set(entry.route.id, { ...entry, route: { ...entry.route, stops, said } });
-      }
+      for (const entry of concerned) entries.set(entry.route.id, { ...entry, route: withAllReplies(entry.route) });
       await Promise.all(concerned.map(({ route }) => persist(route.id)));
     },
   };

@@ -1,11 +1,9 @@
 // What a driver says about their route. Like the work at a door, each action writes one row and only then shows, and
 // actions take turns, so a double tap meets the result of the first.
-import { LIMITS } from '@route-manager/core/limits';
 import { isWithinDay } from '@route-manager/core/said';
 import { toIso } from '@route-manager/core/time';
 import { Failure } from '../services/failure.js';
 import { createTurns } from './in-turn.js';
-import { withinLimit } from './proof-input.js';
 
 const isOnBreak = ({ said }) => said.breaks.some(({ endedAt }) => !endedAt);
 const isPending = ({ stops }, stopId) => stops.some(({ id, status }) => id === stopId && status === 'Pending');
@@ -14,15 +12,16 @@ export function createRouteEvents({ clock, stores, signal }, { outbox, routes, o
   const inTurn = createTurns();
   const todays = () => stores.routes.getState().todayRouteId;
 
-  /** Records the event that `eventFor(route)` gives. It gives none when there is nothing new to say. */
+  /** Records the event that `eventFor(route)` gives. Resolves to false if it gives none, having nothing new to say. */
   const say = (routeIdOf, eventFor) =>
     inTurn(async () => {
       if (signal.aborted) throw new Failure('signed_out');
       const route = routes.all().find(({ id }) => id === routeIdOf());
       const event = eventFor(route);
-      if (!event) return;
+      if (!event) return false;
       await outbox.addToRoute(route, { ...event, routeVersion: route.version });
       onRecorded();
+      return true;
     });
 
   const isDue = (route) => route && isWithinDay(route, toIso(clock.now()));
@@ -59,17 +58,6 @@ export function createRouteEvents({ clock, stores, signal }, { outbox, routes, o
       say(
         () => routes.all().find(({ stops }) => stops.some((stop) => stop.collectFrom?.id === collectionId))?.id,
         (route) => !demand(route).said.collected.includes(collectionId) && { type: 'collected', collectionId },
-      ),
-
-    /** `isNew(route)` is asked in the scan's turn, when `route.loaded` holds every scan before it. */
-    recordLoad: (routeId, text, isNew = () => true) =>
-      say(
-        () => routeId,
-        (route) => {
-          const code = withinLimit(text, LIMITS.scannedChars);
-          if (!code) throw new Failure('empty');
-          return isNew(demand(route)) && { type: 'load', code };
-        },
       ),
   };
 }

@@ -2,7 +2,7 @@
 // stays the same object, so a tap redraws one row however long the route is.
 import { isWithinDay, saidAfter } from '@route-manager/core/said';
 import { isOffDuty } from '@route-manager/core/standing';
-import { forgottenCheckOuts, isRouteFinished } from '@route-manager/core/stop-state';
+import { forgottenCheckOuts, isStillOwed, isRouteFinished } from '@route-manager/core/stop-state';
 import { MINUTE, offsetAt, toIso } from '@route-manager/core/time';
 import { viewOfStop, visitAt } from './stop-view.js';
 
@@ -21,17 +21,18 @@ export const itemsOn = (route, outbox) => [
   ...route.stops.flatMap(({ id }) => outbox.ofStop(id)),
 ];
 
-export function createViewer({ owner, clock }, outbox) {
+export function createViewer({ owner, clock }, { outbox, usualPolicy }) {
   const stopMemos = new WeakMap();
   const routeMemos = new WeakMap();
 
   function placeOf(cached, routeId) {
     const items = outbox.ofStop(cached.id);
     const skewMs = clock.skewMs();
+    const policy = cached.status === 'CheckedIn' || items.length > 0 ? usualPolicy() : null;
     let memo = stopMemos.get(cached);
-    if (memo?.items !== items || memo.skewMs !== skewMs) {
+    if (memo?.items !== items || memo.skewMs !== skewMs || memo.policy !== policy) {
       const stop = viewOfStop(cached, items, { owner, corrected: clock.corrected });
-      memo = { items, skewMs, place: { stop, visit: visitAt(stop, items), routeId } };
+      memo = { items, skewMs, policy, place: { stop, visit: visitAt(stop, items, policy), routeId } };
       stopMemos.set(cached, memo);
     }
     return memo.place;
@@ -71,7 +72,9 @@ export function createViewer({ owner, clock }, outbox) {
     const stops = places.map(({ stop }) => stop);
     const said = saidOf(cached, memo?.route.said);
     const loaded = events.flatMap(({ event }) => (event.type === 'load' ? event.code : []));
-    const view = { events, places, route: { ...cached, stops, said, loaded, finished: isRouteFinished(stops) } };
+    const owed = stops.flatMap((stop) => (isStillOwed(stop) && !cached.gone ? stop.id : []));
+    const finished = isRouteFinished(stops) && owed.length === 0;
+    const view = { events, places, route: { ...cached, stops, said, loaded, owed, finished } };
     routeMemos.set(cached, view);
     return view;
   };

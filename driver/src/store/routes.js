@@ -3,7 +3,7 @@ import { awaitsCheckOut, checkedInStop } from '@route-manager/core/stop-state';
 import { upcomingStops } from '@route-manager/core/upcoming';
 import { createRouteCache } from './route-cache.js';
 import { createViewer, dateAt, routeForToday, sameItems } from './route-view.js';
-import { isAtDoor, nextStep } from './stop-view.js';
+import { isAtDoor } from './stop-view.js';
 
 // A stop that moves between two of the driver's routes is on both until each is updated. The copy that they are checked
 // in at has to be the one that they can reach.
@@ -22,11 +22,12 @@ const leavingIn = ({ route, held }) =>
 
 export function createRoutes(day, outbox) {
   const { device, rows, owner, signal, clock, stores, publish, inBackground } = day;
-  const viewOf = createViewer(day, outbox);
+  const viewOf = createViewer(day, { outbox, usualPolicy: () => saved.get().org?.proofPolicy ?? null });
   const cache = createRouteCache(day, { outbox, viewOf });
   const saved = rows.record(`org/${owner}`, { defaults: { org: null }, signal });
   const alerted = new WeakSet();
   let chosen = null;
+  let usualId = null;
   let heard = null;
 
   /** Why the planner took away the stop that the driver is at, if they did. */
@@ -38,12 +39,18 @@ export function createRoutes(day, outbox) {
     return reply?.removed ?? stop.removed ?? (hasLeft ? 'moved' : null);
   }
 
-  function withdrawnOf(atDoor, entry) {
-    const reason = atDoor && withdrawalOf(atDoor, entry);
+  function withdrawnOf(entries, views) {
+    const at = views.findIndex(({ route }) => checkedInStop(route.stops));
+    const atDoor = views[at] && checkedInStop(views[at].route.stops);
+    const reason = atDoor && withdrawalOf(atDoor, entries[at]);
     if (!reason) return null;
     const { withdrawn } = stores.routes.getState();
-    return withdrawn?.stopId === atDoor.id && withdrawn.reason === reason ? withdrawn : { stopId: atDoor.id, reason };
+    return withdrawn?.stopId === atDoor.id && withdrawn.reason === reason
+      ? withdrawn
+      : { stopId: atDoor.id, name: atDoor.order.customerName, reason };
   }
+
+  const bannerOf = (byUrgency) => byUrgency.map((route) => cache.changeOf(route?.id)).find(Boolean) ?? null;
 
   function alertOnce(news, quietly) {
     const fresh = news.filter((item) => item && !alerted.has(item));
@@ -67,17 +74,20 @@ export function createRoutes(day, outbox) {
     const now = clock.now();
     const today = org && dateAt(org, now);
     const usual = routeForToday(routes, { today, now });
-    // A choice lasts for the day that it was made on. Another day's route is only looked at.
+    // A choice lasts for the day that it was made on. Another day's route is only looked at, unless it is left
+    // over from an earlier day and there is no other.
     const route = (chosen?.on === today && routes.find(({ id }) => id === chosen.routeId)) || usual;
-    const todays = route?.date === usual?.date ? route : usual;
-    const entry = entries.find((each) => each.route.id === route?.id);
+    const todays = (usual ? route.date === usual.date : route?.date < today) ? route : usual;
+    // A route that arrives behind a preview would otherwise go unseen.
+    if (usual && usual.id !== usualId && route !== todays) cache.announce(usual.id);
+    usualId = usual?.id ?? null;
     const stops = route?.stops ?? [];
     const atDoor = checkedInStop(stops);
     const others = routes.filter((other) => other !== route && (!other.finished || other.date === today));
     const leaving = entries.flatMap(leavingIn);
     const { otherRoutes, leavingIds } = stores.routes.getState();
-    const change = entry?.change ?? entries.find((each) => each.route.gone && each.change)?.change ?? null;
-    const withdrawn = withdrawnOf(atDoor, entry);
+    const change = bannerOf([todays, route, ...entries.map((each) => each.route).filter(({ gone }) => gone)]);
+    const withdrawn = withdrawnOf(entries, views);
 
     publish('routes', {
       load: loadState(route),
@@ -114,24 +124,6 @@ export function createRoutes(day, outbox) {
     },
     receiveOrg(org) {
       if (JSON.stringify(org) !== JSON.stringify(saved.get().org)) inBackground(saved.force({ org }));
-    },
-
-    /** Drops the sent items of visits that are over, and with them their files. */
-    async tidy() {
-      const open = new Set(all().flatMap((route) => (route.finished ? [] : route.id)));
-      const isOver = ({ stopId, routeId, attempt, event }) => {
-        if (!stopId) return event.type !== 'load' || !open.has(routeId);
-        const stop = placeOf(stopId)?.stop;
-        const isOpen = stop && ['outcome', 'checkOut'].includes(nextStep(stop));
-        const isAllSent = outbox.ofStop(stopId).every((item) => item.proof || item.state === 'sent');
-        return isAllSent && (!isOpen || attempt < stop.attempt);
-      };
-      const over = outbox.sent().filter(isOver);
-      // Proofs go first and need no write, so a full disk is freed by sending.
-      await outbox.remove(over.filter((item) => item.proof));
-      const events = over.filter((item) => item.event);
-      await cache.absorbReplies(events);
-      if (!signal.aborted) await outbox.forgetSent(events);
     },
 
     choose(routeId) {

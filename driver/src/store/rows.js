@@ -27,6 +27,7 @@ export async function saving(write) {
 
 export function createRows(storage) {
   let watchers = [];
+  let room = null;
   const isLive = ({ signal }) => !signal?.aborted;
   storage.onChangeElsewhere?.((key, text) => {
     for (const { prefix, listener } of watchers.filter(isLive))
@@ -36,11 +37,26 @@ export function createRows(storage) {
   const keys = async (prefix) => (await storage.keys()).filter((key) => key.startsWith(prefix));
   const readMany = async (wanted) => (await storage.read(wanted)).map(([key, text]) => [key, decode(key, text)]);
 
+  /** Like `saving`, for a write that needs room: it is tried again for as long as room can be made. */
+  async function growing(write) {
+    try {
+      return await saving(write);
+    } catch (error) {
+      if (room && isLive(room) && (await room.make().catch(() => false))) return growing(write);
+      throw error;
+    }
+  }
+
   const rows = {
     keys,
+    growing,
+    /** `make()` frees some space, and resolves to false when it has no more to give. */
+    whenFull(make, signal) {
+      room = { make, signal };
+    },
     read: async (key) => (await readMany([key]))[0][1],
     readAll: async (prefix) => readMany(await keys(prefix)),
-    write: (key, value) => saving(() => storage.write(key, JSON.stringify({ format: FORMAT, value }))),
+    write: (key, value) => growing(() => storage.write(key, JSON.stringify({ format: FORMAT, value }))),
     remove: async (unwanted) => unwanted.length > 0 && saving(() => storage.remove(unwanted)),
 
     /** Hears of rows that another browser tab wrote or removed, until `signal` aborts. */

@@ -3,30 +3,55 @@ import { Failure, isRefusal } from '../services/failure.js';
 import { createLane } from './lane.js';
 import { workOn } from './stop-view.js';
 
-/** `isHeld(item)` keeps back a proof that the driver can still remove. `onConflict` hears of each 409. */
-export function createSender(day, { outbox, isHeld, onConflict }) {
-  const { api, device, inBackground } = day;
+// One odd answer may be a Wi-Fi login page, or a proxy that is being restarted.
+const TRIES = 3;
 
-  async function sendEvent({ id, stopId, routeId, attempt, counter, event }, at) {
+const refused = (code, message = null) => ({ answer: { state: 'refused', refusal: { code, message } } });
+
+/** `isHeld(item)` keeps back a proof that the driver can still remove. `onConflict` hears of each 409. */
+export function createSender(day, { outbox, receipts, isHeld, onConflict }) {
+  const { api, device, clock, settleClock, stores, inBackground } = day;
+  const failures = new WeakMap();
+
+  async function sendEvent({ id, stopId, routeId, attempt, counter, restores, event }, at) {
     if (!stopId) {
       const { said } = await api.sendRouteEvent(routeId, { id, at, counter, ...event });
       return { answer: { state: 'sent', reply: { routeId, said } } };
     }
-    const { stop, said, error } = await api.sendEvent(stopId, { id, at, attempt, counter, ...event });
+    const { stop, said, error } = await api.sendEvent(stopId, {
+      id,
+      at,
+      attempt,
+      counter,
+      afterRestore: restores && true,
+      ...event,
+    });
     const reply = { ...workOn(stop), routeId: stop.routeId, removed: stop.removed, said };
     return { answer: { state: 'sent', reply }, conflict: Boolean(error) };
   }
 
   async function sendProof({ id, stopId, attempt, proof, file }, at) {
     const part = file && (await device.files.formPart(file.name, file.type));
-    if (file && !part) return { answer: { state: 'refused', refusal: { code: 'file_missing', message: null } } };
+    if (file && !part) return refused('file_missing');
     await api.sendProof({ id, stopId, at, attempt, ...proof }, part);
     return { answer: { state: 'sent' } };
   }
 
-  function asRefusal(error) {
-    if (!(error instanceof Failure && isRefusal(error))) throw error;
-    return { answer: { state: 'refused', refusal: { code: error.code, message: error.message } } };
+  /** The answer for an item that will never be taken. Rejects for one that should be tried again. */
+  async function asRefusal(item, error) {
+    if (!(error instanceof Failure)) throw error;
+    if (isRefusal(error)) return refused(error.code, error.message);
+    const { proxyStatus } = error.details ?? {};
+    const isProxy = isRefusal({ status: proxyStatus });
+    // A proxy may also hang up on a large upload, with no answer that the phone can read.
+    const isOwnFault = isProxy || (item.proof && !stores.outbox.getState().offline);
+    failures.set(item, isOwnFault ? (failures.get(item) ?? 0) + 1 : 0);
+    if (proxyStatus === 413) return refused('proxy_too_large');
+    if (failures.get(item) < TRIES) throw error;
+    // The refusal is of this item only if the server can be reached without it.
+    if (isProxy) return api.receipts([]).then(() => refused('proxy_refused'));
+    outbox.stepAside(item.id);
+    throw error;
   }
 
   function firstDue(lane) {
@@ -38,7 +63,9 @@ export function createSender(day, { outbox, isHeld, onConflict }) {
     createLane(day, async () => {
       const item = firstDue(lane);
       if (!item) return false;
-      const { answer, conflict } = await send(item, await day.timeToSend(item)).catch(asRefusal);
+      await settleClock(item);
+      const { answer, conflict } = await send(item, clock.forServer(item)).catch((error) => asRefusal(item, error));
+      if (answer.state === 'sent') receipts.add(item.id);
       await inBackground(outbox.settle(item.id, answer));
       if (conflict) onConflict();
       return true;

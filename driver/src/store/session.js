@@ -15,15 +15,15 @@ async function withKeychain(task) {
 }
 
 /** `onChange(session | null, { expired })` opens or closes the driver's day, and is awaited. */
-export function createSession({ device, rows, request, inBackground }, onChange) {
+export function createSession({ device, rows, request, inBackground }, { onChange, beforeSignIn }) {
   const signIn = signInCalls(request);
   const callsWith = (token) => driverCalls((options) => request({ ...options, token }));
   let current = null;
 
-  function begin(user, token = null) {
+  function begin({ user, id }, token = null) {
     const ended = new AbortController();
-    const session = { user, token, signal: ended.signal, end: () => ended.abort() };
-    session.api = driverCalls((options) => requestAs(session, options));
+    const session = { id, user, token, signal: ended.signal, end: () => ended.abort() };
+    session.request = (options) => requestAs(session, options);
     current?.end();
     current = session;
     return onChange(session, { expired: false });
@@ -64,11 +64,13 @@ export function createSession({ device, rows, request, inBackground }, onChange)
     }
     const user = { id, displayName, email };
     await withKeychain(() => device.keychain.write(JSON.stringify({ userId: id, token })));
-    await rows.write(KEY, { user });
-    await begin(user, token);
+    await beforeSignIn(user);
+    const saved = { user, id: device.newId() };
+    await rows.write(KEY, saved);
+    await begin(saved, token);
   }
 
-  const restore = (saved) => (saved && saved !== UNREADABLE ? begin(saved.user) : close({ expired: false }));
+  const restore = (saved) => (saved && saved !== UNREADABLE ? begin(saved) : close({ expired: false }));
   rows.watch(KEY, (_key, saved) => inBackground(restore(saved)));
 
   return {
@@ -91,20 +93,20 @@ export function createSession({ device, rows, request, inBackground }, onChange)
     actions: {
       async signIn({ email, password }) {
         const reply = await signIn.withPassword({ email: email.trim(), password }).catch((error) => {
-          throw error.status === 401 ? new Failure('wrong_password', { message: error.message }) : error;
+          throw error.code === 'wrong_sign_in' ? new Failure('wrong_password', { message: error.message }) : error;
         });
         await accept(reply);
       },
       async signInWithPasskey() {
         const credential = await device.passkeys.get(await signIn.passkeyChallenge());
         const reply = await signIn.withPasskey(credential).catch((error) => {
-          throw error.status === 401 ? new Failure('passkey_failed', { message: error.message }) : error;
+          throw error.code === 'passkey_refused' ? new Failure('passkey_failed', { message: error.message }) : error;
         });
         await accept(reply);
       },
       async addPasskey() {
         if (!current) throw new Failure('signed_out');
-        const { api } = current;
+        const api = driverCalls(current.request);
         await api.addPasskey(await device.passkeys.create(await api.passkeyChallenge()));
       },
       passkeysSupported: () => device.passkeys.isSupported(),

@@ -12,14 +12,20 @@ function parseServerUrl(text, { needsHttps }) {
 
 export function createSettings({ device, rows, stores }) {
   const saved = rows.record('settings', {
+    defaults: { warnedIds: [] },
     onChange: (chosen) =>
       stores.settings.setState({ ...chosen, serverUrl: chosen.serverUrl ?? device.defaultServerUrl }),
   });
   return {
     load: saved.load,
+    /** Each driver who uses this phone sees the battery warning once. */
+    prepareFor: ({ id }) => saved.save({ batteryWarningSeen: saved.get().warnedIds.includes(id) }),
     actions: {
       setSoundOn: (soundOn) => saved.save({ soundOn }),
-      seeBatteryWarning: () => saved.save({ batteryWarningSeen: true }),
+      seeBatteryWarning() {
+        const warnedIds = [...new Set([...saved.get().warnedIds, stores.session.getState().user?.id])];
+        return saved.save({ batteryWarningSeen: true, warnedIds });
+      },
       /** An empty address brings back the one that the app was built with. */
       async setServerUrl(text) {
         // A session's token must never be sent to another server.

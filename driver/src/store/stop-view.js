@@ -48,15 +48,24 @@ export function viewOfStop(cached, items, { owner, corrected }) {
   return elsewhere === stop.elsewhere ? stop : { ...stop, elsewhere };
 }
 
-/** The scans and proofs of the present visit, and the proof policy that was in force at its check-in. */
-export function visitAt(stop, items) {
-  const current = items.filter((item) => item.attempt === stop.attempt);
-  if (current.length === 0) return NO_VISIT;
+/**
+ * The scans and proofs of the present visit, and the proof policy that was in force at its check-in. A visit that was begun
+ * on another phone has what that phone sent, and the `usualPolicy`.
+ */
+export function visitAt(stop, items, usualPolicy) {
+  // A server that was restored from a backup may have forgotten a reopen.
+  const current = items.filter((item) => item.attempt >= stop.attempt);
+  if (current.length === 0 && !isAtDoor(stop)) return NO_VISIT;
+  const sent = stop.visit?.attempt === stop.attempt ? stop.visit : NO_VISIT;
+  const fromElsewhere = (list) => list.filter(({ id }) => !current.some((item) => item.id === id));
   return {
-    scans: scannedCodes(current.flatMap(({ event }) => event ?? [])),
-    proofs: current
-      .filter((item) => item.proof)
-      .map(({ id, at, proof, file }) => ({ id, at, ...proof, file: file?.name ?? null, removable: isAtDoor(stop) })),
-    policy: current.findLast((item) => item.policy)?.policy ?? null,
+    scans: scannedCodes([...fromElsewhere(sent.scans), ...current.flatMap(({ event }) => event ?? [])]),
+    proofs: [
+      ...fromElsewhere(sent.proofs).map((proof) => ({ ...proof, file: null, removable: false })),
+      ...current
+        .filter((item) => item.proof)
+        .map(({ id, at, proof, file }) => ({ id, at, ...proof, file: file?.name ?? null, removable: isAtDoor(stop) })),
+    ],
+    policy: current.findLast((item) => item.policy)?.policy ?? usualPolicy,
   };
 }

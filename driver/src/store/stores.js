@@ -30,7 +30,7 @@ const SIGNED_OUT = {
 export function createStores(device) {
   const { backgroundPossible } = device.gps;
   return {
-    session: createStore(() => ({ status: 'opening', user: null, expired: false })),
+    session: createStore(() => ({ status: 'opening', user: null, expired: false, hasUnsent: false })),
     settings: createStore(() => ({ serverUrl: device.defaultServerUrl, soundOn: true, batteryWarningSeen: false })),
     routes: createStore(() => SIGNED_OUT.routes),
     door: createStore(() => SIGNED_OUT.door),

@@ -1,103 +1,119 @@
-// When the driver is tracked, and the third lane, which sends points and pauses. Each route has a switch
-// `{ mode, at, told, notice }`: 'on', 'paused' by the driver, or 'stopped' by the app. A check-in overrides only the last.
+// When the driver is tracked, and the third lane, which sends pauses and points. Only the driver starts tracking, with the
+// switch or a check-in, and only on today's route.
 import { knownSpeed, onPhoneClock, sampleFixes } from '@route-manager/core/gps';
+import { isWithinDay } from '@route-manager/core/said';
 import { isOffDuty } from '@route-manager/core/standing';
 import { checkedInStop } from '@route-manager/core/stop-state';
-import { DAY, MINUTE, toIso } from '@route-manager/core/time';
-import { Failure, isRefusal } from '../services/failure.js';
+import { MINUTE, toIso } from '@route-manager/core/time';
+import { Failure } from '../services/failure.js';
 import { createLane } from './lane.js';
 import { createPointBuffer } from './point-buffer.js';
 import { isAllowed } from './receiver.js';
+import { createSwitches } from './switches.js';
 
-const SWITCH_KEPT_MS = 8 * DAY;
+const SILENT_MS = 2 * MINUTE;
+// By then customers' pages have said that the position is old.
+const LONG_SILENT_MS = 5 * MINUTE;
 
-const withoutNotices = (switches) => Object.fromEntries(switches.map(([id, old]) => [id, { ...old, notice: null }]));
-
-export function createTracking(day, { routes, onRouteVersion }) {
-  const { api, device, rows, owner, signal, clock, stores, publish, receiver, inBackground } = day;
-  const switches = rows.record(`tracking/${owner}`, { signal });
+export function createTracking(day, { routes, outbox, onRouteVersion }) {
+  const { api, device, signal, sessionId, clock, settleClock, stores, publish, receiver, inBackground } = day;
+  const switches = createSwitches(day);
   const buffer = createPointBuffer(day);
-  const lane = createLane(day, async () => (await tellOfSwitch(api)) || buffer.sendOldest(sendPoints));
+  const lane = createLane(day, () =>
+    switches.firstUntold() ? switches.tellNext().then(() => true) : buffer.sendOldest(sendPoints),
+  );
   let lastKept = null;
+  let heardAt = null;
+  let seenCounter = null;
   let leaving = false;
 
-  const find = (test) => Object.entries(switches.get()).find(([, position]) => test(position)) ?? [];
-  const trackedId = () => find(({ mode }) => mode === 'on')[0];
+  function todaysRoute() {
+    const { todayRouteId } = stores.routes.getState();
+    return routes.all().find(({ id, finished }) => id === todayRouteId && !finished);
+  }
 
-  // A switch takes effect before it is written: Pause must stop the receiver even on a full disk.
   function turn(routeId, mode, notice = null) {
-    const at = device.now();
-    const kept = Object.entries(switches.get()).filter(([, old]) => at - old.at < SWITCH_KEPT_MS);
-    const next = withoutNotices(kept);
-    if (mode === 'on' && trackedId()) next[trackedId()] = { mode: 'stopped', at, told: false };
     lastKept = null;
+    heardAt = null;
+    buffer.endRow();
+    const written = switches.turn(routeId, mode, notice);
     publish('tracking', { notice, fix: null });
-    return switches.force({ ...next, [routeId]: { mode, at, told: false, notice } });
+    lane.wake();
+    return written;
   }
 
-  async function tellOfSwitch(calls) {
-    const [routeId, position] = find(({ told }) => !told);
-    if (!routeId) return false;
-    const notice = { routeId, points: [], paused: position.mode !== 'on', at: toIso(position.at) };
-    await calls.sendLocations(notice).catch((error) => (isRefusal(error) ? null : Promise.reject(error)));
-    if (switches.get()[routeId] === position && !signal.aborted) {
-      inBackground(switches.force({ ...switches.get(), [routeId]: { ...position, told: true } }));
-    }
-    return true;
+  async function sendPoints({ routeId, era, points }) {
+    await settleClock({ era });
+    const timed = points.map((point) => ({ ...point, at: clock.forServer({ at: point.at, era }) }));
+    const { routeVersion } = await api.sendLocations({ routeId, points: timed });
+    await onRouteVersion(routeId, routeVersion);
   }
 
-  async function sendPoints(batch) {
-    const { routeVersion } = await api.sendLocations(batch);
-    await onRouteVersion(batch.routeId, routeVersion);
+  function stopIfOver(on) {
+    const now = clock.now();
+    const route = routes.all().find(({ id, finished }) => id === on.routeId && !finished);
+    const isLaterDay = route?.date > stores.routes.getState().today && !isWithinDay(route, toIso(now));
+    if (!route || isLaterDay || on.sessionId !== sessionId) return turn(on.routeId, 'stopped');
+    if (isOffDuty(route, { now, switchedOnAt: Date.parse(clock.corrected(on)) }))
+      return turn(on.routeId, 'stopped', 'idle');
   }
 
-  function isOver(route) {
-    const { mode, at } = switches.get()[route.id] ?? {};
-    return isOffDuty(route, { now: clock.now(), switchedOnAt: mode === 'on' ? at + clock.skewMs() : 0 });
+  // A check-in counts as it is made. One that is found on disk, or on the server, starts nothing.
+  function startOnCheckIn() {
+    const isNew = ({ event, counter }) => event?.type === 'checkin' && counter > seenCounter;
+    const route = outbox.counter() > seenCounter && todaysRoute();
+    const atDoor = route && checkedInStop(route.stops);
+    const isAsked = atDoor && outbox.ofStop(atDoor.id).some(isNew) && switches.modeOf(route.id) === 'stopped';
+    seenCounter = outbox.counter();
+    if (isAsked) return turn(route.id, 'on');
   }
 
-  function followRoutes() {
-    const all = routes.all();
-    const routeId = trackedId();
-    const tracked = all.find(({ id }) => id === routeId);
-    if (routeId && (!tracked || tracked.finished || isOver(tracked))) {
-      inBackground(turn(routeId, 'stopped', tracked?.finished === false ? 'idle' : null));
-    }
-    const begun = all.find((route) => checkedInStop(route.stops) && !isOver(route));
-    const mode = begun && (switches.get()[begun.id]?.mode ?? 'stopped');
-    if (mode === 'stopped') inBackground(turn(begun.id, 'on'));
+  function noteSilence() {
+    const { on, notice } = stores.tracking.getState();
+    heardAt = on ? (heardAt ?? clock.now()) : null;
+    if (on && !notice && clock.now() - heardAt > SILENT_MS) publish('tracking', { notice: 'no_fixes' });
+  }
+
+  // A driver who was in another app never saw the first notice. A browser is known to stop there.
+  function endSilence() {
+    const { notice, backgroundPossible } = stores.tracking.getState();
+    const wasLong = backgroundPossible && heardAt !== null && clock.now() - heardAt > LONG_SILENT_MS;
+    if (wasLong || notice === 'no_fixes') publish('tracking', { notice: wasLong ? 'was_silent' : null });
+    heardAt = clock.now();
   }
 
   /** Brings the switch and the receiver in line with the routes. */
   async function review() {
     if (signal.aborted) return;
-    const before = switches.get();
-    if (!leaving) followRoutes();
-    const { route } = stores.routes.getState();
-    publish('tracking', { available: Boolean(trackedId() || (route && !route.finished)) });
-    if (switches.get() !== before) lane.wake();
-    await receiver.want(Boolean(trackedId()));
+    seenCounter ??= outbox.counter();
+    if (switches.running()) inBackground(stopIfOver(switches.running()));
+    if (!leaving) inBackground(startOnCheckIn());
+    publish('tracking', { available: Boolean(switches.running() || todaysRoute()) });
+    await receiver.want(Boolean(switches.running()));
+    noteSilence();
   }
 
   return {
     lane,
     review,
+    tellAgain: switches.tellAgain,
     async load() {
       await Promise.all([switches.load(), buffer.load()]);
-      publish('tracking', { notice: find(({ notice }) => notice)[1]?.notice ?? null });
+      publish('tracking', { notice: switches.notice() });
     },
 
     /** Keeps the fixes that are due. Resolves to true if there were any. */
     async record(fixes) {
       await review();
-      const [routeId, position] = find(({ mode }) => mode === 'on');
-      if (!routeId || signal.aborted) return false;
-      const time = { now: device.now(), skewMs: clock.skewMs() };
+      const on = switches.running();
+      if (!on || signal.aborted) return false;
+      const { at, era } = clock.stamp();
+      const time = { now: Date.parse(at), skewMs: clock.skewMs() };
       // A receiver may begin with the last position it knew, which could be the driver's home.
-      const earliest = toIso(Math.min(position.at, time.now) - MINUTE);
+      const earliest = toIso(Math.min(Date.parse(clock.forServer(on)), time.now));
       const stamped = fixes
         .map(({ timestamp, ...fix }) => ({ ...fix, at: toIso(onPhoneClock(timestamp, time)) }))
-        .filter(({ at }) => at >= earliest);
+        .filter((fix) => fix.at >= earliest);
       const points = sampleFixes(lastKept, stamped).map((fix) => ({
         id: device.newId(),
         ...fix,
@@ -105,34 +121,34 @@ export function createTracking(day, { routes, onRouteVersion }) {
       }));
       if (points.length === 0) return false;
       lastKept = points.at(-1);
-      publish('tracking', {
-        fix: { routeId, lat: lastKept.lat, lng: lastKept.lng, at: toIso(Date.parse(lastKept.at) + clock.skewMs()) },
-      });
-      await buffer.add(routeId, points).catch(() => publish('tracking', { notice: 'storage_full' }));
+      endSilence();
+      const { lat, lng } = lastKept;
+      publish('tracking', { fix: { routeId: on.routeId, lat, lng, at: clock.corrected({ at: lastKept.at, era }) } });
+      const kept = buffer.add({ routeId: on.routeId, era, points }, switches.saveAgain);
+      await kept.catch(() => publish('tracking', { notice: 'storage_full' }));
       return true;
     },
 
     /** Stops for a sign-out, and resolves to the function that tells the server so. */
     async leave() {
-      const routeId = trackedId();
       leaving = true;
-      if (routeId) await inBackground(turn(routeId, 'stopped'));
-      return tellOfSwitch;
+      if (switches.running()) await inBackground(turn(switches.running().routeId, 'stopped'));
+      return switches.lastWords();
     },
 
     actions: {
       async setTracking(on) {
         if (on && !isAllowed(stores.tracking.getState())) await receiver.actions.askLocation();
-        const { route } = stores.routes.getState();
-        const routeId = on ? route?.finished === false && route.id : (trackedId() ?? route?.id);
+        // Location may be allowed hours from now, and must not start tracking then.
+        if (on && !isAllowed(stores.tracking.getState())) return;
+        const routeId = (!on && switches.running()?.routeId) || todaysRoute()?.id;
         if (!routeId) throw new Failure('no_route');
-        const written = turn(routeId, on ? 'on' : 'paused');
-        lane.wake();
-        await Promise.all([written, review()]);
+        await Promise.all([turn(routeId, on ? 'on' : 'paused'), review()]);
       },
       async dismissTrackingNotice() {
+        heardAt = null;
         publish('tracking', { notice: null });
-        await inBackground(switches.force(withoutNotices(Object.entries(switches.get()))));
+        await inBackground(switches.forgetNotice());
       },
     },
   };

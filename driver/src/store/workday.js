@@ -1,11 +1,14 @@
 // Everything that belongs to the signed-in driver: routes, outbox and tracking. It is opened from disk with no network
 // call, and it goes silent when its session ends, whatever is still in flight.
 import { SECOND } from '@route-manager/core/time';
+import { driverCalls } from '../services/api.js';
 import { createPushChannel } from '../services/push-channel.js';
 import { createDoor } from './door.js';
 import { createEtas } from './etas.js';
+import { createKeeper } from './keeper.js';
 import { createOutbox } from './outbox.js';
 import { createPoller } from './poller.js';
+import { createReceipts } from './receipts.js';
 import { createRouteEvents } from './route-events.js';
 import { createRoutes } from './routes.js';
 import { createSender } from './sender.js';
@@ -17,7 +20,7 @@ const POLL_MS = 15 * SECOND;
 function refusalsOf(outbox) {
   const refused = outbox.refused().map(({ id, event, proof, stopName, at, refusal }) => ({
     id,
-    what: event?.type ?? proof.kind,
+    what: event?.status ?? event?.type ?? proof.kind,
     stopName,
     at,
     ...refusal,
@@ -26,14 +29,15 @@ function refusalsOf(outbox) {
   return [...refused, ...outbox.unreadable().map((id) => ({ id, ...unknown }))];
 }
 
-export async function openWorkday(context, { user, api, signal }) {
+export async function openWorkday(context, { id: sessionId, user, request, signal }) {
   const { device, clock, stores, inBackground } = context;
   const publish = (name, state) => signal.aborted || stores[name].setState(state);
-  async function timeToSend(stamp) {
-    if (clock.isInDoubt(stamp)) await api.readClock();
-    return clock.forServer(stamp);
-  }
-  const day = { ...context, owner: user.id, api, signal, publish, timeToSend };
+  const mine = { ...context, owner: user.id, sessionId, signal, publish };
+  const receipts = createReceipts(mine, { request, onWentBack: () => keeper.recover() });
+  const api = driverCalls(receipts.request);
+  // Any reply tells the time, and this is the shortest.
+  const settleClock = (stamp) => clock.isInDoubt(stamp) && api.receipts([]);
+  const day = { ...mine, api, settleClock };
   let opened = false;
   let cancelTick = null;
 
@@ -42,15 +46,17 @@ export async function openWorkday(context, { user, api, signal }) {
   const etas = createEtas(day, { routes, outbox });
   const recording = { outbox, routes, onRecorded: () => sender.events.wake() };
   const door = createDoor(day, recording);
-  const poll = createPoller(day, { routes, etas, onPolled });
-  const tracking = createTracking(day, { routes, onRouteVersion });
-  const sender = createSender(day, { outbox, isHeld, onConflict: () => poll({ list: true }) });
+  const routeEvents = createRouteEvents(day, recording);
+  const keeper = createKeeper(day, { outbox, routes, receipts, onRecovered });
+  const poll = createPoller(day, { routes, etas, keeper, onPolled });
+  const tracking = createTracking(day, { routes, outbox, onRouteVersion });
+  const sender = createSender(day, { outbox, receipts, isHeld, onConflict: () => poll({ list: true }) });
   const push = createPushChannel({ api, later: device.later, report: device.crashReports.report });
 
   // The server can't take a proof back, so one waits for as long as the driver can still remove it.
   function isHeld({ proof, stopId, attempt }) {
     const stop = proof && routes.placeOf(stopId)?.stop;
-    return Boolean(stop) && isAtDoor(stop) && stop.attempt === attempt;
+    return Boolean(stop) && isAtDoor(stop) && attempt >= stop.attempt;
   }
 
   function show(options) {
@@ -84,6 +90,13 @@ export async function openWorkday(context, { user, api, signal }) {
 
   const send = () => Promise.all([sender.events.wake(), sender.proofs.wake(), tracking.lane.wake()]);
 
+  async function onRecovered(renewReceipts) {
+    await inBackground(tracking.tellAgain());
+    renewReceipts();
+    send();
+    poll({ list: true });
+  }
+
   function tick() {
     cancelTick = device.later(POLL_MS, tick);
     // Time alone moves ETAs, the date and a forgotten check-out, even while a poll is waiting for its answer.
@@ -97,8 +110,9 @@ export async function openWorkday(context, { user, api, signal }) {
     push.unregister();
   }
 
-  await Promise.all([outbox.load(), routes.load(), door.load(), tracking.load()]);
+  await Promise.all([outbox.load(), routes.load(), door.load(), tracking.load(), receipts.load()]);
   opened = true;
+  inBackground(device.storage.persist?.());
   show({ quietly: true });
   etas.show();
   push.onMessage(() => poll({ list: true }));
@@ -112,8 +126,10 @@ export async function openWorkday(context, { user, api, signal }) {
     async leave() {
       const lastWords = await tracking.leave();
       const isAllSent = outbox.pendingCount() + outbox.refused().length === 0;
-      if (isAllSent && !routes.all().some(({ stops }) => stops.some(isAtDoor)))
-        await inBackground(routes.cache.erase());
+      if (isAllSent && !routes.all().some(({ stops }) => stops.some(isAtDoor))) {
+        await inBackground(routes.cache.erase().then(() => outbox.remove(outbox.sent())));
+      }
+      await inBackground(keeper.erase());
       return lastWords;
     },
 
@@ -125,20 +141,30 @@ export async function openWorkday(context, { user, api, signal }) {
       tick();
       send();
       push.register();
-      inBackground(outbox.sweepFiles());
     },
 
-    /** Resolves once the fixes, and any stop events that wait, have been tried. The system may sleep the app then. */
+    /**
+     * Resolves once the fixes, and any events that wait, have been tried, since the system may sleep the app then. Where
+     * it rations the time until then and lets the app run on, this resolves as soon as the fixes are on disk.
+     */
     async recordFixes(fixes) {
       if (!device.isInFront()) routes.show();
       if (!(await tracking.record(fixes))) return;
       sender.proofs.wake();
-      await Promise.all([sender.events.wake(), tracking.lane.wake()]);
+      const sent = Promise.all([sender.events.wake(), tracking.lane.wake()]);
+      if (!device.gps.timeIsRationed) await sent;
     },
 
     actions: {
       ...door.actions,
-      ...createRouteEvents(day, recording),
+      ...routeEvents,
+      /** Resolves to the stop's new ETA. */
+      async putOff(stopId) {
+        await routeEvents.putOff(stopId);
+        etas.show();
+        return stores.etas.getState().byStop[stopId] ?? null;
+      },
+      discard: outbox.discard,
       ...routes.actions,
       async showRoute(routeId) {
         routes.choose(routeId);

@@ -9,6 +9,8 @@ import { DEPOT, sampleOrder } from '../../../server/testing/day.js';
 import { PNG } from '../../../server/testing/driving.js';
 import { answer, loginPage, lose, loseReply, SIGNATURE } from './phone.js';
 
+const CLOCK_ERRORS = [0, 0, 3 * HOUR, -26 * HOUR];
+
 const refusal = (status, code) => answer(status, { error: { code, message: 'Try again later.' } });
 const choose = (list, pick) => list[pick % list.length];
 
@@ -68,6 +70,22 @@ export async function work(van, pick) {
     await van.act({ type: 'checkin', stop: next }, () => van.actions.checkIn(next.id, { confirmed: true }));
 }
 
+/** The driver says something about their route. */
+function say(van, pick) {
+  const route = van.isSignedIn() && van.phone.state('routes').route;
+  if (!route) return;
+  const { actions } = van;
+  const open = route.stops.filter(({ id, status }) => status === 'Pending' && !route.said.putOff.includes(id));
+  const stop = choose(open, pick >> 2);
+  const options = [
+    () => stop && van.act({ type: 'heading', stop }, () => actions.headFor(stop.id)),
+    () => stop && van.act({ type: 'later', stop }, () => actions.putOff(stop.id)),
+    () => van.act({ type: 'break' }, () => actions.startBreak(30)),
+    () => van.act({ type: 'break_end' }, () => actions.endBreak()),
+  ];
+  return choose(options, pick)();
+}
+
 // The planner may be refused, as when the stop has been begun, but never with a server error.
 async function plannerEdit(day, pick, edit) {
   const plan = await day.admin.get(`/plans/${day.plan.id}`);
@@ -83,15 +101,15 @@ const NOTHING = ['GET', '/health'];
 
 const STEPS = {
   work: [40, (_day, van, pick) => work(van, pick)],
+  say: [8, (_day, van, pick) => say(van, pick)],
+  setClock: [3, (_day, van, pick) => van.setClock(choose(CLOCK_ERRORS, pick))],
+  backUp: [2, (day) => day.backUp()],
+  restore: [1, (day) => day.restore()],
   move: [4, (_day, van, pick) => van.report({ lat: DEPOT.lat + pick / 1000, lng: DEPOT.lng })],
   signal: [5, (_day, van, pick) => (pick % 2 ? van.phone.reconnect() : (van.phone.online = false))],
   faults: [8, (_day, van, _pick, faults) => van.faults.push(...faults)],
   killAtWrite: [5, (_day, van, pick) => (van.phone.hardware.writesUntilKill = pick % 6)],
-  diskFull: [
-    2,
-    (_day, van, pick) =>
-      Object.assign(van.phone.hardware, { diskFull: pick % 2 === 0, failedRowsLinger: pick % 4 === 0 }),
-  ],
+  diskFull: [2, (_day, van, pick) => van.setDisk({ diskFull: pick % 2 === 0, failedRowsLinger: pick % 4 === 0 })],
   expireSession: [1, (day, van) => day.endSessionsOf(van.driver)],
   lendPhone: [1, (day, van) => van.lendTo(day.stranger)],
   wait: [8, (day, _van, pick) => day.wait(choose([15 * SECOND, 15 * SECOND, MINUTE, 16 * MINUTE], pick))],
@@ -149,7 +167,7 @@ const stepOf = (kind) =>
     }),
   });
 const anyStep = fc.oneof(...Object.entries(STEPS).map(([kind, [weight]]) => ({ weight, arbitrary: stepOf(kind) })));
-const clockError = fc.constantFrom(0, 0, 3 * HOUR, -26 * HOUR);
+const clockError = fc.constantFrom(...CLOCK_ERRORS);
 
 export const badDays = fc.record({
   clockErrors: fc.tuple(clockError, clockError),

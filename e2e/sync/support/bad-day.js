@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { nextStep } from '../../../driver/src/store/stop-view.js';
 import { signIn } from '../../../server/testing/client.js';
 import { addUser, dispatchedDay } from '../../../server/testing/day.js';
+import { backUp, canBackUp } from './backup.js';
 import { checkEndOfDay, checkScreen } from './bad-day-checks.js';
 import { badDays, runStep, work } from './bad-day-steps.js';
 import { createVan } from './bad-day-van.js';
@@ -27,6 +28,8 @@ export const SABOTAGE = {
     },
   },
   "only the API's own reply counts as sent": {
+    // The receipts would put this right too.
+    request: (request) => request.headers.delete('X-Acknowledged'),
     reply(request, reply) {
       const stopId = request.url.match(/^\/stops\/(.+)\/events/)?.[1];
       if (stopId && typeof reply.data === 'string')
@@ -34,6 +37,8 @@ export const SABOTAGE = {
     },
   },
   "each request carries the phone's clock": { request: (request) => request.headers.delete('X-Device-Time') },
+  'each request names what was acknowledged': { request: (request) => request.headers.delete('X-Acknowledged') },
+  'a change to the clock is noticed': { device: (device) => ({ ...device, uptime: device.now }) },
 };
 
 async function beginDay(server, { clockErrors }, { sabotage = {}, tally = () => undefined }) {
@@ -41,6 +46,7 @@ async function beginDay(server, { clockErrors }, { sabotage = {}, tally = () => 
   const { vehicles } = await made.admin.get('/vehicles');
   for (const { id } of vehicles) await made.admin.patch(`/vehicles/${id}`, { capacity: 100 });
   let delayed = [];
+  let backup = null;
   const settle = async () => {
     for (const { phone } of day.vans) await phone.settle();
   };
@@ -58,6 +64,7 @@ async function beginDay(server, { clockErrors }, { sabotage = {}, tally = () => 
     tally,
     stranger: await addUser(made.admin, 'driver'),
     vans: [],
+    restores: [],
     later: (run) => delayed.push({ run, steps: LATE_BY_STEPS }),
     endSessionsOf: ({ user }) => server.services.db.deleteFrom('sessions').where('userId', '=', user.id).execute(),
 
@@ -74,6 +81,16 @@ async function beginDay(server, { clockErrors }, { sabotage = {}, tally = () => 
       tally('server restarts');
       await Promise.all([server.restart(), ...day.vans.map(({ phone }) => phone.app.emit('network'))]);
     },
+
+    async backUp() {
+      if (canBackUp(server)) backup = { at: server.clock.now(), restore: await backUp(server) };
+    },
+    async restore() {
+      if (!backup) return;
+      tally('restores');
+      day.restores.push({ from: backup.at, at: server.clock.now() });
+      await backup.restore();
+    },
     settle,
   };
   for (const [i, driver] of made.drivers.entries()) {
@@ -84,10 +101,10 @@ async function beginDay(server, { clockErrors }, { sabotage = {}, tally = () => 
 
 // Nobody pulls to refresh or taps Retry: the app has to put everything right by itself.
 async function evening(day) {
-  for (const { phone, faults } of day.vans) {
+  for (const { phone, faults, setDisk } of day.vans) {
     faults.length = 0;
     phone.online = true;
-    Object.assign(phone.hardware, { diskFull: false, writesUntilKill: Infinity });
+    setDisk({ diskFull: false, writesUntilKill: Infinity });
   }
   for (const ms of [MINUTE, MINUTE, 5 * MINUTE, 2 * HOUR, 5 * MINUTE, 5 * MINUTE]) {
     for (const van of day.vans) {
@@ -100,8 +117,8 @@ async function evening(day) {
     }
     await day.wait(ms);
   }
-  // Files that a kill left without a row are swept when the app comes to the front.
   for (const van of day.vans) {
+    await van.discardStrays();
     await van.phone.app.emit('front');
     van.client = await signIn(day.server.url, van.driver.email, van.driver.password);
   }
@@ -115,7 +132,7 @@ async function runBadDay(server, plan, options) {
       await runStep(day, step);
       await day.settle();
       await day.wait(STEP_MS);
-      day.vans.forEach(checkScreen);
+      day.vans.forEach((van) => checkScreen(day, van));
     }
     await evening(day);
     await checkEndOfDay(day);
