@@ -16,7 +16,7 @@ const SERVER_FLOORS = [
   { mail: ['notifications'], learning: ['etaModels', 'rounds'], push: [] },
   {
     tracking: ['trackingTokens', 'shownTimes'],
-    plans: ['planRuns', 'simulations'],
+    plans: ['planRuns', 'simulations', 'dayEnds'],
     'order-import': ['importedRows', 'importMappings'],
     phone: [],
   },

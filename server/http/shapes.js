@@ -66,7 +66,7 @@ export const stopShape = z.object({
   distanceM: z.number().nullable().describe('How far from the door the phone was at the outcome'),
   promise: timeWindow.nullable().describe('The slot that the customer was given'),
   collectFrom: point
-    .extend({ id: z.string(), vehicleName: z.string() })
+    .extend({ id: z.string(), vehicleId: z.string(), vehicleName: z.string() })
     .nullable()
     .describe('Where its parcels wait in another van'),
   attempt: z.number().describe('Rises with each reopen'),

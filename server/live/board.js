@@ -6,8 +6,9 @@ import { dateIn } from '../org-time.js';
 import { pick } from '../pick.js';
 import { isOnDuty, readDay } from '../plans/day.js';
 import { follow, timesOf } from '../plans/following.js';
+import { livePlanOn } from '../plans/queries.js';
 import { attentionOf, evidenceOf } from './flags.js';
-import { dispatchedRoutes, livePlanOn, proofsOf } from './queries.js';
+import { dispatchedRoutes, proofsOf } from './queries.js';
 import { LIVE_ORDER_FIELDS, LIVE_STOP_FIELDS } from './shapes.js';
 
 const UNASSIGNED_LISTED = 100;

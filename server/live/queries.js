@@ -1,12 +1,4 @@
 // The SQL behind the console's live board. Each query starts from one plan or its routes, so none grows with other days.
-import { ownedBy } from '../db/owned.js';
-
-export const livePlanOn = (db, orgId, date) =>
-  ownedBy(db, 'plans', orgId)
-    .select(['id', 'vehicleDays'])
-    .where('date', '=', date)
-    .where('kind', '=', 'live')
-    .executeTakeFirst();
 
 const namedRoutes = (db) =>
   db

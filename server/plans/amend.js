@@ -9,7 +9,7 @@ import { planRefusal } from './refusals.js';
 const ATTEMPTS = 10;
 
 const ORDER_FACTS = ['id', 'lat', 'lng', 'windowStart', 'windowEnd', 'serviceMin', 'load', 'urgent', 'cancelledAt'];
-const orderFacts = (order) => ORDER_FACTS.map((field) => order[field]);
+export const orderFacts = (order) => ORDER_FACTS.map((field) => order[field]);
 
 const vanFacts = ({ vehicle, route, driver, shift, stops }) => [
   [vehicle, shift, driver?.id],

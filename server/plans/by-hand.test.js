@@ -52,10 +52,10 @@ describe('by hand', () => {
     expect(body.routes[0].returnAt < at('10:00')).toBe(true);
   });
 
-  test('the room check counts begun stops as well as Pending ones', async () => {
+  test("the room check counts a missed stop's parcel as well as Pending ones", async () => {
     const { desk, plan } = await twoVansOut();
     const { db } = desk.t.services;
-    await desk.vans[0].drive.deliver(stopOf(plan, 1));
+    await desk.vans[0].drive.reschedule(stopOf(plan, 1));
     const withCapacity = async (capacity) => {
       await desk.admin.patch(`/vehicles/${desk.vans[0].id}`, { capacity });
       return requireRoom(db, plan.routes[0].id);

@@ -1,19 +1,14 @@
 import { checkedInStop } from '@route-manager/core/stop-state';
 import { setOrders } from '../orders/queries.js';
-import { dayBounds } from '../org-time.js';
 import { revisePlan, touchRoute } from '../record/writes.js';
 import { amendPlan } from './amend.js';
 import { requireLive } from './day.js';
 import { deleteRun } from './queries.js';
 import { saveOutings } from './save.js';
-import { opensAt, timeOutings } from './timetable.js';
-import { locateVans, pendingOrders } from './vans.js';
+import { timeOutings } from './timetable.js';
+import { hasLaterDate, locateVans, pendingOrders } from './vans.js';
 
-/** An order that was edited to a later day while it was on the route has its new date already. */
-function undelivered({ plan, timezone }, van) {
-  const dayEnds = Math.max(van.shift.end, Date.parse(dayBounds(timezone, plan.date).to));
-  return pendingOrders(van).filter((order) => opensAt(order) < dayEnds);
-}
+const undelivered = (day, van) => pendingOrders(van).filter((order) => !hasLaterDate(day, van, order));
 
 /** Ends the day by hand: Pending stops and unassigned orders go to "Needs new date". */
 export const closePlan = (services, orgId, planId) =>

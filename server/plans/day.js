@@ -78,8 +78,7 @@ async function readLive(db, plan, timezone, only) {
   };
 }
 
-async function readSimulation(db, plan) {
-  const simulation = await findSimulation(db, plan.id);
+function simulated(plan, simulation) {
   const unrouted = new Map(simulation.orders.map((order) => [order.id, order]));
   const vans = simulation.vehicles.map((vehicle) => {
     const saved = simulation.routes.find(({ vehicleId }) => vehicleId === vehicle.id);
@@ -104,21 +103,35 @@ async function readSimulation(db, plan) {
   return { fleet: simulation.vehicles, vans, waiting, held: [], unlisted: 0, simulation };
 }
 
-/** `only({ vehicle, route })` narrows a live day's vans, which spares a small change from reading every stop. */
-export async function readDay(db, orgId, planId, only = () => true) {
-  const plan = await findOwned(db, 'plans', orgId, planId);
-  const { timezone } = await findOrg(db, orgId);
-  const { fleet, vans, ...rest } = await (plan.kind === 'live' ? readLive : readSimulation)(db, plan, timezone, only);
+function dayOf(plan, timezone, { fleet, vans, ...rest }) {
   const shiftOf = shiftsOn(timezone, plan.date, fleet);
   return {
     ...rest,
     plan,
-    fleet,
     timezone,
     vans: vans.map((van) => ({ ...van, shift: shiftOf(van.vehicle) })),
     dispatched: Boolean(rest.dispatchedRoute),
     lastShiftEnd: Math.max(...fleet.filter(isOnDuty).map((vehicle) => shiftOf(vehicle).end)),
   };
+}
+
+/** The day that a simulation's contents make. */
+export const simulatedDay = ({ plan, timezone }, simulation) => dayOf(plan, timezone, simulated(plan, simulation));
+
+/** `only({ vehicle, route })` narrows a live day's vans, which spares a small change from reading every stop. */
+export async function readDay(db, orgId, planId, only = () => true) {
+  const plan = await findOwned(db, 'plans', orgId, planId);
+  const { timezone } = await findOrg(db, orgId);
+  if (plan.kind !== 'live') return simulatedDay({ plan, timezone }, await findSimulation(db, plan.id));
+  return dayOf(plan, timezone, await readLive(db, plan, timezone, only));
+}
+
+/** Gives how many orders the day has. */
+export function requireWithinLimits({ vans, waiting, unlisted }) {
+  const count = vans.reduce((sum, van) => sum + van.stops.length, waiting.length + unlisted);
+  if (count > LIMITS.planOrders) throw planRefusal.tooManyOrders();
+  if (vans.length > LIMITS.planVehicles) throw planRefusal.tooManyVehicles();
+  return count;
 }
 
 export function requireLive({ plan }) {

@@ -23,7 +23,7 @@ const aVan = fc.record({
   depotLat: offset.map((north) => DEPOT.lat + north),
 });
 const aStep = fc.record({
-  action: fc.constantFrom('optimize', 'insert', 'move', 'add', 'cancel', 'drive', 'drive', 'drive'),
+  action: fc.constantFrom('optimize', 'insert', 'move', 'handOver', 'add', 'cancel', 'drive', 'drive', 'drive'),
   afterMin: between(1, 12),
   order: anOrder,
   pick: fc.nat(),
@@ -57,6 +57,10 @@ async function liveThrough(desk, date, { orders, vans, steps }) {
       const to = { vehicleId: choose(desk.vans, pick >> 4).id, seq, planVersion: plan.version };
       return admin.send('POST', `/stops/${choose(pendingOf(plan), pick).id}/move`, to);
     },
+    handOver(plan, { pick }) {
+      const { vehicleId } = plan.routes.find(({ id }) => id === choose(pendingOf(plan), pick).routeId);
+      return admin.send('POST', `/plans/${plan.id}/hand-over`, { vehicleId, offRoad: pick % 2 === 0 });
+    },
     cancel(plan, { pick }) {
       const { orderId } = choose(pendingOf(plan), pick);
       const index = open.findIndex(({ id }) => id === orderId);
@@ -79,15 +83,17 @@ async function liveThrough(desk, date, { orders, vans, steps }) {
   let plan = await admin.post('/plans', { date });
   for (const step of [{ action: 'optimize' }, { action: 'dispatch' }, ...steps, { action: 'optimize' }]) {
     const { action, afterMin = 0 } = step;
-    if (['move', 'cancel', 'drive'].includes(action) && pendingOf(plan).length === 0) continue;
+    if (['move', 'handOver', 'cancel', 'drive'].includes(action) && pendingOf(plan).length === 0) continue;
     t.clock.advance(afterMin * MINUTE);
     const before = plan;
     const reply = await actions[action](plan, step);
     expect(reply?.optimizeError ?? null).toBeNull();
     if (typeof reply?.status === 'number') expect([200, 422]).toContain(reply.status);
     plan = await admin.get(`/plans/${plan.id}`);
-    checkEveryOrderOnce(plan, open);
-    if (action !== 'drive') checkKept(before, plan, { byHand: action === 'move' });
+    const { orders: undated } = await admin.get(`/orders?date=${date}&needsNewDate=true`);
+    checkEveryOrderOnce(plan, open, undated);
+    const byHand = action === 'move' || action === 'handOver';
+    if (action !== 'drive') checkKept(before, plan, { byHand, cancelled: action === 'cancel' });
     if (action !== 'optimize' && action !== 'insert') continue;
 
     const versionOf = (route) => before.routes.find(({ id }) => id === route.id)?.version;

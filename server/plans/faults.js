@@ -11,13 +11,14 @@ import { isNamed, isPastReview, pendingOrders } from './vans.js';
 const those = (van, tests) => Object.keys(tests).flatMap((code) => (tests[code] ? vanProblem(code, van) : []));
 
 /** The problems that keep a route from being dispatched. `times` are its newest. */
-export const faultsOf = (day, van, times = van.route) =>
+export const faultsOf = (day, van, times = van.route, isPastShift = overrunMs(van, times) > 0) =>
   those(van, {
     no_driver: !van.driver && !day.simulation,
     retired: van.barred === 'retired',
+    off_road: van.barred === 'off_road',
     unreachable: times.unreachable,
     capacity: isOverloaded(van, pendingOrders(van)),
-    shift: van.barred === 'shift' || overrunMs(van, times) > 0,
+    shift: van.barred === 'shift' || isPastShift,
   });
 
 const sharesDriver = (van, other) =>
@@ -35,8 +36,9 @@ const noticesOf = (day, van) =>
     departure_passed: !day.simulation && !van.route.dispatchedAt && isPastReview(van),
   });
 
-export const problemsOf = (day, van) => [
-  ...faultsOf(day, van).map((fault) => ({ ...fault, blocking: true })),
+/** `isPastShift` is given for a route that is being driven, whose planned times no longer say. */
+export const problemsOf = (day, van, isPastShift) => [
+  ...faultsOf(day, van, van.route, isPastShift).map((fault) => ({ ...fault, blocking: true })),
   ...noticesOf(day, van).map((notice) => ({ ...notice, blocking: false })),
 ];
 

@@ -1,16 +1,21 @@
-// Planning: the optimizer's workers, the optimize runs in progress, and new planned times for routes that are edited.
+// Planning: the optimizer's workers, the optimize runs in progress, new planned times for routes that are edited, and
+// each day's end.
+import { MINUTE } from '@route-manager/core/time';
 import { createOptimizer } from '../optimizer/pool.js';
+import { endDays, giveUpOnUnassigned } from './day-end.js';
 import { retime } from './retime.js';
 import { createRuns } from './runs.js';
 
 export function createPlans(services) {
-  const { log, record } = services;
+  const { jobs, log, record } = services;
   const optimizer = createOptimizer();
   const runs = createRuns(services);
   // The edit has been saved, whatever becomes of the planned times.
   record.follow('mistimed', (orgId, routeId) =>
     retime(services, orgId, routeId).catch((error) => log.error({ err: error, routeId }, 'Retiming failed')),
   );
+  record.follow('closed', giveUpOnUnassigned);
+  jobs.every('end-days', MINUTE, () => endDays(services));
   return {
     optimizer,
     runs,

@@ -2,8 +2,10 @@
 import { findOwned } from '../db/owned.js';
 import { forgetLater } from '../record/route-events.js';
 import { amendPlan } from './amend.js';
+import { takeOn } from './collections.js';
 import { requireVersion } from './day.js';
 import { isOverloaded } from './loads.js';
+import { parcelsOn } from './parcels.js';
 import { planRefusal } from './refusals.js';
 import { isAnyCutOff } from './roads.js';
 import { requireIdle } from './runs.js';
@@ -24,7 +26,7 @@ function asIfNotPutOff(day, stopId) {
   return { ...day, vans };
 }
 
-async function checkHandover(maps, source, target, order) {
+async function checkTarget(maps, source, target, order) {
   if (target.barred) throw planRefusal.van(target.barred, target);
   if (source.route.dispatchedAt && !target.driver) throw planRefusal.van('no_driver', target);
   if (isOverloaded(target, [...pendingOrders(target), order])) throw planRefusal.van('capacity', target);
@@ -50,11 +52,13 @@ export async function moveStop(services, orgId, stopId, { seq, planVersion, ...d
     const target = findVan(vans, destination);
     const source = vans.find((van) => van.pending.some((stop) => stop.id === stopId));
     if (!source) throw planRefusal.stopBegun();
-    const { order } = source.pending.find((stop) => stop.id === stopId);
+    const parcel = parcelsOn(source).find(({ stop }) => stop.id === stopId);
+    const { order } = parcel;
 
-    const sequences = [{ van: target, orders: withOrderAt(target, order, seq) }];
+    const { van, parcels: loose } = source === target ? { van: target, parcels: [] } : takeOn(target, [parcel]);
+    const sequences = [{ van, orders: withOrderAt(target, order, seq) }];
     if (source !== target) {
-      await checkHandover(maps, source, target, order);
+      await checkTarget(maps, source, target, order);
       sequences.push({ van: source, orders: pendingOrders(source).filter((other) => other !== order) });
     }
     const outings = await timeOutings(maps, sequences);
@@ -65,7 +69,7 @@ export async function moveStop(services, orgId, stopId, { seq, planVersion, ...d
         requireVersion(latest, planVersion);
         await requireIdle(trx, planId, now());
         await forgetLater(trx, day.vans.find((van) => van.route?.id === routeId).route, stopId);
-        await saveOutings(trx, { day, outings });
+        await saveOutings(trx, { day, outings, loose });
       },
     };
   };

@@ -20,9 +20,9 @@ export function looseParcel(vans, { order, stop }) {
   return { order, stop, home, dispatched: true, promised: false, aboard };
 }
 
-/** Whether a replan may give this parcel to this van. A planner's own hand may do more. */
-export function mayCarry(van, { home, dispatched, promised, aboard }) {
-  if (aboard) return van === home;
+/** Whether a search of the whole plan may give this parcel to this van. Only a hand-over fetches one from elsewhere. */
+export function mayCarry(van, { stop, home, dispatched, promised, aboard }) {
+  if (aboard || stop?.collectFrom) return van === home && (promised || !van.barred);
   if (van.barred) return promised && van === home && van.barred === 'no_driver';
   if (dispatched && !van.driver) return false;
   return !(promised && van.started);

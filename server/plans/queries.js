@@ -1,6 +1,13 @@
 import { sql } from 'kysely';
 import { ownedBy } from '../db/owned.js';
 
+export const livePlanOn = (db, orgId, date) =>
+  ownedBy(db, 'plans', orgId)
+    .select(['id', 'orgId', 'vehicleDays'])
+    .where('date', '=', date)
+    .where('kind', '=', 'live')
+    .executeTakeFirst();
+
 export const routesOfPlan = (db, planId) => db.selectFrom('routes').selectAll().where('planId', '=', planId).execute();
 
 /** The org's fleet, and any retired vehicle that still has a route in the plan. */
@@ -24,7 +31,7 @@ export const driversOf = (db, orgId) =>
     .where('active', '=', true)
     .execute();
 
-const ordersWithRoutes = (db, orgId) =>
+export const ordersWithRoutes = (db, orgId) =>
   ownedBy(db, 'orders', orgId)
     .leftJoin('stops', (join) => join.onRef('stops.orderId', '=', 'orders.id').on('stops.formerWindow', 'is', null))
     .leftJoin('routes', 'routes.id', 'stops.routeId');

@@ -7,8 +7,8 @@ export const REASONS = {
   shift: 'No vehicle can serve it and be back by the end of its shift.',
   unreachable: "It can't be reached by road. Check its pin.",
   no_vehicle: 'No vehicle is available for it.',
-  not_planned: 'It has not been optimized yet.',
-  on_another_plan: "It is still on another day's route. Optimize or close that day to release it.",
+  not_planned: 'It is waiting for Optimize or Insert.',
+  on_another_plan: "It is still on another day's route. Optimize that day, or close it if it is over.",
 };
 
 const WRONG_WITH_VAN = {
@@ -16,11 +16,19 @@ const WRONG_WITH_VAN = {
   shift: (name) => `${name} would not be back by the end of its shift.`,
   unreachable: (name) => `${name} can't reach every stop by road. Check the pins.`,
   retired: (name) => `${name} has been removed from the fleet.`,
+  off_road: (name) => `${name} is off the road on this date.`,
   no_driver: (name) => `${name} has no active driver.`,
   shift_over: (name) => `The shift of ${name} is over, so its times run from the shift's start.`,
   driver_busy: (name) => `The driver of ${name} has another route at the same time.`,
   held_over: (name) => `${name} has a stop whose window is after its shift. Optimize to plan it elsewhere.`,
   departure_passed: (name) => `${name} was due to leave already. Dispatch will move its times later.`,
+};
+
+const NO_TAKER = {
+  capacity: 'No other vehicle has room for all of these stops.',
+  shift: 'No other vehicle can serve all of these stops and be back by the end of its shift.',
+  unreachable: 'No other vehicle can reach all of these stops by road.',
+  no_vehicle: 'No other vehicle with a driver is on duty.',
 };
 
 export const vanProblem = (code, { vehicle }) => ({ code, message: WRONG_WITH_VAN[code](vehicle.name) });
@@ -37,6 +45,11 @@ export const planRefusal = {
       problems,
     ),
   unplaceable: (reason) => impossible(reason, `This order fits no route. ${REASONS[reason]}`),
+  noTaker: (reason) => impossible(reason, NO_TAKER[reason]),
+  sameVan: () => impossible('same_vehicle', 'A vehicle cannot hand over to itself.'),
+  nothingToHandOver: ({ vehicle }) => impossible('nothing_to_hand_over', `${vehicle.name} has no Pending stops.`),
+  notPendingOn: ({ vehicle }) =>
+    conflict('stop_begun', `Some of these stops are not Pending stops of ${vehicle.name}.`),
   wrongDate: (date) => impossible('wrong_date', `This order's window is not on ${date}.`),
   cancelled: () => impossible('cancelled', 'This order has been cancelled.'),
   nothingToDispatch: () => impossible('nothing_to_dispatch', 'This plan has no routes yet. Optimize it first.'),

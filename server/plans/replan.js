@@ -2,14 +2,16 @@
 import { LIMITS } from '@route-manager/core/limits';
 import { SECOND } from '@route-manager/core/time';
 import { amendPlan } from './amend.js';
-import { readDay } from './day.js';
+import { readDay, requireWithinLimits } from './day.js';
+import { relieveVans } from './hand-over.js';
 import { looseParcel, mayCarry, parcelsOn } from './parcels.js';
 import { buildProblem } from './problem.js';
-import { planRefusal } from './refusals.js';
+import { secondSearch, sequencesOf } from './promised.js';
+import { groundsOf } from './reasons.js';
 import { gatherRoadsFor, pointsOf } from './roads.js';
 import { saveOutings } from './save.js';
-import { saveSimulated } from './simulations.js';
-import { sum, timeOutings } from './timetable.js';
+import { baselineFor, saveSimulated } from './simulations.js';
+import { timeOutings } from './timetable.js';
 import { fixesOf, vansAt } from './vans.js';
 
 // A planner is waiting, so only a plan of about 1,000 orders is worth the whole time limit.
@@ -18,13 +20,19 @@ const searchMsFor = (orderCount) => Math.max(SECOND, 30 * orderCount);
 // A result that the day has overtaken is mended, not searched for again, so that the next event is less likely to.
 const MEND_MS = 300;
 
-// A stop that a customer has been promised is given up last. Then urgent orders come before the rest.
-const priorityOf = ({ promised, order }) => 2 * Number(promised) + Number(order.urgent);
+// A van's own dispatched stops come first, then those of a van that cannot go on, then urgent orders.
+function priorityOf({ promised, home, order }) {
+  if (promised) return home.barred ? 2 : 3;
+  return Number(order.urgent);
+}
 
 function parcelsOf(day, vans) {
   const loose = day.waiting.map((item) => looseParcel(vans, item));
   return { loose, parcels: [...vans.flatMap(parcelsOn), ...loose] };
 }
+
+const startOf = (sequences) =>
+  new Map(sequences.map(({ van, orders }) => [van.vehicle.id, orders.map(({ id }) => id)]));
 
 /** `earlier` is what the run's last attempt found, if there was one. */
 async function search(services, day, { run, timeLimitMs, earlier }) {
@@ -40,38 +48,53 @@ async function search(services, day, { run, timeLimitMs, earlier }) {
 
   const vans = vansAt(day, now(), { fixes, leadMs: timeLimitMs, model: await timelines.modelFor(orgId) });
   const { parcels, loose } = parcelsOf(day, vans);
-  const problem = buildProblem({ vans, parcels, roads, mayCarry, priorityOf, starts: earlier ? [earlier.start] : [] });
-  run.phase = 'search';
-  const watched = earlier ? undefined : progress.fill(0);
-  const [result] = await plans.optimizer.solve([problem], { timeLimitMs, orgId, signal, progress: watched });
+  async function solve(rules, options) {
+    const problem = buildProblem({ parcels, roads, priorityOf, ...rules });
+    const [{ routes, unassigned }] = await plans.optimizer.solve([problem], { orgId, signal, ...options });
+    const carried = routes.map((jobs) => jobs.map((job) => parcels[job]));
+    return { carried, unassigned, sequences: sequencesOf(day, vans, parcels, carried) };
+  }
 
-  const sequences = vans.map((van, i) => ({ van, orders: result.routes[i].map((job) => parcels[job].order) }));
+  run.phase = 'search';
+  const starts = earlier ? [startOf(earlier.sequences)] : [];
+  const first = await solve(
+    { vans, mayCarry, starts },
+    { timeLimitMs, progress: earlier ? undefined : progress.fill(0) },
+  );
+  const again = secondSearch(day, vans, parcels, first.carried);
+  const { sequences } = again
+    ? await solve({ ...again, starts: [startOf(first.sequences)] }, { timeLimitMs: Math.min(timeLimitMs, SECOND) })
+    : first;
+
+  const placed = new Set(sequences.flatMap(({ orders }) => orders));
+  const leftOut = parcels.map(({ order }) => order).filter((order) => !placed.has(order));
+  const found = new Map(first.unassigned.map(({ job, reason }) => [parcels[job].order, reason]));
+  const changed = sequences.filter(({ van, orders }) => van.pending.length + orders.length > 0);
   return {
-    fixes,
-    roads,
-    vans,
-    loose,
-    sequences: sequences.filter(({ van, orders }) => van.pending.length + orders.length > 0),
-    start: new Map(sequences.map(({ van, orders }) => [van.vehicle.id, orders.map((order) => order.id)])),
-    reasons: Object.fromEntries(result.unassigned.map(({ job, reason }) => [parcels[job].order.id, reason])),
+    ...{ fixes, roads, vans, loose, sequences },
+    outings: await timeOutings(maps, changed, roads),
+    reasons: Object.fromEntries(leftOut.map((order) => [order.id, found.get(order) ?? 'shift'])),
+    grounds: groundsOf(sequences, leftOut),
   };
 }
 
-function replan(services, { orgId, id }, { timeLimitMs, goal }, run) {
+async function replan(services, plan, { timeLimitMs, goal }, run) {
+  if (plan.kind === 'live' && plan.status !== 'draft') await relieveVans(services, plan, run.signal);
   let earlier = null;
-  return amendPlan(services, orgId, id, async (read) => {
+  await amendPlan(services, plan.orgId, plan.id, async (read) => {
     const day = { ...read, plan: { ...read.plan, goal } };
     const limit = earlier ? Math.min(timeLimitMs, MEND_MS) : timeLimitMs;
     earlier = await search(services, day, { run, timeLimitMs: limit, earlier });
-    const { vans, loose, sequences, roads, reasons } = earlier;
-    const outings = await timeOutings(services.maps, sequences, roads);
+    const { vans, loose, outings, reasons, grounds } = earlier;
+    const planAlike = async (other) => (await search(services, other, { run, timeLimitMs })).outings;
+    const baseline = day.simulation && (await baselineFor(day, outings, planAlike));
     return {
       vans,
       loose: day.waiting,
       async write(trx) {
         await run.finish(trx);
-        if (day.simulation) await saveSimulated(trx, day.plan, outings, reasons);
-        else await saveOutings(trx, { day, outings, loose, reasons, replanned: true });
+        if (day.simulation) await saveSimulated(trx, day.plan, outings, reasons, baseline);
+        else await saveOutings(trx, { day, outings, loose, reasons, grounds, replanned: true });
       },
     };
   });
@@ -83,10 +106,10 @@ export async function startOptimizing(
   planId,
   { timeLimitSec = LIMITS.optimizeSec, goal = 'driving' },
 ) {
-  const { plan, vans, waiting } = await readDay(services.db, orgId, planId);
-  const orderCount = waiting.length + sum(vans, (van) => van.stops.length);
-  if (orderCount > LIMITS.planOrders) throw planRefusal.tooManyOrders();
-  if (vans.length > LIMITS.planVehicles) throw planRefusal.tooManyVehicles();
+  const day = await readDay(services.db, orgId, planId);
+  const orderCount = requireWithinLimits(day);
+  // Once every shift has ended there is no time left to plan, and a dispatched day is never moved into the past.
+  if (day.dispatched && day.lastShiftEnd <= services.now()) return;
   const timeLimitMs = Math.min(timeLimitSec * SECOND, searchMsFor(orderCount));
-  await services.plans.runs.start(plan.id, (run) => replan(services, plan, { timeLimitMs, goal }, run));
+  await services.plans.runs.start(planId, (run) => replan(services, day.plan, { timeLimitMs, goal }, run));
 }

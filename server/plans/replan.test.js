@@ -150,20 +150,15 @@ describe('optimizing after dispatch', () => {
     expect([3, 4].map((n) => stopOf(replanned, n).seq)).toEqual([3, 4]);
   });
 
-  test('a stop that no longer fits the shift is unassigned, stays with its van, and returns with its link', async () => {
-    const desk = await openDesk({ orders: inTurn(3), vans: [{ shiftEnd: '10:00' }] });
+  test('a stop that was taken off its started van returns with its link, and another van fetches its parcel', async () => {
+    const desk = await openDesk({ orders: inTurn(2) });
     const plan = await desk.dispatched();
-    const link = await linkOf(desk, stopOf(plan, 3));
+    const link = await linkOf(desk, stopOf(plan, 2));
     await desk.vans[0].drive.deliver(stopOf(plan, 1));
-    await desk.addVan();
-    desk.setClock('09:50');
-    expect(reasonsOf(await desk.optimize())).toEqual({ 3: 'shift' });
-    expect(reasonsOf(await desk.optimize())).toEqual({ 3: 'shift' });
-    expect((await desk.vans[0].driver.get(`/routes?date=${DATE}`)).routes.map(numbersOn)).toEqual([[1, 2]]);
-
-    await desk.admin.patch(`/vehicles/${desk.vans[0].id}`, { shiftEnd: '11:00' });
-    const back = stopOf(await desk.optimize(), 3);
-    expect(back).toMatchObject({ id: stopOf(plan, 3).id, routeId: plan.routes[0].id });
+    await desk.close();
+    const { id: vehicleId } = await desk.addVan();
+    const back = stopOf((await desk.insert({ orderId: desk.orders[1].id, vehicleId })).body, 2);
+    expect(back).toMatchObject({ id: stopOf(plan, 2).id, collectFrom: { vehicleName: 'Van 1' } });
     expect(await linkOf(desk, back)).toBe(link);
   });
 

@@ -1,5 +1,5 @@
 import { LIMITS } from '@route-manager/core/limits';
-import { date, id, number, requiredText } from '@route-manager/core/schemas/fields';
+import { date, id, number, requiredText, timeOfDay } from '@route-manager/core/schemas/fields';
 import { simulationChanges } from '@route-manager/core/schemas/simulation';
 import { z } from 'zod';
 import { findOwned } from '../db/owned.js';
@@ -7,12 +7,22 @@ import { byId } from '../http/shapes.js';
 import { ensureLivePlan } from '../record/writes.js';
 import { closePlan } from './close.js';
 import { dispatchPlan, setDriver } from './dispatch.js';
+import { handOver, proposeHandOver } from './hand-over.js';
 import { insertOrder, proposeInsertion } from './insert.js';
 import { moveStop } from './move.js';
 import { simulationsOn } from './queries.js';
 import { startOptimizing } from './replan.js';
-import { goalShape, pathShape, planShape, progressShape, proposalsShape, simulationsShape } from './shapes.js';
+import {
+  goalShape,
+  pathShape,
+  planShape,
+  progressShape,
+  proposalsShape,
+  simulationsShape,
+  takersShape,
+} from './shapes.js';
 import { copyPlan, deleteSimulation, editSimulation } from './simulations.js';
+import { changeVehicleDay } from './vehicle-day.js';
 import { viewPath, viewPlan, viewProgress } from './view.js';
 
 const route = (summary, schema) => ({
@@ -23,6 +33,12 @@ const route = (summary, schema) => ({
 const optionalBody = (fields) => z.object(fields).partial().nullish();
 const counted = number(1, 2 ** 31 - 1).int('must be a whole number');
 const van = { routeId: id.nullish(), vehicleId: id.nullish().describe('For a vehicle that has no route yet') };
+
+const handedOver = z.object({
+  vehicleId: id,
+  toVehicleId: id.nullish().describe('By default, the cheapest'),
+  stopIds: z.array(id).min(1).max(LIMITS.planOrders).nullish().describe('By default, all of its Pending stops'),
+});
 
 function planRoutes(app, services) {
   app.post(
@@ -72,6 +88,15 @@ function planRoutes(app, services) {
     }),
     ({ user, params, body }) => proposeInsertion(services, user.orgId, params.id, body.orderId),
   );
+
+  app.post(
+    '/plans/:id/hand-over/proposals',
+    route("What taking a vehicle's stops would cost each other one. Changes nothing", {
+      body: handedOver,
+      response: { 200: takersShape },
+    }),
+    ({ user, params, body }) => proposeHandOver(services, user.orgId, params.id, body),
+  );
 }
 
 /** Each of these replies with the plan as it then stands. */
@@ -95,6 +120,28 @@ function editRoutes(app, services) {
       body: z.object({ orderId: id, ...van }),
     }),
     thenView(insertOrder),
+  );
+
+  app.post(
+    '/plans/:id/hand-over',
+    route("Give a vehicle's Pending stops to another, which drives to their parcels first", {
+      body: handedOver.extend({
+        offRoad: z.boolean().optional().describe('Take the vehicle off the road. By default, when no stops are named'),
+      }),
+    }),
+    thenView(handOver),
+  );
+
+  app.patch(
+    '/plans/:id/vehicles/:vehicleId',
+    route("Change a vehicle for the plan's date alone. Null goes back to the usual", {
+      params: byId.extend({ vehicleId: z.string() }),
+      body: z.object({ offRoad: z.boolean(), shiftEnd: timeOfDay.nullable(), driverId: id.nullable() }).partial(),
+    }),
+    async ({ user, params, body }) => {
+      await changeVehicleDay(services, user.orgId, params.id, params.vehicleId, body);
+      return viewPlan(services, user.orgId, params.id);
+    },
   );
 
   app.post('/plans/:id/close', route('Close a plan, and send what is left to "Needs new date"'), thenView(closePlan));

@@ -9,12 +9,12 @@ import { seqsFor } from './seqs.js';
 import { totalsOfRoutes } from './totals.js';
 
 /** The rows of the stops that an outing adds, moves or retimes. `moved` is true unless only the time differs. */
-function changedStops({ van, orders, arrivals }, routeId, { plan, parcels, resequenced }) {
-  const keepsSeqs = !resequenced && van.route?.dispatchedAt;
+function changedStops({ van, orders, arrivals }, routeId, { plan, parcels, resequenced, replanned }) {
+  const keepsSeqs = !resequenced && !replanned && van.route?.dispatchedAt;
   const seqs = keepsSeqs ? van.pending.map((stop) => stop.seq) : seqsFor(van.stops, orders.length);
   return orders.flatMap((order, i) => {
-    const { stop } = parcels.get(order.id);
-    const placed = { routeId, seq: seqs[i], plannedArrival: arrivals[i] };
+    const { stop, collectFrom = stop?.collectFrom ?? null } = parcels.get(order.id);
+    const placed = { routeId, seq: seqs[i], plannedArrival: arrivals[i], collectFrom };
     const moved = stop?.routeId !== routeId || stop.seq !== placed.seq || Boolean(stop.removed);
     if (!moved && stop.plannedArrival === placed.plannedArrival) return [];
     return { moved, row: { id: stop?.id ?? randomUUID(), orgId: plan.orgId, orderId: order.id, ...placed } };
@@ -64,9 +64,9 @@ const isResequenced = ({ van, orders }) =>
 
 /**
  * Pending stops of these vans that no outing holds come off their routes. `loose` are the parcels that were on no
- * route. With `replanned`, each dispatched route gets a new version even if the search left it as it was.
+ * route or that change van by hand. With `replanned`, each dispatched route gets a new version even if the search left it as it was.
  */
-export async function saveOutings(trx, { day, outings, loose = [], replanned = false, reasons }) {
+export async function saveOutings(trx, { day, outings, loose = [], replanned = false, reasons, grounds }) {
   const { plan } = day;
   const placed = new Set(outings.flatMap(({ orders }) => orders.map((order) => order.id)));
   const parcels = new Map([...outings.flatMap(({ van }) => parcelsOn(van)), ...loose].map((p) => [p.order.id, p]));
@@ -92,6 +92,7 @@ export async function saveOutings(trx, { day, outings, loose = [], replanned = f
   await record.revisePlan(trx, plan.id, {
     ...totals,
     reasons,
+    grounds,
     goal: replanned ? plan.goal : undefined,
     status: placed.size > 0 ? open : undefined,
   });

@@ -2,11 +2,14 @@
 import { z } from 'zod';
 import { isoTime, orderShape, point, stopShape } from '../http/shapes.js';
 import { GOALS } from '../optimizer/cost.js';
+import { courseShape } from './course-shape.js';
 import { REASONS } from './refusals.js';
 
 const number = z.number();
 const text = z.string();
 const vehicle = z.object({ id: text, name: text, capacity: number });
+const onDate = vehicle.extend({ shiftEnd: text, offRoad: z.boolean() });
+const driver = { driverId: text.nullable(), driverName: text.nullable() };
 const hypothetical = { hypothetical: z.boolean() };
 
 export const goalShape = z
@@ -27,15 +30,19 @@ const totals = z.object({
 
 const stop = stopShape
   .pick({ id: true, routeId: true, orderId: true, seq: true, status: true, plannedArrival: true, order: true })
-  .extend({ late: z.boolean(), lateMin: number });
+  .extend({
+    etaAt: isoTime.nullable(),
+    late: z.boolean().describe('As planned or, once dispatched, as served or expected'),
+    lateMin: number,
+    pastShift: z.boolean().describe('The van is not expected back from it by the end of its shift'),
+  });
 
-const route = z.object({
+const route = courseShape.partial().extend({
   id: text,
   version: number,
   vehicleId: text,
-  vehicle,
-  driverId: text.nullable(),
-  driverName: text.nullable(),
+  vehicle: onDate,
+  ...driver,
   depot: point,
   departAt: isoTime,
   returnAt: isoTime,
@@ -44,7 +51,7 @@ const route = z.object({
   durationMin: number,
   driveMin: number,
   waitMin: number.describe('At doors, for their windows to open'),
-  load: number,
+  load: number.describe('What has not been delivered'),
   estimated: z.boolean(),
   dispatchedAt: isoTime.nullable(),
   startedAt: isoTime.nullable(),
@@ -69,15 +76,18 @@ export const planShape = progressShape.extend({
   totalsMin: number,
   totals,
   estimated: z.boolean().describe('Some travel times are straight-line estimates'),
+  shiftsOver: z.boolean().describe('It is dispatched and every shift has ended, so Optimize changes nothing'),
   routes: z.array(route),
   unassigned: z.array(
     z.object({ orderId: text, reason: z.enum(Object.keys(REASONS)), message: text, order: orderShape }),
   ),
-  idleVehicles: z.array(vehicle),
+  idleVehicles: z.array(onDate.extend(driver)),
   simulation: z
     .object({
       name: text,
-      baseline: totals.describe("The live plan's totals when it was copied"),
+      baseline: totals.describe(
+        "The live plan's totals or, once this is optimized, those of its real vehicles and orders planned alike",
+      ),
       vehicles: z.array(vehicle.extend(hypothetical)),
       orders: z.array(orderShape.extend(hypothetical)),
     })
@@ -86,19 +96,20 @@ export const planShape = progressShape.extend({
 
 const van = z.object({ routeId: text.nullable(), vehicleId: text, vehicleName: text });
 
-export const proposalsShape = z.object({
-  proposals: z.array(
-    van.extend({
-      seq: number,
-      plannedArrival: isoTime,
-      late: z.boolean(),
-      addedMin: number,
-      addedKm: number,
-      addedLateMin: number,
-    }),
-  ),
-  refused: z.array(van.extend({ reason: text, message: text })),
+const offer = van.extend({
+  addedMin: number,
+  addedKm: number,
+  addedLateMin: number,
+  collects: z.boolean().describe('It first drives to the parcels'),
 });
+const offers = (fields) =>
+  z.object({
+    proposals: z.array(offer.extend(fields)).describe('Cheapest first'),
+    refused: z.array(van.extend({ reason: text, message: text })),
+  });
+
+export const proposalsShape = offers({ seq: number, plannedArrival: isoTime, late: z.boolean() });
+export const takersShape = offers({ returnAt: isoTime });
 
 export const pathShape = z.object({ line: z.array(z.array(number)).describe('[lng, lat] pairs') });
 

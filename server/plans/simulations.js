@@ -10,7 +10,7 @@ import { depotOf } from '../fleet/vehicles.js';
 import { withPlace } from '../orders/create.js';
 import { dateIn } from '../org-time.js';
 import { addPlan, deletePlan, revisePlan } from '../record/writes.js';
-import { readDay, requireLive } from './day.js';
+import { isOnDuty, readDay, requireLive, requireWithinLimits, simulatedDay } from './day.js';
 import { deleteRun, insertSimulation, updateSimulation } from './queries.js';
 import { planRefusal } from './refusals.js';
 import { ROUTE_TIMES } from './timetable.js';
@@ -26,7 +26,8 @@ const savedRoute = (vehicle, times, visits) => ({
 const UNNEEDED = { customerEmail: null, notes: null, barcodes: [] };
 
 function snapshotOf(day) {
-  const vans = day.vans.filter(({ vehicle, stops }) => !vehicle.retiredAt || stops.length > 0);
+  const { vans } = day;
+  const onDuty = vans.filter(({ vehicle }) => isOnDuty(vehicle));
   // An order that was tried twice in the day has two stops, and is simulated once.
   const stops = vans.flatMap((van) => van.stops);
   const present = [...stops.filter((stop) => !stop.formerWindow), ...day.waiting].map(({ order }) => order);
@@ -35,13 +36,15 @@ function snapshotOf(day) {
     stops.findLast(({ orderId }) => orderId === stop.orderId) !== stop;
   const stopsOf = (van) => van.stops.filter((stop) => !stop.formerWindow || !isTriedAgain(stop));
   const orders = [...vans.flatMap(stopsOf), ...day.waiting].map(({ order }) => order);
+  const working = vans.filter((van) => stopsOf(van).length > 0);
   return {
     baseline: totalsOfDay(day),
-    vehicles: vans.map(({ vehicle }) => ({ ...vehicle, driverId: null, hypothetical: false })),
+    vehicles: onDuty.map(({ vehicle }) => ({ ...vehicle, driverId: null, hypothetical: false })),
     orders: [...orders, ...day.held].map((order) => ({ ...order, ...UNNEEDED, hypothetical: false })),
-    routes: vans
-      .filter((van) => stopsOf(van).length > 0)
-      .map((van) => savedRoute(van.vehicle, van.route, stopsOf(van))),
+    routes: working.every((van) => onDuty.includes(van))
+      ? working.map((van) => savedRoute(van.vehicle, van.route, stopsOf(van)))
+      : [],
+    leftOut: { vehicles: [], orders: [] },
   };
 }
 
@@ -50,9 +53,11 @@ export const copyPlan = (services, orgId, planId, name = 'Simulation') =>
   services.record.change(orgId, async (trx) => {
     const day = await readDay(trx, orgId, planId);
     requireLive(day);
+    requireWithinLimits(day);
     const plan = { ...day.plan, id: randomUUID(), kind: 'simulation', status: 'draft', version: 1 };
-    await addPlan(trx, plan);
-    await insertSimulation(trx, plan.id, { ...snapshotOf(day), name, createdAt: toIso(services.now()) });
+    const contents = snapshotOf(day);
+    await addPlan(trx, { ...plan, reasons: contents.routes.length > 0 ? plan.reasons : {} });
+    await insertSimulation(trx, plan.id, { ...contents, name, createdAt: toIso(services.now()) });
     return plan.id;
   });
 
@@ -69,6 +74,8 @@ async function imagine(services, orgId, { addVehicles = [], addOrders = [] }) {
     made({ ...ORDER_DEFAULTS, ...(await withPlace(services, orgId, fields)), ...UNNEEDED, ...fresh });
   return { vehicles: await Promise.all(addVehicles.map(vehicle)), orders: await Promise.all(addOrders.map(order)) };
 }
+
+const real = (items) => items.filter(({ hypothetical }) => !hypothetical);
 
 const without = (items, ids) => {
   const unwanted = new Set(ids);
@@ -91,19 +98,47 @@ export async function editSimulation(services, orgId, id, { name, ...changes }) 
     if (orders.length > LIMITS.planOrders) throw planRefusal.tooManyOrders();
     if (vehicles.length > LIMITS.planVehicles) throw planRefusal.tooManyVehicles();
     await deleteRun(trx, id);
-    await updateSimulation(trx, id, { vehicles, orders });
+    const taken = (kind, kept) => [
+      ...simulation.leftOut[kind],
+      ...without(
+        real(simulation[kind]),
+        kept.map((item) => item.id),
+      ),
+    ];
+    const leftOut = simulation.leftOut && { vehicles: taken('vehicles', vehicles), orders: taken('orders', orders) };
+    await updateSimulation(trx, id, { vehicles, orders, leftOut });
     await saveSimulated(trx, plan, [], {});
   });
 }
 
-export async function saveSimulated(trx, plan, outings, reasons) {
-  const routes = outings
+const savedRoutes = (outings) =>
+  outings
     .filter(({ orders }) => orders.length > 0)
     .map(({ van, orders, arrivals, times }) => {
       const visits = orders.map((order, i) => ({ orderId: order.id, plannedArrival: arrivals[i] }));
       return savedRoute(van.vehicle, times, visits);
     });
-  await updateSimulation(trx, plan.id, { routes });
+
+/**
+ * The totals to compare a simulation's `outings` with: its real vehicles and orders, planned by `planAlike(day)` as it was
+ * itself. Null when those that it has will do, as for one that was made before it kept what it leaves out.
+ */
+export async function baselineFor(day, outings, planAlike) {
+  const { plan, simulation } = day;
+  const { vehicles, orders, leftOut } = simulation;
+  if (!leftOut) return null;
+  const isChanged =
+    [...vehicles, ...orders].some((item) => item.hypothetical) || Object.values(leftOut).flat().length > 0;
+  if (isChanged && simulation.baselineGoal === plan.goal) return null;
+  const original = { vehicles: [...real(vehicles), ...leftOut.vehicles], orders: [...real(orders), ...leftOut.orders] };
+  const routes = savedRoutes(isChanged ? await planAlike(simulatedDay(day, { ...original, routes: [] })) : outings);
+  const planned = { ...day, plan: { ...plan, ...totalsOfRoutes(routes) } };
+  return { baseline: totalsOfDay(simulatedDay(planned, { ...original, routes })), baselineGoal: plan.goal };
+}
+
+export async function saveSimulated(trx, plan, outings, reasons, baseline) {
+  const routes = savedRoutes(outings);
+  await updateSimulation(trx, plan.id, { routes, ...baseline });
   await revisePlan(trx, plan.id, { ...totalsOfRoutes(routes), reasons, goal: plan.goal });
 }
 

@@ -41,7 +41,7 @@ const legsOfDay = ({ depot, visited }, calls) =>
 
 /** The van's calls if its Pending stops were these orders. What its driver has said still comes first. */
 export function callsFor({ van, orders }) {
-  const known = new Map(van.pending.map((stop) => [stop.orderId, stop]));
+  const known = new Map([...van.pending, ...(van.incoming ?? [])].map((stop) => [stop.orderId, stop]));
   const due = orders.filter((order) => !van.heldOver.has(order));
   const seqs = seqsFor(van.stops, due.length);
   const pending = due.map((order, i) => ({

@@ -1,15 +1,14 @@
-import { MINUTE } from '@route-manager/core/time';
-import { lateMsOf, rounded, sum } from './timetable.js';
+import { lateMinAt } from './following.js';
+import { rounded, sum } from './timetable.js';
 
-/** Whole minutes, rounded up so that a late stop never shows as 0. */
-export const lateMinOf = (stop) => Math.ceil(lateMsOf(stop.plannedArrival, stop.order) / MINUTE);
+export const plannedLateMin = (stop) => lateMinAt(stop.plannedArrival, stop.order);
 
 export const totalsOfRoutes = (routes) => ({
   totalsKm: rounded(sum(routes, (route) => route.distanceKm)),
   totalsMin: rounded(sum(routes, (route) => route.durationMin)),
 });
 
-export function totalsOfDay({ plan, vans, waiting, held }) {
+export function totalsOfDay({ plan, vans, waiting, held, unlisted }, lateMinOf = plannedLateMin) {
   const working = vans.filter((van) => van.stops.length > 0);
   const lateness = working.flatMap((van) => van.stops.map(lateMinOf));
   return {
@@ -21,6 +20,6 @@ export function totalsOfDay({ plan, vans, waiting, held }) {
     stops: lateness.length,
     lateStops: lateness.filter(Boolean).length,
     lateMin: sum(lateness, (minutes) => minutes),
-    unassigned: waiting.length + held.length,
+    unassigned: waiting.length + held.length + unlisted,
   };
 }

@@ -6,6 +6,7 @@ import { MINUTE, SECOND, toIso } from '@route-manager/core/time';
 import { freeAt } from '@route-manager/core/timeline';
 import { upcomingStops } from '@route-manager/core/upcoming';
 import { refusal } from '../errors.js';
+import { dayBounds } from '../org-time.js';
 import { newestFixes } from '../record/location-queries.js';
 
 // A draft is not stale until its departure is this long past, or one that fills its shift could never be reviewed in time.
@@ -13,10 +14,11 @@ const REVIEW_MS = 5 * MINUTE;
 
 const roundUp = (ms, step) => Math.ceil(ms / step) * step;
 
-/** Why a van can be given no more work, if so. Once every shift is over, the day is planned as if it lay ahead. */
-function whyBarred({ vehicle, route, driver, shiftOver }, dayOver) {
+/** Why a van can be given no more work, if so. A draft whose every shift is over is planned as if it lay ahead. */
+function whyBarred({ vehicle, route, driver, shiftOver }, isPastDraft) {
   if (vehicle.retiredAt) return 'retired';
-  if (shiftOver && !dayOver) return 'shift';
+  if (vehicle.offRoad) return 'off_road';
+  if (shiftOver && !isPastDraft) return 'shift';
   return route?.dispatchedAt && !driver ? 'no_driver' : null;
 }
 
@@ -38,12 +40,12 @@ function routeOf({ vehicle, route, driver, stops, shift }, earliest) {
 
 /** `fixes` holds the newest fix by route id. `leadMs` is how long the planning itself may take. Only timing needs `model`. */
 export function vansAt(day, time, { fixes = new Map(), leadMs = 0, model = NO_HISTORY } = {}) {
-  const dayOver = !day.simulation && day.lastShiftEnd <= time;
+  const isPastDraft = !day.simulation && !day.dispatched && day.lastShiftEnd <= time;
   return day.vans.map((van) => {
     const { route, shift } = van;
     const shiftOver = !day.simulation && shift.end <= time;
     // A simulation has its whole day ahead of it, and so has a draft whose shift is over.
-    const now = day.simulation || (shiftOver && !route?.dispatchedAt) ? 0 : roundUp(time, SECOND);
+    const now = day.simulation || (shiftOver && !day.dispatched) ? 0 : roundUp(time, SECOND);
     const facts = routeOf(van, Math.max(shift.start, roundUp(now + leadMs, MINUTE)));
     const standing = standingOf(facts, { now, fix: fixes.get(route?.id) });
     const { visited, started, origin } = standing;
@@ -62,7 +64,7 @@ export function vansAt(day, time, { fixes = new Map(), leadMs = 0, model = NO_HI
       heldOver: new Set(route?.dispatchedAt ? standing.heldOver.map((stop) => stop.order) : []),
       origin,
       from: roundUp(freeAt(standing, model).at, SECOND),
-      barred: whyBarred({ ...van, shiftOver }, dayOver),
+      barred: whyBarred({ ...van, shiftOver }, isPastDraft),
     };
   });
 }
@@ -88,6 +90,17 @@ export function findVan(vans, name) {
 
 export const pendingOrders = (van) => van.pending.map((stop) => stop.order);
 export const asItStands = (van) => ({ van, orders: pendingOrders(van) });
+
+/** These orders with the one that the driver is heading for first, and those that they have put off last. */
+export function asSaid(van, orders) {
+  const ranks = new Map(van.pending.map((stop) => [stop.order, van.facts.said.putOff.indexOf(stop.id) + 1]));
+  ranks.set(van.standing.heading?.order, -1);
+  return orders.toSorted((a, b) => (ranks.get(a) ?? 0) - (ranks.get(b) ?? 0));
+}
+
+/** An order that was edited to a later day while it was on the route has its new date already. */
+export const hasLaterDate = ({ plan, timezone }, van, { windowStart }) =>
+  Date.parse(windowStart) >= van.shift.end && windowStart >= dayBounds(timezone, plan.date).to;
 
 /** How much later than planned a van can leave at the earliest. */
 export const overdueMs = (van) => (van.started ? 0 : Math.max(0, van.from - Date.parse(van.route.departAt)));

@@ -1,35 +1,51 @@
 // A plan as the planner sees it.
 import { setImmediate } from 'node:timers/promises';
-import { upcomingStops, visitedStops } from '@route-manager/core/upcoming';
+import { callsOf } from '@route-manager/core/standing';
+import { visitedStops } from '@route-manager/core/upcoming';
 import { findOwned } from '../db/owned.js';
 import { stopsOfRoutes } from '../record/queries.js';
 import { readDay } from './day.js';
-import { loadOf } from './loads.js';
 import { problemsOf } from './faults.js';
+import { follow, timesOf } from './following.js';
+import { carriedBy, loadOf } from './loads.js';
+import { stopsPastShift } from './past-shift.js';
+import { reasonsIn } from './reasons.js';
 import { REASONS } from './refusals.js';
 import { progressOf } from './runs.js';
-import { lateMinOf, totalsOfDay } from './totals.js';
+import { plannedLateMin, totalsOfDay } from './totals.js';
 import { findVan, vansAt } from './vans.js';
 
-const vehicleView = ({ id, name, capacity }) => ({ id, name, capacity });
+const vehicleView = ({ id, name, capacity, shiftEnd, offRoad = false }) => ({ id, name, capacity, shiftEnd, offRoad });
+const driverView = ({ driver }) => ({ driverId: driver?.id ?? null, driverName: driver?.displayName ?? null });
 
-function stopView(stop) {
-  const lateMin = lateMinOf(stop);
-  return { ...stop, late: lateMin > 0, lateMin };
+/** A dispatched route's stops have the times and the lateness that Live shows. */
+function stopView({ seen, ...stop }, followed) {
+  if (followed && stop.status === 'Pending') {
+    return { ...stop, ...timesOf(stop, followed.etas), pastShift: followed.pastShift.includes(stop.id) };
+  }
+  const lateMin = followed ? timesOf(stop, followed.etas).lateMin : plannedLateMin(stop);
+  return { ...stop, etaAt: null, late: lateMin > 0, lateMin, pastShift: false };
 }
 
-function routeView(day, van) {
-  const { depotLat, depotLng, phoneVersion: _, ...route } = van.route;
+async function followVan({ maps, now, timelines }, { route, shift }) {
+  if (!route.dispatchedAt) return null;
+  const snapshot = await timelines.snapshotOf(route.id);
+  return { ...follow(snapshot, now()), pastShift: await stopsPastShift(maps, snapshot, shift.end) };
+}
+
+async function routeView(services, day, van) {
+  const { depotLat, depotLng, phoneVersion, ...route } = van.route;
+  const followed = await followVan(services, van);
   return {
     finishedAt: null,
     ...route,
+    ...followed?.course,
+    ...driverView(van),
     vehicle: vehicleView(van.vehicle),
-    driverId: van.driver?.id ?? null,
-    driverName: van.driver?.displayName ?? null,
     depot: { lat: depotLat, lng: depotLng },
-    load: loadOf(van.stops.map((stop) => stop.order)),
-    problems: van.pending.length > 0 ? problemsOf(day, van) : [],
-    stops: van.stops.map(stopView),
+    load: loadOf(carriedBy(van).map((stop) => stop.order)),
+    problems: van.pending.length > 0 ? problemsOf(day, van, followed ? followed.pastShift.length > 0 : undefined) : [],
+    stops: van.stops.map((stop) => stopView(stop, followed)),
   };
 }
 
@@ -39,26 +55,31 @@ function simulationView({ name, baseline, vehicles, orders }) {
   return { name, baseline, vehicles, orders };
 }
 
-export async function viewPlan({ db, now }, orgId, planId) {
+export async function viewPlan(services, orgId, planId) {
+  const { db, now } = services;
   // A large plan takes a while to read, and often follows a large write. Other calls get a turn between the two.
   await setImmediate();
   // Progress is read first, so that a plan which says that it is idle already holds its run's result.
   const progress = await progressOf(db, planId, now());
   const day = await readDay(db, orgId, planId);
-  const { reasons, ...plan } = day.plan;
+  await setImmediate();
+  const { reasons, grounds, vehicleDays, ...plan } = day.plan;
   const vans = vansAt(day, now());
-  const routes = vans.filter((van) => van.route).map((van) => routeView(day, van));
+  const routes = await Promise.all(vans.filter((van) => van.route).map((van) => routeView(services, day, van)));
+  const lateMins = new Map(routes.flatMap((route) => route.stops.map(({ id, lateMin }) => [id, lateMin])));
+  const reasonOf = reasonsIn(day, vans);
   return {
     ...plan,
     ...progress,
-    totals: totalsOfDay(day),
+    totals: totalsOfDay(day, ({ id }) => lateMins.get(id)),
     estimated: routes.some((route) => route.estimated),
+    shiftsOver: day.dispatched && day.lastShiftEnd <= now(),
     routes,
     unassigned: [
-      ...day.waiting.map(({ order }) => unassignedView(order, reasons[order.id] ?? 'not_planned')),
+      ...day.waiting.map(({ order }) => unassignedView(order, reasonOf(order))),
       ...day.held.map((order) => unassignedView(order, 'on_another_plan')),
     ],
-    idleVehicles: vans.filter((van) => !van.route).map((van) => vehicleView(van.vehicle)),
+    idleVehicles: vans.filter((van) => !van.route).map((van) => ({ ...vehicleView(van.vehicle), ...driverView(van) })),
     simulation: day.simulation && simulationView(day.simulation),
   };
 }
@@ -79,6 +100,6 @@ export async function viewPath({ db, maps }, orgId, planId, routeId) {
   const { route, stops } = await routeWithStops(db, orgId, planId, routeId);
   const depot = { lat: route.depotLat, lng: route.depotLng };
   const facts = { ...route, stops };
-  const driven = [...visitedStops(facts), ...upcomingStops(facts).filter((stop) => stop.status === 'Pending')];
-  return { line: await maps.path([depot, ...driven.map(({ order: { lat, lng } }) => ({ lat, lng })), depot]) };
+  const driven = [...visitedStops(facts).map(({ order }) => order), ...callsOf(facts)];
+  return { line: await maps.path([depot, ...driven.map(({ lat, lng }) => ({ lat, lng })), depot]) };
 }

@@ -15,13 +15,14 @@ const notesByTransaction = new WeakMap();
  *   resent       ids of routes that their phones must fetch again
  *   revised      by route id, the ids of the stops that the planner changed
  *   mistimed     ids of routes whose planned times no longer fit their orders
+ *   closed       ids of plans whose last stop has closed
  *   readdressed  ids of orders with a new email address
  *   afterwards   what its followers want done once it has committed, before its caller gets a reply
  */
 export const notesOf = (trx) => notesByTransaction.get(trx);
 
 export function createChanges({ db, bus, now }) {
-  const followers = { route: [], readdressed: [], mistimed: [] };
+  const followers = { route: [], readdressed: [], closed: [], mistimed: [] };
   const queues = new Map();
 
   // An org's changes wait here rather than at its lock, where each would hold a connection that a reader needs.
@@ -37,18 +38,20 @@ export function createChanges({ db, bus, now }) {
     await raiseVersions(trx, notes);
     for (const orderId of notes.readdressed) for (const follow of followers.readdressed) await follow(trx, orderId);
     for (const routeId of notes.touched) {
-      if (!(await settleRoute(trx, routeId, notes.now))) continue;
+      if (!(await settleRoute(trx, routeId, notes))) continue;
       const found = await routeWithTrack(trx, routeId);
       for (const follow of followers.route) await follow(trx, routeId, found);
     }
+    for (const planId of notes.closed)
+      for (const follow of followers.closed) await follow(trx, { orgId, planId }, notes.now);
     return value;
   }
 
   return {
     /** Runs `work(trx, now)`. No mail, file or routing work belongs in it. */
     async change(orgId, work) {
-      const [touched, resent, mistimed, readdressed] = Array.from({ length: 4 }, () => new Set());
-      const notes = { touched, resent, revised: new Map(), mistimed, readdressed, afterwards: [] };
+      const [touched, resent, mistimed, closed, readdressed] = Array.from({ length: 5 }, () => new Set());
+      const notes = { touched, resent, revised: new Map(), mistimed, closed, readdressed, afterwards: [] };
       const value = await inTurn(orgId, () => db.transaction().execute((trx) => transact(trx, orgId, notes, work)));
       for (const routeId of touched) bus.publish('route', { orgId, routeId });
       for (const routeId of mistimed) for (const follow of followers.mistimed) await follow(orgId, routeId);
@@ -58,8 +61,8 @@ export function createChanges({ db, bus, now }) {
 
     /**
      * How the floors above keep in step. Inside the transaction: 'readdressed' gets `(trx, orderId)`, and then 'route'
-     * gets `(trx, routeId, { org, route, track })` for each dispatched route that changed. After it, 'mistimed' gets
-     * `(orgId, routeId)`.
+     * gets `(trx, routeId, { org, route, track })` for each dispatched route that changed, and 'closed' gets
+     * `(trx, { orgId, planId }, now)`. After it, 'mistimed' gets `(orgId, routeId)`.
      */
     follow: (topic, follower) => void followers[topic].push(follower),
   };

@@ -32,7 +32,7 @@ const openStopOfPlan = (trx, planId) =>
     .executeTakeFirst();
 
 /** Brings a route and its plan into line with its stops. Gives false, and does nothing, unless it was dispatched. */
-export async function settleRoute(trx, routeId, now) {
+export async function settleRoute(trx, routeId, { now, closed }) {
   const route = await trx
     .selectFrom('routes')
     .innerJoin('plans', 'plans.id', 'routes.planId')
@@ -55,5 +55,6 @@ export async function settleRoute(trx, routeId, now) {
   const open = stops.some((stop) => !isClosed(stop) && !stop.removed) || (await openStopOfPlan(trx, route.planId));
   const status = open ? 'dispatched' : 'closed';
   if (status !== route.status) await trx.updateTable('plans').set({ status }).where('id', '=', route.planId).execute();
+  if (status !== route.status && !open) closed.add(route.planId);
   return true;
 }

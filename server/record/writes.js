@@ -85,7 +85,7 @@ export async function reviseStop(trx, id, changes = {}) {
 
 /** Adds stops, or gives existing ones their route, seq and time. It never writes a field that a driver's event sets. */
 export async function placeStops(trx, stops) {
-  const placed = ['routeId', 'seq', 'plannedArrival', 'removed', 'updatedAt'];
+  const placed = ['routeId', 'seq', 'plannedArrival', 'collectFrom', 'removed', 'updatedAt'];
   const asPlaced = ({ ref }) => Object.fromEntries(placed.map((column) => [column, ref(`excluded.${column}`)]));
   for (const chunk of inChunks(stops)) {
     await trx

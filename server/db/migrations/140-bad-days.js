@@ -21,8 +21,8 @@ export async function up(db) {
     .execute();
   // The flags that a planner has marked as seen.
   await add('stops', 'seen', json, defaulting('[]'));
-  // The real vehicles and orders that have been taken out of it.
-  await add('simulations', 'leftOut', json, defaulting('{"vehicles":[],"orders":[]}'));
+  // The real vehicles and orders that have been taken out of it, as { vehicles, orders }.
+  await add('simulations', 'leftOut', json);
   // The goal for which its baseline was planned as it is itself, if it has been.
   await add('simulations', 'baselineGoal', 'text');
 

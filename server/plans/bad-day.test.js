@@ -1,0 +1,235 @@
+import { describe, expect, test } from 'vitest';
+import { addUser } from '../testing/day.js';
+import {
+  at,
+  DATE,
+  depotNear,
+  inTurn,
+  linkOf,
+  near,
+  numberOf,
+  numbersOn,
+  openDesk,
+  problemsOf,
+  reasonsOf,
+  refusalOf,
+  stopOf,
+  stopsOf,
+  TOMORROW,
+  twoVansOut,
+  windowOf,
+} from './testing/desk.js';
+
+const sorted = (route) => numbersOn(route).sort();
+const handOver = (desk, body) => desk.admin.send('POST', `/plans/${desk.id}/hand-over`, body);
+const onDate = (desk, van, body) => desk.admin.send('PATCH', `/plans/${desk.id}/vehicles/${van.id}`, body);
+const routeOf = async (van) => (await van.driver.get(`/routes?date=${DATE}`)).routes[0];
+const undated = async ({ admin }) =>
+  (await admin.get('/orders?needsNewDate=true')).orders.map((o) => o.reference).sort();
+
+/** Van 1 has delivered order 1 and has 2 aboard. Van 2 has delivered 3 and has 4 aboard. */
+async function bothStarted() {
+  const { desk, plan } = await twoVansOut();
+  await desk.vans[0].drive.deliver(stopOf(plan, 1));
+  await desk.vans[1].drive.deliver(stopOf(plan, 3));
+  return { desk, plan, broken: desk.vans[0], helper: desk.vans[1] };
+}
+
+describe('a hand-over', () => {
+  test('the cheapest van drives to the parcels first, the stops keep their links, and the van gets no more', async () => {
+    const { desk, plan, broken, helper } = await bothStarted();
+    await desk.addVan(depotNear(60));
+    const link = await linkOf(desk, stopOf(plan, 2));
+    const { proposals } = await desk.admin.post(`/plans/${desk.id}/hand-over/proposals`, { vehicleId: broken.id });
+    expect(proposals).toMatchObject([{ vehicleName: 'Van 2', collects: true }, { vehicleName: 'Van 3' }]);
+
+    const { body } = await handOver(desk, { vehicleId: broken.id });
+    expect(body.routes.map(sorted)).toEqual([[1], [2, 3, 4]]);
+    expect(await linkOf(desk, stopOf(body, 2))).toBe(link);
+    const { etas, stops } = await routeOf(helper);
+    const { collectFrom, plannedArrival, etaAt } = stops.find((stop) => numberOf(stop) === 2);
+    expect(collectFrom).toMatchObject({ ...near(1), vehicleName: 'Van 1' });
+    expect(etas[0].collectionId).toBe(collectFrom.id);
+    expect(etaAt).toBe(plannedArrival);
+    expect(stopOf(await desk.optimize(), 2)).toMatchObject({ collectFrom, plannedArrival });
+
+    const { id: orderId } = await desk.addOrder(near(1));
+    const { refused } = await desk.admin.post(`/plans/${desk.id}/proposals`, { orderId });
+    expect(refused).toMatchObject([{ vehicleName: 'Van 1', reason: 'off_road' }]);
+  });
+
+  test('parcels are fetched from wherever they are, and not by the van that still has them', async () => {
+    const { desk, plan, broken, helper } = await bothStarted();
+    const spare = await desk.addVan();
+    const from = async () => stopOf(await desk.plan(), 2).collectFrom;
+    await desk.move(2, { vehicleId: helper.id }, 9);
+    await handOver(desk, { vehicleId: helper.id, toVehicleId: spare.id, stopIds: [stopOf(plan, 2).id] });
+    expect(await from()).toMatchObject({ ...near(1), vehicleName: 'Van 1' });
+    await desk.move(2, { vehicleId: broken.id }, 9);
+    expect(await from()).toBeNull();
+
+    await desk.move(2, { vehicleId: helper.id }, 9);
+    await helper.drive.say(plan.routes[1], 'collected', { collectionId: (await from()).id });
+    await desk.move(2, { vehicleId: broken.id }, 9);
+    expect(await from()).toMatchObject({ ...near(21), vehicleName: 'Van 2' });
+  });
+
+  test('one that cannot be made says why, and delivered load takes no room', async () => {
+    const { desk, plan, broken, helper } = await bothStarted();
+    const vehicleId = broken.id;
+    await desk.admin.patch(`/vehicles/${helper.id}`, { capacity: 1 });
+    expect(refusalOf(await handOver(desk, { vehicleId }))).toBe('422 capacity');
+    expect(refusalOf(await handOver(desk, { vehicleId, toVehicleId: vehicleId }))).toBe('422 same_vehicle');
+    expect(refusalOf(await handOver(desk, { vehicleId, stopIds: [stopOf(plan, 1).id] }))).toBe('409 stop_begun');
+    await helper.drive.deliver(stopOf(plan, 4));
+    expect((await desk.move(2, { vehicleId: helper.id }, 9)).status).toBe(200);
+    expect(refusalOf(await handOver(desk, { vehicleId }))).toBe('422 nothing_to_hand_over');
+  });
+});
+
+describe('a van that cannot go on', () => {
+  test.each([
+    ['removed', (desk, van) => desk.admin.delete(`/vehicles/${van.id}`)],
+    ['off the road', (desk, van) => onDate(desk, van, { offRoad: true })],
+    ['past its shift', (desk, van) => desk.admin.patch(`/vehicles/${van.id}`, { shiftEnd: '08:05' })],
+  ])('one that is %s mid-route has its stops shared out by Optimize, as far as they fit', async (_, stop) => {
+    const desk = await openDesk({ orders: 5 });
+    const plan = await desk.dispatched();
+    desk.setClock('08:10');
+    await desk.vans[0].drive.deliver(plan.routes[0].stops[0]);
+    await stop(desk, desk.vans[0]);
+    await desk.addVan({ capacity: 2 });
+    await desk.addVan({ capacity: 1 });
+    const { routes, unassigned } = await desk.optimize();
+    expect([routes.map(({ stops }) => stops.length), unassigned]).toEqual([[2, 2, 1], []]);
+    expect(routes.slice(1).map(({ interludes }) => interludes[0].collection.stops)).toEqual([2, 1]);
+    expect(routes[0].problems[0].blocking).toBe(true);
+  });
+
+  test.each([false, true])('one that has not left is emptied at once (the other has started: %s)', async (started) => {
+    const { desk, plan } = await twoVansOut();
+    if (started) await desk.vans[1].drive.deliver(stopOf(plan, 3));
+    await desk.admin.delete(`/vehicles/${desk.vans[0].id}`);
+    const replanned = await desk.optimize();
+    expect(replanned.routes.map(sorted)).toEqual([[], [1, 2, 3, 4]]);
+    expect(stopOf(replanned, 1).collectFrom).toEqual(started ? expect.objectContaining(near(0)) : null);
+  });
+
+  test('a van is left out for one date, and one with no usual driver is given one', async () => {
+    const desk = await openDesk({ vans: [{}, { driverId: null }] });
+    await onDate(desk, desk.vans[1], { offRoad: true });
+    await desk.dispatched();
+    expect(refusalOf(await desk.move(1, { vehicleId: desk.vans[1].id }, 1))).toBe('422 off_road');
+    expect((await desk.admin.post('/plans', { date: TOMORROW })).idleVehicles[1].offRoad).toBe(false);
+
+    const relief = await addUser(desk.admin, 'driver');
+    await onDate(desk, desk.vans[1], { offRoad: false, driverId: relief.user.id });
+    await desk.move(1, { vehicleId: desk.vans[1].id }, 1);
+    expect(numbersOn(await routeOf({ driver: relief }))).toEqual([1]);
+  });
+});
+
+describe('a late day', () => {
+  test('Optimize takes no stop off, says which are past the shift, and a later shift end mends that', async () => {
+    const desk = await openDesk({ orders: 4, vans: [{ shiftEnd: '10:00' }] });
+    const plan = await desk.dispatched();
+    await desk.vans[0].drive.deliver(plan.routes[0].stops[0]);
+    desk.setClock('09:45');
+    await desk.addOrder();
+    const late = await desk.optimize();
+    expect([sorted(late.routes[0]), reasonsOf(late)]).toEqual([[1, 2, 3, 4], { 5: 'shift' }]);
+    expect(problemsOf(late.routes[0])).toEqual(['shift']);
+    expect(stopsOf(late).map(({ pastShift }) => pastShift)).toEqual([false, false, true, true]);
+
+    expect(refusalOf(await onDate(desk, desk.vans[0], { shiftEnd: '09:00' }))).toMatch(/^4\d\d invalid/);
+    const { body } = await onDate(desk, desk.vans[0], { shiftEnd: '11:00' });
+    expect([problemsOf(body.routes[0]), reasonsOf(body)]).toEqual([[], { 5: 'not_planned' }]);
+    expect((await routeOf(desk.vans[0])).shiftEndAt).toBe(at('11:00'));
+    expect((await desk.admin.get('/vehicles')).vehicles[0].shiftEnd).toBe('10:00');
+  });
+
+  test('after every shift has ended, Optimize changes nothing', async () => {
+    const desk = await openDesk({ vans: 2 });
+    await desk.dispatched();
+    desk.setClock('22:30');
+    const before = await desk.plan();
+    expect(await desk.optimize()).toEqual(before);
+    expect(refusalOf(await desk.insert({ orderId: (await desk.addOrder()).id }))).toBe('422 no_vehicle');
+  });
+
+  test('Optimize keeps the stop that the driver is heading for first, and one put off last', async () => {
+    const desk = await openDesk({ orders: 4 });
+    const plan = await desk.dispatched();
+    desk.setClock('08:00');
+    await desk.vans[0].drive.say(plan.routes[0], 'heading', { stopId: stopOf(plan, 4).id });
+    await desk.vans[0].drive.say(plan.routes[0], 'later', { stopId: stopOf(plan, 3).id });
+    const [route] = (await desk.optimize()).routes;
+    expect([numbersOn(route)[0], numbersOn(route)[3]]).toEqual([4, 3]);
+    expect(route.upcoming).toEqual(route.stops.map(({ id }) => id));
+  });
+});
+
+describe('what was not delivered needs a new date', () => {
+  test('an unassigned order does when the last stop closes, and a later one can still be planned', async () => {
+    const desk = await openDesk({ orders: [{}, { load: 1e6 }] });
+    const plan = await desk.dispatched();
+    await desk.addOrder(windowOf('15:00', '16:00'));
+    await desk.vans[0].drive.deliver(stopOf(plan, 1));
+    expect(await undated(desk)).toEqual(['R-2']);
+    expect(reasonsOf(await desk.plan())).toEqual({ 3: 'not_planned' });
+  });
+
+  test('every other does at the end of its day, unless only a wrong clock ended it', async () => {
+    const desk = await openDesk({ orders: inTurn(3) });
+    const never = await openDesk({ orders: 1 });
+    await never.optimize();
+    const plan = await desk.dispatched();
+    await desk.addOrder();
+    await desk.addOrder(windowOf('09:00', '10:00', TOMORROW));
+    await desk.vans[0].drive.deliver(stopOf(plan, 1));
+    await desk.vans[0].drive.checkIn(stopOf(plan, 2));
+    async function undatedAt(time, date) {
+      desk.setClock(time, date);
+      await desk.t.services.jobs.run('end-days');
+      return [await undated(desk), await undated(never)];
+    }
+    const all = [['R-2', 'R-3', 'R-4'], ['R-1']];
+    expect(await undatedAt('00:01', TOMORROW)).toEqual(all);
+    expect(await undatedAt('23:59')).toEqual([[], []]);
+    expect(await undatedAt('00:01', TOMORROW)).toEqual(all);
+
+    await desk.vans[0].drive.deliver(stopOf(plan, 3));
+    await desk.admin.patch(`/orders/${desk.orders[1].id}`, windowOf('09:00', '10:00', TOMORROW));
+    expect(await undated(desk)).toEqual(['R-4']);
+    expect(reasonsOf(await desk.admin.post('/plans', { date: TOMORROW }))).toEqual({
+      2: 'not_planned',
+      5: 'not_planned',
+    });
+  });
+});
+
+test('a reason lasts until its order, the fleet or the room in the vans changes', async () => {
+  const desk = await openDesk({ orders: [{ urgent: true }, {}], vans: [{ capacity: 1 }] });
+  const causes = [
+    () => desk.admin.patch(`/orders/${desk.orders[1].id}`, { serviceMin: 6 }),
+    () => desk.addVan({ capacity: 0 }),
+    () => desk.admin.delete(`/orders/${desk.orders[0].id}`),
+  ];
+  for (const change of causes) {
+    expect(reasonsOf(await desk.optimize())).toEqual({ 2: 'capacity' });
+    await change();
+    expect(reasonsOf(await desk.plan())).toEqual({ 2: 'not_planned' });
+  }
+});
+
+test("a night shift is given its orders after midnight, but not the next day's", async () => {
+  const orders = [
+    windowOf('23:00', '23:30'),
+    windowOf('01:00', '02:00', TOMORROW),
+    windowOf('00:00', '23:59', TOMORROW),
+  ];
+  const desk = await openDesk({ orders, vans: [{ shiftStart: '22:00', shiftEnd: '06:00' }] });
+  const plan = await desk.optimize();
+  expect([plan.routes.map(numbersOn), plan.unassigned]).toEqual([[[1, 2]], []]);
+  expect(reasonsOf(await desk.admin.post('/plans', { date: TOMORROW }))).toEqual({ 3: 'not_planned' });
+});

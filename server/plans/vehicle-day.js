@@ -1,0 +1,41 @@
+// What differs for a vehicle on one date: it is off the road, it works later, or someone else drives it.
+import { findOrg } from '../accounts/orgs.js';
+import { findOwned } from '../db/owned.js';
+import { refusal } from '../errors.js';
+import { checkDriver } from '../fleet/vehicles.js';
+import { shiftOn } from '../org-time.js';
+import { revisePlan } from '../record/writes.js';
+import { requireLive } from './day.js';
+import { routesOfPlan } from './queries.js';
+import { retime } from './retime.js';
+
+/** `changes` are by vehicle id. A field that is false or null goes back to the usual. */
+export function setVehicleDays(trx, plan, changes) {
+  const vehicleDays = { ...plan.vehicleDays };
+  for (const [id, fields] of Object.entries(changes)) {
+    vehicleDays[id] = Object.fromEntries(
+      Object.entries({ ...vehicleDays[id], ...fields }).filter(([, value]) => value),
+    );
+  }
+  return revisePlan(trx, plan.id, { vehicleDays });
+}
+
+async function checkShiftEnd(trx, plan, vehicle, shiftEnd) {
+  const { timezone } = await findOrg(trx, plan.orgId);
+  const endOf = (hours) => shiftOn(timezone, plan.date, hours).end;
+  if (endOf({ ...vehicle, shiftEnd }) >= endOf(vehicle)) return;
+  throw refusal.invalid([{ field: 'shiftEnd', message: `must not be before the usual ${vehicle.shiftEnd}` }]);
+}
+
+export async function changeVehicleDay(services, orgId, planId, vehicleId, changes) {
+  const route = await services.record.change(orgId, async (trx) => {
+    const plan = await findOwned(trx, 'plans', orgId, planId);
+    const vehicle = await findOwned(trx, 'vehicles', orgId, vehicleId);
+    requireLive({ plan });
+    if (changes.driverId) await checkDriver(trx, orgId, changes.driverId);
+    if (changes.shiftEnd) await checkShiftEnd(trx, plan, vehicle, changes.shiftEnd);
+    await setVehicleDays(trx, plan, { [vehicleId]: changes });
+    return (await routesOfPlan(trx, planId)).find((other) => other.vehicleId === vehicleId);
+  });
+  if (route && 'shiftEnd' in changes) await retime(services, orgId, route.id);
+}
