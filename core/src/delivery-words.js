@@ -1,4 +1,5 @@
 // How a delivery went, in its customer's terms. The page and the emails say the same, from the customer's view.
+import { MINUTE } from './time.js';
 
 const MISSES = {
   nobody_home: 'Nobody answered the door.',
@@ -27,11 +28,22 @@ export const handoverInWords = ({ to }) => LEFT_WITH[to];
 export const itemsInWords = ({ delivered, ordered }) =>
   `${delivered} of ${ordered} ${ordered === 1 ? 'item' : 'items'} delivered`;
 
+/** The estimate as `{ start, end }`. A range of a minute or two would claim too much, so it becomes one rough time. */
+export function estimateOf({ etaAt, etaRange }) {
+  const isRange = etaRange && Date.parse(etaRange.to) - Date.parse(etaRange.from) > 2 * MINUTE;
+  return isRange ? { start: etaRange.from, end: etaRange.to } : { start: etaAt, end: etaAt };
+}
+
+export const spanInWords = (clock, span) => `${span.start === span.end ? 'About ' : ''}${clock.window(span)}`;
+
 /** The promise, and the window beside it unless they are the same, each as `[name, { start, end }]`. */
 export function windowsOf({ promise, window, newWindow }) {
   if (newWindow) return [['New delivery window', newWindow]];
   const isSame = promise?.start === window.start && promise.end === window.end;
-  return [promise && ['Promised window', promise], !isSame && ['Delivery window', window]].filter(Boolean);
+  return [
+    promise && ['Promised window', promise],
+    !isSame && [promise ? 'Booked window' : 'Delivery window', window],
+  ].filter(Boolean);
 }
 
 /** The org's phone and email, each as `{ kind, text, href }`. A number that can't be dialled has no `href`. */

@@ -5,7 +5,7 @@ export const EMAIL_PLACEHOLDERS = {
   customerName: "The customer's name",
   orgName: "Your organization's name",
   status: '"is scheduled for Tuesday 9 March" on dispatch, and later "is planned next", "is next" or "is on its way"',
-  eta: 'The estimated arrival, such as "between 10:20 and 10:50 am"',
+  eta: 'When to expect it, such as "between 10:00 and 11:00 am": the promise on dispatch, and later the estimate',
   window: 'The promised window, such as "10:00 – 11:00 am"',
   date: 'The day of the delivery, such as "Tuesday 9 March"',
   address: 'The delivery address',

@@ -32,5 +32,5 @@ export default async function pageRoutes(app) {
   }
 
   app.get('/t/assets/*', PAGE, ({ params }, reply) => send(reply, 'tracking', `assets/${params['*']}`));
-  app.get('/t/:token', PAGE, (_request, reply) => reply.sendFile('tracking/index.html'));
+  app.get('/t/*', PAGE, (_request, reply) => reply.sendFile('tracking/index.html'));
 }

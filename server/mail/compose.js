@@ -12,7 +12,7 @@ function senderFor({ config, publicUrl }, orgName) {
 }
 
 function isStillNews(kind, { view, fate, expired }) {
-  if (expired || fate.ending || view.overdue) return false;
+  if (expired || fate.ending || view.overdue || view.state === 'arrived') return false;
   return kind === 'dispatched' || ['on_the_way', 'next'].includes(view.state);
 }
 

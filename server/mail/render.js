@@ -1,6 +1,6 @@
 // Writes an email's subject, plain text and HTML from the customer's view of their stop. The first two emails take their
 // words from the org's template, and updates have their own.
-import { contactsOf, windowsOf } from '@route-manager/core/delivery-words';
+import { contactsOf, estimateOf, spanInWords, windowsOf } from '@route-manager/core/delivery-words';
 import { DEFAULT_EMAIL_TEMPLATE, templatePieces } from '@route-manager/core/email-template';
 import { wallClock } from '@route-manager/core/wall-clock';
 import { emailLayout, linkTo, paragraphs, withLinks } from './layout.js';
@@ -12,37 +12,30 @@ const fill = (template, values, asText = String) =>
   templatePieces(template).map(({ text, placeholder }) => (placeholder ? values[placeholder] : asText(text)));
 
 function statusOf(news, { state, heading }, date) {
-  if (state === 'arrived') return ['Your driver has arrived', 'has arrived'];
   if (news === 'dispatched') return ['Your delivery is scheduled', `is scheduled for ${date}`];
   // The van is over half an hour away, or after an out-of-sequence check-in may serve another stop first.
   if (state !== 'next') return ['On the way', 'is on its way'];
   return heading ? ["You're next", 'is next'] : ["You're planned next", 'is planned next'];
 }
 
-function spanInWords(clock, span, caption) {
-  const [date, headline] = [clock.date(span.start), clock.window(span)];
-  const isOneTime = headline === clock.time(span.start);
-  const between = isOneTime ? `at about ${headline}` : `between ${clock.ends(span.start, span.end).join(' and ')}`;
-  return {
-    date,
-    headline,
-    caption: `${caption} ${date}`,
-    inSentence: clock.isWholeDay(span) ? 'at any time' : between,
-  };
+function timeInWords(clock, span, caption) {
+  const date = clock.date(span.start);
+  const [from, to] = clock.ends(span.start, span.end);
+  const between = span.start === span.end ? `at about ${clock.time(span.start)}` : `between ${from} and ${to}`;
+  const inSentence = clock.isWholeDay(span) ? 'at any time' : between;
+  return { date, headline: spanInWords(clock, span), caption: `${caption} ${date}`, inSentence };
 }
 
-/** The `estimate`, and what the email leads with as `coming`: the promise while it holds, until the van is close. */
-function timesOf(clock, news, { etaAt, etaRange, window, newWindow, promise, late }) {
-  const range = !newWindow && etaAt && { start: etaRange?.from ?? etaAt, end: etaRange?.to ?? etaAt };
-  const estimate = spanInWords(clock, range || newWindow || window, range ? 'Estimated for' : 'On');
+/** The `estimate`, if there is one, and what the email leads with: the promise while it holds, until the second email. */
+function timesOf(clock, news, view) {
+  const { etaAt, window, newWindow, promise, late } = view;
+  const estimate = etaAt && !newWindow ? timeInWords(clock, estimateOf(view), 'Estimated for') : null;
   const holds = promise && !late && news !== 'next' && !(etaAt < promise.start);
-  return {
-    estimate: { ...estimate, isRange: Boolean(range) },
-    coming: holds ? spanInWords(clock, promise, 'Promised for') : estimate,
-  };
+  const promised = holds ? timeInWords(clock, promise, 'Promised for') : null;
+  return { estimate, coming: promised ?? estimate ?? timeInWords(clock, newWindow ?? window, 'On') };
 }
 
-function fromTemplate({ template, news, view, link, values, estimate, coming, clock }) {
+function fromTemplate({ template, news, view, link, values, coming, clock }) {
   const { subject, body } = template ?? DEFAULT_EMAIL_TEMPLATE;
   const [heading, status] = statusOf(news, view, coming.date);
   const [[, promised]] = windowsOf(view);
@@ -50,7 +43,7 @@ function fromTemplate({ template, news, view, link, values, estimate, coming, cl
     ...values,
     link,
     status,
-    eta: estimate.inSentence,
+    eta: coming.inSentence,
     date: coming.date,
     window: windowOn(clock, promised, coming.date),
   };
@@ -94,7 +87,6 @@ export function renderEmail({ template, news, customerName, view, before, link }
     before,
     link,
     values,
-    estimate,
     coming,
     clock,
   });
@@ -102,7 +94,7 @@ export function renderEmail({ template, news, customerName, view, before, link }
   const isComing = !['cancelled', 'missed', 'delivered'].includes(news);
   const facts = [
     ...(isComing ? windowsOf(view).map(([name, window]) => [name, windowOn(clock, window, coming.date)]) : []),
-    isComing && estimate.isRange && ['Estimated arrival', `${estimate.date}, ${estimate.headline}`],
+    isComing && estimate && ['Estimated arrival', `${estimate.date}, ${estimate.headline}`],
     ['Delivery address', values.address],
     view.reference && ['Reference', oneLine(view.reference)],
   ].filter(Boolean);

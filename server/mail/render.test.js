@@ -21,7 +21,8 @@ const render = ({ view, ...rest } = {}) =>
 test("the first email gives the day, the promise and the range in the org's zone, the link and someone to reach", () => {
   const { subject, text, html } = render();
   expect(subject).toBe('Your delivery from Acme is scheduled for Tuesday 9 March');
-  expect(text).toContain('between 10:20 and 10:50 am');
+  expect(text).toContain('between 10:00 and 11:00 am');
+  expect(render({ news: 'next' }).text).toContain('between 10:20 and 10:50 am');
   for (const body of [text, html]) {
     const parts = [
       '10:00 – 11:00 am',
@@ -45,7 +46,7 @@ test('the second email says "next" only when that is known', () => {
 
 test('a whole day reads "Any time"', () => {
   const window = { start: '2027-03-09T05:00:00.000Z', end: '2027-03-10T05:00:00.000Z' };
-  expect(render({ view: { window } }).text).toContain('Promised window: 10:00 – 11:00 am\nDelivery window: Any time');
+  expect(render({ view: { window } }).text).toContain('Promised window: 10:00 – 11:00 am\nBooked window: Any time');
 });
 
 test("a template keeps its indents, and its addresses become links though a customer's name does not", () => {

@@ -39,7 +39,8 @@ export const UPDATES = {
     const subject = isNewDate ? `is now coming on ${coming.date}` : 'has a new time';
     const why =
       view.reason && !before.ending ? theMiss(facts) : [`Your delivery has a new ${isNewDate ? 'date' : 'time'}.`];
-    return newTime(facts, subject, isNewDate ? 'New delivery date' : 'New delivery time', ...why);
+    if (!isNewDate) return newTime(facts, subject, 'New delivery time', ...why);
+    return { ...newTime(facts, subject, 'New delivery date', ...why), headline: coming.date, caption: coming.headline };
   },
 
   back: (facts) => newTime(facts, 'is coming after all', 'Coming after all', 'Your delivery is going ahead after all.'),
@@ -65,8 +66,8 @@ export const UPDATES = {
       caption: when(facts),
       sentences: [
         facts.view.closedAt ? `We delivered on ${when(facts)}.` : 'Your order has been delivered already.',
-        items && `${itemsInWords(items)}. Please contact us about the rest.`,
         handover && `${[handoverInWords(handover), handover.detail?.replace(/\.$/, '')].filter(Boolean).join(': ')}.`,
+        items && `${itemsInWords(items)}. Please contact us about the rest.`,
       ],
     };
   },

@@ -4,7 +4,7 @@ import { isStale } from '@route-manager/core/standing';
 import { isMistake } from '@route-manager/core/stop-state';
 import { DAY, toIso } from '@route-manager/core/time';
 import { windowOf } from '../orders/queries.js';
-import { doingOf, isNext } from './driver.js';
+import { doingOf, isHeadedFor, isNext } from './driver.js';
 import { endingOf, itemsOf, newWindowOf } from './fate.js';
 import { positionFor } from './position.js';
 import { printedTimes } from './steady.js';
@@ -39,7 +39,7 @@ function offTheRoute({ route, asOf }, stop, deliveries) {
   const delivery = deliveredBy(stop) || deliveredBy(deliveries.get(stop.orderId));
   const ending = delivery ? 'delivered' : endingOf(route, stop, asOf);
   if (ending === 'missed') return { state: 'rescheduled', ...missOf(stop) };
-  if (ending) return { state: ending, ...delivery };
+  if (ending) return { state: ending, promise: ending === 'delivered' ? stop.promise : null, ...delivery };
   const newWindow = newWindowOf(route, stop, asOf);
   if (!newWindow) return null;
   if (stop.formerWindow) return { state: 'rescheduled', newWindow, ...missOf(stop) };
@@ -73,7 +73,7 @@ function vanFor(snapshot, stop, state) {
   return {
     stale: isStale(timeline, asOf),
     paused: track.paused,
-    heading: state === 'next' && timeline.heading === stop,
+    heading: state === 'next' && isHeadedFor(snapshot, stop),
     driver,
     driverPos: state === 'next' || state === 'arrived' ? positionFor(snapshot, stop) : null,
     breakUntil: driver === 'on_break' ? toIso(timeline.takingBreak.until) : null,
@@ -115,8 +115,6 @@ export function customerView(snapshot, stop, { shown, deliveries }) {
     window,
     firstWindow: unlessSame(stop.firstWindow, window),
     ...NOTHING_KNOWN,
-    ...(away
-      ? { promise: away.state === 'delivered' ? stop.promise : null, ...away }
-      : onTheRoute(snapshot, stop, shown)),
+    ...(away ?? onTheRoute(snapshot, stop, shown)),
   };
 }

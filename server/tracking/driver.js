@@ -2,7 +2,7 @@
 import { distanceM } from '@route-manager/core/geo';
 import { isStale } from '@route-manager/core/standing';
 import { lastActionAt } from '@route-manager/core/stop-state';
-import { MINUTE } from '@route-manager/core/time';
+import { MINUTE, SECOND } from '@route-manager/core/time';
 import { atOneDoor } from '@route-manager/core/upcoming';
 
 const NEAR_MS = 30 * MINUTE;
@@ -18,6 +18,11 @@ export const isWatched = ({ timeline, track, asOf }) =>
 
 /** A stop is `next` once it is the first Pending one and the van is expected within 30 minutes. */
 export const isNext = ({ timeline, asOf }, stop, etaAt) => stop === timeline.next && etaAt - asOf <= NEAR_MS;
+
+/** The driver has said that they are going there, and there is no cause to doubt it yet. */
+export const isHeadedFor = (snapshot, stop) =>
+  snapshot.timeline.heading === stop &&
+  (isWatched(snapshot) || snapshot.asOf - Date.parse(snapshot.route.said.heading.at) <= FRESH_MS);
 
 function isAtCurrentStop(snapshot) {
   const { current, fix } = snapshot.timeline;
@@ -41,14 +46,16 @@ export function doingOf(snapshot, stop) {
     return isWatched(snapshot) || asOf <= Date.parse(from) + minutes * MINUTE + FRESH_MS ? 'on_break' : null;
   }
   if (phase !== 'under_way') return null;
+  // A pause means nothing to a customer who is hours away.
+  const heldUp = arrivals.get(stop.id)?.etaAt - asOf <= NEAR_MS ? 'held_up' : null;
   if (current) {
     if (!isAtCurrentStop(snapshot)) return null;
     if (atOneDoor(current.order, stop.order)) return 'at_building';
-    return asOf > Date.parse(current.checkInAt) + currentServiceSec * 1000 + OVERSTAY_MS ? 'held_up' : 'at_stop';
+    return asOf > Date.parse(current.checkInAt) + currentServiceSec * SECOND + OVERSTAY_MS ? heldUp : 'at_stop';
   }
   if (!isWatched(snapshot)) return null;
   const first = arrivals.get(timeline.calls[0]?.id);
   if (first && first.etaAt > first.arriveAt + MINUTE) return first.stop === stop ? 'waiting' : null;
-  if (isStandingStill(snapshot)) return 'held_up';
+  if (isStandingStill(snapshot)) return heldUp;
   return timeline.heading && atOneDoor(timeline.heading.order, stop.order) ? 'driving' : null;
 }

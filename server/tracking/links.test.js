@@ -1,7 +1,8 @@
 import { DAY, HOUR, MINUTE } from '@route-manager/core/time';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { optimize } from '../testing/day.js';
 import { startServer } from '../testing/server.js';
+import { createTracking } from './index.js';
 import { along, trackedDay, useServer } from './testing/day.js';
 
 const t = useServer();
@@ -42,6 +43,32 @@ describe('a link', () => {
     expect((await admin.get(`/stops/${stops[0].id}`)).trackingUrl).toBeNull();
     await admin.patch('/org', { trackingLinks: true });
     expect(await status(stops[0])).toBe(200);
+  });
+
+  it("ends when its order's email address is corrected: earlier attempts', open pages' and other processes' too", async () => {
+    const { admin, planId, van, stops, plan, pathOf, status, watch } = await trackedDay(t, 2);
+    const { orderId } = stops[0];
+    await van.reschedule(stops[0]);
+    await admin.patch(`/orders/${orderId}`, { windowEnd: iso(5 * HOUR) });
+    await admin.post(`/plans/${planId}/insert`, { orderId });
+    const second = (await plan()).routes[0].stops.find((stop) => stop.orderId === orderId && stop.id !== stops[0].id);
+    const pages = [await watch(stops[0]), await watch(second)];
+    const peer = createTracking(t.server.services);
+    onTestFinished(peer.close);
+    const remembered = await peer.links.find((await pathOf(second)).split('/').at(-1));
+    await peer.links.read(remembered);
+
+    await admin.patch(`/orders/${orderId}`, { customerEmail: 'right@example.com' });
+    await Promise.all(pages.map(({ ended }) => ended));
+    expect(await Promise.all([stops[0], second, stops[1]].map(status))).toEqual([410, 410, 200]);
+    await expect(peer.links.read(remembered)).rejects.toThrow('Link expired');
+
+    const { trackingUrl } = await admin.get(`/stops/${second.id}`);
+    await t.server.services.mail.drain();
+    expect(t.mailer.messages.find(({ to }) => to === 'right@example.com').text).toContain(trackingUrl);
+    expect((await t.server.guest.get(`/track/${trackingUrl.split('/').at(-1)}`)).reference).toBe('R-1');
+    await admin.patch(`/orders/${orderId}`, { customerEmail: stops[0].order.customerEmail });
+    expect(await status(second)).toBe(410);
   });
 
   it('is neither cached nor indexed', async () => {

@@ -8,7 +8,10 @@ export function createAnnouncer() {
   let told = null;
   return ({ state, hero, notices }, etaAt) => {
     const titles = notices.map(({ title }) => title);
-    const news = { situation: [state, ...titles].join(), eta: Date.parse(etaAt) };
+    const news = {
+      situation: [state, hero.label, hero.settled && hero.headline, ...titles].join(),
+      eta: Date.parse(etaAt),
+    };
     const first = !told;
     if (told?.situation === news.situation && !(Math.abs(news.eta - told.eta) >= WORTH_SAYING_MS)) return null;
     told = news;

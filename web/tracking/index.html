@@ -39,6 +39,7 @@
           <ol class="progress" id="progress" aria-label="Progress" hidden></ol>
           <div class="rows" id="rows"></div>
           <dl class="record" id="record" hidden></dl>
+          <nav class="contacts" id="contacts" aria-label="Contact us" hidden></nav>
           <button class="main-button" id="retry" type="button" hidden>Try again</button>
           <p class="footnote" id="map-failure" hidden></p>
           <p class="footnote" id="footnote"></p>

@@ -23,12 +23,15 @@ let feed;
 function show() {
   const wording = wordingOf(feed, delivery.now(), habits);
   render(wording);
-  showMap(feed.view);
+  showMap(wording.map);
   const sentence = announce(wording, feed.view?.etaAt);
   if (sentence) part('announcer').textContent = sentence;
 }
 
-const delivery = followDelivery(location.pathname.split('/')[2], (next) => {
+// Mail and chat programs take a sentence's full stop or bracket as part of a link.
+const [token] = location.pathname.split('/')[2].match(/^[a-z\d]*/i);
+
+const delivery = followDelivery(token, (next) => {
   feed = next;
   show();
 });

@@ -21,13 +21,17 @@ function step({ name, standing, ...words }) {
 const fact = ({ name, value, ...words }) =>
   element('div', '', element('dt', '', tile(words.icon), name), element('dd', '', value));
 
+const contact = ({ kind, text, href }) =>
+  Object.assign(element(href ? 'a' : 'p', 'contact', icon(kind), element('span', '', text)), href && { href });
+
 /** Sets "am", "pm" and "min" smaller, so that the digits lead and a range fits a narrow phone. */
 const headline = (text) =>
   text.split(/( (?:am|pm|min)\b)/).map((piece, i) => (i % 2 === 0 ? piece : element('small', '', piece)));
 
 const each = (make) => (items) => items.map(make);
 
-export function render({ state, org, signal, hero, title, notices, steps, rows, record, footnote, canRetry }) {
+export function render(wording) {
+  const { state, org, signal, hero, title, notices, steps, rows, record, contacts, footnote, canRetry } = wording;
   document.title = title;
   part('page').dataset.state = state;
   part('page').removeAttribute('aria-busy');
@@ -45,5 +49,6 @@ export function render({ state, org, signal, hero, title, notices, steps, rows, 
   draw('progress', steps, each(step));
   draw('rows', rows, each(row));
   draw('record', record, each(fact));
+  draw('contacts', contacts, each(contact));
   draw('footnote', footnote);
 }

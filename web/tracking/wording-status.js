@@ -1,76 +1,107 @@
-// The sheet's news: what is wrong, if anything, and where the driver has got to.
+// The sheet's news: what is wrong, if anything, and where the driver has got to or how the delivery ended.
+import { handoverInWords, itemsInWords, missInWords } from '@route-manager/core/delivery-words';
 import { HOUR, MINUTE } from '@route-manager/core/time';
+import { dayAndTime, dayInSentence, isOverdue } from './wording-hero.js';
 
 const AWAITED = ['scheduled', 'on_the_way', 'next'];
 
-function timeSince({ clock, now }, instant) {
-  const age = now - new Date(instant);
+export const dayAndWindow = ({ clock, now }, window) => `${clock.day(window.start, now)}, ${clock.window(window)}`;
+
+function timeSince(moment, instant) {
+  const age = moment.now - new Date(instant);
   if (age < MINUTE) return 'just now';
   if (age < HOUR) return `${Math.floor(age / MINUTE)}\u00A0min\u00A0ago`;
-  return `${clock.day(instant, now) === 'Today' ? 'at' : `on ${clock.date(instant)} at`} ${clock.time(instant)}`;
+  return `${dayInSentence(moment, instant)} at ${moment.clock.time(instant)}`;
 }
 
-function positionNotice(view) {
+function positionNotice({ driver, paused, stale }) {
   const text = 'The estimate may be less exact for now.';
-  if (!AWAITED.includes(view.state)) return null;
-  if (view.paused) return { icon: 'pause', title: 'Live location is paused', text };
-  return view.stale && { icon: 'radio', title: "Driver's location is out of date", text };
+  if (driver === 'on_break') return null;
+  if (paused) return { icon: 'pause', title: 'Live location is paused', text };
+  return stale && { icon: 'radio', title: "Driver's location is out of date", text };
 }
 
-function windowNotice({ view: { state, firstWindow }, clock, now }) {
-  if (!firstWindow || !AWAITED.includes(state)) return null;
-  const { start, end } = firstWindow;
-  return {
-    icon: 'calendar',
-    title: 'Your window has changed',
-    text: `Previously: ${clock.day(start, now)}, ${clock.span(start, end)}`,
-  };
+function changeNotice(moment) {
+  const { firstWindow, firstPromise, promise, late } = moment.view;
+  const notice = (title, text, first) => ({ icon: 'calendar', title, text: `${text}: ${dayAndWindow(moment, first)}` });
+  if (firstWindow) return notice('Your window has changed', 'Previously', firstWindow);
+  if (!firstPromise) return null;
+  const change = promise?.end < firstPromise.end ? 'Coming earlier' : 'Running late';
+  return notice(late ? 'Your time has changed' : change, 'First promised', firstPromise);
+}
+
+function lateNotice({ view: { late, promise, etaAt } }) {
+  const text = `Sorry, ${etaAt ? 'we expect to arrive after' : 'we have missed'} the ${promise ? 'promised' : 'delivery'} window.`;
+  return late && { icon: 'time', title: 'Running late', text };
 }
 
 export function noticesOf(moment) {
   const { view, lost, heardAt, clock } = moment;
-  return [
-    lost && {
-      icon: 'cloudOffline',
-      title: 'Connection lost',
-      text: `Last updated at ${clock.time(heardAt)}. Reconnecting…`,
-    },
-    view.late && { icon: 'time', title: 'Running late', text: 'Sorry, we expect to arrive after the promised window.' },
-    windowNotice(moment),
-    positionNotice(view),
-  ].filter(Boolean);
+  const offline = lost && {
+    icon: 'cloudOffline',
+    title: 'Connection lost',
+    text: `Last updated at ${clock.time(heardAt)}. Reconnecting…`,
+  };
+  const isAwaited = AWAITED.includes(view.state) && !isOverdue(moment);
+  return [offline, ...(isAwaited ? [lateNotice(moment), changeNotice(moment), positionNotice(view)] : [])].filter(
+    Boolean,
+  );
 }
 
-function whereTheDriverIs({ view: { state, stopsAway, driverPos, etaAt, window }, now }) {
-  if (state === 'arrived') return 'At your address';
-  if (state === 'next' && stopsAway > 0) return 'At the stop before yours';
-  const isEarly = now < Date.parse(window.start) && Date.parse(etaAt) <= Date.parse(window.start);
-  if (state === 'next' && isEarly) return 'Coming when your window opens';
-  if (state === 'next') return driverPos ? 'Driving to you now' : 'No stops before yours';
+function stopsBefore({ state, stopsAway }) {
+  if (stopsAway === null) return 'Your stop is being confirmed';
   if (stopsAway > 0) return `${stopsAway} ${stopsAway === 1 ? 'stop' : 'stops'} before yours`;
-  return state === 'scheduled' ? "You're the first stop" : 'Your driver is on the route';
+  return state === 'scheduled' ? "You're the first stop" : 'No stops planned before yours';
 }
 
-export function rowsOf(moment) {
-  const { state, orgName, lastHeardAt } = moment.view;
-  switch (state) {
-    case 'delivered':
-      return [{ icon: 'home', tone: 'success', title: 'All done', text: `Can't find it? Contact ${orgName}.` }];
-    case 'rescheduled':
-      return [
-        {
-          icon: 'calendar',
-          tone: 'warning',
-          title: 'What happens next',
-          text: `${orgName} will set a new date.`,
-        },
-      ];
-    case 'cancelled':
-      return [{ icon: 'informationCircle', title: 'Not what you expected?', text: `Please contact ${orgName}.` }];
-    default: {
-      const heard = lastHeardAt && `Last heard from the driver ${timeSince(moment, lastHeardAt)}`;
-      const text = state === 'scheduled' ? "The driver hasn't set off yet" : heard;
-      return [{ icon: 'van', title: whereTheDriverIs(moment), text }];
-    }
+// The server names what the driver is doing only on fresh evidence, and a page that has lost touch has none.
+function whereTheDriverIs({ view, lost, now, clock }) {
+  const { state, breakUntil } = view;
+  const driver = lost ? null : view.driver;
+  if (driver === 'at_door') return 'At your address';
+  if (state === 'arrived') return 'No word of the delivery yet';
+  if (driver === 'on_break') {
+    return Date.parse(breakUntil) > now ? `On a break until ${clock.time(breakUntil)}` : 'Still on a break';
   }
+  if (driver === 'at_building') return 'Delivering at your building';
+  if (driver === 'held_up') return 'The van has stopped for a while';
+  if (driver === 'waiting') return 'Coming when your window opens';
+  if (driver === 'driving') return 'Driving to you now';
+  return driver === 'at_stop' && state === 'next' ? 'At the stop before yours' : stopsBefore(view);
 }
+
+function deliveredRows({ handover, items, orgName }) {
+  const where = handover && { title: handoverInWords(handover), text: handover.detail };
+  return [
+    items && { icon: 'cube', tone: 'warning', title: itemsInWords(items), text: `Contact ${orgName} about the rest.` },
+    where && { icon: 'home', tone: 'success', ...where },
+    !items &&
+      !where && { icon: 'home', tone: 'success', title: 'All done', text: `Can't find it? Contact ${orgName}.` },
+  ];
+}
+
+function missedRows(moment) {
+  const { reason, closedAt, newWindow, orgName } = moment.view;
+  const why = { title: missInWords(moment.view).replace(/\.$/, ''), text: dayAndTime(moment, closedAt) };
+  const next = newWindow ? 'Live tracking for the new date has a new link.' : `${orgName} will set a new date.`;
+  return [
+    (reason || !newWindow) && { icon: 'informationCircle', tone: 'warning', ...why },
+    { icon: 'calendar', title: 'What happens next', text: next },
+  ];
+}
+
+function rowsFor(moment) {
+  const { view, lost } = moment;
+  const { state, orgName, lastHeardAt } = view;
+  const contactUs = `Please contact ${orgName}.`;
+  const heard = lastHeardAt && `Last heard from the driver ${timeSince(moment, lastHeardAt)}`;
+  if (state === 'delivered') return deliveredRows(view);
+  if (state === 'cancelled') return [{ icon: 'informationCircle', title: 'Not what you expected?', text: contactUs }];
+  if (isOverdue(moment))
+    return [{ icon: 'informationCircle', tone: 'warning', title: 'Still waiting for it?', text: contactUs }];
+  if (state === 'rescheduled' || view.newWindow) return missedRows(moment);
+  const text = state === 'scheduled' ? !lost && 'No word yet that the driver has set off' : heard;
+  return [{ icon: view.driver === 'on_break' && !lost ? 'cafe' : 'van', title: whereTheDriverIs(moment), text }];
+}
+
+export const rowsOf = (moment) => rowsFor(moment).filter(Boolean);

@@ -1,7 +1,12 @@
 // What the page says in each state. It is a pure function of the feed, the time and the reader's habits.
+import { contactsOf, windowsOf } from '@route-manager/core/delivery-words';
+import { SECOND } from '@route-manager/core/time';
 import { wallClock } from '@route-manager/core/wall-clock';
 import { heroOf } from './wording-hero.js';
-import { noticesOf, rowsOf } from './wording-status.js';
+import { dayAndWindow, noticesOf, rowsOf } from './wording-status.js';
+
+// A phone that has slept wakes with an old view, and does not know yet whether it is connected.
+const VIEW_KEEPS_MS = 90 * SECOND;
 
 const NO_DELIVERY = {
   expired: {
@@ -31,7 +36,8 @@ const STEPS = [
   { name: 'Your door', icon: 'home', states: ['arrived'] },
 ];
 
-function stepsOf({ state }) {
+function stepsOf({ state, newWindow, overdue }) {
+  if (newWindow || overdue) return [];
   const current = state === 'delivered' ? STEPS.length : STEPS.findIndex(({ states }) => states.includes(state));
   if (current < 0) return [];
   const standing = (i) => (i < current ? 'done' : i === current ? 'current' : 'ahead');
@@ -49,8 +55,23 @@ function withoutDelivery(state) {
     notices: [],
     steps: [],
     record: [],
+    contacts: [],
     canRetry: state === 'unreachable',
   };
+}
+
+function recordOf(moment) {
+  const { view } = moment;
+  const windows = ['delivered', 'cancelled'].includes(view.state) ? [] : windowsOf(view);
+  return [
+    ...windows.map(([name, window], i) => ({
+      icon: i > 0 ? 'calendar' : 'time',
+      name,
+      value: dayAndWindow(moment, window),
+    })),
+    { icon: 'location', name: 'Delivery address', value: view.destination.address },
+    view.reference && { icon: 'cube', name: 'Reference', value: view.reference },
+  ].filter(Boolean);
 }
 
 function zoneNote(view, habits) {
@@ -62,12 +83,12 @@ function zoneNote(view, habits) {
 }
 
 /** `habits` is the browser's `{ hour12, timeZone }`. */
-export function wordingOf({ view, heardAt, lost, deadEnd }, now, habits) {
+export function wordingOf({ view, heardAt, deadEnd, ...feed }, now, habits) {
   if (!view) return withoutDelivery(deadEnd ?? 'unreachable');
   const clock = wallClock(view.timezone, habits);
+  const lost = feed.lost || now - heardAt > VIEW_KEEPS_MS;
   const moment = { view, heardAt, lost, now, clock };
   const hero = heroOf(moment);
-  const { start, end } = view.window;
   return {
     state: view.state,
     org: view.orgName,
@@ -77,10 +98,10 @@ export function wordingOf({ view, heardAt, lost, deadEnd }, now, habits) {
     notices: noticesOf(moment),
     steps: stepsOf(view),
     rows: rowsOf(moment),
-    record: [
-      { icon: 'time', name: 'Promised window', value: `${clock.day(start, now)}, ${clock.span(start, end)}` },
-      { icon: 'location', name: 'Delivery address', value: view.destination.address },
-    ],
+    record: recordOf(moment),
+    contacts: contactsOf(view.contact),
+    // A van that stands still on an outdated map would look live.
+    map: lost ? null : view,
     footnote: [!hero.settled && 'This page updates by itself.', zoneNote(view, habits)].filter(Boolean).join(' '),
   };
 }

@@ -78,6 +78,7 @@ export async function trackedDay({ server, mailer }, ...vans) {
     return paths.get(id);
   }
   const phones = routes.map((route) => phoneOf(server, route.session, route.id));
+  const inboxOf = (stop) => mailer.messages.filter(({ to }) => to === stop.order.customerEmail);
   const plan = () => admin.get(`/plans/${planId}`);
   return {
     ...{ org, admin, date, planId, routes, phones, order, pathOf, plan },
@@ -92,10 +93,25 @@ export async function trackedDay({ server, mailer }, ...vans) {
     },
     move: async (stop, routeId, seq) =>
       admin.send('POST', `/stops/${stop.id}/move`, { routeId, seq, planVersion: (await plan()).version }),
+    /** Lets `minutes` pass, with a fix from `spot` each minute if there is one, and sends what the clock calls for. */
+    async pass(minutes, spot) {
+      for (let minute = 0; minute < minutes; minute += spot ? 1 : minutes) {
+        clock.advance((spot ? 1 : minutes) * MINUTE);
+        if (spot) await phones[0].moveTo(spot);
+        await services.jobs.run('review-forecasts');
+        await services.mail.drain();
+      }
+    },
+    /** What each of the stop's emails was about, once all that are due have gone. */
+    async newsTo(stop) {
+      await services.mail.drain();
+      return inboxOf(stop).map(({ headers }) => headers['X-Delivery-News']);
+    },
+    lastEmailTo: (stop) => inboxOf(stop).at(-1),
     /** How many emails each of `stops` has had, once all that are due have gone. */
     async emailCounts(stops) {
       await server.services.mail.drain();
-      return stops.map((stop) => mailer.messages.filter(({ to }) => to === stop.order.customerEmail).length);
+      return stops.map((stop) => inboxOf(stop).length);
     },
   };
 }

@@ -19,7 +19,11 @@
   align-content: start;
 }
 
-.notices {
+.notices,
+.rows,
+.contacts {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 8px;
 }
 
@@ -122,6 +126,34 @@
 
 .record dd {
   font-weight: 700;
+}
+
+.contact {
+  display: flex;
+  gap: 10px;
+  align-items: center;
+  justify-content: center;
+  min-height: 52px;
+  padding: 8px 16px;
+  border: 1.5px solid var(--accent);
+  border-radius: var(--radius-medium);
+  color: var(--brand);
+  font-weight: 700;
+  text-decoration: none;
+}
+
+.contact .icon {
+  flex: none;
+  font-size: 20px;
+}
+
+p.contact {
+  border-color: var(--hairline);
+}
+
+a.contact:hover,
+a.contact:active {
+  background: var(--tint);
 }
 
 .main-button {
