@@ -2,7 +2,7 @@ import { gzipSync } from 'node:zlib';
 import { HOUR, MINUTE, SECOND } from '@route-manager/core/time';
 import { DEPOT } from '../../server/testing/day.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
-import { A_RANGE, headline, PHONE, trackedDay } from './customer.js';
+import { A_RANGE, headline, PHONE, trackedDay, vanPin } from './customer.js';
 
 test.use({ viewport: PHONE });
 
@@ -69,6 +69,7 @@ test('with its connection lost the page keeps the last estimate, and catches up 
   await server.restart();
   await expectInTime(page, () => expect(page.getByText('Offline')).toBeVisible({ timeout: 500 }));
   await expect(headline(page)).toHaveText(A_RANGE);
+  await expect(vanPin(page)).toBeHidden();
   await expectAccessible(page);
 
   for (const stop of stops) await van.deliver(stop);

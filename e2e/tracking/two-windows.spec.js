@@ -45,7 +45,7 @@ test("as the driver's app moves and delivers, the customer's page goes from sche
   await driveTo(first);
   await app.openStop(first.customerName);
   await app.deliver();
-  await expect(headline(customer)).toContainText("You're next");
+  await expect(headline(customer)).toContainText("You're planned next");
   await expect(customer.getByText('Approximate location')).toBeVisible();
   await expect(customer.getByRole('link', { name: '© OpenStreetMap' })).toBeVisible();
 

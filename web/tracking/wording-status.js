@@ -100,7 +100,7 @@ function rowsFor(moment) {
   if (isOverdue(moment))
     return [{ icon: 'informationCircle', tone: 'warning', title: 'Still waiting for it?', text: contactUs }];
   if (state === 'rescheduled' || view.newWindow) return missedRows(moment);
-  const text = state === 'scheduled' ? !lost && 'No word yet that the driver has set off' : heard;
+  const text = state === 'scheduled' ? !lost && "The route hasn't started yet" : heard;
   return [{ icon: view.driver === 'on_break' && !lost ? 'cafe' : 'van', title: whereTheDriverIs(moment), text }];
 }
 
