@@ -41,9 +41,11 @@ test("an admin's save leaves a colleague's change standing, and a doubtful numbe
     name: 'Quay Couriers',
     contact: { email: 'desk@example.com' },
     proofPolicy: { photo: true },
+    depot: { lat: 43.7, lng: 7.4, address: '1 Quay' },
   });
   await saveSettings(page);
   await expect(field(page, 'Name')).toHaveValue('Quay Couriers');
+  await expect(field(page, 'Address')).toHaveValue('1 Quay');
   expect((await admin.get('/org')).contact).toEqual({ phone: '+377 93 00 00 00', email: 'desk@example.com' });
   await openScreen(page, 'Plan');
   await expect(routeCard(page, 'Van 1')).toContainText(/\d mi\b/);

@@ -66,7 +66,7 @@ test('markup in a name is plain text on every screen, and every screen passes ax
   await openScreen(page, 'Settings', 'Notifications');
   await expect(page.frameLocator('iframe').getByText(`${MARKUP} ${MARKUP}`).last()).toBeVisible();
   await check();
-  for (const section of ['Depot', 'Company', 'Driver app']) {
+  for (const section of ['Company and depot', 'Driver app']) {
     await openScreen(page, 'Settings', section);
     await expectAccessible(page);
   }

@@ -7,13 +7,11 @@ import { Screen } from '../../components/Screen.jsx';
 import { useLinkTo } from '../../utils/chosen-date.js';
 import { CompanySettings } from './CompanySettings.jsx';
 import { CustomerSettings } from './CustomerSettings.jsx';
-import { DepotSettings } from './DepotSettings.jsx';
 import { DriverAppSettings } from './DriverAppSettings.jsx';
 import { Users } from './Users.jsx';
 
 const SECTIONS = [
-  { name: 'depot', label: 'Depot', Section: DepotSettings },
-  { name: 'company', label: 'Company', Section: CompanySettings },
+  { name: 'depot', label: 'Company and depot', Section: CompanySettings },
   { name: 'customers', label: 'Notifications', Section: CustomerSettings },
   { name: 'driver-app', label: 'Driver app', Section: DriverAppSettings },
   { name: 'users', label: 'Users', Section: Users },

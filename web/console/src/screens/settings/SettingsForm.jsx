@@ -17,10 +17,10 @@ function merged(before, mine, theirs) {
 }
 
 /**
- * `valuesOf(org)` gives the form's values. Only what this admin changed is saved, so that another's change stands,
- * unless the values are one `whole`. An untouched form follows the org.
+ * `valuesOf(org)` gives the form's values. Only what this admin changed is saved, so that another's change stands.
+ * The fields in `together` count as one. An untouched form follows the org.
  */
-export function useSettingsForm({ valuesOf, toBody = (values) => values, whole, ...options }) {
+export function useSettingsForm({ valuesOf, toBody = (values) => values, together = [], ...options }) {
   const org = useOrg();
   const form = useRuleForm({
     initialValues: valuesOf(org),
@@ -28,7 +28,9 @@ export function useSettingsForm({ valuesOf, toBody = (values) => values, whole, 
     toBody,
     async save(_body, values, before) {
       const theirs = valuesOf(await api.get('/org'));
-      const wanted = whole && form.isDirty() ? values : merged(before, values, theirs);
+      const edited = changedFields(before, values, [together]);
+      const asOne = together.filter((field) => field in edited).map((field) => [field, values[field]]);
+      const wanted = { ...merged(before, values, theirs), ...Object.fromEntries(asOne) };
       return api.patch('/org', changedFields(toBody(theirs), toBody(wanted)));
     },
     onSaved: () => toast('success', 'Settings saved.'),
@@ -45,7 +47,7 @@ export function useSettingsForm({ valuesOf, toBody = (values) => values, whole, 
 }
 
 /** An admin edits and saves it, and a planner only reads it. */
-export function SettingsForm({ form, children }) {
+export function SettingsForm({ form, width = 680, children }) {
   const isAdmin = useIsAdmin();
   const buttons = isAdmin && (
     <Group gap="sm" pos="sticky" bottom={-20} mx={-12} px={12} py={10} bg="white" style={{ zIndex: 1 }}>
@@ -56,7 +58,7 @@ export function SettingsForm({ form, children }) {
     </Group>
   );
   return (
-    <Box maw={680} w="100%" flex="none">
+    <Box maw={width} w="100%" flex="none">
       <Form form={form} buttons={buttons}>
         <Stack component="fieldset" disabled={!isAdmin} gap="sm" m={0} p={0} bd={0} miw={0}>
           {children}
