@@ -10,7 +10,7 @@ import { createScriptedServer, NOW } from './scripted-server';
 import { network, phone } from './test-device';
 
 export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
-export const button = (name) => screen.getAllByRole('button', { name }).at(-1);
+export const button = (name, role = 'button') => screen.getAllByRole(role, { name }).at(-1);
 
 export const savedFiles = () => [...phone.hardware.files.values()];
 export const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();
@@ -23,15 +23,17 @@ export async function appGoes(state) {
 }
 
 /** Taps a button once its double-tap guard has passed. */
-export async function tap(name) {
+export async function tap(name, role) {
   await wait(500);
-  fireEvent.press(button(name));
+  fireEvent.press(button(name, role));
   await wait();
 }
 
-export async function flip(name) {
-  await wait(500);
-  fireEvent.press(screen.getByRole('switch', { name }));
+export const flip = (name) => tap(name, 'switch');
+
+export async function typeCode(code) {
+  fireEvent.changeText(screen.getByLabelText('Type a code'), code);
+  fireEvent(screen.getByLabelText('Type a code'), 'submitEditing');
   await wait();
 }
 

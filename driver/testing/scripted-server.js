@@ -2,7 +2,7 @@
 // sent. The browser tests are the ones that talk to the real server.
 import { NOTHING_SAID, saidAfter } from '@route-manager/core/said';
 import { changesFrom, UNTOUCHED } from '@route-manager/core/stop-state';
-import { HOUR, toIso } from '@route-manager/core/time';
+import { DAY, HOUR, toIso } from '@route-manager/core/time';
 import { AxiosError } from 'axios';
 
 export const NOW = Date.parse('2027-03-18T09:00:00Z');
@@ -27,6 +27,22 @@ const stopNumbered = (seq) => ({
     serviceMin: 5,
     barcodes: [`A${seq}`, `B${seq}`],
   },
+});
+
+// Changes that a test can make to the route before the app fetches it.
+export const served = (stop) =>
+  Object.assign(stop, { status: 'Completed', checkInAt: toIso(NOW), outcomeAt: toIso(NOW), checkOutAt: toIso(NOW) });
+export const makeFlats = ({ stops }, count) => stops.slice(0, count).forEach(({ order }) => (order.lat = 43.01));
+export const handedOver = (stop) =>
+  (stop.collectFrom = { id: 'collection-1', lat: 43.2, lng: 7.6, vehicleName: 'Van 2' });
+export const tomorrows = (route) => ({
+  ...route,
+  id: 'route-2',
+  date: '2027-03-19',
+  shiftStartAt: toIso(NOW + DAY),
+  departAt: toIso(NOW + DAY),
+  shiftEndAt: toIso(NOW + DAY + 9 * HOUR),
+  stops: [{ ...stopNumbered(7), routeId: 'route-2' }],
 });
 
 export function createScriptedServer() {

@@ -88,7 +88,9 @@ test('camera repeats count once, a code listed twice needs two scans, and a mism
   expect([...results, await see('A1', 3000)]).toEqual(['matched', 'repeat', 'repeat', 'matched', 'repeat']);
   expect(await scan(here.id, 'B1')).toEqual({ result: 'unexpected' });
 
-  await expect(complete(here.id)).rejects.toMatchObject(refusal('scan_mismatch', { unexpected: ['B1'], missing: [] }));
+  await expect(complete(here.id)).rejects.toMatchObject(
+    refusal('scan_mismatch', { unexpected: ['B1'], unscanned: [] }),
+  );
   await complete(here.id, { confirmed: true });
   expect(phone.place(here).stop.status).toBe('Completed');
 });

@@ -22,6 +22,8 @@ const SENTENCES = {
   stroke_missing: 'Ask them to sign in the box.',
   name_missing: "Enter the signer's name.",
   reason_missing: 'Choose a reason.',
+  handover_missing: 'Choose who or where first.',
+  nothing_handed_over: 'If none of this order was handed over, tap Reschedule.',
   too_long: ({ limit }) => `Too long: the limit is ${limit}.`,
   too_many_photos: ({ limit }) => `A stop can have ${limit} photos at most.`,
   proof_missing: ({ kinds }) =>
@@ -32,6 +34,7 @@ const SENTENCES = {
   file_missing: 'Its file is no longer on this phone.',
   unreadable: "It can't be read from this phone's storage.",
   no_navigation_app: 'No navigation app opened. Use Copy address instead.',
+  call_failed: "This device can't make calls.",
   link_failed: "That link wouldn't open.",
   copy_failed: "The address couldn't be copied.",
   photo_failed: "The photo wasn't taken. Try again.",

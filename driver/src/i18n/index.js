@@ -1,5 +1,6 @@
 // Everything that the app says. Labels shared with the console (statuses, reasons) come from core.
 import * as account from './account';
+import { duration, minutes } from './grammar';
 import * as route from './route';
 import * as stop from './stop';
 
@@ -10,6 +11,11 @@ export const words = {
   ...route,
   ...stop,
   back: 'Back',
+  callOffice: 'Call office',
+  readAll: 'Read all',
+  save: 'Save',
+  minutes,
+  duration,
   cancel: 'Cancel',
   close: 'Close',
   dismiss: 'Dismiss',

@@ -1,4 +1,4 @@
-import { count, someOf } from './grammar';
+import { count, minutes, someOf, stopsNumbered } from './grammar';
 
 export const today = {
   title: 'Today',
@@ -8,20 +8,28 @@ export const today = {
   distance: 'Distance',
   duration: 'Duration',
   nextStop: (number) => `Next: stop ${number}`,
+  headingTo: (number) => `Heading for stop ${number}`,
+  promised: (slot) => `Promised ${slot}`,
   currentStop: (number) => `Checked in at stop ${number}`,
   openStop: 'Open stop',
   allStops: 'All stops',
   finished: 'Route finished',
   finishedBody: (completed, rescheduled) => `${completed} completed, ${rescheduled} rescheduled.`,
+  owed: (numbers) =>
+    `You checked in at ${stopsNumbered(numbers)} by mistake. Ask your dispatcher to reopen ${numbers.length === 1 ? 'it' : 'them'}.`,
+  givenAway: 'No longer your route',
+  givenAwayBody: 'Your dispatcher has taken this route off you. What you recorded is kept.',
   otherRoutes: 'Other routes',
   otherRoute: (vehicle, stops) => `${vehicle} · ${count(stops, 'stop')}`,
   notToday: (date) => `This route is for ${date}.`,
+  preview: (date) => `Preview of your route for ${date}.`,
+  backToToday: 'Back to today',
   loading: 'Loading your route',
   noRoute: 'No route dispatched yet',
   noRouteBody: 'It will appear here as soon as your dispatcher sends it.',
   checkAgain: 'Check again',
   unreachable: "Can't reach the server",
-  unreachableBody: 'No route is saved on this phone. Check your signal and try again.',
+  unreachableBody: "Today's route is not on this phone yet. Check your signal and try again.",
 };
 
 export const stops = {
@@ -32,8 +40,48 @@ export const stops = {
   urgent: 'Urgent',
   eta: (time) => `ETA ${time}`,
   lateEta: (time) => `ETA ${time}, late`,
-  earlier: (n, open) => `Show ${count(n, 'earlier stop')}${open > 0 ? ` (${open} open)` : ''}`,
+  earlier: (n) => `Show ${count(n, 'earlier stop')}`,
+  named: (number, name) => `Stop ${number} · ${name}`,
+  atDoor: (n) => `${n} orders at this door`,
+  owed: 'Still owed',
+  inPart: 'Completed in part',
+  putOff: 'Later',
+  find: 'Find a stop',
+  endFind: 'Close search',
+  findBy: 'Reference, name or street',
+  noneFound: 'No stop on this route matches. Try fewer letters.',
   checkOut: 'Check out',
+};
+
+export const rest = {
+  take: 'Take a break',
+  planned: (length, hours) => `${minutes(length)} planned, starting ${hours}`,
+  howLong: 'How long a break?',
+  effect: 'Customers read that you are on a break and until when. They do not see where you are.',
+  until: (time) => `On a break until ${time}`,
+  overdue: (time) => `Your break was due to end at ${time}`,
+  end: 'End break',
+};
+
+export const collect = {
+  heading: 'Collect parcels',
+  from: (vehicle) => `From ${vehicle}`,
+  stops: (numbers) => `For ${stopsNumbered(numbers)}`,
+  done: 'Collected',
+  chip: 'To collect',
+};
+
+export const load = {
+  title: 'Load check',
+  idle: (n) => `Scan your ${count(n, 'parcel')} before you leave`,
+  count: (loaded, expected) => `${loaded} of ${expected} loaded`,
+  summary: (missing, strangers) =>
+    [missing > 0 ? `${missing} missing` : 'All loaded', strangers > 0 && `${strangers} not for this van`]
+      .filter(Boolean)
+      .join(', '),
+  results: { matched: 'Loaded', unexpected: 'Not for this van', missing: 'Missing' },
+  stop: (number) => `Stop ${number}`,
+  empty: 'No order on this route lists a barcode.',
 };
 
 export const map = {
@@ -41,6 +89,7 @@ export const map = {
   subtitle: 'Lines show the order, not the streets',
   picture: (n) => `Map of the depot and ${count(n, 'stop')}`,
   depot: 'Depot',
+  away: (label, distance) => `${label} · ${distance}`,
   you: 'You',
 };
 
@@ -48,28 +97,26 @@ export const offline = {
   banner: (pending) => (pending > 0 ? `Offline · ${pending} waiting to send` : 'Offline · showing the saved route'),
 };
 
-const named = (verb, list, label = (stop) => stop.name) => list.length > 0 && `${verb} ${someOf(list.map(label), 2)}.`;
+const changeLists = ({ added, removed, edited, reopened }) =>
+  [
+    { title: 'Added', stops: added },
+    { title: 'Removed', stops: removed },
+    { title: 'Reopened', stops: reopened },
+    { title: 'New address for', stops: edited.filter((stop) => stop.addressChanged), withAddress: true },
+    { title: 'New details for', stops: edited.filter((stop) => !stop.addressChanged) },
+  ].filter((list) => list.stops.length > 0);
+
+function sentenceOf({ title, stops: changed, withAddress }) {
+  const names = changed.map(({ name, address }) => (withAddress ? `${name} (${address})` : name));
+  return `${title} ${someOf(names, 2)}.`;
+}
 
 export const change = {
   title: 'Route updated',
-  summary: ({ added, removed, edited, reopened, reordered }) =>
-    [
-      named('Added', added),
-      named('Removed', removed),
-      named('Reopened', reopened),
-      named(
-        'New address for',
-        edited.filter((stop) => stop.addressChanged),
-        (stop) => `${stop.name} (${stop.address})`,
-      ),
-      named(
-        'New details for',
-        edited.filter((stop) => !stop.addressChanged),
-      ),
-      reordered && 'The order of stops changed.',
-    ]
-      .filter(Boolean)
-      .join(' '),
+  reordered: 'The order of stops changed.',
+  lists: changeLists,
+  summary: (what) => [...changeLists(what).map(sentenceOf), ...(what.reordered ? [change.reordered] : [])].join(' '),
+  seen: 'Got it',
 };
 
 export const tracking = {
@@ -85,6 +132,9 @@ export const tracking = {
   notices: {
     idle: 'Tracking paused itself, because your shift ended over 2 hours ago.',
     failed: "GPS wouldn't start. Check that location is on, then start tracking again.",
+    no_fixes: "No position for 2 minutes, so customers can't see where you are. Check that location is on.",
+    was_silent:
+      'The phone stopped giving your position for a while. Keep it on charge, and turn off battery saving for this app.',
     storage_full: "This phone's storage is full, so your position can't be saved. Free some space.",
   },
 };

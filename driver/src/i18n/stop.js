@@ -1,3 +1,4 @@
+import { HANDOVERS } from '@route-manager/core/stop-state';
 import { count, someOf } from './grammar';
 
 export const stop = {
@@ -5,6 +6,8 @@ export const stop = {
   eta: 'ETA',
   late: (time) => `${time}, late`,
   reference: 'Reference',
+  promised: 'Promised',
+  call: 'Call',
   items: 'Items',
   itemList: (barcodes) => (barcodes.length > 0 ? someOf(barcodes, 6) : 'No barcodes listed'),
   notes: 'Notes',
@@ -13,7 +16,12 @@ export const stop = {
   copy: 'Copy address',
   copied: 'Address copied',
   checkIn: 'Check in',
-  complete: 'Complete',
+  complete: (orders) => (orders > 1 ? `Complete ${orders} orders` : 'Complete'),
+  putOff: (number) => `Stop ${number} is now last.`,
+  putOffLate: (number, time) => `Stop ${number} is now last. At ${time} it will miss its window.`,
+  owed: 'You checked in here by mistake. Ask your dispatcher to reopen this stop.',
+  far: (distance) => `You are ${distance} from this door.`,
+  wasFar: (distance) => `Recorded ${distance} from the door. Your dispatcher will see this.`,
   reschedule: 'Reschedule',
   elsewhere: 'Another driver has worked this stop.',
   gone: 'Your dispatcher took that stop off your route.',
@@ -23,21 +31,55 @@ export const stop = {
     moved: 'Your dispatcher has given this stop to another driver.',
   },
   withdrawnAdvice: 'If you have not handed it over, tap Reschedule.',
+  checkedInThere: (name) => `You are checked in at ${name}.`,
   busyElsewhere: (number) => `You are still checked in at stop ${number}. Complete or reschedule it first.`,
   goTo: (number) => `Open stop ${number}`,
   outOfSequence: 'Out of sequence',
   outOfSequenceBody: (number, next) => `Stop ${next} is next on your route. Check in at stop ${number} instead?`,
   checkInHere: 'Check in here',
-  mismatch: "Scans don't match",
-  mismatchBody: ({ missing, unexpected }) =>
-    [
-      missing.length > 0 && `Missing: ${someOf(missing, 5)}.`,
-      unexpected.length > 0 && `Unexpected: ${someOf(unexpected, 5)}.`,
-      'Your dispatcher will see this.',
-    ]
-      .filter(Boolean)
-      .join('\n'),
+  laterDay: "Not today's route",
+  laterDayBody: (date) => `This stop is planned for ${date}. Check in now?`,
+  checkInAnyway: 'Check in anyway',
+};
+
+export const mismatch = {
+  title: "Scans don't match",
+  question: (codes) =>
+    codes.length === 1
+      ? `${codes[0]} was not scanned. Did you hand it over?`
+      : `${codes.length} items were not scanned. Did you hand them over? If only some, tick those.`,
+  handedOver: (n) => (n === 1 ? 'Yes, handed over' : 'Yes, all'),
+  missing: (n) => `No, ${n} missing`,
+  unexpected: (codes) => `Unexpected: ${someOf(codes, 5)}.`,
+  effect: 'Your dispatcher will see this.',
+  effectOfMissing: 'Your dispatcher will see this. If an item is missing, the customer reads how many came.',
   completeAnyway: 'Complete anyway',
+};
+
+export const handover = {
+  title: 'Handover',
+  idle: 'A neighbour, reception, a safe place…',
+  summary: ({ to, detail }) => [HANDOVERS[to], detail].filter(Boolean).join(' · '),
+  detail: 'Detail for the customer to read (optional)',
+  usualDetails: {
+    neighbour: ['On the left', 'On the right', 'Opposite', 'Upstairs', 'Downstairs'],
+    reception: ['Front desk', 'Mail room', 'Security'],
+    safe_place: ['Front door', 'Porch', 'Back door', 'Garage', 'Parcel box'],
+  },
+  clear: 'Clear handover',
+};
+
+export const together = {
+  more: (n) => `${n} more at this door`,
+  names: (names) => someOf(names, 4),
+  offer: 'Hand them over together',
+  title: 'Also at this door',
+  effect: 'The ticked orders share this handover, its proof and one Complete.',
+  items: (n) => count(n, 'item'),
+  notes: (text) => `Notes: ${text}`,
+  confirm: 'Hand over together',
+  alone: 'Only this stop',
+  chosen: (n) => `${n} orders together`,
 };
 
 export const status = {
@@ -48,6 +90,7 @@ export const status = {
   notYet: 'Not yet',
   reason: 'Reason',
   note: 'Note',
+  missing: 'Not handed over',
   proof: 'Proof',
   proofCount: (n) => count(n, 'item'),
 };
@@ -67,6 +110,8 @@ export const scanner = {
   add: 'Add',
   results: { matched: 'Matched', unexpected: 'Unexpected', missing: 'Missing' },
   repeat: (code) => `${code} was already scanned.`,
+  takeBack: 'Take back',
+  takeBackNamed: (code) => `Take back ${code}`,
   belongsTo: (number, name) => `Belongs to stop ${number}, ${name}`,
   empty: 'This order lists no barcodes. Anything that you scan is recorded.',
   noCamera: 'You can type the codes instead.',
@@ -108,6 +153,7 @@ export const proof = {
   starting: 'Starting the microphone',
   recorded: 'Recorded',
   recordingLimit: (limit) => `Stops and saves at ${limit}`,
+  recordingLost: (name) => `The app closed while recording at ${name}. That voice note was not saved.`,
   stopRecording: 'Stop and save',
   noteField: 'Note for the dispatcher',
   saveNote: 'Save note',

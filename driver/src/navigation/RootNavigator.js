@@ -2,10 +2,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { WithdrawnNotice } from '../components/route/WithdrawnNotice';
 import { Trouble } from '../components/Trouble';
 import { noteUncovering } from '../components/ui/DoubleTap';
+import { ScreenNotice } from '../components/ui/Screen';
 import { words } from '../i18n';
 import { BatteryWarningScreen } from '../screens/BatteryWarningScreen';
+import { LoadCheckScreen } from '../screens/LoadCheckScreen';
 import { PhotoScreen } from '../screens/PhotoScreen';
 import { ProofScreen } from '../screens/ProofScreen';
 import { RouteMapScreen } from '../screens/RouteMapScreen';
@@ -34,6 +37,7 @@ const Photo = withStop(PhotoScreen);
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } };
 const TITLE = { formatter: () => words.signIn.title };
+const NOTICE = <WithdrawnNotice />;
 const NO_HEADER = { headerShown: false };
 const PUSHED = { ...NO_HEADER, ...pushedScreenOptions };
 
@@ -53,23 +57,26 @@ export function RootNavigator() {
   const signedIn = status === 'signedIn';
   return (
     <NavigationContainer theme={THEME} linking={linking} documentTitle={TITLE} onStateChange={noteUncovering}>
-      <Stack.Navigator screenOptions={PUSHED} screenLayout={screenLayout}>
-        {!signedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
-        {signedIn && !warned && <Stack.Screen name="BatteryWarning" component={BatteryWarningScreen} />}
-        {signedIn && warned && (
-          <>
-            <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="StopDetail" component={StopDetail} />
-            <Stack.Screen name="Scanner" component={Scanner} />
-            <Stack.Screen name="Proof" component={Proof} />
-            <Stack.Screen name="Photo" component={Photo} />
-            {/* A stroke from the left edge must not swipe the screen away. */}
-            <Stack.Screen name="Signature" component={Signature} options={{ gestureEnabled: false }} />
-            {/* Nor must panning the map, where iOS would take a swipe from anywhere. */}
-            <Stack.Screen name="RouteMap" component={RouteMapScreen} options={{ fullScreenGestureEnabled: false }} />
-          </>
-        )}
-      </Stack.Navigator>
+      <ScreenNotice value={NOTICE}>
+        <Stack.Navigator screenOptions={PUSHED} screenLayout={screenLayout}>
+          {!signedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
+          {signedIn && !warned && <Stack.Screen name="BatteryWarning" component={BatteryWarningScreen} />}
+          {signedIn && warned && (
+            <>
+              <Stack.Screen name="Tabs" component={Tabs} />
+              <Stack.Screen name="StopDetail" component={StopDetail} />
+              <Stack.Screen name="Scanner" component={Scanner} />
+              <Stack.Screen name="LoadCheck" component={LoadCheckScreen} />
+              <Stack.Screen name="Proof" component={Proof} />
+              <Stack.Screen name="Photo" component={Photo} />
+              {/* A stroke from the left edge must not swipe the screen away. */}
+              <Stack.Screen name="Signature" component={Signature} options={{ gestureEnabled: false }} />
+              {/* Nor must panning the map, where iOS would take a swipe from anywhere. */}
+              <Stack.Screen name="RouteMap" component={RouteMapScreen} options={{ fullScreenGestureEnabled: false }} />
+            </>
+          )}
+        </Stack.Navigator>
+      </ScreenNotice>
     </NavigationContainer>
   );
 }

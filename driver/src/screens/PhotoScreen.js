@@ -4,6 +4,7 @@ import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../components/hooks/useAction';
 import { useLeaveQuestion } from '../components/hooks/useLeaveQuestion';
+import { WithdrawnNotice } from '../components/route/WithdrawnNotice';
 import { Viewfinder } from '../components/stop/Viewfinder';
 import { Button } from '../components/ui/Button';
 import { ErrorNotice } from '../components/ui/Notice';
@@ -68,6 +69,7 @@ export function PhotoScreen({ navigation, stop }) {
           />
         )}
       </Viewfinder>
+      <WithdrawnNotice />
       <View style={styles.foot}>
         <ErrorNotice error={photo ? error : error && { code: 'photo_failed' }} />
         <View style={styles.controls}>

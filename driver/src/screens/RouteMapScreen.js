@@ -20,7 +20,8 @@ function RouteMap({ route }) {
   const { module: mapbox } = useMapbox();
   const { module: drawings, error } = useDrawings();
   const [noTiles, setNoTiles] = useState(useOutbox((outbox) => outbox.offline));
-  const shapes = { ...mapMarks(route, nextStopId), fix };
+  const units = useRoutes(({ org }) => org?.units);
+  const shapes = { ...mapMarks(route, nextStopId), fix, units };
 
   if (mapbox && !noTiles) return <StreetMap mapbox={mapbox} {...shapes} onFail={() => setNoTiles(true)} />;
   if (drawings) return <drawings.RouteSketch {...shapes} />;

@@ -1,11 +1,17 @@
 import { missingProof } from '@route-manager/core/proof-policy';
+import { isStillOwed } from '@route-manager/core/stop-state';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useAction } from '../components/hooks/useAction';
+import { useHandover } from '../components/hooks/useHandover';
+import { useWallClock } from '../components/hooks/useOrgTime';
 import { useStopPlace } from '../components/hooks/useStopPlace';
+import { CallOffice, StillOwed } from '../components/route/CallOffice';
 import { RouteBanners } from '../components/route/RouteBanners';
-import { copyAddress, navigateTo, openCustomLink } from '../components/stop/handOff';
+import { FarFromDoor } from '../components/stop/FarFromDoor';
+import { copyAddress, navigateToStop, openCustomLink } from '../components/stop/handOff';
 import { RescheduleSheet } from '../components/stop/RescheduleSheet';
+import { SameDoor } from '../components/stop/SameDoor';
 import { StatusSheet } from '../components/stop/StatusSheet';
 import { StepRefusal } from '../components/stop/StepRefusal';
 import { StopCard } from '../components/stop/StopCard';
@@ -16,6 +22,7 @@ import { Dock } from '../components/ui/Dock';
 import { MainButton } from '../components/ui/MainButton';
 import { Notice } from '../components/ui/Notice';
 import { Screen, Scroll } from '../components/ui/Screen';
+import { showError, showToast } from '../components/ui/Toast';
 import { words } from '../i18n';
 import { actions, nextStep, useRoutes, useVisit } from '../store';
 import { styles } from '../styles/StopDetailScreen.styles';
@@ -23,13 +30,25 @@ import { useStopNavigation } from './useStopNavigation';
 
 const PROGRESS = { checkIn: [0, 0, 0], outcome: [1, 0, 0], checkOut: [1, 1, 0] };
 
-function Withdrawn({ stopId }) {
-  const reason = useRoutes(({ withdrawn }) => withdrawn?.stopId === stopId && withdrawn.reason);
-  if (!reason) return null;
+/** Puts the stop off to the end of the route, and says so, with a word if that misses its window. */
+function LaterButton({ stop, number, onPutOff }) {
+  const clock = useWallClock();
+  const { run } = useAction({ onError: showError });
+  async function putOff() {
+    const etaAt = await actions.putOff(stop.id);
+    const isLate = etaAt > stop.order.windowEnd;
+    showToast(isLate ? words.stop.putOffLate(number, clock.time(etaAt)) : words.stop.putOff(number));
+    onPutOff();
+  }
   return (
-    <View style={styles.pinned}>
-      <Notice tone="error" text={`${words.stop.withdrawn[reason]} ${words.stop.withdrawnAdvice}`} pinned />
-    </View>
+    <Button
+      look="plain"
+      icon="arrow-down"
+      label={words.stops.putOff}
+      guard
+      onPress={() => run(putOff)}
+      style={styles.second}
+    />
   );
 }
 
@@ -38,7 +57,7 @@ function StatusButton({ stopId, onStatus }) {
   const button = custom
     ? { icon: 'open-outline', label: custom.label, onPress: () => openCustomLink(custom, stopId) }
     : { icon: 'information-circle-outline', label: words.status.title, onPress: onStatus };
-  return <Button look="plain" lines={2} style={styles.status} {...button} />;
+  return <Button look="plain" guard lines={2} style={styles.status} {...button} />;
 }
 
 export function StopDetailScreen({ navigation, stop }) {
@@ -46,6 +65,7 @@ export function StopDetailScreen({ navigation, stop }) {
   const { number, total } = useStopPlace(stopId);
   const { proofs, policy } = useVisit(stopId);
   const { openStop, showStops, goOn } = useStopNavigation();
+  const orders = useHandover(stop).stops.length;
   const [sheet, setSheet] = useState(null);
   const { run, error, clearError } = useAction();
 
@@ -53,13 +73,13 @@ export function StopDetailScreen({ navigation, stop }) {
   const main = {
     checkIn: { label: words.stop.checkIn, icon: 'location', take: (answer) => actions.checkIn(stopId, answer) },
     outcome: {
-      label: words.stop.complete,
+      label: words.stop.complete(orders),
       icon: 'checkmark-circle',
       take: (answer) => actions.complete(stopId, answer).then(showStops),
     },
     checkOut: { label: words.stops.checkOut, icon: 'exit-outline', take: () => actions.checkOut(stopId).then(goOn) },
   }[step];
-  const takeStep = (confirmed) => run(() => main.take({ confirmed }));
+  const takeStep = (answer) => run(() => main.take(answer));
 
   // A refusal for lack of proof lapses once the proof is there, and brings the missing rows into view meanwhile.
   const lacking = error?.code === 'proof_missing' && policy ? missingProof(policy, proofs) : [];
@@ -80,13 +100,14 @@ export function StopDetailScreen({ navigation, stop }) {
   const bar = (
     <>
       <StatusButton stopId={stopId} onStatus={() => setSheet('status')} />
+      {stop.status === 'Pending' && <LaterButton stop={stop} number={number} onPutOff={showStops} />}
       {step === 'outcome' && (
         <Button
           look="plain"
           icon="calendar-outline"
           label={words.stop.reschedule}
           onPress={() => setSheet('reschedule')}
-          style={styles.reschedule}
+          style={styles.second}
         />
       )}
     </>
@@ -99,10 +120,10 @@ export function StopDetailScreen({ navigation, stop }) {
             error={refusal || null}
             stopId={stopId}
             onOpenStop={openStop}
-            onConfirm={() => takeStep(true)}
+            onConfirm={(answer) => takeStep({ confirmed: true, ...answer })}
             onClose={clearError}
           />
-          <MainButton label={main.label} icon={main.icon} onPress={() => takeStep(false)} />
+          <MainButton label={main.label} icon={main.icon} onPress={() => takeStep()} />
         </>
       )}
     </Dock>
@@ -112,6 +133,7 @@ export function StopDetailScreen({ navigation, stop }) {
       title={words.stop.title(number, total)}
       subtitle={stop.order.customerName}
       onBack={navigation.goBack}
+      actions={<CallOffice />}
       progress={PROGRESS[step] ?? [1, 1, 1]}
     />
   );
@@ -119,10 +141,12 @@ export function StopDetailScreen({ navigation, stop }) {
   return (
     <Screen head={band} footer={footer}>
       <RouteBanners />
-      <Withdrawn stopId={stopId} />
       <Scroll ref={scroll}>
         {stop.elsewhere && <Notice text={words.stop.elsewhere} />}
+        {isStillOwed(stop) && <StillOwed text={words.stop.owed} />}
+        <FarFromDoor stop={stop} />
         <StopCard stop={stop} />
+        {(step === 'checkIn' || step === 'outcome') && <SameDoor stop={stop} canJoin={step === 'outcome'} />}
         {(step === 'outcome' || step === 'checkOut') && (
           <View style={styles.tasks} onLayout={({ nativeEvent }) => (tasksTop.current = nativeEvent.layout.y)}>
             <StopTasks
@@ -136,7 +160,8 @@ export function StopDetailScreen({ navigation, stop }) {
           <Button
             icon="navigate"
             label={words.stop.navigate}
-            onPress={() => navigateTo(stop.order)}
+            guard
+            onPress={() => navigateToStop(stop)}
             style={styles.handOff}
           />
           <Button

@@ -1,37 +1,30 @@
-import { memo } from 'react';
-import { View } from 'react-native';
+import { openCollections } from '@route-manager/core/standing';
+import { memo, useMemo } from 'react';
 import { useShownRoute } from '../components/hooks/useShownRoute';
+import { BreakRow } from '../components/route/Break';
+import { CallOffice } from '../components/route/CallOffice';
 import { CheckOutDock } from '../components/route/CheckOutDock';
+import { CollectionCard } from '../components/route/CollectionCard';
+import { LoadCheckRow } from '../components/route/LoadCheckRow';
 import { NextStopCard } from '../components/route/NextStopCard';
+import { PreviewNotice } from '../components/route/PreviewNotice';
 import { RouteBanners } from '../components/route/RouteBanners';
+import { RouteEnd } from '../components/route/RouteEnd';
 import { RouteTotals } from '../components/route/RouteTotals';
 import { StopList } from '../components/route/StopList';
 import { TrackingNotice } from '../components/route/TrackingNotice';
 import { TrackingSwitch } from '../components/route/TrackingSwitch';
 import { Band } from '../components/ui/Band';
 import { IconButton } from '../components/ui/IconButton';
-import { Notice } from '../components/ui/Notice';
 import { Row } from '../components/ui/Row';
 import { Screen } from '../components/ui/Screen';
 import { SectionTitle } from '../components/ui/SectionTitle';
 import { showError } from '../components/ui/Toast';
 import { words } from '../i18n';
 import { actions, useRoutes, useSession } from '../store';
-import { styles } from '../styles/TodayScreen.styles';
 import { formatDate } from '../utils/format';
+import { stopRows } from '../utils/stopRows';
 import { useStopNavigation } from './useStopNavigation';
-
-function Finished({ stops }) {
-  const having = (status) => stops.filter((stop) => stop.status === status).length;
-  return (
-    <Row
-      look="done"
-      icon="flag"
-      title={words.today.finished}
-      detail={words.today.finishedBody(having('Completed'), having('Rescheduled'))}
-    />
-  );
-}
 
 function OtherRoutes() {
   const routes = useRoutes((state) => state.otherRoutes);
@@ -52,29 +45,37 @@ function OtherRoutes() {
   );
 }
 
-function Overview({ route, nextStopId, onOpen }) {
-  const today = useRoutes((routes) => routes.today);
-  if (!route)
-    return (
-      <View style={styles.overview}>
-        <OtherRoutes />
-      </View>
-    );
+/** The next stop, and any parcels to collect. Those come first, unless the driver is at that stop or on the way to it. */
+function WhereToGo({ route, next, onOpen }) {
+  const isHeading = Boolean(next) && route.said.heading?.stopId === next.stop.id;
+  const stop = next && <NextStopCard key="stop" {...next} isHeading={isHeading} onOpen={onOpen} />;
+  const collections = openCollections(route).map((collection) => (
+    <CollectionCard key={collection.id} collection={collection} route={route} />
+  ));
+  return isHeading || next?.stop.status === 'CheckedIn'
+    ? [stop, ...collections]
+    : collections.length > 0
+      ? collections
+      : stop;
+}
 
-  const next = route.stops.findIndex((stop) => stop.id === nextStopId);
+function Overview({ route, next }) {
+  const isWorked = useRoutes((routes) => routes.todayRouteId === route.id);
+  const units = useRoutes(({ org }) => org?.units);
+  const { openStop, showLoadCheck } = useStopNavigation();
   return (
-    <View style={styles.overview}>
-      {route.date !== today && (
-        <Notice tone="neutral" icon="calendar-outline" text={words.today.notToday(formatDate(route.date))} />
-      )}
-      {route.finished && <Finished stops={route.stops} />}
-      <RouteTotals route={route} />
-      <TrackingSwitch />
-      <TrackingNotice />
-      {next >= 0 && <NextStopCard stop={route.stops[next]} number={next + 1} onOpen={onOpen} />}
+    <>
+      <PreviewNotice route={route} />
+      <RouteEnd route={route} />
+      {!route.gone && <RouteTotals route={route} units={units} />}
+      {isWorked && <TrackingSwitch />}
+      {isWorked && <TrackingNotice />}
+      <WhereToGo route={route} next={next} onOpen={openStop} />
+      <LoadCheckRow route={route} onPress={showLoadCheck} />
+      {isWorked && next?.stop.status === 'Pending' && <BreakRow route={route} />}
       <OtherRoutes />
       <SectionTitle>{words.today.allStops}</SectionTitle>
-    </View>
+    </>
   );
 }
 
@@ -83,26 +84,31 @@ const Today = memo(function Today({ route, nextStopId }) {
   const today = useRoutes((routes) => routes.today);
   const refreshing = useRoutes((routes) => routes.refreshing);
   const { openStop, goOn } = useStopNavigation();
+  const rows = useMemo(() => route && stopRows(route), [route]);
+  const next = rows?.find(({ stop }) => stop.id === nextStopId);
 
-  const refresh = (
-    <IconButton
-      icon={refreshing ? 'hourglass-outline' : 'refresh'}
-      label={words.today.refresh}
-      aria-busy={refreshing}
-      onPress={() => actions.refresh()}
-    />
+  const buttons = (
+    <>
+      <CallOffice />
+      <IconButton
+        icon={refreshing ? 'hourglass-outline' : 'refresh'}
+        label={words.today.refresh}
+        aria-busy={refreshing}
+        onPress={() => actions.refresh()}
+      />
+    </>
   );
   const band = (
-    <Band title={words.today.greeting(name.split(' ')[0])} subtitle={today && formatDate(today)} actions={refresh} />
+    <Band title={words.today.greeting(name.split(' ')[0])} subtitle={today && formatDate(today)} actions={buttons} />
   );
 
   return (
     <Screen head={band} footer={<CheckOutDock onCheckedOut={goOn} />}>
       <RouteBanners />
       <StopList
-        stops={route?.stops}
+        rows={rows}
         nextStopId={nextStopId}
-        header={<Overview route={route} nextStopId={nextStopId} onOpen={openStop} />}
+        header={route ? <Overview route={route} next={next} /> : <OtherRoutes />}
         onOpen={openStop}
       />
     </Screen>

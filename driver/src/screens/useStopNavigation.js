@@ -15,8 +15,9 @@ export function useStopNavigation() {
     return {
       openStop,
       showMap: () => navigation.navigate('RouteMap'),
+      showLoadCheck: () => navigation.navigate('LoadCheck'),
       showStops: () => showTab('Stops'),
-      // After the last stop, Today has the summary.
+      // Today has the summary after the last stop, and any parcels to collect before the next.
       goOn: (nextStopId) => (nextStopId ? openStop(nextStopId) : showTab('Today')),
     };
   }, [navigation]);

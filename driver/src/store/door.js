@@ -1,86 +1,128 @@
 // What a driver does at a stop. Each action checks core's rules against what is on screen, writes one row, and only
 // then shows. Actions take turns, so a double tap meets the result of the first.
+import { distanceFromDoor } from '@route-manager/core/door-distance';
 import { LIMITS } from '@route-manager/core/limits';
 import { missingProof } from '@route-manager/core/proof-policy';
-import { barcodeKey, hasScanMismatch, isExpected, matchScans } from '@route-manager/core/scans';
+import { matchParcels } from '@route-manager/core/scans';
+import { callsOf } from '@route-manager/core/standing';
 import { checkedInStop, RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
-import { SECOND } from '@route-manager/core/time';
-import { isOutOfSequence, upcomingStops } from '@route-manager/core/upcoming';
+import { isOutOfSequence } from '@route-manager/core/upcoming';
 import { Failure } from '../services/failure.js';
 import { createTurns } from './in-turn.js';
-import { proofFrom, withinLimit } from './proof-input.js';
+import { draftFor, handoverAt, othersAtDoor } from './one-door.js';
+import { handoverFrom, proofFrom, withinLimit } from './proof-input.js';
+import { createScanning } from './scanning.js';
 import { nextStep } from './stop-view.js';
 
-// The camera reports a code many times a second. It is a second parcel only after it has been out of view this long.
-const OUT_OF_VIEW_MS = 2 * SECOND;
 const CONFIRMATIONS_KEPT = 200;
 
-export const DOOR_ACTIONS = ['checkIn', 'scan', 'addProof', 'removeProof', 'complete', 'reschedule', 'checkOut'];
+export const DOOR_ACTIONS = [
+  ...['checkIn', 'chooseHandover', 'chooseTogether', 'complete', 'reschedule', 'checkOut'],
+  ...['scan', 'unscan', 'scanLoad', 'addProof', 'removeProof', 'noteRecording'],
+];
 
-export function createDoor({ device, rows, owner, signal, stores, inBackground }, { outbox, routes, onRecorded }) {
-  const inTurn = createTurns();
+export function createDoor(day, { outbox, routes, onRecorded }) {
+  const { device, rows, clock, owner, signal, stores, publish, inBackground } = day;
+  const turns = createTurns();
   const confirmations = rows.record(`confirmed/${owner}`, { defaults: { stopIds: [] }, signal });
-  const lastSeen = new Map();
+  const unfinished = rows.record(`door/${owner}`, {
+    defaults: { draft: null, recordingAt: null },
+    onChange: ({ draft }) => publish('door', { draft }),
+    signal,
+  });
 
   const routeOf = ({ routeId }) => routes.all().find(({ id }) => id === routeId);
   const policyOf = (visit) => visit.policy ?? stores.routes.getState().org.proofPolicy;
+  const othersAt = (found) => othersAtDoor(routeOf(found), found.stop, stores.routes.getState().leavingIds);
+  const handingOver = (found) => handoverAt(found, othersAt(found), unfinished.get().draft);
+
+  function saveDraft({ stop }, fields) {
+    const draft = { ...draftFor(stop, unfinished.get().draft), stopId: stop.id, attempt: stop.attempt, ...fields };
+    return unfinished.save({ draft });
+  }
+
+  const inTurn = (act) =>
+    turns(() => {
+      if (signal.aborted) throw new Failure('signed_out');
+      return act();
+    });
 
   /** Runs `act` in its turn, if the stop is then at one of these steps. */
   const atStep = (stopId, steps, act) =>
     inTurn(() => {
-      if (signal.aborted) throw new Failure('signed_out');
-      const place = routes.placeOf(stopId);
-      if (!place || !steps.includes(nextStep(place.stop))) throw new Failure('stop_changed');
-      return act(place);
+      const found = routes.placeOf(stopId);
+      if (!found || !steps.includes(nextStep(found.stop))) throw new Failure('stop_changed');
+      return act(found);
     });
 
-  async function record(place, event, more) {
-    await outbox.add(place.stop, { event: { ...event, routeVersion: routeOf(place)?.version }, ...more });
+  /** Saves all of `works` or none. Each is an event or a proof, with its `stop`. */
+  async function recordAll(found, works) {
+    const routeVersion = routeOf(found)?.version;
+    await outbox.addTogether(
+      works.map((work) => (work.event ? { ...work, event: { ...work.event, routeVersion } } : work)),
+    );
     onRecorded();
   }
 
-  const recordOutcome = (place, outcome) =>
-    record(place, { type: 'outcome', ...outcome, proofIds: place.visit.proofs.map(({ id }) => id) });
+  const record = (found, event, more) => recordAll(found, [{ stop: found.stop, event, ...more }]);
 
-  async function confirmSequence(place, confirmed) {
-    const { id } = place.stop;
+  function outcomeOf(stop, proofs, fields) {
+    const distanceM = distanceFromDoor(stop.order, stores.tracking.getState().fix, clock.now());
+    const proofIds = proofs.map(({ id }) => id);
+    return { stop, event: { type: 'outcome', ...(distanceM !== null && { distanceM }), ...fields, proofIds } };
+  }
+
+  async function closeVisit(found, works) {
+    await recordAll(found, works);
+    if (unfinished.get().draft) inBackground(unfinished.save({ draft: null }));
+  }
+
+  /** The whole visit of each stop after the first. The last is left for the driver to check out of. */
+  function visitsAfter({ visit }, { stops, theirScans }, delivered) {
+    const originals = visit.proofs.map(({ id }) => outbox.get(id)).filter(Boolean);
+    return stops.slice(1).flatMap((stop, before) => {
+      const proofs = originals.map(({ proof, file }) => ({ stop, id: device.newId(), proof, file }));
+      const scans = theirScans.filter(({ stopId }) => stopId === stop.id);
+      return [
+        { stop: stops[before], event: { type: 'checkout' } },
+        { stop, event: { type: 'checkin' }, policy: policyOf(visit) },
+        ...scans.map(({ code }) => ({ stop, event: { type: 'scan', code } })),
+        ...proofs,
+        delivered(stop, proofs),
+      ];
+    });
+  }
+
+  async function confirmCheckIn(found, confirmed) {
+    const route = routeOf(found);
+    const { id } = found.stop;
+    const { today, todayRouteId } = stores.routes.getState();
+    const isEarly = route.date > today && route.id !== todayRouteId;
+    if (isEarly && !confirmed) throw new Failure('later_day', { details: { date: route.date } });
     const { stopIds } = confirmations.get();
-    if (stopIds.includes(id) || !isOutOfSequence(routeOf(place), id)) return;
+    if (stopIds.includes(id) || !isOutOfSequence(route, id)) return;
     if (!confirmed) throw new Failure('out_of_sequence');
     await confirmations.save({ stopIds: [...stopIds, id].slice(-CONFIRMATIONS_KEPT) });
   }
 
-  function isStillInView(stopId, code) {
-    const key = `${stopId} ${barcodeKey(code)}`;
-    const since = Math.abs(device.now() - lastSeen.get(key));
-    lastSeen.set(key, device.now());
-    return since < OUT_OF_VIEW_MS;
-  }
-
   const actions = {
+    ...createScanning(
+      day,
+      { outbox, onRecorded },
+      { inTurn, atStep, routeOf, othersAt, handingOver, saveDraft, record },
+    ),
+
     checkIn: (stopId, { confirmed = false } = {}) =>
-      atStep(stopId, ['checkIn', 'outcome'], async (place) => {
-        if (nextStep(place.stop) === 'outcome') return;
+      atStep(stopId, ['checkIn', 'outcome'], async (found) => {
+        if (nextStep(found.stop) === 'outcome') return;
         const other = checkedInStop(routes.all().flatMap(({ stops }) => stops));
         if (other) throw new Failure('already_checked_in', { details: { stopId: other.id } });
-        await confirmSequence(place, confirmed);
-        await record(place, { type: 'checkin' }, { policy: stores.routes.getState().org.proofPolicy });
+        await confirmCheckIn(found, confirmed);
+        await record(found, { type: 'checkin' }, { policy: stores.routes.getState().org.proofPolicy });
       }),
 
-    async scan(stopId, text, { camera = false } = {}) {
-      const code = withinLimit(text, LIMITS.scannedChars);
-      if (!code) throw new Failure('empty');
-      const repeat = { result: 'repeat' };
-      if (camera && isStillInView(stopId, code)) return repeat;
-      return atStep(stopId, ['outcome'], async (place) => {
-        const { barcodes } = place.stop.order;
-        const { missing, unexpected } = matchScans(barcodes, place.visit.scans);
-        const matched = isExpected(missing, code);
-        if (!matched && isExpected([...barcodes, ...unexpected], code)) return repeat;
-        await record(place, { type: 'scan', code });
-        return { result: matched ? 'matched' : 'unexpected' };
-      });
-    },
+    chooseHandover: (stopId, input) =>
+      atStep(stopId, ['outcome'], (found) => saveDraft(found, { handover: handoverFrom(input) })),
 
     addProof: (stopId, input) =>
       atStep(stopId, ['outcome', 'checkOut'], async ({ stop, visit }) => {
@@ -100,31 +142,58 @@ export function createDoor({ device, rows, owner, signal, stores, inBackground }
       if (item) await atStep(item.stopId, ['outcome'], () => outbox.remove([item]));
     },
 
-    complete: (stopId, { confirmed = false } = {}) =>
-      atStep(stopId, ['outcome'], async (place) => {
-        const { stop, visit } = place;
-        const kinds = missingProof(policyOf(visit), visit.proofs);
+    /** A recording has begun at this stop, or with null is over. One that the next launch finds begun was lost. */
+    async noteRecording(stopId) {
+      publish('door', { lostRecording: null });
+      await inBackground(unfinished.save({ recordingAt: stopId }));
+    },
+
+    /** Where scans don't match, it asks first. `missing` answers with the `{ stop, code }` that were not handed over. */
+    complete: (stopId, { confirmed = false, missing = [] } = {}) =>
+      atStep(stopId, ['outcome'], async (found) => {
+        const kinds = missingProof(policyOf(found.visit), found.visit.proofs);
         if (kinds.length > 0) throw new Failure('proof_missing', { details: { kinds } });
-        if (!confirmed && hasScanMismatch(stop.order.barcodes, visit.scans)) {
-          const { unexpected, missing } = matchScans(stop.order.barcodes, visit.scans);
-          throw new Failure('scan_mismatch', { details: { unexpected, missing } });
+        const { stops, codes, theirScans, handover } = handingOver(found);
+        const { unexpected, missing: unscanned } = matchParcels(stops, codes);
+        if (!confirmed && codes.length > 0 && unexpected.length + unscanned.length > 0) {
+          throw new Failure('scan_mismatch', { details: { unexpected, unscanned } });
         }
-        await recordOutcome(place, { status: 'Completed' });
+
+        const lackedBy = ({ id }) => missing.filter(({ stop }) => stop.id === id).map(({ code }) => code);
+        // An order of which nothing came was not delivered, even in part.
+        const served = stops.filter((stop) => lackedBy(stop).length < Math.max(1, stop.order.barcodes.length));
+        if (served[0] !== found.stop) throw new Failure('nothing_handed_over');
+        const delivered = (stop, proofs) =>
+          outcomeOf(stop, proofs, {
+            status: 'Completed',
+            ...(handover && { handover }),
+            ...(lackedBy(stop).length > 0 && { missing: lackedBy(stop) }),
+          });
+        const rest = visitsAfter(found, { stops: served, theirScans }, delivered);
+        await closeVisit(found, [delivered(found.stop, found.visit.proofs), ...rest]);
       }),
 
     reschedule: (stopId, { reason, note = '' }) =>
-      atStep(stopId, ['outcome'], async (place) => {
+      atStep(stopId, ['outcome'], async (found) => {
         if (!Object.keys(RESCHEDULE_REASONS).includes(reason)) throw new Failure('reason_missing');
         const text = withinLimit(note, LIMITS.noteChars);
-        await recordOutcome(place, { status: 'Rescheduled', reason, ...(text && { note: text }) });
+        const fields = { status: 'Rescheduled', reason, ...(text && { note: text }) };
+        await closeVisit(found, [outcomeOf(found.stop, found.visit.proofs, fields)]);
       }),
 
+    /** Resolves to the next stop's id, or null when none is left or the van has parcels to collect first. */
     checkOut: (stopId) =>
-      atStep(stopId, ['checkOut', null], async (place) => {
-        if (nextStep(place.stop) === 'checkOut') await record(place, { type: 'checkout' });
-        return (routeOf(place) && upcomingStops(routeOf(place))[0]?.id) ?? null;
+      atStep(stopId, ['checkOut', null], async (found) => {
+        if (nextStep(found.stop) === 'checkOut') await record(found, { type: 'checkout' });
+        const route = routeOf(found);
+        return (route && (checkedInStop(route.stops) ?? callsOf(route)[0]?.stop)?.id) ?? null;
       }),
   };
 
-  return { load: confirmations.load, actions };
+  async function load() {
+    await Promise.all([confirmations.load(), unfinished.load()]);
+    publish('door', { lostRecording: unfinished.get().recordingAt });
+  }
+
+  return { load, actions };
 }

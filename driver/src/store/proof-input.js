@@ -1,5 +1,6 @@
-// Checks what the Proof screen hands over, and splits it into the row's fields and the file to keep.
+// Checks what the driver enters at a door. A proof is split into the row's fields and the file to keep.
 import { LIMITS } from '@route-manager/core/limits';
+import { HANDOVERS } from '@route-manager/core/stop-state';
 import { Failure } from '../services/failure.js';
 
 export function withinLimit(input, limit) {
@@ -26,6 +27,14 @@ const KINDS = {
   }),
   note: ({ text }) => ({ fields: { text: present(withinLimit(text, LIMITS.noteChars)) } }),
 };
+
+/** Null for none. A detail needs someone or somewhere to be about. */
+export function handoverFrom({ to, detail }) {
+  const text = withinLimit(detail, LIMITS.handoverChars);
+  if (!to && !text) return null;
+  present(Object.keys(HANDOVERS).includes(to), 'handover_missing');
+  return { to, detail: text || null };
+}
 
 export function proofFrom(input) {
   const { fields, capture } = KINDS[input.kind](input);

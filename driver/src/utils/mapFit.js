@@ -1,3 +1,6 @@
+import { distanceM } from '@route-manager/core/geo';
+import { atOneDoor } from '@route-manager/core/upcoming';
+
 // About 200 m, so that a single stop is not drawn at an absurd scale.
 const MIN_SPAN_DEGREES = 0.002;
 
@@ -23,6 +26,24 @@ export function fitInBox(places, { width, height, padding }) {
     x: width / 2 + (lng - middle.lng) * squeeze * scale,
     y: height / 2 - (lat - middle.lat) * scale,
   });
+}
+
+const spanOf = (points) => {
+  const { south, north, west, east } = boundsOf(points);
+  return distanceM({ lat: south, lng: west }, { lat: north, lng: east });
+};
+
+/** What a map should frame: the stops, and of `others` those that don't shrink them to under half of their size. */
+export function inFrame(stops, others) {
+  const isOneSpot = stops.every((stop) => atOneDoor(stop, stops[0]));
+  return [...stops, ...others.filter((point) => isOneSpot || spanOf([...stops, point]) <= 2 * spanOf(stops))];
+}
+
+/** `at`, or where the line to it from the middle of the box meets the box's `margin`. */
+export function keptInBox(at, { width, height }, margin) {
+  const [right, down] = [at.x - width / 2, at.y - height / 2];
+  const share = Math.min(1, (width / 2 - margin.x) / Math.abs(right), (height / 2 - margin.y) / Math.abs(down));
+  return { x: width / 2 + right * share, y: height / 2 + down * share };
 }
 
 const LABEL_SHIFTS = [

@@ -1,23 +1,34 @@
 // Instants as text in the org's time zone.
-import { offsetAt } from '@route-manager/core/time';
+import { wallClock } from '@route-manager/core/wall-clock';
 import { useMemo } from 'react';
 import { useRoutes } from '../../store';
-import { formatTime, formatWindow, inZone } from '../../utils/format';
+import { PHONE_USES_12_HOURS } from '../../utils/format';
 
-function useZoned(instant) {
-  const offset = useRoutes(({ org }) => (org && instant ? offsetAt(org.utcOffsets, Date.parse(instant)) : null));
-  return useMemo(() => (offset === null ? null : inZone(instant, offset)), [instant, offset]);
+/** Null until the org is known. */
+export function useWallClock() {
+  const offsets = useRoutes(({ org }) => org?.utcOffsets);
+  return useMemo(
+    () => (offsets ? wallClock(offsets, { hour12: PHONE_USES_12_HOURS, compact: true }) : null),
+    [offsets],
+  );
 }
 
 /** Null for no instant. */
 export function useTimeText(instant) {
-  const time = useZoned(instant);
-  return time && formatTime(time);
+  const clock = useWallClock();
+  return clock && instant ? clock.time(instant) : null;
 }
 
-export function useWindowText({ windowStart, windowEnd }) {
-  const start = useZoned(windowStart);
-  const end = useZoned(windowEnd);
+function useSpanText(start, end) {
+  const clock = useWallClock();
   const today = useRoutes((routes) => routes.today);
-  return useMemo(() => start && formatWindow(start, end, today), [start, end, today]);
+  return useMemo(() => (clock && start ? clock.window({ start, end }, today) : null), [clock, start, end, today]);
+}
+
+export const useWindowText = ({ windowStart, windowEnd }) => useSpanText(windowStart, windowEnd);
+
+/** The slot that an open stop's customer was promised, or null where that says no more than the window. */
+export function usePromiseText({ promise, order, status }) {
+  const text = useSpanText(promise?.start, promise?.end);
+  return text !== useWindowText(order) && status === 'Pending' ? text : null;
 }

@@ -1,5 +1,5 @@
 import { LIMITS } from '@route-manager/core/limits';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { actions } from '../../store';
@@ -20,6 +20,12 @@ function Recording({ useRecording, stopId, onClose }) {
   const [take, setTake] = useState(null);
   const { run, error } = useAction();
   const { proof } = words;
+
+  useEffect(() => {
+    const note = (at) => void actions.noteRecording(at).catch(showError);
+    note(stopId);
+    return () => note(null);
+  }, [stopId]);
 
   const save = (recorded) =>
     run(async () => {

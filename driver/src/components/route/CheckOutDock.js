@@ -1,23 +1,36 @@
 import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { words } from '../../i18n';
-import { actions, useRoutes } from '../../store';
+import { actions, useRoutes, useStop } from '../../store';
+import { colors } from '../../theme';
 import { useAction } from '../hooks/useAction';
+import { useStopPlace } from '../hooks/useStopPlace';
+import { FarFromDoor } from '../stop/FarFromDoor';
 import { Dock } from '../ui/Dock';
 import { MainButton } from '../ui/MainButton';
 import { ErrorNotice } from '../ui/Notice';
+import { Text } from '../ui/Text';
 
-/** Pinned above the tabs between an outcome and its check-out. `onCheckedOut` gets the next stop's id, or null. */
-export function CheckOutDock({ onCheckedOut }) {
-  const stopId = useRoutes((routes) => routes.checkOutStopId);
+function CheckOut({ stop, onCheckedOut }) {
+  const { number } = useStopPlace(stop.id);
   const { run, error } = useAction();
-  const focused = useIsFocused();
-  if (!stopId || !focused) return null;
-
-  const checkOut = () => run(async () => onCheckedOut(await actions.checkOut(stopId)));
+  const checkOut = () => run(async () => onCheckedOut(await actions.checkOut(stop.id)));
   return (
     <Dock aboveTabs>
       <ErrorNotice error={error} />
-      <MainButton key={stopId} label={words.stops.checkOut} icon="exit-outline" onPress={checkOut} />
+      <FarFromDoor stop={stop} />
+      <Text variant="bar" color={colors.muted} numberOfLines={1} style={styles.stop}>
+        {words.stops.named(number, stop.order.customerName)}
+      </Text>
+      <MainButton label={words.stops.checkOut} icon="exit-outline" onPress={checkOut} />
     </Dock>
   );
 }
+
+/** Pinned above the tabs between an outcome and its check-out. `onCheckedOut` gets the next stop's id, or null. */
+export function CheckOutDock({ onCheckedOut }) {
+  const stop = useStop(useRoutes((routes) => routes.checkOutStopId));
+  return useIsFocused() && stop ? <CheckOut key={stop.id} stop={stop} onCheckedOut={onCheckedOut} /> : null;
+}
+
+const styles = StyleSheet.create({ stop: { textAlign: 'center', marginVertical: -3 } });

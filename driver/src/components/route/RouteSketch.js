@@ -1,9 +1,11 @@
+import { metresInWords } from '@route-manager/core/distance-words';
+import { distanceM } from '@route-manager/core/geo';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Polyline, Rect, Text } from 'react-native-svg';
 import { words } from '../../i18n';
 import { colors, fonts, tones } from '../../theme';
-import { fitInBox, labelSpot } from '../../utils/mapFit';
+import { fitInBox, inFrame, keptInBox, labelSpot } from '../../utils/mapFit';
 
 const Label = ({ x, y, size, fill, children }) => (
   <Text x={x} y={y + size * 0.36} fontSize={size} fontFamily={fonts.bold} fill={fill} textAnchor="middle">
@@ -11,10 +13,19 @@ const Label = ({ x, y, size, fill, children }) => (
   </Text>
 );
 
+const tagWidth = (label) => Math.max(52, 20 + label.length * 7);
+
 function Tag({ spot, label, tone }) {
   return (
     <G>
-      <Rect x={spot.x - 26} y={spot.y - 12} width={52} height={24} rx={12} fill={tone.ground} />
+      <Rect
+        x={spot.x - tagWidth(label) / 2}
+        y={spot.y - 12}
+        width={tagWidth(label)}
+        height={24}
+        rx={12}
+        fill={tone.ground}
+      />
       <Label x={spot.x} y={spot.y} size={13} fill={tone.text}>
         {label}
       </Label>
@@ -24,13 +35,25 @@ function Tag({ spot, label, tone }) {
 
 const Dot = ({ at, fill }) => <Circle cx={at.x} cy={at.y} r={6} fill={fill} stroke={colors.surface} strokeWidth={2} />;
 
-/** The tags are drawn last, so that no stop hides one, and beside their dots where they hide the fewest stops. */
-function Drawing({ depot, line, marks, fix, width, height }) {
-  const place = fitInBox(fix ? [...line, fix] : line, { width, height, padding: 44 });
+/**
+ * The tags are drawn last, so that no stop hides one, and beside their dots where they hide the fewest stops. A depot or
+ * van that is too far off to frame has its tag at the edge, with its distance from the nearest stop.
+ */
+function Drawing({ depot, line, marks, fix, units, width, height }) {
+  const framed = inFrame(marks, fix ? [depot, fix] : [depot]);
+  const place = fitInBox(framed, { width, height, padding: 44 });
   const radius = marks.length > 40 ? 10 : 14;
   const points = line.map(place).map(({ x, y }) => `${x},${y}`);
   const stops = marks.map(place);
-  const depotSpot = labelSpot(place(depot), stops, { width });
+
+  function tagOf(point, name, taken) {
+    if (framed.includes(point)) return { label: name, spot: labelSpot(place(point), taken, { width }) };
+    const nearest = Math.min(...marks.map((mark) => distanceM(mark, point)));
+    const label = words.map.away(name, metresInWords(nearest, units));
+    return { label, spot: keptInBox(place(point), { width, height }, { x: tagWidth(label) / 2 + 8, y: 20 }) };
+  }
+
+  const depotTag = tagOf(depot, words.map.depot, stops);
   return (
     <Svg width={width} height={height}>
       <Polyline points={points.join(' ')} fill="none" stroke={colors.accent} strokeWidth={3} strokeLinejoin="round" />
@@ -47,10 +70,8 @@ function Drawing({ depot, line, marks, fix, width, height }) {
           </G>
         );
       })}
-      {fix && (
-        <Tag spot={labelSpot(place(fix), [...stops, depotSpot], { width })} label={words.map.you} tone={tones.urgent} />
-      )}
-      <Tag spot={depotSpot} label={words.map.depot} tone={{ ground: colors.text, text: colors.surface }} />
+      {fix && <Tag {...tagOf(fix, words.map.you, [...stops, depotTag.spot])} tone={tones.urgent} />}
+      <Tag {...depotTag} tone={{ ground: colors.text, text: colors.surface }} />
     </Svg>
   );
 }

@@ -1,7 +1,7 @@
+import { kmInWords } from '@route-manager/core/distance-words';
 import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { colors, radii } from '../../theme';
-import { formatDistance, formatDuration } from '../../utils/format';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -14,7 +14,7 @@ const Total = ({ label, value }) => (
   </View>
 );
 
-export const RouteTotals = ({ route }) => (
+export const RouteTotals = ({ route, units }) => (
   <View style={styles.card}>
     <View style={styles.vehicle}>
       <Icon name="bus-outline" size={19} />
@@ -24,8 +24,8 @@ export const RouteTotals = ({ route }) => (
     </View>
     <View style={styles.totals}>
       <Total label={words.today.stops} value={route.stops.length} />
-      <Total label={words.today.distance} value={formatDistance(route.distanceKm)} />
-      <Total label={words.today.duration} value={formatDuration(route.durationMin)} />
+      <Total label={words.today.distance} value={kmInWords(route.distanceKm, units)} />
+      <Total label={words.today.duration} value={words.duration(route.durationMin)} />
     </View>
   </View>
 );

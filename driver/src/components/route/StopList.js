@@ -1,19 +1,17 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { actions, useRoutes } from '../../store';
 import { colors, gap, gutter } from '../../theme';
 import { NoRoute } from './NoRoute';
 import { StopRow } from './StopRow';
 
-const keyOf = (stop) => stop.id;
-// A `gap` would be left out of the rows' measured heights.
-const Separator = () => <View style={styles.separator} />;
+const keyOf = (row) => row.stop.id;
 
 /**
- * The route's stops in order, leaving out the first `skip`, with pull to refresh. Only rows near the screen are drawn.
+ * The `rows` of `stopRows`, or null for no route, with pull to refresh. Only rows near the screen are drawn.
  * It returns to the top when the next stop changes, since that is where both of its screens show that stop.
  */
-export function StopList({ stops, nextStopId, skip = 0, header, onOpen }) {
+export function StopList({ rows, nextStopId, header, onOpen }) {
   const refreshing = useRoutes((routes) => routes.refreshing);
   const list = useRef(null);
   const scrolled = useRef(false);
@@ -23,16 +21,14 @@ export function StopList({ stops, nextStopId, skip = 0, header, onOpen }) {
   }, [nextStopId]);
 
   const renderRow = useCallback(
-    ({ item, index }) => (
-      <StopRow stop={item} number={skip + index + 1} isNext={item.id === nextStopId} onOpen={onOpen} />
-    ),
-    [skip, nextStopId, onOpen],
+    ({ item }) => <StopRow {...item} isNext={item.stop.id === nextStopId} onOpen={onOpen} />,
+    [nextStopId, onOpen],
   );
 
   return (
     <FlatList
       ref={list}
-      data={stops?.slice(skip)}
+      data={rows}
       keyExtractor={keyOf}
       renderItem={renderRow}
       strictMode
@@ -41,9 +37,9 @@ export function StopList({ stops, nextStopId, skip = 0, header, onOpen }) {
       windowSize={3}
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
       ListHeaderComponent={header}
-      ListEmptyComponent={stops ? null : NoRoute}
+      ListEmptyComponent={rows ? null : NoRoute}
       ListHeaderComponentStyle={styles.header}
-      ItemSeparatorComponent={Separator}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       refreshControl={
         <RefreshControl
@@ -58,7 +54,6 @@ export function StopList({ stops, nextStopId, skip = 0, header, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: gutter, flexGrow: 1 },
-  header: { paddingBottom: gap },
-  separator: { height: gap },
+  content: { padding: gutter, paddingTop: 16, flexGrow: 1 },
+  header: { gap },
 });

@@ -1,11 +1,13 @@
-import { isClosed } from '@route-manager/core/stop-state';
+import { isClosed, isStillOwed } from '@route-manager/core/stop-state';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { useEta } from '../../store';
-import { colors, gap, radii, statusLooks, tones } from '../../theme';
+import { colors, gap, radii, tones } from '../../theme';
 import { useTimeText, useWindowText } from '../hooks/useOrgTime';
+import { statusLook } from '../stop/statusLook';
 import { Chip } from '../ui/Chip';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -21,16 +23,16 @@ function Eta({ stop }) {
   );
 }
 
-export const StopRow = memo(function StopRow({ stop, number, isNext, onOpen }) {
+function Card({ stop, number, joined, putOff, uncollected, isNext, onOpen }) {
   const { order, status } = stop;
   const window = useWindowText(order);
-  const closed = isClosed(stop);
+  const closed = isClosed(stop) && !isStillOwed(stop);
   return (
     <Touchable
       onPress={() => onOpen(stop.id)}
       aria-current={isNext ? 'step' : undefined}
       testID="stop-row"
-      style={[styles.row, closed && styles.closed, isNext && styles.next]}
+      style={[styles.row, joined && styles.joined, closed && styles.closed, isNext && styles.next]}
     >
       <View style={[styles.tile, closed && styles.closedTile, isNext && styles.nextTile]}>
         <Text variant="button" color={isNext ? colors.onBrand : closed ? colors.muted : colors.brand}>
@@ -47,10 +49,17 @@ export const StopRow = memo(function StopRow({ stop, number, isNext, onOpen }) {
           {order.address}
         </Text>
         <View style={styles.line}>
-          <Text variant="caption" color={colors.muted} numberOfLines={1} style={styles.name}>
-            {order.customerName}
-          </Text>
-          <Chip {...statusLooks[status]} />
+          <View style={styles.name}>
+            <Text variant="caption" color={colors.muted} numberOfLines={1}>
+              {order.customerName}
+            </Text>
+            {Boolean(order.reference) && (
+              <Text variant="label" color={colors.muted} numberOfLines={1}>
+                {order.reference}
+              </Text>
+            )}
+          </View>
+          <Chip {...statusLook(stop)} />
         </View>
         <View style={styles.line}>
           <Text variant="caption" color={colors.muted}>
@@ -58,9 +67,28 @@ export const StopRow = memo(function StopRow({ stop, number, isNext, onOpen }) {
           </Text>
           {status === 'Pending' && <Eta stop={stop} />}
           {order.urgent && !closed && <Chip label={words.stops.urgent} icon="flash" tone="urgent" />}
+          {putOff && <Chip label={words.stops.putOff} icon="arrow-down" tone="quiet" />}
+          {uncollected && <Chip label={words.collect.chip} icon="cube-outline" tone="warning" />}
         </View>
       </View>
     </Touchable>
+  );
+}
+
+/** Takes one of `stopRows`. The orders of one door are stacked under a line that counts them. */
+export const StopRow = memo(function StopRow({ atDoor, ...row }) {
+  return (
+    <View style={!row.joined && styles.apart}>
+      {atDoor > 1 && (
+        <View style={styles.door}>
+          <Icon name="layers-outline" size={17} />
+          <Text variant="label" color={colors.brand} style={styles.texts}>
+            {words.stops.atDoor(atDoor)}
+          </Text>
+        </View>
+      )}
+      <Card {...row} />
+    </View>
   );
 });
 
@@ -74,6 +102,9 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.surface,
   },
+  apart: { paddingTop: gap },
+  joined: { marginTop: 4, marginLeft: 16 },
+  door: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 4, paddingBottom: 6 },
   closed: { borderColor: 'transparent', backgroundColor: colors.tint },
   next: { borderColor: colors.accent },
   tile: {

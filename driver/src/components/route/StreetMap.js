@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { words } from '../../i18n';
 import { colors, tones } from '../../theme';
-import { boundsOf } from '../../utils/mapFit';
+import { boundsOf, inFrame } from '../../utils/mapFit';
 
 const PADDING = { paddingTop: 48, paddingRight: 32, paddingBottom: 48, paddingLeft: 32 };
 const LINE = { lineColor: colors.accent, lineWidth: 3, lineJoin: 'round' };
@@ -32,7 +32,7 @@ const point = (place, { label, fill, ink, rank = 0 }) => feature('Point', positi
 export function StreetMap({ mapbox, depot, line, marks, fix, onFail }) {
   const { Camera, CircleLayer, LineLayer, MapView, ShapeSource, SymbolLayer } = mapbox;
   const [loaded, setLoaded] = useState(false);
-  const { north, east, south, west } = boundsOf(line);
+  const { north, east, south, west } = boundsOf(inFrame(marks, [depot]));
 
   const features = [
     point(depot, { label: words.map.depot, fill: colors.text, ink: colors.surface }),

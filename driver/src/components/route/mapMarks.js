@@ -1,10 +1,11 @@
 import { isClosed } from '@route-manager/core/stop-state';
-import { colors, statusLooks, tones } from '../../theme';
+import { colors, tones } from '../../theme';
+import { statusLook } from '../stop/statusLook';
 
 function paintOf(stop, isNext) {
   if (isNext) return { fill: colors.brand, ink: colors.onBrand, rank: 2 };
   if (!isClosed(stop)) return { fill: colors.surface, ink: colors.brand, rank: 1 };
-  const { text, ground } = tones[statusLooks[stop.status].tone];
+  const { text, ground } = tones[statusLook(stop).tone];
   return { fill: ground, ink: text, rank: 0 };
 }
 

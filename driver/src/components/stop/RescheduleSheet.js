@@ -1,11 +1,10 @@
 import { LIMITS } from '@route-manager/core/limits';
 import { RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { words } from '../../i18n';
 import { actions } from '../../store';
 import { useAction } from '../hooks/useAction';
-import { Button } from '../ui/Button';
+import { Choices } from '../ui/Choices';
 import { Field } from '../ui/Field';
 import { MainButton } from '../ui/MainButton';
 import { ErrorNotice } from '../ui/Notice';
@@ -23,12 +22,8 @@ const ICONS = {
   other: 'ellipsis-horizontal',
 };
 
-// Two columns fit on a 360 dp phone, which keeps the last reason and the note on screen.
-const REASON_WIDTH = 150;
-
 export function RescheduleSheet({ stopId, onRescheduled, onClose }) {
   const [reason, setReason] = useState(null);
-  const { fontScale } = useWindowDimensions();
   const [note, setNote] = useState('');
   const { run, error, clearError } = useAction();
 
@@ -52,27 +47,14 @@ export function RescheduleSheet({ stopId, onRescheduled, onClose }) {
 
   return (
     <Sheet title={words.reschedule.title} onClose={onClose} unsaved={Boolean(note.trim())} footer={footer}>
-      <View role="radiogroup" aria-label={words.status.reason} style={styles.reasons}>
-        {Object.entries(RESCHEDULE_REASONS).map(([key, label]) => (
-          <Button
-            key={key}
-            role="radio"
-            aria-checked={key === reason}
-            label={label}
-            icon={key === reason ? 'checkmark-circle' : ICONS[key]}
-            look={key === reason ? 'filled' : 'tinted'}
-            onPress={() => choose(key)}
-            align="left"
-            style={[styles.reason, { flexBasis: REASON_WIDTH * fontScale }]}
-          />
-        ))}
-      </View>
+      <Choices
+        label={words.status.reason}
+        labels={RESCHEDULE_REASONS}
+        icons={ICONS}
+        chosen={reason}
+        onChoose={choose}
+      />
       <Field label={words.reschedule.note} value={note} onChangeText={setNote} maxLength={LIMITS.noteChars} multiline />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  reason: { flexGrow: 1, minHeight: 52 },
-});

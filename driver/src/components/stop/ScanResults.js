@@ -1,8 +1,8 @@
-import { barcodeKey } from '@route-manager/core/scans';
+import { asPrinted } from '@route-manager/core/scans';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
-import { useRoutes } from '../../store';
 import { colors, gutter } from '../../theme';
+import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 
@@ -12,41 +12,51 @@ export const RESULT_LOOKS = {
   missing: { icon: 'ellipse-outline', tone: 'neutral' },
 };
 
-function Owner({ code }) {
-  const owner = useRoutes(({ route }) => {
-    const key = barcodeKey(code);
-    const index = route?.stops.findIndex(({ order }) => order.barcodes.some((item) => barcodeKey(item) === key));
-    return index >= 0 && words.scanner.belongsTo(index + 1, route.stops[index].order.customerName);
-  });
-  if (!owner) return null;
+function Result({ result, code, label, owner, onTakeBack }) {
+  const printed = asPrinted(code);
   return (
-    <Text variant="caption" color={colors.muted} style={styles.owner}>
-      {owner}
-    </Text>
+    <View style={styles.item} testID="scan-result">
+      <View style={styles.facts} accessible>
+        <Text variant="strong" numberOfLines={2} style={styles.code}>
+          {printed}
+        </Text>
+        <Chip label={label} {...RESULT_LOOKS[result]} />
+        {Boolean(owner) && (
+          <Text variant="caption" color={colors.muted} style={styles.owner}>
+            {owner}
+          </Text>
+        )}
+      </View>
+      {result === 'unexpected' && onTakeBack && (
+        <Button
+          icon="arrow-undo-outline"
+          label={words.scanner.takeBack}
+          aria-label={words.scanner.takeBackNamed(printed)}
+          guard={code}
+          onPress={() => onTakeBack(code)}
+        />
+      )}
+    </View>
   );
 }
 
-const renderItem = ({ item: { code, result } }) => (
-  <View style={styles.item} accessible testID="scan-result">
-    <Text variant="strong" numberOfLines={2} style={styles.code}>
-      {code}
-    </Text>
-    <Chip label={words.scanner.results[result]} {...RESULT_LOOKS[result]} />
-    {result === 'unexpected' && <Owner code={code} />}
-  </View>
-);
-
-/** The stop's codes under `header`, those that need attention first. */
-export function ScanResults({ matches, header }) {
-  const items = ['unexpected', 'missing', 'matched'].flatMap((result) =>
-    matches[result].map((code) => ({ code, result })),
+/** The codes under `header`: those that need attention first, then the matched ones from the latest. */
+export function ScanResults({ matches, labels, ownerOf, onTakeBack, empty, header }) {
+  const items = [
+    ...matches.unexpected.map((code) => ({ result: 'unexpected', code })),
+    ...matches.missing.map((parcel) => ({ result: 'missing', ...parcel })),
+    ...matches.matched.map((parcel) => ({ result: 'matched', ...parcel })).reverse(),
+  ];
+  const renderItem = ({ item }) => (
+    <Result {...item} label={labels[item.result]} owner={ownerOf(item)} onTakeBack={onTakeBack} />
   );
   return (
     <FlatList
       data={items}
       renderItem={renderItem}
+      windowSize={5}
       ListHeaderComponent={header}
-      ListEmptyComponent={<Text color={colors.muted}>{words.scanner.empty}</Text>}
+      ListEmptyComponent={<Text color={colors.muted}>{empty}</Text>}
       contentContainerStyle={styles.list}
       keyboardShouldPersistTaps="handled"
     />
@@ -55,16 +65,14 @@ export function ScanResults({ matches, header }) {
 
 const styles = StyleSheet.create({
   list: { padding: gutter },
-  item: {
+  item: { gap: 6, paddingVertical: 10, borderTopWidth: 1, borderTopColor: colors.hairline },
+  facts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: 8,
     rowGap: 2,
-    paddingVertical: 10,
-    borderTopWidth: 1,
-    borderTopColor: colors.hairline,
   },
   code: { maxWidth: '100%' },
   owner: { width: '100%' },

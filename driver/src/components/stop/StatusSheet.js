@@ -1,16 +1,16 @@
 import { RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
 import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
-import { statusLooks } from '../../theme';
 import { useTimeText } from '../hooks/useOrgTime';
 import { Chip } from '../ui/Chip';
 import { Fact } from '../ui/Fact';
 import { Sheet } from '../ui/Sheet';
+import { statusLook } from './statusLook';
 
 const TimeFact = ({ at, ...rest }) => <Fact value={useTimeText(at) ?? words.status.notYet} {...rest} />;
 
 export function StatusSheet({ stop, onClose }) {
-  const look = statusLooks[stop.status];
+  const look = statusLook(stop);
   const { status } = words;
   return (
     <Sheet title={status.title} onClose={onClose}>
@@ -21,6 +21,12 @@ export function StatusSheet({ stop, onClose }) {
       <TimeFact icon="location-outline" label={status.checkInAt} at={stop.checkInAt} />
       {stop.outcomeAt && <TimeFact icon={look.icon} label={look.label} at={stop.outcomeAt} />}
       <TimeFact icon="exit-outline" label={status.checkOutAt} at={stop.checkOutAt} />
+      <Fact
+        icon="people-outline"
+        label={words.handover.title}
+        value={stop.handover && words.handover.summary(stop.handover)}
+      />
+      <Fact icon="cube-outline" label={status.missing} value={stop.missing.join(', ')} />
       <Fact icon="help-circle-outline" label={status.reason} value={RESCHEDULE_REASONS[stop.rescheduleReason]} />
       <Fact icon="create-outline" label={status.note} value={stop.rescheduleNote} />
       <Fact

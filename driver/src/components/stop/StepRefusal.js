@@ -1,8 +1,10 @@
 import { words } from '../../i18n';
 import { useRoutes } from '../../store';
+import { formatDate } from '../../utils/format';
 import { useStopPlace } from '../hooks/useStopPlace';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ErrorNotice, Notice } from '../ui/Notice';
+import { MismatchSheet } from './MismatchSheet';
 
 function BusyElsewhere({ stopId, onOpenStop }) {
   const { number } = useStopPlace(stopId);
@@ -27,22 +29,24 @@ function OutOfSequence({ stopId, ...answers }) {
 
 /** What the driver sees when Check in, Complete or Check out was not taken: a question, or the reason. */
 export function StepRefusal({ error, stopId, onOpenStop, ...answers }) {
-  const { mismatch, mismatchBody, completeAnyway } = words.stop;
+  const { laterDay, laterDayBody, checkInAnyway } = words.stop;
   switch (error?.code) {
     case 'already_checked_in':
       return <BusyElsewhere stopId={error.details.stopId} onOpenStop={onOpenStop} />;
     case 'out_of_sequence':
       return <OutOfSequence stopId={stopId} {...answers} />;
-    case 'scan_mismatch':
+    case 'later_day':
       return (
         <ConfirmSheet
-          title={mismatch}
-          body={mismatchBody(error.details)}
-          confirm={completeAnyway}
-          icon="checkmark"
+          title={laterDay}
+          body={laterDayBody(formatDate(error.details.date))}
+          confirm={checkInAnyway}
+          icon="location"
           {...answers}
         />
       );
+    case 'scan_mismatch':
+      return <MismatchSheet {...error.details} {...answers} />;
     default:
       return <ErrorNotice error={error} />;
   }

@@ -1,12 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { useEta } from '../../store';
-import { colors, gap, radii, shadows, statusLooks, tones } from '../../theme';
-import { useTimeText, useWindowText } from '../hooks/useOrgTime';
+import { colors, gap, radii, shadows, tones } from '../../theme';
+import { callUrl } from '../../utils/callUrl';
+import { usePromiseText, useTimeText, useWindowText } from '../hooks/useOrgTime';
+import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Fact } from '../ui/Fact';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { dial } from './handOff';
+import { statusLook } from './statusLook';
 
 function EtaFact({ stop }) {
   const eta = useEta(stop.id);
@@ -22,10 +26,30 @@ function EtaFact({ stop }) {
   );
 }
 
+/** A number shows as it was typed, and can be called if it holds one. */
+function Customer({ order }) {
+  const { customerName, customerPhone } = order;
+  const url = callUrl(customerPhone);
+  return (
+    <View style={styles.customer}>
+      <View style={styles.name}>
+        <Text color={colors.muted}>{customerName}</Text>
+        {Boolean(customerPhone) && (
+          <Text variant="caption" color={colors.muted} selectable>
+            {customerPhone}
+          </Text>
+        )}
+      </View>
+      {url && <Button icon="call" label={words.stop.call} guard onPress={() => dial(url)} />}
+    </View>
+  );
+}
+
 /** The record of a stop: when, where, for whom and what. */
 export function StopCard({ stop }) {
   const { order, status } = stop;
   const window = useWindowText(order);
+  const promise = usePromiseText(stop);
   return (
     <View style={styles.card}>
       <View style={styles.head}>
@@ -37,14 +61,14 @@ export function StopCard({ stop }) {
         </View>
         <View style={styles.chips}>
           {order.urgent && <Chip label={words.stops.urgent} icon="flash" tone="urgent" />}
-          <Chip {...statusLooks[status]} />
+          <Chip {...statusLook(stop)} />
         </View>
       </View>
       <View style={styles.who}>
         <Text variant="title" selectable>
           {order.address}
         </Text>
-        <Text color={colors.muted}>{order.customerName}</Text>
+        <Customer order={order} />
       </View>
       {Boolean(order.notes) && (
         <View style={styles.notes} accessible>
@@ -55,6 +79,7 @@ export function StopCard({ stop }) {
         </View>
       )}
       {status === 'Pending' && <EtaFact stop={stop} />}
+      <Fact icon="mail-outline" label={words.stop.promised} value={promise} />
       <Fact icon="cube-outline" label={words.stop.items} value={words.stop.itemList(order.barcodes)} />
       <Fact icon="pricetag-outline" label={words.stop.reference} value={order.reference} />
     </View>
@@ -85,5 +110,7 @@ const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, flexShrink: 1 },
   who: { gap: 2 },
+  customer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   notes: { padding: gap, gap: 2, borderRadius: radii.small, backgroundColor: tones.warning.ground },
 });

@@ -4,15 +4,24 @@ import { Platform } from 'react-native';
 import { words } from '../../i18n';
 import { copyText } from '../../services/clipboard';
 import { openLink, openNavigation } from '../../services/links';
+import { actions } from '../../store';
 import { showError, showToast } from '../ui/Toast';
 
 const failAs = (code) => () => showError({ code });
 
-export function navigateTo(order) {
+// The link does not wait for the write: a browser opens one only during the tap, and a full disk must not stop it.
+function navigate(destination, stopId) {
+  actions.headFor(stopId).catch(showError);
   // A browser is never told whether an app took the link.
   if (Platform.OS === 'web') showToast(words.stop.navigateInBrowser);
-  return openNavigation(order).catch(failAs('no_navigation_app'));
+  return openNavigation(destination).catch(failAs('no_navigation_app'));
 }
+
+/** Also says that the driver is heading there. */
+export const navigateToStop = ({ id, order }) => navigate(order, id);
+export const navigateToVan = ({ lat, lng, vehicleName }) => navigate({ lat, lng, address: vehicleName }, null);
+
+export const dial = (url) => openLink(url).catch(failAs('call_failed'));
 
 export function copyAddress(order) {
   const failed = failAs('copy_failed');

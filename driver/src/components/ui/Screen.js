@@ -1,12 +1,19 @@
+import { createContext, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, gap, gutter, radii } from '../../theme';
+
+/** What every screen shows above its own content. */
+export const ScreenNotice = createContext(null);
 
 /** The shell of every screen: a `head`, a white sheet riding over it, and a `footer` that stays above the keyboard. */
 export function Screen({ head, footer, children }) {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {head}
-      <View style={[styles.sheet, head && styles.riding]}>{children}</View>
+      <View style={[styles.sheet, head && styles.riding]}>
+        {use(ScreenNotice)}
+        {children}
+      </View>
       {footer}
     </KeyboardAvoidingView>
   );

@@ -12,6 +12,15 @@ export const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.onBrand,
   },
-  latest: { position: 'absolute', left: 8, right: 8, bottom: 8 },
+  latest: { position: 'absolute', left: 8, right: 8, bottom: 8, gap: 6 },
+  headline: {
+    alignSelf: 'center',
+    paddingVertical: 4,
+    paddingHorizontal: 18,
+    overflow: 'hidden',
+    borderRadius: radii.medium,
+    backgroundColor: colors.surface,
+  },
+  summary: { textAlign: 'center' },
   typing: { marginBottom: 14 },
 });

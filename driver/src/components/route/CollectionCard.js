@@ -1,0 +1,28 @@
+import { words } from '../../i18n';
+import { actions, useTimeline } from '../../store';
+import { useTimeText } from '../hooks/useOrgTime';
+import { navigateToVan } from '../stop/handOff';
+import { showError } from '../ui/Toast';
+import { HeroCard } from './HeroCard';
+
+/** The drive to another van, for the parcels of the stops that it has handed over. */
+export function CollectionCard({ collection, route }) {
+  const { id, vehicleName, stops } = collection;
+  const eta = useTimeText(useTimeline((timeline) => timeline?.items.find((item) => item.id === id)?.etaAt));
+  const { collect } = words;
+  return (
+    <HeroCard
+      heading={collect.heading}
+      title={collect.from(vehicleName)}
+      subtitle={collect.stops(stops.map((stop) => route.stops.indexOf(stop) + 1))}
+      facts={[eta && words.stops.eta(eta)]}
+      main={{ icon: 'navigate', label: words.stop.navigate, guard: true, onPress: () => navigateToVan(collection) }}
+      other={{
+        icon: 'checkmark',
+        label: collect.done,
+        guard: true,
+        onPress: () => actions.collected(id).catch(showError),
+      }}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Button } from './Button';
+
+// Two columns fit on a 360 dp phone, which keeps the last choice and what follows it on screen.
+const CHOICE_WIDTH = 150;
+
+/** One of a few. `labels` and `icons` are by key. */
+export function Choices({ label, labels, icons, chosen, onChoose }) {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.choices}>
+      {Object.keys(labels).map((key) => (
+        <Button
+          key={key}
+          role="radio"
+          aria-checked={key === chosen}
+          label={labels[key]}
+          icon={key === chosen ? 'checkmark-circle' : icons[key]}
+          look={key === chosen ? 'filled' : 'tinted'}
+          onPress={() => onChoose(key)}
+          align="left"
+          style={[styles.choice, { flexBasis: CHOICE_WIDTH * fontScale }]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  choice: { flexGrow: 1, minHeight: 52 },
+});

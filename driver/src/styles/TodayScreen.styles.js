@@ -1,6 +1,0 @@
-import { StyleSheet } from 'react-native';
-import { gap } from '../theme';
-
-export const styles = StyleSheet.create({
-  overview: { gap },
-});
