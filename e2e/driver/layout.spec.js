@@ -126,7 +126,7 @@ test('Every screen passes axe, has 48 dp targets and holds at 320 dp with large 
   await app.tap('Close');
   await app.tap('Complete');
   await check('Scan mismatch', app.sheet("Scans don't match"));
-  await app.tap('Complete anyway');
+  await app.tap(/^Yes/);
   await expect(app.notice('Offline')).toBeVisible();
   await check('Stops', app.notice('Route updated'));
   await expect(app.button('Check out')).toBeInViewport({ ratio: 1 });
