@@ -73,7 +73,7 @@ export function createScriptedServer() {
 
   function takeEvent(stopId, event) {
     if (server.refusal) return { status: 422, data: { error: server.refusal } };
-    const stop = route.stops.find(({ id }) => id === stopId);
+    const stop = server.routes.flatMap(({ stops }) => stops).find(({ id }) => id === stopId);
     Object.assign(stop, changesFrom(stop, { ...event, driverId: user.id }), { revision: stop.revision + 1 });
     return { data: { stop, said: hear({ ...event, stopId }) } };
   }

@@ -99,8 +99,8 @@ test('Acceptance 6: scanning A1 and X9 shows A1 matched, X9 unexpected and A2 mi
   ]);
   await app.tap('Done');
   await app.tap('Complete');
-  await expect(app.sheet("Scans don't match")).toContainText('Missing: A2');
-  await app.tap('Complete anyway');
+  await expect(app.sheet("Scans don't match")).toContainText('A2 was not scanned');
+  await app.tap('Yes, handed over');
   await context.setOffline(false);
   await app.expectPending(0);
   const stop = await day.stopOnServer(0);

@@ -11,6 +11,7 @@ const ORDER = {
   notes: `Ask for ${LONG} at the side gate.`,
   reference: LONG,
   barcodes: ['A1', '00340123450000000018'.repeat(3)],
+  customerPhone: '+44 (0)20 7946 0018 ext. 2231, or ask at the desk',
   urgent: true,
 };
 
@@ -28,12 +29,12 @@ function layoutFaults(minimum) {
     );
   const name = (node) => (node.getAttribute('aria-label') ?? node.textContent).slice(0, 40);
 
-  const small = shown('button, input, textarea, [role=button], [role=tab], [role=switch], [role=radio]').filter(
-    (node) => {
-      const { width, height } = node.getBoundingClientRect();
-      return Math.min(width, height) < minimum - 0.5;
-    },
-  );
+  const small = shown(
+    'button, input, textarea, [role=button], [role=tab], [role=switch], [role=radio], [role=checkbox]',
+  ).filter((node) => {
+    const { width, height } = node.getBoundingClientRect();
+    return Math.min(width, height) < minimum - 0.5;
+  });
   const spilling = shown('[dir=auto]').filter((node) => {
     const box = node.getBoundingClientRect();
     const parent = node.parentElement.getBoundingClientRect();
@@ -63,9 +64,9 @@ test('Every screen passes axe, has 48 dp targets and holds at 320 dp with large 
       await expectAccessible(page);
     });
   const { admin, driver, orders } = await dispatchedDay(server, {
-    stops: inSequence([ORDER, ORDER, ORDER, ORDER]),
+    stops: inSequence([ORDER, ORDER, { ...ORDER, lat: 43.75 }, ORDER, { ...ORDER, lat: 43.75 }]),
     vehicle: { name: LONG },
-    settings: { proofPolicy: { signature: true, photo: true } },
+    settings: { proofPolicy: { signature: true, photo: true }, contact: { phone: '020 7946 0018', email: null } },
   });
   await admin.patch(`/users/${driver.user.id}`, { displayName: LONG });
 
@@ -77,9 +78,18 @@ test('Every screen passes axe, has 48 dp targets and holds at 320 dp with large 
   await check('Battery warning', app.heading('GPS uses more battery'));
   await app.tap('Continue');
   await check('Today', app.button('Open stop'));
+  await app.tap(/^Load check/);
+  await check('Load check', app.notice('Not for this van').or(app.notice('Loaded')));
+  await app.tap('Done');
+  await app.tap(/^Take a break/);
+  await check('Break', app.sheet('How long a break?'));
+  await app.tap('15 min');
   await app.tab('Stops').click();
+  await app.tap('Find a stop');
+  await check('Search, on a break', app.notice('On a break'));
+  await app.tap('Close search');
   await app.tap('Route map');
-  await check('Route map', page.getByRole('img', { name: 'Map of the depot and 4 stops' }).getByText('Depot'));
+  await check('Route map', page.getByRole('img', { name: 'Map of the depot and 5 stops' }).getByText('Depot'));
   await app.tap('Back');
 
   await app.rows().nth(2).click();
@@ -97,6 +107,13 @@ test('Every screen passes axe, has 48 dp targets and holds at 320 dp with large 
   await expect(app.button(/^Report a problem/)).toBeVisible();
   await check('Stop detail', app.notice('This stop needs a signature and a photo first.'));
 
+  await app.tap(/^1 more at this door/);
+  await check('Also at this door', app.sheet('Also at this door'));
+  await app.tap('Close');
+  await app.tap(/^Handover/);
+  await page.getByRole('radio', { name: 'A safe place' }).click();
+  await check('Handover', app.sheet('Handover'));
+  await app.tap('Save');
   await app.tap(/^Signature/);
   await check('Signature', app.button('Save signature'));
   await app.tap('Back');
@@ -130,6 +147,9 @@ test('Every screen passes axe, has 48 dp targets and holds at 320 dp with large 
   await expect(app.notice('Offline')).toBeVisible();
   await check('Stops', app.notice('Route updated'));
   await expect(app.button('Check out')).toBeInViewport({ ratio: 1 });
+  await app.tap(/Read all/);
+  await check('Route updated', app.sheet('Route updated'));
+  await app.tap('Got it');
   await app.tab('Settings').click();
   await check('Settings', app.heading('Settings'));
   await app.tap('Sign out');

@@ -77,7 +77,7 @@ test('Four flats are loaded, called and handed over together, far from the door 
   }
 });
 
-test("A collection, Later, a break, a search and a mistake reach the office, and tomorrow's route stays a preview", async ({
+test("Later, Navigate and a break reach the office, and tomorrow's route stays a preview", async ({
   app,
   page,
   context,

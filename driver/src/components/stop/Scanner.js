@@ -79,29 +79,26 @@ export function Scanner({ title, summary, onScan, onDone, headlineOf, ...results
       .finally(() => saving.current.delete(code));
   }
 
+  const caption = latest && !isTakenBack && (
+    <View style={styles.latest}>
+      {headline && (
+        <Text variant="display" style={styles.headline}>
+          {headline}
+        </Text>
+      )}
+      <Notice {...RESULT_LOOKS[latest.result]} text={`${labels[latest.result]}: ${asPrinted(latest.code)}`} pinned />
+    </View>
+  );
   const camera = (
     <Viewfinder
       title={title}
       advice={words.scanner.noCamera}
       onBack={onDone}
       onCode={onCameraCode}
+      caption={caption}
       style={styles.camera}
     >
       <View style={styles.aim} />
-      {latest && !isTakenBack && (
-        <View style={styles.latest}>
-          {headline && (
-            <Text variant="display" style={styles.headline}>
-              {headline}
-            </Text>
-          )}
-          <Notice
-            {...RESULT_LOOKS[latest.result]}
-            text={`${labels[latest.result]}: ${asPrinted(latest.code)}`}
-            pinned
-          />
-        </View>
-      )}
     </Viewfinder>
   );
   const footer = (

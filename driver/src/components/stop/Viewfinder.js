@@ -28,9 +28,9 @@ const NoPicture = ({ text, action }) => (
 
 /**
  * The dark camera panel: back, title pill and torch above the live picture, with `children` drawn over it. It asks for
- * the permission, and with no picture to show says why, followed by `advice`.
+ * the permission, and with no picture to show says why, followed by `advice`. A `caption` shows either way.
  */
-export function Viewfinder({ cameraRef, title, advice, onBack, onCode, onReady, style, children }) {
+export function Viewfinder({ cameraRef, title, advice, onBack, onCode, onReady, style, caption, children }) {
   const insets = useSafeAreaInsets();
   const { module: camera, error: loadError } = useCameraModule();
   const { status, ask } = usePermission(camera?.cameraPermission, { askAtOnce: true });
@@ -82,6 +82,7 @@ export function Viewfinder({ cameraRef, title, advice, onBack, onCode, onReady, 
           />
         )}
         {problem ? <NoPicture {...problem} /> : children}
+        {caption}
       </View>
     </View>
   );

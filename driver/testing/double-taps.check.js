@@ -3,12 +3,12 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { links } from 'expo-linking';
 import { Modal } from 'react-native';
-import { actions } from './src/store';
-import { launchApp, openApp, savedFiles, showTab, tap, typeCode, wait } from './testing/app';
-import { handedOver, makeFlats, tomorrows } from './testing/scripted-server';
-import { network, phone } from './testing/test-device';
+import { actions } from '../src/store';
+import { launchApp, openApp, savedFiles, showTab, tap, typeCode, wait } from './app';
+import { handedOver, makeFlats, tomorrows } from './scripted-server';
+import { network, phone } from './test-device';
 
-jest.mock('./src/services/device', () => require('./testing/test-device'));
+jest.mock('../src/services/device', () => require('./test-device'));
 
 const DELAYS_MS = [30, 120, 250, 400, 480];
 
