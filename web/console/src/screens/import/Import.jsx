@@ -2,14 +2,18 @@ import { FileButton, Group, Text } from '@mantine/core';
 import { LIMITS } from '@route-manager/core/limits';
 import { documentOutline, downloadOutline, folderOpenOutline } from 'ionicons/icons';
 import { useRef, useState } from 'react';
+import { download } from '../../api/download.js';
 import { useAction } from '../../api/queries.js';
 import { Press } from '../../components/Buttons.jsx';
 import { DateChooser } from '../../components/DateChooser.jsx';
+import { Notice } from '../../components/Notice.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Empty } from '../../components/States.jsx';
 import { dismissToast } from '../../components/Toast.jsx';
-import { downloadTemplate } from './import-calls.js';
+import { useChosenDate } from '../../utils/chosen-date.js';
 import { Review } from './Review.jsx';
+import { Rows } from './Rows.jsx';
+import { useWaitingRows } from './waiting-rows.js';
 
 let filesRead = 0;
 
@@ -25,8 +29,10 @@ async function readFile(file) {
 
 export function Import() {
   const [file, setFile] = useState(null);
+  const [date] = useChosenDate();
+  const waiting = useWaitingRows().rows;
   const resetChooser = useRef(null);
-  const template = useAction(downloadTemplate);
+  const template = useAction(() => download('orders-template.csv', '/orders/import/template'));
   const read = useAction(readFile, { onSuccess: setFile });
 
   function choose(chosen) {
@@ -49,10 +55,10 @@ export function Import() {
         Download template
       </Press>
       <FileButton
-        accept=".csv,.tsv,.txt,text/csv"
+        accept=".csv,.tsv,.txt,.xlsx,text/csv"
         resetRef={resetChooser}
         onChange={choose}
-        inputProps={{ 'aria-label': 'CSV file' }}
+        inputProps={{ 'aria-label': 'CSV file or Excel workbook' }}
       >
         {(props) => (
           <Press main={!file} icon={folderOpenOutline} {...props}>
@@ -66,11 +72,16 @@ export function Import() {
     <Screen title="Import orders" beside={beside} actions={actions}>
       {file ? (
         <Review key={file.id} file={file} />
+      ) : waiting.length > 0 ? (
+        <>
+          <Notice tone="warning">These rows of earlier imports become orders once they have a pin.</Notice>
+          <Rows rows={waiting} date={date} isStored />
+        </>
       ) : (
         <Empty
           icon={documentOutline}
-          title="Choose a CSV file"
-          text="Your own spreadsheet will do, saved as CSV. You check its columns and every row before anything is saved."
+          title="Choose a CSV or Excel file"
+          text="Your own spreadsheet will do, and so will an export from Shopify or WooCommerce. You check its columns and every row before anything is saved."
         />
       )}
     </Screen>

@@ -3,7 +3,11 @@ import { useState } from 'react';
 import { Press } from '../../components/Buttons.jsx';
 
 /** Which of the file's columns holds each field. Fields with no column are folded away unless one is needed. */
-export function Mapping({ result: { fields, headers, columns, ignored, questions }, chosen = {}, onChange }) {
+export function Mapping({
+  result: { fields, headers, columns, ignored, questions, remembered },
+  chosen = {},
+  onChange,
+}) {
   const [showsAll, setShowsAll] = useState(questions.some(({ option }) => option === 'columns'));
   const shown = fields.filter(({ field, required }) => showsAll || required || field in columns || field in chosen);
   const options = [{ value: '', label: 'None' }, ...headers.map((header) => ({ value: header, label: header }))];
@@ -23,6 +27,7 @@ export function Mapping({ result: { fields, headers, columns, ignored, questions
       </SimpleGrid>
       <Group justify="space-between" wrap="nowrap">
         <Text size="xs" c="dimmed" lineClamp={2}>
+          {remembered && 'These are the columns that were chosen last time. '}
           {ignored.length > 0 ? `Ignored columns: ${ignored.join(', ')}` : 'Every column of the file is used.'}
         </Text>
         <Press size="compact-xs" h={26} variant="subtle" flex="none" onClick={() => setShowsAll(!showsAll)}>

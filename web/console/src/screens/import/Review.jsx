@@ -1,12 +1,12 @@
 // A chosen file: its mapping, the server's questions, each row's result, and the import itself.
-import { Group, Text } from '@mantine/core';
+import { Group, NativeSelect, Text } from '@mantine/core';
 import { arrowForward, cloudUploadOutline } from 'ionicons/icons';
 import { Link } from 'wouter';
 import { Press } from '../../components/Buttons.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { ProgressBar } from '../../components/ProgressBar.jsx';
 import { useUnsaved } from '../../forms/unsaved.js';
-import { useChosenDate, useLinkTo } from '../../utils/chosen-date.js';
+import { useChosenDate } from '../../utils/chosen-date.js';
 import { countOf } from '../../utils/format.js';
 import { Mapping } from './Mapping.jsx';
 import { Rows } from './Rows.jsx';
@@ -37,9 +37,29 @@ function Questions({ questions, choose }) {
   ));
 }
 
+function Assumptions({ assumptions, choose }) {
+  return assumptions.map(({ option, label, value, message, choices }) => (
+    <Notice
+      key={option}
+      action={
+        choices.length > 1 && (
+          <NativeSelect
+            size="xs"
+            aria-label={label}
+            data={choices}
+            value={value}
+            onChange={(event) => choose({ [option]: event.target.value })}
+          />
+        )
+      }
+    >
+      {message}
+    </Notice>
+  ));
+}
+
 export function Review({ file }) {
   const [date] = useChosenDate();
-  const linkTo = useLinkTo();
   const { preview, store, choices, choose, answerAgain, retry, progress, isBusy } = useImport(file, date);
   const result = store.data ?? preview.data;
   const error = store.error ?? preview.error;
@@ -63,7 +83,13 @@ export function Review({ file }) {
           </Press>
         )}
         {store.data ? (
-          <Press main component={Link} href={linkTo('/orders')} icon={arrowForward} flex="none">
+          <Press
+            main
+            component={Link}
+            href={`/orders?date=${store.data.dates.includes(date) ? date : (store.data.dates[0] ?? date)}`}
+            icon={arrowForward}
+            flex="none"
+          >
             Open Orders
           </Press>
         ) : (
@@ -81,12 +107,13 @@ export function Review({ file }) {
       {store.data && (
         <Notice tone="success">
           {countOf(store.data.imported, 'order')} imported.{' '}
-          {held > 0 && 'Rows that need a pin are saved once you drop one.'}
+          {held > 0 && 'Rows that need a pin wait here, and are saved once you drop one.'}
         </Notice>
       )}
       {preview.data && !store.data && (
         <Mapping result={preview.data} chosen={choices.columns} onChange={(columns) => choose({ columns })} />
       )}
+      {preview.data && !store.data && <Assumptions assumptions={preview.data.assumptions} choose={choose} />}
       {isBusy && (
         <ProgressBar
           label={STAGES[progress?.stage ?? 'reading']}

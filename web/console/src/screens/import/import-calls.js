@@ -33,9 +33,3 @@ export async function sendFile(bytes, { date, choices: { columns, ...answers }, 
   }
   throw cutOff();
 }
-
-export async function downloadTemplate() {
-  const href = URL.createObjectURL(await (await call('GET', '/orders/import/template')).blob());
-  Object.assign(document.createElement('a'), { href, download: 'orders-template.csv' }).click();
-  URL.revokeObjectURL(href);
-}

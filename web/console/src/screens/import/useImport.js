@@ -1,10 +1,13 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { refreshAll } from '../../api/queries.js';
+import { refreshAll, useClock } from '../../api/queries.js';
 import { sendFile } from './import-calls.js';
+import { useWaitingRows } from './waiting-rows.js';
 
 /** One file on its way in: its preview under the planner's choices, then its import. */
 export function useImport(file, date) {
+  const clock = useClock();
+  const waiting = useWaitingRows();
   const [choices, setChoices] = useState({});
   const [progress, setProgress] = useState(null);
   const send = (options) => {
@@ -20,7 +23,18 @@ export function useImport(file, date) {
     staleTime: 'static',
     gcTime: 0,
   });
-  const store = useMutation({ mutationFn: () => send(), onSettled: refreshAll });
+  const store = useMutation({ mutationFn: importFile, onSettled: refreshAll });
+
+  /** Gives the result with the `dates` that its orders are on. */
+  async function importFile() {
+    const result = await send();
+    const sound = result.rows.filter(({ status }) => status !== 'refused' && status !== 'skipped');
+    const starts = new Set(sound.map(({ order }) => order.windowStart));
+    const dates = new Map([...starts].map((start) => [start, clock.dateOf(start)]));
+    waiting.add(sound.map((row) => ({ ...row, file: file.name, date: dates.get(row.order.windowStart) })));
+    const fresh = sound.filter(({ status }) => status !== 'duplicate');
+    return { ...result, dates: fresh.map(({ order }) => dates.get(order.windowStart)).sort() };
+  }
 
   const { columns, ...answers } = choices;
 
@@ -36,6 +50,7 @@ export function useImport(file, date) {
     progress,
     isBusy: preview.isFetching || store.isPending,
     answerAgain: Object.keys(answers).length > 0 && (() => setChoices(columns ? { columns } : {})),
-    choose: (more) => setChoices({ ...choices, ...more }),
+    // What was chosen for one sheet says nothing of another.
+    choose: (more) => setChoices(more.sheet ? more : { ...choices, ...more }),
   };
 }

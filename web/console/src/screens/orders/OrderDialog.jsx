@@ -1,7 +1,6 @@
 import { Checkbox, Group, SimpleGrid, Stack, Text, Textarea, TextInput } from '@mantine/core';
 import { orderInput } from '@route-manager/core/schemas/order';
 import { useRef, useState } from 'react';
-import { api } from '../../api/http.js';
 import { useClock } from '../../api/queries.js';
 import { FormDialog } from '../../forms/Form.jsx';
 import { NumberField } from '../../forms/NumberField.jsx';
@@ -9,29 +8,25 @@ import { PlaceFields } from '../../forms/PlaceFields.jsx';
 import { useRuleForm } from '../../forms/useRuleForm.js';
 import { useChosenDate } from '../../utils/chosen-date.js';
 import { addDays, daysBetween, isDate } from '../../utils/org-clock.js';
-import { onNextDay, orderBody, orderChanges, orderValues, skippedTimes } from './order-values.js';
+import { onNextDay, orderBody, orderValues, skippedTimes } from './order-values.js';
+import { editOrder, useNewOrder } from './save-order.js';
 
 const titleOf = (order) => (order.needsNewDate ? 'Give a new date' : order.id ? 'Edit order' : 'New order');
 
-function saveOrder(order, body, { placedBy }) {
-  const pinned = placedBy === 'pin' && body.lat != null;
-  if (!order.id) return api.post('/orders', { ...body, pinned });
-  return api.patch(`/orders/${order.id}`, { ...orderChanges(order, body), pinned });
-}
-
 /** Edits `order` when it has an id, and otherwise makes one that starts from it. `save` can keep it somewhere else. */
-export function OrderDialog({ title, order: given = {}, submitLabel, save, onSaved, onClose }) {
+export function OrderDialog({ title, order: given = {}, submitLabel, save, onSaved, onClose, children }) {
   // Changes are measured from the order as it was when the dialog opened.
   const [order] = useState(given);
   const clock = useClock();
   const [date] = useChosenDate();
+  const addOrder = useNewOrder();
   const form = useRuleForm({
     initialValues: orderValues(clock, date, order.needsNewDate ? onNextDay(clock, order) : order),
     rule: orderInput,
     toBody: (values) => orderBody(clock, values, order),
     check: (values) => skippedTimes(clock, values),
     fieldOf: { wrong_date: 'windowStart' },
-    save: save ?? ((body, values) => saveOrder(order, body, values)),
+    save: save ?? ((body, { placedBy }) => (order.id ? editOrder(order, body, placedBy) : addOrder(body, placedBy))),
     onSaved(saved) {
       onClose();
       onSaved?.(saved);
@@ -40,13 +35,17 @@ export function OrderDialog({ title, order: given = {}, submitLabel, save, onSav
 
   return (
     <FormDialog form={form} title={title ?? titleOf(order)} size={980} submitLabel={submitLabel} onClose={onClose}>
+      {children}
       <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="lg">
         <Stack gap="sm">
-          <TextInput
-            {...form.field('customerName', 'Customer name')}
-            data-autofocus={!order.needsNewDate || undefined}
-            autoComplete="off"
-          />
+          <Pair>
+            <TextInput
+              {...form.field('customerName', 'Customer name')}
+              data-autofocus={!order.needsNewDate || undefined}
+              autoComplete="off"
+            />
+            <TextInput {...form.field('reference', 'Reference')} placeholder="Optional" autoComplete="off" />
+          </Pair>
           <PlaceFields form={form} mapHeight={230} />
         </Stack>
         <Stack gap="sm">
@@ -57,7 +56,12 @@ export function OrderDialog({ title, order: given = {}, submitLabel, save, onSav
               placeholder="Optional"
               autoComplete="off"
             />
-            <TextInput {...form.field('reference', 'Reference')} placeholder="Optional" autoComplete="off" />
+            <TextInput
+              {...form.field('customerPhone', 'Customer phone')}
+              type="tel"
+              placeholder="Optional"
+              autoComplete="off"
+            />
           </Pair>
           <WindowFields form={form} zone={clock.zone} isFirst={order.needsNewDate} />
           <Pair>
@@ -65,7 +69,7 @@ export function OrderDialog({ title, order: given = {}, submitLabel, save, onSav
             <NumberField {...form.field('load', 'Load')} />
           </Pair>
           <Pair>
-            <Textarea {...form.field('barcodes', 'Barcodes')} rows={4} placeholder="One on each line" />
+            <Textarea {...form.field('barcodes', 'Barcodes')} rows={4} placeholder="Separated by commas or lines" />
             <Textarea {...form.field('notes', 'Notes')} rows={4} placeholder="For the driver only" />
           </Pair>
           <Checkbox
@@ -105,7 +109,7 @@ function WindowFields({ form, zone, isFirst }) {
         <TextInput {...form.field('windowEnd', 'Window end')} type="datetime-local" />
       </Pair>
       <Text size="xs" c="dimmed" mt={4}>
-        Times are in {zone}.
+        Times are in {zone}. 00:00 to 23:59 is any time.
       </Text>
     </div>
   );

@@ -1,4 +1,4 @@
-import { Group } from '@mantine/core';
+import { Checkbox, Group } from '@mantine/core';
 import { RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
 import { calendarOutline, createOutline, documentTextOutline, trashOutline } from 'ionicons/icons';
 import { useState } from 'react';
@@ -9,7 +9,9 @@ import { Clipped, DataTable } from '../../components/DataTable.jsx';
 import { ask } from '../../components/Questions.jsx';
 import { StatusTag, Tag, UrgentTag } from '../../components/Tag.jsx';
 import { StopPanel } from '../stop/StopPanel.jsx';
+import { ChosenOrders } from './ChosenOrders.jsx';
 import { orderColumns } from './order-columns.jsx';
+import { STATUS_LABELS, statusOf } from './order-status.js';
 
 function Status({ order }) {
   if (order.needsNewDate) {
@@ -21,12 +23,18 @@ function Status({ order }) {
       />
     );
   }
-  return order.status ? <StatusTag status={order.status} /> : <span className="muted">Not planned</span>;
+  const isPlanned = statusOf(order) !== 'unplanned';
+  return isPlanned ? <StatusTag status={order.status} /> : <span className="muted">{STATUS_LABELS.unplanned}</span>;
 }
 
 export function OrderTable({ orders, date, onEdit }) {
   const clock = useClock();
   const [stopId, setStopId] = useState(null);
+  const [ticked, setTicked] = useState(new Set());
+  // Only what is listed can be acted on, whatever was ticked before a filter hid it.
+  const open = orders.filter((order) => order.status !== 'Completed');
+  const chosen = open.filter(({ id }) => ticked.has(id));
+  const choose = (some) => setTicked(new Set(some.map(({ id }) => id)));
   const remove = useAction((order) => api.delete(`/orders/${order.id}`), { done: 'Order removed.' });
 
   async function askToRemove(order) {
@@ -34,6 +42,15 @@ export function OrderTable({ orders, date, onEdit }) {
     const text = `${order.customerName}, ${order.address}${afterDispatch}`;
     if (await ask({ title: 'Delete this order?', text, yes: 'Delete', no: 'Keep', danger: true })) remove.mutate(order);
   }
+
+  const tick = (order) =>
+    order.status !== 'Completed' && (
+      <Checkbox
+        aria-label={`Select ${order.customerName}`}
+        checked={ticked.has(order.id)}
+        onChange={({ target }) => choose(target.checked ? [...chosen, order] : chosen.filter((one) => one !== order))}
+      />
+    );
 
   const status = (order) => (
     <Group gap={4}>
@@ -66,9 +83,11 @@ export function OrderTable({ orders, date, onEdit }) {
   );
 
   const columns = [
+    { title: 'Selected', unlabelled: true, width: 40, cell: tick },
     { title: 'Reference', width: 120, cell: (order) => <Clipped muted>{order.reference}</Clipped> },
     ...orderColumns(clock, date),
     { title: 'Service', width: 84, end: true, cell: (order) => `${order.serviceMin} min` },
+    { title: 'Van', width: 110, cell: (order) => <Clipped>{order.vehicleName}</Clipped> },
     { title: 'Status', width: 200, cell: status },
     {
       title: 'Actions',
@@ -79,6 +98,7 @@ export function OrderTable({ orders, date, onEdit }) {
   ];
   return (
     <>
+      <ChosenOrders open={open} chosen={chosen} onChoose={choose} />
       <DataTable label="Orders" columns={columns} rows={orders} />
       {stopId && <StopPanel stopId={stopId} onSelect={setStopId} />}
     </>

@@ -1,4 +1,4 @@
-import { Group, SegmentedControl, Text, TextInput } from '@mantine/core';
+import { Group, NativeSelect, SegmentedControl, Text, TextInput } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
 import { add, calendarOutline, cloudUploadOutline, cubeOutline, search } from 'ionicons/icons';
 import { useState } from 'react';
@@ -7,6 +7,7 @@ import { useClock, useGet } from '../../api/queries.js';
 import { Press } from '../../components/Buttons.jsx';
 import { DateChooser } from '../../components/DateChooser.jsx';
 import { Icon } from '../../components/Icon.jsx';
+import { Notice } from '../../components/Notice.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Empty, Loaded } from '../../components/States.jsx';
 import { toast } from '../../components/Toast.jsx';
@@ -14,16 +15,19 @@ import { useChosenDate, useLinkTo } from '../../utils/chosen-date.js';
 import { countOf } from '../../utils/format.js';
 import { formatDate } from '../../utils/org-clock.js';
 import { sortedBy } from '../../utils/sorting.js';
+import { useWaitingRows } from '../import/waiting-rows.js';
+import { STATUS_LABELS, statusOf } from './order-status.js';
 import { OrderDialog } from './OrderDialog.jsx';
 import { OrderTable } from './OrderTable.jsx';
 
 const EMPTY = {
-  date: { icon: cubeOutline, title: 'No orders for this date', text: 'Add an order, or import them from a CSV file.' },
+  date: { icon: cubeOutline, title: 'No orders for this date', text: 'Add an order, or import them from a file.' },
   undated: {
     icon: calendarOutline,
     title: 'No order needs a new date',
     text: 'Rescheduled deliveries, and those left when a plan closes, are listed here.',
   },
+  filtered: { icon: search, title: 'No order has this status', text: 'Choose another status, or Any status.' },
   found: { icon: search, title: 'No order matches', text: 'Try part of a name, an address or a reference.' },
 };
 
@@ -34,6 +38,16 @@ const inDayOrder = ({ orders }) => ({
   ),
 });
 
+const STATUS_CHOICES = Object.entries({ '': 'Any status', ...STATUS_LABELS }).map(([value, label]) => ({
+  value,
+  label,
+}));
+
+const foundWords = ({ orders, more }) =>
+  more
+    ? `More than ${countOf(orders.length, 'order')} match, and these are the latest. Add a word to see fewer.`
+    : `${countOf(orders.length, 'order')} found.`;
+
 export function Orders() {
   const clock = useClock();
   const [date] = useChosenDate();
@@ -41,6 +55,8 @@ export function Orders() {
   const [chosenList, setChosenList] = useState('date');
   const [typed, setTyped] = useState('');
   const [q] = useDebouncedValue(typed.trim(), 200);
+  const [status, setStatus] = useState('');
+  const waiting = useWaitingRows().rows.length;
   const [editing, setEditing] = useState(null);
 
   const queries = {
@@ -58,7 +74,7 @@ export function Orders() {
       actions={
         <>
           <Press component={Link} href={linkTo('/orders/import')} icon={cloudUploadOutline}>
-            Import CSV
+            Import CSV or Excel
           </Press>
           <Press main icon={add} onClick={() => setEditing({})}>
             New order
@@ -66,11 +82,21 @@ export function Orders() {
         </>
       }
     >
-      <Group justify="space-between" flex="none">
+      {waiting > 0 && (
+        <Notice
+          tone="warning"
+          action={
+            <Press size="xs" variant="white" color="warning" component={Link} href={linkTo('/orders/import')}>
+              Drop pins
+            </Press>
+          }
+        >
+          {countOf(waiting, 'imported row')} can't be planned without a pin.
+        </Notice>
+      )}
+      <Group gap="xs" flex="none">
         {q ? (
-          <Text role="status">
-            {queries.found.data && `${countOf(queries.found.data.orders.length, 'order')} found.`}
-          </Text>
+          <Text role="status">{queries.found.data && foundWords(queries.found.data)}</Text>
         ) : (
           <SegmentedControl
             aria-label="List"
@@ -82,6 +108,13 @@ export function Orders() {
             ]}
           />
         )}
+        <NativeSelect
+          ml="auto"
+          aria-label="Status"
+          data={STATUS_CHOICES}
+          value={status}
+          onChange={(event) => setStatus(event.target.value)}
+        />
         <TextInput
           type="search"
           w={340}
@@ -94,13 +127,18 @@ export function Orders() {
         />
       </Group>
       <Loaded query={queries[list]} what="the orders">
-        {({ orders }) =>
-          orders.length === 0 ? (
-            <Empty {...EMPTY[list]} />
-          ) : (
-            <OrderTable orders={orders} date={list === 'date' ? date : null} onEdit={setEditing} />
-          )
-        }
+        {({ orders }) => {
+          const shown = status ? orders.filter((order) => statusOf(order) === status) : orders;
+          if (shown.length === 0) return <Empty {...EMPTY[orders.length > 0 ? 'filtered' : list]} />;
+          return (
+            <OrderTable
+              key={`${list} ${date}`}
+              orders={shown}
+              date={list === 'date' ? date : null}
+              onEdit={setEditing}
+            />
+          );
+        }}
       </Loaded>
       {editing && (
         <OrderDialog

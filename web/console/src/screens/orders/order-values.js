@@ -1,5 +1,5 @@
 // Between an order as the server has it and as its form shows it.
-import { ORDER_DEFAULTS } from '@route-manager/core/schemas/order';
+import { ORDER_DEFAULTS, splitCodes } from '@route-manager/core/schemas/order';
 import { changedFields, placeValues, typedDegrees, typedNumber } from '../../forms/values.js';
 import { daysBetween } from '../../utils/org-clock.js';
 
@@ -17,6 +17,7 @@ export function orderValues(clock, date, order) {
     ...placeValues(whole),
     customerName: whole.customerName ?? '',
     customerEmail: whole.customerEmail ?? '',
+    customerPhone: whole.customerPhone ?? '',
     reference: whole.reference ?? '',
     windowStart: whole.windowStart ? clock.toInput(whole.windowStart) : `${date}T00:00`,
     windowEnd: whole.windowEnd ? clock.toInput(whole.windowEnd) : `${date}T23:59`,
@@ -41,7 +42,8 @@ export function orderBody(clock, values, order) {
     windowEnd: instant('windowEnd'),
     serviceMin: typedNumber(values.serviceMin),
     load: typedNumber(values.load),
-    barcodes: values.barcodes.split('\n').filter((line) => line.trim()),
+    // A code that the order came with stays whole, even with a comma in it.
+    barcodes: values.barcodes.split('\n').flatMap((line) => (order.barcodes?.includes(line) ? line : splitCodes(line))),
   };
 }
 
@@ -53,4 +55,4 @@ export const skippedTimes = (clock, values) =>
     ]),
   );
 
-export const orderChanges = (order, body) => changedFields(order, body, [['address', 'lat', 'lng'], WINDOW]);
+export const orderChanges = (order, body) => changedFields(order, body, [['address', 'lat', 'lng']]);
