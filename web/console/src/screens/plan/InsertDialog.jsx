@@ -1,7 +1,6 @@
 // The server proposes where an order fits, cheapest first, and the planner confirms one.
-import { Group, Radio, Stack, Text } from '@mantine/core';
+import { Group, Stack, Text } from '@mantine/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
 import { api } from '../../api/http.js';
 import { refreshAll, useClock } from '../../api/queries.js';
 import { Press } from '../../components/Buttons.jsx';
@@ -9,10 +8,7 @@ import { Dialog } from '../../components/Dialog.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { Loaded } from '../../components/States.jsx';
 import { toast } from '../../components/Toast.jsx';
-import { LateTag } from '../../routes/RouteParts.jsx';
-import { formatKm, formatMinutes } from '../../utils/format.js';
-
-const CHOICES_SHOWN = 5;
+import { Offers, useChosenOffer } from './Offers.jsx';
 
 async function propose(order, date) {
   const plan = await api.post('/plans', { date });
@@ -44,8 +40,8 @@ export function InsertDialog({ order, onClose }) {
 
 function Proposals({ planId, proposals, refused, order, date, onClose }) {
   const clock = useClock();
-  const [vehicleId, setVehicleId] = useState(proposals[0]?.vehicleId);
-  const chosen = proposals.find((proposal) => proposal.vehicleId === vehicleId);
+  const [chosen, choose] = useChosenOffer(proposals);
+  const vehicleId = chosen?.vehicleId;
   const target = chosen?.routeId ? { routeId: chosen.routeId } : { vehicleId };
   const insert = useMutation({
     mutationFn: () => api.post(`/plans/${planId}/insert`, { orderId: order.id, ...target }),
@@ -62,38 +58,13 @@ function Proposals({ planId, proposals, refused, order, date, onClose }) {
     },
   });
 
-  const describe = (proposal) =>
-    `Stop ${proposal.seq}, at about ${clock.time(proposal.plannedArrival, date)}. ` +
-    `Adds ${formatMinutes(Math.max(0, proposal.addedMin))} of driving and ${formatKm(Math.max(0, proposal.addedKm))}.`;
+  const describe = (proposal) => `Stop ${proposal.seq}, at about ${clock.time(proposal.plannedArrival, date)}.`;
 
   return (
     <>
-      {proposals.length === 0 ? (
-        <Notice tone="warning">
-          No vehicle can take this order, so it stays unassigned. Change the order or the fleet, then insert it from
-          Plan.
-          {refused.slice(0, CHOICES_SHOWN).map(({ vehicleId: id, vehicleName, message }) => (
-            <div key={id}>
-              <strong>{vehicleName}:</strong> {message}
-            </div>
-          ))}
-        </Notice>
-      ) : (
-        <Radio.Group label="Cheapest first" value={vehicleId} onChange={setVehicleId}>
-          <Stack gap={6}>
-            {proposals.slice(0, CHOICES_SHOWN).map((proposal) => (
-              <Group key={proposal.vehicleId} p="sm" bdrs="lg" bg="var(--tint)" wrap="nowrap" justify="space-between">
-                <Radio
-                  value={proposal.vehicleId}
-                  label={<strong>{proposal.vehicleName}</strong>}
-                  description={describe(proposal)}
-                />
-                {proposal.addedLateMin >= 1 && <LateTag label={`Adds ${formatMinutes(proposal.addedLateMin)} late`} />}
-              </Group>
-            ))}
-          </Stack>
-        </Radio.Group>
-      )}
+      <Offers proposals={proposals} refused={refused} chosen={chosen} onChoose={choose} describe={describe}>
+        No vehicle can take this order, so it stays unassigned. Change the order or the fleet, then insert it from Plan.
+      </Offers>
       {insert.error && <Notice tone="error">{insert.error.message}</Notice>}
       <Group justify="end" gap="xs">
         <Press onClick={onClose}>Leave unassigned</Press>

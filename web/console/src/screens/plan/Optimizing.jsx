@@ -1,4 +1,6 @@
+import { NativeSelect } from '@mantine/core';
 import { sparklesOutline } from 'ionicons/icons';
+import { useState } from 'react';
 import { api } from '../../api/http.js';
 import { useAction } from '../../api/queries.js';
 import { Press } from '../../components/Buttons.jsx';
@@ -9,16 +11,34 @@ import { useProgress } from './plan-data.js';
 
 const PHASES = { roads: 'Working out road times', search: 'Searching for the best routes' };
 
-/** `confirm` is asked first, when given. */
+const GOALS = [
+  { value: 'driving', label: 'Least driving' },
+  { value: 'hours', label: 'Fewest hours' },
+  { value: 'even', label: 'Even workloads' },
+];
+
+/** Optimize, beside its goal, which is at first the plan's last. `confirm` is asked first, when given. */
 export function OptimizeButton({ plan, confirm, ...props }) {
-  const optimize = useAction(() => api.post(`/plans/${plan.id}/optimize`), { onSuccess: dismissToast });
+  const [chosen, setChosen] = useState({});
+  const goal = chosen[plan?.id] ?? plan?.goal ?? GOALS[0].value;
+  const optimize = useAction(() => api.post(`/plans/${plan.id}/optimize`, { goal }), { onSuccess: dismissToast });
+  const isBusy = optimize.isPending || Boolean(plan?.optimizing);
   async function start() {
     if (!confirm || (await confirm())) optimize.mutate();
   }
   return (
-    <Press icon={sparklesOutline} loading={optimize.isPending || Boolean(plan?.optimizing)} onClick={start} {...props}>
-      Optimize
-    </Press>
+    <>
+      <NativeSelect
+        aria-label="Goal"
+        data={GOALS}
+        value={goal}
+        disabled={props.disabled || isBusy}
+        onChange={({ target }) => setChosen({ [plan.id]: target.value })}
+      />
+      <Press icon={sparklesOutline} loading={isBusy} onClick={start} {...props}>
+        Optimize
+      </Press>
+    </>
   );
 }
 

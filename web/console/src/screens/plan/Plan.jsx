@@ -1,4 +1,5 @@
 import { Anchor } from '@mantine/core';
+import { LIMITS } from '@route-manager/core/limits';
 import { createOutline, cubeOutline, lockClosed, paperPlane } from 'ionicons/icons';
 import { Link } from 'wouter';
 import { Press } from '../../components/Buttons.jsx';
@@ -8,7 +9,7 @@ import { Screen } from '../../components/Screen.jsx';
 import { Empty, Loaded } from '../../components/States.jsx';
 import { Tag } from '../../components/Tag.jsx';
 import { useChosenDate, useLinkTo } from '../../utils/chosen-date.js';
-import { countOf } from '../../utils/format.js';
+import { countOf, formatNumber } from '../../utils/format.js';
 import { OptimizeStatus } from './Optimizing.jsx';
 import { hasOrders, useLivePlan } from './plan-data.js';
 import { PlanActions } from './PlanActions.jsx';
@@ -69,10 +70,18 @@ function NextStep({ plan }) {
   );
   if (plan.idleVehicles.length === 0)
     return <Notice tone="warning">There are no vehicles yet. Add one in {fleet}.</Notice>;
+  if (plan.totals.unassigned > LIMITS.planOrders) {
+    return (
+      <Notice tone="warning">
+        This date has {countOf(plan.totals.unassigned, 'order')}, and one plan can hold{' '}
+        {formatNumber(LIMITS.planOrders)}. Move some to other dates in Orders.
+      </Notice>
+    );
+  }
   return (
     <Notice>
-      Press Optimize to build routes for {countOf(plan.unassigned.length, 'order')} and{' '}
-      {countOf(plan.idleVehicles.length, 'vehicle')}.
+      Press Optimize to build routes for {countOf(plan.totals.unassigned, 'order')} and{' '}
+      {countOf(plan.idleVehicles.filter(({ offRoad }) => !offRoad).length, 'vehicle')}.
     </Notice>
   );
 }

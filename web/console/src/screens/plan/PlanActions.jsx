@@ -37,14 +37,27 @@ const closedMessage = ({ status }) =>
     ? 'Plan closed.'
     : 'Pending stops are off the routes. The plan closes when the stops under way do.';
 
-const optimizeQuestion = (plan) => ({
-  title: 'Optimize again?',
-  text:
-    plan.status === 'draft'
-      ? 'The routes will be rebuilt, and any stop that you moved by hand may move again.'
-      : 'Pending stops may change places, and drivers will be told. Stops that have begun stay as they are.',
-  yes: 'Optimize',
-});
+const cannotGoOn = ({ dispatchedAt, shiftEndAt, problems }) =>
+  dispatchedAt &&
+  problems.some(
+    ({ code }) => ['retired', 'off_road'].includes(code) || (code === 'shift' && Date.parse(shiftEndAt) <= Date.now()),
+  );
+
+function optimizeQuestion(plan) {
+  const stopped = plan.routes.filter(cannotGoOn).map((route) => route.vehicle.name);
+  const replanned = [
+    'Pending stops may change places, and drivers will be told. None is taken off: you will see any that no longer fit a shift, and choose what to do with them.',
+    stopped.length > 0 && `The stops of ${stopped.join(' and ')} will go to other vans, as far as they fit.`,
+  ];
+  return {
+    title: 'Optimize again?',
+    text:
+      plan.status === 'draft'
+        ? 'The routes will be rebuilt, and any stop that you moved by hand may move again.'
+        : replanned.filter(Boolean).join('\n\n'),
+    yes: 'Optimize',
+  };
+}
 
 /** `plan` is undefined while it loads. */
 export function PlanActions({ plan }) {
@@ -72,7 +85,7 @@ export function PlanActions({ plan }) {
       <OptimizeButton
         plan={plan}
         main={!isRouted}
-        disabled={!plan || !hasOrders(plan)}
+        disabled={!plan || !hasOrders(plan) || plan.shiftsOver}
         confirm={isRouted ? () => ask(optimizeQuestion(plan)) : undefined}
       />
       <Press

@@ -11,12 +11,14 @@ import { usePlanChange } from './plan-data.js';
 import { PlanMap } from './PlanMap.jsx';
 import { IdleVehicle, PlannedRoute } from './PlannedRoute.jsx';
 import { Unassigned } from './Unassigned.jsx';
+import { VanDialog } from './VanDialog.jsx';
 
 /** The routes as lists to drag stops in, beside their map. */
 export function PlanBoard({ plan }) {
   const clock = useClock();
   const [openIds, setOpen] = useOpenRoutes(plan.routes);
   const [pressedId, setPressedId] = useState(null);
+  const [changingId, setChangingId] = useState(null);
   const pressed = plan.routes
     .flatMap((route) => route.stops)
     .find(({ id, status }) => id === pressedId && status === 'Pending');
@@ -63,12 +65,16 @@ export function PlanBoard({ plan }) {
             isOpen={openIds.has(route.id)}
             setOpen={setOpen}
             onPress={setPressedId}
+            onChange={setChangingId}
             isLocked={move.isPending || Boolean(plan.optimizing)}
           />
         ))}
-        {routes.length > 0 && plan.idleVehicles.map((vehicle) => <IdleVehicle key={vehicle.id} vehicle={vehicle} />)}
+        {plan.idleVehicles.map((vehicle) => (
+          <IdleVehicle key={vehicle.id} plan={plan} vehicle={vehicle} onChange={setChangingId} />
+        ))}
       </ListAndMap>
       {pressed && <MoveDialog plan={plan} stop={pressed} onMove={drop} onClose={() => setPressedId(null)} />}
+      {changingId && <VanDialog plan={plan} vehicleId={changingId} onClose={() => setChangingId(null)} />}
     </DragArea>
   );
 }

@@ -1,13 +1,16 @@
 import { Stack } from '@mantine/core';
-import { paperPlane } from 'ionicons/icons';
-import { memo } from 'react';
+import { moonOutline, paperPlane } from 'ionicons/icons';
+import { Fragment, memo } from 'react';
+import { Press } from '../../components/Buttons.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { StatusTag, Tag } from '../../components/Tag.jsx';
-import { LateTag, RouteCard, RouteHeader, StopLine } from '../../routes/RouteParts.jsx';
+import { CourseTags, Interludes, stopTime } from '../../routes/Course.jsx';
+import { LateTag, OFF_ROAD, RouteCard, RouteHeader, StopLine } from '../../routes/RouteParts.jsx';
 import classes from '../../routes/routes.module.css';
+import { runningLate } from '../../routes/running-order.js';
 import { countOf, formatKm, formatMinutes, formatNumber } from '../../utils/format.js';
 import { DraggableStop, useRouteEnd } from './Dragging.jsx';
-import { DriverChooser } from './DriverChooser.jsx';
+import { DriverChooser, IdleDriverChooser } from './DriverChooser.jsx';
 
 const endOf = (route) => ({
   place: { routeId: route.id, vehicleId: route.vehicleId, index: route.stops.length },
@@ -29,30 +32,25 @@ function ReturnToDepot({ route, children }) {
 }
 
 function Stops({ route, date, clock, isLocked, onPress }) {
-  return route.stops.map((stop, index) => {
+  const time = (at) => clock.time(at, date);
+  const row = (stop, index) => {
     const line = (
       <StopLine
-        number={index + 1}
+        number={route.dispatchedAt ? stop.number : index + 1}
         order={stop.order}
-        time={clock.time(stop.outcomeAt ?? stop.checkInAt ?? stop.plannedArrival, date)}
+        time={stopTime(stop, time)}
         window={clock.window(stop.order, date)}
       >
+        {stop.pastShift && <Tag tone="warning" icon={moonOutline} label="After the shift" />}
+        <CourseTags route={route} stop={stop} />
         {stop.status !== 'Pending' && <StatusTag status={stop.status} />}
-        {stop.status === 'Pending' && stop.late && (
-          <LateTag label={`${formatMinutes(Math.max(1, stop.lateMin))} late`} />
-        )}
       </StopLine>
     );
     if (stop.status !== 'Pending') {
-      return (
-        <li key={stop.id} className={`${classes.row} ${classes.fixed}`}>
-          {line}
-        </li>
-      );
+      return <li className={`${classes.row} ${classes.fixed}`}>{line}</li>;
     }
     return (
       <DraggableStop
-        key={stop.id}
         id={stop.id}
         name={stop.order.customerName}
         where={`stop ${index + 1} of ${route.vehicle.name}`}
@@ -63,7 +61,19 @@ function Stops({ route, date, clock, isLocked, onPress }) {
         {line}
       </DraggableStop>
     );
-  });
+  };
+  return route.stops.map((stop, index) => (
+    <Fragment key={stop.id}>
+      <Interludes route={route} stop={stop} time={time} />
+      {row(stop, index)}
+    </Fragment>
+  ));
+}
+
+// Once a route is being driven, its stops' ETAs say more than its planned start and end.
+function hoursOf({ departAt, returnAt, shiftEndAt, dispatchedAt }, time) {
+  const planned = dispatchedAt ? '' : `Leaves ${time(departAt)}, and is back at ${time(returnAt)}. `;
+  return `${planned}The shift ends at ${time(shiftEndAt)}.`;
 }
 
 const UnfoldedRoute = memo(function UnfoldedRoute(props) {
@@ -74,16 +84,26 @@ const UnfoldedRoute = memo(function UnfoldedRoute(props) {
         <Stops {...props} />
       </ol>
       <ReturnToDepot route={route}>
-        {route.stops.length === 0
-          ? 'No stops. Drag one here.'
-          : `Leaves ${clock.time(route.departAt, date)}, and is back at ${clock.time(route.returnAt, date)}. The shift ends at ${clock.time(route.shiftEndAt, date)}.`}
+        {route.stops.length === 0 ? 'No stops. Drag one here.' : hoursOf(route, (at) => clock.time(at, date))}
       </ReturnToDepot>
     </>
   );
 });
 
-const Heading = memo(function Heading({ route, isOpen, setOpen }) {
-  const late = route.stops.filter((stop) => stop.late && stop.status === 'Pending').length;
+const ChangeButton = ({ vehicle, onChange }) => (
+  <Press size="xs" flex="none" aria-label={`Change ${vehicle.name} for this date`} onClick={() => onChange(vehicle.id)}>
+    Change
+  </Press>
+);
+
+function wordsOf({ code, message }, { stops }) {
+  const count = stops.filter((stop) => stop.pastShift).length;
+  if (code !== 'shift' || count === 0) return message;
+  return `${countOf(count, 'stop')} would keep it out past its shift. Press Change to choose a later shift end, a hand-over or a new date.`;
+}
+
+const Heading = memo(function Heading({ route, isOpen, setOpen, onChange }) {
+  const late = runningLate(route.stops);
   const problems = route.problems.filter((problem) => problem.blocking);
   const summary = [
     countOf(route.stops.length, 'stop'),
@@ -100,14 +120,19 @@ const Heading = memo(function Heading({ route, isOpen, setOpen }) {
         summary={summary.join(' · ')}
       >
         {late > 0 && <LateTag label={`${late} late`} />}
-        {route.dispatchedAt && <Tag tone="success" icon={paperPlane} label="Sent" />}
+        {route.vehicle.offRoad ? (
+          <Tag {...OFF_ROAD} />
+        ) : (
+          route.dispatchedAt && <Tag tone="success" icon={paperPlane} label="Sent" />
+        )}
         <DriverChooser route={route} />
+        <ChangeButton vehicle={route.vehicle} onChange={onChange} />
       </RouteHeader>
       {problems.length > 0 && (
         <Stack gap={4} px="sm" pb={8}>
-          {problems.map(({ code, message }) => (
-            <Notice key={code} tone="warning" py={4}>
-              {message}
+          {problems.map((problem) => (
+            <Notice key={problem.code} tone="warning" py={4}>
+              {wordsOf(problem, route)}
             </Notice>
           ))}
         </Stack>
@@ -116,14 +141,14 @@ const Heading = memo(function Heading({ route, isOpen, setOpen }) {
   );
 });
 
-export const PlannedRoute = ({ color, isOpen, setOpen, ...props }) => (
+export const PlannedRoute = ({ color, isOpen, setOpen, onChange, ...props }) => (
   <RouteCard name={props.route.vehicle.name} color={color}>
-    <Heading route={props.route} isOpen={isOpen} setOpen={setOpen} />
+    <Heading route={props.route} isOpen={isOpen} setOpen={setOpen} onChange={onChange} />
     {isOpen && <UnfoldedRoute {...props} />}
   </RouteCard>
 );
 
-export function IdleVehicle({ vehicle }) {
+export function IdleVehicle({ plan, vehicle, onChange }) {
   const place = { routeId: null, vehicleId: vehicle.id, index: 0 };
   const target = useRouteEnd({
     id: `idle-${vehicle.id}`,
@@ -134,8 +159,12 @@ export function IdleVehicle({ vehicle }) {
   return (
     <RouteCard name={vehicle.name}>
       <div className={classes.row} {...target}>
-        <strong className="clip">{vehicle.name}</strong>
-        <span className="muted">Not used. Drag a stop here.</span>
+        <span className={classes.who}>
+          <strong className="clip">{vehicle.name}</strong>
+          {!vehicle.offRoad && plan.routes.length > 0 && <span>Not used. Drag a stop here.</span>}
+        </span>
+        {vehicle.offRoad ? <Tag {...OFF_ROAD} /> : <IdleDriverChooser planId={plan.id} vehicle={vehicle} />}
+        <ChangeButton vehicle={vehicle} onChange={onChange} />
       </div>
     </RouteCard>
   );

@@ -4,6 +4,7 @@ import { countOf } from '../../utils/format.js';
 import { TOTALS } from './totals.js';
 
 const ESTIMATED = 'Some travel times are straight-line estimates, since no imported street map covers them.';
+const SHIFTS_OVER = 'Every shift has ended, so there is nothing to optimize. Close the plan, or change a shift’s end.';
 
 /** Each kind of problem once, since fifty routes can share one. */
 const sentences = (problems) =>
@@ -11,7 +12,7 @@ const sentences = (problems) =>
     others.length > 0 ? `${first.message} The same goes for ${countOf(others.length, 'other route')}.` : first.message,
   );
 
-export function Summary({ plan: { totals, routes, estimated } }) {
+export function Summary({ plan: { totals, routes, estimated, shiftsOver, status } }) {
   const figures = TOTALS.map(({ key, label, format, problem }) => [
     label,
     format(totals[key]),
@@ -19,7 +20,11 @@ export function Summary({ plan: { totals, routes, estimated } }) {
   ]);
   const problems = routes.flatMap((route) => route.problems);
   const faults = sentences(problems.filter((problem) => problem.blocking));
-  const notes = [...sentences(problems.filter((problem) => !problem.blocking)), ...(estimated ? [ESTIMATED] : [])];
+  const notes = [
+    ...sentences(problems.filter((problem) => !problem.blocking)),
+    shiftsOver && status === 'dispatched' && SHIFTS_OVER,
+    estimated && ESTIMATED,
+  ].filter(Boolean);
   return (
     <Figures label="Totals" figures={figures}>
       {faults.length > 0 && <Notice tone="warning">{faults.join(' ')}</Notice>}

@@ -10,7 +10,7 @@ export function moveRequest(plan, from, to) {
   const { stops } = plan.routes.find((route) => route.id === to.routeId);
   const isOwnRoute = from.routeId === to.routeId;
   if (isOwnRoute && Math.min(to.index, stops.length - 1) === from.index) return null;
-  const seq = stops[to.index]?.seq ?? (stops.at(-1)?.seq ?? 0) + 1;
+  const seq = stops[to.index]?.seq ?? Math.max(0, ...stops.map((stop) => stop.seq)) + 1;
   return { routeId: to.routeId, seq, planVersion: plan.version };
 }
 

@@ -55,3 +55,7 @@ export const usePlanChange = (mutationFn, done) =>
       return refreshAll();
     },
   });
+
+/** Changes a vehicle for the plan's date alone. */
+export const useVehicleDay = (planId, vehicleId, done) =>
+  usePlanChange((changes) => api.patch(`/plans/${planId}/vehicles/${vehicleId}`, changes), done);

@@ -6,6 +6,7 @@ export const TOTALS = [
   { key: 'stops', label: 'Stops routed', format: formatNumber },
   { key: 'km', label: 'Distance', format: formatKm },
   { key: 'driveMin', label: 'Driving', format: formatMinutes },
+  { key: 'waitMin', label: 'Waiting', format: formatMinutes },
   { key: 'minutes', label: 'Total time', format: formatMinutes },
   { key: 'lateStops', label: 'Late stops', format: formatNumber, problem: 'error' },
   { key: 'unassigned', label: 'Unassigned', format: formatNumber, problem: 'warning' },

@@ -1,6 +1,8 @@
 import { Stack, Table, Text, VisuallyHidden } from '@mantine/core';
 import { Notice } from '../../components/Notice.jsx';
 import { Heading } from '../../components/Screen.jsx';
+import classes from '../../routes/routes.module.css';
+import { ShortList } from '../../routes/ShortList.jsx';
 import { TOTALS } from '../plan/totals.js';
 
 function difference(amount, format) {
@@ -41,10 +43,10 @@ export function Comparison({ plan: { totals, simulation, routes, unassigned } })
               <Table.Th scope="row" fw={400}>
                 {label}
               </Table.Th>
-              <Table.Td>{format(simulation.baseline[key])}</Table.Td>
+              <Table.Td>{format(simulation.baseline[key] ?? 0)}</Table.Td>
               <Table.Td fw={600}>{isOptimized ? format(totals[key]) : '–'}</Table.Td>
               <Table.Td c="dimmed">
-                {isOptimized ? difference(totals[key] - simulation.baseline[key], format) : '–'}
+                {isOptimized ? difference(totals[key] - (simulation.baseline[key] ?? 0), format) : '–'}
               </Table.Td>
             </Table.Tr>
           ))}
@@ -52,8 +54,18 @@ export function Comparison({ plan: { totals, simulation, routes, unassigned } })
       </Table>
       {!isOptimized && <Notice>Press Optimize to see this simulation’s totals.</Notice>}
       <Text size="xs" c="dimmed">
-        The plan’s totals are from when it was copied. A simulation is never dispatched.
+        Optimize plans both sides alike, from the start of the day. A simulation is never dispatched.
       </Text>
+      <ShortList title="Left out" items={isOptimized ? unassigned : []}>
+        {({ order, message }) => (
+          <li key={order.id} className={classes.row}>
+            <span className={classes.who}>
+              <strong className="clip">{order.customerName}</strong>
+              <span>{message}</span>
+            </span>
+          </li>
+        )}
+      </ShortList>
     </Stack>
   );
 }

@@ -67,7 +67,8 @@ export function Simulation() {
         icon={copyOutline}
         disabled={!list.data}
         loading={copy.isPending}
-        onClick={() => copy.mutate()}
+        // A copy can be ready before the second click of a double one.
+        onClick={({ detail }) => detail < 2 && copy.mutate()}
       >
         Copy the plan
       </Press>
