@@ -93,3 +93,43 @@ test('a parked van goes on reporting from the browser', async ({ page, server })
   await page.clock.fastForward(31 * SECOND);
   await expect.poll(points).toHaveLength(2);
 });
+
+test('an item that a proxy refuses can be discarded, and Sign-in tells of unsent work', async ({
+  page,
+  context,
+  server,
+}) => {
+  const { driver, stops } = await dispatchedDay(server, { stops: 2 });
+  const app = driverApp(page);
+  await page.addInitScript(() => (navigator.storage.persist = async () => (globalThis.askedToPersist = true)));
+  await page.route('**/stops/*/events', (route) =>
+    route.request().postDataJSON().type === 'checkout'
+      ? route.fulfill({ status: 413, body: 'Too large' })
+      : route.continue(),
+  );
+  await app.signIn(server.url, driver);
+  expect(await page.evaluate(() => globalThis.askedToPersist)).toBe(true);
+  await app.openStop(nameOf(stops[0]));
+  await app.deliver();
+  await page.goto(`${server.url}/driver/`);
+  await app.tab(/^Settings/).click();
+  await expect(page.getByText(/refuses anything this large/)).toBeVisible();
+  await page.screenshot({ path: '/tmp/sync-s1.png' });
+  await app.tap('Discard');
+  await page.waitForTimeout(700);
+  await page.screenshot({ path: '/tmp/sync-s2.png' });
+  await app.sheet('Discard this for good?').getByRole('button', { name: 'Discard' }).click();
+  await expect(page.getByText('Everything has been sent')).toBeVisible();
+
+  await context.setOffline(true);
+  await app.openStop(nameOf(stops[1]));
+  await app.checkIn();
+  await page.goto(`${server.url}/driver/`);
+  await app.tab(/^Settings/).click();
+  await app.tap(/^Sign out/);
+  await app.sheet('Sign out?').getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByText(/This phone has unsent work/)).toBeVisible();
+  await page.reload();
+  await expect(page.getByText(/This phone has unsent work/)).toBeVisible();
+  await page.screenshot({ path: '/tmp/sync-s3.png' });
+});

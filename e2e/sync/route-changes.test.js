@@ -191,3 +191,36 @@ test('a night route stays on Today past midnight, and within reach once its shif
   await phone.actions.showRoute(route.id);
   expect(phone.stops()).toHaveLength(3);
 });
+
+test('with a banner left open, a change that undoes it or repeats it raises a new one with a chime', async () => {
+  const day = await startPhoneDay();
+  const { phone, stops, admin, route, move } = day;
+  async function bannerAfter(edit) {
+    const { chimes } = phone.app.state;
+    await edit();
+    await phone.wait(POLL);
+    expect(phone.app.state.chimes).toBe(chimes + 1);
+    return phone.state('routes').change;
+  }
+  let order;
+  await bannerAfter(async () => (order = await insertOrder(day)));
+  expect(await bannerAfter(() => admin.delete(`/orders/${order.id}`))).toMatchObject({ added: [], removed: [{}] });
+  const { lat, lng, address: former } = stops[0].order;
+  for (const address of ['1 Mill Lane', former]) {
+    const { edited } = await bannerAfter(() => admin.patch(`/orders/${stops[0].orderId}`, { address, lat, lng }));
+    expect(edited).toMatchObject([{ address, addressChanged: true }]);
+  }
+  for (const seq of [3, 1]) await bannerAfter(() => move(phone.stops().at(seq === 3 ? 0 : -1), route.id, seq));
+});
+
+test('a mistake that is reported offline leaves a reopened stop Pending', async () => {
+  const { phone, stops, admin, onServer } = await startPhoneDay();
+  await phone.actions.checkIn(stops[0].id);
+  await phone.settle();
+  phone.online = false;
+  await admin.post(`/stops/${stops[0].id}/reopen`);
+  await phone.actions.reschedule(stops[0].id, { reason: 'checked_in_by_mistake' });
+  await phone.actions.checkOut(stops[0].id);
+  await phone.reconnect();
+  expect([(await onServer(stops[0])).status, phone.statuses()[0]]).toEqual(['Pending', 'Pending']);
+});

@@ -1,7 +1,8 @@
 import { SECOND } from '@route-manager/core/time';
 import { expect, test } from 'vitest';
 import { createHardware } from '../../driver/src/store/testing/fake-device.js';
-import { createPhone } from './support/phone.js';
+import { driving, PNG } from '../../server/testing/driving.js';
+import { createPhone, SIGNATURE } from './support/phone.js';
 import { startPhoneDay } from './support/setup.js';
 
 test('an expired session returns to Sign-in and stops GPS, and the work goes after signing in', async () => {
@@ -106,4 +107,42 @@ test('two tabs show the same deliveries, send each once, and sign out together',
   await first.actions.signOut();
   await first.settle();
   expect(second.state('session').status).toBe('signedOut');
+});
+
+test('a visit goes on from another phone, with the proof policy and what was scanned and sent', async () => {
+  const { phone, stops, driver, server, addPhone, onServer } = await startPhoneDay({
+    settings: { proofPolicy: { photo: true, signature: true } },
+  });
+  const [{ id, order }] = stops;
+  const other = await addPhone(driver);
+  await phone.actions.checkIn(id);
+  await phone.actions.scan(id, order.barcodes[0]);
+  await phone.settle();
+  await driving(driver, server.clock).prove(stops[0], { kind: 'photo', file: PNG });
+  await other.wait(15 * SECOND);
+
+  const visit = { scans: order.barcodes, proofs: [{ kind: 'photo', removable: false }], policy: { signature: true } };
+  expect(other.place(stops[0]).visit).toMatchObject(visit);
+  await expect(other.actions.complete(id)).rejects.toMatchObject({ details: { kinds: ['signature'] } });
+  await other.actions.addProof(id, { kind: 'signature', signerName: 'Ana', svg: SIGNATURE });
+  await other.actions.complete(id);
+  await other.settle();
+  expect(await onServer(stops[0])).toMatchObject({ status: 'Completed', proofs: [{}, {}] });
+});
+
+test('each driver on a phone gets the battery warning once, and only the right password tells of deactivation', async () => {
+  const { phone, drivers, admin } = await startPhoneDay({ vans: 2 });
+  await phone.actions.seeBatteryWarning();
+  for (const [driver, seen] of [
+    [drivers[1], false],
+    [drivers[0], true],
+  ]) {
+    await phone.actions.signOut();
+    await phone.signIn(driver);
+    expect(phone.state('settings').batteryWarningSeen).toBe(seen);
+  }
+  await phone.actions.signOut();
+  await admin.patch(`/users/${drivers[0].user.id}`, { active: false });
+  await expect(phone.signIn(drivers[0])).rejects.toMatchObject({ code: 'deactivated' });
+  await expect(phone.signIn({ ...drivers[0], password: 'a guess' })).rejects.toMatchObject({ code: 'wrong_password' });
 });

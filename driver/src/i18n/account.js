@@ -15,6 +15,12 @@ export const signIn = {
   emailMissing: 'Enter your email.',
   passwordMissing: 'Enter your password.',
   expired: 'Your session has ended. Sign in again, and any unsent work will be sent.',
+  unsent: 'This phone has unsent work. It goes when the driver who did it signs in here.',
+};
+
+export const trackingNotification = {
+  title: 'Tracking your route',
+  body: 'Customers can see when you will arrive.',
 };
 
 export const battery = {
@@ -46,14 +52,29 @@ export const settings = {
   items: {
     checkin: 'Check-in',
     scan: 'Scan',
-    outcome: 'Outcome',
+    unscan: 'Scan taken back',
+    Completed: 'Delivery',
+    Rescheduled: 'Reschedule',
     checkout: 'Check-out',
     signature: 'Signature',
     photo: 'Photo',
     note: 'Note',
     voice: 'Voice note',
+    heading: 'Next stop',
+    later: 'Later',
+    break: 'Break',
+    break_end: 'End of break',
+    load: 'Load scan',
+    collected: 'Collection',
     unknown: 'Saved item',
   },
+  reasons: {
+    not_found: 'The server no longer has this on your route. Tell the office about it.',
+    proxy_too_large: "The server's connection refuses anything this large. Tell the office, then retry.",
+    proxy_refused: "The server's connection refuses this item. Tell the office, then retry.",
+  },
+  discardQuestion: 'Discard this for good?',
+  discardWhy: (what) => `${what}. The office will never get it.`,
   passkey: 'Add a passkey',
   passkeyWhy: 'Sign in with your fingerprint or face',
   passkeyAdded: 'Passkey added',

@@ -4,21 +4,25 @@ import { colors } from '@route-manager/core/tokens';
 import { isRunningInExpoGo } from 'expo';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { PermissionsAndroid, Platform } from 'react-native';
+import { AppState, PermissionsAndroid, Platform } from 'react-native';
+import { trackingNotification } from '../i18n/account';
 import { fixOf } from './gps-fix.js';
 
 const TASK = 'route-position';
 
 // Android joins time and distance with AND and iOS ignores time, so ask for every fix; core picks the ones to keep.
+// Android runs each delivery as a job, and from version 16 allows about 30 minutes of jobs a day off the charger, so in the
+// background the fixes come in batches.
 const OPTIONS = {
   accuracy: Location.Accuracy.High,
   timeInterval: 3000,
   distanceInterval: 0,
+  deferredUpdatesInterval: 27_000,
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
   foregroundService: {
-    notificationTitle: 'Tracking your route',
-    notificationBody: 'Customers can see when you will arrive.',
+    notificationTitle: trackingNotification.title,
+    notificationBody: trackingNotification.body,
     notificationColor: colors.brand,
   },
 };
@@ -29,15 +33,22 @@ let deliver;
 let startedHere = false;
 let watch = null;
 
-// Android shuts down an app that it launched with no screen if no task is running 2 s after one ends. That would cut
-// off uploads and start the app afresh for each fix, so there a task lasts until the next fix is less than 2 s away.
-const LINGER_MS = 2000;
-const linger = () => new Promise((resolve) => setTimeout(resolve, LINGER_MS));
+// expo-location makes batches only once a screen has been left. An app that Android launched with none gets a job for each
+// fix, and is shut down 2 s after each, so it asks for few. It may not name the foreground service from the background.
+const SPARSE_OPTIONS = { accuracy: OPTIONS.accuracy, timeInterval: 30_000, distanceInterval: 0 };
+
+async function thinOut() {
+  const options = await TaskManager.getTaskOptionsAsync(TASK);
+  const isDense = options && options.timeInterval < SPARSE_OPTIONS.timeInterval;
+  if (isDense && !startedHere) await Location.startLocationUpdatesAsync(TASK, SPARSE_OPTIONS);
+}
 
 // An error, such as no signal in a tunnel, comes with no locations. Later fixes still arrive.
 async function runTask({ data }) {
-  if (data?.locations)
-    await Promise.all([deliver(data.locations), Platform.OS === 'android' && !startedHere && linger()]);
+  const hasNoScreen = Platform.OS === 'android' && !startedHere && AppState.currentState !== 'active';
+  // This comes first, since the fixes may be what stops the task. It is refused with only the "while using" permission.
+  if (hasNoScreen) await thinOut().catch(() => undefined);
+  if (data?.locations) await deliver(data.locations);
 }
 
 async function ask() {
@@ -56,6 +67,7 @@ async function stop() {
 
 export const gps = {
   backgroundPossible: hasTask,
+  timeIsRationed: Platform.OS === 'android',
 
   /** Call this while the app's modules load. The system drops a task that isn't defined when it first fires. */
   onFixes(listener) {

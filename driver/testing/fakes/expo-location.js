@@ -31,7 +31,7 @@ export const hasStartedLocationUpdatesAsync = async (name) => system.task?.name 
 
 export async function startLocationUpdatesAsync(name, options) {
   if (!isGranted()) throw new Error('Not authorized to use location services.');
-  if (Platform.OS === 'android' && AppState.currentState === 'background') {
+  if (Platform.OS === 'android' && options.foregroundService && AppState.currentState === 'background') {
     throw new Error("Couldn't start the foreground service.");
   }
   system.task = { name, options };

@@ -37,7 +37,7 @@ export async function startPhoneDay({ phone: phoneOptions, ...options } = {}) {
     onServer: (stop) => day.admin.get(`/stops/${stop.id}`),
     /** The rows that this day's drivers made. */
     rowsOf(table) {
-      const maker = ['stopEvents', 'sessions'].includes(table) ? 'userId' : 'driverId';
+      const maker = ['stopEvents', 'routeEvents', 'sessions'].includes(table) ? 'userId' : 'driverId';
       const drivers = day.drivers.map(({ user }) => user.id);
       return server.services.db.selectFrom(table).selectAll().where(maker, 'in', drivers).execute();
     },

@@ -1,7 +1,10 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeError, words } from '../../i18n';
 import { actions, useOutbox, useRoutes } from '../../store';
 import { useTimeText } from '../hooks/useOrgTime';
+import { Button } from '../ui/Button';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { SectionTitle } from '../ui/SectionTitle';
@@ -9,17 +12,41 @@ import { showError } from '../ui/Toast';
 
 function RefusedItem({ item }) {
   const time = useTimeText(item.at);
+  const [asking, setAsking] = useState(false);
+  const { settings } = words;
+  const title = [settings.items[item.what], item.stopName, time].filter(Boolean).join(' · ');
+
+  function discard() {
+    setAsking(false);
+    actions.discard(item.id).catch(showError);
+  }
+
   return (
-    <Notice
-      tone="error"
-      title={[words.settings.items[item.what], item.stopName, time].filter(Boolean).join(' · ')}
-      text={describeError(item)}
-      action={{ label: words.retry, onPress: () => actions.retry(item.id).catch(showError) }}
-    />
+    <View>
+      <Notice
+        tone="error"
+        title={title}
+        text={settings.reasons[item.code] ?? describeError(item)}
+        action={{ label: words.retry, onPress: () => actions.retry(item.id).catch(showError) }}
+      />
+      <Button look="plain" guard label={words.discard} onPress={() => setAsking(true)} />
+      {asking && (
+        <ConfirmSheet
+          title={settings.discardQuestion}
+          body={settings.discardWhy(title)}
+          confirm={words.discard}
+          icon="trash-outline"
+          danger
+          cancel={words.keep}
+          onConfirm={discard}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </View>
   );
 }
 
-/** The pending count, and each item that the server refused, with its reason and Retry. */
+/** The pending count, and each item that the server refused, with its reason, Retry and Discard. */
 export function UnsentWork() {
   const pending = useOutbox((outbox) => outbox.pending);
   const offline = useOutbox((outbox) => outbox.offline);
