@@ -57,8 +57,8 @@ export async function launchApp(prepare) {
 export async function openApp(prepare) {
   const server = await launchApp(prepare);
   await act(async () => {
-    await actions.seeBatteryWarning();
     await actions.signIn({ email: 'sam@example.com', password: 'correct horse battery' });
+    await actions.seeBatteryWarning();
   });
   await wait();
   return server;

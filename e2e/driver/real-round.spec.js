@@ -1,4 +1,5 @@
 // What a round needs beyond plain deliveries, worked with no signal and then synced.
+import { randomUUID } from 'node:crypto';
 import { DAY, HOUR, MINUTE, toIso } from '@route-manager/core/time';
 import { DEPOT, dispatchedDay, optimize, sampleOrder } from '../../server/testing/day.js';
 import { expect, test } from '../support/driver-test.js';
@@ -77,55 +78,113 @@ test('Four flats are loaded, called and handed over together, far from the door 
   }
 });
 
-test("Later, Navigate and a break reach the office, and tomorrow's route stays a preview", async ({
-  app,
-  page,
-  context,
-  server,
-}) => {
-  const now = Date.now();
-  const soon = { windowStart: toIso(now - HOUR), windowEnd: toIso(now + 8 * MINUTE) };
-  const day = await dispatchedDay(server, { stops: [soon, {}, {}] });
-  const { admin, driver, date } = day;
-  await admin.post('/orders', sampleOrder(now + DAY, 9));
-  const tomorrow = await admin.post('/plans', { date: toIso(Date.parse(date) + DAY).slice(0, 10) });
-  await optimize(admin, tomorrow.id, { timeLimitSec: 1 });
-  await admin.post(`/plans/${tomorrow.id}/dispatch`);
-  await app.signIn(server.url, driver);
-  await expect(app.heading('Next: stop 1')).toBeVisible();
-  await context.setOffline(true);
-  await catchLinks(page);
+test(
+  "Later, Navigate and a break reach the office, and tomorrow's route stays a preview",
+  { tag: '@long' },
+  async ({ app, page, context, server }) => {
+    const now = Date.now();
+    const soon = { windowStart: toIso(now - HOUR), windowEnd: toIso(now + 8 * MINUTE) };
+    const day = await dispatchedDay(server, { stops: [soon, {}, {}] });
+    const { admin, driver, date } = day;
+    await admin.post('/orders', sampleOrder(now + DAY, 9));
+    const tomorrow = await admin.post('/plans', { date: toIso(Date.parse(date) + DAY).slice(0, 10) });
+    await optimize(admin, tomorrow.id, { timeLimitSec: 1 });
+    await admin.post(`/plans/${tomorrow.id}/dispatch`);
+    await app.signIn(server.url, driver);
+    await expect(app.heading('Next: stop 1')).toBeVisible();
+    await context.setOffline(true);
+    await catchLinks(page);
 
-  await app.tap(/Van 1 · 1 stop/);
-  await expect(app.notice('Preview of your route')).toBeVisible();
-  await app.tap('Open stop');
-  await app.tap('Check in');
-  await expect(app.sheet("Not today's route")).toBeVisible();
-  for (const name of ['Cancel', 'Back', 'Back to today', 'Open stop', 'Later']) await app.tap(name);
-  await expect(page.getByText(/^Stop 1 is now last. At .+ it will miss its window/)).toBeVisible();
-  await expect(app.rows().last()).toContainText('Later');
+    await app.tap(/Van 1 · 1 stop/);
+    await expect(app.notice('Preview of your route')).toBeVisible();
+    await app.tap('Open stop');
+    await app.tap('Check in');
+    await expect(app.sheet("Not today's route")).toBeVisible();
+    for (const name of ['Cancel', 'Back', 'Back to today', 'Open stop', 'Later']) await app.tap(name);
+    await expect(page.getByText(/^Stop 1 is now last. At .+ it will miss its window/)).toBeVisible();
+    await expect(app.rows().last()).toContainText('Later');
 
-  await app.tap('Find a stop');
-  await page.getByRole('searchbox').or(page.getByRole('textbox')).fill('r-3');
-  await expect(app.rows()).toHaveCount(1);
-  await app.row('Customer 3').click();
-  await app.tap('Navigate');
-  await app.tap('Back');
-  await app.tab('Today').click();
-  await expect(app.heading(/^Heading for stop/)).toBeVisible();
-  await app.tap(/^Take a break/);
-  await app.tap('30 min');
-  await expect(app.notice('On a break until')).toBeVisible();
+    await app.tap('Find a stop');
+    await page.getByRole('searchbox').or(page.getByRole('textbox')).fill('r-3');
+    await expect(app.rows()).toHaveCount(1);
+    await app.row('Customer 3').click();
+    await app.tap('Navigate');
+    await app.tap('Back');
+    await app.tab('Today').click();
+    await expect(app.heading(/^Heading for stop/)).toBeVisible();
+    await app.tap(/^Take a break/);
+    await app.tap('30 min');
+    await expect(app.notice('On a break until')).toBeVisible();
 
-  await context.setOffline(false);
-  await app.expectPending(0);
-  const idOf = (reference) => day.stops.find(({ order }) => order.reference === reference).id;
-  expect((await driver.get(`/routes?date=${date}`)).routes[0].said).toMatchObject({
-    heading: { stopId: idOf('R-3') },
-    putOff: [idOf('R-1')],
-    breaks: [{ minutes: 30, endedAt: null }],
-  });
-});
+    await context.setOffline(false);
+    await app.expectPending(0);
+    const idOf = (reference) => day.stops.find(({ order }) => order.reference === reference).id;
+    expect((await driver.get(`/routes?date=${date}`)).routes[0].said).toMatchObject({
+      heading: { stopId: idOf('R-3') },
+      putOff: [idOf('R-1')],
+      breaks: [{ minutes: 30, endedAt: null }],
+    });
+  },
+);
+
+test(
+  'Parcels are collected from another van, and changes, a lost recording and a mistake are all told',
+  { tag: '@long' },
+  async ({ app, page, context, server }) => {
+    await context.grantPermissions(['microphone']);
+    const farOff = (n) => ({ lat: DEPOT.lat + 0.1 + 0.002 * (n % 4), lng: DEPOT.lng + 0.003 * Math.floor(n / 4) });
+    const day = await dispatchedDay(server, {
+      stops: Array.from({ length: 12 }, (_, n) => farOff(n)),
+      vans: 2,
+      settings: { contact: { phone: '020 7946 0018', email: null } },
+    });
+    const { admin, driver, drivers, plan, routes } = day;
+    await admin.patch(`/vehicles/${routes[0].vehicleId}`, { capacity: 100 });
+    await drivers[1].post(`/routes/${routes[1].id}/events`, {
+      id: randomUUID(),
+      type: 'heading',
+      stopId: routes[1].stops[0].id,
+      at: toIso(Date.now()),
+    });
+    await admin.post(`/plans/${plan.id}/hand-over`, { vehicleId: routes[1].vehicleId });
+    await app.signIn(server.url, driver);
+    await expect(page.getByText('From Van 2')).toBeVisible();
+    await app.keptForOffline();
+    await context.setOffline(true);
+    await app.tap('Collected');
+    await app.tab('Stops').click();
+    await app.tap('Route map');
+    await expect(page.getByText(/^Depot · 11/)).toBeInViewport({ ratio: 1 });
+    await app.tap('Back');
+    await context.setOffline(false);
+    await app.expectPending(0);
+    const [{ said, stops }] = (await driver.get(`/routes?date=${day.date}`)).routes;
+    expect(said.collected).toHaveLength(1);
+
+    await app.tab('Today').click();
+    for (const { order } of stops.slice(-6)) await admin.delete(`/orders/${order.id}`);
+    await expect(app.notice('and 4 more')).toBeVisible();
+    await app.tap(/Read all/);
+    for (const { order } of stops.slice(-6)) await expect(app.sheet('Route updated')).toContainText(order.address);
+    for (const name of ['Got it', 'Open stop', 'Check in', /^Add proof/, /^Voice note/]) await app.tap(name);
+    await expect(app.notice('Recording')).toBeVisible();
+    await context.setOffline(true);
+    await page.reload();
+    await expect(app.notice('That voice note was not saved.')).toBeVisible();
+    for (const name of ['Dismiss', 'Open stop']) await app.tap(name);
+    await app.reschedule('Checked in by mistake');
+    await app.tab('Today').click();
+    await expect(app.notice('Still owed').getByRole('button', { name: 'Call office' })).toBeVisible();
+
+    await context.setOffline(false);
+    for (const name of ['Check out', 'Check in', 'Back']) await app.tap(name);
+    await expect.poll(async () => (await admin.get(`/stops/${stops[1].id}`)).status).toBe('CheckedIn');
+    await admin.delete(`/orders/${stops[1].order.id}`);
+    await expect(app.notice('Your dispatcher has cancelled this order. You are checked in at')).toBeVisible();
+    await app.tab('Settings').click();
+    await expect(app.notice('Your dispatcher has cancelled this order.')).toBeVisible();
+  },
+);
 
 test('A double tap on Discard, Save signature, Remove, Done or the shutter goes no further than one tap', async ({
   app,

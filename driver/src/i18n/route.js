@@ -60,7 +60,8 @@ export const rest = {
   effect: 'Customers read that you are on a break and until when. They do not see where you are.',
   until: (time) => `On a break until ${time}`,
   overdue: (time) => `Your break was due to end at ${time}`,
-  end: 'End break',
+  end: 'End',
+  endNamed: 'End break',
 };
 
 export const collect = {
@@ -73,7 +74,7 @@ export const collect = {
 
 export const load = {
   title: 'Load check',
-  idle: (n) => `Scan your ${count(n, 'parcel')} before you leave`,
+  idle: (n) => `Optional · ${count(n, 'parcel')}`,
   count: (loaded, expected) => `${loaded} of ${expected} loaded`,
   summary: (missing, strangers) =>
     [missing > 0 ? `${missing} missing` : 'All loaded', strangers > 0 && `${strangers} not for this van`]

@@ -21,7 +21,7 @@ export const stop = {
   putOffLate: (number, time) => `Stop ${number} is now last. At ${time} it will miss its window.`,
   owed: 'You checked in here by mistake. Ask your dispatcher to reopen this stop.',
   far: (distance) => `You are ${distance} from this door.`,
-  wasFar: (distance) => `Recorded ${distance} from the door. Your dispatcher will see this.`,
+  wasFar: (distance) => `Recorded ${distance} from the door.`,
   reschedule: 'Reschedule',
   elsewhere: 'Another driver has worked this stop.',
   gone: 'Your dispatcher took that stop off your route.',
@@ -58,7 +58,7 @@ export const mismatch = {
 
 export const handover = {
   title: 'Handover',
-  idle: 'A neighbour, reception, a safe place…',
+  idle: 'Who took it, or where it is',
   summary: ({ to, detail }) => [HANDOVERS[to], detail].filter(Boolean).join(' · '),
   detail: 'Detail for the customer to read (optional)',
   usualDetails: {
@@ -143,6 +143,7 @@ export const proof = {
   photoCount: (n, limit) => `${n} of ${limit} saved`,
   photo: (number) => `Photo ${number}`,
   voiceSaved: (length) => `${length} saved. Tap to play.`,
+  savedElsewhere: 'Saved from another phone',
   playing: 'Playing. Tap to stop.',
   remove: 'Remove',
   removeNamed: (name) => `Remove ${name.toLowerCase()}`,

@@ -146,7 +146,7 @@ export function StopDetailScreen({ navigation, stop }) {
         {isStillOwed(stop) && <StillOwed text={words.stop.owed} />}
         <FarFromDoor stop={stop} />
         <StopCard stop={stop} />
-        {(step === 'checkIn' || step === 'outcome') && <SameDoor stop={stop} canJoin={step === 'outcome'} />}
+        {step === 'outcome' && <SameDoor stop={stop} canJoin />}
         {(step === 'outcome' || step === 'checkOut') && (
           <View style={styles.tasks} onLayout={({ nativeEvent }) => (tasksTop.current = nativeEvent.layout.y)}>
             <StopTasks
@@ -171,6 +171,7 @@ export function StopDetailScreen({ navigation, stop }) {
             style={styles.handOff}
           />
         </View>
+        {step === 'checkIn' && <SameDoor stop={stop} />}
       </Scroll>
       {sheet === 'status' && <StatusSheet stop={stop} onClose={() => setSheet(null)} />}
       {sheet === 'reschedule' && (

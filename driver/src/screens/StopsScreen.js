@@ -2,6 +2,7 @@ import { isClosed, isStillOwed } from '@route-manager/core/stop-state';
 import { memo, useMemo, useState } from 'react';
 import { useShownRoute } from '../components/hooks/useShownRoute';
 import { CheckOutDock } from '../components/route/CheckOutDock';
+import { Collections } from '../components/route/Collections';
 import { PreviewNotice } from '../components/route/PreviewNotice';
 import { RouteBanners } from '../components/route/RouteBanners';
 import { StopList } from '../components/route/StopList';
@@ -54,6 +55,7 @@ const Stops = memo(function Stops({ route, nextStopId }) {
   const header = route && (
     <>
       <PreviewNotice route={route} />
+      {!finding && <Collections route={route} />}
       {finding && (
         <Field
           label={stops.findBy}
@@ -73,7 +75,7 @@ const Stops = memo(function Stops({ route, nextStopId }) {
   return (
     <Screen head={<Band title={stops.title} {...details} />} footer={<CheckOutDock onCheckedOut={goOn} />}>
       <RouteBanners />
-      <StopList rows={route && rows} nextStopId={nextStopId} header={header} onOpen={openStop} />
+      <StopList key={route?.id} rows={route && rows} nextStopId={nextStopId} header={header} onOpen={openStop} />
     </Screen>
   );
 });

@@ -4,7 +4,7 @@ import { useShownRoute } from '../components/hooks/useShownRoute';
 import { BreakRow } from '../components/route/Break';
 import { CallOffice } from '../components/route/CallOffice';
 import { CheckOutDock } from '../components/route/CheckOutDock';
-import { CollectionCard } from '../components/route/CollectionCard';
+import { Collections } from '../components/route/Collections';
 import { LoadCheckRow } from '../components/route/LoadCheckRow';
 import { NextStopCard } from '../components/route/NextStopCard';
 import { PreviewNotice } from '../components/route/PreviewNotice';
@@ -45,18 +45,16 @@ function OtherRoutes() {
   );
 }
 
-/** The next stop, and any parcels to collect. Those come first, unless the driver is at that stop or on the way to it. */
+/** Parcels to collect take the next stop's place, unless the driver is at that stop or on the way to it. */
 function WhereToGo({ route, next, onOpen }) {
   const isHeading = Boolean(next) && route.said.heading?.stopId === next.stop.id;
-  const stop = next && <NextStopCard key="stop" {...next} isHeading={isHeading} onOpen={onOpen} />;
-  const collections = openCollections(route).map((collection) => (
-    <CollectionCard key={collection.id} collection={collection} route={route} />
-  ));
-  return isHeading || next?.stop.status === 'CheckedIn'
-    ? [stop, ...collections]
-    : collections.length > 0
-      ? collections
-      : stop;
+  const isFirst = isHeading || next?.stop.status === 'CheckedIn' || openCollections(route).length === 0;
+  return (
+    <>
+      {next && isFirst && <NextStopCard {...next} isHeading={isHeading} onOpen={onOpen} />}
+      <Collections route={route} />
+    </>
+  );
 }
 
 function Overview({ route, next }) {
@@ -106,6 +104,7 @@ const Today = memo(function Today({ route, nextStopId }) {
     <Screen head={band} footer={<CheckOutDock onCheckedOut={goOn} />}>
       <RouteBanners />
       <StopList
+        key={route?.id}
         rows={rows}
         nextStopId={nextStopId}
         header={route ? <Overview route={route} next={next} /> : <OtherRoutes />}

@@ -19,16 +19,16 @@ export function useTimeText(instant) {
   return clock && instant ? clock.time(instant) : null;
 }
 
-function useSpanText(start, end) {
+export function useWindowText({ windowStart: start, windowEnd: end }) {
   const clock = useWallClock();
   const today = useRoutes((routes) => routes.today);
-  return useMemo(() => (clock && start ? clock.window({ start, end }, today) : null), [clock, start, end, today]);
+  return useMemo(() => clock?.window({ start, end }, today), [clock, start, end, today]);
 }
 
-export const useWindowText = ({ windowStart, windowEnd }) => useSpanText(windowStart, windowEnd);
-
-/** The slot that an open stop's customer was promised, or null where that says no more than the window. */
+/** The slot that a Pending stop's customer was promised, or null where that says no more than the window. */
 export function usePromiseText({ promise, order, status }) {
-  const text = useSpanText(promise?.start, promise?.end);
-  return text !== useWindowText(order) && status === 'Pending' ? text : null;
+  const clock = useWallClock();
+  if (!clock || !promise || status !== 'Pending') return null;
+  const text = clock.window(promise);
+  return text === clock.window({ start: order.windowStart, end: order.windowEnd }) ? null : text;
 }

@@ -31,9 +31,10 @@ export function PhotoTask({ row, saved, onOpen }) {
     <>
       <Row {...row} detail={words.proof.photoCount(saved.length, LIMITS.photosPerStop)} onPress={onPress} />
       <View style={styles.thumbnails}>
-        {saved.map((proof, index) => (
-          <Thumbnail key={proof.id} proof={proof} name={words.proof.photo(index + 1)} />
-        ))}
+        {saved.map(
+          (proof, index) =>
+            proof.file && <Thumbnail key={proof.id} proof={proof} name={words.proof.photo(index + 1)} />,
+        )}
       </View>
     </>
   );

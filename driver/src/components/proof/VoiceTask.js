@@ -40,6 +40,7 @@ export function VoiceTask({ row, saved, stopId }) {
   const record = async () => setRecording(await ask());
 
   function renderRow() {
+    if (saved.length > 0 && !saved.at(-1).file) return <Row {...row} detail={words.proof.savedElsewhere} />;
     if (saved.length > 0) return <SavedVoice row={row} proof={saved.at(-1)} />;
     if (status !== 'denied') return <Row {...row} guard onPress={record} />;
     return (

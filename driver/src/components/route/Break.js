@@ -26,7 +26,11 @@ export function BreakBanner({ from, minutes }) {
       tone={overdue ? 'warning' : 'quiet'}
       icon="cafe"
       text={overdue ? words.rest.overdue(time) : words.rest.until(time)}
-      aside={{ label: words.rest.end, onPress: () => actions.endBreak().catch(showError) }}
+      aside={{
+        label: words.rest.end,
+        'aria-label': words.rest.endNamed,
+        onPress: () => actions.endBreak().catch(showError),
+      }}
       pinned
     />
   );

@@ -1,4 +1,3 @@
-import { isStillOwed } from '@route-manager/core/stop-state';
 import { words } from '../../i18n';
 import { Row } from '../ui/Row';
 import { StillOwed } from './CallOffice';
@@ -9,7 +8,7 @@ export function RouteEnd({ route }) {
   const { today } = words;
   const having = (status) => stops.filter((stop) => stop.status === status).length;
   const tally = today.finishedBody(having('Completed'), having('Rescheduled'));
-  const owed = stops.flatMap((stop, index) => (isStillOwed(stop) ? index + 1 : []));
+  const owed = stops.flatMap((stop, index) => (route.owed.includes(stop.id) ? index + 1 : []));
 
   if (route.gone)
     return <Row look="task" icon="swap-horizontal" title={today.givenAway} detail={today.givenAwayBody} />;

@@ -64,7 +64,7 @@ function Drawing({ depot, line, marks, fix, units, width, height }) {
         return (
           <G key={id}>
             <Circle cx={x} cy={y} r={radius} fill={fill} stroke={ink} strokeWidth={2} />
-            <Label x={x} y={y} size={radius - 1} fill={ink}>
+            <Label x={x} y={y} size={radius - (label.length > 2 ? 3 : 1)} fill={ink}>
               {label}
             </Label>
           </G>

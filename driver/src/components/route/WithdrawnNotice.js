@@ -1,14 +1,13 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
-import { useRoutes, useStop } from '../../store';
+import { useRoutes } from '../../store';
 import { gutter } from '../../theme';
 import { Notice } from '../ui/Notice';
 
-function Withdrawn({ stopId, reason }) {
+function Withdrawn({ stopId, name, reason }) {
   const navigation = useNavigation();
   const isThere = useRoute().params?.stopId === stopId;
-  const name = useStop(stopId)?.order.customerName;
   const { withdrawn, withdrawnAdvice } = words.stop;
   const open = { label: words.today.openStop, onPress: () => navigation.navigate('StopDetail', { stopId }) };
   if (!useIsFocused()) return null;

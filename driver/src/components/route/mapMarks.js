@@ -1,4 +1,5 @@
 import { isClosed } from '@route-manager/core/stop-state';
+import { atOneDoor } from '@route-manager/core/upcoming';
 import { colors, tones } from '../../theme';
 import { statusLook } from '../stop/statusLook';
 
@@ -11,12 +12,12 @@ function paintOf(stop, isNext) {
 
 /**
  * What both maps draw: the `line` from the depot and back, and the stops as `marks`, the most important last.
- * Of two that are alike, that is the earlier stop.
+ * Of two that are alike, that is the earlier stop. A mark that hides others at its door has a plus.
  */
 export function mapMarks({ depot, stops }, nextStopId) {
   const marks = stops.map((stop, index) => ({
     id: stop.id,
-    label: String(index + 1),
+    label: `${index + 1}${stops.some((other) => other !== stop && atOneDoor(other.order, stop.order)) ? '+' : ''}`,
     lat: stop.order.lat,
     lng: stop.order.lng,
     ...paintOf(stop, stop.id === nextStopId),

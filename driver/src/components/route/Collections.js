@@ -1,3 +1,4 @@
+import { openCollections } from '@route-manager/core/standing';
 import { words } from '../../i18n';
 import { actions, useTimeline } from '../../store';
 import { useTimeText } from '../hooks/useOrgTime';
@@ -5,8 +6,7 @@ import { navigateToVan } from '../stop/handOff';
 import { showError } from '../ui/Toast';
 import { HeroCard } from './HeroCard';
 
-/** The drive to another van, for the parcels of the stops that it has handed over. */
-export function CollectionCard({ collection, route }) {
+function CollectionCard({ collection, route }) {
   const { id, vehicleName, stops } = collection;
   const eta = useTimeText(useTimeline((timeline) => timeline?.items.find((item) => item.id === id)?.etaAt));
   const { collect } = words;
@@ -26,3 +26,9 @@ export function CollectionCard({ collection, route }) {
     />
   );
 }
+
+/** A card for each drive to another van, for the parcels of the stops that it has handed over. */
+export const Collections = ({ route }) =>
+  openCollections(route).map((collection) => (
+    <CollectionCard key={collection.id} collection={collection} route={route} />
+  ));
