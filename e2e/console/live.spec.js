@@ -106,4 +106,6 @@ test('Live flags a failed email, a scan mismatch, a collision and a mistaken che
   await expect(page.getByRole('region', { name: 'Items' })).toContainText(
     `UnexpectedX9Missing${stops[0].order.barcodes[0]}`,
   );
+  await page.getByRole('button', { name: 'Send again' }).first().click();
+  await expect.poll(async () => (await admin.get(`/stops/${stops[0].id}`)).notifications[0]?.status).not.toBe('failed');
 });

@@ -36,11 +36,11 @@ async function copyToPostgres(stored, url) {
   await db.destroy();
 }
 
-async function startOn(dump, options) {
+async function startOn(dump, { edit = '', ...options } = {}) {
   const dataDir = await tempFolder();
   const stored = new Database(path.join(dataDir, DATABASE_FILE));
   stored.pragma('foreign_keys = OFF');
-  stored.exec(fs.readFileSync(path.join(FIXTURES, dump), 'utf8'));
+  stored.exec(fs.readFileSync(path.join(FIXTURES, dump), 'utf8') + edit);
   const { url = '', drop } = await createTestDatabase();
   onTestFinished(drop);
   if (url) await copyToPostgres(stored, url);
@@ -98,3 +98,10 @@ test.each(fs.readdirSync(FIXTURES).filter((name) => name.startsWith('mid-day')))
     expect((await admin.get(`/plans/${plan.id}`)).status).toBe('closed');
   },
 );
+
+test("a 0.1.0 vehicle at the org's depot keeps that address when the org's depot moves", async () => {
+  const edit = `update orgs set depot = '{"lat":43.73,"lng":7.41,"address":"1 Quay"}';`;
+  const { admin } = await startOn('release-0.1.0.sql', { edit });
+  await admin.patch('/org', { depot: { lat: 1, lng: 2 } });
+  expect((await admin.get('/vehicles')).vehicles).toMatchObject([{ depotAddress: '1 Quay' }]);
+});
