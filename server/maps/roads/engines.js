@@ -63,7 +63,7 @@ export function localEngine(folder, log) {
     bulkWidth: Math.min(os.availableParallelism(), 4),
     liveWidth: 1,
     // A block is kept to about a second on a large map, since whoever comes next has to wait for one.
-    block: { searches: 8, long: 1250, pairs: 10_000 },
+    block: { searches: 8, long: 1250, pairs: 15_000 },
     /** A process that died is replaced, and the question put once more. */
     ask: (action, request, options) =>
       askOnce({ action, request }, options).catch(() => askOnce({ action, request }, options)),

@@ -23,7 +23,7 @@ export const orWhenDown = (fallback) => (error) => {
 };
 
 /** A search that is cut short may miss a quicker, longer way, so it goes this many times as far as it is trusted. */
-const OVERSHOOT = 2;
+const OVERSHOOT = 1.5;
 /** Nobody stops at a door from these roads, however near they pass. */
 const AT_A_DOOR = { max_road_class: 'trunk', exclude_tunnel: true, exclude_ramp: true };
 

@@ -8,9 +8,9 @@ import { eachRow, JOINED, UNKNOWN, UNREACHABLE } from './table.js';
 
 /** Up to this many places, every one is a hub. */
 export const SMALL_TABLE = 300;
-const HUBS = 40;
-const GROUP = 25;
-const NEIGHBOURS = 150;
+const HUBS = 20;
+const GROUP = 40;
+const NEIGHBOURS = 300;
 /** In an urgent table, a place with fewer known legs than this has not been planned before. */
 const FEW_LEGS = 3;
 /** A hub that lacks fewer legs than this, as after one more order, is not searched from again: they are guessed. */
@@ -71,7 +71,7 @@ export async function neighbourhoodBlocks(table) {
     const away = points.map((point) => distanceM(centre, point));
     const near = onRoad.toSorted((a, b) => away[a] - away[b]).slice(0, NEIGHBOURS);
     const targets = [...new Set([...near, ...sources])];
-    blocks.push({ sources, targets, withinM: 1.25 * Math.max(400, ...targets.map((place) => away[place])) });
+    blocks.push({ sources, targets, withinM: 1.3 * Math.max(400, ...targets.map((place) => away[place])) });
     await setImmediate();
   }
   return blocks;
