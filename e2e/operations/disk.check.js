@@ -3,6 +3,7 @@ import { spawn, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { expect, onTestFinished, test } from 'vitest';
+import { writeTown } from '../../server/demo/town.js';
 import { httpClient } from '../../server/testing/client.js';
 import { runCommand, startCommand } from '../../server/testing/command.js';
 import { driving, PNG } from '../../server/testing/driving.js';
@@ -83,4 +84,20 @@ onSmallDisk('a read-only data folder is named, with the cause', async () => {
     code: 1,
     output: `Can't write to ${env.DATA_DIR}: the storage is read-only (EROFS).\n`,
   });
+});
+
+onSmallDisk('a map import that runs out of room says so, at whatever step, and leaves nothing behind', async () => {
+  const { env, through, shell, fill } = await smallDisk();
+  const file = `${await tempFolder()}/town.osm.pbf`;
+  await writeTown(file);
+  await fill();
+  let refusals = 0;
+  for (; ; refusals++) {
+    await shell('truncate -s -700K "$0/filler"');
+    const { code, output } = await runCommand(['map', 'import', file], { env, through });
+    if (code === 0) break;
+    expect(output).toContain(`Can't write to ${env.DATA_DIR}/map: the disk is full`);
+    await shell('test -z "$(ls -A "$0/data/map")"');
+  }
+  expect(refusals).toBeGreaterThan(1);
 });

@@ -10,7 +10,7 @@ const TIGHT_WEIGHT = 3;
 const WAIT_WEIGHT = 0.9;
 
 // Work beyond a van's share costs more the further beyond it is. Too little work costs nothing, so a detour never pays.
-const EVEN_WEIGHT = 12;
+const EVEN_WEIGHT = 6;
 
 /** A goal that counts waiting also lets a van leave later. */
 export const GOALS = {

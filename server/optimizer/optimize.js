@@ -32,7 +32,7 @@ const RESERVE = 0.02;
 // The shares of the budget at which the search takes stock. It asks for a review only once it has cooled, since a hot
 // plan is full of legs that won't be kept, and only if it is long enough to be worth the wait.
 const STAGES = [0.1, 0.25, 0.4, 0.55, 0.7, 0.85];
-const COOL = 0.7;
+const COOL = 0.55;
 const LONG_MS = 1000;
 const LAST_STAGE = 0.96;
 const LAST_REVIEWS = 20;

@@ -1,4 +1,5 @@
 // Turns vans and parcels into the optimizer's numbers, and answers its questions about the routes that it has so far.
+import { setImmediate } from 'node:timers/promises';
 import { callAt } from '@route-manager/core/standing';
 import { SECOND } from '@route-manager/core/time';
 import { legsAhead } from '@route-manager/core/timeline';
@@ -86,14 +87,18 @@ export function buildProblem({ vans, parcels, roads, mayCarry, priorityOf, start
       orders.length === 0 ? [] : [vehicles[i].start, ...orders.map(roads.placeOf), roads.placeOf(van.depot)],
     );
     const legs = await roads.confirm(spots);
-    const timed = sequences.map((sequence) => {
+    const [paces, ends] = [[], []];
+    for (const [i, sequence] of sequences.entries()) {
       const { van } = sequence;
       const calls = callsFor(sequence);
-      if (calls.length === 0) return {};
+      if (calls.length === 0) continue;
       const roadSecs = legsAhead({ origin: van.origin, calls }).map((pair) => roads.secondsOf(...pair));
-      return { pace: paceOn(van, calls, roadSecs), ends: timeAhead(van, calls, roads.secondsOf).returns / SECOND };
-    });
-    return { legs, paces: isLearned ? timed.map(({ pace }) => pace) : [], ends: timed.map(({ ends }) => ends) };
+      if (isLearned) paces[i] = paceOn(van, calls, roadSecs);
+      ends[i] = timeAhead(van, calls, roads.secondsOf).returns / SECOND;
+      // Drivers' calls get a turn between two vans.
+      await setImmediate();
+    }
+    return { legs, paces, ends };
   }
 
   const trial = parcels.slice(0, TRIAL.stops).map(({ order }) => ({ ...callAt({ order }), opensAt: 0 }));
