@@ -114,7 +114,7 @@ const hasAny = (headers, keys) => headers.some((header) => keys.includes(keyOf(h
 
 /** A list of deliveries may have a "Shipping address" too, but it has no "Shipping name" or "Billing name". */
 export const isShopExport = (headers) =>
-  hasAny(headers, [...keysOn('shipping', 'customerName'), ...keysOn('billing', 'customerName')]);
+  hasAny(headers, [...keysOn('shipping', 'customerName'), ...keysOn('billing', 'customerName'), 'lineitemname']);
 
 function headerFor(headers, keys) {
   const theirs = headers.map(keyOf);

@@ -28,7 +28,7 @@ export async function markImported(db, orgId, rows) {
   if (rows.length === 0) return;
   const byKey = new Map(rows.map((row) => [row.key, row]));
   for (const { key, held, ...existing } of await rowsByKey(db, orgId, [...byKey.keys()])) {
-    if (existing.id) markDuplicate(byKey.get(key), existing);
+    if (existing.orgId === orgId) markDuplicate(byKey.get(key), existing);
     else byKey.get(key).wasHeld = held;
   }
 }

@@ -7,7 +7,7 @@ const MAPPINGS_USED = 100;
 /** What became of the rows with these keys: each is its `key`, whether it was `held`, and its order's fields or nulls. */
 export const rowsByKey = (db, orgId, keys) =>
   ownedBy(db, 'importedRows', orgId)
-    .leftJoin('orders', (join) => join.onRef('orders.id', '=', 'orderId').on('orders.orgId', '=', orgId))
+    .leftJoin('orders', 'orders.id', 'orderId')
     .selectAll('orders')
     .select(['importedRows.key', 'importedRows.held'])
     .where('importedRows.key', 'in', keys)

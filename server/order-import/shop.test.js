@@ -41,3 +41,8 @@ test('rows of one order that disagree about it are not merged', async () => {
   const file = ROW_PER_ITEM.replace('2 Quay,Monaco,J1', '9 Quay,Monaco,J1');
   expect((await orders(file)).map(({ status }) => status)).toEqual(['ready', 'refused', 'skipped', 'ready']);
 });
+
+test('a Shopify export with no name column asks for one, and never calls the customer "#1001"', async () => {
+  const { columns, questions } = await read('Name,Shipping Address1,Lineitem name\n#1001,1 Quay,Tea');
+  expect([columns.reference, questions[0].option]).toEqual(['Name', 'columns']);
+});

@@ -6,6 +6,8 @@ import { bareWords } from '../fold-text.js';
 import { listable } from './queries.js';
 
 const MOST_WORDS = 12;
+const MOST_TRIGRAMS = 16;
+const SAMPLE = 100;
 const isIndexed = (part) => [...part].length >= 3;
 
 /** What an order's text must hold. One or two characters are too few for the index, so they must begin a word. */
@@ -22,15 +24,30 @@ const holdsAll = (column, parts) => (eb) =>
 export const matching = (q) => (query) =>
   query.innerJoin('orderTexts', 'orderTexts.orderId', 'orders.id').where(holdsAll('orderTexts.text', partsOf(q)));
 
-const newestTexts = (db, parts) =>
-  isPostgres(db)
-    ? db.selectFrom('orderTexts').orderBy('orderTexts.serial', 'desc')
-    : db
-        .selectFrom('orderTrigrams')
-        .crossJoin('orderTexts')
-        .whereRef('orderTexts.serial', '=', 'orderTrigrams.rowid')
-        .where(holdsAll('orderTrigrams.text', parts.filter(isIndexed)))
-        .orderBy('orderTrigrams.rowid', 'desc');
+/** SQLite reads the whole list of orders for each trigram, so those of "street" or "example.com" are left out. */
+async function rareTrigrams(db, parts) {
+  const sample = await db.selectFrom('orderTexts').select('text').orderBy('serial', 'desc').limit(SAMPLE).execute();
+  const trigrams = parts.flatMap((part) => [...part].slice(2).map((_, i) => [...part].slice(i, i + 3).join('')));
+  const counted = [...new Set(trigrams)]
+    .map((trigram) => ({ trigram, count: sample.filter(({ text }) => text.includes(trigram)).length }))
+    .sort((a, b) => a.count - b.count);
+  return counted
+    .filter(({ count }, i) => i === 0 || count < SAMPLE / 4)
+    .slice(0, MOST_TRIGRAMS)
+    .map(({ trigram }) => trigram);
+}
+
+/** Starts a query on the texts that may hold `parts`, the newest first. */
+async function candidates(db, parts) {
+  if (isPostgres(db)) return db.selectFrom('orderTexts').orderBy('orderTexts.serial', 'desc');
+  const phrases = (await rareTrigrams(db, parts)).map((trigram) => `"${trigram}"`);
+  return db
+    .selectFrom('orderTrigrams')
+    .crossJoin('orderTexts')
+    .whereRef('orderTexts.serial', '=', 'orderTrigrams.rowid')
+    .where('orderTrigrams', 'match', phrases.join(' '))
+    .orderBy('orderTrigrams.rowid', 'desc');
+}
 
 /** The ids of the orders with just that reference, and then of the other matches, the last entered first. */
 export async function searchIds(db, orgId, q) {
@@ -43,7 +60,7 @@ export async function searchIds(db, orgId, q) {
       .limit(LIMITS.foundOrders + 1)
       .execute();
   const referenced = ownedBy(db, 'orders', orgId).where('reference', 'in', [q, q.toUpperCase(), `#${q}`]);
-  const matches = newestTexts(db, parts)
+  const matches = (await candidates(db, parts))
     .crossJoin('orders')
     .whereRef('orders.id', '=', 'orderTexts.orderId')
     .where('orderTexts.orgId', '=', orgId)

@@ -10,7 +10,7 @@ import { applyEdits, cancelOrder } from './order-edits.js';
 import { currentStopOf } from './queries.js';
 
 // Few enough that drivers' work, which waits for the same org, is not kept waiting.
-const ORDERS_PER_CHANGE = 50;
+const ORDERS_PER_CHANGE = 20;
 
 /** `work(trx, order, stop, now)` must refuse before it writes. */
 async function changeEach({ record }, orgId, orderIds, work) {

@@ -114,6 +114,7 @@ export function PlaceFields({ form, label = 'Address', mapHeight = 260, disabled
         disabled={disabled}
         description={suggestions.error ? `No suggestions. ${suggestions.error.message}` : HINTS[placedBy]}
         inputWrapperOrder={['label', 'description', 'error', 'input']}
+        openOnFocus={false}
         errorProps={{ mb: 4 }}
         data={[...suggestions.byAddress.keys()]}
         comboboxProps={{ shadow: 'md', offset: 2 }}

@@ -84,11 +84,11 @@ export function OrderTable({ orders, date, onEdit }) {
 
   const columns = [
     { title: 'Selected', unlabelled: true, width: 40, cell: tick },
-    { title: 'Reference', width: 120, cell: (order) => <Clipped muted>{order.reference}</Clipped> },
+    { title: 'Reference', width: 110, cell: (order) => <Clipped muted>{order.reference}</Clipped> },
     ...orderColumns(clock, date),
     { title: 'Service', width: 84, end: true, cell: (order) => `${order.serviceMin} min` },
     { title: 'Van', width: 110, cell: (order) => <Clipped>{order.vehicleName}</Clipped> },
-    { title: 'Status', width: 200, cell: status },
+    { title: 'Status', width: 170, cell: status },
     {
       title: 'Actions',
       unlabelled: true,

@@ -9,11 +9,11 @@ const windowWords = ({ zone }, { windowStart: start, windowEnd: end }, date) =>
 /** The columns that every table of orders has. A row of an import may lack any field. */
 export const orderColumns = (clock, date, orderOf = (row) => row) =>
   [
-    { title: 'Customer', share: '17%', cell: (order) => <Clipped>{order.customerName}</Clipped> },
+    { title: 'Customer', share: '14%', cell: (order) => <Clipped>{order.customerName}</Clipped> },
     { title: 'Address', cell: (order) => <Clipped>{order.address}</Clipped> },
     {
       title: 'Window',
-      width: 200,
+      width: 185,
       cell: (order) => order.windowStart && order.windowEnd && windowWords(clock, order, date),
     },
     { title: 'Load', width: 72, end: true, cell: (order) => order.load != null && formatNumber(order.load) },
