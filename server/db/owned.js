@@ -5,7 +5,8 @@ export const ownedBy = (db, table, orgId) => db.selectFrom(table).where(`${table
 
 /** The org's row with this id. Another org's row is as absent as one that never existed. */
 export async function findOwned(db, table, orgId, id) {
-  const row = await ownedBy(db, table, orgId).selectAll().where('id', '=', id).executeTakeFirst();
-  if (!row) throw refusal.notFound(table.replace(/s$/, ''));
+  // Given the org too, PostgreSQL may read all its rows to find this one, until it has counted a new org's import.
+  const row = await db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+  if (!row || row.orgId !== orgId) throw refusal.notFound(table.replace(/s$/, ''));
   return row;
 }

@@ -64,6 +64,8 @@ test('a worked day that 0.1.0 stored opens whole', async () => {
   expect((await viewOf(stops[2])).state).toBe('next');
   expect(await trails()).toMatchObject([{ points: [[7.41, 43.731]] }]);
   expect((await admin.get(`/plans/${plan.id}/simulations`)).simulations).toHaveLength(1);
+  const { id, customerName } = stops[0].order;
+  expect((await admin.get(`/orders?q=${customerName.slice(1)}`)).orders).toMatchObject([{ id }]);
 });
 
 test.each(fs.readdirSync(FIXTURES).filter((name) => name.startsWith('mid-day')))(
