@@ -60,7 +60,7 @@ test("an admin's save leaves a colleague's change standing, and a doubtful numbe
     Capacity: '1,200',
     'Break minutes': '1:30',
     Depot: '7 Dock Lane',
-    Latitude: '43.74',
+    Latitude: '43,74',
     Longitude: '7.42',
   });
   await press(page, 'Save');

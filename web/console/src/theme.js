@@ -38,7 +38,6 @@ export const theme = createTheme({
   components: {
     Checkbox: { defaultProps: { radius: 'sm' } },
     InputWrapper: { defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } },
-    NumberInput: { defaultProps: { hideControls: true, allowedDecimalSeparators: ['.', ','] } },
     PasswordInput: { defaultProps: { visibilityToggleButtonProps: { 'aria-label': 'Show what is typed' } } },
     Text: { defaultProps: { size: 'sm' } },
   },
