@@ -23,6 +23,8 @@ import {
 } from './queries.js';
 import { planRefusal } from './refusals.js';
 
+const LISTED_WHEN_OVERFULL = 100;
+
 export const isOnDuty = (vehicle) => !vehicle.retiredAt && !vehicle.offRoad;
 
 /** Gives a function from each of these vehicles to its shift on the date. Most of a fleet share a few patterns. */
@@ -65,7 +67,10 @@ async function readLive(db, plan, timezone, only) {
   for (const stop of await stopsOfRoutes(db, [...byRoute.keys()])) byRoute.get(stop.routeId).stops.push(stop);
 
   const orders = ordersOffPlan(db, plan, hoursOf(timezone, plan.date, fleet));
-  const offPlan = await withCurrentStops(orders.orderBy('orders.windowStart').limit(LIMITS.planOrders + 1));
+  const count = await countOf(orders);
+  const isOverfull = count > LIMITS.planOrders;
+  const listed = isOverfull ? orders.orderBy('orders.windowStart').limit(LISTED_WHEN_OVERFULL) : orders;
+  const offPlan = count > 0 ? await withCurrentStops(listed) : [];
   const isHeld = ({ stop }) => Boolean(stop && isOnRoute(stop));
   return {
     fleet,
@@ -73,7 +78,7 @@ async function readLive(db, plan, timezone, only) {
     dispatchedRoute: [...routes.values()].find((route) => route.dispatchedAt),
     waiting: offPlan.filter((item) => !isHeld(item)),
     held: offPlan.filter(isHeld).map(({ order }) => order),
-    unlisted: offPlan.length > LIMITS.planOrders ? (await countOf(orders)) - offPlan.length : 0,
+    unlisted: isOverfull ? count - offPlan.length : 0,
     simulation: null,
   };
 }
