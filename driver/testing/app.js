@@ -1,16 +1,23 @@
 // Starts the whole app for a test of its screens. The test file mocks services/device with test-device.js.
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { audio } from 'expo-audio';
 import { camera } from 'expo-camera';
 import { links } from 'expo-linking';
-import { AppState } from 'react-native';
+import { AppState, Modal } from 'react-native';
 import { App } from '../App';
 import { actions } from '../src/store';
 import { createScriptedServer, NOW } from './scripted-server';
 import { network, phone } from './test-device';
 
 export const wait = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
-export const button = (name, role = 'button') => screen.getAllByRole(role, { name }).at(-1);
+
+/** What a finger can reach: the top sheet, or else the screen in front. */
+export function reachable() {
+  const sheet = screen.UNSAFE_queryAllByType(Modal).at(-1);
+  return sheet ? within(sheet) : screen;
+}
+
+export const button = (name, role = 'button') => reachable().getAllByRole(role, { name }).at(-1);
 
 export const savedFiles = () => [...phone.hardware.files.values()];
 export const shows = (text) => expect(screen.getByText(text)).toBeOnTheScreen();

@@ -1,10 +1,9 @@
 // Double-taps every control on every screen and sheet. There is no layout here, so the second tap lands everywhere at
 // once: on the same control, and on all that the first tap brought up or uncovered. It must record nothing more.
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { links } from 'expo-linking';
-import { Modal } from 'react-native';
 import { actions } from '../src/store';
-import { launchApp, openApp, savedFiles, showTab, tap, typeCode, wait } from './app';
+import { launchApp, openApp, reachable, savedFiles, showTab, tap, typeCode, wait } from './app';
 import { handedOver, makeFlats, tomorrows } from './scripted-server';
 import { network, phone } from './test-device';
 
@@ -91,10 +90,8 @@ const SCENES = {
 const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
 const handlerOf = (node) => node.props.onPress ?? handlerOf(node.parent);
 
-/** What a finger can reach: the controls of the top sheet, or else of the screen in front. */
 function controls() {
-  const sheet = screen.UNSAFE_queryAllByType(Modal).at(-1);
-  const found = (sheet ? within(sheet) : screen).queryAllByRole(/^(button|switch|radio|checkbox|tab)$/);
+  const found = reachable().queryAllByRole(/^(button|switch|radio|checkbox|tab)$/);
   return found.map((node) => ({
     node,
     name: node.props.accessibilityLabel ?? textOf(node),

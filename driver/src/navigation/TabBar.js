@@ -1,12 +1,13 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useUnsentCount } from '../components/hooks/useUnsentCount';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { words } from '../i18n';
 import { useRoutes } from '../store';
-import { bottomBarHeight, colors, radii, shadows, tones } from '../theme';
+import { styles } from '../styles/TabBar.styles';
+import { colors, tones } from '../theme';
 
 const MAX_BADGE = 99;
 const TABS = {
@@ -58,20 +59,3 @@ export function TabBar({ state, navigation, insets }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', backgroundColor: colors.surface },
-  raised: { boxShadow: shadows.upward },
-  tab: { flex: 1, height: bottomBarHeight, alignItems: 'center', justifyContent: 'center', gap: 2 },
-  badge: {
-    position: 'absolute',
-    top: 4,
-    left: '54%',
-    minWidth: 20,
-    paddingHorizontal: 5,
-    textAlign: 'center',
-    overflow: 'hidden',
-    borderRadius: radii.small,
-    backgroundColor: tones.urgent.ground,
-  },
-});

@@ -2,7 +2,8 @@
 // going back lay it all out again; and it leaves the other tabs open to the keyboard. Here both keep their layout and
 // are neither drawn nor reachable.
 import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
+import { styles } from '../styles/covered.styles';
 
 function HiddenWhenCovered({ children }) {
   return <View style={useIsFocused() ? styles.screen : [styles.screen, styles.covered]}>{children}</View>;
@@ -10,5 +11,3 @@ function HiddenWhenCovered({ children }) {
 
 export const pushedScreenOptions = { presentation: 'transparentModal' };
 export const screenLayout = ({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>;
-
-const styles = StyleSheet.create({ screen: { flex: 1, contain: 'strict' }, covered: { contentVisibility: 'hidden' } });

@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { words } from '../../i18n';
 import { actions } from '../../store';
+import { styles } from '../../styles/ChangeBanner.styles';
 import { colors } from '../../theme';
 import { MainButton } from '../ui/MainButton';
 import { Notice } from '../ui/Notice';
@@ -51,5 +52,3 @@ export function ChangeBanner({ change }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ list: { gap: 8 } });

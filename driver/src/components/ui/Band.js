@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { words } from '../../i18n';
-import { colors, gap, gutter, radii, veils } from '../../theme';
+import { styles } from '../../styles/Band.styles';
+import { colors } from '../../theme';
 import { Discs } from './Discs';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -38,12 +39,3 @@ export function Band({ title, subtitle, onBack, actions, progress }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  band: { backgroundColor: colors.brand, paddingHorizontal: gutter, paddingBottom: 14 + radii.sheet, gap },
-  row: { flexDirection: 'row', alignItems: 'center', gap, minHeight: 48 },
-  titles: { flex: 1, gap: 2 },
-  progress: { flexDirection: 'row', gap: 8 },
-  segment: { flex: 1, height: 4, borderRadius: 2, backgroundColor: veils.track, overflow: 'hidden' },
-  fill: { height: 4, borderRadius: 2, backgroundColor: colors.onBrand },
-});

@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { styles } from '../../styles/Choices.styles';
 import { Button } from './Button';
 
 // Two columns fit on a 360 dp phone, which keeps the last choice and what follows it on screen.
@@ -25,8 +26,3 @@ export function Choices({ label, labels, icons, chosen, onChoose }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  choice: { flexGrow: 1, minHeight: 52 },
-});

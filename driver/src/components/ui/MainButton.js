@@ -1,5 +1,6 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, radii, shadows, tones } from '../../theme';
+import { ActivityIndicator } from 'react-native';
+import { styles } from '../../styles/MainButton.styles';
+import { colors } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -21,19 +22,3 @@ export function MainButton({ label, icon, onPress, busy = false, danger = false 
     </Touchable>
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    minHeight: 58,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 10,
-    paddingHorizontal: 16,
-    borderRadius: radii.medium,
-    backgroundColor: colors.brand,
-    boxShadow: shadows.brand,
-  },
-  danger: { backgroundColor: tones.error.text, boxShadow: shadows.raised },
-  label: { flexShrink: 1, textAlign: 'center' },
-});

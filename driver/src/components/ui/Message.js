@@ -1,5 +1,6 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, gap, radii } from '../../theme';
+import { ActivityIndicator, View } from 'react-native';
+import { styles } from '../../styles/Message.styles';
+import { colors } from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -23,23 +24,3 @@ export function Message({ icon, title, body, action }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  message: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap,
-    paddingVertical: 32,
-    paddingHorizontal: gap,
-  },
-  disc: {
-    width: 96,
-    height: 96,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.round,
-    backgroundColor: colors.tint,
-  },
-  centred: { textAlign: 'center' },
-});

@@ -1,24 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, gap, radii, shadows, tones, veils } from '../../theme';
+import { View } from 'react-native';
+import { styles } from '../../styles/Row.styles';
+import { colors, tones, veils } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radii.large,
-    borderWidth: 2,
-    borderColor: 'transparent',
-  },
-  raised: { borderRadius: radii.medium, borderWidth: 1, borderColor: colors.hairline, boxShadow: shadows.raised },
-  missing: { borderColor: tones.error.text },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap, padding: gap },
-  tile: { width: 46, height: 46, borderRadius: radii.small, alignItems: 'center', justifyContent: 'center' },
-  disc: { borderRadius: radii.round },
-  texts: { flex: 1, gap: 2 },
-});
 
 const tinted = ({ text, ground }) => ({ ground, tile: colors.surface, icon: text, title: text, detail: text });
 const PLAIN = { icon: colors.brand, title: colors.text, detail: colors.muted };

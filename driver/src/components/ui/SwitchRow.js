@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
+import { styles } from '../../styles/SwitchRow.styles';
 import { colors } from '../../theme';
 import { Row } from './Row';
 
@@ -28,5 +29,3 @@ export function SwitchRow({ value, onChange, ...rest }) {
     />
   );
 }
-
-const styles = StyleSheet.create({ picture: { pointerEvents: 'none' } });
