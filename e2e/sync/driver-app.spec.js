@@ -114,10 +114,7 @@ test('an item that a proxy refuses can be discarded, and Sign-in tells of unsent
   await page.goto(`${server.url}/driver/`);
   await app.tab(/^Settings/).click();
   await expect(page.getByText(/refuses anything this large/)).toBeVisible();
-  await page.screenshot({ path: '/tmp/sync-s1.png' });
   await app.tap('Discard');
-  await page.waitForTimeout(700);
-  await page.screenshot({ path: '/tmp/sync-s2.png' });
   await app.sheet('Discard this for good?').getByRole('button', { name: 'Discard' }).click();
   await expect(page.getByText('Everything has been sent')).toBeVisible();
 
@@ -131,5 +128,4 @@ test('an item that a proxy refuses can be discarded, and Sign-in tells of unsent
   await expect(page.getByText(/This phone has unsent work/)).toBeVisible();
   await page.reload();
   await expect(page.getByText(/This phone has unsent work/)).toBeVisible();
-  await page.screenshot({ path: '/tmp/sync-s3.png' });
 });
