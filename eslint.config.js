@@ -13,7 +13,7 @@ const SERVER_FLOORS = [
   { cli: [] },
   { demo: [] },
   { live: [], reports: [] },
-  { mail: ['notifications'], learning: ['etaModels', 'rounds'], push: [] },
+  { mail: ['notifications'], learning: ['etaModels', 'forecasts', 'rounds'], push: [] },
   {
     tracking: ['trackingTokens', 'shownTimes'],
     plans: ['planRuns', 'simulations', 'dayEnds'],

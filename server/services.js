@@ -23,7 +23,7 @@ const PARTS = {
   timelines: [createTimelines, 'maps'],
   tracking: [createTracking, 'record', 'timelines'],
   plans: [createPlans, 'maps', 'record', 'timelines'],
-  learning: [createLearning, 'maps'],
+  learning: [createLearning, 'maps', 'timelines'],
   mail: [createMail, 'mailer', 'record', 'timelines', 'tracking'],
 };
 

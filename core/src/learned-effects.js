@@ -5,6 +5,7 @@
 // `scales` is the part that the multiplier applies to. `prior` is how far from 0 that logarithm is expected to lie, and
 // so how much evidence it takes to move it. A null key means that the effect does not apply.
 import { DAY, HOUR, MINUTE } from './time.js';
+import { atOneDoor } from './upcoming.js';
 
 const METRES_PER_DEGREE = 111_200;
 
@@ -19,16 +20,28 @@ function cell({ lat, lng }, metres) {
 /** Counts within about 40% of each other share a group. */
 const roughly = (count) => Math.round(2 * Math.log2(count));
 
+export const hourOf = (at, offsetMin) => Math.floor(((at + offsetMin * MINUTE) % DAY) / HOUR);
+
 /**
- * One leg or service, as the effects see it. `index` is the stop's place among the route's `count` stops, and `weeksAgo`
- * is 0 for the last seven days of history and for every prediction.
+ * One leg or service, as the effects see it. `index` is the stop's position among the route's `count` stops, `together` is
+ * how many in a row share its door, and `weeksAgo` is 0 for the last seven days of history and for every prediction.
  */
-export function describeVisit({ driverId, at, offsetMin, from, stop, index, count, first, weeksAgo = 0 }) {
-  const local = at + offsetMin * MINUTE;
+export function describeVisit({
+  driverId,
+  at,
+  offsetMin,
+  from,
+  stop,
+  index,
+  count,
+  first,
+  together = 1,
+  weeksAgo = 0,
+}) {
   return {
     driver: driverId,
-    hour: Math.floor((local % DAY) / HOUR),
-    weekend: new Date(local).getUTCDay() % 6 === 0,
+    hour: hourOf(at, offsetMin),
+    weekend: new Date(at + offsetMin * MINUTE).getUTCDay() % 6 === 0,
     from: cell(from, 100),
     door: cell(stop, 100),
     area: cell(stop, 500),
@@ -37,6 +50,8 @@ export function describeVisit({ driverId, at, offsetMin, from, stop, index, coun
     left: count - index,
     count,
     first,
+    together,
+    sameDoor: together > 1 && atOneDoor(from, stop),
     weeksAgo,
   };
 }
@@ -77,6 +92,8 @@ export const LEG_EFFECTS = {
 export const SERVICE_EFFECTS = {
   fixed: effect('fixed', 2, everyVisit),
   pace: effect('pace', 2, everyVisit),
+  // Twelve flats handed over at once each take a twelfth of the visit.
+  together: effect('both', 2, (visit) => (visit.together > 1 ? roughly(visit.together) : null)),
   driver: effect('both', 0.5, driver),
   plannedService: effect('both', 0.35, plannedService),
   hour: effect('both', 0.15, hour),

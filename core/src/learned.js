@@ -1,10 +1,12 @@
 // The inputs of the ETA sum, corrected by a model of one org's history. The server fits the model; these functions only
 // read it. Instants are epoch milliseconds.
-import { applyEffects, describeVisit, LEG_EFFECTS, SERVICE_EFFECTS } from './learned-effects.js';
-import { missesAt, withMiss } from './learned-spread.js';
-import { SECOND } from './time.js';
+import { applyEffects, describeVisit, hourOf, LEG_EFFECTS, SERVICE_EFFECTS } from './learned-effects.js';
+import { horizonOf, missesAt, withMiss } from './learned-spread.js';
+import { pausesOf } from './pauses.js';
+import { HOUR, SECOND } from './time.js';
+import { atOneDoor } from './upcoming.js';
 
-/** With this model a leg takes the router's time, a stop takes the planner's, and the range is a wide default. */
+/** With this model a leg takes the router's time, a stop takes the planner's, and the range runs to a third slower. */
 export const NO_HISTORY = { legs: null, services: null, breaks: null, spread: null, offsetMin: 0 };
 
 export const expectedLegSec = (model, visit, roadSec) =>
@@ -13,10 +15,38 @@ export const expectedLegSec = (model, visit, roadSec) =>
 export const expectedServiceSec = (model, visit) =>
   model.services ? applyEffects(SERVICE_EFFECTS, model.services, visit, visit.serviceMin * 60) : visit.serviceMin * 60;
 
-/** The whole service time of a stop that the driver checked in at `at`. */
-export function learnedServiceSec(model, { driverId, at, ...stop }) {
-  const visit = describeVisit({ driverId, at, offsetMin: model.offsetMin, from: stop, stop, index: 0, count: 1 });
-  return Math.round(expectedServiceSec(model, visit));
+/** For each of `points` in order, how many in a row share its door. Together they are one visit. */
+export function doorShares(points) {
+  const shares = [];
+  for (let first = 0, i = 1; i <= points.length; i++) {
+    if (i < points.length && atOneDoor(points[i - 1], points[i])) continue;
+    shares.push(...Array(i - first).fill(i - first));
+    first = i;
+  }
+  return shares;
+}
+
+const sharesOf = ({ visited, calls }) => doorShares([...visited.map(({ order }) => order), ...calls]);
+
+/** The whole service time of a standing's current stop, which the driver checked in at `at`. */
+export function learnedServiceSec(model, standing, at) {
+  const { driverId, current, visited } = standing;
+  const stop = current.order;
+  if (!model.services) return Math.round(stop.serviceMin * 60);
+  const together = sharesOf(standing)[visited.indexOf(current)];
+  const where = { from: stop, stop, together, index: 0, count: 1 };
+  return Math.round(expectedServiceSec(model, describeVisit({ driverId, at, offsetMin: model.offsetMin, ...where })));
+}
+
+/** True for an hour at which the org's drivers usually stop. A long hold-up at another hour is not their lunch. */
+export const isBreakHour = (breaks, hour) => breaks[hour] > Math.max(...breaks) / 3;
+
+/** The share of the usual break time still to expect. After a pause at about such an hour, it is what such vans went on to take. */
+function breakShareOf({ breaks, breaksAgain = 1, offsetMin }, standing) {
+  const hasPaused = pausesOf(standing).some(({ from, to }) =>
+    [from, to, to + HOUR / 2].some((at) => isBreakHour(breaks, hourOf(at, offsetMin))),
+  );
+  return hasPaused ? breaksAgain : 1;
 }
 
 /**
@@ -24,37 +54,33 @@ export function learnedServiceSec(model, { driverId, at, ...stop }) {
  * left of that leg. `pace` is above 1 on a day that is going slowly.
  */
 export function learnedTimes(model, standing, { roadSecs, pace = 1 }) {
-  const { driverId, calls, visited, lastCall, enRoute, breakAllowanceMs } = standing;
+  const { driverId, calls, visited, heading, lastCall, enRoute } = standing;
   if (!model.legs) return (i) => ({ legSec: roadSecs[i], serviceSec: Math.round(calls[i].serviceMin * 60) });
   const route = { driverId, offsetMin: model.offsetMin, count: visited.length + calls.length };
   let usualSec = 0;
   let allowedSec = 0;
   // Planned, declared and learned breaks are one allowance, so the learned ones count only beyond the others.
-  let uncountedSec = breakAllowanceMs / SECOND;
+  let uncountedSec = standing.breakAllowanceMs / SECOND;
+  const breakShare = breakShareOf(model, standing);
+  let doors = 0;
+  const shares = sharesOf(standing);
   return (i, at) => {
     const index = visited.length + i;
     const from = calls[i - 1] ?? lastCall;
     // What sets a first leg apart is loading and getting away, which are over once the van is moving.
-    const visit = describeVisit({ ...route, at, from, stop: calls[i], index, first: index === 0 && !enRoute });
-    const usualLegSec = expectedLegSec(model, visit, roadSecs[i]) * pace;
+    const first = index === 0 && !enRoute;
+    const visit = describeVisit({ ...route, at, from, stop: calls[i], index, first, together: shares[index] });
+    if (i === 0 || !visit.sameDoor) doors += 1;
+    const usualLegSec = visit.sameDoor ? 0 : expectedLegSec(model, visit, roadSecs[i]) * pace;
     const serviceSec = Math.round(expectedServiceSec(model, visit) * pace);
-    const breakSec = i === 0 ? 0 : model.breaks[visit.hour];
+    const breakSec = i === 0 || visit.sameDoor ? 0 : breakShare * model.breaks[visit.hour];
     usualSec += usualLegSec + Math.max(0, breakSec - uncountedSec);
     uncountedSec = Math.max(0, uncountedSec - breakSec);
     // If ten usual stops add up to 60 minutes but ten in a row usually take 66, the org's median miss adds the other 6.
-    const likelySec = withMiss(usualSec, missesAt(model, i + 1).middle);
+    const likelySec = withMiss(usualSec, missesAt(model, horizonOf(doors, heading)).middle);
     const legSec = Math.round(Math.max(usualLegSec / 2, likelySec - allowedSec));
     usualSec += serviceSec;
     allowedSec += legSec + serviceSec;
     return { legSec, serviceSec };
-  };
-}
-
-/** How far the 80% range reaches either side of an ETA that lies `workSec` of driving and service away. */
-export function arrivalSpread(model, { workSec, stopsAhead }) {
-  const { low, middle, high } = missesAt(model, stopsAhead);
-  return {
-    earlySec: Math.round(workSec - Math.max(0, withMiss(workSec, low - middle))),
-    lateSec: Math.round(withMiss(workSec, high - middle) - workSec),
   };
 }

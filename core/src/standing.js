@@ -2,10 +2,19 @@
 // what lies ahead. The timeline adds the times. `now` is in epoch milliseconds, and `fix` is the route's newest believed
 // GPS point, or null.
 import { distanceM } from './geo.js';
+import { pausesOf } from './pauses.js';
 import { dueAt, isWithinDay } from './said.js';
 import { checkedInStop, isOnRoute, isRouteFinished, isStillOwed, lastActionAt, UNTOUCHED } from './stop-state.js';
 import { HOUR, MINUTE, SECOND } from './time.js';
-import { followingStop, headingStop, isOutOfSequence, upcomingStops, visitedDoors, visitedStops } from './upcoming.js';
+import {
+  followingStop,
+  headingStop,
+  isOutOfSequence,
+  passedOverStops,
+  upcomingStops,
+  visitedDoors,
+  visitedStops,
+} from './upcoming.js';
 
 export const PHASES = ['not_due', 'waiting', 'under_way', 'on_break', 'over'];
 
@@ -73,6 +82,8 @@ export function callsOf(route) {
   const heading = headingStop(route);
   const fetches = openCollections(route).filter(({ stops }) => !stops.includes(heading));
   const calls = upcomingStops(route).flatMap((stop) => (stop.status === 'Pending' ? callAt(stop) : []));
+  const passedOver = passedOverStops(route);
+  for (const call of calls) call.isPassedOver = passedOver.includes(call.stop);
   calls.splice(heading ? 1 : 0, 0, ...fetches.map(callToCollect));
   return calls;
 }
@@ -96,12 +107,19 @@ function turnOf(route, [first], heading) {
   return { next: wasLastVisitExpected(route) ? first.stop : null, soon };
 }
 
-/** The break that the vehicle's plan still owes, less the breaks that the driver has declared. */
-function breaksOf({ said, plannedBreak }, now) {
+/** The longest that the van has stood since half an hour before a planned break's hours, in a pause that ran into them. */
+function pausedMs({ from }, seen) {
+  const pauses = pausesOf(seen).filter(({ to }) => to > Date.parse(from));
+  return Math.max(0, ...pauses.map(({ ms, to }) => Math.min(ms, to - Date.parse(from) + HOUR / 2)));
+}
+
+/** The break that the vehicle's plan still owes, less what the driver has taken, declared or not. */
+function breaksOf({ said, plannedBreak }, now, seen) {
   const open = said.breaks.find(({ endedAt }) => !endedAt);
   const endOf = ({ from, minutes, endedAt }) =>
     endedAt ? Date.parse(endedAt) : Math.max(now, Math.min(now, Date.parse(from)) + minutes * MINUTE);
-  const restedMs = said.breaks.reduce((sum, taken) => sum + Math.max(0, endOf(taken) - Date.parse(taken.from)), 0);
+  const declaredMs = said.breaks.reduce((sum, taken) => sum + Math.max(0, endOf(taken) - Date.parse(taken.from)), 0);
+  const restedMs = Math.max(declaredMs, plannedBreak ? pausedMs(plannedBreak, seen) : 0);
   const owedMs = plannedBreak ? plannedBreak.minutes * MINUTE - restedMs : 0;
   // A break that was ended a few minutes early is not taken up again.
   const isOwed = owedMs > (restedMs > 0 ? 10 * MINUTE : 0);
@@ -148,7 +166,7 @@ export function standingOf(route, { now, fix: given = null }) {
   const visited = visitedStops(route);
   const last = [current, visited.at(-1)].find((stop) => stop && counts(lastActionAt(stop)));
   const started = Boolean(fix || last) || counts(route.startedAt) || counts(route.said.heading?.at);
-  const breaks = breaksOf(route, now);
+  const breaks = breaksOf(route, now, { visited, fix });
   const phase = phaseOf(route, now, { started, ...breaks });
 
   const heldOver = route.stops.filter((stop) => isOnRoute(stop) && isHeldOver(route, stop, now));

@@ -8,10 +8,12 @@
 //   arriveAt          when the van gets there. Until `etaAt` it waits
 //   serviceSec
 //   from, to          the 80% range of `etaAt`
-//   workSec           the driving and service between now and then
+//   slot, doubt       what its promise and its range come from: see ranges.js
+//   earliestAt        the soonest that the van could be driving
 //   stopsAway         the doors before its own, counting the one that the van is at
 import { walk } from './arrivals.js';
-import { arrivalSpread, learnedServiceSec, learnedTimes, NO_HISTORY } from './learned.js';
+import { learnedServiceSec, learnedTimes, NO_HISTORY } from './learned.js';
+import { addRanges } from './ranges.js';
 import { callAt, standingOf } from './standing.js';
 import { SECOND } from './time.js';
 import { atOneDoor } from './upcoming.js';
@@ -23,29 +25,12 @@ export const legsAhead = ({ origin, calls }) =>
   calls.map((call, i) => [calls[i - 1] ?? origin, call].map(({ lat, lng, isVan }) => ({ lat, lng, isVan })));
 
 /** When the van can drive on. Service or a break that runs over is taken to end now. */
-export function freeAt({ now, driverId, started, current, takingBreak, departAt }, model = NO_HISTORY) {
+export function freeAt(standing, model = NO_HISTORY) {
+  const { now, started, current, takingBreak, departAt } = standing;
   if (!current || !started) return { at: Math.max(departAt, takingBreak?.until ?? 0), currentServiceSec: 0 };
   const checkInAt = Math.min(now, Date.parse(current.checkInAt));
-  const currentServiceSec = learnedServiceSec(model, { ...callAt(current), driverId, at: checkInAt });
+  const currentServiceSec = learnedServiceSec(model, standing, checkInAt);
   return { at: Math.max(departAt, checkInAt + currentServiceSec * SECOND, takingBreak?.until ?? 0), currentServiceSec };
-}
-
-/** The same calls at a quick and a slow pace, so that a wait for a window absorbs delay. */
-function rangesOf(standing, start, timed, model) {
-  const atPace = (shiftOf) => {
-    let shiftedSec = 0;
-    return walk(standing.calls, start, (i) => {
-      const { legSec, serviceSec, workSec } = timed[i];
-      const moreSec = shiftOf(arrivalSpread(model, { workSec, stopsAhead: i + 1 })) - shiftedSec;
-      shiftedSec += moreSec;
-      return { legSec: legSec + moreSec, serviceSec };
-    });
-  };
-  const [quick, slow] = [atPace(({ earlySec }) => -earlySec), atPace(({ lateSec }) => lateSec)];
-  return timed.map(({ etaAt }, i) => ({
-    from: Math.min(etaAt, Math.max(quick[i].etaAt, standing.departAt)),
-    to: Math.max(etaAt, slow[i].etaAt),
-  }));
 }
 
 /**
@@ -53,26 +38,23 @@ function rangesOf(standing, start, timed, model) {
  * `model` is what the org has learned, and `pace` is above 1 on a day that is going slowly.
  */
 export function timeStanding(standing, { roadSecs, model = NO_HISTORY, pace = 1 }) {
-  const { calls, current, departAt, owedBreak, takingBreak } = standing;
+  const { calls, current, owedBreak, takingBreak } = standing;
   const { at: startAt, currentServiceSec } = freeAt(standing, model);
   const start = { startAt, owedBreak };
-  const timed = walk(calls, start, learnedTimes(model, standing, { roadSecs, pace }));
-  let workSec = (startAt - Math.max(departAt, takingBreak?.until ?? 0)) / SECOND;
-  for (const times of timed) {
-    times.workSec = workSec + times.legSec;
-    workSec = times.workSec + times.serviceSec;
-  }
-
-  const ranges = rangesOf(standing, start, timed, model);
-  const items = takingBreak ? [{ kind: 'break', etaAt: takingBreak.from, leaveAt: takingBreak.until }] : [];
   let stopsAway = 0;
-  calls.forEach((call, i) => {
-    const { breakAt, ...times } = timed[i];
+  const timed = walk(calls, start, learnedTimes(model, standing, { roadSecs, pace })).map((times, i) => {
     const before = calls[i - 1] ?? current?.order;
-    if (before && !atOneDoor(before, call)) stopsAway += 1;
-    if (breakAt !== null) items.push({ kind: 'break', etaAt: breakAt, leaveAt: breakAt + owedBreak.ms });
-    items.push({ ...call, ...times, ...ranges[i], legFrom: pointOf(calls[i - 1] ?? standing.origin), stopsAway });
+    const isNewDoor = !before || !atOneDoor(before, calls[i]);
+    if (before && isNewDoor) stopsAway += 1;
+    return { ...calls[i], ...times, isNewDoor, stopsAway, legFrom: pointOf(calls[i - 1] ?? standing.origin) };
   });
+  addRanges(timed, standing, { start, model, pace });
+
+  const items = takingBreak ? [{ kind: 'break', etaAt: takingBreak.from, leaveAt: takingBreak.until }] : [];
+  for (const item of timed) {
+    if (item.breakAt !== null) items.push({ kind: 'break', etaAt: item.breakAt, leaveAt: item.breakAt + owedBreak.ms });
+    items.push(item);
+  }
   return { ...standing, freeAt: startAt, currentServiceSec, items };
 }
 

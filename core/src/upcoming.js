@@ -23,13 +23,17 @@ export const visitedDoors = (route) =>
 const inTheirTurn = ({ stops, said }) => stops.filter((stop) => isWaiting(stop) && !said.putOff.includes(stop.id));
 
 /** A driver who has begun stops 3 and 4 in a row has passed over 2. */
-function pendingStops(route) {
+export function passedOverStops(route) {
   const doors = visitedDoors(route);
   const passedBelow = Math.max(...doors.slice(1).map((stop, i) => Math.min(stop.seq, doors[i].seq)));
-  const inTurn = inTheirTurn(route);
+  return inTheirTurn(route).filter((stop) => stop.seq < passedBelow);
+}
+
+function pendingStops(route) {
+  const passedOver = passedOverStops(route);
   return [
-    ...inTurn.filter((stop) => stop.seq >= passedBelow),
-    ...inTurn.filter((stop) => stop.seq < passedBelow),
+    ...inTheirTurn(route).filter((stop) => !passedOver.includes(stop)),
+    ...passedOver,
     ...route.said.putOff.flatMap((id) => route.stops.filter((stop) => stop.id === id && isWaiting(stop))),
   ];
 }

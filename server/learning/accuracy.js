@@ -1,9 +1,6 @@
-// An org's score: how the forecasts of the model in force on each day compared with what happened. A score is a list of
-// totals, one for each band of stops ahead.
-import { NO_HISTORY } from '@route-manager/core/learned';
+// An org's score: how the forecasts that customers were given compared with what happened. A score is a list of totals,
+// one for each band of stops ahead.
 import { MINUTE } from '@route-manager/core/time';
-import { replay } from './replay.js';
-import { wasTimedAtTheDoor } from '../timelines/rounds.js';
 
 export const ACCURACY_DAYS = 28;
 
@@ -18,29 +15,14 @@ const noTotals = () => ({ forecasts: 0, errorMs: 0, formulaErrorMs: 0, inRange: 
 
 export const noScore = () => ({ routes: 0, bands: BANDS.map(noTotals) });
 
-/** Each forecast of a round beside the real arrival, in the same order for any model. */
-export function outcomesOf(model, round) {
-  const outcomes = [];
-  const opensAt = round.stops.map((stop) => Date.parse(stop.windowStart));
-  for (const { served, arrivals } of replay(model, round)) {
-    arrivals.forEach(({ etaAt, from, to, workSec }, i) => {
-      if (!wasTimedAtTheDoor(round, served + i)) return;
-      const { arrivedAt } = round.stops[served + i];
-      outcomes.push({ stopsAhead: i + 1, etaAt, from, to, workSec, arrivedAt, waits: etaAt === opensAt[served + i] });
-    });
-  }
-  return outcomes;
-}
-
-export function addToScore(score, round, outcomes) {
+export function addToScore(score, outcomes) {
   if (outcomes.length === 0) return;
-  const byFormula = outcomesOf(NO_HISTORY, round);
   score.routes += 1;
-  outcomes.forEach(({ stopsAhead, etaAt, from, to, arrivedAt }, i) => {
+  outcomes.forEach(({ stopsAhead, etaAt, formulaAt, from, to, arrivedAt }) => {
     const totals = score.bands[BANDS.findIndex(({ most }) => stopsAhead <= most)];
     totals.forecasts += 1;
     totals.errorMs += Math.abs(arrivedAt - etaAt);
-    totals.formulaErrorMs += Math.abs(arrivedAt - byFormula[i].etaAt);
+    totals.formulaErrorMs += Math.abs(arrivedAt - formulaAt);
     totals.inRange += Number(from <= arrivedAt && arrivedAt <= to);
     totals.rangeMs += to - from;
   });

@@ -1,10 +1,10 @@
 // Fits the multipliers of core's learned-effects.js to past visits: one effect at a time, a Newton step on each of its
 // groups, round and round. A group with few visits stays near its prior of no effect, and a visit far from the rest,
-// such as a leg with lunch in it, counts no more than one that is moderately slow.
+// such as a leg with lunch in it, counts for less than one that is moderately slow.
 import { FIRST_FIXED_SEC } from '@route-manager/core/learned-effects';
 
-// The org-wide effects lead each list. They settle first, or the narrower ones would take up what belongs to them.
-const BROAD_EFFECTS = 2;
+// The effects that may be largest, such as the org's own pace, settle first, or the others would take up their part.
+const BROAD_PRIOR = 2;
 const BROAD_PASSES = 6;
 const PASSES = 8;
 
@@ -12,6 +12,8 @@ const PASSES = 8;
 const SLACK_SEC = 10;
 // Huber's threshold, as a multiple of the median error.
 const OUTLIER = 2;
+// This many times slower still, a visit fades out, or its door and its hour would each learn a part of the lunch in it.
+const FAR_OUT = 3;
 const LEAST_ERROR = 0.05;
 
 // These bound a model's size, whatever the fleet's.
@@ -52,7 +54,8 @@ function improve(effect, { taken, fixed, pace, weights }, { cap, variance }) {
     const expected = fixed[i] + pace[i];
     const share = (parts.length === 2 ? expected : parts[0][i]) / (expected + SLACK_SEC);
     const error = (taken[i] - expected) / (expected + SLACK_SEC);
-    const weight = weights[i] * Math.min(1, cap / Math.abs(error));
+    const weight =
+      weights[i] * Math.min(1, cap / Math.abs(error)) * (error > FAR_OUT * cap ? ((FAR_OUT * cap) / error) ** 2 : 1);
     pull[groupOf[i]] += weight * share * error;
     evidence[groupOf[i]] += weight * share * share;
   }
@@ -85,9 +88,10 @@ export function fitEffects(effects, samples) {
     pace: Float64Array.from(samples, (sample) => sample.givenSec),
   };
   const grouped = Object.entries(effects).map((entry) => groupSamples(entry, samples));
+  const broad = grouped.filter(({ prior }) => prior >= BROAD_PRIOR);
   for (let pass = 0; pass < BROAD_PASSES + PASSES; pass++) {
     const noise = noiseOf(state);
-    for (const effect of pass < BROAD_PASSES ? grouped.slice(0, BROAD_EFFECTS) : grouped) improve(effect, state, noise);
+    for (const effect of pass < BROAD_PASSES ? broad : grouped) improve(effect, state, noise);
   }
   return Object.fromEntries(grouped.map((effect) => [effect.name, tableOf(effect)]));
 }

@@ -67,7 +67,8 @@ test("the live ETA improves over an org's days, survives a restart, and tells no
   await t.restart();
   expect(missMin(await setOff(t, fleet.driver, route), t.clock.now())).toBeLessThan(3);
   const accuracy = await fleet.admin.get('/eta/accuracy');
-  expect(accuracy).toMatchObject({ routes: 3, forecasts: (3 * STOPS * (STOPS + 1)) / 2 });
+  // Only what was forecast before the van came counts: at dispatch and on setting off, and nothing during the late sync.
+  expect(accuracy).toMatchObject({ routes: 3, forecasts: 3 * 2 * STOPS });
   expect(accuracy.errorMin).toBeLessThan(accuracy.formulaErrorMin / 2);
 
   const stranger = await startFleet(t);

@@ -36,10 +36,27 @@ export const roundDates = (db, orgId) =>
   ownedBy(db, 'rounds', orgId).select('date').distinct().orderBy('date').execute();
 
 export const roundsOn = (db, orgId, date) =>
-  ownedBy(db, 'rounds', orgId).select(['newIn', 'round']).where('date', '=', date).orderBy('routeId').execute();
+  ownedBy(db, 'rounds', orgId)
+    .select(['routeId', 'newIn', 'round'])
+    .where('date', '=', date)
+    .orderBy('routeId')
+    .execute();
 
 export const forgetRounds = (db, orgId, date) =>
   db.deleteFrom('rounds').where('orgId', '=', orgId).where('date', '=', date).execute();
+
+export const saveForecast = (db, row) =>
+  db
+    .insertInto('forecasts')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+
+export const forecastsOn = (db, orgId, date) =>
+  ownedBy(db, 'forecasts', orgId).select(['routeId', 'told']).where('date', '=', date).execute();
+
+export const forgetForecasts = (db, orgId, before) =>
+  db.deleteFrom('forecasts').where('orgId', '=', orgId).where('date', '<', before).execute();
 
 export const findLearned = (db, orgId, columns) => ownedBy(db, 'etaModels', orgId).select(columns).executeTakeFirst();
 

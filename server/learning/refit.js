@@ -7,6 +7,9 @@ import { HISTORY_DAYS, NOTHING_LEARNED } from './learn.js';
 import * as queries from './queries.js';
 import { offsetMinAt, recordRounds } from './record.js';
 
+// By then every route of a date is over, a night shift's too, and its forecasts have been scored.
+const FORECAST_DAYS = 3;
+
 /** `days` is a list of each date's rounds as JSON bytes, which move to the worker without being copied. */
 async function learnInWorker({ before, days, offsetMin }, signal) {
   const { Piscina } = await import('piscina');
@@ -29,7 +32,10 @@ async function eachDate(dates, signal, work) {
 
 async function readDay(db, orgId, date, generation) {
   const rows = await queries.roundsOn(db, orgId, date);
-  return new TextEncoder().encode(`[${rows.map(({ newIn, round }) => `[${newIn === generation},${round}]`)}]`);
+  const isNew = ({ newIn }) => newIn === generation;
+  const forecasts = rows.some(isNew) ? await queries.forecastsOn(db, orgId, date) : [];
+  const toldOn = ({ routeId }) => forecasts.filter((row) => row.routeId === routeId).map(({ told }) => told);
+  return new TextEncoder().encode(`[${rows.map((row) => `[${row.round},${isNew(row) ? `[${toldOn(row)}]` : null}]`)}]`);
 }
 
 export async function refit(services, org, signal) {
@@ -42,10 +48,17 @@ export async function refit(services, org, signal) {
   const stored = (await queries.roundDates(db, org.id)).map(({ date }) => date);
   const [faded, dates] = [stored.filter((date) => date < from), stored.filter((date) => date >= from)];
   await eachDate(faded, signal, (date) => queries.forgetRounds(db, org.id, date));
-  if (!(await queries.anyRoundChangedIn(db, org.id, generation))) return;
+  if (await queries.anyRoundChangedIn(db, org.id, generation))
+    await relearn(services, org, { dates, generation, signal });
+  await queries.forgetForecasts(db, org.id, dateIn(org.timezone, now - FORECAST_DAYS * DAY));
+}
 
+async function relearn(services, org, { dates, generation, signal }) {
+  const { db } = services;
+  const now = services.now();
   const days = await eachDate(dates, signal, (date) => readDay(db, org.id, date, generation));
-  const before = (await queries.findLearned(db, org.id, ['model', 'misses', 'scores', 'through'])) ?? NOTHING_LEARNED;
+  const before =
+    (await queries.findLearned(db, org.id, ['model', 'misses', 'trials', 'scores', 'through'])) ?? NOTHING_LEARNED;
   // Clocks change in the small hours, so the offset some hours on is the one that the day will be driven in.
   const offsetMin = offsetMinAt(org.timezone, now + DAY / 4);
   const learned = await learnInWorker({ before, days, offsetMin }, signal);

@@ -8,7 +8,7 @@ import { findLearned } from './queries.js';
 
 const average = (meaning) => z.number().nullable().describe(`${meaning}. Null with no forecasts.`);
 const averages = z.object({
-  forecasts: z.number().describe('One for each stop still to come, at each departure'),
+  forecasts: z.number().describe('One for each stop still to come, at dispatch and in each quarter of an hour'),
   errorMin: average('The average miss, in minutes'),
   formulaErrorMin: average('The same for the formula with nothing learned'),
   coverage: average('The share of arrivals inside the 80% range'),

@@ -11,10 +11,11 @@ export const CACHED_ROUTES = 2000;
 
 export function createTimelines({ bus, db, log, maps, now }) {
   const modelFor = createModels({ bus, db });
-  const paceOf = createLivePace({ maps, log });
+  const paceOf = createLivePace({ db, maps, log });
   const roadLegs = createRoadLegs({ maps, log });
   const entries = new LRUCache({ max: CACHED_ROUTES });
   const watchers = [];
+  const readers = [];
 
   const notify = (routeId) => watchers.forEach((onChange) => onChange(routeId));
   const isCurrent = (entry) => entries.peek(entry.routeId) === entry;
@@ -35,6 +36,7 @@ export function createTimelines({ bus, db, log, maps, now }) {
     const snapshot = await takeSnapshot({ db, now, learnedFor, roadLegs }, entry.routeId);
     entry.orgId = snapshot?.route.orgId;
     entry.validUntil = snapshot?.validUntil ?? 0;
+    if (snapshot) readers.forEach((onTaken) => onTaken(snapshot));
     snapshot?.refined
       ?.then((refined) => {
         entry.snapshot = Promise.resolve(refined);
@@ -76,5 +78,7 @@ export function createTimelines({ bus, db, log, maps, now }) {
     holds: (routeId, snapshot) => entries.peek(routeId)?.snapshot === snapshot,
     /** `onChange` is called with the id of each route whose snapshot may have changed. */
     watch: (onChange) => void watchers.push(onChange),
+    /** `onTaken` is called with each new snapshot, and so sees every forecast that anybody is given. */
+    overhear: (onTaken) => void readers.push(onTaken),
   };
 }

@@ -5,20 +5,20 @@ import { timingsOf } from './rounds.js';
 
 // One stop can't count as more than twice or half its expected time, so lunch is not taken for a slow day.
 const LARGEST_MISS = 0.7;
-// Today's stops are weighed against this many ordinary ones.
+// Today's stops are weighed against this many ordinary ones, and against few when there is no history.
 const ORDINARY_STOPS = 15;
+const GUESSED_STOPS = 3;
 
-/** The multiplier for the times ahead at the round's start, which is 1, and after each of its stops. */
-export function pacesOf(model, round) {
+/** The multiplier for the times ahead, once the van has made the round's stops. */
+export function paceAfter(model, round) {
   let misses = 0;
-  let count = 0;
-  const paces = timingsOf(round).map(({ visit, roadSec, legSec, serviceSec }) => {
-    if (model.legs && legSec !== null && !visit.first) {
-      const expectedSec = expectedLegSec(model, visit, roadSec) + expectedServiceSec(model, visit);
-      misses += Math.max(-LARGEST_MISS, Math.min(LARGEST_MISS, missOf(legSec + serviceSec, expectedSec)));
-      count += 1;
-    }
-    return Math.exp(misses / (count + ORDINARY_STOPS));
-  });
-  return [1, ...paces];
+  let count = model.legs ? ORDINARY_STOPS : GUESSED_STOPS;
+  for (const { visit, roadSec, legSec, serviceSec } of timingsOf(round)) {
+    if (legSec === null || serviceSec === null || visit.first) continue;
+    const expectedSec = expectedLegSec(model, visit, roadSec) + expectedServiceSec(model, visit);
+    const miss = missOf(legSec + serviceSec, expectedSec);
+    misses += Math.max(-LARGEST_MISS, Math.min(LARGEST_MISS, miss));
+    count += 1;
+  }
+  return Math.exp(misses / count);
 }

@@ -1,10 +1,12 @@
 // A round is what one van really did on one route, and is all that learning reads:
 //
-//   { date, offsetMin, driverId, count, start: { lat, lng, at },
-//     stops: [{ lat, lng, roadSec, serviceMin, windowStart, arrivedAt, leftAt }] }
+//   { date, offsetMin, driverId, count, start: { lat, lng, at }, breaks: [{ from, to }],
+//     stops: [{ id, lat, lng, roadSec, serviceMin, windowStart, arrivedAt, leftAt, fetched }] }
 //
 // Stops are in the order driven, out of the `count` that the route held. `at`, `arrivedAt` and `leftAt` are epoch
-// milliseconds as the phone recorded them, so a late sync changes nothing. This file decides which of them to believe.
+// milliseconds as the phone recorded them, so a late sync changes nothing. `breaks` are those declared, and `fetched`
+// marks a stop that was reached by way of another van. This file decides which of them to believe.
+import { doorShares } from '@route-manager/core/learned';
 import { describeVisit } from '@route-manager/core/learned-effects';
 import { isClosed, isMistake, isOnRoute } from '@route-manager/core/stop-state';
 import { MINUTE, SECOND } from '@route-manager/core/time';
@@ -20,7 +22,7 @@ const NEAR_OPENING_MS = 5 * MINUTE;
 /** The stops that this route's van has been to and closed. */
 export const servedStops = (route) => visitedStops(route).filter(isClosed);
 
-/** The `[from, to]` places of each leg that the van has driven. */
+/** The `[from, to]` points of each leg that the van has driven. */
 export const drivenLegs = (route) =>
   servedStops(route).map((stop, i, served) => [i === 0 ? route.depot : served[i - 1].order, stop.order]);
 
@@ -37,16 +39,32 @@ function leftAt(stop, next, nextRoadSec) {
   return overdue ? Date.parse(stop.outcomeAt) : checkOutAt;
 }
 
-/** `route` has its `depot` and its `stops` with their orders. `roadSecs` has the router's time for each of `drivenLegs`. */
-export function roundOf(route, roadSecs, offsetMin) {
+/** The stops that followed a collection: by the time that the driver gave, or else the first that needed its parcels. */
+const afterCollections = (served, collected) =>
+  served.flatMap(({ collectFrom }) => {
+    if (!collectFrom) return [];
+    const at = collected.find(({ collectionId }) => collectionId === collectFrom.id)?.at;
+    return served.find((stop) => (at && stop.checkInAt > at) || stop.collectFrom?.id === collectFrom.id);
+  });
+
+/**
+ * `route` has its `depot` and its `stops` with their orders. `roadSecs` has the router's time for each of `drivenLegs`, and
+ * `collected` the route's events of that type.
+ */
+export function roundOf(route, { roadSecs, offsetMin, collected = [] }) {
   const served = servedStops(route);
+  const fetched = afterCollections(served, collected);
   return {
     date: route.date,
     offsetMin,
     driverId: route.driverId,
     count: route.stops.filter((stop) => isOnRoute(stop) && !stop.elsewhere && !isMistake(stop)).length,
     start: { ...route.depot, at: setOffAt(route, served[0]) },
+    breaks: route.said.breaks.flatMap(({ from, endedAt }) =>
+      endedAt ? { from: Date.parse(from), to: Date.parse(endedAt) } : [],
+    ),
     stops: served.map((stop, i) => ({
+      id: stop.id,
       lat: stop.order.lat,
       lng: stop.order.lng,
       roadSec: roadSecs[i],
@@ -54,6 +72,7 @@ export function roundOf(route, roadSecs, offsetMin) {
       windowStart: stop.order.windowStart,
       arrivedAt: Date.parse(stop.checkInAt),
       leftAt: leftAt(stop, served[i + 1], roadSecs[i + 1]),
+      ...(fetched.includes(stop) && { fetched: true }),
     })),
   };
 }
@@ -70,22 +89,52 @@ export function wasTimedAtTheDoor(round, index) {
   return at === null || !isTooQuick(round.stops[index].arrivedAt - at, round.stops[index].roadSec);
 }
 
-/** Each stop as `{ visit, roadSec, legSec, serviceSec }`. A time that can't be known or believed is null. */
+const restMs = ({ breaks = [] }, from, to) =>
+  breaks.reduce((sum, taken) => sum + Math.max(0, Math.min(to, taken.to) - Math.max(from, taken.from)), 0);
+
+// Stops that are handed over together are stamped in a moment, with all of the time on one of them and no leg between.
+function shareServices(timings) {
+  for (let first = 0; first < timings.length; first += timings[first].visit.together) {
+    const atDoor = timings.slice(first, first + timings[first].visit.together);
+    const isKnown = atDoor.every(({ serviceSec }) => serviceSec !== null);
+    let totalSec = 0;
+    for (const timing of atDoor) {
+      totalSec += timing.serviceSec + (timing.visit.sameDoor ? timing.legSec : 0);
+      if (timing.visit.sameDoor) timing.legSec = null;
+    }
+    const each = isKnown ? totalSec / atDoor.length : null;
+    for (const timing of atDoor) timing.serviceSec = each;
+  }
+  return timings;
+}
+
+/**
+ * Each stop as `{ visit, roadSec, legSec, serviceSec, restSec }`. A time that can't be known or believed is null. `restSec`
+ * is the declared break on the way there or at the door, which is in neither time.
+ */
 export function timingsOf(round, weeksAgo = 0) {
   const { driverId, offsetMin, count } = round;
-  return round.stops.map((stop, index) => {
+  const shares = doorShares(round.stops);
+  const timings = round.stops.map((stop, index) => {
     const { origin: from, at } = departureFor(round, index);
     const { roadSec, arrivedAt } = stop;
     const opensAt = stop.windowStart ? Date.parse(stop.windowStart) : -Infinity;
-    const waited = at + roadSec * SECOND < opensAt && arrivedAt > opensAt - NEAR_OPENING_MS;
+    const legRestMs = at === null ? 0 : restMs(round, at, arrivedAt);
+    const waited = at + legRestMs + roadSec * SECOND < opensAt && arrivedAt > opensAt - NEAR_OPENING_MS;
     const believed = wasTimedAtTheDoor(round, index);
+    // A break that was ended only by the next check-in hides when the van drove on.
+    const legMs = arrivedAt - at - legRestMs;
+    const isLeg = believed && at !== null && !waited && !stop.fetched && !isTooQuick(legMs, roadSec);
     const servedFrom = opensAt > arrivedAt && opensAt < stop.leftAt ? opensAt : arrivedAt;
-    const first = index === 0;
+    const doorRestMs = restMs(round, servedFrom, stop.leftAt);
+    const position = { index, count, first: index === 0, together: shares[index] };
     return {
-      visit: describeVisit({ driverId, at: at ?? arrivedAt, offsetMin, from, stop, index, count, first, weeksAgo }),
+      visit: describeVisit({ driverId, at: at ?? arrivedAt, offsetMin, from, stop, weeksAgo, ...position }),
       roadSec,
-      legSec: believed && at !== null && !waited ? (arrivedAt - at) / SECOND : null,
-      serviceSec: believed ? (stop.leftAt - servedFrom) / SECOND : null,
+      legSec: isLeg ? legMs / SECOND : null,
+      serviceSec: believed ? (stop.leftAt - servedFrom - doorRestMs) / SECOND : null,
+      restSec: (legRestMs + doorRestMs) / SECOND,
     };
   });
+  return shareServices(timings);
 }

@@ -1,3 +1,4 @@
+import { NOTHING_SAID } from '@route-manager/core/said';
 import { MINUTE, toIso } from '@route-manager/core/time';
 import { expect, test } from 'vitest';
 import { drivenLegs, roundOf, timingsOf } from './rounds.js';
@@ -5,22 +6,29 @@ import { drivenLegs, roundOf, timingsOf } from './rounds.js';
 const at = (minutes) => (minutes == null ? null : toIso(Date.parse('2027-03-18T09:00Z') + minutes * MINUTE));
 
 /** A stop with its check-in, outcome and check-out in minutes from the start. */
-const stop = ([checkIn, outcome, checkOut], { opens = -60, ...fields } = {}) => ({
+const stop = ([checkIn, outcome, checkOut], { opens = -60, door, ...fields } = {}) => ({
   status: 'Completed',
   checkInAt: at(checkIn),
   outcomeAt: at(outcome),
   checkOutAt: at(checkOut),
-  order: { lat: 43.7, lng: 7.4, serviceMin: 5, windowStart: at(opens) },
+  order: { ...door, lng: 7.4, serviceMin: 5, windowStart: at(opens) },
   ...fields,
 });
 
 /** `[leg, service]` in minutes for each stop that is learned from, where the router gives 5 minutes a leg. */
-function minutesOf(stops, fields) {
-  const numbered = stops.map((each, seq) => ({ ...each, seq }));
-  const route = { depot: { lat: 43.7, lng: 7.4 }, departAt: at(0), startedAt: at(0), stops: numbered, ...fields };
-  const roadSecs = drivenLegs(route).map(() => 300);
+function minutesOf(stops, { collected, ...fields } = {}) {
+  const numbered = stops.map((each, seq) => ({ ...each, seq, order: { lat: 43.7 + seq / 100, ...each.order } }));
+  const route = {
+    depot: { lat: 43.7, lng: 7.4 },
+    departAt: at(0),
+    startedAt: at(0),
+    said: NOTHING_SAID,
+    stops: numbered,
+    ...fields,
+  };
+  const roadSecs = drivenLegs(route).map(([from, to]) => (from.door && to.door ? 0 : 300));
   const inMinutes = (seconds) => (seconds === null ? null : seconds / 60);
-  return timingsOf(roundOf(route, roadSecs, 0)).flatMap(({ legSec, serviceSec }) =>
+  return timingsOf(roundOf(route, { roadSecs, offsetMin: 0, collected })).flatMap(({ legSec, serviceSec }) =>
     [legSec, serviceSec].map(inMinutes),
   );
 }
@@ -51,4 +59,23 @@ test('stops ticked off from afar teach nothing', () => {
 test('waiting for a window to open is neither driving nor service', () => {
   const [waitsInTheVan, waitsAtTheDoor] = [stop([60, 63, 64], { opens: 60 }), stop([70, 122, 123], { opens: 120 })];
   expect(minutesOf([waitsInTheVan, waitsAtTheDoor])).toEqual([null, 4, 6, 3]);
+});
+
+test('a declared break is no part of a leg or a service, and one that only a check-in ended hides its leg', () => {
+  const withBreak = (from, to) => ({ said: { ...NOTHING_SAID, breaks: [{ from: at(from), endedAt: at(to) }] } });
+  const stops = [stop([6, 9, 10]), stop([47, 49, 50])];
+  expect(minutesOf(stops, withBreak(11, 41))).toEqual([6, 4, 7, 3]);
+  expect(minutesOf(stops, withBreak(10.5, 47))).toEqual([6, 4, null, 3]);
+  expect(minutesOf([stop([6, 39, 40])], withBreak(8, 38))).toEqual([6, 4]);
+});
+
+test('a drive by way of another van is no leg, whether or not the driver said that they had collected', () => {
+  const stops = [stop([6, 9, 10]), stop([37, 39, 40]), stop([47, 49, 50], { collectFrom: { id: 'van' } })];
+  expect(minutesOf(stops, { collected: [{ collectionId: 'van', at: at(25) }] })).toEqual([6, 4, null, 3, 7, 3]);
+  expect(minutesOf(stops)).toEqual([6, 4, 27, 3, null, 3]);
+});
+
+test('stops that are handed over together share the time of their one visit', () => {
+  const door = { door: true, lat: 43.8 };
+  expect(minutesOf([stop([6, 12, 12], { door }), stop([12, 12, 12], { door })])).toEqual([6, 3, null, 3]);
 });

@@ -12,18 +12,19 @@ function nextTickOf(routeId, now) {
 }
 
 function onLegs(standing, learned, legs) {
-  const timeline = timeStanding(standing, { ...learned, roadSecs: legs.map((leg) => leg.seconds) });
+  const roadSecs = legs.map((leg) => leg.seconds);
+  const timeline = timeStanding(standing, { ...learned, roadSecs });
   const arrivals = new Map();
   let estimated = false;
   for (const item of timeline.items.filter(({ kind }) => kind !== 'break')) {
     estimated ||= legs[arrivals.size].estimated;
     arrivals.set(item.id, { ...item, estimated });
   }
-  return { timeline, arrivals };
+  return { timeline, arrivals, model: learned.model, roadSecs };
 }
 
 /**
- * `{ org, route, track, timeline, arrivals, asOf, nextTickAt, validUntil, refined }`, or null when there is no such route.
+ * `{ org, route, track, timeline, arrivals, model, roadSecs, asOf, nextTickAt, validUntil, refined }`, or null when there is no such route.
  * `arrivals` has the timeline's stops and collections by id, each `estimated` once the way to it has a straight line in it.
  * A snapshot is true until `validUntil`, unless the route changes. If the router was slow, `refined` is the promise of the
  * same snapshot on its road times.

@@ -2,7 +2,7 @@
 import { straightLineLeg } from '@route-manager/core/geo';
 import { DAY, HOUR, SECOND, toIso } from '@route-manager/core/time';
 import fc from 'fast-check';
-import { learn, NOTHING_LEARNED } from '../learn.js';
+import { replayDays } from './replay.js';
 
 const FIRST_DAY = Date.parse('2027-03-01');
 const DEPOT = { lat: 43.7, lng: 7.4 };
@@ -27,16 +27,10 @@ export function madeUpRound(random, day, habits = {}) {
     const place = { lat: DEPOT.lat + 0.03 * random(), lng: DEPOT.lng + 0.03 * random() };
     const roadSec = straightLineLeg(last, place).seconds;
     const arrivedAt = last.leftAt + about(parkSec + pace * roadSec) + extraSec(index) * SECOND;
-    return (last = { ...place, roadSec, serviceMin: 5, arrivedAt, leftAt: arrivedAt + about(serviceSec) });
+    return (last = { id: index, ...place, roadSec, serviceMin: 5, arrivedAt, leftAt: arrivedAt + about(serviceSec) });
   });
   return { date: toIso(start.at).slice(0, 10), offsetMin: 0, driverId, count, start, stops };
 }
 
 /** What had been learned after each of `days`, which are lists of rounds. */
-export function learnNightly(days) {
-  let learned = NOTHING_LEARNED;
-  return days.map((today, day) => {
-    const fresh = today.map((round) => ({ ...round, isNew: true }));
-    return (learned = learn(learned, [...days.slice(0, day).flat(), ...fresh], 0));
-  });
-}
+export const learnNightly = (days) => Array.from(replayDays(days), ({ learned }) => learned);

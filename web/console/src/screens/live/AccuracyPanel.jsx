@@ -39,8 +39,8 @@ function Measures({ accuracy }) {
   return (
     <Stack gap="sm">
       <Text>
-        How close ETAs came to the real arrival, over {countOf(accuracy.routes, 'route')} in the last {accuracy.days}{' '}
-        days. The range that customers see aims to hold 80% of arrivals.
+        How close the ETAs that customers were given came to the real arrival, over {countOf(accuracy.routes, 'route')}{' '}
+        in the last {accuracy.days} days. Their range aims to hold 80% of arrivals.
       </Text>
       <Table aria-label="ETA accuracy" ta="end" horizontalSpacing={6} borderColor="var(--hairline)">
         <Table.Thead c="dimmed" fz="xs">

@@ -1,0 +1,54 @@
+// How wide an org's slots must be. Its latest forecasts from before a van set off are cut into slots again, narrowest
+// first, until enough of those would have been kept.
+import { missesAt, withMiss } from '@route-manager/core/learned-spread';
+import { promiseFor } from '@route-manager/core/promise';
+import { FIRST_SLOT_REACH, spanOf, stretched } from '@route-manager/core/ranges';
+import { SECOND } from '@route-manager/core/time';
+import { pick } from '../pick.js';
+import { trustIn } from './misses.js';
+
+// The promise is nine in ten. A route's slots are kept or lost together, so aiming at just that would often fall short.
+const KEPT_SHARE = 0.93;
+// No slot can hold a van that misses the window itself. Where many do, slots may still lose this share of the rest.
+const SPARE_SHARE = 0.04;
+const REACHES = Array.from({ length: 41 }, (_, step) => 0.5 + step / 20);
+
+// Enough to tell by, whatever the fleet's size.
+const MOST_ROUNDS = 150;
+const FIELDS = ['earliestAt', 'etaAt', 'doubt', 'middle', 'window', 'arrivedAt'];
+
+/** `trials` has a list of outcomes for each round, oldest first. Gives it with one more round's. */
+export function withTrial(trials, outcomes) {
+  const trial = outcomes.filter(({ window, middle }) => window && middle !== null).map((one) => pick(one, FIELDS));
+  return trial.length > 0 ? [...trials, trial].slice(-MOST_ROUNDS) : trials;
+}
+
+/** An old forecast as `model` would give it, which may have learned since that vans run later or earlier. */
+function retold(model, { etaAt: toldAt, doubt, middle, window: order, ...outcome }) {
+  const [opensAt, closesAt] = [order.windowStart, order.windowEnd].map(Date.parse);
+  const laterSec = withMiss(doubt.workSec, missesAt(model, doubt.horizon).middle - middle) - doubt.workSec;
+  const etaAt = Math.max(
+    opensAt,
+    toldAt + (laterSec > 0 ? Math.max(0, laterSec - doubt.waitedSec) : laterSec) * SECOND,
+  );
+  const isInWindow = opensAt <= outcome.arrivedAt && outcome.arrivedAt <= closesAt;
+  return { ...outcome, stop: { order }, etaAt, isInWindow, ...spanOf(model, { etaAt, opensAt, doubt }) };
+}
+
+/** A model's `slotReach`. */
+export function slotReachOf(model, trials) {
+  const items = trials.flat().map((outcome) => retold(model, outcome));
+  const isEnough = (reach) => {
+    let [promised, inWindow, kept] = [0, 0, 0];
+    for (const item of items) {
+      const promise = promiseFor({ ...item, slot: stretched(item, reach) }, model);
+      if (!promise) continue;
+      promised += 1;
+      inWindow += Number(item.isInWindow);
+      kept += Number(promise.start <= item.arrivedAt && item.arrivedAt <= promise.end);
+    }
+    return kept >= Math.min(KEPT_SHARE * promised, (1 - SPARE_SHARE) * inWindow);
+  };
+  const trust = trustIn(trials.length);
+  return trust * (REACHES.find(isEnough) ?? REACHES.at(-1)) + (1 - trust) * FIRST_SLOT_REACH;
+}
