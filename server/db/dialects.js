@@ -28,23 +28,24 @@ const withPlainParameters = (Compiler) =>
     }
   };
 
-const SQLITE_READERS = { boolean: Boolean, json_text: JSON.parse };
+const SQLITE_READERS = { boolean: Boolean, json_text: (text) => (text === '[]' ? [] : JSON.parse(text)) };
 
+// The driver's own row objects are hash tables, slow to make, read and copy. Rows made here all share one shape.
 function prepareDecoding(database, text) {
   const statement = database.prepare(text);
   if (!statement.reader) return statement;
-  const readers = statement
-    .columns()
-    .map(({ name, type }) => [name, SQLITE_READERS[type?.toLowerCase()]])
-    .filter(([, read]) => read);
-  return {
-    reader: true,
-    all(parameters) {
-      const rows = statement.all(parameters);
-      for (const row of rows) for (const [name, read] of readers) if (row[name] !== null) row[name] = read(row[name]);
-      return rows;
-    },
-  };
+  const columns = statement.raw().columns();
+  const names = columns.map(({ name }) => name);
+  const readers = columns.map(({ type }) => SQLITE_READERS[type?.toLowerCase()]);
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(values) {
+    const row = { ...blank };
+    for (let i = 0; i < values.length; i++) {
+      if (values[i] !== null) row[names[i]] = readers[i] ? readers[i](values[i]) : values[i];
+    }
+    return row;
+  }
+  return { reader: true, all: (parameters) => statement.all(parameters).map(toRow) };
 }
 
 function openSqlite(file) {

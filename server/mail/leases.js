@@ -19,7 +19,8 @@ async function nextDue(db, { at, busy, turns }) {
       .$if(busy.length > 0, (query) => query.where('id', 'not in', busy))
       .orderBy('orgId')
       .orderBy('nextAttemptAt')
-      .limit(1);
+      // SQLite plans a statement afresh each time that its limit is bound.
+      .limit(sql.lit(1));
     const first = await due.executeTakeFirst();
     if (!first) continue;
     const next = (await due.where('orgId', '>', turns[lane] ?? '').executeTakeFirst()) ?? first;

@@ -82,8 +82,11 @@ export const recipientOf = (db, orderId) =>
 export async function notificationsOfStops(db, stopIds) {
   const found = [];
   for (const chunk of inChunks(stopIds)) {
-    const query = db.selectFrom('notifications').select(SHOWN).where('stopId', 'in', chunk);
+    const query = db
+      .selectFrom('notifications')
+      .select([...SHOWN, 'told'])
+      .where('stopId', 'in', chunk);
     found.push(...(await query.orderBy('stopId').orderBy('number').execute()));
   }
-  return found;
+  return found.map(({ told, ...email }) => ({ ...email, ending: told?.ending ?? null }));
 }

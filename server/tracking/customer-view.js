@@ -86,15 +86,14 @@ function onTheRoute(snapshot, stop, shown) {
   const estimate = estimateFor(snapshot, stop, shown);
   const state = stateOf(snapshot, stop, estimate);
   const isAwaited = state !== 'arrived' && !estimate.overdue;
-  return {
+  const view = {
     state,
     promise,
     firstPromise: unlessSame(promiseBasis?.first, promise),
-    ...estimate,
     late: isAwaited && (estimate.etaAt ?? toIso(snapshot.asOf)) > (promise?.end ?? order.windowEnd),
     arrivedAt: state === 'arrived' ? stop.checkInAt : null,
-    ...vanFor(snapshot, stop, state),
   };
+  return Object.assign(view, estimate, vanFor(snapshot, stop, state));
 }
 
 /**
@@ -105,8 +104,7 @@ export function customerView(snapshot, stop, { shown, deliveries }) {
   const { org } = snapshot;
   const { lat, lng, address, reference } = stop.order;
   const window = windowOf(stop.order);
-  const away = offTheRoute(snapshot, stop, deliveries);
-  return {
+  const delivery = {
     orgName: org.name,
     timezone: org.timezone,
     contact: org.contact,
@@ -114,7 +112,7 @@ export function customerView(snapshot, stop, { shown, deliveries }) {
     destination: { lat, lng, address },
     window,
     firstWindow: unlessSame(stop.firstWindow, window),
-    ...NOTHING_KNOWN,
-    ...(away ?? onTheRoute(snapshot, stop, shown)),
   };
+  const news = offTheRoute(snapshot, stop, deliveries) ?? onTheRoute(snapshot, stop, shown);
+  return Object.assign(delivery, NOTHING_KNOWN, news);
 }
