@@ -232,11 +232,13 @@ describe('the second email', () => {
   });
 
   it('goes afresh at its turn on another van', async () => {
-    const { phones, routes, stops, move, secondsTo } = await emailedDay(2, 1);
+    const { admin, phones, routes, stops, move, secondsTo } = await emailedDay(2, 1);
     await phones[0].moveTo(along(0));
     expect(await secondsTo(stops[0])).toBe(1);
     await move(stops[0], phones[1].routeId, 2);
     await phones[1].moveTo(along(0));
+    const { collectFrom } = await admin.get(`/stops/${stops[0].id}`);
+    await phones[1].say(routes[1], 'collected', { collectionId: collectFrom.id });
     expect(await secondsTo(stops[0])).toBe(1);
     await phones[1].checkIn(routes[1].stops[0]);
     expect(await secondsTo(stops[0])).toBe(2);

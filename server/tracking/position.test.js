@@ -99,10 +99,13 @@ describe("the van's position", () => {
   });
 
   it("follows a stop to another van, and is nobody's when the first van serves it after all", async () => {
-    const { phones, stops, move, view, driveTo, positions } = await drivenDay(2, 1);
+    const { admin, phones, routes, stops, move, view, driveTo, positions } = await drivenDay(2, 1);
     await driveTo(0);
     await phones[1].moveTo(along(0.1));
     expect((await move(stops[0], phones[1].routeId, 1)).status).toBe(200);
+    expect(await positions()).toEqual([null, exact(0)]);
+    const { collectFrom } = await admin.get(`/stops/${stops[0].id}`);
+    await phones[1].say(routes[1], 'collected', { collectionId: collectFrom.id });
     expect(await positions()).toEqual([exact(0.1), exact(0)]);
     await phones[0].checkIn(stops[0]);
     expect(await view(stops[0])).toMatchObject({ state: 'arrived', driverPos: null, lastHeardAt: null });
