@@ -4,7 +4,7 @@
 import { costOf, LATE_WEIGHT } from './cost.js';
 import { pick } from './random.js';
 import { LEFT_OUT } from './solution.js';
-import { newTotals } from './timing.js';
+import { atPace, newTotals } from './timing.js';
 
 const NEAR = 50;
 // Overlooking a place now and then keeps the search from rebuilding the routes that it just took apart.
@@ -18,7 +18,8 @@ export class Insertion {
   #totals = newTotals();
   #isByDriveAlone;
   #isExact;
-  #quickest;
+  #quickestLeg = 1;
+  #quickestStay = 1;
 
   constructor(solution, random) {
     this.solution = solution;
@@ -26,8 +27,14 @@ export class Insertion {
     this.random = random;
     const { goal, jobs, vehicles } = solution.network;
     this.#isByDriveAlone = goal.waitWeight === 0;
-    this.#quickest = Math.min(...vehicles.map(({ servicePace }) => servicePace));
+    this.notePaces();
     this.#isExact = !jobs.some(({ margin }) => margin) && !vehicles.some(({ rest }) => rest);
+  }
+
+  /** To be called again when the vehicles' paces have changed. */
+  notePaces() {
+    const quickest = (pace) => Math.min(...this.network.vehicles.map((vehicle) => vehicle[pace]));
+    [this.#quickestLeg, this.#quickestStay] = [quickest('legPace'), quickest('servicePace')];
   }
 
   /** Tries every place on every route. A job that fits nowhere stays out. */
@@ -43,7 +50,7 @@ export class Insertion {
     const { neighbours, opens, closes, service } = this.network;
     const { vehicleOf, previous, next, leaves, safeArrival } = this.solution;
     const near = neighbours[job];
-    const doneBy = opens[job] + service[job] * this.#quickest;
+    const doneBy = opens[job] + service[job] * this.#quickestStay;
     const due = closes[job];
     this.#cost = Infinity;
     this.#blink = BLINK;
@@ -92,29 +99,40 @@ export class Insertion {
     }
   }
 
+  /** Most places are ruled out by their drives alone. The one from the job lies in a row that is at hand, so it goes first. */
   #tryAfter(node, job) {
-    const { drive, opens, closes, service, vehicles } = this.network;
+    const { drive } = this.network;
+    const { next, onward } = this.solution;
+    const back = drive(job, next[node]);
+    const toBeat = this.#isByDriveAlone ? this.#cost + onward[node] : Infinity;
+    if (back * this.#quickestLeg >= toBeat) return;
+    const there = drive(node, job);
+    if ((there + back) * this.#quickestLeg < toBeat) this.#timeAfter(node, job, there, back);
+  }
+
+  #timeAfter(node, job, roadThere, roadBack) {
+    const { opens, closes, service, vehicles } = this.network;
     const { vehicleOf, next, onward, leaves, safeArrival, lastArrival } = this.solution;
     const vehicle = vehicleOf[node];
     const { legPace, servicePace } = vehicles[vehicle];
     const following = next[node];
-    const there = Math.round(drive(node, job) * legPace);
-    const back = Math.round(drive(job, following) * legPace);
+    const there = atPace(roadThere, legPace);
+    const back = atPace(roadBack, legPace);
     const detour = there + back - onward[node];
-    if (detour >= this.#cost && this.#isByDriveAlone) return;
-
-    const stay = Math.round(service[job] * servicePace);
-    const begins = Math.max(leaves[node] + there, opens[job]);
+    const stay = atPace(service[job], servicePace);
+    const begins = leaves[node] + there > opens[job] ? leaves[node] + there : opens[job];
     const arrives = begins + stay + back;
     if (arrives > lastArrival[following]) return;
-    let late = Math.max(0, begins - closes[job]);
-    const overSafe = Math.max(0, arrives - safeArrival[following]);
+    let late = begins > closes[job] ? begins - closes[job] : 0;
+    const overSafe = arrives > safeArrival[following] ? arrives - safeArrival[following] : 0;
     // Where waiting counts, the job and its detour may fill some.
     const least = this.#isByDriveAlone ? detour : Math.min(0, detour) - stay;
     if (least + LATE_WEIGHT * (late + overSafe) >= this.#cost) return;
     if (overSafe > 0) late += this.#addedLateness(following, arrives);
 
-    let cost = this.#leastAdded(node, job, { there, stay, back, begins, late });
+    let cost = detour + LATE_WEIGHT * late;
+    if (!this.#isByDriveAlone || !this.#isExact)
+      cost = this.#leastAdded(node, job, { there, stay, back, begins, late });
     if (cost >= this.#cost || this.random() < this.#blink) return;
     if (!this.#isExact) cost = this.solution.price(vehicle, this.#routeWith(job, node)) - this.#costNow(vehicle);
     if (cost >= this.#cost) return;
@@ -175,6 +193,6 @@ export class Insertion {
 
   #takeBest(job) {
     if (this.#cost === Infinity) return;
-    this.solution.setRoute(this.solution.vehicleOf[this.#after], this.#routeWith(job, this.#after));
+    this.solution.add(job, this.solution.vehicleOf[this.#after], this.#routeWith(job, this.#after));
   }
 }

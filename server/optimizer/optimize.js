@@ -42,6 +42,7 @@ const ALL_WELL = { legs: [], paces: [], ends: [] };
 /** Makes a whole plan of `routes`: drops what may no longer stay, inserts every other job, and runs 2-opt. */
 function complete(solution, routes, { insertion, random, outOfTime }) {
   const { network } = solution;
+  insertion.notePaces();
   solution.setRoutes(routes.map((route, vehicle) => route.filter((job) => network.mayCarry(vehicle, job))));
   routes.forEach((_, vehicle) => {
     while (solution.costs[vehicle] === Infinity) solution.setRoute(vehicle, solution.routes[vehicle].slice(0, -1));

@@ -17,6 +17,7 @@ export class Solution {
     this.#timing = new Timing(network);
     /** Each vehicle's jobs in order. A list is replaced and never edited, so holding one is enough to go back to it. */
     this.routes = vehicles.map(() => []);
+    this.inUse = 0;
     this.costs = new Float64Array(vehicles.length);
     this.totals = vehicles.map(newTotals);
     /** The work that each van would have if all had the same. */
@@ -25,7 +26,7 @@ export class Solution {
     this.vehicleOf = new Int32Array(nodeCount).fill(LEFT_OUT);
     this.next = new Int32Array(nodeCount);
     this.previous = new Int32Array(nodeCount);
-    this.onward = new Float64Array(nodeCount);
+    this.onward = new Int32Array(nodeCount);
     this.begins = new Float64Array(nodeCount);
     this.leaves = new Float64Array(nodeCount);
     /** The driving and service that is left on arriving. */
@@ -53,6 +54,14 @@ export class Solution {
   setRoute(vehicle, route) {
     if (!this.#before.has(vehicle)) this.#before.set(vehicle, this.routes[vehicle]);
     this.#lay(vehicle, route);
+  }
+
+  /** As `setRoute`, but quicker, for a route that only has one more job, which was left out. */
+  add(job, vehicle, route) {
+    if (!this.#before.has(vehicle)) this.#before.set(vehicle, this.routes[vehicle]);
+    this.vehicleOf[job] = vehicle;
+    this.missing -= this.network.worth[job];
+    this.#time(vehicle, route);
   }
 
   setRoutes(routes) {
@@ -90,6 +99,11 @@ export class Solution {
       vehicleOf[job] = vehicle;
     }
     this.missing = missing;
+    this.#time(vehicle, route);
+  }
+
+  #time(vehicle, route) {
+    this.inUse += Math.sign(route.length) - Math.sign(this.routes[vehicle].length);
     this.routes[vehicle] = route;
     const cost = this.price(vehicle, route, this.totals[vehicle]);
     this.#link(vehicle, route);
@@ -114,7 +128,9 @@ export class Solution {
       begins[job] = beginsAt[i];
       leaves[job] = leavesAt[i];
       busyFrom[job] = busyFrom[after] + needs;
-      safeArrival[job] = Math.min(Math.max(closes[job], beginsAt[i]), safeArrival[after] - needs);
+      const noLater = closes[job] > beginsAt[i] ? closes[job] : beginsAt[i];
+      const inTime = safeArrival[after] - needs;
+      safeArrival[job] = noLater < inTime ? noLater : inTime;
       lastArrival[job] = lastArrival[after] - needs;
       room -= load[job];
       after = job;

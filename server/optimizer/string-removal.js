@@ -33,8 +33,7 @@ function cutString(solution, job, length, random, freed) {
 
 /** Returns the jobs to insert: those taken out around `centre`, and a few nearby that were already left out. */
 export function removeStrings(solution, centre, random) {
-  const { routes, vehicleOf, network } = solution;
-  const inUse = routes.reduce((count, route) => count + Math.sign(route.length), 0);
+  const { routes, inUse, vehicleOf, network } = solution;
   const longest = Math.min(LONGEST_STRING, network.jobs.length / Math.max(1, inUse));
   const strings = 1 + below(random, (4 * MEAN_REMOVED) / (1 + longest) - 1);
   const cutVehicles = [];

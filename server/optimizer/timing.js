@@ -1,6 +1,9 @@
 // Drives one route on paper, in whole seconds. This is the optimizer's own copy of the arrival sum in core's
 // arrivals.js, kept free of objects for speed, and a property test holds the two together.
 
+/** Rounds as Math.round does for what is not negative, in a fraction of its time. */
+export const atPace = (seconds, pace) => (pace === 1 ? seconds : (seconds * pace + 0.5) | 0);
+
 /** What driving a route comes to. `late` and `tight` are the seconds past windows' ends and inside their margins. */
 export const newTotals = () => ({
   drive: 0,
@@ -18,7 +21,7 @@ export const newTotals = () => ({
 export const LATER_TRIES = 4;
 
 const newTimes = (calls) => ({
-  legs: new Float64Array(calls),
+  legs: new Int32Array(calls),
   begins: new Float64Array(calls),
   leaves: new Float64Array(calls),
 });
@@ -40,9 +43,7 @@ export class Timing {
     const { from, until, underWay, leavesLater, legPace, rest } = vehicles[vehicle];
     // A van that has not left waits at the depot rather than at its first door.
     const isOff = underWay || route.length === 0;
-    const departs = isOff
-      ? from
-      : Math.max(from, opens[route[0]] - Math.round(drive(startOf(vehicle), route[0]) * legPace));
+    const departs = isOff ? from : Math.max(from, opens[route[0]] - atPace(drive(startOf(vehicle), route[0]), legPace));
     this.#drive(vehicle, route, departs, totals, this.soonest);
     let delay = leavesLater ? Math.min(totals.wait, totals.latest - departs) : 0;
     if (!rest) {
@@ -61,7 +62,7 @@ export class Timing {
 
   #drive(vehicle, route, departs, totals, { legs, begins, leaves }) {
     const { drive, opens, aims, closes, service, startOf, endOf, vehicles } = this.network;
-    const { legPace, servicePace, worked, rest } = vehicles[vehicle];
+    const { legPace, servicePace, worked, rest, leavesLater } = vehicles[vehicle];
     let at = startOf(vehicle);
     let clock = departs;
     let owed = rest !== null;
@@ -74,9 +75,10 @@ export class Timing {
     for (let i = 0; i <= route.length; i++) {
       const isHome = i === route.length;
       const node = isHome ? endOf(vehicle) : route[i];
-      const leg = Math.round(drive(at, node) * legPace);
-      const stay = Math.round(service[node] * servicePace);
-      let begin = Math.max(clock + leg, opens[node]);
+      const leg = atPace(drive(at, node), legPace);
+      const stay = atPace(service[node], servicePace);
+      let begin = clock + leg;
+      if (begin < opens[node]) begin = opens[node];
       if (owed && !isHome && clock < rest.until) {
         const rests = Math.max(clock, rest.from) + rest.seconds;
         const isDue = clock >= rest.from || begin + stay + rest.seconds > rest.until;
@@ -93,7 +95,7 @@ export class Timing {
           late += Math.max(0, begin - closes[node]);
           tight += Math.min(begin, closes[node]) - aims[node];
         }
-        slack = Math.min(slack, Math.max(aims[node], begin) - (departs + busy + rested));
+        if (leavesLater) slack = Math.min(slack, Math.max(aims[node], begin) - (departs + busy + rested));
       }
       busy += stay;
       clock = begin + stay;
