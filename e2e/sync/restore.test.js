@@ -110,3 +110,13 @@ test('copies give way to new work on a full disk, and go after 48 hours or at si
   await phone.actions.signOut();
   expect(hardware.files.size).toBe(0);
 });
+
+test('a full disk that keeps the rows it failed to write, as on iOS, does not hang the app', async () => {
+  const { phone, stops } = await backedUpDay();
+  await phone.deliver(stops[0], phone.photo());
+  await phone.settle();
+  Object.assign(phone.hardware, { diskFull: true, failedRowsLinger: true });
+  await phone.wait(POLL);
+  await expect(phone.actions.checkIn(stops[1].id)).rejects.toMatchObject({ code: 'not_saved' });
+  expect(phone.hardware.files.size).toBe(0);
+});

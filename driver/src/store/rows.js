@@ -4,6 +4,9 @@ import { Failure } from '../services/failure.js';
 import { createTurns } from './in-turn.js';
 import { FORMAT, upgraded } from './migrations.js';
 
+// Enough to halve every copy away. On iOS a copy that failed to be written is found again, so there may always be one more.
+const MOST_TRIES = 14;
+
 export const UNREADABLE = Symbol('unreadable');
 
 function decode(key, text) {
@@ -37,12 +40,13 @@ export function createRows(storage) {
   const keys = async (prefix) => (await storage.keys()).filter((key) => key.startsWith(prefix));
   const readMany = async (wanted) => (await storage.read(wanted)).map(([key, text]) => [key, decode(key, text)]);
 
-  /** Like `saving`, for a write that needs room: it is tried again for as long as room can be made. */
-  async function growing(write) {
+  /** Like `saving`, for a write that needs room: it is tried again while room can be made. */
+  async function growing(write, tries = MOST_TRIES) {
     try {
       return await saving(write);
     } catch (error) {
-      if (room && isLive(room) && (await room.make().catch(() => false))) return growing(write);
+      const madeRoom = tries > 1 && room && isLive(room) && (await room.make().catch(() => false));
+      if (madeRoom) return growing(write, tries - 1);
       throw error;
     }
   }
