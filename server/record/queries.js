@@ -71,7 +71,7 @@ export const eventsOfStop = (db, stopId) =>
  * other way round, a fix from after a delivery could meet the stop still open. Removed stops are included, since their
  * links still answer.
  */
-export async function routeWithTrack(db, routeId) {
+export async function routeWithTrack(db, routeId, stopsOf = ({ id }) => everyStopOf(db, [id])) {
   const row = await routesWithTracks(db)
     .innerJoin('orgs', 'orgs.id', 'routes.orgId')
     .selectAll('routes')
@@ -84,7 +84,7 @@ export async function routeWithTrack(db, routeId) {
   const { fix, movedTo, privateSpots, paused, resumedAt, depotLat, depotLng, ...route } = rest;
   return {
     org: { name, timezone, trackingLinks, contact },
-    route: { ...route, depot: { lat: depotLat, lng: depotLng }, stops: await everyStopOf(db, [routeId]) },
+    route: { ...route, depot: { lat: depotLat, lng: depotLng }, stops: await stopsOf(route) },
     track: { fix, movedTo, privateSpots: privateSpots ?? [], paused: Boolean(paused), resumedAt },
   };
 }

@@ -2,6 +2,7 @@
 // writer gets a reply, so what is read from here is never outdated.
 import { MINUTE } from '@route-manager/core/time';
 import { LRUCache } from 'lru-cache';
+import { createKeptStops } from './kept-stops.js';
 import { createLivePace } from './live-pace.js';
 import { createModels } from './models.js';
 import { createRoadLegs } from './road-legs.js';
@@ -14,6 +15,7 @@ export function createTimelines({ bus, db, log, maps, now }) {
   const paceOf = createLivePace({ db, maps, log });
   const roadLegs = createRoadLegs({ maps, log });
   const entries = new LRUCache({ max: CACHED_ROUTES });
+  const keptStops = createKeptStops({ db, now }, CACHED_ROUTES);
   const watchers = [];
   const readers = [];
 
@@ -22,7 +24,8 @@ export function createTimelines({ bus, db, log, maps, now }) {
   // One that was made while the clock was ahead would otherwise hold until the clock got there again.
   const isFresh = (entry) => Boolean(entry) && entry.madeAt <= now() && now() < entry.validUntil;
 
-  function drop(routeId) {
+  function drop(routeId, { keepStops = false } = {}) {
+    if (!keepStops) keptStops.forget(routeId);
     entries.delete(routeId);
     notify(routeId);
   }
@@ -33,7 +36,7 @@ export function createTimelines({ bus, db, log, maps, now }) {
   }
 
   async function load(entry) {
-    const snapshot = await takeSnapshot({ db, now, learnedFor, roadLegs }, entry.routeId);
+    const snapshot = await takeSnapshot({ db, now, learnedFor, roadLegs, stopsOf: keptStops.read }, entry.routeId);
     entry.orgId = snapshot?.route.orgId;
     entry.validUntil = snapshot?.validUntil ?? 0;
     if (snapshot) readers.forEach((onTaken) => onTaken(snapshot));
@@ -64,10 +67,13 @@ export function createTimelines({ bus, db, log, maps, now }) {
 
   const dropWhere = (test) => [...entries.values()].filter(test).forEach(({ routeId }) => drop(routeId));
   bus.subscribe('route', ({ routeId }) => drop(routeId));
-  bus.subscribe('fix', ({ routeId }) => drop(routeId));
+  bus.subscribe('fix', ({ routeId }) => drop(routeId, { keepStops: true }));
   // An entry that is still loading does not know its org yet.
   bus.subscribe('org', ({ orgId }) => dropWhere((entry) => entry.orgId === orgId || !entry.orgId));
-  bus.subscribe('resync', () => dropWhere(() => true));
+  bus.subscribe('resync', () => {
+    keptStops.forgetAll();
+    dropWhere(() => true);
+  });
 
   return {
     modelFor,

@@ -29,8 +29,8 @@ function onLegs(standing, learned, legs) {
  * A snapshot is true until `validUntil`, unless the route changes. If the router was slow, `refined` is the promise of the
  * same snapshot on its road times.
  */
-export async function takeSnapshot({ db, now, learnedFor, roadLegs }, routeId) {
-  const found = await routeWithTrack(db, routeId);
+export async function takeSnapshot({ db, now, learnedFor, roadLegs, stopsOf }, routeId) {
+  const found = await routeWithTrack(db, routeId, stopsOf);
   if (!found) return null;
   const learned = await learnedFor(found.route);
 
