@@ -105,7 +105,8 @@ test('a simulation with one more van places every order, and leaves the fleet al
   await optimizePlan(page);
 
   await openScreen(page, 'Simulation');
-  await press(page, 'Copy the plan');
+  await page.getByRole('button', { name: 'Copy the plan' }).dblclick({ delay: 150 });
+  await expect(routeCard(page, 'Left out')).toContainText('No vehicle has room');
   await press(page, 'Add vehicle');
   await press(dialog(page, 'Hypothetical vehicle'), 'Save');
   await press(page, 'Add order');

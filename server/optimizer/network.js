@@ -2,8 +2,6 @@
 // flat arrays describes any two neighbours on a route.
 import { GOALS } from './cost.js';
 
-export { LATE_WEIGHT } from './cost.js';
-
 // Longer than any shift, so a route that needs a missing road never fits one.
 export const NO_ROAD = 10_000_000;
 

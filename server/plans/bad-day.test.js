@@ -74,6 +74,16 @@ describe('a hand-over', () => {
     expect(await from()).toMatchObject({ ...near(21), vehicleName: 'Van 2' });
   });
 
+  test('a spare van that has collected has the parcels aboard, although it has sent nothing else', async () => {
+    const { desk, broken, helper } = await bothStarted();
+    const spare = await desk.addVan();
+    const { body } = await handOver(desk, { vehicleId: broken.id, toVehicleId: spare.id });
+    await spare.drive.say(body.routes[2], 'collected', { collectionId: stopOf(body, 2).collectFrom.id });
+    expect((await desk.plan()).routes[2].phase).toBe('under_way');
+    await desk.move(2, { vehicleId: helper.id }, 9);
+    expect(stopOf(await desk.plan(), 2).collectFrom).toMatchObject({ vehicleName: 'Van 3' });
+  });
+
   test('one that cannot be made says why, and delivered load takes no room', async () => {
     const { desk, plan, broken, helper } = await bothStarted();
     const vehicleId = broken.id;

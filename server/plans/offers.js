@@ -1,7 +1,7 @@
 // What it would cost each van to take some more parcels. Its remaining stops are replanned with them, and none of those
 // changes van or is given up to make room.
 import { MINUTE, SECOND } from '@route-manager/core/time';
-import { LATE_WEIGHT } from '../optimizer/network.js';
+import { costOf, GOALS } from '../optimizer/cost.js';
 import { takeOn } from './collections.js';
 import { isOverloaded } from './loads.js';
 import { parcelsOn } from './parcels.js';
@@ -45,7 +45,9 @@ async function price(maps, { van, taker, offered, parcels, roads }, { routes: [j
   const addedMin = outing.times.driveMin - before.times.driveMin;
   const addedKm = outing.times.distanceKm - before.times.distanceKm;
   const addedLateMin = (outing.lateMs - before.lateMs) / MINUTE;
-  return { van, outing, taken, addedMin, addedKm, addedLateMin, cost: addedMin + LATE_WEIGHT * addedLateMin };
+  const wait = outing.times.waitMin - before.times.waitMin;
+  const cost = costOf(GOALS[van.goal], { drive: addedMin, late: addedLateMin, wait });
+  return { van, outing, taken, addedMin, addedKm, addedLateMin, cost };
 }
 
 /**

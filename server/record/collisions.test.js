@@ -133,7 +133,7 @@ test('a delivery made after a reopen counts, even from a clock that is a little 
 test('a stop that comes back to its route takes a free place, and only if the van has room', async () => {
   const { t, admin, drive, stops, plan } = await startDay({ stops: 2, vehicle: { capacity: 2 } });
   await admin.post(`/plans/${plan.id}/close`);
-  const urgent = await admin.post('/orders', sampleOrder(t.clock.now(), 3, { urgent: true }));
+  const urgent = await admin.post('/orders', sampleOrder(t.clock.now(), 3, { urgent: true, load: 2 }));
   await admin.post(`/plans/${plan.id}/insert`, { orderId: urgent.id });
   await admin.delete(`/orders/${stops[0].orderId}`);
   await drive.deliver(stops[0]);

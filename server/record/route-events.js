@@ -59,6 +59,8 @@ export const recordRouteEvent = ({ record }, driver, routeId, event) =>
     const isNew = await storeEvent(trx, routeId, driver.id, event, now);
     if (route.driverId !== driver.id) return { said: null, version: route.version };
     if (!isNew) return { said: route.said, version: route.version };
-    const heard = isOverruled(route, stop, event) ? {} : { event, starts: event.type === 'heading' };
+    const heard = isOverruled(route, stop, event)
+      ? {}
+      : { event, starts: ['heading', 'collected'].includes(event.type) };
     return { said: await hearDriver(trx, route, { ...heard, now }), version: route.version };
   });

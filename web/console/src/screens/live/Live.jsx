@@ -103,6 +103,7 @@ function figuresOf(routes, unassigned) {
     counted('Stops left', having('Pending', 'CheckedIn')),
     counted('Completed', having('Completed')),
     counted('Rescheduled', having('Rescheduled'), 'warning'),
+    counted('Served late', stops.filter((stop) => stop.late).length - runningLate(stops), 'warning'),
     counted('Running late', runningLate(stops), 'error'),
     counted('Unassigned', unassigned.count, 'warning'),
   ];
