@@ -413,6 +413,23 @@ describe('The rest of the day', () => {
     expect(server.events).toHaveLength(1);
   });
 
+  test('a refused item can be discarded after a question, and Sign-in tells of work that is still unsent', async () => {
+    const server = await atTheDoor((script) => (script.refusal = { code: 'invalid', message: 'Not valid.' }));
+    await tap('Back');
+    await showTab('Settings, 1 not sent');
+    await tap('Discard');
+    shows('Discard this for good?');
+    await tap('Discard');
+    shows('Everything has been sent');
+
+    server.online = false;
+    await showTab('Today');
+    for (const name of ['Open stop', 'Check in', 'Back']) await tap(name);
+    await showTab('Settings, 1 not sent');
+    for (const name of [/Sign out/, 'Sign out']) await tap(name);
+    shows(/^This phone has unsent work/);
+  });
+
   test('the list folds away the stops well before the next one', async () => {
     await openApp(({ route }) => route.stops.slice(0, 4).forEach(served));
     await showTab('Stops');

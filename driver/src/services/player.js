@@ -1,4 +1,5 @@
 // Plays voice notes and the alert sound. The audio module loads on first use.
+import { Platform } from 'react-native';
 import { Failure } from './failure.js';
 import { holdForVoice, isHeldForVoice } from './voice-hold.js';
 
@@ -60,8 +61,8 @@ export async function playChime() {
   const { createAudioPlayer, setAudioModeAsync } = await import('./audio');
   if (isHeldForVoice()) return;
   await setAudioModeAsync(CHIME_MODE);
-  // A muted Android phone never starts the sound, so it never ends either.
-  stopChime?.();
+  // A muted Android phone never starts the sound, so it never ends either. A browser throws if one is cut short.
+  if (Platform.OS !== 'web') stopChime?.();
   // Otherwise iOS closes the audio session when the chime ends, even under a recording that has begun since.
   stopChime = play(createAudioPlayer(require('../../assets/chime.wav'), { keepAudioSessionActive: true }));
 }
