@@ -60,7 +60,7 @@ export function buildNetwork({ travel, jobs, vehicles: given, goal: goalName = '
     jobs,
     vehicles,
     seconds,
-    confirmed: new Set(),
+    guessed: travel.guessed && new Uint8Array(travel.guessed),
     nodeCount: nodes.length,
     startOf: (vehicle) => jobs.length + 2 * vehicle,
     endOf: (vehicle) => jobs.length + 2 * vehicle + 1,

@@ -54,7 +54,7 @@ function complete(solution, routes, { insertion, random, outOfTime }) {
 
 const bestOf = (plans) => plans.reduce((best, plan) => (isBetter(plan, best) ? plan : best));
 
-function improve(solution, { travel, vehicles, starts = [] }, search) {
+function improve(solution, { vehicles, starts = [] }, search) {
   const { network } = solution;
   const { review } = search;
   const mend = () => complete(solution, solution.routes, search);
@@ -82,18 +82,18 @@ function improve(solution, { travel, vehicles, starts = [] }, search) {
   }
 
   // The search ends on true times.
-  if (travel.guessed) {
+  if (network.guessed) {
     annealing.runTo(LAST_STAGE);
     solution.setRoutes(annealing.bestRoutes());
     settle((answer) => correctLegs(network, answer));
-    setWary(network, travel, true);
+    setWary(network, true);
     mend();
     annealing.forgetBest();
   }
   annealing.runTo(1);
   startWithBestOf([...starts.slice(0, 1).filter((routes) => routes.flat().length > 0), annealing.bestRoutes()]);
   solution.setRoutes(withFamiliarVehicles(solution.routes, starts[0] ?? [], network.kinds));
-  if (travel.guessed) setWary(network, travel, false);
+  if (network.guessed) setWary(network, false);
   settle((answer) => correctLegs(network, answer) || correctShifts(solution, answer, vehicles));
 }
 

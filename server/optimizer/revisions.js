@@ -17,10 +17,10 @@ export function shareOutWork(solution) {
 }
 
 /** Takes in `[cell, seconds]` pairs with the true times of guessed legs. Says whether there were any. */
-export function correctLegs({ seconds, confirmed }, { legs }) {
+export function correctLegs({ seconds, guessed }, { legs }) {
   for (const [cell, time] of legs) {
     seconds[cell] = time < 0 ? NO_ROAD : time;
-    confirmed.add(cell);
+    guessed[cell] = 0;
   }
   return legs.length > 0;
 }
@@ -45,8 +45,7 @@ export function correctShifts({ network, routes, totals }, { ends }, given) {
 }
 
 /** While the search is wary, a guessed leg looks so much longer that it is used only where nothing else will do. */
-export function setWary({ seconds, confirmed }, { guessed }, isWary) {
+export function setWary({ seconds, guessed }, isWary) {
   const shift = isWary ? WARY_SEC : -WARY_SEC;
   for (let cell = 0; cell < seconds.length; cell++) if (guessed[cell]) seconds[cell] += shift;
-  for (const cell of confirmed) seconds[cell] -= shift;
 }

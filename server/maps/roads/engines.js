@@ -30,7 +30,9 @@ export function localEngine(folder, log) {
 
   function start(isBulk) {
     if (isClosed) throw new Error('The router is closed.');
-    const child = fork(CHILD, [folder], { execArgv: [], stdio: ['ignore', 'ignore', 'inherit', 'ipc'] });
+    // It answers one question at a time, and each further thread would hold a search's worth of memory.
+    const env = { ...process.env, UV_THREADPOOL_SIZE: '1' };
+    const child = fork(CHILD, [folder], { env, execArgv: [], stdio: ['ignore', 'ignore', 'inherit', 'ipc'] });
     child.on('error', (error) => log.warn({ err: error }, 'A routing process failed'));
     child.on('exit', () => {
       clearTimeout(children.get(child).idleTimer);

@@ -1,7 +1,7 @@
 // Asks the router for the legs that the survey chose.
 import PQueue from 'p-queue';
 import { hubBlocks, neighbourhoodBlocks } from './survey.js';
-import { JOINED, MISSED, UNREACHABLE } from './table.js';
+import { JOINED, MISSED, UNKNOWN, UNREACHABLE } from './table.js';
 
 export const chunks = (list, size) =>
   Array.from({ length: Math.ceil(list.length / size) }, (_, i) => list.slice(i * size, (i + 1) * size));
@@ -46,8 +46,8 @@ export async function askLeg(table, router, [from, to], asker) {
  * Fills in the table as far as the router is asked, which settles whether each place has a way to and from each depot.
  * `asker` is `{ orgId, signal }`.
  */
-export async function gather(table, router, { hubs, depots, onProgress, asker }) {
-  const wanted = [...hubBlocks(table, { hubs, depots }), ...(await neighbourhoodBlocks(table))];
+export async function gather(table, router, { hubs, depots, isUrgent, onProgress, asker }) {
+  const wanted = [...hubBlocks(table, { hubs, depots }), ...(await neighbourhoodBlocks(table, { isUrgent }))];
   const blocks = wanted.flatMap((block) => split(block, router.blockLimits));
   let done = 0;
   await runAll(
@@ -66,7 +66,7 @@ export async function gather(table, router, { hubs, depots, onProgress, asker })
         [place, depot],
       ]),
     )
-    .filter((pair) => table.at(...pair) === MISSED);
+    .filter((pair) => [MISSED, UNKNOWN].includes(table.at(...pair)));
   await runAll(
     router,
     missed.map((pair) => () => askLeg(table, router, pair, asker)),

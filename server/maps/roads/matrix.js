@@ -8,7 +8,7 @@ import { createGuesser } from './guess.js';
 import { keyOf } from './known-legs.js';
 import { orWhenDown } from './router.js';
 import { hubsOf } from './survey.js';
-import { eachRow, openTable, UNKNOWN, UNREACHABLE } from './table.js';
+import { eachRow, openTable, sharedCells, UNKNOWN, UNREACHABLE } from './table.js';
 
 const POINTS_PER_LOCATE = 250;
 
@@ -32,7 +32,7 @@ function regionsOf({ points, at }, depots) {
  *   estimated               whether any leg is a straight-line estimate
  *
  * The options are `depots`, the indexes of the points that routes begin and end at; `orgId`, whose
- * turn it takes; `isUrgent`, to ask only about points that are new; `signal`; and `onProgress`, which gets 0 to 1.
+ * turn it takes; `isUrgent`, to ask only about the surroundings of new points; `signal`; and `onProgress`, which gets 0 to 1.
  */
 export function createMatrices({ router, coverage, known }) {
   const nearRoad = new LRUCache({ max: 50_000 });
@@ -61,7 +61,10 @@ export function createMatrices({ router, coverage, known }) {
     const depots = [...new Set(given.map((place) => twinOf[place]))].filter((place) => isOnRoad[place]);
     const hubs = hubsOf(table, { depots, isUrgent });
     if (isUp)
-      isUp = await gather(table, router, { hubs, depots, onProgress, asker }).then(() => true, orWhenDown(false));
+      isUp = await gather(table, router, { hubs, depots, isUrgent, onProgress, asker }).then(
+        () => true,
+        orWhenDown(false),
+      );
 
     const { size, seconds, metres } = table;
     const result = { size, seconds, metres, guessed: null, estimated: !router, confirm };
@@ -100,7 +103,7 @@ export function createMatrices({ router, coverage, known }) {
           seconds[cell] = UNREACHABLE;
         } else if (isUp && isOnRoad[from] && isOnRoad[to]) {
           seconds[cell] = guess(from, to);
-          (result.guessed ??= new Uint8Array(size * size))[cell] = 1;
+          (result.guessed ??= sharedCells(Uint8Array, size))[cell] = 1;
         } else estimate(cell);
       }
     });

@@ -11,8 +11,10 @@ export const SMALL_TABLE = 300;
 const HUBS = 20;
 const GROUP = 40;
 const NEIGHBOURS = 300;
-/** In an urgent table, a place with fewer known legs than this has not been planned before. */
+/** A place with fewer known legs than this has not been planned before. So few are also quickest asked one by one. */
 const FEW_LEGS = 3;
+/** An urgent order has a table for each van, and most vans are far from it. */
+const URGENT_WITHIN_M = 3000;
 /** A hub that lacks fewer legs than this, as after one more order, is not searched from again: they are guessed. */
 const WORTH_A_SEARCH = 0.02;
 
@@ -22,8 +24,8 @@ const timedFrom = ({ onRoad, at }, from) => onRoad.reduce((count, to) => count +
 export function hubsOf(table, { depots, isUrgent }) {
   const { points, onRoad } = table;
   const withDepots = (places) => [...new Set([...depots, ...places])];
-  const isSmall = onRoad.length <= SMALL_TABLE;
-  if (isSmall) return isUrgent ? withDepots(onRoad.filter((place) => timedFrom(table, place) < FEW_LEGS)) : onRoad;
+  if (isUrgent) return depots;
+  if (onRoad.length <= SMALL_TABLE) return onRoad;
   // Drawn by lot, but the same lot each time, so that one more order finds its hubs' legs known.
   const lots = points.map((point) => crc32(keyOf(point)));
   return withDepots(onRoad.toSorted((a, b) => lots[a] - lots[b]).slice(0, HUBS));
@@ -32,13 +34,14 @@ export function hubsOf(table, { depots, isUrgent }) {
 /** A `{ sources, targets }` block for the hubs' unknown legs, and one that `isCheck` of who can get back to a depot. */
 export function hubBlocks({ onRoad, at }, { hubs, depots }) {
   const lacking = (hub) => onRoad.filter((to) => [UNKNOWN, JOINED].includes(at(hub, to))).length;
-  const isWanted = (hub) => lacking(hub) > (depots.includes(hub) ? 0 : WORTH_A_SEARCH * onRoad.length);
+  const isWanted = (hub) => lacking(hub) > (depots.includes(hub) ? FEW_LEGS : WORTH_A_SEARCH * onRoad.length);
   const searched = new Set(hubs.filter(isWanted));
   const isUnchecked = (from) => !searched.has(from) && depots.some((depot) => at(from, depot) === UNKNOWN);
+  const unchecked = onRoad.filter(isUnchecked);
   const targets = onRoad.filter((to) => [...searched].some((hub) => at(hub, to) < UNREACHABLE));
   return [
     { sources: [...searched], targets },
-    { sources: onRoad.filter(isUnchecked), targets: depots, isCheck: true },
+    { sources: unchecked.length > FEW_LEGS ? unchecked : [], targets: depots, isCheck: true },
   ].filter(({ sources }) => sources.length > 0);
 }
 
@@ -57,9 +60,9 @@ function groupsOf(points, places) {
 }
 
 /** `{ sources, targets, withinM }` blocks, from each place whose neighbourhood is not known yet. */
-export async function neighbourhoodBlocks(table) {
+export async function neighbourhoodBlocks(table, { isUrgent }) {
   const { points, onRoad } = table;
-  if (onRoad.length <= SMALL_TABLE) return [];
+  if (onRoad.length <= SMALL_TABLE && !isUrgent) return [];
   const unsurveyed = [];
   await eachRow(onRoad, (place) => timedFrom(table, place) < FEW_LEGS && unsurveyed.push(place));
   const isWanted = new Set(unsurveyed);
@@ -71,7 +74,8 @@ export async function neighbourhoodBlocks(table) {
     const away = points.map((point) => distanceM(centre, point));
     const near = onRoad.toSorted((a, b) => away[a] - away[b]).slice(0, NEIGHBOURS);
     const targets = [...new Set([...near, ...sources])];
-    blocks.push({ sources, targets, withinM: 1.3 * Math.max(400, ...targets.map((place) => away[place])) });
+    const withinM = 1.3 * Math.max(400, ...targets.map((place) => away[place]));
+    blocks.push({ sources, targets, withinM: isUrgent ? URGENT_WITHIN_M : withinM });
     await setImmediate();
   }
   return blocks;

@@ -9,6 +9,9 @@ export const MISSED = -3;
 export const JOINED = -4;
 const CELLS_PER_TURN = 50_000;
 
+/** In shared memory, so that a search's thread is handed them without a copy. */
+export const sharedCells = (Cells, size) => new Cells(new SharedArrayBuffer(size * size * Cells.BYTES_PER_ELEMENT));
+
 /** Calls `visit` for each of `rows`, and lets the server answer requests in between. */
 export async function eachRow(rows, visit) {
   let cells = 0;
@@ -24,7 +27,7 @@ export async function eachRow(rows, visit) {
 /** `onRoad` lists the places, as indexes into `points`, that the router can be asked about. Their `keys` differ. */
 export async function openTable({ points, keys, onRoad }, known) {
   const size = points.length;
-  const [seconds, metres] = [new Int32Array(size * size).fill(UNKNOWN), new Int32Array(size * size)];
+  const [seconds, metres] = [sharedCells(Int32Array, size).fill(UNKNOWN), new Int32Array(size * size)];
   const placeOf = new Map(onRoad.map((place) => [keys[place], place]));
   function fill(from, to, leg) {
     if (to === undefined || seconds[from * size + to] >= 0) return;
