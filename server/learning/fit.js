@@ -1,6 +1,6 @@
 // Fits the multipliers of core's learned-effects.js to past visits: one effect at a time, a Newton step on each of its
 // groups, round and round. A group with few visits stays near its prior of no effect, and a visit far from the rest,
-// such as a leg with lunch in it, counts for less than one that is moderately slow.
+// such as a leg with lunch in it, counts no more than one that is moderately slow.
 import { FIRST_FIXED_SEC } from '@route-manager/core/learned-effects';
 
 // The effects that may be largest, such as the org's own pace, settle first, or the others would take up their part.
@@ -12,8 +12,10 @@ const PASSES = 8;
 const SLACK_SEC = 10;
 // Huber's threshold, as a multiple of the median error.
 const OUTLIER = 2;
-// This many times slower still, a visit fades out, or its door and its hour would each learn a part of the lunch in it.
+// Where times are tidy, a visit that is this many times slower still held a break. It fades out, or its door and its hour
+// would each learn a part of that. Where they are not, real rounds show that such a visit does tell of its door.
 const FAR_OUT = 3;
+const TIDY_CAP = 0.6;
 const LEAST_ERROR = 0.05;
 
 // These bound a model's size, whatever the fleet's.
@@ -47,6 +49,7 @@ function noiseOf({ taken, fixed, pace, weights }) {
 function improve(effect, { taken, fixed, pace, weights }, { cap, variance }) {
   const { groupOf, values } = effect;
   const parts = { fixed: [fixed], pace: [pace], both: [fixed, pace] }[effect.scales];
+  const farOut = cap < TIDY_CAP ? FAR_OUT * cap : Infinity;
   const pull = new Float64Array(values.length);
   const evidence = new Float64Array(values.length);
   for (let i = 0; i < taken.length; i++) {
@@ -54,8 +57,7 @@ function improve(effect, { taken, fixed, pace, weights }, { cap, variance }) {
     const expected = fixed[i] + pace[i];
     const share = (parts.length === 2 ? expected : parts[0][i]) / (expected + SLACK_SEC);
     const error = (taken[i] - expected) / (expected + SLACK_SEC);
-    const weight =
-      weights[i] * Math.min(1, cap / Math.abs(error)) * (error > FAR_OUT * cap ? ((FAR_OUT * cap) / error) ** 2 : 1);
+    const weight = weights[i] * Math.min(1, cap / Math.abs(error)) * (error > farOut ? (farOut / error) ** 2 : 1);
     pull[groupOf[i]] += weight * share * error;
     evidence[groupOf[i]] += weight * share * share;
   }

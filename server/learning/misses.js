@@ -9,7 +9,6 @@ const BINS = (2 * WIDEST_MISS) / BIN;
 
 // The forecasts of one round miss together, so trust goes by rounds.
 const ROUNDS_TO_TRUST = 8;
-export const trustIn = (rounds) => Math.min(1, rounds / ROUNDS_TO_TRUST);
 
 export const noMisses = () => FIRST_SPREAD.map(() => ({ rounds: 0, bins: Array(BINS).fill(0) }));
 
@@ -42,7 +41,7 @@ export function spreadOf(misses) {
   return misses.map(({ rounds, bins }, horizon) => {
     const guess = (horizon < HEADING && nearer) || FIRST_SPREAD[horizon];
     if (rounds === 0) return guess;
-    const trust = trustIn(rounds);
+    const trust = Math.min(1, rounds / ROUNDS_TO_TRUST);
     const blend = (name, share) => trust * percentile(bins, share) + (1 - trust) * guess[name];
     // A waiting van is expected as the window opens and never before, so all of its doubt is on the late side.
     if (horizon === WAITING) return { ...guess, high: blend('high', 0.8) };

@@ -5,10 +5,11 @@ import { promiseFor } from '@route-manager/core/promise';
 import { FIRST_SLOT_REACH, spanOf, stretched } from '@route-manager/core/ranges';
 import { SECOND } from '@route-manager/core/time';
 import { pick } from '../pick.js';
-import { trustIn } from './misses.js';
 
 // The promise is nine in ten. A route's slots are kept or lost together, so aiming at just that would often fall short.
-const KEPT_SHARE = 0.93;
+const KEPT_SHARE = 0.915;
+// One bad day would otherwise decide a small fleet's slots.
+const ROUNDS_TO_TRUST = 40;
 // No slot can hold a van that misses the window itself. Where many do, slots may still lose this share of the rest.
 const SPARE_SHARE = 0.04;
 const REACHES = Array.from({ length: 41 }, (_, step) => 0.5 + step / 20);
@@ -49,6 +50,6 @@ export function slotReachOf(model, trials) {
     }
     return kept >= Math.min(KEPT_SHARE * promised, (1 - SPARE_SHARE) * inWindow);
   };
-  const trust = trustIn(trials.length);
+  const trust = Math.min(1, trials.length / ROUNDS_TO_TRUST);
   return trust * (REACHES.find(isEnough) ?? REACHES.at(-1)) + (1 - trust) * FIRST_SLOT_REACH;
 }
