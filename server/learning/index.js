@@ -1,30 +1,16 @@
 // Keeps a sample of the forecasts that are given, and refits each org's ETA model once a day has ended.
 import { HOUR } from '@route-manager/core/time';
-import { LRUCache } from 'lru-cache';
-import { CACHED_ROUTES } from '../timelines/index.js';
-import { allOrgs, saveForecast } from './queries.js';
+import { allOrgs } from './queries.js';
 import { refit } from './refit.js';
-import { periodOf, toldBy } from './told.js';
+import { sampleForecasts } from './sampler.js';
 
 export function createLearning(services) {
-  const { db, jobs, log, timelines } = services;
-  const sampled = new LRUCache({ max: CACHED_ROUTES });
-  let saving = Promise.resolve();
-
-  // Nobody waits for the write, and a sample that is lost, as on a full disk, only leaves less to learn from.
-  timelines.overhear((snapshot) => {
-    const { id: routeId, orgId, date, dispatchedAt } = snapshot.route;
-    const period = periodOf(snapshot.timeline);
-    if (!dispatchedAt || period === null || sampled.get(routeId) === period) return;
-    sampled.set(routeId, period);
-    saving = saving
-      .then(() => saveForecast(db, { routeId, period, orgId, date, told: JSON.stringify(toldBy(snapshot)) }))
-      .catch((error) => log.warn({ err: error }, 'A forecast could not be kept for learning'));
-  });
+  const { db, jobs, log } = services;
+  const flushForecasts = sampleForecasts(services);
 
   // Hourly, because midnight comes at a different time for each org, and a late sync at any.
   jobs.every('learning', HOUR, async (signal) => {
-    await saving;
+    await flushForecasts();
     for (const org of await allOrgs(db)) {
       try {
         await refit(services, org, signal);
@@ -35,5 +21,5 @@ export function createLearning(services) {
     }
   });
 
-  return { close: () => saving };
+  return { close: flushForecasts };
 }

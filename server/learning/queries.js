@@ -45,10 +45,10 @@ export const roundsOn = (db, orgId, date) =>
 export const forgetRounds = (db, orgId, date) =>
   db.deleteFrom('rounds').where('orgId', '=', orgId).where('date', '=', date).execute();
 
-export const saveForecast = (db, row) =>
+export const saveForecasts = (db, rows) =>
   db
     .insertInto('forecasts')
-    .values(row)
+    .values(rows)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 

@@ -1,10 +1,11 @@
 import { belongsTo, columnTypes, defaulting, required } from '../portable.js';
 
 export async function up(db) {
-  // A sample of the forecasts that were given, kept until their day has been learned from.
+  // A sample of the forecasts that were given, kept until their day has been learned from. They are written late,
+  // so one may outlive its route.
   await db.schema
     .createTable('forecasts')
-    .addColumn('routeId', 'text', (column) => required(column).references('routes.id').onDelete('cascade'))
+    .addColumn('routeId', 'text', required)
     .addColumn('period', 'integer', required)
     .addColumn('orgId', 'text', belongsTo('orgs'))
     .addColumn('date', 'text', required)
