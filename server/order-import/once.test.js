@@ -89,6 +89,6 @@ test('any mix of importing, pinning, correcting and editing leaves each order ex
         expect(length === 1 || (length > 1 && (planner.warned.has(n) || isAnother))).toBe(true);
       }
     }),
-    { seed: 11, numRuns: Number(process.env.RUNS ?? 25) },
+    { seed: 11, numRuns: 25 },
   );
-}, 300_000);
+});

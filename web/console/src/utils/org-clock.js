@@ -1,5 +1,6 @@
 // The console shows and reads every time in the org's zone, whatever zone the planner's computer is in.
 import { DAY } from '@route-manager/core/time';
+import { wallClock } from '@route-manager/core/wall-clock';
 import { DateTime } from 'luxon';
 
 const DATE_FORMAT = 'ccc d LLL yyyy';
@@ -26,11 +27,10 @@ export function createOrgClock(zone) {
     dateOf: (instant) => local(instant).toISODate(),
     dateAndTime: (instant) => local(instant).toFormat(`${DATE_FORMAT}, HH:mm`),
     daysLater: (instant, days) => local(instant).plus({ days }).toUTC().toISO(),
-    window({ windowStart, windowEnd }, date) {
-      const day = local(windowStart).toISODate();
-      const endsWithDay = time(windowEnd, addDays(day, 1)) === '00:00';
-      return `${time(windowStart, date)}–${endsWithDay ? '24:00' : time(windowEnd, day)}`;
-    },
+
+    /** "09:00–12:00" or "Any time", with its day named when that is not `date`. */
+    window: ({ windowStart: start, windowEnd: end }, date) =>
+      wallClock(zone, { hour12: false, compact: true }).window({ start, end }, date ?? 'no date'),
 
     /** The value of a datetime-local field. */
     toInput: (instant) => local(instant).toFormat(INPUT_FORMAT),

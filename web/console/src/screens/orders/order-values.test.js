@@ -60,5 +60,5 @@ test('an edited address is sent with its position, and a number that is still te
 test('a new date starts as tomorrow at the same hours, across a clock change', () => {
   vi.setSystemTime('2027-03-29T10:00:00Z');
   onTestFinished(vi.useRealTimers);
-  expect(clock.window(onNextDay(clock, ORDER), '2027-03-29')).toBe('30 Mar 09:00–23:59');
+  expect(clock.window(onNextDay(clock, ORDER), '2027-03-29')).toBe('Tue 30 Mar 09:00–23:59');
 });
