@@ -49,15 +49,20 @@ test('work on a stop that the backup lacks is listed until it is discarded', asy
   const order = await admin.post('/orders', sampleOrder(server.clock.now(), 9));
   await admin.post(`/plans/${plan.id}/insert`, { orderId: order.id });
   await phone.wait(POLL);
-  await phone.deliver(phone.stops().find(({ orderId }) => orderId === order.id));
+  const stop = phone.stops().find(({ orderId }) => orderId === order.id);
+  await phone.actions.checkIn(stop.id, { confirmed: true });
   await phone.wait(POLL);
   await restore();
+  await phone.wait(POLL);
+  await phone.deliver(stop);
   await phone.wait(POLL);
 
   const { refused } = phone.state('outbox');
   const listed = (what) => ({ what, stopName: 'Customer 9', code: 'not_found' });
   expect(refused).toMatchObject(['checkin', 'Completed', 'checkout'].map(listed));
   for (const { id } of refused) await phone.actions.discard(id);
+  await phone.settle();
+  expect(phone.statuses()).toEqual(['Pending', 'Pending', 'Pending']);
   await phone.actions.signOut();
   expect([...phone.hardware.rows.values()].join()).not.toContain('Customer');
 });

@@ -48,7 +48,9 @@ export function createRouteCache({ device, rows, owner, signal, inBackground }, 
   // The stop may have been reopened, and then also moved to another of this driver's routes.
   function isStillAtDoor({ route, held }) {
     const atDoor = checkedInStop(viewOf(route).route.stops);
-    if (!atDoor) return false;
+    // With all its work discarded, a stop that the server no longer lists has no visit to finish.
+    const isKnown = ({ id }) => outbox.ofStop(id).length > 0 || held.stops.some((stop) => stop.id === id);
+    if (!atDoor || !isKnown(atDoor)) return false;
     const cached = { ...route, stops: route.stops.filter(({ id }) => id === atDoor.id) };
     return isAtDoor(viewOf([held, ...routesBeside(route.id)].reduce(withWorkOf, cached)).route.stops[0]);
   }

@@ -164,7 +164,10 @@ export async function openWorkday(context, { id: sessionId, user, request, signa
         etas.show();
         return stores.etas.getState().byStop[stopId] ?? null;
       },
-      discard: outbox.discard,
+      async discard(itemId) {
+        await outbox.discard(itemId);
+        poll({ list: true });
+      },
       ...routes.actions,
       async showRoute(routeId) {
         routes.choose(routeId);
