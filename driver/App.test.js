@@ -430,6 +430,17 @@ describe('The rest of the day', () => {
     shows(/^This phone has unsent work/);
   });
 
+  test('a route that is given away has not finished', async () => {
+    const server = await atTheDoor();
+    server.routes = [];
+    for (const name of ['Back', 'Refresh', /Customer 1/]) await tap(name);
+    server.online = false;
+    await tap('Complete');
+    await tap('Check out');
+    shows('No longer your route');
+    expect(screen.queryByText('Route finished')).toBeNull();
+  });
+
   test('the list folds away the stops well before the next one', async () => {
     await openApp(({ route }) => route.stops.slice(0, 4).forEach(served));
     await showTab('Stops');
