@@ -1,4 +1,5 @@
 // How a delivery went, in its customer's terms. The page and the emails say the same, from the customer's view.
+import { callUrl } from './call-url.js';
 import { MINUTE } from './time.js';
 
 const MISSES = {
@@ -48,13 +49,8 @@ export function windowsOf({ promise, window, newWindow }) {
 
 /** The org's phone and email, each as `{ kind, text, href }`. A number that can't be dialled has no `href`. */
 export function contactsOf({ phone, email }) {
-  // "+44 (0)20 …" is dialled without its 0, and an extension or a second number is left for the caller to read.
-  const digits = phone
-    ?.replace(/^(\+\d+\s*)\(0\)/, '$1')
-    .match(/\+?\(?\d[\d\s().-]{3,}/)?.[0]
-    .replace(/[^+\d]/g, '');
   return [
-    phone && { kind: 'phone', text: phone, href: digits ? `tel:${digits}` : null },
+    phone && { kind: 'phone', text: phone, href: callUrl(phone) },
     email && { kind: 'email', text: email, href: `mailto:${encodeURIComponent(email).replace('%40', '@')}` },
   ].filter(Boolean);
 }

@@ -1,5 +1,5 @@
+import { callUrl } from '@route-manager/core/call-url';
 import { words } from '../i18n';
-import { callUrl } from './callUrl';
 import { fitInBox, inFrame, keptInBox, labelSpot } from './mapFit';
 import { hasRealStroke, signatureSvg } from './signature';
 

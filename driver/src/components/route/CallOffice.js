@@ -1,7 +1,7 @@
 // The ways to call the office. There is none until the org has given a number.
+import { callUrl } from '@route-manager/core/call-url';
 import { words } from '../../i18n';
 import { useRoutes } from '../../store';
-import { callUrl } from '../../utils/callUrl';
 import { dial } from '../stop/handOff';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';

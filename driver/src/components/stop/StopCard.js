@@ -1,9 +1,9 @@
+import { callUrl } from '@route-manager/core/call-url';
 import { View } from 'react-native';
 import { words } from '../../i18n';
 import { useEta } from '../../store';
 import { styles } from '../../styles/StopCard.styles';
 import { colors, tones } from '../../theme';
-import { callUrl } from '../../utils/callUrl';
 import { usePromiseText, useTimeText, useWindowText } from '../hooks/useOrgTime';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
