@@ -14,7 +14,7 @@ async function tempFolder() {
   return folder;
 }
 
-test('a demo begun seconds before midnight drives on into the next day and delivers', async () => {
+test('a demo begun seconds before midnight drives on into the next day and shows a promise, a break and flats', async () => {
   let time = Date.parse('2027-03-18T23:59:50+01:00');
   const demo = await startDemo({ dataDir: await tempFolder(), port: 0, timezone: 'Europe/Paris', now: () => time });
   onTestFinished(demo.close);
@@ -31,9 +31,25 @@ test('a demo begun seconds before midnight drives on into the next day and deliv
   expect(views.filter(({ late, stale }) => late || stale)).toEqual([]);
   expect(views.findLast(({ driverPos }) => driverPos).driverPos.lat).toBeCloseTo(views[0].destination.lat, 2);
 
+  const { promise, window } = views[0];
+  expect(Date.parse(promise.end) - Date.parse(promise.start)).toBeLessThan(
+    Date.parse(window.end) - Date.parse(window.start),
+  );
+
+  const planner = await signIn(demo.url, PEOPLE.planner.email, PEOPLE.planner.password);
+  const phases = [];
+  while (phases.length < 3 && time < Date.parse('2027-03-19T01:00+01:00')) {
+    time += 40 * SECOND;
+    await demo.van.tick();
+    const { phase } = (await planner.get('/live?date=2027-03-18')).routes.find((route) => route.startedAt);
+    if (phase !== phases.at(-1)) phases.push(phase);
+  }
+  expect(phases).toEqual(['under_way', 'on_break', 'under_way']);
+
   const driver = await signIn(demo.url, PEOPLE.driver.email, PEOPLE.driver.password);
   const [{ stops }] = (await driver.get('/routes')).routes;
   expect(new Set(stops.map(({ status }) => status))).toEqual(new Set(['Pending']));
+  expect(stops.filter(({ order }) => order.address.startsWith('Flat '))).toHaveLength(4);
   const barcodes = String(await guest.get('/demo/barcodes'));
   for (const code of stops.flatMap(({ order }) => order.barcodes)) expect(barcodes).toContain(code);
   expect(String(await guest.get('/demo/mail'))).toContain('To maya.okafor@example.com');
