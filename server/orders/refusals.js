@@ -6,9 +6,17 @@ export const addressNotFound = () =>
   ]);
 export const orderCancelled = () => new Refusal(409, 'order_cancelled', 'This order was cancelled.');
 export const driverAtStop = () =>
-  new Refusal(409, 'stop_begun', 'The driver has checked in at this stop. Reopen the stop to edit its order.');
+  new Refusal(
+    409,
+    'stop_begun',
+    'The driver has checked in at this stop. Reopen it to change more than the email address.',
+  );
 export const alreadyDelivered = () =>
-  new Refusal(409, 'already_delivered', 'This order was delivered. Reopen its stop to change it.');
+  new Refusal(
+    409,
+    'already_delivered',
+    'This order was delivered. Reopen its stop to change more than its email address.',
+  );
 export const idTaken = () => new Refusal(409, 'id_taken', 'This id is in use. Give each order a new UUID.');
 export const sameDate = () =>
   new Refusal(

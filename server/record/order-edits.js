@@ -39,17 +39,26 @@ async function followEdit(trx, stop, before, after) {
   return reviseStop(trx, stop.id, isFirstNewWindow ? { firstWindow: windowOf(before) } : {});
 }
 
+function whyLocked(order, stop) {
+  if (order.cancelledAt) return orderCancelled();
+  if (stop?.status === 'Completed') return alreadyDelivered();
+  return stop?.status === 'CheckedIn' && !stop.removed && !order.needsNewDate ? driverAtStop() : null;
+}
+
 /** A dispatched order keeps its stop whatever its window becomes, unless it needed a new date or `leavesRoute`. */
 export async function applyEdits(trx, order, stop, edits, { leavesRoute = false } = {}) {
   const fields = parseOrRefuse(orderInput, { ...order, ...edits });
   if (isDeepStrictEqual({ ...order, ...fields }, order)) return order;
-  if (order.cancelledAt) throw orderCancelled();
-  if (stop?.status === 'Completed') throw alreadyDelivered();
-  if (stop?.status === 'CheckedIn' && !stop.removed && !order.needsNewDate) throw driverAtStop();
+  if (order.customerEmail !== fields.customerEmail) notesOf(trx).readdressed.add(order.id);
+  const refusal = whyLocked(order, stop);
+  if (refusal) {
+    // A link that went to a stranger can always be ended.
+    if (!isDeepStrictEqual({ ...order, ...fields, customerEmail: order.customerEmail }, order)) throw refusal;
+    return setOrder(trx, order.id, fields);
+  }
 
   const needsNewDate = order.needsNewDate && sameWindow(order, fields);
   const edited = await setOrder(trx, order.id, { ...fields, needsNewDate });
-  if (order.customerEmail !== edited.customerEmail) notesOf(trx).readdressed.add(order.id);
   await touchAttempts(trx, order.id);
   if (stop && (leavesRoute || needsNewDate !== order.needsNewDate)) await releaseStop(trx, stop, order);
   else if (stop) await followEdit(trx, stop, order, edited);

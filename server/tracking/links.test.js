@@ -71,6 +71,19 @@ describe('a link', () => {
     expect(await status(second)).toBe(410);
   });
 
+  it('ends with a corrected email address also at the door, after the delivery and after a cancel', async () => {
+    const { admin, van, stops, status } = await trackedDay(t, 3);
+    await van.deliver(stops[0]);
+    await van.checkIn(stops[1]);
+    await admin.delete(`/orders/${stops[2].orderId}`);
+    for (const stop of stops) {
+      const edit = (fields) =>
+        admin.send('PATCH', `/orders/${stop.orderId}`, { customerEmail: 'a@b.example', ...fields });
+      expect([(await edit({ load: 2 })).status, await status(stop)]).toEqual([409, 200]);
+      expect([(await edit()).status, await status(stop)]).toEqual([200, 410]);
+    }
+  });
+
   it('is neither cached nor indexed', async () => {
     const { stops, pathOf, watch } = await trackedDay(t, 1);
     const polled = Object.fromEntries((await t.server.guest.send('GET', await pathOf(stops[0]))).headers);

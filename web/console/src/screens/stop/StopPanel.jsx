@@ -47,7 +47,6 @@ function StopDetails({ stop, onSelect }) {
   const stamp = (proof) => (stop.attempt > 1 ? `${time(proof.at)}, attempt ${proof.attempt}` : time(proof.at));
   const { order, promise, proofs, proofUploading } = stop;
   const [isEditing, editing] = useDisclosure();
-  const canEdit = !stop.formerWindow && (order.needsNewDate || (stop.status === 'Pending' && !stop.removed));
   const canReopen = !stop.formerWindow && (stop.status !== 'Pending' || stop.removed === 'postponed');
 
   return (
@@ -57,7 +56,7 @@ function StopDetails({ stop, onSelect }) {
         {order.urgent && <UrgentTag />}
         <Group gap={6} ml="auto">
           {isClosed(stop) && !isMistake(stop) && <PrintProof stop={stop} />}
-          {canEdit && (
+          {!stop.formerWindow && (
             <Press size="xs" icon={createOutline} onClick={editing.open}>
               {order.needsNewDate ? 'New date' : 'Edit order'}
             </Press>
