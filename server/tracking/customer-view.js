@@ -75,7 +75,8 @@ function vanFor(snapshot, stop, state) {
     paused: track.paused,
     heading: state === 'next' && isHeadedFor(snapshot, stop),
     driver,
-    driverPos: state === 'next' || state === 'arrived' ? positionFor(snapshot, stop) : null,
+    // A driver who forgets to record the outcome must not be followed from that door.
+    driverPos: state === 'next' || driver === 'at_door' ? positionFor(snapshot, stop) : null,
     breakUntil: driver === 'on_break' ? toIso(timeline.takingBreak.until) : null,
     lastHeardAt: route.lastHeardAt,
   };

@@ -3,12 +3,14 @@
 import { distanceM } from '@route-manager/core/geo';
 import { isStale, SAME_SPOT_M } from '@route-manager/core/standing';
 import { isMistake, lastActionAt } from '@route-manager/core/stop-state';
+import { MINUTE } from '@route-manager/core/time';
 
 const PRIVATE_RADIUS_M = 200;
 const DEPOT_RADIUS_M = 100;
 const CELL_M = 500;
 const METRES_PER_DEGREE = 111_195;
 const WALKING_MPS = 2;
+const PARKED_MS = 15 * MINUTE;
 
 /** The centre of the point's cell. The grid never moves, so many looks at it can't be averaged into a finer fix. */
 export function snapToGrid({ lat, lng }) {
@@ -39,7 +41,11 @@ function isSomewherePrivate({ route, track, timeline }, stop) {
   const standsAway = (fix.speedMps ?? 0) < WALKING_MPS && !within(SAME_SPOT_M)(stop.order);
   if (standsAway && others.map((other) => other.order).some(within(SAME_SPOT_M))) return true;
 
-  const spots = track.privateSpots.filter((spot) => distanceM(spot, route.depot) > DEPOT_RADIUS_M);
+  // A driver need not say that they have stopped for lunch, or gone home.
+  const isParked = !current && Date.parse(fix.at) - Date.parse(track.movedTo?.at) > PARKED_MS;
+  const spots = [...track.privateSpots, ...(isParked ? [fix] : [])].filter(
+    (spot) => distanceM(spot, route.depot) > DEPOT_RADIUS_M,
+  );
   return spots.some(within(PRIVATE_RADIUS_M));
 }
 

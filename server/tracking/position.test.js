@@ -1,5 +1,5 @@
 import { distanceM } from '@route-manager/core/geo';
-import { HOUR, SECOND } from '@route-manager/core/time';
+import { HOUR, MINUTE, SECOND } from '@route-manager/core/time';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { snapToGrid } from './position.js';
@@ -96,6 +96,20 @@ describe("the van's position", () => {
     await driveTo(0);
     await driveTo(2, { speedMps: 0 });
     expect(await positions()).toEqual([snapped(2), null]);
+  });
+
+  it('does not follow a driver home from a door with no outcome, nor show where the van is long parked', async () => {
+    const { admin, van, stops, driveTo, positions } = await drivenDay(1);
+    await driveTo(1);
+    await van.checkIn(stops[0]);
+    t.server.clock.advance(5 * MINUTE);
+    await driveTo(5);
+    expect(await positions()).toEqual([null]);
+    await admin.post(`/stops/${stops[0].id}/reopen`);
+    expect(await positions()).toEqual([exact(5)]);
+    t.server.clock.advance(15 * MINUTE);
+    await driveTo(5);
+    expect(await positions()).toEqual([snapped(5)]);
   });
 
   it("follows a stop to another van, and is nobody's when the first van serves it after all", async () => {
