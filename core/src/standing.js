@@ -20,6 +20,7 @@ export const PHASES = ['not_due', 'waiting', 'under_way', 'on_break', 'over'];
 
 const STALE_AFTER_MS = 5 * MINUTE;
 const OFF_DUTY_MS = 2 * HOUR;
+const EARLY_START_MS = 15 * MINUTE;
 
 /** Two points this close are one spot, give or take GPS. */
 export const SAME_SPOT_M = 50;
@@ -180,6 +181,8 @@ export function standingOf(route, { now, fix: given = null }) {
   const actedSinceFix = fix && last && lastActionAt(last) >= fix.at && Date.parse(lastActionAt(last)) <= now + MINUTE;
   const enRoute =
     Boolean(fix) && !(current && last === current) && !actedSinceFix && distanceM(fix, lastCall) > SAME_SPOT_M;
+  // Tracking that is switched on at home, or while loading, does not bring the whole day forward.
+  const readyAt = last || heading ? now : Date.parse(route.shiftStartAt) - EARLY_START_MS;
   const heardAt = started && !route.finishedAt && (fix?.at ?? route.startedAt);
   return {
     now,
@@ -199,7 +202,7 @@ export function standingOf(route, { now, fix: given = null }) {
     lastCall,
     origin: enRoute ? { ...fix, isVan: true } : lastCall,
     enRoute,
-    departAt: started ? now : Math.max(now, Date.parse(route.departAt)),
+    departAt: Math.max(now, started ? readyAt : Date.parse(route.departAt)),
   };
 }
 

@@ -37,7 +37,7 @@ export async function compose(services, { id, stopId, orderId, kind, told: queue
     // The same on every attempt, so a mailbox can tell a repeat after a crash from a new email.
     messageId: `<${id}@${from.address.split('@').at(-1)}>`,
     headers: { 'Auto-Submitted': 'auto-generated', 'X-Delivery-News': news },
-    ...renderEmail({ template: emailTemplate, news, customerName, view, before, link }),
+    ...renderEmail({ template: emailTemplate, news, customerName, view, before, link, stalled: fate.stalled }),
   };
   const told = { ...fate, routeId, etaAt: view.etaAt, after: queuedWith?.after };
   const watchUntil = view.newWindow && toIso(Date.parse(view.newWindow.end) + DAY);

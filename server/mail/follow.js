@@ -42,19 +42,21 @@ const wasInVain = ({ told }, { route, standing }, isDue) =>
   Boolean(told) &&
   (told.routeId !== route.id || (!isDue && told.after && !standing.visited.some(({ id }) => id === told.after)));
 
-function updateFor(stop, emails, { route, standing: { now } }) {
+function updateFor(stop, emails, { route, standing }) {
   const last = lastTold(emails);
   // Of an order's attempts, the one that the customer last heard of speaks for it until the present one is dispatched.
   if (!last || (stop.formerWindow && last.stopId !== stop.id)) return null;
   if (emails.some((email) => email.status === 'queued' && (email.kind === 'dispatched' || isWaitingUpdate(email))))
     return null;
-  const fate = fateOf(route, stop, now);
+  const fate = fateOf(route, stop, standing);
   const newest = emails.at(-1);
   const isInFlight = newest.kind === 'update' && newest.sending;
   const news = newsBetween(last.told, fate);
   if (!news && !isInFlight) return null;
   if (newest.kind === 'update' && newest.status === 'failed' && !newsBetween(newest.told, fate)) return null;
-  if (['missed', 'delivered'].includes(news) && !stop.formerWindow && now >= expiryOf(stop)) return null;
+  // Days later an ending is no news, unless the customer was told of another.
+  const isOld = !stop.formerWindow && standing.now >= expiryOf(stop) && (!last.told.ending || last.told.inherited);
+  if (isOld && ['missed', 'delivered'].includes(news)) return null;
   // A new promise has settled already, and must not show on the page long before its email.
   const isNewPromise = !isInFlight && ['late', 'early'].includes(news) && stop.promiseBasis.renewed;
   return { kind: 'update', told: fate, waitMs: isNewPromise ? 0 : SETTLING_MS };

@@ -16,14 +16,20 @@ function newsOfDelivery(told, fate) {
   return isSurprise || fate.inPart || !AT_THE_ADDRESS.includes(fate.leftWith) ? 'delivered' : null;
 }
 
-/** 'delivered', 'cancelled', 'missed', 'moved', 'back', 'late' or 'early', or null while `told` is still true. */
+function newsOfTime(told, fate) {
+  if (!told.expectedAt || !fate.expectedAt || told.expectedAt === fate.expectedAt) return null;
+  if (fate.promise && isDeepStrictEqual(told.promise, fate.promise)) return null;
+  return fate.expectedAt > told.expectedAt || told.stalled ? 'late' : 'early';
+}
+
+/** 'delivered', 'cancelled', 'missed', 'moved', 'back', 'late', 'early' or 'address', or null while `told` is still true. */
 export function newsBetween(told, fate) {
   if (fate.ending === 'delivered') return newsOfDelivery(told, fate);
   if (fate.ending) return fate.ending === told.ending ? null : fate.ending;
+  // No van is coming for a stop that is reopened or edited once its route is over.
+  if (fate.overdue) return null;
   if (!isDeepStrictEqual(told.window, fate.window)) return 'moved';
   // An ending from before there were updates was never emailed, so there is nothing to take back.
   if (told.ending) return told.inherited ? null : 'back';
-  if (!told.expectedAt || !fate.expectedAt || told.expectedAt === fate.expectedAt) return null;
-  if (fate.promise && isDeepStrictEqual(told.promise, fate.promise)) return null;
-  return fate.expectedAt > told.expectedAt ? 'late' : 'early';
+  return newsOfTime(told, fate) ?? (told.address && told.address !== fate.address ? 'address' : null);
 }

@@ -27,9 +27,12 @@ function timeInWords(clock, span, caption) {
 }
 
 /** The `estimate`, if there is one, and what the email leads with: the promise while it holds, until the second email. */
-function timesOf(clock, news, view) {
-  const { etaAt, window, newWindow, promise, late } = view;
-  const estimate = etaAt && !newWindow ? timeInWords(clock, estimateOf(view), 'Estimated for') : null;
+function timesOf(clock, news, view, stalled) {
+  const { etaAt, window, newWindow, promise, late, stale } = view;
+  // An update gives no time for a van that is getting nowhere, and no estimate from a silent phone if the window will do.
+  if (news in UPDATES && stalled) return { estimate: null, coming: { date: clock.date(etaAt ?? window.start) } };
+  const isGuess = news in UPDATES && stale && etaAt <= window.end;
+  const estimate = etaAt && !newWindow && !isGuess ? timeInWords(clock, estimateOf(view), 'Estimated for') : null;
   const holds = promise && !late && news !== 'next' && !(etaAt < promise.start);
   const promised = holds ? timeInWords(clock, promise, 'Promised for') : null;
   return { estimate, coming: promised ?? estimate ?? timeInWords(clock, newWindow ?? window, 'On') };
@@ -70,10 +73,10 @@ const windowOn = (clock, window, date) =>
  * `news` is 'dispatched', 'next' or one of UPDATES, and `before` is what an update's reader was last told. `link` is null
  * when there is none to give, and a line of the template that holds `{link}` is then left out.
  */
-export function renderEmail({ template, news, customerName, view, before, link }) {
+export function renderEmail({ template, news, customerName, view, before, link, stalled }) {
   // An email can't know its reader's habit, and "am" and "pm" can't be misread.
   const clock = wallClock(view.timezone, { hour12: true });
-  const { estimate, coming } = timesOf(clock, news, view);
+  const { estimate, coming } = timesOf(clock, news, view, stalled);
   const values = {
     customerName: oneLine(customerName),
     orgName: oneLine(view.orgName),

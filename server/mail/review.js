@@ -3,7 +3,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { DAY, HOUR, MINUTE, toIso } from '@route-manager/core/time';
 import { touchRoute } from '../record/writes.js';
-import { doingOf, isNext, isWatched } from '../tracking/driver.js';
+import { doingOf, isCatchingUp, isNext, isWatched } from '../tracking/driver.js';
 import { emailsDue } from './follow.js';
 import { emailsOfRoute, markSpent, routesWithCustomersWaiting } from './queries.js';
 
@@ -13,7 +13,7 @@ const WRONG_MS = 30 * MINUTE;
 function outdatedSeconds(snapshot, emailsByOrder) {
   const { next: stop } = snapshot.timeline;
   const etaAt = snapshot.arrivals.get(stop?.id)?.etaAt;
-  if (!stop || !isNext(snapshot, stop, etaAt) || !isWatched(snapshot)) return [];
+  if (!stop || !isNext(snapshot, stop, etaAt) || !isWatched(snapshot) || isCatchingUp(snapshot)) return [];
   if (['held_up', 'on_break'].includes(doingOf(snapshot, stop))) return [];
   return (emailsByOrder.get(stop.orderId) ?? []).filter(({ stopId, kind, status, spent, told, sentAt }) => {
     if (stopId !== stop.id || kind !== 'next' || status !== 'sent' || spent) return false;

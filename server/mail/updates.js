@@ -10,8 +10,13 @@ const theMiss = (facts) => [
 ];
 
 const newTime = ({ coming }, subject, heading, ...sentences) => ({
-  ...{ subject, heading, headline: coming.headline, caption: coming.caption },
-  sentences: [...sentences, `We now expect to reach you on ${coming.date}, ${coming.inSentence}.`],
+  ...{ subject, heading, headline: coming.headline ?? 'No time yet', caption: coming.caption },
+  sentences: [
+    ...sentences,
+    coming.inSentence
+      ? `We now expect to reach you on ${coming.date}, ${coming.inSentence}.`
+      : "The van is held up, so we can't give you a time yet. We'll email you when we know more.",
+  ],
 });
 
 const promisedBefore = ({ clock, before }) =>
@@ -56,6 +61,9 @@ export const UPDATES = {
       "We'll be with you earlier than we said.",
       promisedBefore(facts),
     ),
+
+  address: (facts) =>
+    newTime(facts, 'has a new address', 'New address', `We'll bring it to ${facts.view.destination.address}.`),
 
   delivered(facts) {
     const { handover, items } = facts.view;

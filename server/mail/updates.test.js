@@ -39,6 +39,22 @@ describe('an update', () => {
     expect(lastEmailTo(stops[3]).text).toContain('We have no record that it was delivered.');
   });
 
+  it('gives a new address, no time for a stop reopened after the shift, and a delivery heard of days late', async () => {
+    const { admin, van, stops, edit, pass, updatesTo, lastEmailTo } = await emailedDay(2);
+    await van.reschedule(stops[0]);
+    await edit(stops[1], { address: '9 Quay Lane', ...along(2) });
+    await pass(2);
+    expect(lastEmailTo(stops[1]).text).toContain("We'll bring it to 9 Quay Lane.");
+    await van.reschedule(stops[1]);
+    await pass(16 * 60);
+    await admin.post(`/stops/${stops[0].id}/reopen`);
+    await pass(2);
+    await pass(24 * 60);
+    await van.complete(stops[1], { at: iso(-39 * HOUR) });
+    await pass(2);
+    expect(await Promise.all(stops.map(updatesTo))).toEqual([['missed'], ['address', 'missed', 'delivered']]);
+  });
+
   it('is one email for changes within two minutes, and none for a change that was undone', async () => {
     const { admin, van, stops, edit, pass, updatesTo, lastEmailTo } = await emailedDay(3);
     await van.reschedule(stops[0]);
@@ -191,6 +207,40 @@ describe('the promise', () => {
     expect([await view(stops[0]), await updatesTo(stops[0])]).toMatchObject([{ promise, stale: true, late: true }, []]);
     await pass(1, along(0.2));
     expect(await updatesTo(stops[0])).toEqual(['late']);
+  });
+
+  it('is put back twice for a van that gets nowhere, and then given again only when it does', async () => {
+    const { van, stops, view, pass, updatesTo, lastEmailTo } = await emailedDay(2);
+    for (let hour = 0; hour < 6; hour++) await pass(80);
+    expect(await updatesTo(stops[1])).toEqual(['late', 'late', 'late']);
+    expect(lastEmailTo(stops[1]).text).toMatch(/can't give you a time yet(?![^]*Estimated)/);
+    expect(await view(stops[1])).toMatchObject({ promise: null });
+    await van.moveTo(along(0));
+    await pass(1, along(0.5));
+    expect(await updatesTo(stops[1])).toHaveLength(4);
+    expect(lastEmailTo(stops[1]).text).toContain('We now expect to reach you');
+  });
+
+  it('stays when a phone that has its signal back sends its points ahead of its deliveries', async () => {
+    const { van, stops, pass, updatesTo } = await emailedDay([{ serviceMin: 100 }, {}]);
+    await van.moveTo(along(0));
+    await pass(100);
+    const at = iso(-98 * MINUTE);
+    await van.upload([van.point(along(1), { at }), van.point(along(1.5))]);
+    await pass(1);
+    await van.complete(stops[0], { at });
+    await pass(4, along(1.6));
+    expect(await Promise.all(stops.map(updatesTo))).toEqual([[], []]);
+  });
+
+  it('stays when tracking is switched on an hour before the shift', async () => {
+    const { van, stops, view, pass, updatesTo } = await emailedDay([0, 1].map(() => ({ windowStart: iso(-DAY) })));
+    t.server.clock.advance(-HOUR);
+    await pass(3, along(-1));
+    expect([await view(stops[0]), await updatesTo(stops[1])]).toMatchObject([{ driverPos: null }, []]);
+    await van.say({ id: van.routeId }, 'heading', { stopId: stops[0].id });
+    await pass(1, along(0));
+    expect(await updatesTo(stops[1])).toEqual(['early']);
   });
 
   it('is brought forward once a planner has finished rearranging the route', async () => {

@@ -8,6 +8,7 @@ import { isNewest, linesOf, NO_POINTS, withPoints, withSwitch } from './track.js
 import { setRoute } from './writes.js';
 
 const MAX_TRAIL_POINTS = 2000;
+const BACKLOG_MS = 5 * MINUTE;
 
 /**
  * Sorts by the phone's times and then corrects them. A point dated in the future would stay the newest, and fresh,
@@ -49,11 +50,9 @@ async function storeBatch(trx, key, { points, turned, heardAt }) {
   const added = await queries.insertPoints(trx, key, points);
   const inOrder = track === before && (added.length === 0 || isNewest(track, added[0]));
   const breaks = said?.breaks ?? [];
-  await queries.saveTrack(
-    trx,
-    key,
-    inOrder ? withPoints(track, added, breaks) : await fromAllPoints(trx, key, track, breaks),
-  );
+  const traced = inOrder ? withPoints(track, added, breaks) : await fromAllPoints(trx, key, track, breaks);
+  const isBacklog = Date.parse(heardAt) - Date.parse(added[0]?.at) > BACKLOG_MS;
+  await queries.saveTrack(trx, key, isBacklog ? { ...traced, backlogAt: heardAt } : traced);
   return added.length;
 }
 

@@ -77,15 +77,16 @@ export async function routeWithTrack(db, routeId, stopsOf = ({ id }) => everySto
     .selectAll('routes')
     .select(['orgs.name', 'orgs.timezone', 'orgs.trackingLinks', 'orgs.contact'])
     .select(['tracks.fix', 'tracks.movedTo', 'tracks.privateSpots', 'tracks.paused', 'tracks.resumedAt'])
+    .select('tracks.backlogAt')
     .where('routes.id', '=', routeId)
     .executeTakeFirst();
   if (!row) return null;
   const { name, timezone, trackingLinks, contact, ...rest } = row;
-  const { fix, movedTo, privateSpots, paused, resumedAt, depotLat, depotLng, ...route } = rest;
+  const { fix, movedTo, privateSpots, paused, resumedAt, backlogAt, depotLat, depotLng, ...route } = rest;
   return {
     org: { name, timezone, trackingLinks, contact },
     route: { ...route, depot: { lat: depotLat, lng: depotLng }, stops: await stopsOf(route) },
-    track: { fix, movedTo, privateSpots: privateSpots ?? [], paused: Boolean(paused), resumedAt },
+    track: { fix, movedTo, privateSpots: privateSpots ?? [], paused: Boolean(paused), resumedAt, backlogAt },
   };
 }
 

@@ -2,6 +2,7 @@
 //
 //   fix           the newest believed point
 //   movedTo       the first point at the spot where the van is now, which tells how long it has stood there
+//   backlogAt     when the phone last sent points that it had been holding for want of a signal
 //   recent        the last few points, `believed` and `doubted`, by which the next ones are judged
 //   switches      every pause and resume as { paused, at }, in order. `paused` and `resumedAt` follow from them
 //   privateSpots  where tracking began or resumed, or a break was taken. Any of them may be the driver's home

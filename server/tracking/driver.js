@@ -8,6 +8,7 @@ import { atOneDoor } from '@route-manager/core/upcoming';
 const NEAR_MS = 30 * MINUTE;
 const FRESH_MS = 5 * MINUTE;
 const OVERSTAY_MS = 10 * MINUTE;
+const CATCHING_UP_MS = 2 * MINUTE;
 const AT_DOOR_M = 300;
 
 export const DRIVER_DOINGS = ['at_door', 'at_building', 'at_stop', 'on_break', 'driving', 'waiting', 'held_up'];
@@ -15,6 +16,9 @@ export const DRIVER_DOINGS = ['at_door', 'at_building', 'at_stop', 'on_break', '
 /** A van that has stopped reporting says nothing of where it is, and nor does a route long after its shift. */
 export const isWatched = ({ timeline, track, asOf }) =>
   Boolean(timeline.fix) && timeline.phase !== 'over' && !track.paused && !isStale(timeline, asOf);
+
+/** A phone that has its signal back may send its points ahead of its deliveries, and the van then only seems late. */
+export const isCatchingUp = ({ track, asOf }) => Math.abs(asOf - Date.parse(track.backlogAt)) < CATCHING_UP_MS;
 
 /** A stop is `next` once it is the first Pending one and the van is expected within 30 minutes. */
 export const isNext = ({ timeline, asOf }, stop, etaAt) => stop === timeline.next && etaAt - asOf <= NEAR_MS;
@@ -53,7 +57,7 @@ export function doingOf(snapshot, stop) {
     if (atOneDoor(current.order, stop.order)) return 'at_building';
     return asOf > Date.parse(current.checkInAt) + currentServiceSec * SECOND + OVERSTAY_MS ? heldUp : 'at_stop';
   }
-  if (!isWatched(snapshot)) return null;
+  if (!isWatched(snapshot) || timeline.departAt > asOf) return null;
   const first = arrivals.get(timeline.calls[0]?.id);
   if (first && first.etaAt > first.arriveAt + MINUTE) return first.stop === stop ? 'waiting' : null;
   if (isStandingStill(snapshot)) return heldUp;

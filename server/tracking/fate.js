@@ -30,14 +30,20 @@ export function itemsOf({ missing, order }) {
   return missing.length > 0 ? { delivered: ordered - missing.length, ordered } : null;
 }
 
+/** A van that gets no further puts its promises back twice. After that its customers are given none until it does. */
+export const isStalled = (promiseBasis) => promiseBasis?.slips > 2;
+
 /** The facts that an email must not be left wrong about. */
-export function fateOf(route, stop, now) {
+export function fateOf(route, stop, { now, phase }) {
   const newWindow = newWindowOf(route, stop, now);
   return {
     ending: endingOf(route, stop, now),
+    address: stop.order.address,
     window: newWindow ?? windowOf(stop.order),
     promise: newWindow ? null : stop.promise,
     expectedAt: newWindow ? null : (stop.promiseBasis?.etaAt ?? null),
+    stalled: !newWindow && isStalled(stop.promiseBasis),
+    overdue: !newWindow && phase === 'over',
     leftWith: stop.handover?.to ?? null,
     inPart: stop.missing.length > 0,
   };

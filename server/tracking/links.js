@@ -116,7 +116,7 @@ export function createLinks(services, promises) {
       const entry = await entryOf({ stopId, routeId });
       if (!entry) return null;
       const { snapshot, stop, expiresAt, json } = entry;
-      const fate = fateOf(snapshot.route, stop, snapshot.asOf);
+      const fate = fateOf(snapshot.route, stop, snapshot.timeline);
       return { view: JSON.parse(json()), fate, routeId: stop.routeId, expired: now() >= expiresAt };
     },
 

@@ -4,6 +4,7 @@
 //   window   the window that it was made for
 //   etaAt    the forecast at the time
 //   first    the promise at dispatch, and `renewed`, once an update has replaced it
+//   reached  how far its van had got at the time, and `slips`, how often it has been put back since the van got that far
 import { isDeepStrictEqual } from 'node:util';
 import { promiseFor } from '@route-manager/core/promise';
 import { isHeldOver, isStale } from '@route-manager/core/standing';
@@ -13,6 +14,8 @@ import { windowOf } from '../orders/queries.js';
 import { notesOf } from '../record/change.js';
 import { everyStopOf } from '../record/queries.js';
 import { setStop } from '../record/writes.js';
+import { isCatchingUp } from './driver.js';
+import { isStalled } from './fate.js';
 
 const OUTSIDE_MS = 15 * MINUTE;
 const FURTHER_MS = 45 * MINUTE;
@@ -21,20 +24,29 @@ export const SETTLING_MS = 2 * MINUTE;
 
 const isWaiting = (stop) => stop.status === 'Pending' && !stop.removed;
 
-function isLeftBehind({ promise, promiseBasis: basis }, etaAt) {
+const reachedBy = ({ route, timeline }) => [route.id, route.driverId, timeline.started, timeline.visited.length].join();
+
+function isLeftBehind({ stop: { promise, promiseBasis: basis }, etaAt }, snapshot) {
+  if (isStalled(basis)) return basis.reached !== reachedBy(snapshot);
   const hasMovedFar = Math.abs(etaAt - Date.parse(basis.etaAt)) >= FURTHER_MS;
   if (!promise) return hasMovedFar;
   const isOutside = etaAt < Date.parse(promise.start) - OUTSIDE_MS || etaAt > Date.parse(promise.end) + OUTSIDE_MS;
   return isOutside && (hasMovedFar || !basis.renewed);
 }
 
-function promised({ org }, item) {
+function promised(snapshot, item) {
   const { promise, promiseBasis: before, order } = item.stop;
-  const slot = promiseFor(item, { offsetMin: IANAZone.create(org.timezone).offset(item.etaAt) });
-  const renewal = before && { renewed: true, first: before.renewed ? before.first : promise };
+  const slot = promiseFor(item, { offsetMin: IANAZone.create(snapshot.org.timezone).offset(item.etaAt) });
+  const basis = { window: windowOf(order), etaAt: toIso(item.etaAt) };
+  if (before) {
+    const reached = reachedBy(snapshot);
+    const isOverdue = basis.etaAt > before.etaAt && snapshot.timeline.departAt <= snapshot.asOf;
+    const slips = isOverdue ? (before.reached === reached ? before.slips : 0) + 1 : 0;
+    Object.assign(basis, { renewed: true, first: before.renewed ? before.first : promise, reached, slips });
+  }
   return {
-    promise: slot && { start: toIso(slot.start), end: toIso(slot.end) },
-    promiseBasis: { window: windowOf(order), etaAt: toIso(item.etaAt), ...renewal },
+    promise: slot && !isStalled(basis) ? { start: toIso(slot.start), end: toIso(slot.end) } : null,
+    promiseBasis: basis,
   };
 }
 
@@ -63,13 +75,14 @@ export function createPromises({ log, mailConfigured, record, timelines }) {
     );
 
   // A promise changes only with an email, so a customer who can't be sent one keeps theirs.
-  const isRenewable = ({ stop, etaAt }, { timeline, asOf }) =>
+  const isRenewable = (item, snapshot) =>
     mailConfigured &&
-    stop.order.customerEmail &&
-    timeline.phase !== 'over' &&
-    !isStale(timeline, asOf) &&
-    Math.abs(asOf - Date.parse(stop.updatedAt)) >= SETTLING_MS &&
-    isLeftBehind(stop, etaAt);
+    item.stop.order.customerEmail &&
+    snapshot.timeline.phase !== 'over' &&
+    !isStale(snapshot.timeline, snapshot.asOf) &&
+    !isCatchingUp(snapshot) &&
+    Math.abs(snapshot.asOf - Date.parse(item.stop.updatedAt)) >= SETTLING_MS &&
+    isLeftBehind(item, snapshot);
 
   return {
     give,

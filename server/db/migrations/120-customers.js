@@ -100,10 +100,11 @@ async function takeThePastAsTold(db) {
 }
 
 export async function up(db) {
-  const { json } = columnTypes(db);
+  const { instant, json } = columnTypes(db);
   await db.schema.alterTable('stops').addColumn('promiseBasis', json).execute();
   await db.schema.alterTable('stops').addColumn('linkGeneration', 'integer', defaulting(0)).execute();
   await db.schema.alterTable('tracks').addColumn('movedTo', json).execute();
+  await db.schema.alterTable('tracks').addColumn('backlogAt', instant).execute();
   await db.schema.createIndex('routes_shift_end').on('routes').column('shiftEndAt').execute();
   await allowSeveralLinks(db);
   await allowSeveralEmails(db);
