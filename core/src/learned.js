@@ -56,7 +56,7 @@ function breakShareOf({ breaks, breaksAgain = 1, offsetMin }, standing) {
 export function learnedTimes(model, standing, { roadSecs, pace = 1 }) {
   const { driverId, calls, visited, heading, lastCall, enRoute } = standing;
   if (!model.legs) return (i) => ({ legSec: roadSecs[i], serviceSec: Math.round(calls[i].serviceMin * 60) });
-  const route = { driverId, offsetMin: model.offsetMin, count: visited.length + calls.length };
+  const [{ offsetMin }, count] = [model, visited.length + calls.length];
   let usualSec = 0;
   let allowedSec = 0;
   // Planned, declared and learned breaks are one allowance, so the learned ones count only beyond the others.
@@ -69,7 +69,8 @@ export function learnedTimes(model, standing, { roadSecs, pace = 1 }) {
     const from = calls[i - 1] ?? lastCall;
     // What sets a first leg apart is loading and getting away, which are over once the van is moving.
     const first = index === 0 && !enRoute;
-    const visit = describeVisit({ ...route, at, from, stop: calls[i], index, first, together: shares[index] });
+    const together = shares[index];
+    const visit = describeVisit({ driverId, at, offsetMin, from, stop: calls[i], index, count, first, together });
     if (i === 0 || !visit.sameDoor) doors += 1;
     const usualLegSec = visit.sameDoor ? 0 : expectedLegSec(model, visit, roadSecs[i]) * pace;
     const serviceSec = Math.round(expectedServiceSec(model, visit) * pace);

@@ -46,7 +46,8 @@ export function timeStanding(standing, { roadSecs, model = NO_HISTORY, pace = 1 
     const before = calls[i - 1] ?? current?.order;
     const isNewDoor = !before || !atOneDoor(before, calls[i]);
     if (before && isNewDoor) stopsAway += 1;
-    return { ...calls[i], ...times, isNewDoor, stopsAway, legFrom: pointOf(calls[i - 1] ?? standing.origin) };
+    // A spread with further fields takes many times as long, and this runs for every stop at every fix.
+    return Object.assign(times, calls[i], { isNewDoor, stopsAway, legFrom: pointOf(calls[i - 1] ?? standing.origin) });
   });
   addRanges(timed, standing, { start, model, pace });
 

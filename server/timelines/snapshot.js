@@ -18,7 +18,7 @@ function onLegs(standing, learned, legs) {
   let estimated = false;
   for (const item of timeline.items.filter(({ kind }) => kind !== 'break')) {
     estimated ||= legs[arrivals.size].estimated;
-    arrivals.set(item.id, { ...item, estimated });
+    arrivals.set(item.id, Object.assign(item, { estimated }));
   }
   return { timeline, arrivals, model: learned.model, roadSecs };
 }
