@@ -1,5 +1,5 @@
-// Greedy insertion: each job in turn goes to the place where it adds least. What a place adds is worked out from
-// the times stored at its two ends. With a break or margins that is only the least that it could add, and a place that
+// Greedy insertion: each job in turn goes to the position where it adds least. What a position adds is worked out from
+// the times stored at its two ends. With a break or margins that is only the least that it could add, and a position that
 // still looks the best is then timed in full.
 import { costOf, LATE_WEIGHT } from './cost.js';
 import { pick } from './random.js';
@@ -7,7 +7,7 @@ import { LEFT_OUT } from './solution.js';
 import { atPace, newTotals } from './timing.js';
 
 const NEAR = 50;
-// Overlooking a place now and then keeps the search from rebuilding the routes that it just took apart.
+// Overlooking a position now and then keeps the search from rebuilding the routes that it just took apart.
 const BLINK = 0.01;
 
 export class Insertion {
@@ -37,7 +37,7 @@ export class Insertion {
     [this.#quickestLeg, this.#quickestStay] = [quickest('legPace'), quickest('servicePace')];
   }
 
-  /** Tries every place on every route. A job that fits nowhere stays out. */
+  /** Tries every position on every route. A job that fits nowhere stays out. */
   anywhere(job) {
     this.#cost = Infinity;
     this.#blink = 0;
@@ -45,7 +45,7 @@ export class Insertion {
     this.#takeBest(job);
   }
 
-  /** Tries the places beside the job's neighbours, and the rest only when none of those is on time. */
+  /** Tries the positions beside the job's neighbours, and the rest only when none of those is on time. */
   nearby(job) {
     const { neighbours, opens, closes, service } = this.network;
     const { vehicleOf, previous, next, leaves, safeArrival } = this.solution;
@@ -57,7 +57,7 @@ export class Insertion {
     for (let i = 1, count = Math.min(NEAR, near.length); i < count; i++) {
       const other = near[i];
       if (vehicleOf[other] === LEFT_OUT || !this.#hasRoom(vehicleOf[other], job)) continue;
-      // The windows alone rule most places out, which spares a look at the matrix.
+      // The windows alone rule most positions out, which spares a look at the matrix.
       if (leaves[other] <= due && doneBy <= safeArrival[next[other]]) this.#tryAfter(other, job);
       if (doneBy <= safeArrival[other] && leaves[previous[other]] <= due) this.#tryAfter(previous[other], job);
     }
@@ -92,14 +92,14 @@ export class Insertion {
       }
       if (!this.#hasRoom(vehicle, job)) continue;
       for (let node = startOf(vehicle), end = endOf(vehicle); node !== end; node = next[node]) {
-        // From here on, the job's own lateness costs more than the best place so far.
+        // From here on, the job's own lateness costs more than the best position so far.
         if (LATE_WEIGHT * (leaves[node] - closes[job]) >= this.#cost) break;
         this.#tryAfter(node, job);
       }
     }
   }
 
-  /** Most places are ruled out by their drives alone. The one from the job lies in a row that is at hand, so it goes first. */
+  /** Most positions are ruled out by their drives alone. The one from the job lies in a row that is at hand, so it goes first. */
   #tryAfter(node, job) {
     const { drive } = this.network;
     const { next, onward } = this.solution;

@@ -49,12 +49,12 @@ export function buildNetwork({ travel, jobs, vehicles: given, goal: goalName = '
   const nodes = [
     ...jobs,
     ...vehicles.flatMap(({ start, end, from, until }) =>
-      [start, end].map((place) => ({ place, opens: from, closes: until, service: 0 })),
+      [start, end].map((row) => ({ row, opens: from, closes: until, service: 0 })),
     ),
   ];
-  const place = Int32Array.from(nodes, (node) => node.place);
+  const row = Int32Array.from(nodes, (node) => node.row);
   const allowed = jobs.map((job) => job.allowed ?? null);
-  const drive = (from, to) => seconds[place[from] * size + place[to]];
+  const drive = (from, to) => seconds[row[from] * size + row[to]];
   return {
     goal,
     jobs,

@@ -4,11 +4,11 @@
 //   goal      'driving', 'hours' or 'even'
 //   travel    { size, seconds, guessed? }  row-major and one-way; -1 where there is no road. `guessed` marks with 1 the
 //             legs whose times are only guesses, and none of those is on a route that comes back
-//   vehicles  [{ start, end, from, until, capacity }]  start and end are places in the matrix. Optional:
+//   vehicles  [{ start, end, from, until, capacity }]  start and end are rows of the matrix. Optional:
 //               rest                  { seconds, from, until }, the break that is owed
 //               legPace, servicePace  what its driver takes, as multiples of the times given
 //               underWay, worked      that it has left already, and the seconds of work behind it
-//   jobs      [{ place, opens, closes, service, load, margin?, priority?, allowed? }]
+//   jobs      [{ row, opens, closes, service, load, margin?, priority?, allowed? }]
 //             Service should start `margin` before `closes`. A higher priority (0 to 2) is placed first. `allowed`
 //             holds a boolean for each vehicle.
 //   starts    plans to improve on, the one in use first; each is a list of jobs for every vehicle

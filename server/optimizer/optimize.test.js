@@ -7,18 +7,18 @@ const solve = (problem, options) => optimize(problem, { timeLimitMs: 30_000, ...
 const matrix = (rows) => ({ size: rows.length, seconds: Int32Array.from(rows.flat()) });
 const line = (...positions) => matrix(positions.map((from) => positions.map((to) => Math.abs(to - from))));
 const van = (fields) => ({ start: 0, end: 0, from: 0, until: 10_000, capacity: 100, ...fields });
-const job = (place, fields) => ({ place, opens: 0, closes: 10_000, service: 0, load: 1, ...fields });
+const job = (row, fields) => ({ row, opens: 0, closes: 10_000, service: 0, load: 1, ...fields });
 
 /** The objective of one route, or Infinity if it breaks a rule. It shares no code with the optimizer. */
 function judge({ travel, jobs, vehicles }, vehicle, route) {
   const { start, end, from, until, capacity } = vehicles[vehicle];
   let [at, clock, cost, load] = [start, from, 0, 0];
   for (const stop of [...route.map((index) => jobs[index]), job(end, { closes: Infinity, load: 0 })]) {
-    const leg = travel.seconds[at * travel.size + stop.place];
+    const leg = travel.seconds[at * travel.size + stop.row];
     if (leg < 0 || stop.allowed?.[vehicle] === false) return Infinity;
     clock = Math.max(clock + leg, stop.opens);
     cost += leg + 1000 * Math.max(0, clock - stop.closes);
-    [at, clock, load] = [stop.place, clock + stop.service, load + stop.load];
+    [at, clock, load] = [stop.row, clock + stop.service, load + stop.load];
   }
   return route.length > 0 && (load > capacity || clock > until) ? Infinity : cost;
 }
@@ -40,7 +40,7 @@ function* allPlans(routes, jobsLeft) {
 function problems({ maxJobs, maxVehicles, leg }) {
   const size = 8;
   const between = (min, max) => fc.integer({ min, max });
-  const place = between(0, size - 1);
+  const row = between(0, size - 1);
   const list = (item, minLength, maxLength) => fc.array(item, { minLength, maxLength, size: 'max' });
   return fc.record({
     travel: list(leg, size * size, size * size).map((legs) => ({
@@ -49,7 +49,7 @@ function problems({ maxJobs, maxVehicles, leg }) {
     })),
     vehicles: list(
       fc
-        .tuple(place, between(0, 500), between(200, 4000), between(0, 30))
+        .tuple(row, between(0, 500), between(200, 4000), between(0, 30))
         .map(([depot, from, hours, capacity]) =>
           van({ start: depot, end: depot, from, until: from + hours, capacity }),
         ),
@@ -58,7 +58,7 @@ function problems({ maxJobs, maxVehicles, leg }) {
     ),
     jobs: list(
       fc
-        .tuple(place, between(0, 2000), between(1, 900), between(0, 120), between(0, 10))
+        .tuple(row, between(0, 2000), between(1, 900), between(0, 120), between(0, 10))
         .map(([at, opens, width, service, load]) => job(at, { opens, closes: opens + width, service, load })),
       0,
       maxJobs,

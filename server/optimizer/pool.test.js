@@ -5,7 +5,7 @@ import { createOptimizer } from './pool.js';
 const ALL_WELL = { legs: [], paces: [], ends: [] };
 const problem = (review) => ({
   travel: { size: 2, seconds: Int32Array.of(0, 10, 10, 0) },
-  jobs: [{ place: 1, opens: 0, closes: 100, service: 0, load: 1 }],
+  jobs: [{ row: 1, opens: 0, closes: 100, service: 0, load: 1 }],
   vehicles: [{ start: 0, end: 0, from: 0, until: 100, capacity: 1 }],
   review,
 });

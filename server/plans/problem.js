@@ -28,8 +28,8 @@ function outsetOf(van, roads) {
 function vehicleOf(van, { spot, from, owedBreak }, roads) {
   const inSeconds = (ms) => Math.ceil(ms / SECOND);
   return {
-    start: roads.placeOf(spot),
-    end: roads.placeOf(van.depot),
+    start: roads.rowOf(spot),
+    end: roads.rowOf(van.depot),
     from: inSeconds(from),
     until: van.shift.end / SECOND,
     capacity: roomOf(van),
@@ -66,14 +66,14 @@ export function buildProblem({ vans, parcels, roads, mayCarry, priorityOf, start
   function visitOf({ order, stop, home, promised }, job) {
     // The stop that a driver is heading for is already in the van's start, and takes no time there.
     const { start, from } = headedFor.get(order.id) ?? {};
-    if (from) return { place: start, opens: from, closes: from, service: 0 };
+    if (from) return { row: start, opens: from, closes: from, service: 0 };
     // One that its driver has put off is served last whatever its window, so that must not bend the order of the rest.
     const { closes, aims } =
       home && putOff.has(stop.id)
         ? { closes: home.shift.end, aims: home.shift.end }
         : deadlineOf({ order, promise: promised ? stop.promise : null }, marginMs);
     const window = { opens: opensAt(order) / SECOND, closes: closes / SECOND, margin: (closes - aims) / SECOND };
-    return { place: roads.placeOf(order), service: stays[job], ...window };
+    return { row: roads.rowOf(order), service: stays[job], ...window };
   }
 
   function paceOn(van, calls, roadSecs) {
@@ -84,7 +84,7 @@ export function buildProblem({ vans, parcels, roads, mayCarry, priorityOf, start
   async function review(routes) {
     const sequences = routes.map((jobs, i) => ({ van: vans[i], orders: jobs.map((job) => parcels[job].order) }));
     const spots = sequences.map(({ van, orders }, i) =>
-      orders.length === 0 ? [] : [vehicles[i].start, ...orders.map(roads.placeOf), roads.placeOf(van.depot)],
+      orders.length === 0 ? [] : [vehicles[i].start, ...orders.map(roads.rowOf), roads.rowOf(van.depot)],
     );
     const legs = await roads.confirm(spots);
     const [paces, ends] = [[], []];

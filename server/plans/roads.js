@@ -8,23 +8,23 @@ const pointKey = ({ lat, lng, isVan = false }) => `${lat},${lng},${isVan}`;
 async function gatherRoads(maps, points, { depots, ...options }) {
   const distinct = new Map(points.map((point) => [pointKey(point), spotOf(point)]));
   const rows = new Map([...distinct.keys()].map((key, row) => [key, row]));
-  const placeOf = (point) => rows.get(pointKey(point));
+  const rowOf = (point) => rows.get(pointKey(point));
   const matrix = await maps.matrix([...distinct.values()], {
-    depots: [...new Set(depots.map(placeOf))],
+    depots: [...new Set(depots.map(rowOf))],
     isUrgent: !options.orgId,
     ...options,
   });
   const { size, seconds, metres, guessed } = matrix;
   const estimatedRows = new Set();
-  const cellOf = (from, to) => placeOf(from) * size + placeOf(to);
+  const cellOf = (from, to) => rowOf(from) * size + rowOf(to);
   return {
     travel: { size, seconds, guessed },
-    placeOf,
+    rowOf,
     has: (point) => rows.has(pointKey(point)),
     /** Null when either point is not in the matrix, no road joins them, or the time is only a guess. */
     leg(from, to) {
       const cell = cellOf(from, to);
-      const estimated = matrix.estimated || estimatedRows.has(placeOf(from));
+      const estimated = matrix.estimated || estimatedRows.has(rowOf(from));
       return seconds[cell] >= 0 && !guessed?.[cell]
         ? { seconds: seconds[cell], metres: metres[cell], estimated }
         : null;
@@ -42,7 +42,7 @@ async function gatherRoads(maps, points, { depots, ...options }) {
     },
     /** Makes every leg that leaves `from` a straight-line estimate. */
     estimateFrom(from) {
-      estimatedRows.add(placeOf(from));
+      estimatedRows.add(rowOf(from));
       for (const to of distinct.values()) {
         const cell = cellOf(from, to);
         ({ seconds: seconds[cell], metres: metres[cell] } = straightLineLeg(from, to));

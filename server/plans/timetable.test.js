@@ -50,7 +50,7 @@ function layOut({ goal, started, plannedBreak: rest, visits }) {
   const secondsTo = (row) => visits[row - 1]?.[0] ?? 300;
   const roads = {
     travel: { size, seconds: Int32Array.from({ length: size * size }, (_, cell) => secondsTo(cell % size)) },
-    placeOf: ({ lat }) => lat,
+    rowOf: ({ lat }) => lat,
     secondsOf: (_from, to) => secondsTo(to.lat),
   };
   return { van, orders, roads };

@@ -27,12 +27,12 @@ export async function runAll(router, tasks) {
 }
 
 async function askBlock(table, router, { sources, targets, withinM, isCheck }, asker) {
-  const pointsAt = (places) => places.map((place) => table.points[place]);
-  const rows = await router.block(pointsAt(sources), pointsAt(targets), { ...asker, withinM, isCheck });
+  const pointsAt = (rows) => rows.map((row) => table.points[row]);
+  const answers = await router.block(pointsAt(sources), pointsAt(targets), { ...asker, withinM, isCheck });
   const learnedOf = (leg) => (leg && !isCheck ? leg : { seconds: leg ? JOINED : MISSED });
-  rows.forEach((legs, row) => {
+  answers.forEach((legs, i) => {
     const found = legs.map((leg, column) => [targets[column], learnedOf(leg)]);
-    table.record(sources[row], withinM ? found.filter((_, column) => legs[column]) : found);
+    table.record(sources[i], withinM ? found.filter((_, column) => legs[column]) : found);
   });
 }
 
@@ -43,7 +43,7 @@ export async function askLeg(table, router, [from, to], asker) {
 }
 
 /**
- * Fills in the table as far as the router is asked, which settles whether each place has a way to and from each depot.
+ * Fills in the table as far as the router is asked, which settles whether each point has a way to and from each depot.
  * `asker` is `{ orgId, signal }`.
  */
 export async function gather(table, router, { hubs, depots, isUrgent, onProgress, asker }) {
@@ -61,9 +61,9 @@ export async function gather(table, router, { hubs, depots, isUrgent, onProgress
   // Where a point's nearest road leads nowhere the matrix misses it, but the route search tries the next road too.
   const missed = depots
     .flatMap((depot) =>
-      table.onRoad.flatMap((place) => [
-        [depot, place],
-        [place, depot],
+      table.onRoad.flatMap((row) => [
+        [depot, row],
+        [row, depot],
       ]),
     )
     .filter((pair) => [MISSED, UNKNOWN].includes(table.at(...pair)));

@@ -21,9 +21,8 @@ function flatten(points) {
 /** Takes a leg to go at the pace of two that are much like it: from the hub beside each of its ends to the other end. */
 function byHubs({ points, at }, hubs) {
   const away = flatten(points);
-  const nearer = (place) => (best, hub) =>
-    at(hub, place) >= 0 && (best < 0 || at(hub, place) < at(best, place)) ? hub : best;
-  const hubOf = Int32Array.from(points, (_, place) => hubs.reduce(nearer(place), -1));
+  const nearer = (row) => (best, hub) => (at(hub, row) >= 0 && (best < 0 || at(hub, row) < at(best, row)) ? hub : best);
+  const hubOf = Int32Array.from(points, (_, row) => hubs.reduce(nearer(row), -1));
   return (from, to) => {
     const first = hubOf[from];
     const last = hubOf[to];
@@ -35,7 +34,7 @@ function byHubs({ points, at }, hubs) {
 }
 
 /**
- * Gives `guess(from, to)` in seconds, to be asked row by row: the least of the quickest way through one other place,
+ * Gives `guess(from, to)` in seconds, to be asked row by row: the least of the quickest way through one other point,
  * the way back where that is known, and a guess by the hubs. It goes by the legs that are known now.
  */
 export async function createGuesser(table, hubs) {
@@ -49,9 +48,9 @@ export async function createGuesser(table, hubs) {
   });
 
   const best = new Int32Array(size);
-  let row = -1;
+  let opened = -1;
   function openRow(from) {
-    row = from;
+    opened = from;
     best.fill(NO_WAY);
     for (const via of timedFrom[from]) {
       const there = seconds[from * size + via];
@@ -60,7 +59,7 @@ export async function createGuesser(table, hubs) {
     for (const to of timedTo[from]) best[to] = Math.min(best[to], Math.round(BACK_CAUTION * seconds[to * size + from]));
   }
   return (from, to) => {
-    if (from !== row) openRow(from);
+    if (from !== opened) openRow(from);
     return Math.min(best[to], roughly(from, to));
   };
 }

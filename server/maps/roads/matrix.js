@@ -12,12 +12,12 @@ import { eachRow, openTable, sharedCells, UNKNOWN, UNREACHABLE } from './table.j
 
 const POINTS_PER_LOCATE = 250;
 
-/** A number for each place, the same for those that have ways to and from the same depots. No route leaves a region. */
+/** A number for each point, the same for those that have ways to and from the same depots. No route leaves a region. */
 function regionsOf({ points, at }, depots) {
   const regions = new Map();
-  return Int32Array.from(points, (_, place) => {
+  return Int32Array.from(points, (_, row) => {
     const ways = depots
-      .map((depot) => Number(at(depot, place) === UNREACHABLE || at(place, depot) === UNREACHABLE))
+      .map((depot) => Number(at(depot, row) === UNREACHABLE || at(row, depot) === UNREACHABLE))
       .join('');
     return regions.get(ways) ?? regions.set(ways, regions.size).get(ways);
   });
@@ -49,16 +49,16 @@ export function createMatrices({ router, coverage, known }) {
   }
 
   return async function matrix(points, { depots: given = [0], isUrgent = false, onProgress, ...asker } = {}) {
-    const places = [...points.keys()];
+    const rows = [...points.keys()];
     const keys = points.map(keyOf);
-    const firstAt = new Map(keys.map((key, place) => [key, place]).reverse());
+    const firstAt = new Map(keys.map((key, row) => [key, row]).reverse());
     const twinOf = keys.map((key) => firstAt.get(key));
     let isUp = Boolean(router && (await screen(points, asker).catch(orWhenDown(null))));
     const isOnRoad = keys.map((key) => nearRoad.get(key) === true);
     const isStranded = keys.map((key, i) => coverage && nearRoad.get(key) === false && isInside(coverage, points[i]));
-    const onRoad = places.filter((place) => isOnRoad[place] && twinOf[place] === place);
+    const onRoad = rows.filter((row) => isOnRoad[row] && twinOf[row] === row);
     const table = await openTable({ points, keys, onRoad }, known);
-    const depots = [...new Set(given.map((place) => twinOf[place]))].filter((place) => isOnRoad[place]);
+    const depots = [...new Set(given.map((row) => twinOf[row]))].filter((row) => isOnRoad[row]);
     const hubs = hubsOf(table, { depots, isUrgent });
     if (isUp)
       isUp = await gather(table, router, { hubs, depots, isUrgent, onProgress, asker }).then(
@@ -89,7 +89,7 @@ export function createMatrices({ router, coverage, known }) {
 
     const guess = isUp && onRoad.length > 0 && (await createGuesser(table, hubs));
     const regionOf = regionsOf(table, depots);
-    await eachRow(places, (from) => {
+    await eachRow(rows, (from) => {
       asker.signal?.throwIfAborted();
       for (let to = 0, cell = from * size; to < size; to++, cell++) {
         if (seconds[cell] >= UNREACHABLE) continue;

@@ -1,17 +1,17 @@
-// Chooses which legs of a table to ask the router for. A search from one place to all the others covers the whole
-// region, so in a large table only a few hubs get one, and every other place is asked about its own neighbourhood.
+// Chooses which legs of a table to ask the router for. A search from one point to all the others covers the whole
+// region, so in a large table only a few hubs get one, and every other point is asked about its own neighbourhood.
 import { setImmediate } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 import { distanceM } from '@route-manager/core/geo';
 import { keyOf } from './known-legs.js';
 import { eachRow, JOINED, UNKNOWN, UNREACHABLE } from './table.js';
 
-/** Up to this many places, every one is a hub. */
+/** Up to this many points, every one is a hub. */
 export const SMALL_TABLE = 300;
 const HUBS = 20;
 const GROUP = 40;
 const NEIGHBOURS = 300;
-/** A place with fewer known legs than this has not been planned before. So few are also quickest asked one by one. */
+/** A point with fewer known legs than this has not been planned before. So few are also quickest asked one by one. */
 const FEW_LEGS = 3;
 /** An urgent order has a table for each van, and most vans are far from it. */
 const URGENT_WITHIN_M = 3000;
@@ -20,10 +20,10 @@ const WORTH_A_SEARCH = 0.02;
 
 const timedFrom = ({ onRoad, at }, from) => onRoad.reduce((count, to) => count + Number(at(from, to) >= 0), -1);
 
-/** The places whose legs to all the others are asked for. `depots` always are. */
+/** The points whose legs to all the others are asked for. `depots` always are. */
 export function hubsOf(table, { depots, isUrgent }) {
   const { points, onRoad } = table;
-  const withDepots = (places) => [...new Set([...depots, ...places])];
+  const withDepots = (rows) => [...new Set([...depots, ...rows])];
   if (isUrgent) return depots;
   if (onRoad.length <= SMALL_TABLE) return onRoad;
   // Drawn by lot, but the same lot each time, so that one more order finds its hubs' legs known.
@@ -45,11 +45,11 @@ export function hubBlocks({ onRoad, at }, { hubs, depots }) {
   ].filter(({ sources }) => sources.length > 0);
 }
 
-/** Halves `places` across their longer side until each part is small. */
-function groupsOf(points, places) {
-  if (places.length <= GROUP) return places.length > 0 ? [places] : [];
+/** Halves `rows` across their longer side until each part is small. */
+function groupsOf(points, rows) {
+  if (rows.length <= GROUP) return rows.length > 0 ? [rows] : [];
   const [northwards, eastwards] = ['lat', 'lng'].map((axis) => {
-    const sorted = places.toSorted((a, b) => points[a][axis] - points[b][axis]);
+    const sorted = rows.toSorted((a, b) => points[a][axis] - points[b][axis]);
     const first = points[sorted[0]];
     return { sorted, span: distanceM(first, { ...first, [axis]: points[sorted.at(-1)][axis] }) };
   });
@@ -59,22 +59,22 @@ function groupsOf(points, places) {
   );
 }
 
-/** `{ sources, targets, withinM }` blocks, from each place whose neighbourhood is not known yet. */
+/** `{ sources, targets, withinM }` blocks, from each point whose neighbourhood is not known yet. */
 export async function neighbourhoodBlocks(table, { isUrgent }) {
   const { points, onRoad } = table;
   if (onRoad.length <= SMALL_TABLE && !isUrgent) return [];
   const unsurveyed = [];
-  await eachRow(onRoad, (place) => timedFrom(table, place) < FEW_LEGS && unsurveyed.push(place));
+  await eachRow(onRoad, (row) => timedFrom(table, row) < FEW_LEGS && unsurveyed.push(row));
   const isWanted = new Set(unsurveyed);
   const blocks = [];
-  const groups = groupsOf(points, onRoad).map((group) => group.filter((place) => isWanted.has(place)));
+  const groups = groupsOf(points, onRoad).map((group) => group.filter((row) => isWanted.has(row)));
   for (const sources of groups.filter((group) => group.length > 0)) {
-    const mean = (axis) => sources.reduce((sum, place) => sum + points[place][axis], 0) / sources.length;
+    const mean = (axis) => sources.reduce((sum, row) => sum + points[row][axis], 0) / sources.length;
     const centre = { lat: mean('lat'), lng: mean('lng') };
     const away = points.map((point) => distanceM(centre, point));
     const near = onRoad.toSorted((a, b) => away[a] - away[b]).slice(0, NEIGHBOURS);
     const targets = [...new Set([...near, ...sources])];
-    const withinM = 1.3 * Math.max(400, ...targets.map((place) => away[place]));
+    const withinM = 1.3 * Math.max(400, ...targets.map((row) => away[row]));
     blocks.push({ sources, targets, withinM: isUrgent ? URGENT_WITHIN_M : withinM });
     await setImmediate();
   }

@@ -24,11 +24,11 @@ export async function eachRow(rows, visit) {
   }
 }
 
-/** `onRoad` lists the places, as indexes into `points`, that the router can be asked about. Their `keys` differ. */
+/** A point's row is its index. `onRoad` lists the rows that the router can be asked about. Their `keys` differ. */
 export async function openTable({ points, keys, onRoad }, known) {
   const size = points.length;
   const [seconds, metres] = [sharedCells(Int32Array, size).fill(UNKNOWN), new Int32Array(size * size)];
-  const placeOf = new Map(onRoad.map((place) => [keys[place], place]));
+  const rowOf = new Map(onRoad.map((row) => [keys[row], row]));
   function fill(from, to, leg) {
     if (to === undefined || seconds[from * size + to] >= 0) return;
     seconds[from * size + to] = leg.seconds;
@@ -36,7 +36,7 @@ export async function openTable({ points, keys, onRoad }, known) {
   }
   await eachRow(onRoad, (from) => {
     seconds[from * size + from] = 0;
-    known.eachFrom(keys[from], (key, leg) => fill(from, placeOf.get(key), leg));
+    known.eachFrom(keys[from], (key, leg) => fill(from, rowOf.get(key), leg));
   });
   return {
     points,
@@ -45,7 +45,7 @@ export async function openTable({ points, keys, onRoad }, known) {
     seconds,
     metres,
     at: (from, to) => seconds[from * size + to],
-    /** Takes the router's answers from one place, as `[to, leg]` pairs. */
+    /** Takes the router's answers from one point, as `[to, leg]` pairs. */
     record(from, found) {
       for (const [to, leg] of found) fill(from, to, leg);
       known.add(

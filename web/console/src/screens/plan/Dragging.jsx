@@ -59,11 +59,11 @@ function Carried() {
   );
 }
 
-/** `onDrop(stopId, from, to)` gets two places, as moves.js describes them. */
+/** `onDrop(stopId, from, to)` gets two positions, as moves.js describes them. */
 export function DragArea({ onDrop, children }) {
   const sensors = useSensors(useSensor(PointerSensor, POINTER), useSensor(KeyboardSensor, KEYBOARD));
   function drop({ active, over }) {
-    if (over) onDrop(active.id, active.data.current.place, over.data.current.place);
+    if (over) onDrop(active.id, active.data.current.position, over.data.current.position);
   }
   return (
     <DndContext sensors={sensors} collisionDetection={placeUnder} accessibility={ACCESSIBILITY} onDragEnd={drop}>
@@ -74,14 +74,14 @@ export function DragArea({ onDrop, children }) {
 }
 
 /** The props that make an element the end of a route. `where` is read out, and `look` is 'before' or 'into'. */
-export function useRouteEnd({ id, place, where, look, disabled }) {
-  const { setNodeRef, isOver } = useDroppable({ id, data: { place, where }, disabled });
+export function useRouteEnd({ id, position, where, look, disabled }) {
+  const { setNodeRef, isOver } = useDroppable({ id, data: { position, where }, disabled });
   return { ref: setNodeRef, 'data-drop': isOver ? look : undefined };
 }
 
 /** `onPress(id)` is called for a click or Enter, where there was no drag. */
-export function DraggableStop({ id, name, where, place, disabled, onPress, children }) {
-  const data = { name, where, place };
+export function DraggableStop({ id, name, where, position, disabled, onPress, children }) {
+  const data = { name, where, position };
   const drag = useDraggable({ id, data, disabled });
   const { setNodeRef, isOver, active } = useDroppable({ id, data });
   const isTarget = isOver && !drag.isDragging;
@@ -92,7 +92,7 @@ export function DraggableStop({ id, name, where, place, disabled, onPress, child
         className={classes.row}
         data-movable
         data-lifted={drag.isDragging || undefined}
-        data-drop={isTarget ? (landsAfter(active.data.current.place, place) ? 'after' : 'before') : undefined}
+        data-drop={isTarget ? (landsAfter(active.data.current.position, position) ? 'after' : 'before') : undefined}
         onClick={() => !disabled && !active && onPress(id)}
         {...drag.listeners}
       >

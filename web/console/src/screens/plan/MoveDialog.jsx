@@ -5,15 +5,15 @@ import { Press } from '../../components/Buttons.jsx';
 import { Dialog } from '../../components/Dialog.jsx';
 import { formatNumber } from '../../utils/format.js';
 
-/** The places that `stop` can take among `stops`, each named by its neighbour. */
-function placesAmong(stops, stop) {
+/** The positions that `stop` can take among `stops`, each named by its neighbour. */
+function positionsAmong(stops, stop) {
   const now = stops.indexOf(stop);
   const describe = (other, index) =>
     other === stop ? 'where it is now' : `${now >= 0 && now < index ? 'after' : 'before'} ${other.order.customerName}`;
-  const places = stops.flatMap((other, index) =>
+  const positions = stops.flatMap((other, index) =>
     other.status === 'Pending' ? { value: String(index), label: `${index + 1}: ${describe(other, index)}` } : [],
   );
-  return now >= 0 ? places : [...places, { value: String(stops.length), label: `${stops.length + 1}: last` }];
+  return now >= 0 ? positions : [...positions, { value: String(stops.length), label: `${stops.length + 1}: last` }];
 }
 
 /** `onMove(stopId, from, to)` is called as for a drop. */
@@ -23,11 +23,11 @@ export function MoveDialog({ plan, stop, onMove, onClose }) {
   const vans = [...plan.routes, ...plan.idleVehicles.map((vehicle) => ({ id: null, vehicle, stops: [], load: 0 }))];
   const [{ vehicleId, index }, choose] = useState({ vehicleId: own.vehicleId, index: String(from.index) });
   const target = vans.find(({ vehicle }) => vehicle.id === vehicleId) ?? own;
-  const places = placesAmong(target.stops, stop);
-  const place = places.find(({ value }) => value === index) ?? places.at(-1);
+  const positions = positionsAmong(target.stops, stop);
+  const position = positions.find(({ value }) => value === index) ?? positions.at(-1);
 
   function move() {
-    onMove(stop.id, from, { routeId: target.id, vehicleId: target.vehicle.id, index: Number(place.value) });
+    onMove(stop.id, from, { routeId: target.id, vehicleId: target.vehicle.id, index: Number(position.value) });
     onClose();
   }
   return (
@@ -46,8 +46,8 @@ export function MoveDialog({ plan, stop, onMove, onClose }) {
         />
         <NativeSelect
           label="Position"
-          data={places}
-          value={place.value}
+          data={positions}
+          value={position.value}
           onChange={(event) => choose({ vehicleId, index: event.target.value })}
         />
         <Group justify="end" gap="xs" mt="xs">

@@ -13,7 +13,7 @@ import { DraggableStop, useRouteEnd } from './Dragging.jsx';
 import { DriverChooser, IdleDriverChooser } from './DriverChooser.jsx';
 
 const endOf = (route) => ({
-  place: { routeId: route.id, vehicleId: route.vehicleId, index: route.stops.length },
+  position: { routeId: route.id, vehicleId: route.vehicleId, index: route.stops.length },
   where: `the end of ${route.vehicle.name}`,
 });
 
@@ -54,7 +54,7 @@ function Stops({ route, date, clock, isLocked, onPress }) {
         id={stop.id}
         name={stop.order.customerName}
         where={`stop ${index + 1} of ${route.vehicle.name}`}
-        place={{ routeId: route.id, index }}
+        position={{ routeId: route.id, index }}
         disabled={isLocked}
         onPress={onPress}
       >
@@ -149,10 +149,10 @@ export const PlannedRoute = ({ color, isOpen, setOpen, onChange, ...props }) => 
 );
 
 export function IdleVehicle({ plan, vehicle, onChange }) {
-  const place = { routeId: null, vehicleId: vehicle.id, index: 0 };
+  const position = { routeId: null, vehicleId: vehicle.id, index: 0 };
   const target = useRouteEnd({
     id: `idle-${vehicle.id}`,
-    place,
+    position,
     where: `${vehicle.name}, which has no stops`,
     look: 'into',
   });

@@ -1,4 +1,4 @@
-// What a drop means. A place is `{ routeId, vehicleId, index }`, where `index` counts a route's stops from 0 and
+// What a drop means. A position is `{ routeId, vehicleId, index }`, where `index` counts a route's stops from 0 and
 // `routeId` is null for a vehicle that has no route yet.
 
 /** Where a dragged stop will land beside the stop that it is over: below it only when moving down its own route. */
