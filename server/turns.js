@@ -6,11 +6,8 @@ export function createTurns(concurrency) {
   const queues = new Map();
   return (orgId, task) => {
     if (!orgId) return task();
-    if (!queues.has(orgId))
-      queues.set(
-        orgId,
-        new PQueue({ concurrency }).on('idle', () => queues.delete(orgId)),
-      );
-    return queues.get(orgId).add(task);
+    const queue = queues.get(orgId) ?? new PQueue({ concurrency }).on('idle', () => queues.delete(orgId));
+    queues.set(orgId, queue);
+    return queue.add(task);
   };
 }

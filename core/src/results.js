@@ -1,10 +1,13 @@
-// What came of a day's work, read alike by Live and by the results file.
+// What came of a day's work, read alike by Plan, Live and the results file.
 import { lastActionAt } from './stop-state.js';
 import { MINUTE } from './time.js';
 
-/** Whether a delivery began by the end of its window, or null for a stop that was not delivered. */
+/** A stop is late when its service starts after its window ends. */
+export const lateMsOf = (startsAt, order) => Math.max(0, Date.parse(startsAt) - Date.parse(order.windowEnd));
+
+/** Null for a stop that was not delivered. */
 export const wasOnTime = ({ status, checkInAt, order }) =>
-  status === 'Completed' ? checkInAt <= order.windowEnd : null;
+  status === 'Completed' ? lateMsOf(checkInAt, order) === 0 : null;
 
 /**
  * A route's `minutes` from its start to the last thing done at a stop, and how many were `delivered` and `onTime`. Null

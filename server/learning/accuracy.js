@@ -1,6 +1,7 @@
 // An org's score: how the forecasts that customers were given compared with what happened. A score is a list of totals,
 // one for each band of stops ahead.
 import { MINUTE } from '@route-manager/core/time';
+import { sum } from '../sum.js';
 
 export const ACCURACY_DAYS = 28;
 
@@ -29,9 +30,9 @@ export function addToScore(score, outcomes) {
 }
 
 function averagesOf(allTotals) {
-  const sum = (name) => allTotals.reduce((total, totals) => total + totals[name], 0);
-  const forecasts = sum('forecasts');
-  const mean = (name, unit, digits) => (forecasts ? Number((sum(name) / unit / forecasts).toFixed(digits)) : null);
+  const totalOf = (name) => sum(allTotals, (totals) => totals[name]);
+  const forecasts = totalOf('forecasts');
+  const mean = (name, unit, digits) => (forecasts ? Number((totalOf(name) / unit / forecasts).toFixed(digits)) : null);
   return {
     forecasts,
     errorMin: mean('errorMs', MINUTE, 1),
@@ -43,7 +44,7 @@ function averagesOf(allTotals) {
 
 /** Several days' scores as averages, overall and by band. */
 export const summarize = (scores) => ({
-  routes: scores.reduce((sum, score) => sum + score.routes, 0),
+  routes: sum(scores, (score) => score.routes),
   ...averagesOf(scores.flatMap((score) => score.bands)),
   bands: BANDS.map(({ stopsAhead }, i) => ({ stopsAhead, ...averagesOf(scores.map((score) => score.bands[i])) })),
 });

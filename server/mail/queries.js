@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { toIso } from '@route-manager/core/time';
 import { inChunks } from '../db/portable.js';
+import { groupBy } from '../group-by.js';
 
 const SHOWN = ['id', 'stopId', 'kind', 'channel', 'status', 'attempts', 'nextAttemptAt', 'sentAt', 'error'];
 const JUDGED = ['id', 'stopId', 'orderId', 'number', 'kind', 'status', 'sending', 'sentAt', 'told', 'spent'];
@@ -12,9 +13,8 @@ const idsOf = (emails) => inChunks(emails.map(({ id }) => id));
 export async function emailsOfRoute(db, routeId) {
   const orders = db.selectFrom('stops').select('orderId').where('routeId', '=', routeId);
   const emails = await db.selectFrom('notifications').select(JUDGED).where('orderId', 'in', orders).execute();
-  const byOrder = new Map(emails.map(({ orderId }) => [orderId, []]));
-  for (const email of emails.sort((a, b) => a.number - b.number)) byOrder.get(email.orderId).push(email);
-  return byOrder;
+  emails.sort((a, b) => a.number - b.number);
+  return groupBy(emails, ({ orderId }) => orderId);
 }
 
 export const emailsOfOrder = (db, orderId) =>

@@ -1,8 +1,10 @@
 // Which places a map covers. An extract is cut along a border and often carries strays from far away, so its bounding
 // box says little. A point is inside when roads lie to its north, south, east and west.
+import { sum } from '../sum.js';
+
 const CELLS_PER_DEGREE = 100;
 const AROUND = [-1, 0, 1];
-const total = (cells, field) => cells.reduce((sum, cell) => sum + cell[field], 0);
+const total = (cells, field) => sum(cells, (cell) => cell[field]);
 const cellOf = (degrees) => Math.floor(degrees * CELLS_PER_DEGREE);
 
 function widen(spans, cell, value) {

@@ -1,11 +1,12 @@
 // How a dispatched route is going, read from its timeline. Plan and Live both show this, so they tell one story.
+import { lateMsOf } from '@route-manager/core/results';
 import { isOnRoute } from '@route-manager/core/stop-state';
 import { MINUTE, toIso } from '@route-manager/core/time';
 import { etasByStop } from '@route-manager/core/timeline';
+import { pick } from '../pick.js';
 
 /** Whole minutes past the order's window, rounded up so that a late stop never shows as 0. */
-export const lateMinAt = (instant, order) =>
-  instant ? Math.max(0, Math.ceil((Date.parse(instant) - Date.parse(order.windowEnd)) / MINUTE)) : 0;
+export const lateMinAt = (instant, order) => (instant ? Math.ceil(lateMsOf(instant, order) / MINUTE) : 0);
 
 /** A stop's ETA, and its lateness when it was served or as it is expected. `etas` are by stop id. */
 export function timesOf(stop, etas) {
@@ -24,12 +25,7 @@ const interludesOf = ({ items }) =>
       until: toIso(leaveAt),
       beforeStopId: items.slice(i).find(({ stop }) => stop)?.id ?? null,
       collection: collection
-        ? {
-            vehicleName: collection.vehicleName,
-            lat: collection.lat,
-            lng: collection.lng,
-            stops: collection.stops.length,
-          }
+        ? { ...pick(collection, ['vehicleName', 'lat', 'lng']), stops: collection.stops.length }
         : null,
     };
   });

@@ -1,8 +1,10 @@
 // Adds one order to a plan, on the van that it costs least or on one that the planner names.
 import { LIMITS } from '@route-manager/core/limits';
+import { lateMsOf } from '@route-manager/core/results';
 import { isOnRoute } from '@route-manager/core/stop-state';
 import { refusal } from '../errors.js';
 import { dateIn } from '../org-time.js';
+import { sum } from '../sum.js';
 import { amendPlan } from './amend.js';
 import { readDay, requireLive } from './day.js';
 import { askVans, bestOffer, describeOffers } from './offers.js';
@@ -11,7 +13,6 @@ import { orderWithStop } from './queries.js';
 import { planRefusal } from './refusals.js';
 import { saveOutings } from './save.js';
 import { seqsFor } from './seqs.js';
-import { lateMsOf, sum } from './timetable.js';
 import { findVan, locateVans } from './vans.js';
 
 async function findLoose(db, day, orderId) {

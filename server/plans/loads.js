@@ -1,8 +1,10 @@
 // Loads are added in millionths, so that 0.1 and 0.2 fit a capacity of 0.3.
+import { sum } from '../sum.js';
+
 const UNITS = 1_000_000;
 
 export const toUnits = (load) => Math.round(load * UNITS);
-export const unitsOf = (orders) => orders.reduce((sum, order) => sum + toUnits(order.load), 0);
+export const unitsOf = (orders) => sum(orders, (order) => toUnits(order.load));
 export const loadOf = (orders) => unitsOf(orders) / UNITS;
 
 /** The stops whose parcels a van carries or is to carry. What has been delivered takes no room. */

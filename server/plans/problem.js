@@ -3,10 +3,11 @@ import { setImmediate } from 'node:timers/promises';
 import { callAt } from '@route-manager/core/standing';
 import { SECOND } from '@route-manager/core/time';
 import { legsAhead } from '@route-manager/core/timeline';
+import { sum } from '../sum.js';
 import { deadlineOf, marginMsOf } from './deadlines.js';
 import { roomAhead, toUnits, unitsOf } from './loads.js';
 import { paceOf, staySecOf } from './paces.js';
-import { callsFor, opensAt, sum, timeAhead } from './timetable.js';
+import { callsFor, opensAt, timeAhead } from './timetable.js';
 import { pendingOrders } from './vans.js';
 
 /** The leg and the number of stops that a van's pace is first tried on. */

@@ -1,10 +1,10 @@
 // Why an order was left out holds only until something changes that could make room for it. A plan keeps the `grounds`
 // of its reasons: a digest of its fleet and of each such order, and how many stops and how much load its vans had.
 import { createHash } from 'node:crypto';
+import { sum } from '../sum.js';
 import { orderFacts } from './amend.js';
 import { isOnDuty } from './day.js';
 import { isOverloaded, roomAhead, unitsOf } from './loads.js';
-import { sum } from './timetable.js';
 import { asItStands, pendingOrders } from './vans.js';
 
 const digest = (facts) => createHash('sha256').update(JSON.stringify(facts)).digest('base64url').slice(0, 11);

@@ -1,11 +1,13 @@
 // Times a van's day for a given order of its remaining stops. The result is an outing:
 //
 //   { van, orders, arrivals, lateMs, times }   times holds the route's fields, and covers the stops already made too
+import { lateMsOf } from '@route-manager/core/results';
 import { callAt, callsOf } from '@route-manager/core/standing';
 import { MINUTE, SECOND, toIso } from '@route-manager/core/time';
 import { legsAhead, timeStanding } from '@route-manager/core/timeline';
 import { GOALS } from '../optimizer/cost.js';
 import { LATER_TRIES } from '../optimizer/timing.js';
+import { sum } from '../sum.js';
 import { deadlineOf, marginMsOf } from './deadlines.js';
 import { gatherLegs, isAnyCutOff } from './roads.js';
 import { seqsFor } from './seqs.js';
@@ -28,10 +30,6 @@ export const ROUTE_TIMES = [
 ];
 
 export const rounded = (value) => Math.round(value * 100) / 100;
-export const sum = (items, valueOf) => items.reduce((total, item) => total + valueOf(item), 0);
-
-/** A stop is late when its service starts after its window ends. */
-export const lateMsOf = (arrival, order) => Math.max(0, Date.parse(arrival) - Date.parse(order.windowEnd));
 
 export const opensAt = (order) => callAt({ order }).opensAt;
 
@@ -63,7 +61,7 @@ function leavingAt(departAt, { standing, model }, calls, { roadSecs, homeSec }) 
   for (const item of items.slice(standing.takingBreak ? 1 : 0)) {
     waitMs += item.etaAt - clock - (item.legSec ?? 0) * SECOND;
     clock = item.leaveAt;
-    if (item.kind !== 'break') timed.push({ ...item, waitedMs: waitMs });
+    if (item.kind !== 'break') timed.push(Object.assign(item, { waitedMs: waitMs }));
   }
   return { departAt, items, timed, waitMs, returns: clock + homeSec * SECOND };
 }
@@ -73,11 +71,7 @@ function leavingLater(van, soonest, timeFrom) {
   const marginMs = marginMsOf(van);
   const ofStops = ({ timed }, valueOf) =>
     timed.filter(({ stop }) => stop).map((item) => valueOf(item, deadlineOf(item.stop, marginMs)));
-  const lateMs = (times) =>
-    sum(
-      ofStops(times, ({ etaAt }, { closes }) => Math.max(0, etaAt - closes)),
-      Number,
-    );
+  const lateMs = (times) => sum(ofStops(times, ({ etaAt }, { closes }) => Math.max(0, etaAt - closes)));
   const slacks = ofStops(soonest, ({ etaAt, waitedMs }, { aims }) => waitedMs + Math.max(0, aims - etaAt));
   let delaySec = Math.min(soonest.waitMs, ...slacks) / SECOND;
   for (let tries = 0; delaySec > 0 && tries < LATER_TRIES; tries++, delaySec = Math.floor(delaySec / 2)) {
@@ -109,7 +103,7 @@ function timeOuting({ van, orders }, calls, leg) {
   const departs = van.started ? Date.parse(van.route.departAt) : departAt;
   const legs = legsOfDay(van, calls).map((pair) => leg(...pair));
   const roadSecsAhead = legsAhead({ origin: van.origin, calls }).map((pair) => leg(...pair).seconds);
-  const learnedSec = sum(timed, ({ legSec }) => legSec) - sum(roadSecsAhead, Number);
+  const learnedSec = sum(timed, ({ legSec }) => legSec) - sum(roadSecsAhead);
   const driveMin = (sum(legs, ({ seconds }) => seconds) + learnedSec) / 60;
   // A van that set off early, or whose shift is over, has spent time that its timetable no longer shows.
   const busyMin =

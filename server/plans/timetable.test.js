@@ -7,8 +7,9 @@ import { expect, test } from 'vitest';
 import { GOALS } from '../optimizer/cost.js';
 import { buildNetwork } from '../optimizer/network.js';
 import { Solution } from '../optimizer/solution.js';
+import { sum } from '../sum.js';
 import { buildProblem } from './problem.js';
-import { sum, timeAhead } from './timetable.js';
+import { timeAhead } from './timetable.js';
 
 const START = Date.parse('2027-03-18T08:00Z');
 const after = (minutes) => START + minutes * MINUTE;

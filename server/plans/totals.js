@@ -1,5 +1,6 @@
+import { sum } from '../sum.js';
 import { lateMinAt } from './following.js';
-import { rounded, sum } from './timetable.js';
+import { rounded } from './timetable.js';
 
 export const plannedLateMin = (stop) => lateMinAt(stop.plannedArrival, stop.order);
 
@@ -19,7 +20,7 @@ export function totalsOfDay({ plan, vans, waiting, held, unlisted }, lateMinOf =
     vehicles: working.length,
     stops: lateness.length,
     lateStops: lateness.filter(Boolean).length,
-    lateMin: sum(lateness, (minutes) => minutes),
+    lateMin: sum(lateness),
     unassigned: waiting.length + held.length + unlisted,
   };
 }

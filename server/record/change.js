@@ -1,8 +1,8 @@
 // The day's record is written in a change: a transaction that holds the org, so that reading and then writing is safe
 // on both databases. The functions in writes.js note what they touch, and the change does the rest once: it raises
 // versions, settles routes and plans, tells its followers, and announces.
-import PQueue from 'p-queue';
 import { lockOrg } from '../db/portable.js';
+import { createTurns } from '../turns.js';
 import { routeWithTrack } from './queries.js';
 import { raiseVersions, settleRoute } from './settle.js';
 
@@ -23,13 +23,8 @@ export const notesOf = (trx) => notesByTransaction.get(trx);
 
 export function createChanges({ db, bus, now }) {
   const followers = { route: [], readdressed: [], closed: [], mistimed: [] };
-  const queues = new Map();
-
   // An org's changes wait here rather than at its lock, where each would hold a connection that a reader needs.
-  function inTurn(orgId, task) {
-    if (!queues.has(orgId)) queues.set(orgId, new PQueue({ concurrency: 1 }));
-    return queues.get(orgId).add(task);
-  }
+  const inTurn = createTurns(1);
 
   async function transact(trx, orgId, notes, work) {
     await lockOrg(trx, orgId);

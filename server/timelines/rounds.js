@@ -11,6 +11,7 @@ import { describeVisit } from '@route-manager/core/learned-effects';
 import { isClosed, isMistake, isOnRoute } from '@route-manager/core/stop-state';
 import { MINUTE, SECOND } from '@route-manager/core/time';
 import { visitedStops } from '@route-manager/core/upcoming';
+import { sum } from '../sum.js';
 
 // Nobody drives a leg in under a fifth of the router's time: the taps were made somewhere else.
 const FASTEST_SHARE = 0.2;
@@ -90,7 +91,7 @@ export function wasTimedAtTheDoor(round, index) {
 }
 
 const restMs = ({ breaks = [] }, from, to) =>
-  breaks.reduce((sum, taken) => sum + Math.max(0, Math.min(to, taken.to) - Math.max(from, taken.from)), 0);
+  sum(breaks, (taken) => Math.max(0, Math.min(to, taken.to) - Math.max(from, taken.from)));
 
 // Stops that are handed over together are stamped in a moment, with all of the time on one of them and no leg between.
 function shareServices(timings) {

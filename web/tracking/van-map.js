@@ -1,4 +1,5 @@
 // The street map with the customer's door and the van. It keeps both in sight until the customer moves it.
+import { METRES_PER_DEGREE } from '@route-manager/core/geo';
 import { colors } from '@route-manager/core/tokens';
 import { createMap, loadMapLibre } from '../map/index.js';
 import { element } from './dom.js';
@@ -8,7 +9,6 @@ import { icon } from './icons.js';
 const FRAMING = { padding: { top: 100, right: 52, bottom: 48, left: 52 }, maxZoom: 16.5 };
 // An approximate position is the middle of a 500 m square, and this circle covers it.
 const AREA_RADIUS_M = 355;
-const METRES_PER_DEGREE = 111_320;
 
 function ringAround({ lat, lng }) {
   const north = AREA_RADIUS_M / METRES_PER_DEGREE;

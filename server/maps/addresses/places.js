@@ -1,11 +1,10 @@
 // Lists the towns, districts and regions that a map names. Most houses carry no town, and take the nearest.
-import { distanceM } from '@route-manager/core/geo';
+import { distanceM, METRES_PER_DEGREE } from '@route-manager/core/geo';
 
 /** How far from its middle each kind of place may reach, in metres. */
 const TOWNS = new Map(Object.entries({ city: 20_000, town: 7000, village: 3000, hamlet: 700 }));
 const DISTRICTS = new Map(Object.entries({ borough: 10_000, suburb: 4000, quarter: 3000, neighbourhood: 3000 }));
 const LOWEST_REGION_LEVEL = 6;
-const METRES_PER_DEGREE = 111_000;
 
 const namesIn = (tags) =>
   Object.entries(tags)

@@ -1,6 +1,7 @@
 // Lists a map's addresses: street names, the towns that each runs in, their houses, and the names of places.
 import { distanceM } from '@route-manager/core/geo';
 import { groupBy } from '../../group-by.js';
+import { sum } from '../../sum.js';
 import { middleOf } from '../extract/rings.js';
 import { placeWriter } from './places.js';
 import { ASIDE, numberKey, streetWords, wordsOf } from './words.js';
@@ -55,7 +56,7 @@ function housesAt(doors) {
 }
 
 function mostCentral(points) {
-  const mean = (axis) => points.reduce((sum, point) => sum + point[axis], 0) / points.length;
+  const mean = (axis) => sum(points, (point) => point[axis]) / points.length;
   const middle = { lat: mean('lat'), lng: mean('lng') };
   return points.reduce((best, point) => (distanceM(point, middle) < distanceM(best, middle) ? point : best));
 }

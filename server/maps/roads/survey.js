@@ -3,6 +3,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 import { distanceM } from '@route-manager/core/geo';
+import { sum } from '../../sum.js';
 import { keyOf } from './known-legs.js';
 import { eachRow, JOINED, UNKNOWN, UNREACHABLE } from './table.js';
 
@@ -69,7 +70,7 @@ export async function neighbourhoodBlocks(table, { isUrgent }) {
   const blocks = [];
   const groups = groupsOf(points, onRoad).map((group) => group.filter((row) => isWanted.has(row)));
   for (const sources of groups.filter((group) => group.length > 0)) {
-    const mean = (axis) => sources.reduce((sum, row) => sum + points[row][axis], 0) / sources.length;
+    const mean = (axis) => sum(sources, (row) => points[row][axis]) / sources.length;
     const centre = { lat: mean('lat'), lng: mean('lng') };
     const away = points.map((point) => distanceM(centre, point));
     const near = onRoad.toSorted((a, b) => away[a] - away[b]).slice(0, NEIGHBOURS);

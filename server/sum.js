@@ -1,0 +1,1 @@
+export const sum = (items, valueOf = Number) => items.reduce((total, item) => total + valueOf(item), 0);
