@@ -80,6 +80,7 @@ const DEFINED = [
   ),
   define('status', 'Order status', 'financial status'),
   define('cancelled', 'Cancelled', 'cancelled at, canceled at, canceled'),
+  define('fulfilment', 'Fulfilment', 'fulfillment status, fulfilment status'),
 ];
 
 export const FIELDS = DEFINED.map(({ field, label, required }) => ({ field, label, required }));
@@ -138,7 +139,7 @@ function keysFor(field, headers) {
     const firstNames = hasLastName ? keys.filter((key) => key.endsWith('firstname')) : [];
     return [...firstNames, ...keys, ...KEYS.get('company')];
   }
-  if (!isShop) return keys;
+  if (!isShop) return field === 'fulfilment' ? [] : keys;
   // Shopify's "Name" is the order's number, and its "Id" one that nobody sees. A count of items is no load.
   if (field === 'reference') return keys.toSpliced(keys.indexOf('id'), 0, 'name');
   return field === 'load' ? keys.filter((key) => !isItemHeader(key)) : keys;

@@ -33,6 +33,15 @@ export async function markImported(db, orgId, rows) {
   }
 }
 
+/** Warns of each row that the file now calls cancelled, when an earlier import has made it an order. */
+export async function markCalledOff(db, orgId, rows) {
+  const byKey = new Map(rows.filter((row) => row.status === 'skipped' && row.key).map((row) => [row.key, row]));
+  if (byKey.size === 0) return;
+  for (const { key, id, cancelledAt } of await rowsByKey(db, orgId, [...byKey.keys()])) {
+    if (id && !cancelledAt) note(byKey.get(key), 'warning', 'It was imported before. To stop it, delete it in Orders.');
+  }
+}
+
 /** Marks the rows whose reference is on an order that was entered by hand or came from another row. */
 export async function markByReference({ db, org, columns }, rows) {
   if (rows.length === 0) return;

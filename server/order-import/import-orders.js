@@ -6,7 +6,7 @@ import { locateAddresses } from '../orders/locate.js';
 import { insertOrders } from '../orders/queries.js';
 import { dateIn } from '../org-time.js';
 import { FIELDS } from './columns.js';
-import { markByReference, markImported, note, readyRows } from './duplicates.js';
+import { markByReference, markCalledOff, markImported, note, readyRows } from './duplicates.js';
 import { headersKeyOf, heldOrderId, marksOf } from './keys.js';
 import { createLookalikeMatcher } from './lookalikes.js';
 import { mappingsOf, rememberMapping, rememberRows } from './queries.js';
@@ -89,6 +89,7 @@ export async function importOrders(services, reader, { orgId, bytes, preview, da
   for (const batch of unread) {
     const rows = JSON.parse(batch);
     await markImported(db, orgId, readyRows(rows));
+    await markCalledOff(db, orgId, rows);
     const unknown = readyRows(rows);
     const referenced = unknown.filter(({ order }) => order.reference);
     await markByReference(context, referenced);

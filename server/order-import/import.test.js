@@ -158,3 +158,14 @@ test.each([
   const reply = await (await newOrg()).send(file(), query);
   expect([reply.status, reply.body.error.message]).toEqual([status, expect.stringContaining(words)]);
 });
+
+test('a row that was imported, and that a later export calls cancelled, warns until its order is deleted', async () => {
+  const { admin, upload, orders } = await newOrg();
+  const file = (status) => `Name,Financial Status,Shipping Name,Address,Lat,Lng\n#1,${status},Ada,1 Quay,43.73,7.41`;
+  const levels = async () => (await upload(file('refunded'))).rows[0].problems.map(({ level }) => level);
+  expect(await levels()).toEqual(['notice']);
+  await upload(file('paid'));
+  expect(await levels()).toEqual(['notice', 'warning']);
+  await admin.delete(`/orders/${(await orders())[0].id}`);
+  expect(await levels()).toEqual(['notice']);
+});

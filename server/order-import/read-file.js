@@ -10,7 +10,7 @@ import { createKeys, headersKeyOf, sameDetails } from './keys.js';
 import { settleDecimalMark } from './numbers.js';
 import { emptyFile, quoted, unreadable } from './refusals.js';
 import { isTotal, misalignment, problemAt, readOrder, textsOf } from './row.js';
-import { mergeItems, whySkipped, withBilling, withTotals } from './shop.js';
+import { mergeItems, whyCancelled, whySent, withBilling, withTotals } from './shop.js';
 import { doubtStrays } from './strays.js';
 import { tableOf } from './table.js';
 import { readWindow } from './window.js';
@@ -91,13 +91,19 @@ function createRowReader(context) {
     if (fault) return { line, status: 'refused', order: {}, problems: [fault] };
     const texts = withTotals(row, context);
     const { order, problems, building } = readOrder(texts, context);
-    const skipped = whySkipped(texts, isShop);
-    if (skipped) return { line, status: 'skipped', order, problems: [problemAt(columns, 'notice', ...skipped)] };
-    if (problems.some(({ level }) => level === 'error')) return { line, status: 'refused', order, problems };
-
-    const date = dateIn(context.timezone, Date.parse(order.windowStart));
+    const isSound = !problems.some(({ level }) => level === 'error');
+    const date = isSound && dateIn(context.timezone, Date.parse(order.windowStart));
     // A shop never uses a number twice, and tomorrow's export may hold today's orders again.
-    const key = keyOf(order, isShop && !texts.date ? null : date);
+    const makeKey = () => keyOf(order, isShop && !texts.date ? null : date);
+    const cancelled = whyCancelled(texts, isShop);
+    const skipped = cancelled ?? whySent(texts, isShop);
+    if (skipped) {
+      const key = cancelled && isSound && order.reference ? makeKey() : undefined;
+      return { line, status: 'skipped', order, problems: [problemAt(columns, 'notice', ...skipped)], key };
+    }
+    if (!isSound) return { line, status: 'refused', order, problems };
+
+    const key = makeKey();
     const first = firstRows.get(key);
     if (!first) {
       firstRows.set(key, { line, order });

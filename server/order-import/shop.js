@@ -52,15 +52,21 @@ export function withTotals({ texts, items = [] }, { columns, decimalMark }) {
   return { ...totals, load: load.toFixed(6) };
 }
 
-const statusIs = (words, { status = '' }) => words.test(foldText(status).replace(/^wc-/, ''));
+const statusIs = (words, status = '') => words.test(foldText(status).replace(/^wc-/, ''));
 
-/** The field that says that the order is not to be delivered, with the reason, or null. */
-export function whySkipped(texts, isShop) {
+/** The field that says that the order was called off, with the reason, or null. */
+export function whyCancelled(texts, isShop) {
   if (texts.cancelled && !/^(no?|false|0)$/i.test(texts.cancelled)) {
     return ['cancelled', `is ${quoted(texts.cancelled)}, so the order is skipped as cancelled`];
   }
-  const isDead = statusIs(/^(cancell?ed|voided|refunded|trash|(checkout-)?draft)$/, texts);
+  const isDead = statusIs(/^(cancell?ed|voided|refunded|trash|(checkout-)?draft)$/, texts.status);
   // In a list of deliveries, a failed one is there to be tried again.
-  if (!isDead && !(isShop && statusIs(/^failed$/, texts))) return null;
+  if (!isDead && !(isShop && statusIs(/^failed$/, texts.status))) return null;
   return ['status', `is ${quoted(texts.status)}, so the order is skipped`];
+}
+
+/** The same for an order that the shop has sent out already. */
+export function whySent(texts, isShop) {
+  const field = ['fulfilment', isShop && 'status'].find((name) => statusIs(/^(fulfilled|completed)$/, texts[name]));
+  return field ? [field, `is ${quoted(texts[field])}, so the order is skipped as sent already`] : null;
 }

@@ -26,6 +26,15 @@ test.each([ROW_PER_ITEM, ROW_PER_ORDER])('a WooCommerce export is read as it is 
   ]);
 });
 
+test('an order that the shop has sent already is skipped, unless the planner leaves that column out', async () => {
+  const statuses = async (...file) => (await orders(...file)).map(({ status }) => status);
+  expect(await statuses(ROW_PER_ORDER.replace('processing', 'wc-completed'))).toEqual(['skipped', 'skipped', 'ready']);
+  const rows = ['#1,fulfilled,Ada,1 Quay', '#2,unfulfilled,Bo,2 Quay', '#3,partial,Cy,3 Quay'];
+  const shopify = ['Name,Fulfillment Status,Shipping Name,Shipping Address1', ...rows].join('\n');
+  expect(await statuses(shopify)).toEqual(['skipped', 'ready', 'ready']);
+  expect(await statuses(shopify, { columns: { fulfilment: null } })).toEqual(['ready', 'ready', 'ready']);
+});
+
 test("Shopify's Name is the reference even beside its Id, and a bare item's row may come first", async () => {
   const [header, first, item, ...rest] = SHOPIFY.trim().split(/\r?\n/);
   const file = [`${header},Id`, item, `${first},555`, ...rest].join('\n');

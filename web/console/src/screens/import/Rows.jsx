@@ -38,10 +38,7 @@ const Problems = ({ problems }) =>
   ));
 
 const isDoubtful = ({ status, problems }) =>
-  status !== 'needs_pin' &&
-  status !== 'skipped' &&
-  status !== 'refused' &&
-  problems.some(({ level }) => level === 'warning');
+  status !== 'needs_pin' && status !== 'refused' && problems.some(({ level }) => level === 'warning');
 
 function listsOf(rows) {
   const doubtful = rows.filter(isDoubtful);

@@ -28,11 +28,11 @@ export function useImport(file, date) {
   /** Gives the result with the `dates` that its orders are on. */
   async function importFile() {
     const result = await send();
-    const sound = result.rows.filter(({ status }) => status !== 'refused' && status !== 'skipped');
-    const starts = new Set(sound.map(({ order }) => order.windowStart));
+    const sound = result.rows.filter(({ status }) => status !== 'refused');
+    const starts = new Set(sound.flatMap(({ order }) => order.windowStart ?? []));
     const dates = new Map([...starts].map((start) => [start, clock.dateOf(start)]));
     waiting.add(sound.map((row) => ({ ...row, file: file.name, date: dates.get(row.order.windowStart) })));
-    const fresh = sound.filter(({ status }) => status !== 'duplicate');
+    const fresh = sound.filter(({ status }) => status !== 'duplicate' && status !== 'skipped');
     return { ...result, dates: fresh.map(({ order }) => dates.get(order.windowStart)).sort() };
   }
 
