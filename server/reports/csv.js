@@ -16,7 +16,10 @@ const NOT_KEPT = new RegExp(
   'i',
 );
 
+// A spreadsheet that splits on semicolons or tabs ignores the quotes, and starts a cell after each of these.
+const BEFORE_FORMULA = /[;\t\r\n](?=[ "]*[=+\-@])/g;
+
 /** For a cell that holds what a user typed. */
-export const asText = (text) => (text && NOT_KEPT.test(text) ? `'${text}` : text);
+export const asText = (text) => text && (NOT_KEPT.test(text) ? `'${text}` : text).replace(BEFORE_FORMULA, "$&'");
 
 export const csvLines = (rows) => `${Papa.unparse(rows)}\r\n`;

@@ -68,4 +68,5 @@ test('text gets an apostrophe only where a spreadsheet would run or rewrite it',
   const kept = "1001|#1001|R-1|E1|12 Harbour Road|4 May Street|May|Mark 1|O'Neil|a=b";
   for (const text of changed.split('|')) expect(asText(text)).toBe(`'${text}`);
   for (const text of kept.split('|')) expect(asText(text)).toBe(text);
+  expect(asText('Ann;=A1; b;"@c\n+1')).toBe(`Ann;'=A1; b;'"@c\n'+1`);
 });

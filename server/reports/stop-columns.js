@@ -6,8 +6,9 @@ import { asText } from './csv.js';
 const REMOVED = { cancelled: 'Cancelled', postponed: 'Not attempted' };
 const YES_OR_NO = { true: 'Yes', false: 'No' };
 
-function outcomeOf({ stop, route }) {
+function outcomeOf({ stop, order, route }) {
   if (!isOnRoute(stop)) return REMOVED[stop.removed];
+  if (stop.status === 'Pending' && order.needsNewDate) return REMOVED.postponed;
   if (stop.status === 'Pending' && !route.dispatchedAt) return 'Not dispatched';
   if (stop.status === 'CheckedIn') return 'Checked in';
   return stop.missing.length > 0 ? 'Completed in part' : stop.status;
