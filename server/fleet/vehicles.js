@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { fitsInShift } from '@route-manager/core/schemas/vehicle';
 import { toIso } from '@route-manager/core/time';
 import { findOrg } from '../accounts/orgs.js';
 import { findOwned, ownedBy } from '../db/owned.js';
@@ -13,6 +14,11 @@ export async function checkDriver(db, orgId, driverId) {
   if (role !== 'driver' || !active) throw refusal.invalid([{ field: 'driverId', message: 'must be an active driver' }]);
 }
 
+export function checkBreak(vehicle) {
+  if (vehicle.break && !fitsInShift(vehicle))
+    throw refusal.invalid([{ field: 'break', message: 'must fit in the shift' }]);
+}
+
 export async function depotOf(db, orgId, { depotLat, depotLng }) {
   if (depotLat !== undefined && depotLng !== undefined) return { depotLat, depotLng };
   const { depot } = await findOrg(db, orgId);
@@ -24,6 +30,7 @@ export async function depotOf(db, orgId, { depotLat, depotLng }) {
 }
 
 export async function createVehicle(db, orgId, fields) {
+  checkBreak(fields);
   if (fields.driverId) await checkDriver(db, orgId, fields.driverId);
   const row = { ...fields, ...(await depotOf(db, orgId, fields)), id: randomUUID(), orgId };
   return db.insertInto('vehicles').values(row).returningAll().executeTakeFirst();
@@ -31,6 +38,8 @@ export async function createVehicle(db, orgId, fields) {
 
 export async function updateVehicle(db, orgId, id, changes) {
   const vehicle = await findOwned(db, 'vehicles', orgId, id);
+  // A shift may be cut short whatever its break.
+  if (changes.break) checkBreak({ ...vehicle, ...changes });
   if (changes.driverId && changes.driverId !== vehicle.driverId) await checkDriver(db, orgId, changes.driverId);
   // A depot that moves must not keep its old address.
   const moves = ['depotLat', 'depotLng'].some((field) => field in changes && changes[field] !== vehicle[field]);

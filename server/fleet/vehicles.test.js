@@ -40,6 +40,16 @@ test.each([
   expect(fitsInShift({ shiftStart, shiftEnd, break: { minutes: 30, from, until } })).toBe(fits);
 });
 
+test('a break outside the shift is refused, but a shift can be cut short of its break', async () => {
+  const { admin } = await createTestOrg(await startServer());
+  const [lunch, supper] = ['12', '22'].map((hour) => ({ minutes: 30, from: `${hour}:00`, until: `${hour}:45` }));
+  const van = sampleVehicle({ shiftStart: '08:00', shiftEnd: '18:00', break: lunch });
+  const { id } = await admin.post('/vehicles', van);
+  await expect(admin.post('/vehicles', { ...van, break: supper })).rejects.toThrow('break must fit in the shift');
+  await expect(admin.patch(`/vehicles/${id}`, { break: supper })).rejects.toThrow('break must fit in the shift');
+  expect(await admin.patch(`/vehicles/${id}`, { shiftEnd: '10:00' })).toMatchObject({ shiftEnd: '10:00' });
+});
+
 test("a vehicle's usual driver is one of the org's own drivers", async () => {
   const t = await startServer();
   const { admin } = await createTestOrg(t);

@@ -6,7 +6,7 @@ import { ORDER_DEFAULTS } from '@route-manager/core/schemas/order';
 import { toIso } from '@route-manager/core/time';
 import { ownedBy } from '../db/owned.js';
 import { refusal } from '../errors.js';
-import { depotOf } from '../fleet/vehicles.js';
+import { checkBreak, depotOf } from '../fleet/vehicles.js';
 import { withPlace } from '../orders/create.js';
 import { dateIn } from '../org-time.js';
 import { addPlan, deletePlan, revisePlan } from '../record/writes.js';
@@ -67,6 +67,7 @@ async function requireSimulation(db, orgId, id) {
 }
 
 async function imagine(services, orgId, { addVehicles = [], addOrders = [] }) {
+  addVehicles.forEach(checkBreak);
   const made = (fields) => ({ ...fields, id: randomUUID(), hypothetical: true });
   const fresh = { needsNewDate: false, cancelledAt: null, createdAt: toIso(services.now()) };
   const vehicle = async (fields) => made({ ...fields, ...(await depotOf(services.db, orgId, fields)), driverId: null });
