@@ -91,6 +91,18 @@ test('an order is placed by a suggestion, moved by a pin, found and deleted, all
     const there = { lat: expect.closeTo(street.lat, 3), lng: expect.closeTo(street.lng, 3) };
     expect((await admin.get('/orders?date=2027-03-20')).orders).toMatchObject([there, there]);
   });
+
+  await test.step('signing out asks about a waiting row, and leaves nothing of it in the browser', async () => {
+    await chooseFile(page, 'Name,Address\nCy Dale,1 Nowhere Lane');
+    await press(page, 'Continue to pins');
+    const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+    await expect.poll(stored).toContain('Cy Dale');
+    await page.getByRole('button', { name: /^Account:/ }).click();
+    await page.getByRole('menuitem', { name: 'Sign out' }).click();
+    await press(dialog(page, 'Sign out?'), 'Sign out');
+    await expect(field(page, 'Email')).toBeVisible();
+    expect(await stored()).not.toContain('Cy Dale');
+  });
 });
 
 test('a lost reply doubles no order, and the orders of a status get a new date or are deleted together', async ({

@@ -2,7 +2,9 @@
 // the user is kept, so that the screen and whatever was typed on it wait behind the sign-in form.
 import { createCell } from '../utils/cell.js';
 
-const KEY = 'route-manager.console.session';
+/** What this browser keeps under this prefix goes when its user signs out, or another signs in. */
+export const STORED = 'route-manager.console.';
+const KEY = `${STORED}session`;
 const stored = () => JSON.parse(localStorage.getItem(KEY));
 
 /** `{ token, user }`, or null when nobody is signed in. */
@@ -16,6 +18,9 @@ function adopt(next) {
 }
 
 export function keepSession(next) {
+  if (session.get()?.user.id !== next?.user.id) {
+    for (const key of Object.keys(localStorage)) if (key.startsWith(STORED)) localStorage.removeItem(key);
+  }
   localStorage.setItem(KEY, JSON.stringify(next));
   adopt(next);
 }

@@ -4,11 +4,24 @@ import { fingerPrint, keyOutline, logOutOutline, personCircleOutline } from 'ion
 import { call } from '../../api/http.js';
 import { keepSession } from '../../api/session.js';
 import { Icon } from '../../components/Icon.jsx';
+import { ask } from '../../components/Questions.jsx';
 import { mayLeave } from '../../forms/unsaved.js';
+import { countOf } from '../../utils/format.js';
+import { useWaitingRows } from '../import/waiting-rows.js';
 import { PasskeysDialog } from './PasskeysDialog.jsx';
 import { PasswordDialog } from './PasswordDialog.jsx';
 
-async function signOut() {
+const askToForget = (rows) =>
+  ask({
+    title: 'Sign out?',
+    text: `${countOf(rows.length, 'imported row')} with no pin will be forgotten. Import the file again to bring them back.`,
+    yes: 'Sign out',
+    no: 'Stay',
+    danger: true,
+  });
+
+async function signOut(waitingRows) {
+  if (waitingRows.length > 0 && !(await askToForget(waitingRows))) return;
   if (!(await mayLeave())) return;
   // This computer forgets the session even when the server can't be told.
   await Promise.allSettled([call('POST', '/auth/logout', { signal: AbortSignal.timeout(3000) })]);
@@ -18,6 +31,7 @@ async function signOut() {
 export function AccountMenu({ user, className }) {
   const [changingPassword, passwordDialog] = useDisclosure();
   const [showsPasskeys, passkeysDialog] = useDisclosure();
+  const { rows } = useWaitingRows();
   return (
     <>
       <Menu position="bottom-end" shadow="md" withinPortal={false} withInitialFocusPlaceholder={false}>
@@ -34,7 +48,7 @@ export function AccountMenu({ user, className }) {
           <Menu.Item leftSection={<Icon icon={keyOutline} />} onClick={passwordDialog.open}>
             Change password
           </Menu.Item>
-          <Menu.Item leftSection={<Icon icon={logOutOutline} />} color="error" onClick={signOut}>
+          <Menu.Item leftSection={<Icon icon={logOutOutline} />} color="error" onClick={() => signOut(rows)}>
             Sign out
           </Menu.Item>
         </Menu.Dropdown>
