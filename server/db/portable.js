@@ -24,9 +24,8 @@ export const isUniqueViolation = (error) =>
   ['23505', 'SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY'].includes(error.code);
 
 /** Splits rows or ids so that one statement stays under both databases' limit on parameters. */
-export function* inChunks(items, size = 500) {
-  for (let from = 0; from < items.length; from += size) yield items.slice(from, from + size);
-}
+export const inChunks = (items, size = 500) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, i) => items.slice(i * size, (i + 1) * size));
 
 /** True when PostgreSQL is down, restarting or out of connections, so that the same request may succeed later. */
 export const isConnectionError = (error) =>

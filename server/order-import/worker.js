@@ -14,7 +14,7 @@ export default async function readInWorker({ bytes, options, port }) {
       ...layout,
       total: rows.length,
       keys: new Set(rows.flatMap((row) => row.key ?? [])),
-      batches: [...inChunks(rows, BATCH_ROWS)].map((some) => JSON.stringify(some)),
+      batches: inChunks(rows, BATCH_ROWS).map((some) => JSON.stringify(some)),
     };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;

@@ -1,6 +1,7 @@
 // What it would cost each van to take some more parcels. Its remaining stops are replanned with them, and none of those
 // changes van or is given up to make room.
 import { MINUTE, SECOND } from '@route-manager/core/time';
+import { inChunks } from '../db/portable.js';
 import { costOf, GOALS } from '../optimizer/cost.js';
 import { takeOn } from './collections.js';
 import { isOverloaded } from './loads.js';
@@ -12,6 +13,8 @@ import { rounded, timeOutings } from './timetable.js';
 import { asItStands, asSaid, pendingOrders } from './vans.js';
 
 const SEARCH_MS = SECOND / 2;
+const THREADS = 4;
+const VANS_FOR_A_THREAD = 8;
 const OBSTACLES = ['unreachable', 'shift', 'capacity'];
 
 /** What rules a van out before any search. */
@@ -29,6 +32,14 @@ async function prepare(maps, van, wanted) {
   const priorityOf = (parcel) => (own.includes(parcel) ? 2 : Number(parcel.order.urgent));
   const problem = buildProblem({ vans: [taker], parcels, roads, mayCarry: () => true, priorityOf });
   return { van, taker, offered, parcels, roads, problem };
+}
+
+/** A search mostly waits for the router to confirm its legs, so a large fleet's searches share a few threads. */
+async function solveAll(optimizer, asked) {
+  const problems = asked.map(({ problem }) => problem);
+  const shares = inChunks(problems, Math.max(VANS_FOR_A_THREAD, Math.ceil(problems.length / THREADS)));
+  const solve = (share) => optimizer.solve(share, { timeLimitMs: (SEARCH_MS * share.length) / problems.length });
+  return (await Promise.all(shares.map(solve))).flat();
 }
 
 async function price(maps, { van, taker, offered, parcels, roads }, { routes: [jobs], unassigned }, partly) {
@@ -57,11 +68,11 @@ async function price(maps, { van, taker, offered, parcels, roads }, { routes: [j
 export async function askVans({ maps, plans }, day, vans, parcels, { partly = false } = {}) {
   const orders = partly ? [] : parcels.map(({ order }) => order);
   const screened = vans.map((van) => ({ van, reason: obstacle(day, van, orders) }));
-  const asked = await Promise.all(
-    screened.filter(({ reason }) => !reason).map(({ van }) => prepare(maps, van, parcels)),
-  );
-  const problems = asked.map(({ problem }) => problem);
-  const results = await plans.optimizer.solve(problems, { timeLimitMs: SEARCH_MS });
+  const able = screened.filter(({ reason }) => !reason);
+  const prepareAll = (some) => Promise.all(some.map(({ van }) => prepare(maps, van, parcels)));
+  // One van goes ahead, or each would ask the router for the same ways between the depot and the parcels.
+  const asked = [...(await prepareAll(able.slice(0, 1))), ...(await prepareAll(able.slice(1)))];
+  const results = await solveAll(plans.optimizer, asked);
   const answers = await Promise.all(asked.map((question, i) => price(maps, question, results[i], partly)));
   return {
     offers: answers.filter(({ outing }) => outing).sort((a, b) => b.taken.length - a.taken.length || a.cost - b.cost),

@@ -1,16 +1,14 @@
 // Asks the router for the legs that the survey chose.
 import PQueue from 'p-queue';
+import { inChunks } from '../../db/portable.js';
 import { hubBlocks, neighbourhoodBlocks } from './survey.js';
 import { JOINED, MISSED, UNKNOWN, UNREACHABLE } from './table.js';
-
-export const chunks = (list, size) =>
-  Array.from({ length: Math.ceil(list.length / size) }, (_, i) => list.slice(i * size, (i + 1) * size));
 
 /** Valhalla searches once from each source, or in a check from each target, so those are what gets shared out. */
 function split({ sources, targets, ...kind }, { searches, long, pairs }) {
   const [few, many] = kind.isCheck ? [targets, sources] : [sources, targets];
-  return chunks(few, kind.withinM ? few.length : searches).flatMap((some) =>
-    chunks(many, Math.min(long, Math.floor(pairs / some.length))).map((others) =>
+  return inChunks(few, kind.withinM ? few.length : searches).flatMap((some) =>
+    inChunks(many, Math.min(long, Math.floor(pairs / some.length))).map((others) =>
       kind.isCheck ? { sources: others, targets: some, ...kind } : { sources: some, targets: others, ...kind },
     ),
   );

@@ -2,8 +2,9 @@
 // guesses, which it has confirmed before it keeps any.
 import { straightLineLeg } from '@route-manager/core/geo';
 import { LRUCache } from 'lru-cache';
+import { inChunks } from '../../db/portable.js';
 import { isInside } from '../coverage.js';
-import { askLeg, chunks, gather, runAll } from './gather.js';
+import { askLeg, gather, runAll } from './gather.js';
 import { createGuesser } from './guess.js';
 import { keyOf } from './known-legs.js';
 import { orWhenDown } from './router.js';
@@ -44,7 +45,7 @@ export function createMatrices({ router, coverage, known }) {
       (await router.nearRoad(some, asker)).forEach((is, i) => nearRoad.set(keyOf(some[i]), is));
     return runAll(
       router,
-      chunks(unchecked, POINTS_PER_LOCATE).map((some) => () => check(some)),
+      inChunks(unchecked, POINTS_PER_LOCATE).map((some) => () => check(some)),
     );
   }
 
