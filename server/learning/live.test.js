@@ -97,4 +97,9 @@ test('a day is learned once it is over, again after a late sync, and is scored o
 
   await report(t, driver, route, startAt, 4);
   expect(await nightly()).toMatchObject({ routes: 1, forecasts: first.forecasts, model: { legs: expect.any(Object) } });
+
+  // A first map has the day timed again, on roads.
+  t.clock.advance(MINUTE);
+  t.services.maps.current = () => ({});
+  expect(await nightly()).toMatchObject({ routes: 1, forecasts: first.forecasts, learnedAt: t.clock.iso() });
 });

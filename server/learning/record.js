@@ -9,7 +9,9 @@ import { plannedDates, saveRounds, startedRoutes } from './queries.js';
 
 export const offsetMinAt = (timezone, ms) => IANAZone.create(timezone).offset(ms);
 
-const stampOf = (route) => `${route.version} ${route.lastHeardAt} ${route.finishedAt}`;
+// A route that was timed against straight lines is timed again once there is a map.
+const stampOf = (route, maps) =>
+  `${route.version} ${route.lastHeardAt} ${route.finishedAt}${maps.current() ? '' : ' no map'}`;
 
 async function rowFor({ db, maps }, org, route, generation) {
   const stops = await stopsOfRoutes(db, [route.id]);
@@ -20,7 +22,7 @@ async function rowFor({ db, maps }, org, route, generation) {
     routeId: route.id,
     orgId: org.id,
     date: route.date,
-    stamp: stampOf(route),
+    stamp: stampOf(route, maps),
     newIn: generation,
     changedIn: generation,
     round: JSON.stringify(round),
@@ -32,11 +34,11 @@ async function rowFor({ db, maps }, org, route, generation) {
  * never finished counts once its shift is over.
  */
 export async function recordRounds(services, org, { from, before, generation, signal }) {
-  const { db } = services;
+  const { db, maps } = services;
   const isOver = (route) => route.finishedAt || route.shiftEndAt < toIso(services.now());
   for (const { date } of await plannedDates(db, org.id, { from, before })) {
     const routes = await startedRoutes(db, org.id, date);
-    const due = routes.filter((route) => isOver(route) && route.stamp !== stampOf(route));
+    const due = routes.filter((route) => isOver(route) && route.stamp !== stampOf(route, maps));
     for (const some of inChunks(due, 20)) {
       const rows = [];
       for (const route of some) {
