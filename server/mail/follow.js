@@ -58,7 +58,7 @@ function updateFor(stop, emails, { route, standing }) {
   const isOld = !stop.formerWindow && standing.now >= expiryOf(stop) && (!last.told.ending || last.told.inherited);
   if (isOld && ['missed', 'delivered'].includes(news)) return null;
   // A new promise has settled already, and must not show on the page long before its email.
-  const isNewPromise = !isInFlight && ['late', 'early'].includes(news) && stop.promiseBasis.renewed;
+  const isNewPromise = !isInFlight && ['late', 'early'].includes(news) && stop.promiseBasis?.renewed;
   return { kind: 'update', told: fate, waitMs: isNewPromise ? 0 : SETTLING_MS };
 }
 

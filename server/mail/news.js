@@ -17,15 +17,17 @@ function newsOfDelivery(told, fate) {
 }
 
 function newsOfTime(told, fate) {
+  if (told.stalled && !fate.stalled) return 'late';
   if (!told.expectedAt || !fate.expectedAt || told.expectedAt === fate.expectedAt) return null;
   if (fate.promise && isDeepStrictEqual(told.promise, fate.promise)) return null;
-  return fate.expectedAt > told.expectedAt || told.stalled ? 'late' : 'early';
+  return fate.expectedAt > told.expectedAt ? 'late' : 'early';
 }
 
 /** 'delivered', 'cancelled', 'missed', 'moved', 'back', 'late', 'early' or 'address', or null while `told` is still true. */
 export function newsBetween(told, fate) {
   if (fate.ending === 'delivered') return newsOfDelivery(told, fate);
   if (fate.ending) return fate.ending === told.ending ? null : fate.ending;
+  if (fate.stalled && !told.stalled) return 'late';
   // No van is coming for a stop that is reopened or edited once its route is over.
   if (fate.overdue) return null;
   if (!isDeepStrictEqual(told.window, fate.window)) return 'moved';

@@ -95,8 +95,10 @@ export function renderEmail({ template, news, customerName, view, before, link, 
   });
 
   const isComing = !['cancelled', 'missed', 'delivered'].includes(news);
+  // A promise that has gone by is no part of an update's news.
+  const windows = windowsOf(news in UPDATES && view.late ? { ...view, promise: null } : view);
   const facts = [
-    ...(isComing ? windowsOf(view).map(([name, window]) => [name, windowOn(clock, window, coming.date)]) : []),
+    ...(isComing ? windows.map(([name, window]) => [name, windowOn(clock, window, coming.date)]) : []),
     isComing && estimate && ['Estimated arrival', `${estimate.date}, ${estimate.headline}`],
     ['Delivery address', values.address],
     view.reference && ['Reference', oneLine(view.reference)],

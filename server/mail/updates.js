@@ -15,7 +15,7 @@ const newTime = ({ coming }, subject, heading, ...sentences) => ({
     ...sentences,
     coming.inSentence
       ? `We now expect to reach you on ${coming.date}, ${coming.inSentence}.`
-      : "The van is held up, so we can't give you a time yet. We'll email you when we know more.",
+      : "We can't give you a time yet. We'll email you when we know more.",
   ],
 });
 

@@ -221,6 +221,19 @@ describe('the promise', () => {
     expect(lastEmailTo(stops[1]).text).toContain('We now expect to reach you');
   });
 
+  it('runs out with an email while a stop that was checked in by mistake waits to be reopened', async () => {
+    const { admin, van, stops, pass, updatesTo, lastEmailTo } = await emailedDay(1);
+    await van.reschedule(stops[0], { reason: 'checked_in_by_mistake' });
+    await pass(30);
+    expect(await updatesTo(stops[0])).toEqual([]);
+    for (const minutes of [60, 2, 30]) await pass(minutes);
+    expect(lastEmailTo(stops[0]).text).toContain("can't give you a time yet");
+    await admin.post(`/stops/${stops[0].id}/reopen`);
+    await pass(3, along(0));
+    expect(await updatesTo(stops[0])).toEqual(['late', 'late']);
+    expect(lastEmailTo(stops[0]).text).toContain('We now expect');
+  });
+
   it('stays when a phone that has its signal back sends its points ahead of its deliveries', async () => {
     const { van, stops, pass, updatesTo } = await emailedDay([{ serviceMin: 100 }, {}]);
     await van.moveTo(along(0));

@@ -33,6 +33,9 @@ export function itemsOf({ missing, order }) {
 /** A van that gets no further puts its promises back twice. After that its customers are given none until it does. */
 export const isStalled = (promiseBasis) => promiseBasis?.slips > 2;
 
+// After a check-in by mistake there is no forecast to renew the promise from, so it can only run out.
+const hasRunOut = (stop, now) => isMistake(stop) && now > Date.parse(stop.promise?.end ?? stop.order.windowEnd);
+
 /** The facts that an email must not be left wrong about. */
 export function fateOf(route, stop, { now, phase }) {
   const newWindow = newWindowOf(route, stop, now);
@@ -42,7 +45,7 @@ export function fateOf(route, stop, { now, phase }) {
     window: newWindow ?? windowOf(stop.order),
     promise: newWindow ? null : stop.promise,
     expectedAt: newWindow ? null : (stop.promiseBasis?.etaAt ?? null),
-    stalled: !newWindow && isStalled(stop.promiseBasis),
+    stalled: !newWindow && (isStalled(stop.promiseBasis) || hasRunOut(stop, now)),
     overdue: !newWindow && phase === 'over',
     leftWith: stop.handover?.to ?? null,
     inPart: stop.missing.length > 0,

@@ -25,9 +25,9 @@ function changeNotice(moment) {
   const { firstWindow, firstPromise, promise, late } = moment.view;
   const notice = (title, text, first) => ({ icon: 'calendar', title, text: `${text}: ${dayAndWindow(moment, first)}` });
   if (firstWindow) return notice('Your window has changed', 'Previously', firstWindow);
-  if (!firstPromise) return null;
+  if (!firstPromise || late) return null;
   const change = promise?.end < firstPromise.end ? 'Coming earlier' : 'Running late';
-  return notice(late ? 'Your time has changed' : change, 'First promised', firstPromise);
+  return notice(change, 'First promised', firstPromise);
 }
 
 function lateNotice({ view: { late, promise, etaAt } }) {
