@@ -216,6 +216,25 @@ describe('what was not delivered needs a new date', () => {
       5: 'not_planned',
     });
   });
+
+  test('a day that has ended expects nobody, goes to no driver, and is not stretched by clearing it up', async () => {
+    const desk = await openDesk({ orders: inTurn(2) });
+    const never = await openDesk({ orders: 1 });
+    const draft = await never.optimize();
+    const plan = await desk.dispatched();
+    desk.setClock('08:10');
+    await desk.vans[0].drive.deliver(stopOf(plan, 1));
+    desk.setClock('07:00', TOMORROW);
+    await desk.t.services.jobs.run('end-days');
+
+    await expect(never.admin.post(`/plans/${draft.id}/dispatch`)).rejects.toThrow('day_over');
+    expect(stopOf(await desk.plan(), 2)).toMatchObject({ status: 'Pending', etaAt: null, late: false });
+    expect(String(await desk.admin.get(`/reports/stops.csv?from=${plan.date}&to=${plan.date}`))).toMatch(
+      'Not attempted',
+    );
+    await desk.admin.post('/orders/move', { orderIds: [desk.orders[1].id], date: TOMORROW });
+    expect((await desk.plan()).totals.minutes).toBeLessThan(30);
+  });
 });
 
 test('a reason lasts until its order, the fleet or the room in the vans changes', async () => {

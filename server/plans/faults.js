@@ -11,8 +11,9 @@ import { isNamed, isPastReview, pendingOrders } from './vans.js';
 const those = (van, tests) => Object.keys(tests).flatMap((code) => (tests[code] ? vanProblem(code, van) : []));
 
 /** The problems that keep a route from being dispatched. `times` are its newest. */
-export const faultsOf = (day, van, times = van.route, isPastShift = overrunMs(van, times) > 0) =>
-  those(van, {
+export function faultsOf(day, van, times = van.route, isPastShift = overrunMs(van, times) > 0) {
+  if (!day.simulation && pendingOrders(van).some((order) => order.needsNewDate)) return [vanProblem('day_over', van)];
+  return those(van, {
     no_driver: !van.driver && !day.simulation,
     retired: van.barred === 'retired',
     off_road: van.barred === 'off_road',
@@ -20,6 +21,7 @@ export const faultsOf = (day, van, times = van.route, isPastShift = overrunMs(va
     capacity: isOverloaded(van, pendingOrders(van)),
     shift: van.barred === 'shift' || isPastShift,
   });
+}
 
 const sharesDriver = (van, other) =>
   other.vehicle !== van.vehicle &&

@@ -8,9 +8,9 @@ import { pick } from '../pick.js';
 /** Whole minutes past the order's window, rounded up so that a late stop never shows as 0. */
 export const lateMinAt = (instant, order) => (instant ? Math.ceil(lateMsOf(instant, order) / MINUTE) : 0);
 
-/** A stop's ETA, and its lateness when it was served or as it is expected. `etas` are by stop id. */
+/** A stop's ETA, and its lateness as served or expected. Nobody expects one that needs a new date. `etas` are by stop id. */
 export function timesOf(stop, etas) {
-  const etaAt = etas.has(stop.id) ? toIso(etas.get(stop.id)) : null;
+  const etaAt = etas.has(stop.id) && !stop.order.needsNewDate ? toIso(etas.get(stop.id)) : null;
   const lateMin = lateMinAt(stop.checkInAt ?? etaAt, stop.order);
   return { etaAt, late: lateMin > 0, lateMin };
 }

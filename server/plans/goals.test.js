@@ -92,4 +92,16 @@ test('after a slow day, plans use the learned times, keep a margin, fit the shif
   await admin.post(`/plans/${id}/dispatch`);
   const [route] = (await driver.get(`/routes?date=${TOMORROW}`)).routes;
   expect(route.stops.map(({ etaAt }) => etaAt)).toEqual(stopsOf(plan).map(({ plannedArrival }) => plannedArrival));
+
+  // Today is slower still, and a replan goes at the pace that the driver's ETAs do.
+  desk.setClock('08:00', TOMORROW);
+  for (const stop of route.stops.slice(0, 4)) {
+    t.clock.advance(3 * MINUTE);
+    await drive.checkIn(stop);
+    t.clock.advance(18 * MINUTE);
+    await drive.complete(stop);
+    await drive.checkOut(stop);
+  }
+  const last = stopsOf(await optimize(admin, id)).at(-1);
+  expect(Math.abs(minutesBetween(last.plannedArrival, last.etaAt))).toBeLessThan(1);
 });

@@ -6,8 +6,8 @@ import { SECOND } from '@route-manager/core/time';
 import { sum } from '../sum.js';
 
 /** Driving and service in all, for calls that are made one after another. */
-function workSecOf({ model, standing, from }, calls, roadSecs) {
-  const timesOf = learnedTimes(model, { ...standing, calls }, { roadSecs });
+function workSecOf({ model, pace, standing, from }, calls, roadSecs) {
+  const timesOf = learnedTimes(model, { ...standing, calls }, { roadSecs, pace });
   let leavesAt = from;
   return sum([...calls.keys()], (i) => {
     const { legSec, serviceSec } = timesOf(i, leavesAt);

@@ -18,6 +18,7 @@ const WRONG_WITH_VAN = {
   retired: (name) => `${name} has been removed from the fleet.`,
   off_road: (name) => `${name} is off the road on this date.`,
   no_driver: (name) => `${name} has no active driver.`,
+  day_over: (name) => `The day has ended. The orders left on ${name} are in Orders, under Needs new date.`,
   shift_over: (name) => `The shift of ${name} is over, so its times run from the shift's start.`,
   driver_busy: (name) => `The driver of ${name} has another route at the same time.`,
   held_over: (name) => `${name} has a stop whose window is after its shift. Optimize to plan it elsewhere.`,
@@ -38,12 +39,11 @@ const impossible = (code, message, details) => new Refusal(422, code, message, d
 
 export const planRefusal = {
   van: (code, van) => impossible(code, vanProblem(code, van).message, { vehicleId: van.vehicle.id }),
-  unfit: (problems) =>
-    impossible(
-      problems[0].code,
-      `${problems.map(({ message }) => message).join(' ')} Change the plan, or optimize it again.`,
-      problems,
-    ),
+  unfit(problems) {
+    const [{ code }] = problems;
+    const mend = code === 'day_over' ? [] : ['Change the plan, or optimize it again.'];
+    return impossible(code, [...problems.map(({ message }) => message), ...mend].join(' '), problems);
+  },
   unplaceable: (reason) => impossible(reason, `This order fits no route. ${REASONS[reason]}`),
   noTaker: (reason) => impossible(reason, NO_TAKER[reason]),
   sameVan: () => impossible('same_vehicle', 'A vehicle cannot hand over to itself.'),

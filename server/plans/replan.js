@@ -12,7 +12,7 @@ import { gatherRoadsFor, pointsOf } from './roads.js';
 import { saveOutings } from './save.js';
 import { baselineFor, saveSimulated } from './simulations.js';
 import { timeOutings } from './timetable.js';
-import { fixesOf, vansAt } from './vans.js';
+import { fixesOf, learnedOf, vansAt } from './vans.js';
 
 // A planner is waiting, so only a plan of about 1,000 orders is worth the whole time limit.
 const searchMsFor = (orderCount) => Math.max(SECOND, 30 * orderCount);
@@ -46,7 +46,7 @@ async function search(services, day, { run, timeLimitMs, earlier }) {
   const known = earlier && pointsOf(...wanted).every(earlier.roads.has);
   const roads = known ? earlier.roads : await gatherRoadsFor(maps, ...wanted, { orgId, signal, onProgress });
 
-  const vans = vansAt(day, now(), { fixes, leadMs: timeLimitMs, model: await timelines.modelFor(orgId) });
+  const vans = vansAt(day, now(), { fixes, leadMs: timeLimitMs, ...(await learnedOf(timelines, day)) });
   const { parcels, loose } = parcelsOf(day, vans);
   async function solve(rules, options) {
     const problem = buildProblem({ parcels, roads, priorityOf, ...rules });

@@ -3,6 +3,7 @@
 //   { van, orders, arrivals, lateMs, times }   times holds the route's fields, and covers the stops already made too
 import { lateMsOf } from '@route-manager/core/results';
 import { callAt, callsOf } from '@route-manager/core/standing';
+import { lastActionAt } from '@route-manager/core/stop-state';
 import { MINUTE, SECOND, toIso } from '@route-manager/core/time';
 import { legsAhead, timeStanding } from '@route-manager/core/timeline';
 import { GOALS } from '../optimizer/cost.js';
@@ -53,8 +54,8 @@ export function callsFor({ van, orders }) {
   return callsOf({ ...van.facts, stops: stops.sort((a, b) => a.seq - b.seq) });
 }
 
-function leavingAt(departAt, { standing, model }, calls, { roadSecs, homeSec }) {
-  const { items, freeAt } = timeStanding({ ...standing, calls, departAt }, { roadSecs, model });
+function leavingAt(departAt, { standing, model, pace }, calls, { roadSecs, homeSec }) {
+  const { items, freeAt } = timeStanding({ ...standing, calls, departAt }, { roadSecs, model, pace });
   let [clock, waitMs] = [freeAt, 0];
   const timed = [];
   // A break that the driver is on now is behind `freeAt`.
@@ -81,11 +82,18 @@ function leavingLater(van, soonest, timeFrom) {
   return soonest;
 }
 
+const lastWorkedAt = ({ visited, route }) =>
+  Math.max(Date.parse(route.departAt), ...visited.map(lastActionAt).map(Date.parse));
+
 /** The timeline of these calls, with when the van leaves and `returns`. `secondsOf(from, to)` is the router's time. */
 export function timeAhead(van, calls, secondsOf) {
   const roadSecs = legsAhead({ origin: van.origin, calls }).map((pair) => secondsOf(...pair));
   const roads = { roadSecs, homeSec: secondsOf(calls.at(-1) ?? van.origin, van.depot) };
   const timeFrom = (departAt) => leavingAt(departAt, van, calls, roads);
+  // Stops that are cleared away after the shift, or the next morning, did not keep the van out until then.
+  if (calls.length === 0 && van.shiftOver && van.started) {
+    return { ...timeFrom(van.from), returns: lastWorkedAt(van) + roads.homeSec * SECOND };
+  }
   const { departAt } = van.standing;
   if (van.started || calls.length === 0) return timeFrom(departAt);
 

@@ -38,8 +38,11 @@ function routeOf({ vehicle, route, driver, stops, shift }, earliest) {
   };
 }
 
-/** `fixes` holds the newest fix by route id. `leadMs` is how long the planning itself may take. Only timing needs `model`. */
-export function vansAt(day, time, { fixes = new Map(), leadMs = 0, model = NO_HISTORY } = {}) {
+/**
+ * `fixes` holds the newest fix by route id. `leadMs` is how long the planning itself may take. Only timing needs what
+ * `learnedOf` gives.
+ */
+export function vansAt(day, time, { fixes = new Map(), leadMs = 0, model = NO_HISTORY, paces = new Map() } = {}) {
   const isPastDraft = !day.simulation && !day.dispatched && day.lastShiftEnd <= time;
   return day.vans.map((van) => {
     const { route, shift } = van;
@@ -53,6 +56,7 @@ export function vansAt(day, time, { fixes = new Map(), leadMs = 0, model = NO_HI
       ...van,
       facts,
       model,
+      pace: paces.get(route?.id),
       goal: day.plan.goal,
       standing,
       visited,
@@ -69,14 +73,19 @@ export function vansAt(day, time, { fixes = new Map(), leadMs = 0, model = NO_HI
   });
 }
 
-export const fixesOf = (db, day) =>
-  newestFixes(
-    db,
-    day.vans.filter(({ route }) => route?.startedAt).map(({ route }) => route.id),
-  );
+const startedIds = (day) => day.vans.filter(({ route }) => route?.startedAt).map(({ route }) => route.id);
+
+export const fixesOf = (db, day) => newestFixes(db, startedIds(day));
+
+/** The org's `model`, and the `paces` at which its started routes are going today, by route id. */
+export async function learnedOf(timelines, day) {
+  const model = await timelines.modelFor(day.plan.orgId);
+  const snapshots = await Promise.all((model.legs ? startedIds(day) : []).map(timelines.snapshotOf));
+  return { model, paces: new Map(snapshots.map(({ route, pace }) => [route.id, pace])) };
+}
 
 export const locateVans = async ({ db, now, timelines }, day) =>
-  vansAt(day, now(), { fixes: await fixesOf(db, day), model: await timelines.modelFor(day.plan.orgId) });
+  vansAt(day, now(), { fixes: await fixesOf(db, day), ...(await learnedOf(timelines, day)) });
 
 /** A request names a van by its route or, when it has none yet, by its vehicle. */
 export const isNamed = ({ route, vehicle }, { routeId, vehicleId }) =>
