@@ -29,7 +29,7 @@ export function LiveRoute({ route, color, date, clock, now, isOpen, setOpen, onS
         {late > 0 && <LateTag label={`${late} late`} />}
         <Tag {...stateOf(route, time)} />
       </RouteHeader>
-      {route.phoneBehind && (
+      {route.phoneBehind && (route.phase !== 'over' || date === clock.today()) && (
         <div className={classes.below}>
           <Tag tone="warning" icon={phonePortraitOutline} label="The latest change is not on the phone yet" />
         </div>
