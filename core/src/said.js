@@ -41,6 +41,9 @@ const NEWS = {
   collected: ({ collected }, { collectionId }) => ({ collected: [...without(collected, collectionId), collectionId] }),
 };
 
+/** False for an event that `saidAfter` always passes over, such as a scan. */
+export const bearsOnSaid = ({ type }) => type in NEWS || type in DOINGS;
+
 // A phone's clock can be set back between two taps, and its counter then tells their order.
 const isOutdated = ({ latest }, { at, counter }) =>
   latest !== null && at < latest.at && !(latest.counter !== null && counter > latest.counter);

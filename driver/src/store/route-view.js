@@ -1,6 +1,6 @@
 // Turns cached routes into the routes that the driver sees, and picks the one for Today. A stop that has not changed
 // stays the same object, so a tap redraws one row however long the route is.
-import { isWithinDay, saidAfter } from '@route-manager/core/said';
+import { bearsOnSaid, isWithinDay, saidAfter } from '@route-manager/core/said';
 import { isOffDuty } from '@route-manager/core/standing';
 import { forgottenCheckOuts, isStillOwed, isRouteFinished } from '@route-manager/core/stop-state';
 import { MINUTE, offsetAt, toIso } from '@route-manager/core/time';
@@ -41,7 +41,7 @@ export function createViewer({ owner, clock }, { outbox, usualPolicy }) {
   function saidOf(cached, former) {
     const items = itemsOn(cached, outbox);
     const unsent = items
-      .filter(({ event, state }) => event && state === 'waiting')
+      .filter(({ event, state }) => event && state === 'waiting' && bearsOnSaid(event))
       .sort((a, b) => a.counter - b.counter);
     const said = unsent.reduce(
       (before, item) => {

@@ -4,7 +4,8 @@ import { openCollections } from '@route-manager/core/standing';
 import { isStillOwed } from '@route-manager/core/stop-state';
 import { atOneDoor, upcomingStops } from '@route-manager/core/upcoming';
 
-const byOutcome = (a, b) => Date.parse(a.outcomeAt ?? a.checkInAt) - Date.parse(b.outcomeAt ?? b.checkInAt) || 0;
+const doneAt = (stop) => stop.outcomeAt ?? stop.checkInAt;
+const byOutcome = (a, b) => (doneAt(a) > doneAt(b)) - (doneAt(a) < doneAt(b));
 
 /**
  * What is behind the driver as it happened, what is ahead in the upcoming order, then what is still owed. Of the rows
