@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -7,7 +7,7 @@ import { CrashBoundary } from './src/components/CrashBoundary';
 import { TapShield } from './src/components/ui/DoubleTap';
 import { Toast } from './src/components/ui/Toast';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { useFontsSettled } from './src/services/fonts';
+import { loadFonts } from './src/services/fonts';
 import { finishLaunch } from './src/services/launch';
 import { actions, startApp, useSession } from './src/store';
 import { styles } from './src/styles/App.styles';
@@ -15,22 +15,24 @@ import { paperTheme } from './src/theme/paperTheme';
 
 export function App() {
   const opened = useSession((session) => session.status !== 'opening');
-  const ready = useFontsSettled() && opened;
+  const [fontsSettled, setFontsSettled] = useState(false);
+  const ready = fontsSettled && opened;
 
   useEffect(() => startApp(), []);
+  useEffect(() => {
+    // If they fail to load, the app is still usable in the system's font.
+    Promise.allSettled([loadFonts()]).then(() => setFontsSettled(true));
+  }, []);
   useEffect(() => {
     if (ready) finishLaunch().catch(actions.reportCrash);
   }, [ready]);
 
-  if (!ready) return null;
   return (
     <SafeAreaProvider>
       <PaperProvider theme={paperTheme}>
         <StatusBar style="light" />
         <View role="main" style={styles.frame}>
-          <CrashBoundary>
-            <RootNavigator />
-          </CrashBoundary>
+          <CrashBoundary>{ready && <RootNavigator />}</CrashBoundary>
           <Toast />
         </View>
         <TapShield />

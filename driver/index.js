@@ -3,6 +3,9 @@ import './src/store/launch';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { beginLaunch } from './src/services/launch';
+import { actions } from './src/store';
 
+// The disk is read while React starts.
+actions.open();
 beginLaunch();
 registerRootComponent(App);

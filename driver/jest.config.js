@@ -2,6 +2,7 @@
 // that it is named after ("@scope+name.js" for "@scope/name").
 const fs = require('node:fs');
 const path = require('node:path');
+const UNUSED = require('./unused.config');
 
 const fakes = Object.fromEntries(
   fs
@@ -12,7 +13,7 @@ const fakes = Object.fromEntries(
 const projectFor = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  moduleNameMapper: fakes,
+  moduleNameMapper: { ...fakes, [UNUSED.source]: 'metro-runtime/src/modules/empty-module' },
   setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
 });
 

@@ -1,5 +1,4 @@
 // The session decides which screens exist. Tabs are the base, and a stop's tasks are pushed over them.
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { WithdrawnNotice } from '../components/route/WithdrawnNotice';
@@ -9,45 +8,21 @@ import { ScreenNotice } from '../components/ui/Screen';
 import { words } from '../i18n';
 import { BatteryWarningScreen } from '../screens/BatteryWarningScreen';
 import { LoadCheckScreen } from '../screens/LoadCheckScreen';
-import { PhotoScreen } from '../screens/PhotoScreen';
-import { ProofScreen } from '../screens/ProofScreen';
 import { RouteMapScreen } from '../screens/RouteMapScreen';
-import { ScannerScreen } from '../screens/ScannerScreen';
-import { SettingsScreen } from '../screens/SettingsScreen';
-import { SignatureScreen } from '../screens/SignatureScreen';
 import { SignInScreen } from '../screens/SignInScreen';
-import { StopDetailScreen } from '../screens/StopDetailScreen';
-import { StopsScreen } from '../screens/StopsScreen';
-import { TodayScreen } from '../screens/TodayScreen';
 import { actions, useSession, useSettings } from '../store';
 import { colors } from '../theme';
 import { pushedScreenOptions, screenLayout } from './covered';
 import { linking } from './linking';
-import { TabBar } from './TabBar';
-import { withStop } from './withStop';
+import { Photo, Proof, Scanner, Signature, StopDetail } from './stopScreens';
+import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
-const Tab = createBottomTabNavigator();
-
-const StopDetail = withStop(StopDetailScreen);
-const Scanner = withStop(ScannerScreen);
-const Proof = withStop(ProofScreen);
-const Signature = withStop(SignatureScreen);
-const Photo = withStop(PhotoScreen);
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } };
 const TITLE = { formatter: () => words.signIn.title };
 const NOTICE = <WithdrawnNotice />;
-const NO_HEADER = { headerShown: false };
-const PUSHED = { ...NO_HEADER, ...pushedScreenOptions };
-
-const Tabs = () => (
-  <Tab.Navigator screenOptions={NO_HEADER} screenLayout={screenLayout} tabBar={(props) => <TabBar {...props} />}>
-    <Tab.Screen name="Today" component={TodayScreen} />
-    <Tab.Screen name="Stops" component={StopsScreen} />
-    <Tab.Screen name="Settings" component={SettingsScreen} />
-  </Tab.Navigator>
-);
+const PUSHED = { headerShown: false, ...pushedScreenOptions };
 
 export function RootNavigator() {
   const status = useSession((session) => session.status);

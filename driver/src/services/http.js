@@ -1,7 +1,7 @@
 // The one place that talks to the network. A call succeeds only on our own API's acknowledgement, so a Wi-Fi login
 // page or a proxy's error page counts as no answer at all, whatever its status.
 import { SECOND } from '@route-manager/core/time';
-import axios from 'axios';
+import { create, isAxiosError } from 'axios';
 import { Failure } from './failure.js';
 
 const TIMEOUT_MS = 15 * SECOND;
@@ -44,9 +44,11 @@ function failureOf({ status, data }) {
  * the server answered, except for `quiet` requests that fail: those are long ones, which say little about the signal.
  */
 export function createHttp({ device, clock, serverUrl, onContact }) {
-  const client = axios.create({ validateStatus: null, ...(device.adapter && { adapter: device.adapter }) });
+  // Made at the first request, so that axios is no part of starting up.
+  let client;
 
   async function exchange({ url, data, form, params, token, acknowledged, timeout = TIMEOUT_MS, signal }, sentAt) {
+    client ??= create({ validateStatus: null, adapter: device.adapter });
     const controller = new AbortController();
     const abort = () => controller.abort();
     const stall = form && watchForStall(device, abort);
@@ -69,7 +71,7 @@ export function createHttp({ device, clock, serverUrl, onContact }) {
         signal: controller.signal,
       });
     } catch (error) {
-      if (axios.isAxiosError(error)) return { status: 0 };
+      if (isAxiosError(error)) return { status: 0 };
       throw error;
     } finally {
       stall?.stop();

@@ -14,6 +14,7 @@ export const showError = (error) => showToast(describeError(error));
 
 export function Toast() {
   const { text, visible } = useToast();
+  if (!text) return null;
   return (
     <Snackbar
       key={text}
