@@ -24,7 +24,7 @@ import { Notice } from '../components/ui/Notice';
 import { Screen, Scroll } from '../components/ui/Screen';
 import { showError, showToast } from '../components/ui/Toast';
 import { words } from '../i18n';
-import { actions, nextStep, useRoutes, useVisit } from '../store';
+import { actions, inOneDraw, nextStep, useRoutes, useVisit } from '../store';
 import { styles } from '../styles/StopDetailScreen.styles';
 import { useStopNavigation } from './useStopNavigation';
 
@@ -79,7 +79,7 @@ export function StopDetailScreen({ navigation, stop }) {
     },
     checkOut: { label: words.stops.checkOut, icon: 'exit-outline', take: () => actions.checkOut(stopId).then(goOn) },
   }[step];
-  const takeStep = (answer) => run(() => main.take(answer));
+  const takeStep = (answer) => run(() => inOneDraw(() => main.take(answer)));
 
   // A refusal for lack of proof lapses once the proof is there, and brings the missing rows into view meanwhile.
   const lacking = error?.code === 'proof_missing' && policy ? missingProof(policy, proofs) : [];

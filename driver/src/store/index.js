@@ -3,11 +3,13 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { device } from '../services/device';
 import { engine } from './app-engine';
+import { holdable } from './one-draw.js';
 import { NO_VISIT } from './stop-view.js';
 
+export { inOneDraw } from './one-draw.js';
 export { nextStep } from './stop-view.js';
 
-const { stores } = engine;
+const stores = Object.fromEntries(Object.entries(engine.stores).map(([name, store]) => [name, holdable(store)]));
 export const { actions, start: startApp } = engine;
 
 export const useSession = (select) => useStore(stores.session, select);

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { words } from '../../i18n';
-import { actions, useRoutes, useStop } from '../../store';
+import { actions, inOneDraw, useRoutes, useStop } from '../../store';
 import { styles } from '../../styles/CheckOutDock.styles';
 import { colors } from '../../theme';
 import { useAction } from '../hooks/useAction';
@@ -14,7 +14,7 @@ import { Text } from '../ui/Text';
 function CheckOut({ stop, onCheckedOut }) {
   const { number } = useStopPlace(stop.id);
   const { run, error } = useAction();
-  const checkOut = () => run(async () => onCheckedOut(await actions.checkOut(stop.id)));
+  const checkOut = () => run(() => inOneDraw(() => actions.checkOut(stop.id).then(onCheckedOut)));
   return (
     <Dock aboveTabs>
       <ErrorNotice error={error} />
