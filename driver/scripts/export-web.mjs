@@ -12,7 +12,8 @@ const out = path.resolve(process.argv[2]);
 
 // The web build talks to the server that it came from, whatever the phone builds are set to.
 const env = { WEB_BASE_URL: '/driver', EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL: '' };
-expo(['export', '--platform', 'web', '--output-dir', out], { env });
+// With live bindings every export is a getter and a default import runs at once: an eighth more code, and a slower start.
+expo(['export', '--platform', 'web', '--output-dir', out], { env: { ...env, EXPO_UNSTABLE_LIVE_BINDINGS: '0' } });
 fs.rmSync(path.join(out, 'metadata.json'));
 
 const files = fs
