@@ -21,10 +21,10 @@ const driverView = ({ driver }) => ({ driverId: driver?.id ?? null, driverName: 
 /** A dispatched route's stops have the times and the lateness that Live shows. */
 function stopView({ seen, ...stop }, followed) {
   if (followed && stop.status === 'Pending') {
-    return { ...stop, ...timesOf(stop, followed.etas), pastShift: followed.pastShift.includes(stop.id) };
+    return Object.assign(stop, timesOf(stop, followed.etas), { pastShift: followed.pastShift.includes(stop.id) });
   }
   const lateMin = followed ? timesOf(stop, followed.etas).lateMin : plannedLateMin(stop);
-  return { ...stop, etaAt: null, late: lateMin > 0, lateMin, pastShift: false };
+  return Object.assign(stop, { etaAt: null, late: lateMin > 0, lateMin, pastShift: false });
 }
 
 async function followVan({ maps, now, timelines }, { route, shift }) {

@@ -24,7 +24,8 @@ export const stopsOfRoutes = async (db, routeIds) => (await everyStopOf(db, rout
 /** An attempt whose order has since got a new date keeps the window that it had, and has the new one as `orderWindow`. */
 export function withOrder(stop, order) {
   const window = stop.formerWindow;
-  if (!window) return { ...stop, order };
+  // A spread would give each stop a hidden class of its own, which makes every later read of it several times slower.
+  if (!window) return Object.assign({}, stop, { order });
   return {
     ...stop,
     order: { ...order, windowStart: window.start, windowEnd: window.end },

@@ -31,7 +31,8 @@ export function createTravel(router, coverage) {
     if (router && fromKey === toKey) return { seconds: 0, metres: 0, estimated: false };
     const planned = known.get(fromKey, toKey);
     const found = planned?.seconds >= UNREACHABLE ? planned : await lookUp(legs, from, to);
-    return found && found.seconds !== UNREACHABLE ? { ...found, estimated: false } : straightLineLeg(from, to);
+    if (!found || found.seconds === UNREACHABLE) return straightLineLeg(from, to);
+    return { seconds: found.seconds, metres: found.metres, estimated: false };
   }
 
   async function path(points) {
