@@ -125,6 +125,9 @@ const CHANGES = {
     return { checkOutAt: notBefore(event.at, stop.outcomeAt), checkOutAssumed: false };
   },
 
+  discard: ({ proofIds }, { proofId }) =>
+    proofIds.includes(proofId) ? { proofIds: proofIds.filter((id) => id !== proofId) } : null,
+
   scan: () => null,
   unscan: () => null,
 };

@@ -186,6 +186,14 @@ test.each([
   for (let i = 0; i < 4; i += 1) await phone.wait(15 * SECOND);
   expect((await onServer(stops[0])).proofs).toMatchObject([{ kind: 'note' }]);
   expect(phone.state('outbox')).toMatchObject(outbox);
+
+  // The planner stops waiting for one that the driver gives up on, however often they tap.
+  const { refused } = phone.state('outbox');
+  await Promise.all([...refused, ...refused].map(({ id }) => phone.actions.discard(id)));
+  await phone.settle();
+  const { proofUploading, events } = await onServer(stops[0]);
+  expect(proofUploading).toBe(outbox.pending);
+  expect(events.filter(({ type }) => type === 'discard')).toHaveLength(refused.length);
 });
 
 test('a Wi-Fi login page that forbids everything refuses nothing', async () => {

@@ -1,6 +1,7 @@
 // Several orders at one door, the handover, missing items and the load check, from a phone with no signal to the server.
 import { MINUTE } from '@route-manager/core/time';
 import { expect, test } from 'vitest';
+import { driving, PNG } from '../../server/testing/driving.js';
 import { SIGNATURE } from './support/phone.js';
 import { startPhoneDay } from './support/setup.js';
 
@@ -104,6 +105,21 @@ test('an outcome keeps its distance from the door only while the fix is fresh', 
   }
   await phone.settle();
   expect((await Promise.all(stops.slice(0, 2).map(onServer))).map(({ distanceM }) => distanceM)).toEqual([445, null]);
+});
+
+test('required proof that another phone took is taken again for the other flats', async () => {
+  const { phone, flats, ids, driver, server, addPhone, onServer } = await atTheFlats({
+    settings: { proofPolicy: { signature: false, photo: true } },
+  });
+  phone.kill();
+  await driving(driver, server.clock).prove(flats[0], { kind: 'photo', file: PNG });
+  const other = await addPhone(driver);
+  await other.actions.chooseTogether(ids[0], ids);
+  await expect(other.actions.complete(ids[0])).rejects.toMatchObject({ code: 'proof_elsewhere' });
+  await other.actions.addProof(ids[0], other.photo());
+  await other.actions.complete(ids[0]);
+  await other.settle();
+  expect(await onServer(flats[3])).toMatchObject({ status: 'Completed', proofs: [{ kind: 'photo' }] });
 });
 
 test("the load check names each parcel's stop, outlasts a restart, and is no scan at the door", async () => {

@@ -89,7 +89,7 @@ export const detailShape = stopShape.extend({
   flags: z.array(z.enum(FLAGS)),
   events: z.array(
     happened.extend({
-      type: z.enum(['checkin', 'outcome', 'checkout', 'reopen', 'unscan']),
+      type: z.enum(['checkin', 'outcome', 'checkout', 'reopen', 'unscan', 'discard']),
       status: z.string().nullable(),
       reason: z.string().nullable(),
       note: z.string().nullable(),

@@ -63,8 +63,9 @@ export const stopEventInput = z.discriminatedUnion(
     }),
     event.extend({ type: z.enum(['scan', 'unscan']), code }),
     outcome,
+    event.extend({ type: z.literal('discard'), proofId: id.describe('A proof that will never be sent') }),
   ],
-  'must be checkin, scan, unscan, outcome or checkout',
+  'must be checkin, scan, unscan, outcome, checkout or discard',
 );
 
 const routeEvent = event.omit({ attempt: true });

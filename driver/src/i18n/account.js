@@ -60,6 +60,7 @@ export const settings = {
     photo: 'Photo',
     note: 'Note',
     voice: 'Voice note',
+    discard: 'Discarded proof',
     heading: 'Next stop',
     later: 'Later',
     break: 'Break',

@@ -1,7 +1,6 @@
 // A sentence for each failure that the phone itself can name. Any other code comes with the server's own sentence.
-import { someOf } from './grammar';
-
 const PROOF_NAMES = { signature: 'a signature', photo: 'a photo' };
+const named = (kinds) => kinds.map((kind) => PROOF_NAMES[kind]).join(' and ');
 
 const SENTENCES = {
   wrong_password: 'That email and password do not match.',
@@ -26,11 +25,8 @@ const SENTENCES = {
   nothing_handed_over: 'If none of this order was handed over, tap Reschedule.',
   too_long: ({ limit }) => `Too long: the limit is ${limit}.`,
   too_many_photos: ({ limit }) => `A stop can have ${limit} photos at most.`,
-  proof_missing: ({ kinds }) =>
-    `This stop needs ${someOf(
-      kinds.map((kind) => PROOF_NAMES[kind]),
-      2,
-    )} first.`,
+  proof_missing: ({ kinds }) => `This stop needs ${named(kinds)} first.`,
+  proof_elsewhere: ({ kinds }) => `The other orders need ${named(kinds)} taken on this phone.`,
   file_missing: 'Its file is no longer on this phone.',
   unreadable: "It can't be read from this phone's storage.",
   no_navigation_app: 'No navigation app opened. Use Copy address instead.',

@@ -33,6 +33,7 @@ export function createDoor(day, { outbox, routes, onRecorded }) {
 
   const routeOf = ({ routeId }) => routes.all().find(({ id }) => id === routeId);
   const policyOf = (visit) => visit.policy ?? stores.routes.getState().org.proofPolicy;
+  const proofsHere = (visit) => visit.proofs.flatMap(({ id }) => outbox.get(id) ?? []);
   const othersAt = (found) => othersAtDoor(routeOf(found), found.stop, stores.routes.getState().leavingIds);
   const handingOver = (found) => handoverAt(found, othersAt(found), unfinished.get().draft);
 
@@ -79,9 +80,8 @@ export function createDoor(day, { outbox, routes, onRecorded }) {
 
   /** The whole visit of each stop after the first. The last is left for the driver to check out of. */
   function visitsAfter({ visit }, { stops, theirScans }, delivered) {
-    const originals = visit.proofs.map(({ id }) => outbox.get(id)).filter(Boolean);
     return stops.slice(1).flatMap((stop, before) => {
-      const proofs = originals.map(({ proof, file }) => ({ stop, id: device.newId(), proof, file }));
+      const proofs = proofsHere(visit).map(({ proof, file }) => ({ stop, id: device.newId(), proof, file }));
       const scans = theirScans.filter(({ stopId }) => stopId === stop.id);
       return [
         { stop: stops[before], event: { type: 'checkout' } },
@@ -163,6 +163,15 @@ export function createDoor(day, { outbox, routes, onRecorded }) {
         // An order of which nothing came was not delivered, even in part.
         const served = stops.filter((stop) => lackedBy(stop).length < Math.max(1, stop.order.barcodes.length));
         if (served[0] !== found.stop) throw new Failure('nothing_handed_over');
+        // The other orders get copies, and only this phone's proof can be copied.
+        const absent =
+          served.length > 1
+            ? missingProof(
+                policyOf(found.visit),
+                proofsHere(found.visit).map(({ proof }) => proof),
+              )
+            : [];
+        if (absent.length > 0) throw new Failure('proof_elsewhere', { details: { kinds: absent } });
         const delivered = (stop, proofs) =>
           outcomeOf(stop, proofs, {
             status: 'Completed',

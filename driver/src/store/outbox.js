@@ -106,6 +106,14 @@ export function createOutbox({ device, rows, clock, owner, signal, inBackground 
     onChange();
   }
 
+  // The planner is waiting for each proof that an outcome named, unless the server has no such stop.
+  async function giveUp(item) {
+    const { id, proof, refusal, stopId, stopName, attempt } = item;
+    const news = { stopId, stopName, attempt, event: { type: 'discard', proofId: id } };
+    if (proof && refusal.code !== 'not_found') await inBackground(save([news]));
+    await removeRows([item]);
+  }
+
   async function keepFile(id, capture) {
     const { type } = capture;
     const name = [owner, device.now(), id, EXTENSIONS[type.split(';')[0]] ?? 'bin'].join('.');
@@ -209,7 +217,7 @@ export function createOutbox({ device, rows, clock, owner, signal, inBackground 
 
     /** For an item that can never be sent. */
     async discard(id) {
-      if (refused.has(id)) return inTurn(() => removeRows([refused.get(id)].filter(Boolean)));
+      if (refused.has(id)) return inTurn(() => refused.has(id) && giveUp(refused.get(id)));
       if (!unreadable.has(id)) return;
       await rows.remove([prefix + id]);
       unreadable.delete(id);

@@ -118,7 +118,12 @@ export function Customer({ stop: { order, notifications, trackingUrl }, time }) 
   );
 }
 
-const EVENTS = { checkin: 'Checked in', checkout: 'Checked out', reopen: 'Reopened' };
+const EVENTS = {
+  checkin: 'Checked in',
+  checkout: 'Checked out',
+  reopen: 'Reopened',
+  discard: 'Discarded proof that could not be sent',
+};
 
 function describeEvent({ type, status, reason, note, code }) {
   if (type === 'unscan') return `Took back the scan ${asPrinted(code)}`;
