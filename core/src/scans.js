@@ -102,10 +102,10 @@ export function matchParcels(stops, scanned) {
 /** The first of `stops` whose order lists the code. */
 export const stopExpecting = (stops, code) => matchParcels(stops, [code]).matched[0]?.stop;
 
-/** The codes that stand after a visit's `scan` and `unscan` events, which are in order. */
+/** The codes that stand after a visit's or a load check's events, which are in order. */
 export const scannedCodes = (events) =>
   events.reduce((codes, { type, code }) => {
-    if (type === 'scan') return [...codes, code];
+    if (type === 'scan' || type === 'load') return [...codes, code];
     return type === 'unscan' ? codes.filter((other) => other !== code) : codes;
   }, []);
 

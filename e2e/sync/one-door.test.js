@@ -135,6 +135,16 @@ test("the load check names each parcel's stop, outlasts a restart, and is no sca
   expect((await onServer(stops[1])).scans).toEqual([]);
 });
 
+test('a stray code that is taken back leaves no load check, for the driver or the planner', async () => {
+  const { phone, route, stops, onServer } = await startPhoneDay();
+  await phone.actions.scanLoad(route.id, 'X9');
+  await phone.actions.unscanLoad(route.id, 'X9');
+  await phone.actions.checkIn(stops[0].id);
+  await phone.wait(MINUTE);
+  expect(phone.state('routes').route.loaded).toEqual([]);
+  expect((await onServer(stops[1])).attention).toEqual([]);
+});
+
 test('a recording that a restart cut short is reported until the driver has seen it', async () => {
   const { phone, ids } = await atTheFlats();
   await phone.actions.noteRecording(ids[0]);

@@ -31,9 +31,9 @@ const TESTS = {
 export const FLAGS = [...Object.keys(TESTS), ...COLLISIONS];
 
 /** A load check is done once the van has left. It can't have covered an order that came later, or from another van. */
-function stopsNotLoaded({ route, timeline }, scans) {
-  if (!scans || !timeline.started) return [];
-  const codes = scans.map(({ code }) => code);
+function stopsNotLoaded({ route, timeline }, scans = []) {
+  const codes = scannedCodes(scans);
+  if (codes.length === 0 || !timeline.started) return [];
   const isCovered = (stop) => !stop.collectFrom && stop.order.createdAt <= scans.at(-1).at;
   const { missing } = matchParcels(route.stops.filter(isOnRoute), codes);
   return missing.flatMap(({ stop }) => (stop.status === 'Pending' && isCovered(stop) ? stop.id : []));

@@ -29,10 +29,11 @@ export const scansOf = (db, routeIds) =>
 export const loadScansOf = (db, routeIds) =>
   db
     .selectFrom('routeEvents')
-    .select(['routeId', 'code', 'at'])
+    .select(['routeId', 'type', 'code', 'at'])
     .where('routeId', 'in', routeIds)
-    .where('type', '=', 'load')
+    .where('type', 'in', ['load', 'unscan'])
     .orderBy('at')
+    .orderBy('counter', (order) => order.nullsLast())
     .execute();
 
 export const proofsOf = (db, routeIds) => ofRoutes(db, routeIds, 'proofs').select('proofs.id').execute();

@@ -83,10 +83,10 @@ export const routeEventInput = z.discriminatedUnion(
       minutes: z.literal(BREAK_MINUTES, `must be one of ${BREAK_MINUTES.join(', ')}`),
     }),
     routeEvent.extend({ type: z.literal('break_end') }),
-    routeEvent.extend({ type: z.literal('load'), code }),
+    routeEvent.extend({ type: z.enum(['load', 'unscan']), code }),
     routeEvent.extend({ type: z.literal('collected'), collectionId: id }),
   ],
-  'must be heading, later, break, break_end, load or collected',
+  'must be heading, later, break, break_end, load, unscan or collected',
 );
 
 export const receiptsInput = z.object({ ids: z.array(id, 'must be a list of ids').max(1000, 'must be 1,000 at most') });

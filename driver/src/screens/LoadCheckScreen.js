@@ -4,6 +4,7 @@ import { NoRoute } from '../components/route/NoRoute';
 import { Scanner } from '../components/stop/Scanner';
 import { Band } from '../components/ui/Band';
 import { Screen } from '../components/ui/Screen';
+import { showError } from '../components/ui/Toast';
 import { words } from '../i18n';
 import { actions, useRoutes } from '../store';
 
@@ -23,6 +24,7 @@ function LoadCheck({ route, onDone }) {
       ownerOf={({ stop }) => stop && words.stops.named(numberOf(stop), stop.order.customerName)}
       headlineOf={({ stop }) => stop && load.stop(numberOf(stop))}
       onScan={(code, options) => actions.scanLoad(route.id, code, options)}
+      onTakeBack={(code) => actions.unscanLoad(route.id, code).catch(showError)}
       onDone={onDone}
     />
   );

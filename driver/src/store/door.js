@@ -18,7 +18,7 @@ const CONFIRMATIONS_KEPT = 200;
 
 export const DOOR_ACTIONS = [
   ...['checkIn', 'chooseHandover', 'chooseTogether', 'complete', 'reschedule', 'checkOut'],
-  ...['scan', 'unscan', 'scanLoad', 'addProof', 'removeProof', 'noteRecording'],
+  ...['scan', 'unscan', 'scanLoad', 'unscanLoad', 'addProof', 'removeProof', 'noteRecording'],
 ];
 
 export function createDoor(day, { outbox, routes, onRecorded }) {

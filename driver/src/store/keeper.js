@@ -22,7 +22,7 @@ export function createKeeper(day, { outbox, routes, receipts, onRecovered }) {
   async function tidy() {
     const open = new Set(routes.all().flatMap((route) => (route.finished ? [] : route.id)));
     const isOver = ({ stopId, routeId, attempt, event }) => {
-      if (!stopId) return event.type !== 'load' || !open.has(routeId);
+      if (!stopId) return !event.code || !open.has(routeId);
       const stop = routes.placeOf(stopId)?.stop;
       const isOpen = stop && ['outcome', 'checkOut'].includes(nextStep(stop));
       const isAllSent = outbox.ofStop(stopId).every((item) => item.proof || item.state === 'sent');

@@ -34,6 +34,16 @@ export function createScanning({ device }, { outbox, onRecorded }, door) {
       return camera && isStillInView(`${id} ${barcodeKey(code)}`) ? REPEAT : take(id, code);
     };
 
+  const onRoute = (routeId, act) =>
+    inTurn(() => {
+      const route = routeOf({ routeId });
+      if (!route) throw new Failure('no_route');
+      return act(route);
+    });
+
+  const recordLoad = (route, event) =>
+    outbox.addToRoute(route, { ...event, routeVersion: route.version }).then(() => void onRecorded());
+
   return {
     scan: reading((stopId, code) =>
       atStep(stopId, ['outcome'], async (found) => {
@@ -66,15 +76,14 @@ export function createScanning({ device }, { outbox, onRecorded }, door) {
       }),
 
     scanLoad: reading((routeId, code) =>
-      inTurn(async () => {
-        const route = routeOf({ routeId });
-        if (!route) throw new Failure('no_route');
+      onRoute(routeId, async (route) => {
         const verdict = verdictOn(code, route.stops, route.loaded);
-        if (verdict === REPEAT) return verdict;
-        await outbox.addToRoute(route, { type: 'load', code, routeVersion: route.version });
-        onRecorded();
+        if (verdict !== REPEAT) await recordLoad(route, { type: 'load', code });
         return verdict;
       }),
     ),
+
+    unscanLoad: (routeId, code) =>
+      onRoute(routeId, (route) => route.loaded.includes(code) && recordLoad(route, { type: 'unscan', code })),
   };
 }
