@@ -112,7 +112,7 @@ const CHANGES = {
       rescheduleNote: rescheduled ? event.note || null : null,
       handover: rescheduled ? null : (event.handover ?? null),
       missing: rescheduled ? [] : (event.missing ?? []),
-      distanceM: event.distanceM ?? null,
+      distanceM: event.reason === 'checked_in_by_mistake' ? null : (event.distanceM ?? null),
       proofIds: event.proofIds ?? [],
       driverId: event.driverId ?? null,
     };

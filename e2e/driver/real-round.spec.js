@@ -44,6 +44,7 @@ test('Four flats are loaded, called and handed over together, far from the door 
   expect(await lastLink(page)).toBe('tel:+17185550101');
   await app.checkIn();
   await expect(app.notice('You are 560 m from this door.')).toBeVisible();
+  await expect(app.button(/^3 more at this door/)).toBeInViewport({ ratio: 1 });
   await app.tap(/^3 more at this door/);
   await app.tap('Hand over together');
   await app.sign('Ana at reception');
@@ -98,6 +99,8 @@ test(
     await app.tap(/Van 1 · 1 stop/);
     await expect(app.notice('Preview of your route')).toBeVisible();
     await app.tap('Open stop');
+    await expect(app.button('Status')).toBeVisible();
+    await expect(app.button('Later')).toBeHidden();
     await app.tap('Check in');
     await expect(app.sheet("Not today's route")).toBeVisible();
     for (const name of ['Cancel', 'Back', 'Back to today', 'Open stop', 'Later']) await app.tap(name);

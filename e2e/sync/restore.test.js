@@ -9,9 +9,9 @@ import { signedInPhone } from './support/phone.js';
 
 const POLL = 15 * SECOND;
 
-async function backedUpDay() {
+async function backedUpDay(options) {
   const server = await startServer({ env: { DATABASE_URL: undefined } });
-  const day = await dispatchedDay(server);
+  const day = await dispatchedDay(server, options);
   const phone = await signedInPhone(server, day.driver);
   onTestFinished(() => {
     phone.kill();
@@ -42,6 +42,31 @@ test('lost work goes again before newer work, with its times and proof, and noth
   expect([outcomeAt, await admin.get(`/proofs/${proofs[0].id}/file`)]).toEqual([at, PNG]);
   expect((await admin.get('/orders?needsNewDate=true')).orders).toEqual([]);
   expect(phone.state('outbox')).toMatchObject({ pending: 0, refused: [] });
+});
+
+test('flats that shared one photo, a Later and a break all come back', async () => {
+  const flat = { lat: 43.735 };
+  const { phone, stops, driver, restore, onServer } = await backedUpDay({ stops: [flat, flat, flat, {}] });
+  const flats = stops.filter(({ order }) => order.lat === flat.lat);
+  const ids = flats.map(({ id }) => id);
+  const other = stops.find((stop) => !flats.includes(stop));
+  await phone.actions.checkIn(ids[0], { confirmed: true });
+  await phone.actions.chooseTogether(ids[0], ids);
+  await phone.actions.addProof(ids[0], phone.photo());
+  await phone.actions.complete(ids[0]);
+  await phone.actions.checkOut(ids[2]);
+  await phone.actions.putOff(other.id);
+  await phone.actions.startBreak(30);
+  await phone.wait(POLL);
+  await phone.wait(POLL);
+  await restore();
+  await phone.launch();
+  await phone.wait(POLL);
+
+  const served = { status: 'Completed', proofs: [{ kind: 'photo' }], events: { length: 3 } };
+  expect(await Promise.all(flats.map(onServer))).toMatchObject([served, served, served]);
+  const { said } = (await driver.get('/routes')).routes[0];
+  expect(said).toMatchObject({ putOff: [other.id], breaks: [{ minutes: 30, endedAt: null }] });
 });
 
 test('work on a stop that the backup lacks is listed until it is discarded', async () => {

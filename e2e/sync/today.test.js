@@ -123,14 +123,20 @@ test('the driver is told when fixes stop coming, and afterwards if it was for lo
   expect(notices).toEqual([null, null, 'no_fixes', null, 'no_fixes', 'was_silent']);
 });
 
-test('a check-in by mistake is still owed, so the route goes on and is tracked until it is delivered', async () => {
+test('a check-in by mistake is still owed, but the drive home after the last check-out is not tracked', async () => {
   const { phone, stops, admin } = await startPhoneDay({ stops: 1 });
   phone.online = false;
   await phone.actions.checkIn(stops[0].id);
+  await phone.settle();
+  await phone.fixes(AWAY);
   await phone.actions.reschedule(stops[0].id, { reason: 'checked_in_by_mistake' });
   await phone.wait(20 * MINUTE);
   expect(phone.state('routes').route).toMatchObject({ owed: [stops[0].id], finished: false });
   await phone.reconnect();
+  expect(phone.hardware.gpsRunning).toBe(false);
+  expect((await admin.get(`/stops/${stops[0].id}`)).attention).toMatchObject([{ name: 'mistake' }]);
+  await phone.actions.setTracking(true);
+  await phone.wait(POLL);
   expect(phone.hardware.gpsRunning).toBe(true);
 
   await admin.post(`/stops/${stops[0].id}/reopen`);

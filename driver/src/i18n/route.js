@@ -123,7 +123,7 @@ export const change = {
 export const tracking = {
   title: 'Tracking',
   on: 'On. Tap to pause.',
-  off: 'Paused. Tap to start.',
+  off: 'Off. Tap to start.',
   unavailable: 'Off until you have a route to drive',
   needsLocation: 'Off until location is allowed',
   allow: 'Allow location',

@@ -66,6 +66,7 @@ export function StopDetailScreen({ navigation, stop }) {
   const { proofs, policy } = useVisit(stopId);
   const { openStop, showStops, goOn } = useStopNavigation();
   const orders = useHandover(stop).stops.length;
+  const isTodays = useRoutes(({ places, todayRouteId }) => places.get(stopId)?.routeId === todayRouteId);
   const [sheet, setSheet] = useState(null);
   const { run, error, clearError } = useAction();
 
@@ -100,7 +101,7 @@ export function StopDetailScreen({ navigation, stop }) {
   const bar = (
     <>
       <StatusButton stopId={stopId} onStatus={() => setSheet('status')} />
-      {stop.status === 'Pending' && <LaterButton stop={stop} number={number} onPutOff={showStops} />}
+      {stop.status === 'Pending' && isTodays && <LaterButton stop={stop} number={number} onPutOff={showStops} />}
       {step === 'outcome' && (
         <Button
           look="plain"
@@ -145,8 +146,8 @@ export function StopDetailScreen({ navigation, stop }) {
         {stop.elsewhere && <Notice text={words.stop.elsewhere} />}
         {isStillOwed(stop) && <StillOwed text={words.stop.owed} />}
         <FarFromDoor stop={stop} />
+        {(step === 'checkIn' || step === 'outcome') && <SameDoor stop={stop} canJoin={step === 'outcome'} />}
         <StopCard stop={stop} />
-        {step === 'outcome' && <SameDoor stop={stop} canJoin />}
         {(step === 'outcome' || step === 'checkOut') && (
           <View style={styles.tasks} onLayout={({ nativeEvent }) => (tasksTop.current = nativeEvent.layout.y)}>
             <StopTasks
@@ -171,7 +172,6 @@ export function StopDetailScreen({ navigation, stop }) {
             style={styles.handOff}
           />
         </View>
-        {step === 'checkIn' && <SameDoor stop={stop} />}
       </Scroll>
       {sheet === 'status' && <StatusSheet stop={stop} onClose={() => setSheet(null)} />}
       {sheet === 'reschedule' && (

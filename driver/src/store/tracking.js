@@ -3,7 +3,7 @@
 import { knownSpeed, onPhoneClock, sampleFixes } from '@route-manager/core/gps';
 import { isWithinDay } from '@route-manager/core/said';
 import { isOffDuty } from '@route-manager/core/standing';
-import { checkedInStop } from '@route-manager/core/stop-state';
+import { checkedInStop, isRouteFinished } from '@route-manager/core/stop-state';
 import { MINUTE, toIso } from '@route-manager/core/time';
 import { Failure } from '../services/failure.js';
 import { createLane } from './lane.js';
@@ -54,8 +54,11 @@ export function createTracking(day, { routes, outbox, onRouteVersion }) {
     const route = routes.all().find(({ id, finished }) => id === on.routeId && !finished);
     const isLaterDay = route?.date > stores.routes.getState().today && !isWithinDay(route, toIso(now));
     if (!route || isLaterDay || on.sessionId !== sessionId) return turn(on.routeId, 'stopped');
-    if (isOffDuty(route, { now, switchedOnAt: Date.parse(clock.corrected(on)) }))
-      return turn(on.routeId, 'stopped', 'idle');
+    const onAt = clock.corrected(on);
+    // A stop that is still owed keeps the route open, but may never be reopened, and the driver goes home.
+    const hasLeftLast = isRouteFinished(route.stops) && route.stops.some(({ checkOutAt }) => checkOutAt >= onAt);
+    if (hasLeftLast) return turn(on.routeId, 'stopped');
+    if (isOffDuty(route, { now, switchedOnAt: Date.parse(onAt) })) return turn(on.routeId, 'stopped', 'idle');
   }
 
   // A check-in counts as it is made. One that is found on disk, or on the server, starts nothing.
