@@ -4,7 +4,7 @@
 //   heading    { stopId, at }, or null: the stop that they are driving to
 //   putOff     the ids of the stops left for later, in the order that they were put off
 //   breaks     [{ from, minutes, endedAt }]
-//   collected  the ids of the collections from other vans that they have made
+//   collected  [{ id, at }]: the collections from other vans that they have made
 //   latest     the { at, counter } of the newest heading, break or check-in
 //   revision   rises with each change, so that a phone can tell the newer of two copies
 import { HOUR } from './time.js';
@@ -38,7 +38,9 @@ const NEWS = {
     heading: heading?.stopId === stopId ? null : heading,
     putOff: [...without(putOff, stopId), stopId],
   }),
-  collected: ({ collected }, { collectionId }) => ({ collected: [...without(collected, collectionId), collectionId] }),
+  collected: ({ collected }, { collectionId: id, at }) => ({
+    collected: collected.some((made) => made.id === id) ? collected : [...collected, { id, at }],
+  }),
 };
 
 /** False for an event that `saidAfter` always passes over, such as a scan. */

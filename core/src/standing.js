@@ -44,13 +44,23 @@ export function isOffDuty(route, { now, switchedOnAt = 0 }) {
 /** The collections still to make, as `{ id, lat, lng, vehicleName, stops }`. Beginning one of its stops proves one made. */
 export function openCollections({ stops, said }) {
   const handedOver = stops.filter((stop) => stop.collectFrom && isOnRoute(stop));
-  const made = [...said.collected, ...visitedStops({ stops: handedOver }).map((stop) => stop.collectFrom.id)];
+  const made = [...said.collected, ...visitedStops({ stops: handedOver }).map((stop) => stop.collectFrom)].map(
+    ({ id }) => id,
+  );
   const open = new Map();
   for (const stop of handedOver.filter(({ status }) => status === 'Pending')) {
     const { id } = stop.collectFrom;
     if (!made.includes(id)) open.set(id, { ...stop.collectFrom, stops: [...(open.get(id)?.stops ?? []), stop] });
   }
   return [...open.values()];
+}
+
+/** Where the van last called, as `{ spot, at }`: at the `last` stop visited, or at another van if it has collected since. */
+function lastCalled({ stops, said }, last, counts) {
+  const made = said.collected.findLast(({ at }) => counts(at));
+  const spot = made && stops.find(({ collectFrom }) => collectFrom?.id === made.id)?.collectFrom;
+  if (spot && (!last || (last.outcomeAt && last.outcomeAt <= made.at))) return { spot, at: made.at };
+  return last && { spot: last.order, at: lastActionAt(last) };
 }
 
 /** A call is anywhere that the van has to go. Service starts on a whole second, as it does in the optimizer. */
@@ -156,7 +166,7 @@ function phaseOf(route, now, { started, takingBreak }) {
  * calls        where the van has yet to go, in order
  * heldOver     Pending stops whose window is after the shift. Nobody waits at a door until tomorrow, so they are no calls
  * owed         stops that were checked in by mistake, and wait for the planner to reopen them
- * lastCall     the last stop visited, or the depot
+ * lastCall     the last stop visited or collection made, or the depot
  * origin       where the van will drive from, and `enRoute` when that is a fix away from `lastCall`
  * departAt     the earliest that it can, the current stop and any break aside
  */
@@ -166,7 +176,8 @@ export function standingOf(route, { now, fix: given = null }) {
   const current = checkedInStop(route.stops) ?? null;
   const visited = visitedStops(route);
   const last = [current, visited.at(-1)].find((stop) => stop && counts(lastActionAt(stop)));
-  const started = Boolean(fix || last) || counts(route.startedAt) || counts(route.said.heading?.at);
+  const called = lastCalled(route, last, counts);
+  const started = Boolean(fix || called) || counts(route.startedAt) || counts(route.said.heading?.at);
   const breaks = breaksOf(route, now, { visited, fix });
   const phase = phaseOf(route, now, { started, ...breaks });
 
@@ -176,13 +187,13 @@ export function standingOf(route, { now, fix: given = null }) {
   const calls = callsOf(today);
   const isOut = phase === 'under_way' || phase === 'on_break';
 
-  const lastCall = last?.order ?? route.depot;
+  const lastCall = called ? called.spot : route.depot;
   // An action that a wrong clock dated in the future would otherwise outrank every fix until then.
-  const actedSinceFix = fix && last && lastActionAt(last) >= fix.at && Date.parse(lastActionAt(last)) <= now + MINUTE;
+  const actedSinceFix = fix && called && called.at >= fix.at && Date.parse(called.at) <= now + MINUTE;
   const enRoute =
     Boolean(fix) && !(current && last === current) && !actedSinceFix && distanceM(fix, lastCall) > SAME_SPOT_M;
   // Tracking that is switched on at home, or while loading, does not bring the whole day forward.
-  const readyAt = last || heading ? now : Date.parse(route.shiftStartAt) - EARLY_START_MS;
+  const readyAt = called || heading ? now : Date.parse(route.shiftStartAt) - EARLY_START_MS;
   const heardAt = started && !route.finishedAt && (fix?.at ?? route.startedAt);
   return {
     now,

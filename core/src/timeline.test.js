@@ -162,6 +162,18 @@ describe('what the driver says', () => {
     expect(ids(saying(route, [0, 'heading', { stopId: 'a' }]))).toEqual(['a', 'van', 'b', 'c']);
     expect(ids(saying(route, [0, 'collected', { collectionId: 'van' }]))).toEqual(['a', 'b', 'c']);
   });
+
+  it('drives on from the other van after a collection, until a newer fix or stop says otherwise', () => {
+    const collectFrom = { id: 'van', ...place(-9), vehicleName: 'Van 2' };
+    const originOf = (a, fix) => {
+      const route = saying(routeWith({ a, b: { collectFrom } }), [30, 'collected', { collectionId: 'van' }]);
+      return standingOf(route, { now: ms(50), fix }).origin;
+    };
+    expect(originOf({})).toMatchObject(place(-9));
+    expect(originOf(done(10), { ...place(0), at: at(20) })).toMatchObject(place(-9));
+    expect(originOf(done(10), { ...place(0), at: at(40) })).toMatchObject(place(0));
+    expect(originOf(done(45))).toMatchObject(place(1));
+  });
 });
 
 describe('a standing', () => {

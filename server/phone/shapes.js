@@ -45,7 +45,7 @@ export const saidShape = z
     heading: z.object({ stopId: z.string(), at: isoTime }).nullable(),
     putOff: z.array(z.string()),
     breaks: z.array(z.object({ from: isoTime, minutes: z.number(), endedAt: isoTime.nullable() })),
-    collected: z.array(z.string()),
+    collected: z.array(z.object({ id: z.string(), at: isoTime })),
     latest: z.object({ at: isoTime, counter: z.number().nullable() }).nullable(),
     revision: z.number(),
   })

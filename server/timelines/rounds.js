@@ -44,17 +44,14 @@ function leftAt(stop, next, nextRoadSec) {
 const afterCollections = (served, collected) =>
   served.flatMap(({ collectFrom }) => {
     if (!collectFrom) return [];
-    const at = collected.find(({ collectionId }) => collectionId === collectFrom.id)?.at;
+    const at = collected.find(({ id }) => id === collectFrom.id)?.at;
     return served.find((stop) => (at && stop.checkInAt > at) || stop.collectFrom?.id === collectFrom.id);
   });
 
-/**
- * `route` has its `depot` and its `stops` with their orders. `roadSecs` has the router's time for each of `drivenLegs`, and
- * `collected` the route's events of that type.
- */
-export function roundOf(route, { roadSecs, offsetMin, collected = [] }) {
+/** `route` has its `depot` and its `stops` with their orders. `roadSecs` has the router's time for each of `drivenLegs`. */
+export function roundOf(route, { roadSecs, offsetMin }) {
   const served = servedStops(route);
-  const fetched = afterCollections(served, collected);
+  const fetched = afterCollections(served, route.said.collected);
   return {
     date: route.date,
     offsetMin,

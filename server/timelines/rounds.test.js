@@ -16,7 +16,7 @@ const stop = ([checkIn, outcome, checkOut], { opens = -60, door, ...fields } = {
 });
 
 /** `[leg, service]` in minutes for each stop that is learned from, where the router gives 5 minutes a leg. */
-function minutesOf(stops, { collected, ...fields } = {}) {
+function minutesOf(stops, fields) {
   const numbered = stops.map((each, seq) => ({ ...each, seq, order: { lat: 43.7 + seq / 100, ...each.order } }));
   const route = {
     depot: { lat: 43.7, lng: 7.4 },
@@ -28,7 +28,7 @@ function minutesOf(stops, { collected, ...fields } = {}) {
   };
   const roadSecs = drivenLegs(route).map(([from, to]) => (from.door && to.door ? 0 : 300));
   const inMinutes = (seconds) => (seconds === null ? null : seconds / 60);
-  return timingsOf(roundOf(route, { roadSecs, offsetMin: 0, collected })).flatMap(({ legSec, serviceSec }) =>
+  return timingsOf(roundOf(route, { roadSecs, offsetMin: 0 })).flatMap(({ legSec, serviceSec }) =>
     [legSec, serviceSec].map(inMinutes),
   );
 }
@@ -71,7 +71,14 @@ test('a declared break is no part of a leg or a service, and one that only a che
 
 test('a drive by way of another van is no leg, whether or not the driver said that they had collected', () => {
   const stops = [stop([6, 9, 10]), stop([37, 39, 40]), stop([47, 49, 50], { collectFrom: { id: 'van' } })];
-  expect(minutesOf(stops, { collected: [{ collectionId: 'van', at: at(25) }] })).toEqual([6, 4, null, 3, 7, 3]);
+  expect(minutesOf(stops, { said: { ...NOTHING_SAID, collected: [{ id: 'van', at: at(25) }] } })).toEqual([
+    6,
+    4,
+    null,
+    3,
+    7,
+    3,
+  ]);
   expect(minutesOf(stops)).toEqual([6, 4, 27, 3, null, 3]);
 });
 

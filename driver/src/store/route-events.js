@@ -57,7 +57,8 @@ export function createRouteEvents({ clock, stores, signal }, { outbox, routes, o
     collected: (collectionId) =>
       say(
         () => routes.all().find(({ stops }) => stops.some((stop) => stop.collectFrom?.id === collectionId))?.id,
-        (route) => !demand(route).said.collected.includes(collectionId) && { type: 'collected', collectionId },
+        (route) =>
+          !demand(route).said.collected.some(({ id }) => id === collectionId) && { type: 'collected', collectionId },
       ),
   };
 }

@@ -1,6 +1,7 @@
 // Turns cached routes into the routes that the driver sees, and picks the one for Today. A stop that has not changed
 // stays the same object, so a tap redraws one row however long the route is.
 import { bearsOnSaid, isWithinDay, saidAfter } from '@route-manager/core/said';
+import { scannedCodes } from '@route-manager/core/scans';
 import { isOffDuty } from '@route-manager/core/standing';
 import { forgottenCheckOuts, isStillOwed, isRouteFinished } from '@route-manager/core/stop-state';
 import { MINUTE, offsetAt, toIso } from '@route-manager/core/time';
@@ -71,7 +72,7 @@ export function createViewer({ owner, clock }, { outbox, usualPolicy }) {
     if (memo?.events === events && sameItems(memo.places, places)) return memo;
     const stops = places.map(({ stop }) => stop);
     const said = saidOf(cached, memo?.route.said);
-    const loaded = events.flatMap(({ event }) => (event.type === 'load' ? event.code : []));
+    const loaded = scannedCodes(events.map(({ event }) => event));
     const owed = stops.flatMap((stop) => (isStillOwed(stop) && !cached.gone ? stop.id : []));
     const finished = isRouteFinished(stops) && owed.length === 0;
     const view = { events, places, route: { ...cached, stops, said, loaded, owed, finished } };
