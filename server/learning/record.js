@@ -17,7 +17,7 @@ async function rowFor({ db, maps }, org, route, generation) {
   const stops = await stopsOfRoutes(db, [route.id]);
   const depot = { lat: route.depotLat, lng: route.depotLng };
   const offsetMin = offsetMinAt(org.timezone, Date.parse(route.startedAt));
-  const round = await readRound({ db, maps }, { ...route, depot, stops }, offsetMin);
+  const round = await readRound(maps, { ...route, depot, stops }, offsetMin);
   return {
     routeId: route.id,
     orgId: org.id,

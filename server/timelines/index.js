@@ -12,7 +12,7 @@ export const CACHED_ROUTES = 2000;
 
 export function createTimelines({ bus, db, log, maps, now }) {
   const modelFor = createModels({ bus, db });
-  const paceOf = createLivePace({ db, maps, log });
+  const paceOf = createLivePace({ maps, log });
   const roadLegs = createRoadLegs({ maps, log });
   const entries = new LRUCache({ max: CACHED_ROUTES });
   const keptStops = createKeptStops({ db, now }, CACHED_ROUTES);

@@ -8,7 +8,7 @@ import { servedStops } from './rounds.js';
 const ROUTER_WAIT_MS = 100;
 const REMEMBERED_ROUTES = 10_000;
 
-export function createLivePace({ db, maps, log }) {
+export function createLivePace({ maps, log }) {
   const known = new LRUCache({ max: REMEMBERED_ROUTES });
 
   /** While the router is slow, the route keeps the pace that it had. */
@@ -21,7 +21,7 @@ export function createLivePace({ db, maps, log }) {
 
     const entry = { stamp, model, pace: last?.pace ?? 1 };
     known.set(route.id, entry);
-    const working = readRound({ db, maps }, route, model.offsetMin)
+    const working = readRound(maps, route, model.offsetMin)
       .then((round) => (entry.pace = paceAfter(model, round)))
       .catch((error) => log.error({ err: error }, "A route's pace could not be worked out"));
     await Promise.race([working, setTimeout(ROUTER_WAIT_MS, null, { ref: false })]);

@@ -5,7 +5,7 @@ import { drivenLegs, roundOf } from './rounds.js';
 const LEGS_AT_ONCE = 5;
 
 /** The round of a route that has its `depot` and `stops`, as far as it has got. */
-export async function readRound({ maps }, route, offsetMin) {
+export async function readRound(maps, route, offsetMin) {
   const roadSecs = [];
   for (const pairs of inChunks(drivenLegs(route), LEGS_AT_ONCE)) {
     roadSecs.push(...(await maps.legs(pairs)).map((leg) => leg.seconds));
