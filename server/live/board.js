@@ -36,11 +36,13 @@ export const crewOf = ({ vehicleId, name, driverId, displayName }) => ({
 function liveRoute(row, snapshot, work, now) {
   const { route, track, timeline, arrivals } = snapshot;
   const { etas, course } = follow(snapshot, now);
+  // A van that was removed after it had finished was on the road that day.
+  const retiredAt = route.finishedAt && route.finishedAt < row.retiredAt ? null : row.retiredAt;
   return {
     ...pick(route, ['id', 'version', 'depot', 'departAt', 'startedAt', 'finishedAt', 'lastHeardAt']),
     ...crewOf(row),
     ...course,
-    offRoad: !isOnDuty({ retiredAt: row.retiredAt, ...work.vehicleDays[row.vehicleId] }),
+    offRoad: !isOnDuty({ retiredAt, ...work.vehicleDays[row.vehicleId] }),
     phoneBehind: row.phoneVersion !== row.version,
     paused: track.paused,
     stale: isStale(timeline, now),

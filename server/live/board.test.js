@@ -29,6 +29,14 @@ describe('GET /live', () => {
     expect(await admin.get('/live?date=2020-01-01')).toEqual({ date: '2020-01-01', planId: null, routes: [] });
   });
 
+  it('calls a removed van off the road only where it had not finished', async () => {
+    const { admin, van, stops, routes } = await trackedDay(t, 1, 1);
+    await van.deliver(stops[0]);
+    t.server.clock.advance(MINUTE);
+    for (const { vehicleId } of routes) await admin.delete(`/vehicles/${vehicleId}`);
+    expect((await admin.get('/live')).routes.map(({ offRoad }) => offRoad)).toEqual([false, true]);
+  });
+
   it('flags collisions, mistakes, scan mismatches, failed emails and proof that is still uploading', async () => {
     t.mailer.down = true;
     const { admin, van, stops, emailCounts } = await trackedDay(t, 5);
