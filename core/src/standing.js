@@ -185,7 +185,6 @@ export function standingOf(route, { now, fix: given = null }) {
   const today = heldOver.length > 0 ? { ...route, stops: route.stops.filter((s) => !heldOver.includes(s)) } : route;
   const heading = headingStop(today) ?? null;
   const calls = callsOf(today);
-  const isOut = phase === 'under_way' || phase === 'on_break';
 
   const lastCall = called ? called.spot : route.depot;
   // An action that a wrong clock dated in the future would otherwise outrank every fix until then.
@@ -205,7 +204,7 @@ export function standingOf(route, { now, fix: given = null }) {
     current,
     visited,
     heading,
-    ...turnOf(today, isOut ? calls : [], heading),
+    ...turnOf(today, isOut({ phase }) ? calls : [], heading),
     calls,
     heldOver: heldOver.sort((a, b) => Date.parse(a.order.windowStart) - Date.parse(b.order.windowStart)),
     owed: route.stops.filter(isStillOwed),
@@ -217,4 +216,5 @@ export function standingOf(route, { now, fix: given = null }) {
   };
 }
 
+export const isOut = ({ phase }) => phase === 'under_way' || phase === 'on_break';
 export const isStale = ({ freshUntil }, now) => now > freshUntil;

@@ -53,6 +53,9 @@ export const awaitsCheckOut = (stop) => isClosed(stop) && !stop.checkOutAt && !s
 /** A stop that the planner removed leaves its route, unless work on it had begun. */
 export const isOnRoute = (stop) => !stop.removed || stop.status !== 'Pending';
 
+/** On its route, and not begun. */
+export const isWaiting = (stop) => stop.status === 'Pending' && !stop.removed;
+
 /** The last thing that the driver did at a stop. */
 export const lastActionAt = (stop) => stop.checkOutAt ?? stop.outcomeAt ?? stop.checkInAt;
 

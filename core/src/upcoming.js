@@ -1,14 +1,12 @@
 // The order in which a route's open stops will be served. Every function takes a route: its `stops` in sequence, and
 // what its driver has `said`.
 import { distanceM } from './geo.js';
-import { checkedInStop, isMistake, isOnRoute } from './stop-state.js';
+import { checkedInStop, isMistake, isWaiting } from './stop-state.js';
 
 // The flats of one building share a point. Houses in a terrace are further apart than this.
 const ONE_DOOR_M = 2;
 
 export const atOneDoor = (a, b) => distanceM(a, b) <= ONE_DOOR_M;
-
-const isWaiting = (stop) => stop.status === 'Pending' && isOnRoute(stop);
 
 /** The stops that this route's van has been to, in the order that it went. A check-in by mistake is no visit. */
 export const visitedStops = ({ stops }) =>

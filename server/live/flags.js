@@ -3,7 +3,7 @@ import { isFarFromDoor } from '@route-manager/core/door-distance';
 import { hasScanMismatch, matchParcels, scannedCodes } from '@route-manager/core/scans';
 import { isMistake, isOnRoute } from '@route-manager/core/stop-state';
 import { groupBy } from '../group-by.js';
-import { emailsOf, loadScansOf, scansOf } from './queries.js';
+import { failedEmailsOf, loadScansOf, scansOf } from './queries.js';
 
 const COLLISIONS = [
   'moved',
@@ -43,10 +43,9 @@ function stopsNotLoaded({ route, timeline }, scans = []) {
 export async function evidenceOf(db, snapshots) {
   const routeIds = snapshots.map(({ route }) => route.id);
   const loads = groupBy(await loadScansOf(db, routeIds), (scan) => scan.routeId);
-  const failed = (await emailsOf(db, routeIds)).filter(({ status }) => status === 'failed');
   return {
     scanned: groupBy(await scansOf(db, routeIds), (scan) => scan.stopId),
-    failedEmails: groupBy(failed, (email) => email.stopId),
+    failedEmails: groupBy(await failedEmailsOf(db, routeIds), (email) => email.stopId),
     notLoaded: new Set(snapshots.flatMap((snapshot) => stopsNotLoaded(snapshot, loads.get(snapshot.route.id)))),
   };
 }

@@ -38,9 +38,12 @@ export const loadScansOf = (db, routeIds) =>
 
 export const proofsOf = (db, routeIds) => ofRoutes(db, routeIds, 'proofs').select('proofs.id').execute();
 
-// The status is read, not filtered on, or SQLite would start from its index and walk every org's failures.
-export const emailsOf = (db, routeIds) =>
-  ofRoutes(db, routeIds, 'notifications').select(['stopId', 'notifications.status']).execute();
+// Asked for `failed` by name, SQLite would start from the status's index and walk every org's failures.
+export const failedEmailsOf = (db, routeIds) =>
+  ofRoutes(db, routeIds, 'notifications')
+    .select('stopId')
+    .where('notifications.status', 'not in', ['queued', 'sent'])
+    .execute();
 
 /** Every stop of a plan with the codes that it expects. Those of the route `routeId` come first. */
 export const expectedCodes = (db, planId, routeId) =>

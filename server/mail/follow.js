@@ -1,6 +1,6 @@
 // Brings a dispatched route's emails into line with its standing, in the transaction that changed it.
 import { standingOf } from '@route-manager/core/standing';
-import { lastActionAt } from '@route-manager/core/stop-state';
+import { isWaiting, lastActionAt } from '@route-manager/core/stop-state';
 import { MINUTE, SECOND } from '@route-manager/core/time';
 import { atOneDoor } from '@route-manager/core/upcoming';
 import { expiryOf } from '../tracking/customer-view.js';
@@ -12,15 +12,11 @@ import { deleteWaiting, emailsOfRoute, insertEmails, markSpent } from './queries
 const LATE_SYNC_MS = 2 * MINUTE;
 const REST_OF_OUTBOX_MS = 10 * SECOND;
 
-const isWaiting = ({ status, sending }) => status === 'queued' && !sending;
-const isWaitingUpdate = (email) => email.kind === 'update' && isWaiting(email);
+const isUnsent = ({ status, sending }) => status === 'queued' && !sending;
+const isUnsentUpdate = (email) => email.kind === 'update' && isUnsent(email);
 
 const isOnItsWay = (stop, { phase, heldOver, now }) =>
-  stop.status === 'Pending' &&
-  !stop.removed &&
-  !stop.order.needsNewDate &&
-  (phase !== 'over' || heldOver.includes(stop)) &&
-  now < expiryOf(stop);
+  isWaiting(stop) && !stop.order.needsNewDate && (phase !== 'over' || heldOver.includes(stop)) && now < expiryOf(stop);
 
 /** A phone that is catching up sends its past one event at a time. An email waits, in case the next one overtakes it. */
 function catchingUpMs(route, { visited, now }) {
@@ -46,7 +42,7 @@ function updateFor(stop, emails, { route, standing }) {
   const last = lastTold(emails);
   // Of an order's attempts, the one that the customer last heard of speaks for it until the present one is dispatched.
   if (!last || (stop.formerWindow && last.stopId !== stop.id)) return null;
-  if (emails.some((email) => email.status === 'queued' && (email.kind === 'dispatched' || isWaitingUpdate(email))))
+  if (emails.some((email) => email.status === 'queued' && (email.kind === 'dispatched' || isUnsentUpdate(email))))
     return null;
   const fate = fateOf(route, stop, standing);
   const newest = emails.at(-1);
@@ -81,16 +77,16 @@ export function emailsDue({ route, standing }, emailsByOrder) {
 
     const isAwaited = isOnItsWay(stop, standing);
     if (isAwaited && !dispatched) {
-      due.overtaken.push(...emails.filter(isWaitingUpdate));
+      due.overtaken.push(...emails.filter(isUnsentUpdate));
       queue({ kind: 'dispatched', waitMs: 0 });
       emails.push(everyEmail.at(-1));
     }
-    if (!isAwaited && dispatched && isWaiting(dispatched)) due.overtaken.push(dispatched);
+    if (!isAwaited && dispatched && isUnsent(dispatched)) due.overtaken.push(dispatched);
 
     const isDue = isAwaited && second.has(stop);
     const inVain = isAwaited && next?.status === 'sent' && wasInVain(next, { route, standing }, isDue);
     if (inVain) due.spent.push(next);
-    if (!isDue && next && isWaiting(next)) due.overtaken.push(next);
+    if (!isDue && next && isUnsent(next)) due.overtaken.push(next);
     if (isDue && (!next || inVain)) {
       queue({ kind: 'next', told: { after: standing.visited.at(-1)?.id }, waitMs: catchingUpMs(route, standing) });
     }

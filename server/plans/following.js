@@ -1,6 +1,6 @@
 // How a dispatched route is going, read from its timeline. Plan and Live both show this, so they tell one story.
 import { lateMsOf } from '@route-manager/core/results';
-import { isOnRoute } from '@route-manager/core/stop-state';
+import { isWaiting } from '@route-manager/core/stop-state';
 import { MINUTE, toIso } from '@route-manager/core/time';
 import { etasByStop } from '@route-manager/core/timeline';
 import { pick } from '../pick.js';
@@ -33,12 +33,12 @@ const interludesOf = ({ items }) =>
 /** `etas` are by stop id, and `course` is what a reply says of the route. */
 export function follow({ route, timeline }, now) {
   const etas = etasByStop(timeline, now);
-  const isWaiting = (id) => route.stops.some((stop) => stop.id === id && stop.status === 'Pending' && isOnRoute(stop));
+  const waiting = route.stops.filter(isWaiting).map(({ id }) => id);
   const course = {
     phase: timeline.phase,
     upcoming: [...etas.keys()],
     headingStopId: timeline.heading?.id ?? null,
-    putOff: route.said.putOff.filter((id) => isWaiting(id) && id !== timeline.heading?.id),
+    putOff: route.said.putOff.filter((id) => waiting.includes(id) && id !== timeline.heading?.id),
     breakUntil: timeline.takingBreak && toIso(timeline.takingBreak.until),
     interludes: interludesOf(timeline),
   };

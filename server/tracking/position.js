@@ -1,6 +1,6 @@
 // The van's position as a customer may see it. Near a place that is somebody else's business, such as another
 // customer's door or the driver's home, it is snapped to a fixed grid.
-import { distanceM } from '@route-manager/core/geo';
+import { distanceM, METRES_PER_DEGREE } from '@route-manager/core/geo';
 import { isStale, SAME_SPOT_M } from '@route-manager/core/standing';
 import { isMistake, lastActionAt } from '@route-manager/core/stop-state';
 import { MINUTE } from '@route-manager/core/time';
@@ -8,7 +8,6 @@ import { MINUTE } from '@route-manager/core/time';
 const PRIVATE_RADIUS_M = 200;
 const DEPOT_RADIUS_M = 100;
 const CELL_M = 500;
-const METRES_PER_DEGREE = 111_195;
 const WALKING_MPS = 2;
 const PARKED_MS = 15 * MINUTE;
 

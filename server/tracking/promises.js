@@ -8,6 +8,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { promiseFor } from '@route-manager/core/promise';
 import { isHeldOver, isStale } from '@route-manager/core/standing';
+import { isWaiting } from '@route-manager/core/stop-state';
 import { MINUTE, toIso } from '@route-manager/core/time';
 import { IANAZone } from 'luxon';
 import { windowOf } from '../orders/queries.js';
@@ -21,8 +22,6 @@ const OUTSIDE_MS = 15 * MINUTE;
 const FURTHER_MS = 45 * MINUTE;
 /** A planner who is rearranging a route is given this long to finish. */
 export const SETTLING_MS = 2 * MINUTE;
-
-const isWaiting = (stop) => stop.status === 'Pending' && !stop.removed;
 
 const reachedBy = ({ route, timeline }) => [route.id, route.driverId, timeline.started, timeline.visited.length].join();
 

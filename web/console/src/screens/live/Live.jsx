@@ -1,4 +1,5 @@
 import { useDisclosure } from '@mantine/hooks';
+import { isOut } from '@route-manager/core/standing';
 import { HOUR, MINUTE, toIso } from '@route-manager/core/time';
 import { flash, radioOutline, statsChartOutline } from 'ionicons/icons';
 import { useState } from 'react';
@@ -26,7 +27,6 @@ import { AccuracyPanel } from './AccuracyPanel.jsx';
 import { Attention } from './Attention.jsx';
 import { LiveMap } from './LiveMap.jsx';
 import { LiveRoute } from './LiveRoute.jsx';
-import { isOut } from './route-state.js';
 
 const POLL_MS = 4000;
 const URGENT_WINDOW_MS = 2 * HOUR;

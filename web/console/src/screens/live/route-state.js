@@ -1,10 +1,9 @@
+import { isOut } from '@route-manager/core/standing';
 import { isClosed } from '@route-manager/core/stop-state';
 import { MINUTE } from '@route-manager/core/time';
 import { cafeOutline, checkmarkCircle, cloudOfflineOutline, navigate, pause, timeOutline } from 'ionicons/icons';
 import { OFF_ROAD } from '../../routes/RouteParts.jsx';
 import { formatMinutes } from '../../utils/format.js';
-
-export const isOut = ({ phase }) => phase === 'under_way' || phase === 'on_break';
 
 export function stateOf(route, time) {
   if (route.offRoad) return OFF_ROAD;
