@@ -136,6 +136,11 @@ describe('a van that cannot go on', () => {
     await onDate(desk, desk.vans[1], { offRoad: false, driverId: relief.user.id });
     await desk.move(1, { vehicleId: desk.vans[1].id }, 1);
     expect(numbersOn(await routeOf({ driver: relief }))).toEqual([1]);
+
+    // A route that has gone out follows the van's driver for the date, there and back.
+    const driverAfter = async (driverId) => (await onDate(desk, desk.vans[0], { driverId })).body.routes[0].driverId;
+    expect(await driverAfter(relief.user.id)).toBe(relief.user.id);
+    expect(await driverAfter(null)).toBe(desk.vans[0].driver.user.id);
   });
 });
 

@@ -4,6 +4,7 @@ import { findOwned } from '../db/owned.js';
 import { refusal } from '../errors.js';
 import { checkDriver } from '../fleet/vehicles.js';
 import { shiftOn } from '../org-time.js';
+import { changeDriver } from '../record/driver-change.js';
 import { revisePlan } from '../record/writes.js';
 import { requireLive } from './day.js';
 import { routesOfPlan } from './queries.js';
@@ -28,14 +29,17 @@ async function checkShiftEnd(trx, plan, vehicle, shiftEnd) {
 }
 
 export async function changeVehicleDay(services, orgId, planId, vehicleId, changes) {
-  const route = await services.record.change(orgId, async (trx) => {
+  const route = await services.record.change(orgId, async (trx, now) => {
     const plan = await findOwned(trx, 'plans', orgId, planId);
     const vehicle = await findOwned(trx, 'vehicles', orgId, vehicleId);
     requireLive({ plan });
-    if (changes.driverId) await checkDriver(trx, orgId, changes.driverId);
+    const driverId = 'driverId' in changes && (changes.driverId ?? vehicle.driverId);
+    if (driverId) await checkDriver(trx, orgId, driverId);
     if (changes.shiftEnd) await checkShiftEnd(trx, plan, vehicle, changes.shiftEnd);
     await setVehicleDays(trx, plan, { [vehicleId]: changes });
-    return (await routesOfPlan(trx, planId)).find((other) => other.vehicleId === vehicleId);
+    const own = (await routesOfPlan(trx, planId)).find((other) => other.vehicleId === vehicleId);
+    if (own && driverId && driverId !== own.driverId) await changeDriver(trx, own, driverId, now);
+    return own;
   });
   if (route && 'shiftEnd' in changes) await retime(services, orgId, route.id);
 }

@@ -8,14 +8,17 @@ import { sortedBy } from '../../utils/sorting.js';
 
 const BUSY_POLL_MS = 400;
 const IDLE_POLL_MS = 5000;
+const POLL_MS_A_STOP = 10;
 
 const livePlanQuery = (date) => ({ queryKey: ['plan', date], queryFn: () => api.post('/plans', { date }) });
 const asListed = (plan) => ({
   ...plan,
   routes: sortedBy(plan.routes, (route) => route.vehicle.name).map(inRunningOrder),
 });
-// What drivers do raises no version, so a plan that they are working on is read again and again.
-const whileDriven = ({ state }) => state.data?.status === 'dispatched' && IDLE_POLL_MS;
+// What drivers do raises no version, so a plan that they are working on is read again and again: a large one
+// less often, since reading it holds the server up.
+const whileDriven = ({ state: { data } }) =>
+  data?.status === 'dispatched' && Math.max(IDLE_POLL_MS, POLL_MS_A_STOP * stopCount(data));
 export const useLivePlan = (date) =>
   useQuery({ ...livePlanQuery(date), select: asListed, refetchInterval: whileDriven });
 
