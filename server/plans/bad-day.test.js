@@ -213,7 +213,10 @@ describe('what was not delivered needs a new date', () => {
     expect(await undatedAt('23:59')).toEqual([[], []]);
     expect(await undatedAt('00:01', TOMORROW)).toEqual(all);
 
-    await desk.vans[0].drive.deliver(stopOf(plan, 3));
+    await desk.admin.post(`/stops/${stopOf(plan, 2).id}/reopen`);
+    await desk.vans[0].drive.checkIn(stopOf(plan, 3));
+    expect(await undated(desk)).toEqual(all[0]);
+    await desk.vans[0].drive.complete(stopOf(plan, 3));
     await desk.admin.patch(`/orders/${desk.orders[1].id}`, windowOf('09:00', '10:00', TOMORROW));
     expect(await undated(desk)).toEqual(['R-4']);
     expect(reasonsOf(await desk.admin.post('/plans', { date: TOMORROW }))).toEqual({

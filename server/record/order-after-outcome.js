@@ -18,10 +18,24 @@ async function takeBackNewDate(trx, stop, order) {
   await setStop(trx, stop.id, { formerWindow: null });
 }
 
+const hasDayEnded = (trx, { routeId }) =>
+  trx
+    .selectFrom('routes')
+    .innerJoin('dayEnds', 'dayEnds.orgId', 'routes.orgId')
+    .select('routes.id')
+    .where('routes.id', '=', routeId)
+    .whereRef('routes.date', '<=', 'dayEnds.date')
+    .executeTakeFirst();
+
+/** An open stop is still coming, unless it was taken off its route, or reopened or checked in after its day had ended. */
+async function isGivenUp(trx, stop, order) {
+  if (stop.status === 'Rescheduled' || stop.removed === 'postponed') return true;
+  return (stop.status === 'Pending' || order.needsNewDate) && Boolean(await hasDayEnded(trx, stop));
+}
+
 export async function followStatus(trx, stop, order) {
   const delivered = stop.status === 'Completed';
   if (stop.formerWindow) return delivered && takeBackNewDate(trx, stop, order);
-  const needsNewDate =
-    !order.cancelledAt && !delivered && (stop.status === 'Rescheduled' || stop.removed === 'postponed');
+  const needsNewDate = !order.cancelledAt && !delivered && (await isGivenUp(trx, stop, order));
   if (needsNewDate !== order.needsNewDate) await setOrder(trx, order.id, { needsNewDate });
 }

@@ -1,7 +1,7 @@
 // What must hold during and after any day, however bad. The checks read the drivers' ledgers, the server's tables and
 // the phones' screens, and never the app's own bookkeeping.
 import assert from 'node:assert/strict';
-import { HOUR, SECOND } from '@route-manager/core/time';
+import { HOUR, MINUTE, SECOND } from '@route-manager/core/time';
 
 // A wrong clock is corrected by a request's own header, so a request that is late by a few steps is off by as much.
 const LATE_REQUEST_MS = 20 * SECOND;
@@ -39,7 +39,9 @@ const isSure = (day, van, entry) => entry.seen === 'confirmed' && !mayBeLost(day
 
 async function checkExactlyOnce(day, van) {
   const left = await recordsOf(day, van.driver.user.id);
-  const slackMs = van.lostTrackOfTime ? Infinity : Number(van.hadWrongClock) * LATE_REQUEST_MS;
+  const slackMs = van.lostTrackOfTime
+    ? Infinity
+    : Number(van.hadWrongClock) * LATE_REQUEST_MS + Number(van.startedOnChangedClock) * MINUTE;
   if (van.lostTrackOfTime) day.tally('phones whose times could not be known');
   const take = (entry) => {
     const isSame = (record) => ['type', 'stopId', 'content'].every((field) => record[field] === entry[field]);

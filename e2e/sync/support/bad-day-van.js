@@ -56,6 +56,8 @@ export async function createVan(day, driver, { clockErrorMs, sabotage }) {
     hadWrongClock: clockErrorMs !== 0,
     /** The app started anew with two changes to the clock that the server had not seen, so their times can't be known. */
     lostTrackOfTime: false,
+    /** The app started anew on a changed clock, which it can't tell from the moments that it was closed. */
+    startedOnChangedClock: false,
     /** The last moment at which a sign-out or a full disk may have taken the copies of acknowledged work. */
     lostCopiesAt: -Infinity,
     get actions() {
@@ -68,6 +70,7 @@ export async function createVan(day, driver, { clockErrorMs, sabotage }) {
       if (!phone.app.state.alive) {
         day.tally('app kills');
         van.lostTrackOfTime ||= unseenChanges > 1;
+        van.startedOnChangedClock ||= unseenChanges > 0;
         await phone.launch();
       }
       if (phone.app.state.alive && !van.isSignedIn()) await van.switchTo(driver);
