@@ -39,6 +39,8 @@ async function copyToPostgres(stored, url) {
 async function startOn(dump, { edit = '', ...options } = {}) {
   const dataDir = await tempFolder();
   const stored = new Database(path.join(dataDir, DATABASE_FILE));
+  // A dump writes its search index straight into the schema.
+  stored.unsafeMode(true);
   stored.pragma('foreign_keys = OFF');
   stored.exec(fs.readFileSync(path.join(FIXTURES, dump), 'utf8') + edit);
   const { url = '', drop } = await createTestDatabase();
