@@ -150,3 +150,21 @@ test('a full disk that keeps the rows it failed to write, as on iOS, does not ha
   await expect(phone.actions.checkIn(stops[1].id)).rejects.toMatchObject({ code: 'not_saved' });
   expect(phone.hardware.files.size).toBe(0);
 });
+
+test('copies last 48 hours though the clock was put forward just before they were made', async () => {
+  const { phone, stops } = await backedUpDay({ stops: 1 });
+  const copies = () => [...phone.hardware.rows.keys()].filter((key) => key.startsWith('copies/'));
+  await phone.actions.checkIn(stops[0].id);
+  await phone.actions.complete(stops[0].id);
+  await phone.wait(POLL);
+  phone.online = false;
+  phone.clockErrorMs = 29 * HOUR;
+  // With its check-out forgotten, the visit is over and is put away before the server can tell the time.
+  await phone.wait(HOUR);
+  expect(copies()).not.toEqual([]);
+  await phone.reconnect();
+  await phone.wait(46 * HOUR);
+  expect(copies()).not.toEqual([]);
+  await phone.wait(3 * HOUR);
+  expect(copies()).toEqual([]);
+});

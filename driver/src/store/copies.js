@@ -1,20 +1,32 @@
 // Copies of the work that the server has acknowledged, kept for 48 hours in case it is restored from a backup. They lie
 // in rows of up to 100 that no launch reads, and they are the first thing to go when the disk is full.
-import { HOUR } from '@route-manager/core/time';
+import { HOUR, toIso } from '@route-manager/core/time';
 import { itemsIn } from './outbox.js';
 
 const KEPT_MS = 48 * HOUR;
 const ITEMS_PER_ROW = 100;
 const MOST_ROWS = 2000;
 
-const keptAt = (key) => Number.parseInt(key.split('/')[2], 10);
 const filesOf = (items) => new Set(items.flatMap(({ file }) => file?.name ?? []));
 
 export function createCopies({ device, rows, clock, owner }, outbox) {
   const prefix = `copies/${owner}/`;
+  // A row is named by the clock's stamp, so that its age stays true when the clock turns out to have been changed.
+  function newKey() {
+    const { at, era } = clock.stamp();
+    return `${prefix}${Date.parse(at)}-${era}-${device.newId()}`;
+  }
+  function keptAt(key) {
+    const [ms, era] = key.split('/')[2].split('-').map(Number);
+    return Date.parse(clock.corrected({ at: toIso(ms), era }));
+  }
   const itemsUnder = async (start) => (await rows.readAll(start)).flatMap(([, row]) => itemsIn(row));
   // Another driver's session may have run out on this phone, so their copies age and give way too.
-  const oldestFirst = async () => (await rows.keys('copies/')).sort((a, b) => keptAt(a) - keptAt(b));
+  const oldestFirst = async () =>
+    (await rows.keys('copies/'))
+      .map((key) => [keptAt(key), key])
+      .sort(([a], [b]) => a - b)
+      .map(([, key]) => key);
 
   async function removeUnused(names) {
     if (names.length === 0) return;
@@ -39,7 +51,7 @@ export function createCopies({ device, rows, clock, owner }, outbox) {
       let failed = false;
       for (let i = 0; i < items.length && !failed; i += ITEMS_PER_ROW) {
         const together = items.slice(i, i + ITEMS_PER_ROW).map((item) => ({ ...item, reply: undefined }));
-        await rows.write(`${prefix}${clock.now()}-${device.newId()}`, { together }).catch(() => (failed = true));
+        await rows.write(newKey(), { together }).catch(() => (failed = true));
       }
       await outbox.forget(items);
       if (failed) await removeUnused([...filesOf(items)]);
