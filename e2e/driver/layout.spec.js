@@ -48,110 +48,109 @@ function layoutFaults(minimum) {
   return [...small.map((node) => `too small: ${name(node)}`), ...spilling.map((node) => `spills: ${name(node)}`)];
 }
 
-test('Every screen passes axe, has 48 dp targets and holds at 320 dp with large text', async ({
-  app,
-  page,
-  context,
-  server,
-}) => {
-  const browserSettings = await context.newCDPSession(page);
-  await browserSettings.send('Page.enable');
-  await browserSettings.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
-  const check = (screen, landmark) =>
-    test.step(screen, async () => {
-      await expect(landmark).toBeVisible();
-      expect(await page.evaluate(layoutFaults, touchTarget)).toEqual([]);
-      await expectAccessible(page);
+test(
+  'Every screen passes axe, has 48 dp targets and holds at 320 dp with large text',
+  { tag: '@long' },
+  async ({ app, page, context, server }) => {
+    const browserSettings = await context.newCDPSession(page);
+    await browserSettings.send('Page.enable');
+    await browserSettings.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+    const check = (screen, landmark) =>
+      test.step(screen, async () => {
+        await expect(landmark).toBeVisible();
+        expect(await page.evaluate(layoutFaults, touchTarget)).toEqual([]);
+        await expectAccessible(page);
+      });
+    const { admin, driver, orders } = await dispatchedDay(server, {
+      stops: inSequence([ORDER, ORDER, { ...ORDER, lat: 43.75 }, ORDER, { ...ORDER, lat: 43.75 }]),
+      vehicle: { name: LONG },
+      settings: { proofPolicy: { signature: true, photo: true }, contact: { phone: '020 7946 0018', email: null } },
     });
-  const { admin, driver, orders } = await dispatchedDay(server, {
-    stops: inSequence([ORDER, ORDER, { ...ORDER, lat: 43.75 }, ORDER, { ...ORDER, lat: 43.75 }]),
-    vehicle: { name: LONG },
-    settings: { proofPolicy: { signature: true, photo: true }, contact: { phone: '020 7946 0018', email: null } },
-  });
-  await admin.patch(`/users/${driver.user.id}`, { displayName: LONG });
+    await admin.patch(`/users/${driver.user.id}`, { displayName: LONG });
 
-  await page.goto(`${server.url}/driver/`);
-  await app.submitSignIn({ email: driver.email, password: 'not the password' });
-  await check('Sign-in', app.notice('That email and password do not match.'));
-  await expect(page.getByText('Sign in to get your route')).toHaveCSS('font-size', '30px');
-  await app.submitSignIn(driver);
-  await check('Battery warning', app.heading('GPS uses more battery'));
-  await app.tap('Continue');
-  await check('Today', app.button('Open stop'));
-  await app.tap(/^Load check/);
-  await check('Load check', app.notice('Not for this van').or(app.notice('Loaded')));
-  await app.tap('Done');
-  await app.tap(/^Take a break/);
-  await check('Break', app.sheet('How long a break?'));
-  await app.tap('15 min');
-  await app.tab('Stops').click();
-  await app.tap('Find a stop');
-  await check('Search, on a break', app.notice('On a break'));
-  await app.tap('Close search');
-  await app.tap('Route map');
-  await check('Route map', page.getByRole('img', { name: 'Map of the depot and 5 stops' }).getByText('Depot'));
-  await app.tap('Back');
+    await page.goto(`${server.url}/driver/`);
+    await app.submitSignIn({ email: driver.email, password: 'not the password' });
+    await check('Sign-in', app.notice('That email and password do not match.'));
+    await expect(page.getByText('Sign in to get your route')).toHaveCSS('font-size', '30px');
+    await app.submitSignIn(driver);
+    await check('Battery warning', app.heading('GPS uses more battery'));
+    await app.tap('Continue');
+    await check('Today', app.button('Open stop'));
+    await app.tap(/^Load check/);
+    await check('Load check', app.notice('Not for this van').or(app.notice('Loaded')));
+    await app.tap('Done');
+    await app.tap(/^Take a break/);
+    await check('Break', app.sheet('How long a break?'));
+    await app.tap('15 min');
+    await app.tab('Stops').click();
+    await app.tap('Find a stop');
+    await check('Search, on a break', app.notice('On a break'));
+    await app.tap('Close search');
+    await app.tap('Route map');
+    await check('Route map', page.getByRole('img', { name: 'Map of the depot and 5 stops' }).getByText('Depot'));
+    await app.tap('Back');
 
-  await app.rows().nth(2).click();
-  await app.tap('Status');
-  await check('Status', app.sheet('Status'));
-  await app.tap('Close');
-  await app.tap('Check in');
-  await check('Out of sequence', app.sheet('Out of sequence'));
-  await app.tap('Check in here');
-  await admin.patch('/org', {
-    customButton: { label: 'Report a problem with the door', urlTemplate: 'https://example.com/{stopId}' },
-  });
-  await admin.delete(`/orders/${orders[3].id}`);
-  await app.tap('Complete');
-  await expect(app.button(/^Report a problem/)).toBeVisible();
-  await check('Stop detail', app.notice('This stop needs a signature and a photo first.'));
+    await app.rows().nth(2).click();
+    await app.tap('Status');
+    await check('Status', app.sheet('Status'));
+    await app.tap('Close');
+    await app.tap('Check in');
+    await check('Out of sequence', app.sheet('Out of sequence'));
+    await app.tap('Check in here');
+    await admin.patch('/org', {
+      customButton: { label: 'Report a problem with the door', urlTemplate: 'https://example.com/{stopId}' },
+    });
+    await admin.delete(`/orders/${orders[3].id}`);
+    await app.tap('Complete');
+    await expect(app.button(/^Report a problem/)).toBeVisible();
+    await check('Stop detail', app.notice('This stop needs a signature and a photo first.'));
 
-  await app.tap(/^1 more at this door/);
-  await check('Also at this door', app.sheet('Also at this door'));
-  await app.tap('Close');
-  await app.tap(/^Handover/);
-  await page.getByRole('radio', { name: 'A safe place' }).click();
-  await check('Handover', app.sheet('Handover'));
-  await app.tap('Save');
-  await app.tap(/^Signature/);
-  await check('Signature', app.button('Save signature'));
-  await app.tap('Back');
-  await app.sign(LONG);
-  await app.tap(/^Scan/);
-  await check('Scanner', page.getByTestId('scan-result').filter({ hasText: 'Unexpected' }));
-  await app.tap('Done');
-  await app.tap(/^Add proof/);
-  await app.tap(/^Photos/);
-  await check('Camera', app.button('Take photo'));
-  await app.tap('Take photo');
-  await check('Photo preview', app.button('Retake'));
-  await app.tap('Use photo');
-  await app.tap(/^Note/);
-  await page.getByRole('textbox', { name: 'Note for the dispatcher' }).fill(LONG);
-  await check('Note', app.sheet('Note'));
-  await app.tap('Save note');
-  await app.tap(/^Voice note/);
-  await check('Voice note', app.notice('Recording'));
-  await app.tap('Stop and save');
-  await check('Proof', app.button(/Tap to play/));
-  await app.tap('Done');
+    await app.tap(/^1 more at this door/);
+    await check('Also at this door', app.sheet('Also at this door'));
+    await app.tap('Close');
+    await app.tap(/^Handover/);
+    await page.getByRole('radio', { name: 'A safe place' }).click();
+    await check('Handover', app.sheet('Handover'));
+    await app.tap('Save');
+    await app.tap(/^Signature/);
+    await check('Signature', app.button('Save signature'));
+    await app.tap('Back');
+    await app.sign(LONG);
+    await app.tap(/^Scan/);
+    await check('Scanner', page.getByTestId('scan-result').filter({ hasText: 'Unexpected' }));
+    await app.tap('Done');
+    await app.tap(/^Add proof/);
+    await app.tap(/^Photos/);
+    await check('Camera', app.button('Take photo'));
+    await app.tap('Take photo');
+    await check('Photo preview', app.button('Retake'));
+    await app.tap('Use photo');
+    await app.tap(/^Note/);
+    await page.getByRole('textbox', { name: 'Note for the dispatcher' }).fill(LONG);
+    await check('Note', app.sheet('Note'));
+    await app.tap('Save note');
+    await app.tap(/^Voice note/);
+    await check('Voice note', app.notice('Recording'));
+    await app.tap('Stop and save');
+    await check('Proof', app.button(/Tap to play/));
+    await app.tap('Done');
 
-  await context.setOffline(true);
-  await app.tap('Reschedule');
-  await check('Reschedule', app.sheet('Why reschedule?'));
-  await app.tap('Close');
-  await app.tap('Complete');
-  await check('Scan mismatch', app.sheet("Scans don't match"));
-  await app.tap(/^Yes/);
-  await expect(app.notice('Offline')).toBeVisible();
-  await check('Stops', app.notice('Route updated'));
-  await expect(app.button('Check out')).toBeInViewport({ ratio: 1 });
-  await app.tap(/Read all/);
-  await check('Route updated', app.sheet('Route updated'));
-  await app.tap('Got it');
-  await app.tab('Settings').click();
-  await check('Settings', app.heading('Settings'));
-  await app.tap('Sign out');
-  await check('Sign-out warning', app.sheet('Sign out?').getByText(/\d+ items have not been sent/));
-});
+    await context.setOffline(true);
+    await app.tap('Reschedule');
+    await check('Reschedule', app.sheet('Why reschedule?'));
+    await app.tap('Close');
+    await app.tap('Complete');
+    await check('Scan mismatch', app.sheet("Scans don't match"));
+    await app.tap(/^Yes/);
+    await expect(app.notice('Offline')).toBeVisible();
+    await check('Stops', app.notice('Route updated'));
+    await expect(app.button('Check out')).toBeInViewport({ ratio: 1 });
+    await app.tap(/Read all/);
+    await check('Route updated', app.sheet('Route updated'));
+    await app.tap('Got it');
+    await app.tab('Settings').click();
+    await check('Settings', app.heading('Settings'));
+    await app.tap('Sign out');
+    await check('Sign-out warning', app.sheet('Sign out?').getByText(/\d+ items have not been sent/));
+  },
+);
