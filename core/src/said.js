@@ -21,6 +21,9 @@ export const isWithinDay = (route, at) => Boolean(at) && Date.parse(at) >= dueAt
 const without = (ids, id) => ids.filter((other) => other !== id);
 const endBreaks = ({ breaks }, at) => breaks.map((taken) => (taken.endedAt ? taken : { ...taken, endedAt: at }));
 
+/** What was said, as if this stop had not been put off. */
+export const withoutLater = (said, stopId) => ({ ...said, putOff: without(said.putOff, stopId) });
+
 // Each of these says what the driver is doing now, so it replaces the one before it.
 const DOINGS = {
   heading: (said, { stopId, at }) => ({ heading: stopId ? { stopId, at } : null, breaks: endBreaks(said, at) }),

@@ -1,4 +1,5 @@
 // Moves one Pending stop by hand, within its route or to another. Every other stop keeps its order.
+import { withoutLater } from '@route-manager/core/said';
 import { findOwned } from '../db/owned.js';
 import { forgetLater } from '../record/route-events.js';
 import { amendPlan } from './amend.js';
@@ -21,8 +22,10 @@ function withOrderAt(target, order, seq) {
 }
 
 function asIfNotPutOff(day, stopId) {
-  const without = (said) => ({ ...said, putOff: said.putOff.filter((id) => id !== stopId) });
-  const vans = day.vans.map((van) => ({ ...van, route: van.route && { ...van.route, said: without(van.route.said) } }));
+  const vans = day.vans.map((van) => ({
+    ...van,
+    route: van.route && { ...van.route, said: withoutLater(van.route.said, stopId) },
+  }));
   return { ...day, vans };
 }
 

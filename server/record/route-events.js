@@ -1,12 +1,12 @@
 // Records what a driver says about their route: where they are heading, a stop left for later, a break, a parcel loaded
 // or a collection made. Every event is kept, and the rule in core decides what it changes.
-import { isWithinDay, saidAfter } from '@route-manager/core/said';
+import { isWithinDay, saidAfter, withoutLater } from '@route-manager/core/said';
 import { toIso } from '@route-manager/core/time';
 import { refusal } from '../errors.js';
 import { routeOnceHad } from './location-queries.js';
 import { retrace } from './locations.js';
 import { stopDispatchedTo } from './queries.js';
-import { idReused } from './refusals.js';
+import { storeOnce } from './store-once.js';
 import { setRoute } from './writes.js';
 
 /**
@@ -27,23 +27,18 @@ export async function hearDriver(trx, route, { event, starts, now }) {
 /** A planner's move of a stop undoes its Later. */
 export async function forgetLater(trx, { id, said }, stopId) {
   if (!said.putOff.includes(stopId)) return;
-  const putOff = said.putOff.filter((other) => other !== stopId);
-  await setRoute(trx, id, { said: { ...said, putOff, revision: said.revision + 1 } });
+  await setRoute(trx, id, { said: { ...withoutLater(said, stopId), revision: said.revision + 1 } });
 }
 
 /** Gives false for a repeat. */
-async function storeEvent(trx, routeId, userId, event, now) {
+function storeEvent(trx, routeId, userId, event, now) {
   const { id, type, at, counter, stopId, collectionId, minutes, code } = event;
-  const stored = await trx
-    .insertInto('routeEvents')
-    .values({ id, type, at, counter, stopId, collectionId, minutes, code, routeId, userId, receivedAt: toIso(now) })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  if (stored) return true;
-  const first = await trx.selectFrom('routeEvents').select(['routeId', 'type']).where('id', '=', id).executeTakeFirst();
-  if (first.routeId !== routeId || first.type !== type) throw idReused();
-  return false;
+  const row = { id, type, at, counter, stopId, collectionId, minutes, code, routeId, userId, receivedAt: toIso(now) };
+  return storeOnce(row, {
+    insert: trx.insertInto('routeEvents'),
+    stored: trx.selectFrom('routeEvents'),
+    about: 'routeId',
+  });
 }
 
 // On sequence the planner wins, so a Later that was made before they changed the stop puts nothing off.

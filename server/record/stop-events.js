@@ -15,8 +15,9 @@ import { refusal } from '../errors.js';
 import { recordForgottenCheckOuts, takeBackCheckIn } from './loose-ends.js';
 import { followStatus } from './order-after-outcome.js';
 import { findRoute, stopDispatchedTo, stopRows, withOrder } from './queries.js';
-import { alreadyCheckedIn, idReused } from './refusals.js';
+import { alreadyCheckedIn } from './refusals.js';
 import { hearDriver } from './route-events.js';
+import { storeOnce } from './store-once.js';
 import { resendRoute, seqOnReturn, setStop, touchRoute, withFlags } from './writes.js';
 
 function collisions(stop, route, order, event) {
@@ -31,25 +32,21 @@ function collisions(stop, route, order, event) {
 }
 
 /** Gives false for a repeat. */
-async function storeEvent(trx, stop, order, event, now) {
+function storeEvent(trx, stop, order, event, now) {
   const { id, type, at, counter, code, status, reason, note, handover } = event;
-  const stored = await trx
-    .insertInto('stopEvents')
-    .values({
-      ...{ id, type, at, counter, code, status, reason, note, handover },
-      stopId: stop.id,
-      userId: event.driverId,
-      attempt: predatesReopen(stop, event) ? (event.attempt ?? stop.attempt - 1) : stop.attempt,
-      matched: type === 'scan' ? isExpected(order.barcodes, code) : null,
-      receivedAt: toIso(now),
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  if (stored) return true;
-  const first = await trx.selectFrom('stopEvents').select(['stopId', 'type']).where('id', '=', id).executeTakeFirst();
-  if (first.stopId !== stop.id || first.type !== type) throw idReused();
-  return false;
+  const row = {
+    ...{ id, type, at, counter, code, status, reason, note, handover },
+    stopId: stop.id,
+    userId: event.driverId,
+    attempt: predatesReopen(stop, event) ? (event.attempt ?? stop.attempt - 1) : stop.attempt,
+    matched: type === 'scan' ? isExpected(order.barcodes, code) : null,
+    receivedAt: toIso(now),
+  };
+  return storeOnce(row, {
+    insert: trx.insertInto('stopEvents'),
+    stored: trx.selectFrom('stopEvents'),
+    about: 'stopId',
+  });
 }
 
 async function applyChanges(trx, { stop, route, order, event }, changes, now) {
