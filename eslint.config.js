@@ -26,6 +26,7 @@ const SERVER_FLOORS = [
   { accounts: ['orgs', 'users', 'sessions', 'passkeys', 'passkeyChallenges'], maps: [], optimizer: [] },
   { http: [] },
   { db: ['jobs'] },
+  { util: [] },
 ];
 const ASSEMBLY = ['server/app.js', 'server/services.js', 'server/start.js'];
 

@@ -1,7 +1,7 @@
 // Settings come from environment variables, and a wrong one stops the start.
 import path from 'node:path';
 import { z } from 'zod';
-import { UsageError } from './errors.js';
+import { UsageError } from './util/errors.js';
 
 const whole = (min, max) => z.string().regex(/^\d+$/).transform(Number).pipe(z.number().min(min).max(max));
 const url = (protocol) => z.url({ protocol, hostname: /./ });

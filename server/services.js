@@ -6,7 +6,7 @@ import { openDatabase } from './db/open.js';
 import { createLearning } from './learning/index.js';
 import { createMail } from './mail/index.js';
 import { createMaps } from './maps/index.js';
-import { pick } from './pick.js';
+import { pick } from './util/collections.js';
 import { createPlans } from './plans/index.js';
 import { createFileStore } from './proofs/file-store.js';
 import { createRecord } from './record/index.js';

@@ -2,7 +2,7 @@ import { LIMITS } from '@route-manager/core/limits';
 import { MINUTE, SECOND } from '@route-manager/core/time';
 import Fastify, { LogController } from 'fastify';
 import { buildApp } from './app.js';
-import { UsageError } from './errors.js';
+import { UsageError } from './util/errors.js';
 import { sendError } from './http/error-reply.js';
 import { loggerOptions } from './http/logging.js';
 import { endStalls } from './http/stalls.js';

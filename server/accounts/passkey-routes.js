@@ -1,6 +1,6 @@
 import { MINUTE } from '@route-manager/core/time';
 import { z } from 'zod';
-import { refusal } from '../errors.js';
+import { refusal } from '../util/errors.js';
 import { limitAttempts } from '../http/attempts.js';
 import { done, isoTime, sessionShape } from '../http/shapes.js';
 import {

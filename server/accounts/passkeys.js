@@ -1,6 +1,6 @@
 // Passkeys belong to the host of PUBLIC_URL. Challenges are rows, so any server process can finish what another began.
 import { MINUTE, toIso } from '@route-manager/core/time';
-import { refusal } from '../errors.js';
+import { refusal } from '../util/errors.js';
 import { badPasskey, unknownPasskey } from './refusals.js';
 
 const CHALLENGE_MS = 5 * MINUTE;

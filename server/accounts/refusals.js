@@ -1,4 +1,4 @@
-import { Refusal } from '../errors.js';
+import { Refusal } from '../util/errors.js';
 
 export const wrongSignIn = () => new Refusal(401, 'wrong_sign_in', 'The email or password is wrong.');
 export const deactivated = () =>

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { createOrg } from '../accounts/orgs.js';
 import { updateUser, userByEmail } from '../accounts/users.js';
 import { openDatabase } from '../db/open.js';
-import { parseOrRefuse, UsageError } from '../errors.js';
+import { parseOrRefuse, UsageError } from '../util/errors.js';
 import { readPassword } from './read-password.js';
 
 const newPassword = async () => parseOrRefuse(password, await readPassword(), 'The password');

@@ -6,8 +6,8 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import PQueue from 'p-queue';
 import { DATABASE_FILE, PROOFS_FOLDER, UNFINISHED_FILE } from '../db/sqlite-folder.js';
-import { diskFault, flushFile, flushFolder, requireWritableFolder } from '../disk.js';
-import { UsageError } from '../errors.js';
+import { diskFault, flushFile, flushFolder, requireWritableFolder } from '../util/disk.js';
+import { UsageError } from '../util/errors.js';
 
 const COPIED_AT_ONCE = 16;
 const MISSING_SHOWN = 20;

@@ -2,8 +2,8 @@
 // The route-manager command. Each command loads its own code, so that --help and a wrong setting answer at once.
 import { Command } from 'commander';
 import { readConfig, SETTINGS } from '../config.js';
-import { Refusal, UsageError } from '../errors.js';
-import { version } from '../version.js';
+import { Refusal, UsageError } from '../util/errors.js';
+import { version } from '../util/version.js';
 
 const settingsHelp = () =>
   [

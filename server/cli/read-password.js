@@ -1,6 +1,6 @@
 import readline from 'node:readline/promises';
 import { text } from 'node:stream/consumers';
-import { UsageError } from '../errors.js';
+import { UsageError } from '../util/errors.js';
 
 /** Asks twice on a terminal, showing nothing that is typed. Otherwise takes the first line of standard input. */
 export async function readPassword() {

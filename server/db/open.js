@@ -1,8 +1,8 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { Kysely, Migrator } from 'kysely';
-import { requireWritableFolder } from '../disk.js';
-import { UsageError } from '../errors.js';
+import { requireWritableFolder } from '../util/disk.js';
+import { UsageError } from '../util/errors.js';
 import { postgresDialect, sqliteDialect } from './dialects.js';
 import { databaseFileIn, explainSqlite } from './sqlite-folder.js';
 

@@ -1,4 +1,4 @@
-import { refusal } from '../errors.js';
+import { refusal } from '../util/errors.js';
 
 /** Starts a query on one org's rows. Whatever a request names by id is read through here. */
 export const ownedBy = (db, table, orgId) => db.selectFrom(table).where(`${table}.orgId`, '=', orgId);

@@ -5,8 +5,8 @@ import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@route-manager/core/time';
 import Database from 'better-sqlite3';
-import { cantWrite, diskFault, requireWritableFolder } from '../disk.js';
-import { UsageError } from '../errors.js';
+import { cantWrite, diskFault, requireWritableFolder } from '../util/disk.js';
+import { UsageError } from '../util/errors.js';
 
 export const DATABASE_FILE = 'route-manager.sqlite';
 /** A backup's database has this name until the backup is whole. */

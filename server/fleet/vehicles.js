@@ -3,7 +3,7 @@ import { fitsInShift } from '@route-manager/core/schemas/vehicle';
 import { toIso } from '@route-manager/core/time';
 import { findOrg } from '../accounts/orgs.js';
 import { findOwned, ownedBy } from '../db/owned.js';
-import { refusal } from '../errors.js';
+import { refusal } from '../util/errors.js';
 
 export const listVehicles = (db, orgId) =>
   ownedBy(db, 'vehicles', orgId).selectAll().where('retiredAt', 'is', null).orderBy('name').orderBy('id').execute();

@@ -1,4 +1,4 @@
-import { Refusal, refusal } from '../errors.js';
+import { Refusal, refusal } from '../util/errors.js';
 
 /**
  * Counts attempts that should be rare, by the caller's address unless `key(request)` says otherwise.

@@ -1,7 +1,7 @@
 // Turns whatever a request throws into `{ error: { code, message, details } }`.
 import { isConnectionError } from '../db/portable.js';
-import { diskFault } from '../disk.js';
-import { megabytes, Refusal, refusal } from '../errors.js';
+import { diskFault } from '../util/disk.js';
+import { megabytes, Refusal, refusal } from '../util/errors.js';
 
 export function toRefusal(error, request) {
   if (error instanceof Refusal) return error;

@@ -3,7 +3,7 @@
 import sse from '@fastify/sse';
 import { LIMITS } from '@route-manager/core/limits';
 import { SECOND } from '@route-manager/core/time';
-import { Refusal } from '../errors.js';
+import { Refusal } from '../util/errors.js';
 
 // A browser hides comment lines from its page, so the heartbeat is the value again. That also proves it still current.
 const HEARTBEAT_MS = 20 * SECOND;

@@ -1,5 +1,5 @@
 // Every route states who may call it, in `config.access`. One that does not stops the server from starting.
-import { refusal } from '../errors.js';
+import { refusal } from '../util/errors.js';
 
 export const ACCESS = {
   public: null,

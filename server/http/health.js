@@ -2,7 +2,7 @@
 import { SECOND, toIso } from '@route-manager/core/time';
 import { z } from 'zod';
 import { tryWrite } from '../db/jobs.js';
-import { requireRoom } from '../disk.js';
+import { requireRoom } from '../util/disk.js';
 
 export default async function healthRoutes(app, { config, db, now }) {
   let written = null;

@@ -1,6 +1,6 @@
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { version } from '../version.js';
+import { version } from '../util/version.js';
 import { ACCESS } from './guard.js';
 import { errorShape } from './shapes.js';
 

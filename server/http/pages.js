@@ -1,7 +1,7 @@
 // The three built pages. A file with a content hash in its name is cached for good; any other is checked each time.
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
-import { refusal } from '../errors.js';
+import { refusal } from '../util/errors.js';
 
 const DIST = path.resolve(import.meta.dirname, '../../dist');
 const PAGE = { config: { access: 'public' }, schema: { hide: true } };

@@ -1,4 +1,4 @@
-import { parseOrRefuse } from '../errors.js';
+import { parseOrRefuse } from '../util/errors.js';
 
 /** Requests are parsed with their route's zod schemas. Reply schemas describe the API, and only tests check them. */
 export function useSchemas(app, { checkReplies }) {

@@ -1,7 +1,7 @@
 // An org's score: how the forecasts that customers were given compared with what happened. A score is a list of totals,
 // one for each band of stops ahead.
 import { MINUTE } from '@route-manager/core/time';
-import { sum } from '../sum.js';
+import { sum } from '../util/collections.js';
 
 export const ACCURACY_DAYS = 28;
 

@@ -2,7 +2,7 @@
 // worker thread. Only days that are over are learned from, so the model does not shift under a route that is being driven.
 import { setImmediate } from 'node:timers/promises';
 import { DAY, toIso } from '@route-manager/core/time';
-import { dateIn } from '../org-time.js';
+import { dateIn } from '../util/org-time.js';
 import { HISTORY_DAYS, NOTHING_LEARNED } from './learn.js';
 import * as queries from './queries.js';
 import { offsetMinAt, recordRounds } from './record.js';

@@ -2,7 +2,7 @@ import { DAY } from '@route-manager/core/time';
 import { z } from 'zod';
 import { findOrg } from '../accounts/orgs.js';
 import { isoTime } from '../http/shapes.js';
-import { dateIn } from '../org-time.js';
+import { dateIn } from '../util/org-time.js';
 import { ACCURACY_DAYS, summarize } from './accuracy.js';
 import { findLearned } from './queries.js';
 

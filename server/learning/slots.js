@@ -4,7 +4,7 @@ import { missesAt, withMiss } from '@route-manager/core/learned-spread';
 import { promiseFor } from '@route-manager/core/promise';
 import { FIRST_SLOT_REACH, spanOf, stretched } from '@route-manager/core/ranges';
 import { SECOND } from '@route-manager/core/time';
-import { pick } from '../pick.js';
+import { pick } from '../util/collections.js';
 
 // The promise is nine in ten. A route's slots are kept or lost together, so aiming at just that would often fall short.
 const KEPT_SHARE = 0.915;

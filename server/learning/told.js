@@ -3,7 +3,7 @@
 import { missesAt } from '@route-manager/core/learned-spread';
 import { MINUTE } from '@route-manager/core/time';
 import { timeStanding } from '@route-manager/core/timeline';
-import { pick } from '../pick.js';
+import { pick } from '../util/collections.js';
 import { wasTimedAtTheDoor } from '../timelines/rounds.js';
 
 const PERIOD_MS = 15 * MINUTE;

@@ -2,8 +2,8 @@
 import { isStale } from '@route-manager/core/standing';
 import { isMistake, isOnRoute } from '@route-manager/core/stop-state';
 import { findOrg } from '../accounts/orgs.js';
-import { dateIn } from '../org-time.js';
-import { pick } from '../pick.js';
+import { dateIn } from '../util/org-time.js';
+import { pick } from '../util/collections.js';
 import { isOnDuty, readDay } from '../plans/day.js';
 import { follow, timesOf } from '../plans/following.js';
 import { livePlanOn } from '../plans/queries.js';

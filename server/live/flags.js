@@ -2,7 +2,7 @@
 import { isFarFromDoor } from '@route-manager/core/door-distance';
 import { hasScanMismatch, matchParcels, scannedCodes } from '@route-manager/core/scans';
 import { isMistake, isOnRoute } from '@route-manager/core/stop-state';
-import { groupBy } from '../group-by.js';
+import { groupBy } from '../util/collections.js';
 import { failedEmailsOf, loadScansOf, scansOf } from './queries.js';
 
 const COLLISIONS = [

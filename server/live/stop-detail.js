@@ -3,7 +3,7 @@ import { matchScans, scannedCodes, stopExpecting } from '@route-manager/core/sca
 import { toIso } from '@route-manager/core/time';
 import { etasByStop } from '@route-manager/core/timeline';
 import { findOwned } from '../db/owned.js';
-import { refusal } from '../errors.js';
+import { refusal } from '../util/errors.js';
 import { proofsOfStop } from '../proofs/proofs.js';
 import { eventsOfStop, withOrder } from '../record/queries.js';
 import { setStop } from '../record/writes.js';

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { toIso } from '@route-manager/core/time';
 import { inChunks } from '../db/portable.js';
-import { groupBy } from '../group-by.js';
+import { groupBy } from '../util/collections.js';
 
 const SHOWN = ['id', 'stopId', 'kind', 'channel', 'status', 'attempts', 'nextAttemptAt', 'sentAt', 'error'];
 const JUDGED = ['id', 'stopId', 'orderId', 'number', 'kind', 'status', 'sending', 'sentAt', 'told', 'spent'];

@@ -2,7 +2,7 @@
 // waits behind others that were taken earlier, and a slow one holds up nothing but its own place.
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { HOUR, MINUTE, SECOND, toIso } from '@route-manager/core/time';
-import { Refusal } from '../errors.js';
+import { Refusal } from '../util/errors.js';
 import { attempt, RETRY_AFTER_MS, SHELF_LIFE_MS, TOO_OLD } from './attempt.js';
 import { bringForward, failOverdue, leaseNext, requeueFailed, requeueYoung } from './leases.js';
 import { createPace } from './pace.js';

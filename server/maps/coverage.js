@@ -1,6 +1,6 @@
 // Which places a map covers. An extract is cut along a border and often carries strays from far away, so its bounding
 // box says little. A point is inside when roads lie to its north, south, east and west.
-import { sum } from '../sum.js';
+import { sum } from '../util/collections.js';
 
 const CELLS_PER_DEGREE = 100;
 const AROUND = [-1, 0, 1];

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { PbfWriter } from 'pbf';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { writePbf } from '../demo/town-pbf.js';
-import { UsageError } from '../errors.js';
+import { UsageError } from '../util/errors.js';
 import { importMap } from './import.js';
 import { ENGLAND, writeCounty } from './testing/county.js';
 import { importDrawn, openMaps } from './testing/open.js';

@@ -2,7 +2,7 @@
 import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 import { z } from 'zod';
-import { refusal } from '../errors.js';
+import { refusal } from '../util/errors.js';
 import { point } from '../http/shapes.js';
 import { MAX_ZOOM } from './tiles/kinds.js';
 

@@ -3,7 +3,7 @@
 import os from 'node:os';
 import { MessageChannel } from 'node:worker_threads';
 import { SECOND } from '@route-manager/core/time';
-import { createTurns } from '../turns.js';
+import { createTurns } from '../util/turns.js';
 
 const THREADS_EACH = Math.max(1, os.availableParallelism() - 1);
 const ORGS_AT_ONCE = 4;

@@ -1,6 +1,6 @@
 // Readers for the cells that hold codes and keywords.
 import { splitCodes } from '@route-manager/core/schemas/order';
-import { foldText } from '../fold-text.js';
+import { foldText } from '../util/fold-text.js';
 import { BadCell, quoted } from './refusals.js';
 
 /** What exports write where there is no value. */

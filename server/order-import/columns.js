@@ -1,6 +1,6 @@
 // The fields that a file can hold, and which of its columns is which.
-import { refusal } from '../errors.js';
-import { foldText } from '../fold-text.js';
+import { refusal } from '../util/errors.js';
+import { foldText } from '../util/fold-text.js';
 import { quoted } from './refusals.js';
 
 const define = (field, label, names, required = false) => ({ field, label, required, names: names.split(', ') });

@@ -1,7 +1,7 @@
 // Reads a CSV file's rows, each with the line that it starts on.
 import { LIMITS } from '@route-manager/core/limits';
 import Papa from 'papaparse';
-import { refusal } from '../errors.js';
+import { refusal } from '../util/errors.js';
 import { decode } from './decode.js';
 import { unreadable } from './refusals.js';
 import { addRow, findHeader, TITLE_LINES } from './table.js';

@@ -1,6 +1,6 @@
 // Dates and times as people and spreadsheets write them, read into their parts. No time zone is applied here.
 import { DateTime, FixedOffsetZone, Info } from 'luxon';
-import { foldText } from '../fold-text.js';
+import { foldText } from '../util/fold-text.js';
 import { BadCell, quoted } from './refusals.js';
 
 const LONGEST = 60;

@@ -1,8 +1,8 @@
 // Finds the rows that are orders already: by the key of a row that was imported before, or by a reference.
 import { DAY, toIso } from '@route-manager/core/time';
-import { foldText } from '../fold-text.js';
-import { groupBy } from '../group-by.js';
-import { dateIn } from '../org-time.js';
+import { foldText } from '../util/fold-text.js';
+import { groupBy } from '../util/collections.js';
+import { dateIn } from '../util/org-time.js';
 import { sameDetails } from './keys.js';
 import { ordersByReference, rowsByKey } from './queries.js';
 

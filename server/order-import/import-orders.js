@@ -4,7 +4,7 @@ import { setImmediate } from 'node:timers/promises';
 import { findOrg } from '../accounts/orgs.js';
 import { locateAddresses } from '../orders/locate.js';
 import { insertOrders } from '../orders/queries.js';
-import { dateIn } from '../org-time.js';
+import { dateIn } from '../util/org-time.js';
 import { FIELDS } from './columns.js';
 import { markByReference, markCalledOff, markImported, note, readyRows } from './duplicates.js';
 import { headersKeyOf, heldOrderId, marksOf } from './keys.js';

@@ -1,7 +1,7 @@
 // What makes two rows the same order: a reference on one date, or with no reference, the customer, address, window and
 // barcodes. Rows alike in all of those are as many orders as the file lists.
 import { createHash } from 'node:crypto';
-import { foldText } from '../fold-text.js';
+import { foldText } from '../util/fold-text.js';
 
 const hash = (parts) => createHash('sha256').update(JSON.stringify(parts));
 const digest = (...parts) => hash(parts).digest('base64url').slice(0, 22);

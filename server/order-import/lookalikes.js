@@ -2,7 +2,7 @@
 // orders on its date and those that files gave for that date, less the ones that this file's other rows stand for.
 import { setImmediate } from 'node:timers/promises';
 import { inChunks } from '../db/portable.js';
-import { groupBy } from '../group-by.js';
+import { groupBy } from '../util/collections.js';
 import { markDuplicate, note } from './duplicates.js';
 import { likenessOf, marksOf } from './keys.js';
 import { orderIdsOn, ordersById, rowsFor } from './queries.js';

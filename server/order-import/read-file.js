@@ -1,7 +1,7 @@
 // Everything about an import that needs only the file: its columns, its questions, and each row as an order.
 import { fileTypeFromBuffer } from 'file-type';
 import { LRUCache } from 'lru-cache';
-import { dateIn } from '../org-time.js';
+import { dateIn } from '../util/org-time.js';
 import { askForColumns, billingColumns, isShopExport, mapColumns } from './columns.js';
 import { readCsv } from './csv.js';
 import { settleDateOrder } from './dates.js';

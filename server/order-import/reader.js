@@ -1,7 +1,7 @@
 // The worker threads that read files. They start when first needed and end when idle.
 import { MessageChannel } from 'node:worker_threads';
 import { MINUTE } from '@route-manager/core/time';
-import { Refusal } from '../errors.js';
+import { Refusal } from '../util/errors.js';
 import { tooBigToRead } from './refusals.js';
 
 // One stray cell in a sheet's far corner makes a table of billions.

@@ -1,4 +1,4 @@
-import { Refusal } from '../errors.js';
+import { Refusal } from '../util/errors.js';
 
 export const emptyFile = () => new Refusal(422, 'empty_file', 'The file is empty.');
 

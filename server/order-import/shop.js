@@ -1,5 +1,5 @@
 // What a shop's export has that a list of deliveries lacks: a row for each item, a billing address, and dead orders.
-import { foldText } from '../fold-text.js';
+import { foldText } from '../util/fold-text.js';
 import { CONTACT, isItemHeader } from './columns.js';
 import { readNumber } from './numbers.js';
 import { BadCell, quoted } from './refusals.js';

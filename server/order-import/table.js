@@ -1,6 +1,6 @@
 // What a CSV file and a workbook's sheet share: a header near the top, and rows of tidy cells below it.
 import { LIMITS } from '@route-manager/core/limits';
-import { refusal } from '../errors.js';
+import { refusal } from '../util/errors.js';
 import { isKnownHeader } from './columns.js';
 import { brokenHeader, emptyFile, noHeader } from './refusals.js';
 

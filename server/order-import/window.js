@@ -1,7 +1,7 @@
 // A row's delivery window, from whichever of its date, start and end the file gives.
 import { toIso } from '@route-manager/core/time';
 import { DateTime } from 'luxon';
-import { dayBounds } from '../org-time.js';
+import { dayBounds } from '../util/org-time.js';
 import { isoDateOf, readMoment } from './dates.js';
 import { afternoonReading } from './hours.js';
 import { BadCell, quoted } from './refusals.js';

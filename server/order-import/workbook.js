@@ -3,7 +3,7 @@ import { LIMITS } from '@route-manager/core/limits';
 import { unzipSync } from 'fflate';
 import { DateTime } from 'luxon';
 import readExcelFile from 'read-excel-file/universal';
-import { megabytes, Refusal, refusal } from '../errors.js';
+import { megabytes, Refusal, refusal } from '../util/errors.js';
 import { quoted, unreadable } from './refusals.js';
 import { addRow, findHeader, TITLE_LINES } from './table.js';
 

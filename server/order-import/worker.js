@@ -1,6 +1,6 @@
 // Reads a file away from the thread that answers requests.
 import { inChunks } from '../db/portable.js';
-import { Refusal } from '../errors.js';
+import { Refusal } from '../util/errors.js';
 import { readFile } from './read-file.js';
 
 const BATCH_ROWS = 200;

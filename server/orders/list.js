@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { LIMITS } from '@route-manager/core/limits';
 import { ownedBy } from '../db/owned.js';
 import { inChunks } from '../db/portable.js';
-import { refusal } from '../errors.js';
+import { refusal } from '../util/errors.js';
 import { listable, onDate, ordersWithStops } from './queries.js';
 import { matching, searchIds } from './search.js';
 

@@ -1,7 +1,7 @@
 // Finds an address's place: a pin that the org dropped for it before, or else that exact house on the map.
 import { ownedBy } from '../db/owned.js';
 import { inChunks } from '../db/portable.js';
-import { foldText } from '../fold-text.js';
+import { foldText } from '../util/fold-text.js';
 
 export const rememberPin = (db, orgId, { address, lat, lng }) =>
   db

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { ORDER_DEFAULTS } from '@route-manager/core/schemas/order';
 import { toIso } from '@route-manager/core/time';
 import { inChunks } from '../db/portable.js';
-import { SEARCHED_FIELDS, searchedText } from '../fold-text.js';
-import { dayBounds } from '../org-time.js';
+import { SEARCHED_FIELDS, searchedText } from '../util/fold-text.js';
+import { dayBounds } from '../util/org-time.js';
 
 const insertTexts = (trx, orders) =>
   trx

@@ -1,4 +1,4 @@
-import { Refusal } from '../errors.js';
+import { Refusal } from '../util/errors.js';
 
 export const addressNotFound = () =>
   new Refusal(422, 'address_not_found', 'The address was not found on the map. Pick a suggestion or drop a pin.', [

@@ -2,7 +2,7 @@
 import { LIMITS } from '@route-manager/core/limits';
 import { ownedBy } from '../db/owned.js';
 import { isPostgres } from '../db/portable.js';
-import { bareWords } from '../fold-text.js';
+import { bareWords } from '../util/fold-text.js';
 import { listable } from './queries.js';
 
 const MOST_WORDS = 12;

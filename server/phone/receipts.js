@@ -2,7 +2,7 @@
 // in X-Acknowledged, and a server that lacks one refuses the request, so that the phone sends the lost ones first.
 import { id } from '@route-manager/core/schemas/fields';
 import { z } from 'zod';
-import { Refusal } from '../errors.js';
+import { Refusal } from '../util/errors.js';
 
 const MOST_NAMED = 20;
 const named = z.array(id).max(MOST_NAMED);

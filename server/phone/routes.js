@@ -2,7 +2,7 @@
 import { LIMITS } from '@route-manager/core/limits';
 import { date } from '@route-manager/core/schemas/fields';
 import { z } from 'zod';
-import { refusal } from '../errors.js';
+import { refusal } from '../util/errors.js';
 import { errorBody } from '../http/error-reply.js';
 import { byId, errorShape } from '../http/shapes.js';
 import { recordLocations } from '../record/locations.js';

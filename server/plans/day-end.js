@@ -4,7 +4,7 @@ import { DAY, toIso } from '@route-manager/core/time';
 import { sql } from 'kysely';
 import { inChunks } from '../db/portable.js';
 import { setOrders } from '../orders/queries.js';
-import { dateIn, dayBounds } from '../org-time.js';
+import { dateIn, dayBounds } from '../util/org-time.js';
 import { fleetOf, hoursOf, readDay } from './day.js';
 import { idsOf, livePlanOn, ordersDue, ordersWithRoutes } from './queries.js';
 

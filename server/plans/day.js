@@ -10,7 +10,7 @@ import { isOnRoute, UNTOUCHED } from '@route-manager/core/stop-state';
 import { DAY, toIso } from '@route-manager/core/time';
 import { findOrg } from '../accounts/orgs.js';
 import { findOwned } from '../db/owned.js';
-import { dayBounds, shiftOn } from '../org-time.js';
+import { dayBounds, shiftOn } from '../util/org-time.js';
 import { stopsOfRoutes } from '../record/queries.js';
 import {
   countOf,

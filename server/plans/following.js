@@ -3,7 +3,7 @@ import { lateMsOf } from '@route-manager/core/results';
 import { isWaiting } from '@route-manager/core/stop-state';
 import { MINUTE, toIso } from '@route-manager/core/time';
 import { etasByStop } from '@route-manager/core/timeline';
-import { pick } from '../pick.js';
+import { pick } from '../util/collections.js';
 
 /** Whole minutes past the order's window, rounded up so that a late stop never shows as 0. */
 export const lateMinAt = (instant, order) => (instant ? Math.ceil(lateMsOf(instant, order) / MINUTE) : 0);

@@ -2,9 +2,9 @@
 import { LIMITS } from '@route-manager/core/limits';
 import { lateMsOf } from '@route-manager/core/results';
 import { isOnRoute } from '@route-manager/core/stop-state';
-import { refusal } from '../errors.js';
-import { dateIn } from '../org-time.js';
-import { sum } from '../sum.js';
+import { refusal } from '../util/errors.js';
+import { dateIn } from '../util/org-time.js';
+import { sum } from '../util/collections.js';
 import { amendPlan } from './amend.js';
 import { readDay, requireLive } from './day.js';
 import { askVans, bestOffer, describeOffers } from './offers.js';

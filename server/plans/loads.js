@@ -1,5 +1,5 @@
 // Loads are added in millionths, so that 0.1 and 0.2 fit a capacity of 0.3.
-import { sum } from '../sum.js';
+import { sum } from '../util/collections.js';
 
 const UNITS = 1_000_000;
 

@@ -3,7 +3,7 @@
 import { learnedTimes } from '@route-manager/core/learned';
 import { callAt } from '@route-manager/core/standing';
 import { SECOND } from '@route-manager/core/time';
-import { sum } from '../sum.js';
+import { sum } from '../util/collections.js';
 
 /** Driving and service in all, for calls that are made one after another. */
 function workSecOf({ model, pace, standing, from }, calls, roadSecs) {

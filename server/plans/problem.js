@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { callAt } from '@route-manager/core/standing';
 import { SECOND } from '@route-manager/core/time';
 import { legsAhead } from '@route-manager/core/timeline';
-import { sum } from '../sum.js';
+import { sum } from '../util/collections.js';
 import { deadlineOf, marginMsOf } from './deadlines.js';
 import { roomAhead, toUnits, unitsOf } from './loads.js';
 import { paceOf, staySecOf } from './paces.js';

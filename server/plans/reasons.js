@@ -1,7 +1,7 @@
 // Why an order was left out holds only until something changes that could make room for it. A plan keeps the `grounds`
 // of its reasons: a digest of its fleet and of each such order, and how many stops and how much load its vans had.
 import { createHash } from 'node:crypto';
-import { sum } from '../sum.js';
+import { sum } from '../util/collections.js';
 import { orderFacts } from './amend.js';
 import { isOnDuty } from './day.js';
 import { isOverloaded, roomAhead, unitsOf } from './loads.js';

@@ -1,5 +1,5 @@
 import { LIMITS } from '@route-manager/core/limits';
-import { Refusal } from '../errors.js';
+import { Refusal } from '../util/errors.js';
 
 /** Why an order is on no route. */
 export const REASONS = {

@@ -2,7 +2,7 @@
 // which the running process keeps fresh. A row that has gone quiet belongs to a process that died, and blocks nothing.
 import { randomUUID } from 'node:crypto';
 import { SECOND, toIso } from '@route-manager/core/time';
-import { Refusal } from '../errors.js';
+import { Refusal } from '../util/errors.js';
 import { createProgress } from '../optimizer/pool.js';
 import { deleteRun, findRun, replaceRun, updateRun } from './queries.js';
 import { planRefusal } from './refusals.js';

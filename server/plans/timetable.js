@@ -8,7 +8,7 @@ import { MINUTE, SECOND, toIso } from '@route-manager/core/time';
 import { legsAhead, timeStanding } from '@route-manager/core/timeline';
 import { GOALS } from '../optimizer/cost.js';
 import { LATER_TRIES } from '../optimizer/timing.js';
-import { sum } from '../sum.js';
+import { sum } from '../util/collections.js';
 import { deadlineOf, marginMsOf } from './deadlines.js';
 import { gatherLegs, isAnyCutOff } from './roads.js';
 import { seqsFor } from './seqs.js';

@@ -7,7 +7,7 @@ import { expect, test } from 'vitest';
 import { GOALS } from '../optimizer/cost.js';
 import { buildNetwork } from '../optimizer/network.js';
 import { Solution } from '../optimizer/solution.js';
-import { sum } from '../sum.js';
+import { sum } from '../util/collections.js';
 import { buildProblem } from './problem.js';
 import { timeAhead } from './timetable.js';
 

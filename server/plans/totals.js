@@ -1,4 +1,4 @@
-import { sum } from '../sum.js';
+import { sum } from '../util/collections.js';
 import { lateMinAt } from './following.js';
 import { rounded } from './timetable.js';
 

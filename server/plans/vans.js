@@ -5,8 +5,8 @@ import { standingOf } from '@route-manager/core/standing';
 import { MINUTE, SECOND, toIso } from '@route-manager/core/time';
 import { freeAt } from '@route-manager/core/timeline';
 import { upcomingStops } from '@route-manager/core/upcoming';
-import { refusal } from '../errors.js';
-import { dayBounds } from '../org-time.js';
+import { refusal } from '../util/errors.js';
+import { dayBounds } from '../util/org-time.js';
 import { newestFixes } from '../record/location-queries.js';
 
 // A draft is not stale until its departure is this long past, or one that fills its shift could never be reviewed in time.

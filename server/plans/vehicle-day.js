@@ -1,9 +1,9 @@
 // What differs for a vehicle on one date: it is off the road, it works later, or someone else drives it.
 import { findOrg } from '../accounts/orgs.js';
 import { findOwned } from '../db/owned.js';
-import { refusal } from '../errors.js';
+import { refusal } from '../util/errors.js';
 import { checkDriver } from '../fleet/vehicles.js';
-import { shiftOn } from '../org-time.js';
+import { shiftOn } from '../util/org-time.js';
 import { changeDriver } from '../record/driver-change.js';
 import { revisePlan } from '../record/writes.js';
 import { requireLive } from './day.js';

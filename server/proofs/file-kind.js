@@ -1,7 +1,7 @@
 // An upload is judged by its bytes, never by its name or declared type.
 import fs from 'node:fs/promises';
 import { fileTypeFromFile } from 'file-type';
-import { Refusal } from '../errors.js';
+import { Refusal } from '../util/errors.js';
 
 const PICTURES = { jpg: 'image/jpeg', png: 'image/png', webp: 'image/webp' };
 const ACCEPTED = {

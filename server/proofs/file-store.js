@@ -7,7 +7,7 @@ import { Readable } from 'node:stream';
 import { SECOND } from '@route-manager/core/time';
 import { AwsClient } from 'aws4fetch';
 import { PROOFS_FOLDER } from '../db/sqlite-folder.js';
-import { flushFile, flushFolder } from '../disk.js';
+import { flushFile, flushFolder } from '../util/disk.js';
 
 const S3_TIMEOUT_MS = 10 * SECOND;
 

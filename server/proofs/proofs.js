@@ -1,5 +1,5 @@
 import { findOwned } from '../db/owned.js';
-import { refusal } from '../errors.js';
+import { refusal } from '../util/errors.js';
 import { stopDispatchedTo } from '../record/queries.js';
 import { idReused } from '../record/refusals.js';
 import { predatesReopen } from '@route-manager/core/stop-state';

@@ -1,5 +1,5 @@
-import { diskFault } from '../disk.js';
-import { refusal } from '../errors.js';
+import { diskFault } from '../util/disk.js';
+import { refusal } from '../util/errors.js';
 
 /** For `catch`: logs why the file store failed, and tells the caller to try again. */
 export const storeDown = (log) => (error) => {

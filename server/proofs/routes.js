@@ -3,7 +3,7 @@ import { LIMITS } from '@route-manager/core/limits';
 import { number, phoneStamp, requiredText } from '@route-manager/core/schemas/fields';
 import { HOUR } from '@route-manager/core/time';
 import { z } from 'zod';
-import { parseOrRefuse } from '../errors.js';
+import { parseOrRefuse } from '../util/errors.js';
 import { byId, proofShape } from '../http/shapes.js';
 import { proofFile, saveProof } from './proofs.js';
 import { FORM_LIMITS, sweepUploads, Upload, withForm } from './upload.js';

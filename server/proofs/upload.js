@@ -4,7 +4,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { LIMITS } from '@route-manager/core/limits';
 import { HOUR } from '@route-manager/core/time';
-import { megabytes, Refusal, refusal } from '../errors.js';
+import { megabytes, Refusal, refusal } from '../util/errors.js';
 import { storeDown } from './refusals.js';
 
 const FORM_BYTES = 64 * 1024;

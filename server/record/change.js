@@ -2,7 +2,7 @@
 // on both databases. The functions in writes.js note what they touch, and the change does the rest once: it raises
 // versions, settles routes and plans, tells its followers, and announces.
 import { lockOrg } from '../db/portable.js';
-import { createTurns } from '../turns.js';
+import { createTurns } from '../util/turns.js';
 import { routeWithTrack } from './queries.js';
 import { raiseVersions, settleRoute } from './settle.js';
 

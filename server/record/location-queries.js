@@ -1,7 +1,7 @@
 // The SQL behind GPS points and tracks.
 import { findOwned } from '../db/owned.js';
 import { inChunks } from '../db/portable.js';
-import { refusal } from '../errors.js';
+import { refusal } from '../util/errors.js';
 
 const ROWS_PER_DELETE = 2000;
 

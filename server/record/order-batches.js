@@ -3,9 +3,9 @@ import { setImmediate } from 'node:timers/promises';
 import { findOrg } from '../accounts/orgs.js';
 import { findOwned } from '../db/owned.js';
 import { inChunks } from '../db/portable.js';
-import { Refusal } from '../errors.js';
+import { Refusal } from '../util/errors.js';
 import { sameDate } from '../orders/refusals.js';
-import { windowOn } from '../org-time.js';
+import { windowOn } from '../util/org-time.js';
 import { applyEdits, cancelOrder } from './order-edits.js';
 import { currentStopOf } from './queries.js';
 

@@ -1,4 +1,4 @@
-import { Refusal } from '../errors.js';
+import { Refusal } from '../util/errors.js';
 
 export const alreadyCheckedIn = (stopId) =>
   new Refusal(422, 'already_checked_in', 'Another stop is checked in. Complete or reschedule it first.', { stopId });

@@ -2,7 +2,7 @@
 // or a collection made. Every event is kept, and the rule in core decides what it changes.
 import { isWithinDay, saidAfter, withoutLater } from '@route-manager/core/said';
 import { toIso } from '@route-manager/core/time';
-import { refusal } from '../errors.js';
+import { refusal } from '../util/errors.js';
 import { routeOnceHad } from './location-queries.js';
 import { retrace } from './locations.js';
 import { stopDispatchedTo } from './queries.js';

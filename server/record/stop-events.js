@@ -11,7 +11,7 @@ import {
 } from '@route-manager/core/stop-state';
 import { toIso } from '@route-manager/core/time';
 import { findOwned } from '../db/owned.js';
-import { refusal } from '../errors.js';
+import { refusal } from '../util/errors.js';
 import { recordForgottenCheckOuts, takeBackCheckIn } from './loose-ends.js';
 import { followStatus } from './order-after-outcome.js';
 import { findRoute, stopDispatchedTo, stopRows, withOrder } from './queries.js';

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { HOUR, MINUTE, toIso } from '@route-manager/core/time';
 import { createOrg } from '../accounts/orgs.js';
-import { dateIn } from '../org-time.js';
+import { dateIn } from '../util/org-time.js';
 import { signIn } from './client.js';
 
 export const PASSWORD = 'correct horse battery';

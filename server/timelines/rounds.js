@@ -11,7 +11,7 @@ import { describeVisit } from '@route-manager/core/learned-effects';
 import { isClosed, isMistake, isOnRoute } from '@route-manager/core/stop-state';
 import { MINUTE, SECOND } from '@route-manager/core/time';
 import { visitedStops } from '@route-manager/core/upcoming';
-import { sum } from '../sum.js';
+import { sum } from '../util/collections.js';
 
 // Nobody drives a leg in under a fifth of the router's time: the taps were made somewhere else.
 const FASTEST_SHARE = 0.2;

@@ -1,6 +1,6 @@
 import { MINUTE } from '@route-manager/core/time';
 import { z } from 'zod';
-import { refusal } from '../errors.js';
+import { refusal } from '../util/errors.js';
 import { limitAttempts } from '../http/attempts.js';
 import { STREAM_ROUTE, useEventStreams } from '../http/event-stream.js';
 import { viewShape } from './shapes.js';

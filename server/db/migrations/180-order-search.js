@@ -1,6 +1,6 @@
 // Each order's searched text, with an index of every three characters in it, so that any part of a word is found at once.
 import { sql } from 'kysely';
-import { SEARCHED_FIELDS, searchedText } from '../../fold-text.js';
+import { SEARCHED_FIELDS, searchedText } from '../../util/fold-text.js';
 import { belongsTo, isPostgres, primary, required } from '../portable.js';
 
 const POSTGRES_INDEX = [

@@ -1,7 +1,6 @@
 // Lists a map's addresses: street names, the towns that each runs in, their houses, and the names of places.
 import { distanceM } from '@route-manager/core/geo';
-import { groupBy } from '../../group-by.js';
-import { sum } from '../../sum.js';
+import { groupBy, sum } from '../../util/collections.js';
 import { middleOf } from '../extract/rings.js';
 import { placeWriter } from './places.js';
 import { ASIDE, numberKey, streetWords, wordsOf } from './words.js';

@@ -2,7 +2,7 @@
 import fs from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { OSMTransform } from 'osm-pbf-parser-node';
-import { UsageError } from '../../errors.js';
+import { UsageError } from '../../util/errors.js';
 
 function refusalFor(cause) {
   // The parser reads zlib only, and names what else it meets as the file does: raw, lz4_data, zstd_data.

@@ -2,7 +2,7 @@
 // in memory, so they wait in a scratch database for the ways that use them.
 import fs from 'node:fs';
 import Database from 'better-sqlite3';
-import { UsageError } from '../../errors.js';
+import { UsageError } from '../../util/errors.js';
 import { readBlocks } from './blocks.js';
 import { isRing, toPolygons } from './rings.js';
 

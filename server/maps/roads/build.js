@@ -4,8 +4,8 @@ import { once } from 'node:events';
 import fs from 'node:fs';
 import path from 'node:path';
 import readline from 'node:readline';
-import { requireRoom } from '../../disk.js';
-import { UsageError } from '../../errors.js';
+import { requireRoom } from '../../util/disk.js';
+import { UsageError } from '../../util/errors.js';
 import { builderPath, valhallaConfig } from './valhalla.js';
 
 /** What the builder logs as it starts each stage. */

@@ -3,7 +3,7 @@
 // Every call throws RouterDown when Valhalla can't answer.
 import polyline from '@mapbox/polyline';
 import PQueue from 'p-queue';
-import { createTurns } from '../../turns.js';
+import { createTurns } from '../../util/turns.js';
 
 /** A point further than this from a road has no road link. Valhalla's own default is 35 km. */
 const SNAP_M = 500;

@@ -3,7 +3,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { crc32 } from 'node:zlib';
 import { distanceM } from '@route-manager/core/geo';
-import { sum } from '../../sum.js';
+import { sum } from '../../util/collections.js';
 import { keyOf } from './known-legs.js';
 import { eachRow, JOINED, UNKNOWN, UNREACHABLE } from './table.js';
 
