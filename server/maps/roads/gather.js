@@ -45,7 +45,7 @@ export async function askLeg(table, router, [from, to], asker) {
  * `asker` is `{ orgId, signal }`.
  */
 export async function gather(table, router, { hubs, depots, isUrgent, onProgress, asker }) {
-  const wanted = [...hubBlocks(table, { hubs, depots }), ...(await neighbourhoodBlocks(table, { isUrgent }))];
+  const wanted = [...hubBlocks(table, { hubs, depots, isUrgent }), ...(await neighbourhoodBlocks(table, { isUrgent }))];
   const blocks = wanted.flatMap((block) => split(block, router.blockLimits));
   let done = 0;
   await runAll(

@@ -67,7 +67,8 @@ test("an org's blocks take turns with another org's many, and an urgent one goes
   await Promise.all(small);
   expect(valhalla.asked[0].locations).toHaveLength(3);
   // The large org wants 21 blocks.
-  expect(asked('matrix').length).toBeLessThan(16);
+  expect(asked('matrix').length).toBeLessThan(9);
+  expect(asked('route')).toEqual([]);
   cancel.abort();
   await Promise.all(large);
 });

@@ -33,9 +33,11 @@ export function hubsOf(table, { depots, isUrgent }) {
 }
 
 /** A `{ sources, targets }` block for the hubs' unknown legs, and one that `isCheck` of who can get back to a depot. */
-export function hubBlocks({ onRoad, at }, { hubs, depots }) {
+export function hubBlocks({ onRoad, at }, { hubs, depots, isUrgent }) {
   const lacking = (hub) => onRoad.filter((to) => [UNKNOWN, JOINED].includes(at(hub, to))).length;
-  const isWanted = (hub) => lacking(hub) > (depots.includes(hub) ? FEW_LEGS : WORTH_A_SEARCH * onRoad.length);
+  // A depot's missing legs are asked for afterwards, one by one, and each then queues behind other orgs' blocks.
+  const isWanted = (hub) =>
+    (depots.includes(hub) && lacking(hub) > FEW_LEGS) || (!isUrgent && lacking(hub) > WORTH_A_SEARCH * onRoad.length);
   const searched = new Set(hubs.filter(isWanted));
   const isUnchecked = (from) => !searched.has(from) && depots.some((depot) => at(from, depot) === UNKNOWN);
   const unchecked = onRoad.filter(isUnchecked);
