@@ -1,5 +1,6 @@
 import os from 'node:os';
-import { expect, onTestFinished, test } from 'vitest';
+import { setTimeout } from 'node:timers/promises';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createOptimizer } from './pool.js';
 
 const ALL_WELL = { legs: [], paces: [], ends: [] };
@@ -24,4 +25,23 @@ test("another org's search and an urgent one finish while one org's many are stu
   await expect(solve(() => Promise.reject(new Error('No map')))).rejects.toThrow('No map');
   cancel.abort();
   expect(new Set(await Promise.all(stuck))).toEqual(new Set(['AbortError']));
+});
+
+test("a worker that is woken by its last answer's late signal goes on waiting for the next answer", async () => {
+  const optimizer = createOptimizer();
+  onTestFinished(optimizer.close);
+  const notify = vi.spyOn(Atomics, 'notify');
+  onTestFinished(() => notify.mockRestore());
+  let strayWakeUps = 0;
+  async function review() {
+    const [answered] = notify.mock.lastCall ?? [];
+    if (!answered) return ALL_WELL;
+    await vi.waitUntil(() => Atomics.notify(answered, 0) === 1, { interval: 5, timeout: 10_000 });
+    strayWakeUps++;
+    await setTimeout(50);
+    return ALL_WELL;
+  }
+  const results = await optimizer.solve([problem(review), problem(review)], { timeLimitMs: 100 });
+  expect(results.map(({ routes }) => routes)).toEqual([[[0]], [[0]]]);
+  expect(strayWakeUps).toBeGreaterThan(0);
 });

@@ -6,7 +6,8 @@ import { optimize } from './optimize.js';
 function ask({ port, answered }, question) {
   Atomics.store(answered, 0, 0);
   port.postMessage(question);
-  Atomics.wait(answered, 0, 0);
+  // On a busy machine, the previous answer's `notify` can arrive this late and wake the thread with no answer.
+  while (Atomics.load(answered, 0) === 0) Atomics.wait(answered, 0, 0);
   return receiveMessageOnPort(port).message;
 }
 
