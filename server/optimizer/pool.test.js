@@ -34,7 +34,8 @@ test("a worker that is woken by its last answer's late signal goes on waiting fo
   onTestFinished(() => notify.mockRestore());
   let strayWakeUps = 0;
   async function review() {
-    const [answered] = notify.mock.lastCall ?? [];
+    // Piscina signals through a longer array of its own.
+    const [answered] = notify.mock.calls.find(([shared]) => shared.length === 1) ?? [];
     if (!answered) return ALL_WELL;
     await vi.waitUntil(() => Atomics.notify(answered, 0) === 1, { interval: 5, timeout: 10_000 });
     strayWakeUps++;
