@@ -2,9 +2,8 @@
 import { QueryClient, useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { toast } from '../components/Toast.jsx';
-import { showDistancesIn } from '../utils/format.js';
+import { showDistancesIn, sortedBy } from '../utils/format.js';
 import { createOrgClock } from '../utils/org-clock.js';
-import { sortedBy } from '../utils/sorting.js';
 import { api } from './http.js';
 
 export const queryClient = new QueryClient({

@@ -1,4 +1,4 @@
-import { Group, Stack, Text } from '@mantine/core';
+import { Group, Stack, Table, Text } from '@mantine/core';
 
 /** A row of headline figures, from `[label, value, tone]`, with any notices in `children` beside it. */
 export const Figures = ({ label, figures, children }) => (
@@ -29,4 +29,31 @@ export const Figures = ({ label, figures, children }) => (
       {children}
     </Stack>
   </Group>
+);
+
+/** A small table of figures. The first cell of each of its `rows` names that row. */
+export const FigureTable = ({ label, titles, rows, ...props }) => (
+  <Table aria-label={label} ta="end" horizontalSpacing={6} borderColor="var(--hairline)" {...props}>
+    <Table.Thead c="dimmed" fz="xs">
+      <Table.Tr>
+        {titles.map((title, i) => (
+          <Table.Th key={i} ta={i > 0 ? 'end' : 'start'}>
+            {title}
+          </Table.Th>
+        ))}
+      </Table.Tr>
+    </Table.Thead>
+    <Table.Tbody>
+      {rows.map(([name, ...figures]) => (
+        <Table.Tr key={name}>
+          <Table.Th scope="row" fw={400}>
+            {name}
+          </Table.Th>
+          {figures.map((figure, i) => (
+            <Table.Td key={i}>{figure}</Table.Td>
+          ))}
+        </Table.Tr>
+      ))}
+    </Table.Tbody>
+  </Table>
 );

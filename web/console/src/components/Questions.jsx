@@ -20,7 +20,7 @@ export function Questions() {
       <Text className="as-typed">{question.text}</Text>
       <Group justify="end" gap="xs" mt="lg">
         <Press data-autofocus onClick={() => answer(false)}>
-          {question.no ?? 'Cancel'}
+          {question.no ?? (question.danger ? 'Keep' : 'Cancel')}
         </Press>
         <Press main color={question.danger ? 'error' : 'brand'} onClick={() => answer(true)}>
           {question.yes}

@@ -1,4 +1,4 @@
-import { Group, Stack } from '@mantine/core';
+import { Group, Stack, TextInput } from '@mantine/core';
 import { Press } from '../components/Buttons.jsx';
 import { Dialog } from '../components/Dialog.jsx';
 import { Notice } from '../components/Notice.jsx';
@@ -33,3 +33,11 @@ export function FormDialog({ form, title, size, submitLabel = 'Save', onClose, c
     </Dialog>
   );
 }
+
+/** Keeps every character that is typed, for `typedNumber` to read or refuse. Dropping one would turn 1:30 into 130. */
+export const NumberField = ({ onChange, ...props }) => (
+  <TextInput autoComplete="off" {...props} onChange={(event) => onChange(event.target.value)} />
+);
+
+/** Fields side by side, equally wide. */
+export const FieldRow = (props) => <Group grow gap="sm" align="start" {...props} />;

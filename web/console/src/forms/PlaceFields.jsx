@@ -7,7 +7,7 @@ import { useMemo, useRef, useState } from 'react';
 import { api } from '../api/http.js';
 import { useAction, useGet, useOrg } from '../api/queries.js';
 import { MapView } from '../map/MapView.jsx';
-import { NumberField } from './NumberField.jsx';
+import { NumberField } from './Form.jsx';
 import { placeValues, typedPosition, withTypedNumber } from './values.js';
 
 const LEVELS = { pin: 'Pin', house: 'House', interpolated: 'Between known houses', street: 'Street only' };

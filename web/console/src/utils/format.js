@@ -16,3 +16,8 @@ let units;
 export const showDistancesIn = (chosen) => void (units = chosen);
 export const formatKm = (km) => kmInWords(km, units);
 export const formatMetres = (metres) => metresInWords(metres, units);
+
+const collator = new Intl.Collator('en', { numeric: true });
+
+/** In the order that people expect: Van 2 comes before Van 10. */
+export const sortedBy = (items, nameOf) => items.toSorted((a, b) => collator.compare(nameOf(a), nameOf(b)));

@@ -2,26 +2,22 @@ import { Group, Stack, Text } from '@mantine/core';
 import { add, fingerPrint } from 'ionicons/icons';
 import { api } from '../../api/http.js';
 import { addPasskey } from '../../api/passkeys.js';
-import { useAction, useClock, useGet } from '../../api/queries.js';
-import { Press } from '../../components/Buttons.jsx';
+import { useClock, useGet } from '../../api/queries.js';
+import { ActionButton } from '../../components/Actions.jsx';
 import { Dialog } from '../../components/Dialog.jsx';
 import { Icon } from '../../components/Icon.jsx';
-import { ask } from '../../components/Questions.jsx';
 import { Loaded } from '../../components/States.jsx';
 
 const QUESTION = {
   title: 'Remove this passkey?',
   text: 'It will no longer sign you in. To sign out a device that is signed in now, change your password too.',
   yes: 'Remove',
-  no: 'Keep',
   danger: true,
 };
 
 function Passkey({ passkey: { id, createdAt, lastUsedAt } }) {
   const clock = useClock();
-  const remove = useAction(() => api.delete(`/auth/passkeys?${new URLSearchParams({ id })}`), {
-    done: 'Passkey removed.',
-  });
+  const remove = () => api.delete(`/auth/passkeys?${new URLSearchParams({ id })}`);
   return (
     <Group component="li" wrap="nowrap" gap="sm">
       <Icon icon={fingerPrint} size={22} />
@@ -29,21 +25,15 @@ function Passkey({ passkey: { id, createdAt, lastUsedAt } }) {
         <Text fw={600}>Added {clock.dateAndTime(createdAt)}</Text>
         {lastUsedAt && <Text c="dimmed">Last used {clock.dateAndTime(lastUsedAt)}</Text>}
       </Stack>
-      <Press
-        size="xs"
-        variant="subtle"
-        loading={remove.isPending}
-        onClick={async () => (await ask(QUESTION)) && remove.mutate()}
-      >
+      <ActionButton size="xs" variant="subtle" question={QUESTION} action={remove} done="Passkey removed.">
         Remove
-      </Press>
+      </ActionButton>
     </Group>
   );
 }
 
 export function PasskeysDialog({ onClose }) {
   const query = useGet('/auth/passkeys');
-  const adding = useAction(addPasskey, { done: 'Passkey added. Use it the next time you sign in.' });
   return (
     <Dialog title="Passkeys" onClose={onClose}>
       <Stack gap="md">
@@ -60,9 +50,15 @@ export function PasskeysDialog({ onClose }) {
             )
           }
         </Loaded>
-        <Press main icon={add} ml="auto" loading={adding.isPending} onClick={() => adding.mutate()}>
+        <ActionButton
+          main
+          icon={add}
+          ml="auto"
+          action={addPasskey}
+          done="Passkey added. Use it the next time you sign in."
+        >
           Add a passkey
-        </Press>
+        </ActionButton>
       </Stack>
     </Dialog>
   );

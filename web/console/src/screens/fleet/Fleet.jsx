@@ -1,5 +1,4 @@
 import { Group } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
 import {
   add,
   banOutline,
@@ -12,6 +11,7 @@ import {
 import { useState } from 'react';
 import { api } from '../../api/http.js';
 import { useAction, useIsAdmin, useOrg, useUsers, useVehicles } from '../../api/queries.js';
+import { DialogButton } from '../../components/Actions.jsx';
 import { IconPress, Press } from '../../components/Buttons.jsx';
 import { Clipped, DataTable } from '../../components/DataTable.jsx';
 import { ask } from '../../components/Questions.jsx';
@@ -29,14 +29,14 @@ export function Fleet() {
   const vehicles = useVehicles();
   const users = useUsers();
   const [editing, setEditing] = useState(null);
-  const [isAddingDriver, addingDriver] = useDisclosure();
+  const newDriver = (close) => <UserDialog title="Add driver" user={{ role: 'driver' }} onClose={close} />;
 
   const actions = (
     <>
       {isAdmin && (
-        <Press icon={personAddOutline} onClick={addingDriver.open}>
+        <DialogButton icon={personAddOutline} dialog={newDriver}>
           Add driver
-        </Press>
+        </DialogButton>
       )}
       <Press main icon={add} onClick={() => setEditing({})}>
         Add vehicle
@@ -63,7 +63,6 @@ export function Fleet() {
           onClose={() => setEditing(null)}
         />
       )}
-      {isAddingDriver && <UserDialog title="Add driver" user={{ role: 'driver' }} onClose={addingDriver.close} />}
     </Screen>
   );
 }
@@ -79,8 +78,7 @@ function Vehicles({ vehicles, users = [], onEdit }) {
 
   async function askToRetire(vehicle) {
     const text = 'It gets no new routes. Routes that were dispatched are kept.';
-    if (await ask({ title: `Remove ${vehicle.name}?`, text, yes: 'Remove', no: 'Keep', danger: true }))
-      retire.mutate(vehicle);
+    if (await ask({ title: `Remove ${vehicle.name}?`, text, yes: 'Remove', danger: true })) retire.mutate(vehicle);
   }
   function driver({ driverId }) {
     if (!driverId) return <Clipped muted>None</Clipped>;

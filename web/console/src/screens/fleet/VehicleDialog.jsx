@@ -1,8 +1,7 @@
-import { Group, NativeSelect, SimpleGrid, Stack, Switch, TextInput } from '@mantine/core';
+import { NativeSelect, SimpleGrid, Stack, Switch, TextInput } from '@mantine/core';
 import { fitsInShift, vehicleInput } from '@route-manager/core/schemas/vehicle';
 import { useOrg, useUsers } from '../../api/queries.js';
-import { FormDialog } from '../../forms/Form.jsx';
-import { NumberField } from '../../forms/NumberField.jsx';
+import { FieldRow, FormDialog, NumberField } from '../../forms/Form.jsx';
 import { PlaceFields } from '../../forms/PlaceFields.jsx';
 import { useRuleForm } from '../../forms/useRuleForm.js';
 import { changedFields, placeValues, requirePin, typedNumber, typedPosition } from '../../forms/values.js';
@@ -47,11 +46,11 @@ function check(values) {
 }
 
 const BreakFields = ({ form }) => (
-  <Group grow gap="sm" align="start">
+  <FieldRow>
     <NumberField {...form.field('break.minutes', 'Break minutes')} />
     <TextInput {...form.field('break.from', 'Not before')} type="time" />
     <TextInput {...form.field('break.until', 'Over by')} type="time" />
-  </Group>
+  </FieldRow>
 );
 
 /** `save(body, changes)` gets the whole vehicle, and the fields that were edited. */
@@ -77,14 +76,14 @@ export function VehicleDialog({ title, vehicle = {}, withDriver = true, save, on
         <Stack gap="sm">
           <TextInput {...form.field('name', 'Name')} data-autofocus autoComplete="off" />
           <NumberField {...form.field('capacity', 'Capacity')} description="In the same unit as an order’s load." />
-          <Group grow gap="sm" align="start">
+          <FieldRow>
             <TextInput {...form.field('shiftStart', 'Shift start')} type="time" />
             <TextInput
               {...form.field('shiftEnd', 'Shift end')}
               type="time"
               description={endsNextDay(form.values) && 'On the next day.'}
             />
-          </Group>
+          </FieldRow>
           <Switch {...form.field('hasBreak', 'Plan a break', { type: 'checkbox' })} />
           {form.values.hasBreak && <BreakFields form={form} />}
           {withDriver && (

@@ -2,8 +2,9 @@ import { FileButton, Group, Text } from '@mantine/core';
 import { LIMITS } from '@route-manager/core/limits';
 import { documentOutline, downloadOutline, folderOpenOutline } from 'ionicons/icons';
 import { useRef, useState } from 'react';
-import { download } from '../../api/download.js';
+import { download } from '../../api/http.js';
 import { useAction } from '../../api/queries.js';
+import { ActionButton } from '../../components/Actions.jsx';
 import { Press } from '../../components/Buttons.jsx';
 import { DateChooser } from '../../components/DateChooser.jsx';
 import { Notice } from '../../components/Notice.jsx';
@@ -32,7 +33,6 @@ export function Import() {
   const [date] = useChosenDate();
   const waiting = useWaitingRows().rows;
   const resetChooser = useRef(null);
-  const template = useAction(() => download('orders-template.csv', '/orders/import/template'));
   const read = useAction(readFile, { onSuccess: setFile });
 
   function choose(chosen) {
@@ -51,9 +51,9 @@ export function Import() {
   );
   const actions = (
     <>
-      <Press icon={downloadOutline} onClick={() => template.mutate()}>
+      <ActionButton icon={downloadOutline} action={() => download('orders-template.csv', '/orders/import/template')}>
         Download template
-      </Press>
+      </ActionButton>
       <FileButton
         accept=".csv,.tsv,.txt,.xlsx,text/csv"
         resetRef={resetChooser}

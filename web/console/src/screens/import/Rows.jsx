@@ -63,7 +63,7 @@ export function Rows({ rows: given, date, isStored }) {
 
   async function skip({ order }) {
     const text = `${order.customerName}, ${order.address}`;
-    if (!(await ask({ title: 'Leave this row out?', text, yes: 'Leave out', no: 'Keep', danger: true }))) return;
+    if (!(await ask({ title: 'Leave this row out?', text, yes: 'Leave out', danger: true }))) return;
     waiting.remove([order.id]);
     settle([order], 'skipped');
   }

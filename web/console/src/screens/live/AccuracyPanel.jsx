@@ -1,7 +1,8 @@
-import { Stack, Table, Text } from '@mantine/core';
+import { Stack, Text } from '@mantine/core';
 import { statsChartOutline } from 'ionicons/icons';
 import { useGet } from '../../api/queries.js';
 import { Dialog } from '../../components/Dialog.jsx';
+import { FigureTable } from '../../components/Figures.jsx';
 import { Empty, Loaded } from '../../components/States.jsx';
 import { countOf, formatNumber } from '../../utils/format.js';
 
@@ -42,28 +43,11 @@ function Measures({ accuracy }) {
         How close the ETAs that customers were given came to the real arrival, over {countOf(accuracy.routes, 'route')}{' '}
         in the last {accuracy.days} days. Their range aims to hold 80% of arrivals.
       </Text>
-      <Table aria-label="ETA accuracy" ta="end" horizontalSpacing={6} borderColor="var(--hairline)">
-        <Table.Thead c="dimmed" fz="xs">
-          <Table.Tr>
-            <Table.Th>Stops ahead</Table.Th>
-            {MEASURES.map(({ title }) => (
-              <Table.Th key={title} ta="end">
-                {title}
-              </Table.Th>
-            ))}
-          </Table.Tr>
-        </Table.Thead>
-        <Table.Tbody>
-          {rows.map((row) => (
-            <Table.Tr key={row.stopsAhead}>
-              <Table.Th scope="row">{row.stopsAhead}</Table.Th>
-              {MEASURES.map(({ key, format }) => (
-                <Table.Td key={key}>{format(row[key])}</Table.Td>
-              ))}
-            </Table.Tr>
-          ))}
-        </Table.Tbody>
-      </Table>
+      <FigureTable
+        label="ETA accuracy"
+        titles={['Stops ahead', ...MEASURES.map(({ title }) => title)]}
+        rows={rows.map((row) => [row.stopsAhead, ...MEASURES.map(({ key, format }) => format(row[key]))])}
+      />
     </Stack>
   );
 }

@@ -1,10 +1,10 @@
-import { useDisclosure } from '@mantine/hooks';
 import { isOut } from '@route-manager/core/standing';
 import { HOUR, MINUTE, toIso } from '@route-manager/core/time';
-import { flash, radioOutline, statsChartOutline } from 'ionicons/icons';
+import { downloadOutline, flash, radioOutline, statsChartOutline } from 'ionicons/icons';
 import { useState } from 'react';
 import { Link } from 'wouter';
 import { useClock, useGet } from '../../api/queries.js';
+import { DialogButton } from '../../components/Actions.jsx';
 import { Press } from '../../components/Buttons.jsx';
 import { DateChooser } from '../../components/DateChooser.jsx';
 import { Figures } from '../../components/Figures.jsx';
@@ -20,13 +20,13 @@ import { formatNumber } from '../../utils/format.js';
 import { OrderDialog } from '../orders/OrderDialog.jsx';
 import { InsertDialog } from '../plan/InsertDialog.jsx';
 import { Unassigned } from '../plan/Unassigned.jsx';
-import { ResultsButton } from '../results/ResultsButton.jsx';
 import { NoMailNotice } from '../settings/NoMailNotice.jsx';
 import { StopPanel } from '../stop/StopPanel.jsx';
 import { AccuracyPanel } from './AccuracyPanel.jsx';
 import { Attention } from './Attention.jsx';
 import { LiveMap } from './LiveMap.jsx';
 import { LiveRoute } from './LiveRoute.jsx';
+import { ResultsDialog } from './ResultsDialog.jsx';
 
 const POLL_MS = 4000;
 const URGENT_WINDOW_MS = 2 * HOUR;
@@ -45,19 +45,28 @@ export function Live() {
   const [date] = useChosenDate();
   const linkTo = useLinkTo();
   const query = useGet('/live', { date }, { refetchInterval: POLL_MS, select: asRunning });
-  const [showsAccuracy, accuracy] = useDisclosure();
-  const [isAdding, adding] = useDisclosure();
   const [inserting, setInserting] = useState(null);
 
+  const urgentDialog = (close) => (
+    <OrderDialog
+      title="Urgent order"
+      order={urgentOrder(clock, date)}
+      submitLabel="Find a route"
+      onSaved={setInserting}
+      onClose={close}
+    />
+  );
   const actions = (
     <>
-      <ResultsButton />
-      <Press icon={statsChartOutline} onClick={accuracy.open}>
+      <DialogButton icon={downloadOutline} dialog={(close) => <ResultsDialog onClose={close} />}>
+        Results
+      </DialogButton>
+      <DialogButton icon={statsChartOutline} dialog={(close) => <AccuracyPanel onClose={close} />}>
         ETA accuracy
-      </Press>
-      <Press main icon={flash} disabled={!query.data?.routes.length} onClick={adding.open}>
+      </DialogButton>
+      <DialogButton main icon={flash} disabled={!query.data?.routes.length} dialog={urgentDialog}>
         Urgent order
-      </Press>
+      </DialogButton>
     </>
   );
   return (
@@ -79,16 +88,6 @@ export function Live() {
           )
         }
       </Loaded>
-      {showsAccuracy && <AccuracyPanel onClose={accuracy.close} />}
-      {isAdding && (
-        <OrderDialog
-          title="Urgent order"
-          order={urgentOrder(clock, date)}
-          submitLabel="Find a route"
-          onSaved={setInserting}
-          onClose={adding.close}
-        />
-      )}
       {inserting && <InsertDialog order={inserting} onClose={() => setInserting(null)} />}
     </Screen>
   );

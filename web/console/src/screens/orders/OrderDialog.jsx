@@ -1,9 +1,8 @@
-import { Checkbox, Group, SimpleGrid, Stack, Text, Textarea, TextInput } from '@mantine/core';
+import { Checkbox, SimpleGrid, Stack, Text, Textarea, TextInput } from '@mantine/core';
 import { orderInput } from '@route-manager/core/schemas/order';
 import { useRef, useState } from 'react';
 import { useClock } from '../../api/queries.js';
-import { FormDialog } from '../../forms/Form.jsx';
-import { NumberField } from '../../forms/NumberField.jsx';
+import { FieldRow, FormDialog, NumberField } from '../../forms/Form.jsx';
 import { PlaceFields } from '../../forms/PlaceFields.jsx';
 import { useRuleForm } from '../../forms/useRuleForm.js';
 import { useChosenDate } from '../../utils/chosen-date.js';
@@ -38,18 +37,18 @@ export function OrderDialog({ title, order: given = {}, submitLabel, save, onSav
       {children}
       <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="lg">
         <Stack gap="sm">
-          <Pair>
+          <FieldRow>
             <TextInput
               {...form.field('customerName', 'Customer name')}
               data-autofocus={!order.needsNewDate || undefined}
               autoComplete="off"
             />
             <TextInput {...form.field('reference', 'Reference')} placeholder="Optional" autoComplete="off" />
-          </Pair>
+          </FieldRow>
           <PlaceFields form={form} mapHeight={230} />
         </Stack>
         <Stack gap="sm">
-          <Pair>
+          <FieldRow>
             <TextInput
               {...form.field('customerEmail', 'Customer email')}
               type="email"
@@ -62,16 +61,16 @@ export function OrderDialog({ title, order: given = {}, submitLabel, save, onSav
               placeholder="Optional"
               autoComplete="off"
             />
-          </Pair>
+          </FieldRow>
           <WindowFields form={form} zone={clock.zone} isFirst={order.needsNewDate} />
-          <Pair>
+          <FieldRow>
             <NumberField {...form.field('serviceMin', 'Service minutes')} />
             <NumberField {...form.field('load', 'Load')} />
-          </Pair>
-          <Pair>
+          </FieldRow>
+          <FieldRow>
             <Textarea {...form.field('barcodes', 'Barcodes')} rows={4} placeholder="Separated by commas or lines" />
             <Textarea {...form.field('notes', 'Notes')} rows={4} placeholder="For the driver only" />
-          </Pair>
+          </FieldRow>
           <Checkbox
             {...form.field('urgent', 'Urgent', { type: 'checkbox' })}
             description="Placed before other orders."
@@ -81,8 +80,6 @@ export function OrderDialog({ title, order: given = {}, submitLabel, save, onSav
     </FormDialog>
   );
 }
-
-const Pair = (props) => <Group grow gap="sm" align="start" {...props} />;
 
 function WindowFields({ form, zone, isFirst }) {
   const startDate = useRef(form.values.windowStart.slice(0, 10));
@@ -99,7 +96,7 @@ function WindowFields({ form, zone, isFirst }) {
 
   return (
     <div>
-      <Pair>
+      <FieldRow>
         <TextInput
           {...form.field('windowStart', 'Window start')}
           type="datetime-local"
@@ -107,7 +104,7 @@ function WindowFields({ form, zone, isFirst }) {
           onChange={changeStart}
         />
         <TextInput {...form.field('windowEnd', 'Window end')} type="datetime-local" />
-      </Pair>
+      </FieldRow>
       <Text size="xs" c="dimmed" mt={4}>
         Times are in {zone}. 00:00 to 23:59 is any time.
       </Text>

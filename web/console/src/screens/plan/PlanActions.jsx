@@ -28,6 +28,7 @@ function closeQuestion(plan) {
     title: 'Close this plan?',
     text: `${countOf(left, 'order')} will move to “Needs new date”, and pending stops will leave the drivers’ phones.`,
     yes: 'Close plan',
+    no: 'Cancel',
     danger: true,
   };
 }

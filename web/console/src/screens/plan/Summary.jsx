@@ -1,7 +1,18 @@
 import { Figures } from '../../components/Figures.jsx';
 import { Notice } from '../../components/Notice.jsx';
-import { countOf } from '../../utils/format.js';
-import { TOTALS } from './totals.js';
+import { countOf, formatKm, formatMinutes, formatNumber } from '../../utils/format.js';
+
+/** A plan's totals, as Plan and Simulation both name them. One that is a `problem` should be zero. */
+export const TOTALS = [
+  { key: 'vehicles', label: 'Vehicles used', format: formatNumber },
+  { key: 'stops', label: 'Stops routed', format: formatNumber },
+  { key: 'km', label: 'Distance', format: formatKm },
+  { key: 'driveMin', label: 'Driving', format: formatMinutes },
+  { key: 'waitMin', label: 'Waiting', format: formatMinutes },
+  { key: 'minutes', label: 'Total time', format: formatMinutes },
+  { key: 'lateStops', label: 'Late stops', format: formatNumber, problem: 'error' },
+  { key: 'unassigned', label: 'Unassigned', format: formatNumber, problem: 'warning' },
+];
 
 const ESTIMATED = 'Some travel times are straight-line estimates, since no imported street map covers them.';
 const SHIFTS_OVER = 'Every shift has ended, so there is nothing to optimize. Close the plan, or change a shift’s end.';

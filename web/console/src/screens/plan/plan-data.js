@@ -4,7 +4,7 @@ import { api } from '../../api/http.js';
 import { queryClient, refreshAll, useGet } from '../../api/queries.js';
 import { dismissToast, toast } from '../../components/Toast.jsx';
 import { inRunningOrder } from '../../routes/running-order.js';
-import { sortedBy } from '../../utils/sorting.js';
+import { sortedBy } from '../../utils/format.js';
 
 const BUSY_POLL_MS = 400;
 const IDLE_POLL_MS = 5000;

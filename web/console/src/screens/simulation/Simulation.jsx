@@ -35,14 +35,8 @@ export function Simulation() {
     onSuccess: ({ id }) => setChosenId(id),
   });
   async function askToRemove() {
-    const question = {
-      title: `Delete ${chosen.name}?`,
-      text: 'The real plan is not changed.',
-      yes: 'Delete',
-      no: 'Keep',
-      danger: true,
-    };
-    if (await ask(question)) remove.mutate(chosen.id);
+    const text = 'The real plan is not changed.';
+    if (await ask({ title: `Delete ${chosen.name}?`, text, yes: 'Delete', danger: true })) remove.mutate(chosen.id);
   }
 
   const beside = (

@@ -8,7 +8,7 @@ import { Press } from '../../components/Buttons.jsx';
 import { capitalize, countOf, formatMetres } from '../../utils/format.js';
 import { formatDate } from '../../utils/org-clock.js';
 import classes from './PrintProof.module.css';
-import { fileQuery, useSource } from './proof-files.js';
+import { fileQuery, useSource } from './Proofs.jsx';
 import { captionOf, handoverOf, reasonOf } from './stop-words.js';
 
 const CODES_CHARS = 200;

@@ -2,17 +2,39 @@ import { Box, Loader, SimpleGrid, Stack, Text, UnstyledButton } from '@mantine/c
 import { useDisclosure } from '@mantine/hooks';
 import { PROOF_KINDS } from '@route-manager/core/proof-policy';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
+import { call } from '../../api/http.js';
 import { Press } from '../../components/Buttons.jsx';
 import { Dialog } from '../../components/Dialog.jsx';
 import { Notice } from '../../components/Notice.jsx';
-import { fileQuery, useSource } from './proof-files.js';
 import { captionOf } from './stop-words.js';
+
+// Proof files need the Bearer header, so each is fetched and shown from memory.
+export const fileQuery = (proof) => ({
+  queryKey: ['proof', proof.id],
+  queryFn: async ({ signal }) => (await call('GET', `/proofs/${proof.id}/file`, { signal })).blob(),
+  staleTime: 'static',
+  gcTime: 60_000,
+});
+
+/** A ref that gives its element the blob as its source, for as long as the element lasts. */
+export const useSource = (blob) =>
+  useCallback(
+    (element) => {
+      const url = URL.createObjectURL(blob);
+      element.src = url;
+      return () => URL.revokeObjectURL(url);
+    },
+    [blob],
+  );
 
 function Picture({ blob, proof, onError }) {
   const [isEnlarged, enlarged] = useDisclosure();
   const source = useSource(blob);
   const alt = proof.kind === 'photo' ? 'Photo of the delivery' : `Signature of ${proof.signerName}`;
+  const image = (objectFit, props) => (
+    <Box component="img" ref={source} alt={alt} display="block" w="100%" style={{ objectFit }} {...props} />
+  );
   return (
     <>
       <UnstyledButton
@@ -24,28 +46,11 @@ function Picture({ blob, proof, onError }) {
         onClick={enlarged.open}
         style={{ overflow: 'hidden', cursor: 'zoom-in' }}
       >
-        <Box
-          component="img"
-          ref={source}
-          alt={alt}
-          display="block"
-          w="100%"
-          h={150}
-          onError={onError}
-          style={{ objectFit: proof.kind === 'photo' ? 'cover' : 'contain' }}
-        />
+        {image(proof.kind === 'photo' ? 'cover' : 'contain', { h: 150, onError })}
       </UnstyledButton>
       {isEnlarged && (
         <Dialog title={alt} size={1100} onClose={enlarged.close}>
-          <Box
-            component="img"
-            ref={source}
-            alt={alt}
-            display="block"
-            w="100%"
-            mah="72dvh"
-            style={{ objectFit: 'contain' }}
-          />
+          {image('contain', { mah: '72dvh' })}
         </Dialog>
       )}
     </>

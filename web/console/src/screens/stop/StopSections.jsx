@@ -3,7 +3,8 @@ import { asPrinted } from '@route-manager/core/scans';
 import { RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
 import { copyOutline } from 'ionicons/icons';
 import { api } from '../../api/http.js';
-import { useAction, useOrg } from '../../api/queries.js';
+import { useOrg } from '../../api/queries.js';
+import { ActionButton } from '../../components/Actions.jsx';
 import { Press } from '../../components/Buttons.jsx';
 import { Facts } from '../../components/Facts.jsx';
 import { countOf } from '../../utils/format.js';
@@ -51,22 +52,15 @@ const UPDATES = { delivered: 'Update: delivered', cancelled: 'Update: cancelled'
 
 const emailName = ({ kind, ending }) => EMAILS[kind] ?? UPDATES[ending] ?? 'Update';
 
-function SendAgain({ id }) {
-  const send = useAction(() => api.post(`/notifications/${id}/send-again`));
-  return (
-    <Press size="xs" display="block" mt={4} loading={send.isPending} onClick={() => send.mutate()}>
-      Send again
-    </Press>
-  );
-}
-
 function emailState({ id, status, sentAt, error, attempts }, time) {
   if (status === 'sent') return `Sent at ${time(sentAt)}`;
   if (status === 'failed')
     return (
       <Text span c="error">
         Failed after {countOf(attempts, 'attempt')}. {error}
-        <SendAgain id={id} />
+        <ActionButton size="xs" display="block" mt={4} action={() => api.post(`/notifications/${id}/send-again`)}>
+          Send again
+        </ActionButton>
       </Text>
     );
   return error ? `Waiting. ${error}` : 'Waiting to be sent';

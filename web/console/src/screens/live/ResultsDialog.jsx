@@ -1,15 +1,12 @@
-import { Group, Text, TextInput } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { Text, TextInput } from '@mantine/core';
 import { dateRange } from '@route-manager/core/schemas/report';
-import { downloadOutline } from 'ionicons/icons';
-import { download } from '../../api/download.js';
+import { download } from '../../api/http.js';
 import { useClock } from '../../api/queries.js';
-import { Press } from '../../components/Buttons.jsx';
-import { FormDialog } from '../../forms/Form.jsx';
+import { FieldRow, FormDialog } from '../../forms/Form.jsx';
 import { useRuleForm } from '../../forms/useRuleForm.js';
 import { useChosenDate } from '../../utils/chosen-date.js';
 
-function ResultsDialog({ onClose }) {
+export function ResultsDialog({ onClose }) {
   const { zone } = useClock();
   const [date] = useChosenDate();
   const form = useRuleForm({
@@ -24,22 +21,10 @@ function ResultsDialog({ onClose }) {
       <Text c="dimmed">
         A CSV file with a row for each stop: its outcome, window, real times, driver and van. Times are in {zone}.
       </Text>
-      <Group grow gap="sm" align="start">
+      <FieldRow>
         <TextInput {...form.field('from', 'First date')} type="date" data-autofocus />
         <TextInput {...form.field('to', 'Last date')} type="date" />
-      </Group>
+      </FieldRow>
     </FormDialog>
-  );
-}
-
-export function ResultsButton() {
-  const [isOpen, dialog] = useDisclosure();
-  return (
-    <>
-      <Press icon={downloadOutline} onClick={dialog.open}>
-        Results
-      </Press>
-      {isOpen && <ResultsDialog onClose={dialog.close} />}
-    </>
   );
 }
