@@ -47,7 +47,7 @@ export default async function mapRoutes(app, { maps }) {
     async ({ params, query, headers }, reply) => {
       const map = maps.current();
       if (!map || Math.max(params.x, params.y) >= 2 ** params.z) throw refusal.notFound('map tile');
-      const tile = await maps.tile(map, params);
+      const tile = await maps.tile(params);
       reply.type('application/vnd.mapbox-vector-tile').header('vary', 'accept-encoding');
       if (query.v === map.id) reply.header('cache-control', 'public, max-age=31536000, immutable');
       if (!/\bgzip\b/.test(headers['accept-encoding'])) return reply.send(await gunzip(tile));

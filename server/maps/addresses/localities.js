@@ -11,7 +11,7 @@ const OTHER_COUNTRY_NAMES = {
 };
 
 /** How a house fits the rest of what was typed. A higher one is preferred. */
-export const FIT = { contradicted: 0, doubtful: 1, unopposed: 2, near: 3, named: 4 };
+export const FIT = { contradicted: 0, unknownTown: 1, unopposed: 2, near: 3, named: 4 };
 
 const placeKey = (words) => words.map((word) => (word === 'saint' ? 'st' : word)).join(' ');
 const keyOfName = (name) => placeKey(wordsOf(name));
@@ -86,7 +86,7 @@ export function readLocalities(db, country) {
       // A city that is also a region, such as Berlin, holds the places that are guessed inside it.
       if (others.some((key) => !(regions.has(key) && house.isTownGuessed))) return FIT.contradicted;
       // A town that the map doesn't know is most likely outside it.
-      return tail.isKnown.includes(false) && (house.town || own.length > 0) ? FIT.doubtful : FIT.unopposed;
+      return tail.isKnown.includes(false) && (house.town || own.length > 0) ? FIT.unknownTown : FIT.unopposed;
     };
   }
 

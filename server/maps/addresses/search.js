@@ -1,13 +1,12 @@
 // Address search. The street is chosen first, by its name alone, and the number is then looked up exactly on that
 // street, so a number that doesn't exist never leads to a house on a street that merely looks similar.
 import { distanceM } from '@route-manager/core/geo';
-import { isNumberedByBlock, withBlock } from './blocks.js';
-import { interpolate } from './interpolate.js';
-import { isNumberFirst, labelOf } from './label.js';
+import { interpolate, isNumberedByBlock, withBlock } from './house-numbers.js';
 import { FIT, readLocalities } from './localities.js';
 import { readingsOf } from './readings.js';
 import { isStreetWord, nameCost, needsTypo, SURE } from './spelling.js';
 import { indexStreets } from './street-index.js';
+import { isNumberFirst, labelOf } from './vocabulary.js';
 import { tokensOf } from './words.js';
 
 const SUGGESTIONS = 8;
@@ -117,7 +116,7 @@ export function openSearch(db, { country, centre }) {
       const best = bestOf(matchStreets(tokens, true)).filter((match) => runOn(tokens, match).length === 0);
       const houses = best.flatMap(housesFor).sort((a, b) => b.fit - a.fit);
       const [first, second] = houses;
-      return first?.fit > FIT.doubtful && second?.fit !== first.fit ? present(first) : null;
+      return first?.fit > FIT.unknownTown && second?.fit !== first.fit ? present(first) : null;
     },
   };
 }

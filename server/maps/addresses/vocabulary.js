@@ -1,4 +1,4 @@
-// How people shorten and pad addresses. Everything here is lower case, with no accents.
+// How people write, shorten and pad addresses. The words here are lower case, with no accents.
 
 /** Each abbreviation's meanings, the likeliest at the end of a name first. */
 export const ABBREVIATIONS = new Map(
@@ -57,3 +57,13 @@ export const INDOORS = [
   new RegExp(`\\b(\\d{1,3}(st|nd|rd|th|er|eme|e|o|\\.)?|ground|first|second|third|top)\\s*(${FLOOR})\\b`, 'g'),
   /(?<=^\s*\d.*)#\s*[\w-]+/g,
 ];
+
+const NUMBER_FIRST = 'AU CA FR GB GG HK IE IL IM IN JE KE LK LU MA MC MY NG NZ PH PK PR SG TH US VN ZA'.split(' ');
+
+export const isNumberFirst = (country) => NUMBER_FIRST.includes(country);
+
+/** An address as the map's country writes it. */
+export function labelOf(street, { number, town, postcodes = '[]' }, country) {
+  const inOrder = (...two) => (isNumberFirst(country) ? two : two.reverse()).filter(Boolean).join(' ');
+  return [inOrder(number, street), inOrder(town, JSON.parse(postcodes)[0])].filter(Boolean).join(', ');
+}

@@ -15,10 +15,10 @@ function split({ sources, targets, ...kind }, { searches, long, pairs }) {
 }
 
 /** Only a few tasks are with the router at a time, so that one plan's don't all go before the next plan's. */
-export async function runAll(router, tasks) {
+export async function askEach(router, items, ask) {
   const queue = new PQueue({ concurrency: router.width });
   try {
-    return await queue.addAll(tasks);
+    return await queue.addAll(items.map((item) => () => ask(item)));
   } finally {
     queue.clear();
   }
@@ -48,13 +48,10 @@ export async function gather(table, router, { hubs, depots, isUrgent, onProgress
   const wanted = [...hubBlocks(table, { hubs, depots, isUrgent }), ...(await neighbourhoodBlocks(table, { isUrgent }))];
   const blocks = wanted.flatMap((block) => split(block, router.blockLimits));
   let done = 0;
-  await runAll(
-    router,
-    blocks.map((block) => async () => {
-      await askBlock(table, router, block, asker);
-      onProgress?.(++done / (blocks.length + 1));
-    }),
-  );
+  await askEach(router, blocks, async (block) => {
+    await askBlock(table, router, block, asker);
+    onProgress?.(++done / (blocks.length + 1));
+  });
 
   // Where a point's nearest road leads nowhere the matrix misses it, but the route search tries the next road too.
   const missed = depots
@@ -65,8 +62,5 @@ export async function gather(table, router, { hubs, depots, isUrgent, onProgress
       ]),
     )
     .filter((pair) => [MISSED, UNKNOWN].includes(table.at(...pair)));
-  await runAll(
-    router,
-    missed.map((pair) => () => askLeg(table, router, pair, asker)),
-  );
+  await askEach(router, missed, (pair) => askLeg(table, router, pair, asker));
 }

@@ -1,5 +1,5 @@
 // Guesses the legs that the router was not asked for, well enough for a search to choose between them.
-import { distanceM, straightLineLeg } from '@route-manager/core/geo';
+import { METRES_PER_DEGREE, straightLineLeg } from '@route-manager/core/geo';
 import { eachRow, UNREACHABLE } from './table.js';
 
 // A search picks out whichever guesses are too hopeful, so the rougher kinds lean the other way.
@@ -11,10 +11,9 @@ const START_M = 500;
 
 /** Flat coordinates in metres, which is near enough within a region and far quicker than the great circle. */
 function flatten(points) {
-  const [{ lat, lng }] = points;
-  const perDegree = (step) => distanceM({ lat, lng }, { lat, lng, ...step }) * 1000;
-  const [north, east] = [perDegree({ lat: lat + 0.001 }), perDegree({ lng: lng + 0.001 })];
-  const [xs, ys] = [Float64Array.from(points, (p) => p.lng * east), Float64Array.from(points, (p) => p.lat * north)];
+  const eastwards = METRES_PER_DEGREE * Math.cos((points[0].lat * Math.PI) / 180);
+  const xs = Float64Array.from(points, ({ lng }) => lng * eastwards);
+  const ys = Float64Array.from(points, ({ lat }) => lat * METRES_PER_DEGREE);
   return (a, b) => START_M + Math.sqrt((xs[a] - xs[b]) ** 2 + (ys[a] - ys[b]) ** 2);
 }
 

@@ -4,7 +4,7 @@ import { straightLineLeg } from '@route-manager/core/geo';
 import { LRUCache } from 'lru-cache';
 import { inChunks } from '../../db/portable.js';
 import { isInside } from '../coverage.js';
-import { askLeg, gather, runAll } from './gather.js';
+import { askEach, askLeg, gather } from './gather.js';
 import { createGuesser } from './guess.js';
 import { keyOf } from './known-legs.js';
 import { orWhenDown } from './router.js';
@@ -43,10 +43,7 @@ export function createMatrices({ router, coverage, known }) {
     const unchecked = points.filter((point) => nearRoad.get(keyOf(point)) === undefined);
     const check = async (some) =>
       (await router.nearRoad(some, asker)).forEach((is, i) => nearRoad.set(keyOf(some[i]), is));
-    return runAll(
-      router,
-      inChunks(unchecked, POINTS_PER_LOCATE).map((some) => () => check(some)),
-    );
+    return askEach(router, inChunks(unchecked, POINTS_PER_LOCATE), check);
   }
 
   return async function matrix(points, { depots: given = [0], isUrgent = false, onProgress, ...asker } = {}) {
@@ -54,18 +51,15 @@ export function createMatrices({ router, coverage, known }) {
     const keys = points.map(keyOf);
     const firstAt = new Map(keys.map((key, row) => [key, row]).reverse());
     const twinOf = keys.map((key) => firstAt.get(key));
-    let isUp = Boolean(router && (await screen(points, asker).catch(orWhenDown(null))));
+    const isScreened = router && (await screen(points, asker).catch(orWhenDown(null)));
     const isOnRoad = keys.map((key) => nearRoad.get(key) === true);
     const isStranded = keys.map((key, i) => coverage && nearRoad.get(key) === false && isInside(coverage, points[i]));
     const onRoad = rows.filter((row) => isOnRoad[row] && twinOf[row] === row);
     const table = await openTable({ points, keys, onRoad }, known);
     const depots = [...new Set(given.map((row) => twinOf[row]))].filter((row) => isOnRoad[row]);
     const hubs = hubsOf(table, { depots, isUrgent });
-    if (isUp)
-      isUp = await gather(table, router, { hubs, depots, isUrgent, onProgress, asker }).then(
-        () => true,
-        orWhenDown(false),
-      );
+    const gathering = isScreened && gather(table, router, { hubs, depots, isUrgent, onProgress, asker });
+    const isUp = gathering && (await gathering.then(() => true, orWhenDown(false)));
 
     const { size, seconds, metres } = table;
     const result = { size, seconds, metres, guessed: null, estimated: !router, confirm };
@@ -76,16 +70,12 @@ export function createMatrices({ router, coverage, known }) {
 
     async function confirm(cells) {
       if (cells.length === 0) return;
-      const confirmOne = async (cell) => {
+      await askEach(router, cells, async (cell) => {
         const pair = [Math.floor(cell / size), cell % size];
         seconds[cell] = UNKNOWN;
         await askLeg(table, router, pair, asker).catch((error) => orWhenDown()(error) ?? estimate(cell));
         result.guessed[cell] = 0;
-      };
-      await runAll(
-        router,
-        cells.map((cell) => () => confirmOne(cell)),
-      );
+      });
     }
 
     const guess = isUp && onRoad.length > 0 && (await createGuesser(table, hubs));

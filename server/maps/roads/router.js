@@ -34,7 +34,7 @@ const location = ({ lat, lng, isVan }) => ({
   search_filter: isVan ? undefined : AT_A_DOOR,
 });
 const legOf = (seconds, km) => ({ seconds: Math.round(seconds), metres: Math.round(km * 1000) });
-const halves = (list) => [list.slice(0, list.length >> 1), list.slice(list.length >> 1)];
+const byHalves = (list, ask) => Promise.all([list.slice(0, list.length >> 1), list.slice(list.length >> 1)].map(ask));
 
 export function createRouter(engine, { log, now }) {
   const live = new PQueue({ concurrency: engine.liveWidth });
@@ -69,10 +69,9 @@ export function createRouter(engine, { log, now }) {
 
   async function block(sources, targets, options) {
     const { withinM, isCheck } = options;
+    const halfOfSources = (half) => block(half, targets, options);
     // With more sources than targets Valhalla searches backwards, and finds ways up to twice as long as the best.
-    if (sources.length > targets.length && !isCheck) {
-      return (await Promise.all(halves(sources).map((half) => block(half, targets, options)))).flat();
-    }
+    if (sources.length > targets.length && !isCheck) return (await byHalves(sources, halfOfSources)).flat();
     const request = {
       sources: sources.map(location),
       targets: targets.map(location),
@@ -91,10 +90,8 @@ export function createRouter(engine, { log, now }) {
 
     // One far or unconnected point gets a whole block refused, so it is narrowed down by halves.
     if (sources.length === 1 && targets.length === 1) return [[null]];
-    if (sources.length >= targets.length) {
-      return (await Promise.all(halves(sources).map((half) => block(half, targets, options)))).flat();
-    }
-    const [left, right] = await Promise.all(halves(targets).map((half) => block(sources, half, options)));
+    if (sources.length >= targets.length) return (await byHalves(sources, halfOfSources)).flat();
+    const [left, right] = await byHalves(targets, (half) => block(sources, half, options));
     return left.map((legs, row) => [...legs, ...right[row]]);
   }
 
@@ -103,7 +100,7 @@ export function createRouter(engine, { log, now }) {
     const read = (found) => found.map(({ edges }) => edges?.length > 0);
     const answers = await ask('locate', { locations: points.map(location) }, read, { ...options, isBulk: true });
     if (answers || points.length === 1) return answers ?? [false];
-    return (await Promise.all(halves(points).map((half) => nearRoad(half, options)))).flat();
+    return (await byHalves(points, (half) => nearRoad(half, options))).flat();
   }
 
   return {

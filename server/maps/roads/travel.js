@@ -45,5 +45,5 @@ export function createTravel(router, coverage) {
   }
 
   const matrix = createMatrices({ router, coverage, known });
-  return { legs: (pairs) => Promise.all(pairs.map(leg)), matrix, path, close: () => router?.close() };
+  return { legs: (pairs) => Promise.all(pairs.map(leg)), matrix, path };
 }

@@ -1,8 +1,18 @@
-// Places a house number that the map lacks between its neighbours on the same side of the street.
+// House numbers that the map lacks as typed: those that lost a hyphen, and those that lie between two that it has.
+// In Queens, 115-24 is house 24 in the block after 115th Avenue, and the post office writes it as 11524.
 import { distanceM } from '@route-manager/core/geo';
 
 const WIDEST_GAP = 100;
 const FURTHEST_M = 400;
+
+/** "115-24" for "11524", or null for a number that can't have lost a hyphen. */
+export const withBlock = (key) => (/^\d{3,5}\p{L}?$/u.test(key) ? key.replace(/\d\d\D?$/, '-$&') : null);
+
+/** Elsewhere a hyphen marks a range, such as 10-12, which is not house 1012. Ranges are few, and share no first number. */
+export function isNumberedByBlock(keys) {
+  const blocks = keys.flatMap((key) => key.match(/^\d+(?=-\d\d)/) ?? []);
+  return blocks.length > keys.length / 2 && new Set(blocks).size < blocks.length;
+}
 
 /** "87-19" is number 19 in block "87-". */
 function parse(key) {

@@ -2,7 +2,7 @@
 import { gzipSync } from 'node:zlib';
 import { fromGeojsonVt } from '@maplibre/vt-pbf';
 import GeoJSONVT from 'geojson-vt';
-import { withOpenMap } from '../open-map.js';
+import { groupBy } from '../../util/collections.js';
 import { MAX_ZOOM } from './kinds.js';
 
 const EXTENT = 4096;
@@ -21,23 +21,17 @@ function cutLayer(shapes, { z, x, y }) {
   return new GeoJSONVT({ type: 'FeatureCollection', features }, options).getTile(z, x, y);
 }
 
-/** Gives the tile gzipped. */
-export default withOpenMap((db) => {
+/** Gives a function from `{ z, x, y }` to that tile, gzipped. */
+export function tileCutter(db) {
   const select = db.prepare(`
     SELECT layer, kind, name, geometry FROM shapeBoxes CROSS JOIN shapes USING (id)
     WHERE east >= ? AND west <= ? AND north >= ? AND south <= ? AND fromZoom <= ?`);
   return ({ z, x, y }) => {
     const [before, after] = [-BUFFER / EXTENT, 1 + BUFFER / EXTENT];
     const shapes = select.all(lngAt(x + before, z), lngAt(x + after, z), latAt(y + after, z), latAt(y + before, z), z);
-    const layers = ['areas', 'lines', 'labels']
-      .map((name) => [
-        name,
-        cutLayer(
-          shapes.filter(({ layer }) => layer === name),
-          { z, x, y },
-        ),
-      ])
+    const layers = [...groupBy(shapes, ({ layer }) => layer)]
+      .map(([name, inLayer]) => [name, cutLayer(inLayer, { z, x, y })])
       .filter(([, layer]) => layer?.features.length > 0);
     return gzipSync(fromGeojsonVt(Object.fromEntries(layers), { version: 2, extent: EXTENT }));
   };
-});
+}
