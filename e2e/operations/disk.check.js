@@ -15,10 +15,10 @@ const onSmallDisk = test.runIf(spawnSync('unshare', ['-rm', 'mount', '-t', 'tmpf
 
 async function smallDisk() {
   const folder = await tempFolder();
-  const keeper = spawn('unshare', ['-rm', 'sh', '-c', 'mount -t tmpfs -o size=24m small "$0" && echo && cat', folder]);
-  onTestFinished(() => void keeper.stdin.end());
-  await once(keeper.stdout, 'data');
-  const through = ['nsenter', '--target', String(keeper.pid), '--user', '--mount', '--preserve-credentials'];
+  const holder = spawn('unshare', ['-rm', 'sh', '-c', 'mount -t tmpfs -o size=24m small "$0" && echo && cat', folder]);
+  onTestFinished(() => void holder.stdin.end());
+  await once(holder.stdout, 'data');
+  const through = ['nsenter', '--target', String(holder.pid), '--user', '--mount', '--preserve-credentials'];
   const shell = (script) => run(through[0], [...through.slice(1), 'sh', '-c', script, folder]);
   const fill = () => shell('cat /dev/zero >>"$0/filler"').catch(() => null);
   return { folder, through, shell, fill, env: { DATA_DIR: `${folder}/data`, PORT: '0' } };
@@ -47,6 +47,10 @@ onSmallDisk("on a full disk saves are refused with the cause, customers' pages o
   expect(await drive.prove(stops[0], photo)).toMatchObject(FULL);
   expect(await guest.send('GET', '/health')).toMatchObject(FULL);
   expect((await guest.send('GET', `/track/${token}`)).status).toBe(200);
+  const elsewhere = await tempFolder();
+  await runCommand(['backup', elsewhere], { env, through });
+  const linking = await runCommand(['backup', `${folder}/copy`, '--since', elsewhere], { env, through });
+  expect(linking.output).toMatch('must be on the same disk');
   expect(await runCommand(['backup', `${folder}/copy`], { env, through })).toEqual({
     code: 1,
     output: expect.stringMatching(/cut short.*the disk is full/),

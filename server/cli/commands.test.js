@@ -3,13 +3,14 @@ import { once } from 'node:events';
 import fs from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { PROOFS_FOLDER } from '../db/sqlite-folder.js';
 import { httpClient, signIn } from '../testing/client.js';
 import { runCommand } from '../testing/command.js';
 import { PASSWORD } from '../testing/day.js';
 import { driving, PNG } from '../testing/driving.js';
 import { ADMIN_EMAIL, emptyInstallation, operatedDay, serve, tempFolder } from '../testing/operator.js';
+import { startSmtp } from '../testing/smtp.js';
 
 test('--help explains each command, and a wrong setting is named without its value', async () => {
   const { output } = await runCommand(['--help']);
@@ -52,29 +53,54 @@ test('kill -9 loses nothing that the server acknowledged', async () => {
     expect(String(await planner.get(`/proofs/${id}/file`))).toContain(id);
 });
 
-test('a backup taken while the server runs restores its deliveries, proof and sessions, and names a missing file', async () => {
+test('backups taken while the server runs share their proof files, each restores alone, and a missing file is named', async () => {
   const env = { DATA_DIR: await tempFolder() };
   const { admin, driver, stops, clock } = await operatedDay(env);
   const drive = driving(driver, clock);
-  const { proof } = (await drive.prove(stops[0], { kind: 'photo', file: PNG })).body;
+  const photos = ['kept', 'lost', 'damaged', 'new'].map((name) => Buffer.concat([PNG, Buffer.from(name)]));
+  const prove = async (file) => (await drive.prove(stops[0], { kind: 'photo', file })).body.proof;
+  const [kept, lost, damaged] = await Promise.all(photos.slice(0, 3).map(prove));
+  const fileIn = (folder, { fileKey }) => path.join(folder, PROOFS_FOLDER, fileKey);
+  const backUp = (...args) => runCommand(['backup', ...args], { env });
+  const [older, newer, spare] = await Promise.all([tempFolder(), tempFolder(), tempFolder()]);
+
+  const [first] = await Promise.all([backUp(older), drive.deliver(stops[1])]);
+  expect(first.code).toBe(0);
+  const proofs = [kept, lost, damaged, await prove(photos[3])];
   await drive.deliver(stops[0]);
-
-  const copy = await tempFolder();
-  const [backup] = await Promise.all([runCommand(['backup', copy], { env }), drive.deliver(stops[1])]);
-  expect(backup.code).toBe(0);
-  expect((await runCommand(['backup', copy], { env })).output).toMatch('is not empty');
-
-  const planner = httpClient((await serve({ DATA_DIR: copy })).url, admin.token);
-  expect((await planner.get(`/stops/${stops[0].id}`)).status).toBe('Completed');
-  expect(await planner.get(`/proofs/${proof.id}/file`)).toEqual(PNG);
-
-  await fs.rm(path.join(env.DATA_DIR, PROOFS_FOLDER, proof.fileKey));
-  const [lacking, second] = await Promise.all([
-    runCommand(['backup', await tempFolder()], { env }),
+  await fs.rm(fileIn(env.DATA_DIR, lost));
+  await fs.truncate(fileIn(older, damaged), 10);
+  const replies = await Promise.all([
+    backUp(newer, '--since', older),
+    backUp(older),
+    backUp(spare, '--since', spare),
     runCommand(['serve'], { env: { ...env, PORT: '0' } }),
   ]);
-  expect(lacking).toEqual({ code: 1, output: expect.stringMatching(`^1 proof file is missing.*\n.*${proof.fileKey}`) });
-  expect(second).toEqual({ code: 1, output: expect.stringContaining(`already running on ${env.DATA_DIR}`) });
+  const causes = [
+    `^1 proof file is missing.*\n.*${lost.fileKey}`,
+    'is not empty',
+    'needs a whole backup',
+    'already running',
+  ];
+  expect(replies).toEqual(causes.map((cause) => ({ code: 1, output: expect.stringMatching(cause) })));
+  expect(await Promise.all(proofs.map(async (proof) => (await fs.stat(fileIn(newer, proof))).nlink))).toEqual([
+    2, 2, 1, 1,
+  ]);
+
+  await fs.rm(older, { recursive: true });
+  const planner = httpClient((await serve({ DATA_DIR: newer })).url, admin.token);
+  expect((await planner.get(`/stops/${stops[0].id}`)).status).toBe('Completed');
+  expect(await Promise.all(proofs.map(({ id }) => planner.get(`/proofs/${id}/file`)))).toEqual(photos);
+});
+
+test('serve warns of what is not set, and of nothing else', async () => {
+  const smtp = await startSmtp();
+  onTestFinished(smtp.close);
+  const start = async (env) => serve({ ...(await emptyInstallation()), ...env });
+  const [bare, set] = await Promise.all([start(), start({ SMTP_URL: smtp.url, PUBLIC_URL: 'https://example.com' })]);
+  expect(bare.output).toMatch(/no org yet.*PUBLIC_URL is not set.*SMTP_URL is not set/s);
+  expect(set.output).toMatch(/example.com\/console\/.*no org yet/s);
+  expect(set.output).not.toMatch('is not set');
 });
 
 test('a locked-out admin resets their password, and a shutdown finishes the request in flight', async () => {

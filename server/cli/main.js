@@ -67,7 +67,8 @@ program
     'Copy the embedded database and proof files into a folder that works as a DATA_DIR. The server may be running.',
   )
   .argument('<dir>', 'a new or empty folder')
-  .action(async (dir) => (await import('./backup.js')).backup(readConfig(), dir));
+  .option('--since <older>', 'an older backup on the same disk: the proof files that it has become hard links to it')
+  .action(async (dir, options) => (await import('./backup.js')).backup(readConfig(), dir, options));
 
 try {
   await program.parseAsync();

@@ -13,7 +13,7 @@ export async function serve(config) {
     `  Driver app       ${services.publicUrl()}/driver/`,
     !anOrg && 'There is no org yet. Create one with: route-manager org create --help',
     !config.publicUrl && 'PUBLIC_URL is not set, so tracking links work on this machine only.',
-    !services.mail.configured && 'SMTP_URL is not set, so customers get no email.',
+    !services.mailConfigured && 'SMTP_URL is not set, so customers get no email.',
   ];
   console.log(notes.filter(Boolean).join('\n'));
 }
