@@ -2,6 +2,7 @@ import { exec } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
 import { AwsClient } from 'aws4fetch';
+import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
 import { httpClient } from '../../server/testing/client.js';
 import { driving, PNG } from '../../server/testing/driving.js';
@@ -40,7 +41,7 @@ async function twoMachines(stops) {
       return () => page.events.at(-1).state;
     },
   });
-  return { ...day, smtp, on, elsewhere, one: on(day.server), two: on(second) };
+  return { ...day, env, smtp, on, elsewhere, one: on(day.server), two: on(second) };
 }
 
 test('an event sent to one process reaches a page open on the other, and each email goes once', async () => {
@@ -81,6 +82,27 @@ test('when one process is killed mid-day, nothing that it acknowledged is lost o
     outbox.map(([, { id }]) => id).sort(),
   );
   expect(details.every(({ status, checkOutAt }) => status === 'Completed' && checkOutAt)).toBe(true);
+});
+
+test("when one process is paused in the middle of an event, the other goes on with that org's work", async () => {
+  const { one, two, env, stops } = await twoMachines(2);
+  const database = new pg.Client(env.DATABASE_URL);
+  await database.connect();
+  onTestFinished(() => database.end());
+  // The event waits for the test's lock on the org, and is given it only once its process has been paused.
+  await database.query('begin; select from orgs for no key update');
+  const scan = { id: randomUUID() };
+  const interrupted = one.drive.scan(stops[0], 'X', scan);
+  const waiting = 'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))';
+  await expect.poll(async () => (await database.query(waiting)).rowCount).toBeGreaterThan(0);
+  process.kill(one.server.pid, 'SIGSTOP');
+  await database.query('commit');
+
+  expect((await two.drive.checkIn(stops[1])).status).toBe(200);
+  process.kill(one.server.pid, 'SIGCONT');
+  expect((await interrupted).status).toBe(503);
+  expect((await one.drive.scan(stops[0], 'X', scan)).status).toBe(200);
+  expect((await two.admin.get(`/stops/${stops[0].id}`)).scans).toHaveLength(1);
 });
 
 test('after the database restarts, both processes recover by themselves', async () => {

@@ -54,6 +54,8 @@ function openSqlite(file) {
   // FULL flushes every commit to disk, so a reply is never sent for work that a power cut could take back.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // An upgrade or a large import swells the write-ahead log, which otherwise keeps that size while the server runs.
+  database.pragma(`journal_size_limit = ${16 * 1024 * 1024}`);
   const statements = new LRUCache({ max: 500, memoMethod: (text) => prepareDecoding(database, text) });
   return {
     prepare: (text) => statements.memo(text),
@@ -105,6 +107,11 @@ export function postgresDialect(connectionString, onError) {
   const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
   // A connection that breaks emits an error, which would end the process. The pool opens a new one when it is needed.
   pool.on('error', onError).on('connect', (client) => client.on('error', onError));
+  // A process that freezes inside a transaction would otherwise hold its org's lock for good. This is a statement, since
+  // poolers refuse start-up parameters that they don't know.
+  const onCreateConnection = (connection) =>
+    connection.executeQuery(CompiledQuery.raw("set idle_in_transaction_session_timeout = '10s'"));
   const Compiler = withPlainParameters(PostgresQueryCompiler);
-  return Object.assign(new PostgresDialect({ pool }), { createQueryCompiler: () => new Compiler() });
+  const dialect = new PostgresDialect({ pool, onCreateConnection });
+  return Object.assign(dialect, { createQueryCompiler: () => new Compiler() });
 }

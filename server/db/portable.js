@@ -27,7 +27,7 @@ export const isUniqueViolation = (error) =>
 export const inChunks = (items, size = 500) =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, i) => items.slice(i * size, (i + 1) * size));
 
-/** True when PostgreSQL is down, restarting or out of connections, so that the same request may succeed later. */
+/** True when PostgreSQL is down, restarting, out of connections or ended a stalled transaction, so a retry may succeed. */
 export const isConnectionError = (error) =>
-  /^(08|57P|53300|ECONN|EPIPE|ETIMEDOUT|SQLITE_BUSY)/.test(error.code ?? '') ||
+  /^(08|57P|25P03|53300|ECONN|EPIPE|ETIMEDOUT|SQLITE_BUSY)/.test(error.code ?? '') ||
   /^(Connection terminated|Client has encountered a connection error|timeout exceeded when)/.test(error.message);
