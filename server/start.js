@@ -5,10 +5,17 @@ import { buildApp } from './app.js';
 import { UsageError } from './util/errors.js';
 import { sendError } from './http/error-reply.js';
 import { loggerOptions } from './http/logging.js';
-import { endStalls } from './http/stalls.js';
 import { createServices } from './services.js';
 
 const SHUTDOWN_GRACE_MS = 20 * SECOND;
+// A phone gives up after 15 s without progress, so by now it has begun again on another connection.
+const STALL_MS = 30 * SECOND;
+
+// Ends a connection that went quiet part of the way through a request or a reply, but spares one that is only waiting
+// for the server, such as an event stream.
+function endIfStalled(socket) {
+  if (!this.req.complete || socket.writableLength > 0) socket.destroy();
+}
 
 async function listen(app, { port, host }) {
   try {
@@ -34,9 +41,10 @@ export async function startApp({ config, now, mailer, plugins, prepare, checkRep
     bodyLimit: LIMITS.jsonBodyBytes,
     // Long enough for the largest photo on a very slow link.
     requestTimeout: 30 * MINUTE,
+    connectionTimeout: STALL_MS,
     frameworkErrors: sendError,
   });
-  endStalls(app.server);
+  app.server.prependListener('request', (_request, response) => response.on('timeout', endIfStalled));
   const localUrl = () => `http://localhost:${app.server.address()?.port ?? config.port}`;
   const publicUrl = () => config.publicUrl ?? localUrl();
   const services = await createServices({ config, log: app.log, publicUrl, now, mailer });

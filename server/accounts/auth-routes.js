@@ -3,15 +3,16 @@ import { password } from '@route-manager/core/schemas/user';
 import { DAY, MINUTE } from '@route-manager/core/time';
 import { z } from 'zod';
 import { limitAttempts } from '../http/attempts.js';
-import { bearerToken } from '../http/guard.js';
+import { bearerToken, routeOptions } from '../http/guard.js';
 import { done, sessionShape, userShape } from '../http/shapes.js';
-import { isPasswordOf } from './passwords.js';
-import { deactivated, wrongPassword, wrongSignIn } from './refusals.js';
+import { Refusal } from '../util/errors.js';
 import { deleteExpiredSessions, endSession, startSession } from './sessions.js';
-import { updateUser, userByEmail } from './users.js';
+import { isPasswordOf, updateUser, userByEmail } from './users.js';
 
-const tags = ['sign-in'];
+const route = routeOptions('sign-in');
 const typedPassword = z.string('is required').min(1, 'is required').max(200);
+const credentials = z.object({ email: requiredText(254).toLowerCase(), password: typedPassword });
+const passwordChange = z.object({ currentPassword: typedPassword, newPassword: password });
 const emailOf = (request) => request.user?.email ?? request.body.email;
 
 export default async function authRoutes(app, services) {
@@ -40,55 +41,37 @@ export default async function authRoutes(app, services) {
 
   app.post(
     '/auth/login',
-    {
-      config: { access: 'public' },
-      schema: {
-        tags,
-        summary: 'Sign in with a password',
-        body: z.object({ email: requiredText(254).toLowerCase(), password: typedPassword }),
-        response: { 200: sessionShape },
-      },
-    },
+    route('public', 'Sign in with a password', { body: credentials, response: { 200: sessionShape } }),
     async (request) => {
       const user = await checkPassword(request, request.body.password);
-      if (!user) throw wrongSignIn();
+      if (!user) throw new Refusal(401, 'wrong_sign_in', 'The email or password is wrong.');
       // Only someone who knows the password learns that the account exists.
-      if (!user.active) throw deactivated();
+      if (!user.active)
+        throw new Refusal(401, 'deactivated', 'This account has been deactivated. Ask the office to turn it back on.');
       return startSession(services, user);
     },
   );
 
   app.get(
     '/auth/me',
-    {
-      config: { access: 'user' },
-      schema: { tags, summary: 'The signed-in user', response: { 200: z.object({ user: userShape }) } },
-    },
+    route('user', 'The signed-in user', { response: { 200: z.object({ user: userShape }) } }),
     async ({ user }) => ({ user }),
   );
 
-  app.post(
-    '/auth/logout',
-    { config: { access: 'user' }, schema: { tags, summary: 'End this session', response: { 200: done } } },
-    async (request) => {
-      await endSession(db, bearerToken(request));
-      return { ok: true };
-    },
-  );
+  app.post('/auth/logout', route('user', 'End this session', { response: { 200: done } }), async (request) => {
+    await endSession(db, bearerToken(request));
+    return { ok: true };
+  });
 
   app.post(
     '/auth/password',
-    {
-      config: { access: 'user' },
-      schema: {
-        tags,
-        summary: 'Change your password and end your other sessions',
-        body: z.object({ currentPassword: typedPassword, newPassword: password }),
-        response: { 200: done },
-      },
-    },
+    route('user', 'Change your password and end your other sessions', {
+      body: passwordChange,
+      response: { 200: done },
+    }),
     async (request) => {
-      if (!(await checkPassword(request, request.body.currentPassword))) throw wrongPassword();
+      if (!(await checkPassword(request, request.body.currentPassword)))
+        throw new Refusal(422, 'wrong_password', 'The current password is wrong.');
       await updateUser(db, request.user, { password: request.body.newPassword }, bearerToken(request));
       return { ok: true };
     },

@@ -1,9 +1,10 @@
 import { orgChanges } from '@route-manager/core/schemas/org';
 import { z } from 'zod';
+import { routeOptions } from '../http/guard.js';
 import { orgShape, point } from '../http/shapes.js';
 import { findOrg, updateOrg } from './orgs.js';
 
-const tags = ['org'];
+const route = routeOptions('org');
 const response = {
   200: orgShape.extend({
     id: z.string(),
@@ -18,15 +19,11 @@ const response = {
 export default async function orgRoutes(app, services) {
   const describe = (org) => ({ ...org, notificationChannel: 'email', mailConfigured: services.mailConfigured });
 
-  app.get(
-    '/org',
-    { config: { access: 'planner' }, schema: { tags, summary: "The org's settings", response } },
-    async ({ user }) => describe(await findOrg(services.db, user.orgId)),
+  app.get('/org', route('planner', "The org's settings", { response }), async ({ user }) =>
+    describe(await findOrg(services.db, user.orgId)),
   );
 
-  app.patch(
-    '/org',
-    { config: { access: 'admin' }, schema: { tags, summary: 'Change settings', body: orgChanges, response } },
-    async ({ user, body }) => describe(await updateOrg(services, user.orgId, body)),
+  app.patch('/org', route('admin', 'Change settings', { body: orgChanges, response }), async ({ user, body }) =>
+    describe(await updateOrg(services, user.orgId, body)),
   );
 }

@@ -2,6 +2,7 @@ import { MINUTE } from '@route-manager/core/time';
 import { z } from 'zod';
 import { refusal } from '../util/errors.js';
 import { limitAttempts } from '../http/attempts.js';
+import { routeOptions } from '../http/guard.js';
 import { done, isoTime, sessionShape } from '../http/shapes.js';
 import {
   addPasskey,
@@ -13,7 +14,7 @@ import {
 } from './passkeys.js';
 import { startSession } from './sessions.js';
 
-const tags = ['sign-in'];
+const route = routeOptions('sign-in');
 const options = { 200: z.looseObject({ challenge: z.string() }).describe('WebAuthn options, as JSON') };
 const passkeyId = z.object({ id: z.string('is required').max(2000) });
 const passkeys = z.object({
@@ -22,7 +23,6 @@ const passkeys = z.object({
 const body = z.object({
   response: passkeyId.loose().describe("The authenticator's answer, as JSON"),
 });
-const route = (access, summary, schema) => ({ config: { access }, schema: { tags, summary, ...schema } });
 
 export default async function passkeyRoutes(app, services) {
   const { iosAppId, androidPackage, androidCertSha256 } = services.config;

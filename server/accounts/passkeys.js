@@ -1,9 +1,12 @@
 // Passkeys belong to the host of PUBLIC_URL. Challenges are rows, so any server process can finish what another began.
 import { MINUTE, toIso } from '@route-manager/core/time';
-import { refusal } from '../util/errors.js';
-import { badPasskey, unknownPasskey } from './refusals.js';
+import { Refusal, refusal } from '../util/errors.js';
 
 const CHALLENGE_MS = 5 * MINUTE;
+
+const unknownPasskey = () =>
+  new Refusal(401, 'passkey_refused', 'This passkey was not accepted. Sign in with your password.');
+const badPasskey = () => new Refusal(422, 'passkey_refused', 'The passkey could not be added. Try again.');
 
 const webauthn = () => import('@simplewebauthn/server');
 const relyingPartyId = (services) => new URL(services.publicUrl()).hostname;
@@ -39,7 +42,7 @@ const unverified = (services) => (error) => {
 };
 
 export async function registrationOptions(services, user) {
-  const known = await services.db.selectFrom('passkeys').select('id').where('userId', '=', user.id).execute();
+  const known = await listPasskeys(services.db, user.id);
   const { generateRegistrationOptions } = await webauthn();
   const options = await generateRegistrationOptions({
     rpName: 'Delivery Route Manager',
@@ -47,7 +50,7 @@ export async function registrationOptions(services, user) {
     userID: Buffer.from(user.authSubject),
     userName: user.email,
     userDisplayName: user.displayName,
-    excludeCredentials: known,
+    excludeCredentials: known.map(({ id }) => ({ id })),
     authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
   });
   return remember(services, options, user.id);

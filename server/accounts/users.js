@@ -1,12 +1,28 @@
 import { randomUUID } from 'node:crypto';
+import { hash, verify } from '@node-rs/argon2';
 import { toIso } from '@route-manager/core/time';
 import { findOwned, ownedBy } from '../db/owned.js';
 import { isUniqueViolation, lockOrg } from '../db/portable.js';
-import { hashPassword } from './passwords.js';
-import { emailTaken, lastAdmin } from './refusals.js';
+import { Refusal } from '../util/errors.js';
 import { endSessionsOf, USER_COLUMNS } from './sessions.js';
 
-const refuseTakenEmail = (error) => Promise.reject(isUniqueViolation(error) ? emailTaken() : error);
+// Keyboards compose accents differently, and the same password must work from each.
+const hashPassword = (password) => hash(password.normalize('NFKC'));
+
+let decoyHash;
+
+/** Checks against a decoy when there is no such user, so that an unknown email takes as long as a wrong password. */
+export async function isPasswordOf(user, password) {
+  const stored = user?.passwordHash ?? (await (decoyHash ??= hashPassword(randomUUID())));
+  return (await verify(stored, password.normalize('NFKC'))) && Boolean(user);
+}
+
+function refuseTakenEmail(error) {
+  const details = [{ field: 'email', message: 'is already in use' }];
+  throw isUniqueViolation(error)
+    ? new Refusal(409, 'email_taken', 'A user with this email already exists.', details)
+    : error;
+}
 
 export const listUsers = (db, orgId) =>
   ownedBy(db, 'users', orgId).select(USER_COLUMNS).orderBy('displayName').execute();
@@ -29,7 +45,8 @@ export const insertUser = (db, row) =>
 
 async function keepAnAdmin(trx, orgId) {
   const admins = ownedBy(trx, 'users', orgId).select('id').where('role', '=', 'admin').where('active', '=', true);
-  if (!(await admins.executeTakeFirst())) throw lastAdmin();
+  if (!(await admins.executeTakeFirst()))
+    throw new Refusal(409, 'last_admin', 'This is the last admin. Make another user an admin first.');
 }
 
 /**

@@ -1,3 +1,5 @@
+import readline from 'node:readline/promises';
+import { text } from 'node:stream/consumers';
 import { email, requiredText } from '@route-manager/core/schemas/fields';
 import { timezone } from '@route-manager/core/schemas/org';
 import { password } from '@route-manager/core/schemas/user';
@@ -6,7 +8,25 @@ import { createOrg } from '../accounts/orgs.js';
 import { updateUser, userByEmail } from '../accounts/users.js';
 import { openDatabase } from '../db/open.js';
 import { parseOrRefuse, UsageError } from '../util/errors.js';
-import { readPassword } from './read-password.js';
+
+/** Asks twice on a terminal, showing nothing that is typed. Otherwise takes the first line of standard input. */
+async function readPassword() {
+  if (!process.stdin.isTTY) return (await text(process.stdin)).split(/\r?\n/)[0];
+
+  const terminal = readline.createInterface({ input: process.stdin, terminal: true });
+  terminal.on('SIGINT', () => process.exit(130));
+  const lines = terminal[Symbol.asyncIterator]();
+  async function ask(prompt) {
+    process.stderr.write(prompt);
+    const { value } = await lines.next();
+    process.stderr.write('\n');
+    return value;
+  }
+  const [password, again] = [await ask('Password: '), await ask('Password again: ')];
+  terminal.close();
+  if (password !== again) throw new UsageError('The two passwords differ.');
+  return password;
+}
 
 const newPassword = async () => parseOrRefuse(password, await readPassword(), 'The password');
 

@@ -9,6 +9,12 @@ export const ACCESS = {
   admin: ['admin'],
 };
 
+/** `const route = routeOptions('fleet')` gives `route(access, summary, schema)`, the options of a call listed under that tag. */
+export const routeOptions = (tag) => (access, summary, schema) => ({
+  config: { access },
+  schema: { tags: [tag], summary, ...schema },
+});
+
 export const bearerToken = (request) => request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
 
 export function guardRoutes(app, userOfSession) {

@@ -1,8 +1,9 @@
 // Healthy means that a driver's work would be kept: the database takes a write, and the disk has room for a photo.
 import { SECOND, toIso } from '@route-manager/core/time';
-import { z } from 'zod';
 import { tryWrite } from '../db/jobs.js';
 import { requireRoom } from '../util/disk.js';
+import { routeOptions } from './guard.js';
+import { done } from './shapes.js';
 
 export default async function healthRoutes(app, { config, db, now }) {
   let written = null;
@@ -16,20 +17,10 @@ export default async function healthRoutes(app, { config, db, now }) {
     setTimeout(() => (written = null), SECOND).unref();
   }
 
-  app.get(
-    '/health',
-    {
-      config: { access: 'public' },
-      schema: {
-        tags: ['server'],
-        summary: '200 when the server can save. Otherwise 503, with the cause',
-        response: { 200: z.object({ ok: z.boolean() }) },
-      },
-    },
-    async () => {
-      await requireRoom(config.dataDir);
-      await (written ??= write());
-      return { ok: true };
-    },
-  );
+  const summary = '200 when the server can save. Otherwise 503, with the cause';
+  app.get('/health', routeOptions('server')('public', summary, { response: { 200: done } }), async () => {
+    await requireRoom(config.dataDir);
+    await (written ??= write());
+    return { ok: true };
+  });
 }

@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { version } from '../util/version.js';
-import { ACCESS } from './guard.js';
+import { ACCESS, routeOptions } from './guard.js';
 import { errorShape } from './shapes.js';
 
 // A route whose body is not JSON describes it in `config.documentedBody`, and parses it by itself.
@@ -26,9 +26,5 @@ export async function describeApi(app) {
     },
     transform: describeRoute,
   });
-  app.get(
-    '/openapi.json',
-    { config: { access: 'public' }, schema: { tags: ['server'], summary: 'This document' } },
-    async () => app.swagger(),
-  );
+  app.get('/openapi.json', routeOptions('server')('public', 'This document'), async () => app.swagger());
 }
