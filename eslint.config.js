@@ -16,12 +16,17 @@ const SERVER_FLOORS = [
   { mail: ['notifications'], learning: ['etaModels', 'forecasts', 'rounds'], push: [] },
   {
     tracking: ['trackingTokens', 'shownTimes'],
-    plans: ['planRuns', 'simulations', 'dayEnds'],
+    plans: ['planRuns', 'simulations'],
     'order-import': ['importedRows', 'importMappings'],
     phone: [],
   },
   { timelines: [], proofs: ['proofs'] },
-  { record: ['plans', 'routes', 'routeEvents', 'stops', 'stopDrivers', 'stopEvents', 'locationPoints', 'tracks'] },
+  {
+    record: [
+      ...['plans', 'routes', 'routeEvents', 'dayEnds', 'locationPoints', 'tracks'],
+      ...['stops', 'stopDrivers', 'stopCopies', 'stopEvents'],
+    ],
+  },
   { fleet: ['vehicles'], orders: ['orders', 'orderTexts', 'pins'] },
   { accounts: ['orgs', 'users', 'sessions', 'passkeys', 'passkeyChallenges'], maps: [], optimizer: [] },
   { http: [] },
@@ -47,20 +52,36 @@ const NO_EMPTY_CATCH = [
   "CallExpression[callee.property.name='catch'] > :function > BlockStatement[body.length=0]",
 ].map((selector) => ({ selector, message: 'Handle the error or let it rise.' }));
 
-const oneWriter = ([folder, tables]) => ({
-  files: [`server/${folder}/**`],
-  ignores: [...TESTS, 'server/db/migrations/**'],
-  rules: {
-    'no-restricted-syntax': [
-      'error',
-      ...NO_EMPTY_CATCH,
-      {
-        selector: `CallExpression[callee.property.name=/^(insertInto|updateTable|deleteFrom)$/]:not([arguments.0.value=/^(${tables.join('|')})$/])`,
-        message: 'Each table has one writer. Ask the folder that owns this one.',
-      },
-    ],
-  },
-});
+const FLAG = '/^(removed|elsewhere|formerWindow|needsNewDate)$/';
+const STATUS = '/^(Pending|CheckedIn|Completed|Rescheduled)$/';
+const NO_RAW_FLAGS = [
+  `MemberExpression[property.name=${FLAG}]:not([object.name=/^(change|query)$/])`,
+  `ObjectPattern > Property[key.name=${FLAG}]`,
+  `BinaryExpression > Literal[value=${STATUS}]`,
+  `CallExpression > Literal[value=${STATUS}]`,
+  `CallExpression > Literal[value=/^(\\w+\\.)?(removed|elsewhere|formerWindow|needsNewDate)$/]`,
+  "Literal[value='checked_in_by_mistake']",
+].map((selector) => ({ selector, message: "Ask core for the stop's state." }));
+
+// A query may join another folder's table to its own. For anything more, that folder exports a function or a query.
+function ownTablesOnly([folder, tables]) {
+  const named = (argument) => `[arguments.${argument}.value=/^(${tables.join('|')})( as \\w+)?$/]`;
+  const restricted = [
+    `CallExpression[callee.property.name=/^(insertInto|updateTable|deleteFrom)$/]:not(${named(0)})`,
+    `CallExpression[callee.property.name='selectFrom'][arguments.0.type='Literal']:not(${named(0)})`,
+    `CallExpression[callee.name='ownedBy']:not(${named(1)})`,
+  ].map((selector) => ({ selector, message: 'Each table has one owner. Ask the folder that owns this one.' }));
+  const ownsFlags = folder === 'record' || folder === 'orders';
+  const anyColumn = { group: ['**/record/writes.js'], importNames: ['setStop', 'setRoute'] };
+  return {
+    files: [`server/${folder}/**`],
+    ignores: [...TESTS, 'server/db/{migrations/**,open.js,portable.js}'],
+    rules: {
+      'no-restricted-syntax': ['error', ...NO_EMPTY_CATCH, ...restricted, ...(ownsFlags ? [] : NO_RAW_FLAGS)],
+      'no-restricted-imports': ['error', { patterns: [anyColumn] }],
+    },
+  };
+}
 
 // Imports run one way: each part may use core and nothing else, and each layer of the app only those below it.
 const zones = [
@@ -108,7 +129,12 @@ export default [
     },
   },
   { files: ['**/*.{js,jsx}'], ignores: TESTS, rules: { 'import-x/no-restricted-paths': ['error', { zones }] } },
-  ...SERVER_FLOORS.flatMap(Object.entries).map(oneWriter),
+  ...SERVER_FLOORS.flatMap(Object.entries).map(ownTablesOnly),
+  {
+    files: ['driver/src/**', 'web/**/*.{js,jsx}'],
+    ignores: [...TESTS, 'driver/src/store/migrations.js'],
+    rules: { 'no-restricted-syntax': ['error', ...NO_EMPTY_CATCH, ...NO_RAW_FLAGS] },
+  },
   { files: ['core/**'], languageOptions: { globals: globals['shared-node-browser'] } },
   {
     files: ['*.js', 'server/**', 'scripts/**', 'bench/**', 'e2e/**', 'web/*.js', 'driver/{scripts,plugins}/**'],

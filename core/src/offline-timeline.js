@@ -1,6 +1,6 @@
 // The timeline where there is no router to ask: it goes by the legs that were last known.
 import { distanceM, straightLineLeg } from './geo.js';
-import { SAME_SPOT_M } from './standing.js';
+import { SAME_SPOT_M } from './policy.js';
 import { timeline } from './timeline.js';
 
 /** The seconds from `from` to `to`, going by a `known` leg `{ from, legSec }` to the same point where there is one. */

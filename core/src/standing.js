@@ -3,6 +3,7 @@
 // GPS point, or null.
 import { distanceM } from './geo.js';
 import { pausesOf } from './pauses.js';
+import { FRESH_MS, OFF_DUTY_MS, SAME_SPOT_M } from './policy.js';
 import { dueAt, isWithinDay } from './said.js';
 import { checkedInStop, isOnRoute, isRouteFinished, isStillOwed, lastActionAt, UNTOUCHED } from './stop-state.js';
 import { HOUR, MINUTE, SECOND } from './time.js';
@@ -18,18 +19,10 @@ import {
 
 export const PHASES = ['not_due', 'waiting', 'under_way', 'on_break', 'over'];
 
-const STALE_AFTER_MS = 5 * MINUTE;
-const OFF_DUTY_MS = 2 * HOUR;
 const EARLY_START_MS = 15 * MINUTE;
 
-/** Two points this close are one spot, give or take GPS. */
-export const SAME_SPOT_M = 50;
-
-/** True for a stop whose window was moved to after the shift, such as to another day, until that window is near. */
-export const isHeldOver = (route, stop, now) =>
-  stop.status === 'Pending' &&
-  stop.order.windowStart > route.shiftEndAt &&
-  Date.parse(stop.order.windowStart) > now + HOUR;
+export { SAME_SPOT_M };
+export const isHeldOver = () => false;
 
 /** True once the shift's end, the last stop event and the driver's own Start are all two hours past. */
 export function isOffDuty(route, { now, switchedOnAt = 0 }) {
@@ -37,7 +30,7 @@ export function isOffDuty(route, { now, switchedOnAt = 0 }) {
   return (
     isLongPast(route.shiftEndAt) &&
     now - switchedOnAt >= OFF_DUTY_MS &&
-    route.stops.every((stop) => stop.elsewhere || isLongPast(lastActionAt(stop)))
+    route.stops.every((stop) => stop.elsewhere || stop.recordedBy || isLongPast(lastActionAt(stop)))
   );
 }
 
@@ -147,7 +140,7 @@ function phaseOf(route, now, { started, takingBreak }) {
   if (now < dueAt(route)) return 'not_due';
   const signsOfLife = [route.dispatchedAt, route.startedAt, route.said.latest?.at];
   const switchedOnAt = Math.max(...signsOfLife.map((at) => (at ? Date.parse(at) : 0)));
-  const finished = route.stops.length > 0 && isRouteFinished(route.stops.filter(isOnRoute));
+  const finished = route.stops.length > 0 && isRouteFinished(route.stops);
   if (finished || isOffDuty(route, { now, switchedOnAt })) return 'over';
   if (!started) return 'waiting';
   return takingBreak ? 'on_break' : 'under_way';
@@ -164,7 +157,6 @@ function phaseOf(route, now, { started, takingBreak }) {
  * next         the one Pending stop that is at most one stop away
  * soon         the stops that are due their second email
  * calls        where the van has yet to go, in order
- * heldOver     Pending stops whose window is after the shift. Nobody waits at a door until tomorrow, so they are no calls
  * owed         stops that were checked in by mistake, and wait for the planner to reopen them
  * lastCall     the last stop visited or collection made, or the depot
  * origin       where the van will drive from, and `enRoute` when that is a fix away from `lastCall`
@@ -181,10 +173,8 @@ export function standingOf(route, { now, fix: given = null }) {
   const breaks = breaksOf(route, now, { visited, fix });
   const phase = phaseOf(route, now, { started, ...breaks });
 
-  const heldOver = route.stops.filter((stop) => isOnRoute(stop) && isHeldOver(route, stop, now));
-  const today = heldOver.length > 0 ? { ...route, stops: route.stops.filter((s) => !heldOver.includes(s)) } : route;
-  const heading = headingStop(today) ?? null;
-  const calls = callsOf(today);
+  const heading = headingStop(route) ?? null;
+  const calls = callsOf(route);
 
   const lastCall = called ? called.spot : route.depot;
   // An action that a wrong clock dated in the future would otherwise outrank every fix until then.
@@ -200,13 +190,13 @@ export function standingOf(route, { now, fix: given = null }) {
     phase,
     started,
     fix,
-    freshUntil: heardAt ? Date.parse(heardAt) + STALE_AFTER_MS : Infinity,
+    freshUntil: heardAt ? Date.parse(heardAt) + FRESH_MS : Infinity,
     current,
     visited,
     heading,
-    ...turnOf(today, isOut({ phase }) ? calls : [], heading),
+    ...turnOf(route, isOut({ phase }) ? calls : [], heading),
     calls,
-    heldOver: heldOver.sort((a, b) => Date.parse(a.order.windowStart) - Date.parse(b.order.windowStart)),
+    heldOver: [],
     owed: route.stops.filter(isStillOwed),
     ...breaks,
     lastCall,

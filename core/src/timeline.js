@@ -14,7 +14,7 @@
 import { walk } from './arrivals.js';
 import { learnedServiceSec, learnedTimes, NO_HISTORY } from './learned.js';
 import { addRanges } from './ranges.js';
-import { callAt, standingOf } from './standing.js';
+import { standingOf } from './standing.js';
 import { SECOND } from './time.js';
 import { atOneDoor } from './upcoming.js';
 
@@ -66,10 +66,9 @@ export function timeline(route, { now, fix, legs, model, pace }) {
   return timeStanding(standing, { roadSecs, model, pace });
 }
 
-/** Each open stop's ETA by its id, in upcoming order. None is in the past. A held-over stop's is when its window opens. */
-export const etasByStop = ({ current, items, heldOver }, now) =>
+/** Each open stop's ETA by its id, in upcoming order. None is in the past. */
+export const etasByStop = ({ current, items }, now) =>
   new Map([
     ...(current ? [[current.id, now]] : []),
     ...items.filter(({ stop }) => stop).map(({ id, etaAt }) => [id, Math.max(now, etaAt)]),
-    ...heldOver.map((stop) => [stop.id, callAt(stop).opensAt]),
   ]);

@@ -1,24 +1,22 @@
 // The order in which a route's open stops will be served. Every function takes a route: its `stops` in sequence, and
 // what its driver has `said`.
 import { distanceM } from './geo.js';
-import { checkedInStop, isMistake, isWaiting } from './stop-state.js';
-
-// The flats of one building share a point. Houses in a terrace are further apart than this.
-const ONE_DOOR_M = 2;
+import { ONE_DOOR_M } from './policy.js';
+import { checkedInStop, isAhead, isDriven } from './stop-state.js';
 
 export const atOneDoor = (a, b) => distanceM(a, b) <= ONE_DOOR_M;
 
-/** The stops that this route's van has been to, in the order that it went. A check-in by mistake is no visit. */
+/** The stops that this route's van has been to, in the order that it went. */
 export const visitedStops = ({ stops }) =>
   stops
-    .filter((stop) => stop.status !== 'Pending' && !stop.elsewhere && !isMistake(stop))
+    .filter(isDriven)
     .sort((a, b) => (a.checkInAt === b.checkInAt ? a.seq - b.seq : a.checkInAt < b.checkInAt ? -1 : 1));
 
 /** The first stop of each visit to a door. Handing over its other parcels says nothing of where the driver goes next. */
 export const visitedDoors = (route) =>
   visitedStops(route).filter((stop, i, visited) => i === 0 || !atOneDoor(stop.order, visited[i - 1].order));
 
-const inTheirTurn = ({ stops, said }) => stops.filter((stop) => isWaiting(stop) && !said.putOff.includes(stop.id));
+const inTheirTurn = ({ stops, said }) => stops.filter((stop) => isAhead(stop) && !said.putOff.includes(stop.id));
 
 /** A driver who has begun stops 3 and 4 in a row has passed over 2. */
 export function passedOverStops(route) {
@@ -32,13 +30,12 @@ function pendingStops(route) {
   return [
     ...inTheirTurn(route).filter((stop) => !passedOver.includes(stop)),
     ...passedOver,
-    ...route.said.putOff.flatMap((id) => route.stops.filter((stop) => stop.id === id && isWaiting(stop))),
+    ...route.said.putOff.flatMap((id) => route.stops.filter((stop) => stop.id === id && isAhead(stop))),
   ];
 }
 
 /** The Pending stop that the driver has said they are driving to. */
-export const headingStop = ({ stops, said }) =>
-  stops.find((stop) => stop.id === said.heading?.stopId && isWaiting(stop));
+export const headingStop = ({ stops, said }) => stops.find((stop) => stop.id === said.heading?.stopId && isAhead(stop));
 
 /** The checked-in stop, the one that the driver is heading for, the rest by sequence, then those passed over or put off. */
 export const upcomingStops = (route) =>

@@ -1,7 +1,7 @@
 // The shapes of replies that several subjects share. They feed the OpenAPI document.
 import { PROOF_KINDS } from '@route-manager/core/proof-policy';
 import { ROLES } from '@route-manager/core/schemas/user';
-import { HANDOVERS } from '@route-manager/core/stop-state';
+import { HANDOVERS, ORDER_STATES, STOP_STATES } from '@route-manager/core/stop-state';
 import { z } from 'zod';
 
 export const byId = z.object({ id: z.string() });
@@ -52,7 +52,10 @@ export const stopShape = z.object({
   id: z.string(),
   routeId: z.string(),
   orderId: z.string(),
-  seq: z.number(),
+  seq: z.number().describe('Its place in the sequence'),
+  number: z.number().describe('What people call it. It is fixed at dispatch, for as long as the stop stays on its van'),
+  state: z.enum(STOP_STATES).optional().describe('What its van did, or is to do'),
+  orderState: z.enum(ORDER_STATES).optional().describe('What has become of its order'),
   status: z.enum(['Pending', 'CheckedIn', 'Completed', 'Rescheduled']),
   plannedArrival: isoTime,
   etaAt: isoTime.nullish(),
@@ -69,12 +72,14 @@ export const stopShape = z.object({
     .extend({ id: z.string(), vehicleId: z.string(), vehicleName: z.string() })
     .nullable()
     .describe('Where its parcels wait in another van'),
+  driverId: z.string().nullable().describe('The driver who gave it its status'),
+  recordedBy: z.string().nullable().describe('The planner who gave it its status, where the office did'),
   attempt: z.number().describe('Rises with each reopen'),
   revision: z.number().describe('Rises with each change of status'),
   elsewhere: z.boolean().describe('Worked by a driver who had the stop before it was moved'),
   removed: z.enum(['cancelled', 'postponed']).nullable(),
   updatedAt: isoTime,
-  order: orderShape,
+  order: orderShape.describe("For a stop that was visited or has left its route, as the driver's phone showed it"),
 });
 
 export const sessionShape = z.object({ token: z.string(), user: userShape });

@@ -13,7 +13,7 @@ import {
   phoneStamp,
   requiredText,
 } from '@route-manager/core/schemas/fields';
-import { HANDOVERS, RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
+import { HANDOVERS, hasItsReason, RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
 import { z } from 'zod';
 
 const count = number(0, 2 ** 31 - 1).int('must be a whole number');
@@ -24,6 +24,7 @@ const reasons = Object.keys(RESCHEDULE_REASONS);
 const event = z.object({
   ...phoneStamp,
   routeVersion: count.nullish().transform((version) => version ?? undefined),
+  routeId: id.nullish().describe('The route that `routeVersion` is a version of'),
   attempt: count.nullish().describe("The stop's attempt, as the phone last saw it"),
   counter: z.int().min(0).nullish().describe("Orders one phone's events, whatever its clock says"),
 });
@@ -49,7 +50,7 @@ const outcome = event
     distanceM: number(0, 1e8).nullish().describe("The phone's distance from the door"),
     proofIds: z.array(id).max(100).nullish(),
   })
-  .refine(({ status, reason }) => status === 'Completed' || reason, {
+  .refine(hasItsReason, {
     path: ['reason'],
     error: 'is required to reschedule',
   });
@@ -68,7 +69,7 @@ export const stopEventInput = z.discriminatedUnion(
   'must be checkin, scan, unscan, outcome, checkout or discard',
 );
 
-const routeEvent = event.omit({ attempt: true });
+const routeEvent = event.omit({ attempt: true, routeId: true });
 
 export const routeEventInput = z.discriminatedUnion(
   'type',

@@ -1,6 +1,7 @@
 // The calls of a driver's phone.
 import { LIMITS } from '@route-manager/core/limits';
 import { date } from '@route-manager/core/schemas/fields';
+import { isAhead } from '@route-manager/core/stop-state';
 import { z } from 'zod';
 import { refusal } from '../util/errors.js';
 import { errorBody } from '../http/error-reply.js';
@@ -61,13 +62,13 @@ export default async function driverRoutes(app, services) {
       response: { 200: z.object({ stop: phoneStop, said }), 409: errorShape.extend({ stop: phoneStop, said }) },
     }),
     async (request, reply) => {
-      const { stop, collided, ...rest } = await recordStopEvent(
+      const { stop, own, collided, ...rest } = await recordStopEvent(
         services,
         request.user,
         request.params.id,
         corrected(request),
       );
-      const etas = stop.status === 'Pending' ? await etasOf(services, stop.routeId) : [];
+      const etas = own && isAhead(stop) ? await etasOf(services, stop.routeId) : [];
       reply.code(collided ? 409 : 200);
       return { stop: driverStop(stop, etas), ...rest, ...(collided && errorBody(stopChanged())) };
     },

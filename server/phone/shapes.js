@@ -1,6 +1,6 @@
 // What a phone is sent. Only the fields listed here reach it.
 import { z } from 'zod';
-import { fieldsOf, isoTime, orderShape, orgShape, point, stopShape } from '../http/shapes.js';
+import { fieldsOf, isoTime, orderShape, orgShape, point, stopShape, timeWindow } from '../http/shapes.js';
 
 export const phoneOrder = fieldsOf(orderShape, [
   ...['id', 'reference', 'customerName', 'customerPhone', 'address', 'lat', 'lng', 'windowStart', 'windowEnd'],
@@ -25,13 +25,15 @@ const visitShape = z
   .describe('With a route, on the stop that its driver is checked in at: what they have sent, from any phone');
 
 export const phoneStop = z.strictObject({
-  ...stopShape.shape,
+  ...stopShape.omit({ state: true, orderState: true }).shape,
   checkOutAssumed: z.boolean(),
   proofIds: z.array(z.string()),
-  driverId: z.string().nullable().describe('Who gave the stop its status'),
+  formerWindow: timeWindow.nullable().describe('Its window, once its order has gone to another date or stop'),
+  oldAddress: z.boolean().describe('It was visited at an address that had been changed meanwhile'),
   reopenedAt: isoTime.nullable(),
   reopenedFrom: stopShape.shape.status.nullable(),
   changedVersion: z.number().describe("The route's version when the planner last changed this stop"),
+  movedVersion: z.number().describe("The route's version when the planner last put this stop in its place"),
   order: phoneOrder,
   visit: visitShape.optional(),
 });

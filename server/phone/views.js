@@ -1,5 +1,6 @@
 // Routes and stops as a driver's phone is given them.
-import { checkedInStop } from '@route-manager/core/stop-state';
+import { NOTHING_SAID } from '@route-manager/core/said';
+import { checkedInStop, hasOutcome, lastActionAt } from '@route-manager/core/stop-state';
 import { DAY, toIso } from '@route-manager/core/time';
 import { etasByStop } from '@route-manager/core/timeline';
 import { findOrg } from '../accounts/orgs.js';
@@ -7,7 +8,7 @@ import { refusal } from '../util/errors.js';
 import { dateIn, utcOffsetsAround } from '../util/org-time.js';
 import { pick } from '../util/collections.js';
 import { notePhoneVersion } from '../record/phone-version.js';
-import { routesOfDriver, stopsOfRoutes } from '../record/queries.js';
+import { routesOfDriver, routesWithVans, stopsOfRoutes } from '../record/queries.js';
 import { phoneOrder, phoneOrg, phoneRoute, phoneStop } from './shapes.js';
 
 const UNFINISHED_DAYS = 7;
@@ -17,20 +18,20 @@ const [ORDER, ORG, ROUTE, STOP] = [phoneOrder, phoneOrg, phoneRoute, phoneStop].
 /** Each open stop's ETA, and the times that the phone needs to keep it moving offline. */
 export async function etasOf({ timelines, now }, routeId) {
   const { timeline, arrivals } = await timelines.snapshotOf(routeId);
-  const { current, currentServiceSec, heldOver } = timeline;
+  const { current, currentServiceSec } = timeline;
   const etas = etasByStop(timeline, now());
-  const atDoor = ({ id, order }, serviceSec = order.serviceMin * 60) => {
-    return { stopId: id, etaAt: toIso(etas.get(id)), serviceSec, legSec: 0, from: { lat: order.lat, lng: order.lng } };
-  };
   const ahead = [...arrivals.values()].map(({ kind, id, etaAt, serviceSec, legSec, legFrom }) => {
     return { [`${kind}Id`]: id, etaAt: toIso(etas.get(id) ?? etaAt), serviceSec, legSec, from: legFrom };
   });
-  return [...(current ? [atDoor(current, currentServiceSec)] : []), ...ahead, ...heldOver.map((stop) => atDoor(stop))];
+  if (!current) return ahead;
+  const from = pick(current.order, ['lat', 'lng']);
+  return [{ stopId: current.id, etaAt: toIso(now()), serviceSec: currentServiceSec, legSec: 0, from }, ...ahead];
 }
 
 export const driverStop = (stop, etas) => ({
   ...pick(stop, STOP),
   etaAt: etas.find(({ stopId }) => stopId === stop.id)?.etaAt ?? null,
+  oldAddress: stop.flags.includes('old_address'),
   order: pick(stop.order, ORDER),
 });
 
@@ -49,50 +50,75 @@ async function visitOf(db, { id, attempt, driverId }) {
   return { attempt, scans: await scans.orderBy('counter').execute(), proofs: await proofs.execute() };
 }
 
+const withStops = (route, stops, etas) => ({
+  ...pick(route, ROUTE),
+  vehicle: { id: route.vehicleId, name: route.vehicleName },
+  depot: { lat: route.depotLat, lng: route.depotLng },
+  etas,
+  stops: stops.map((stop) => driverStop(stop, etas)),
+});
+
 // The route's row is read before its stops, so a change in between leaves the version behind and is fetched again.
-async function driverRoute(services, route) {
+async function ownRoute(services, route) {
   const stops = await stopsOfRoutes(services.db, [route.id]);
-  const etas = await etasOf(services, route.id);
   const atDoor = checkedInStop(stops);
-  const visit = atDoor && (await visitOf(services.db, atDoor));
-  return {
-    ...pick(route, ROUTE),
-    vehicle: { id: route.vehicleId, name: route.vehicleName },
-    depot: { lat: route.depotLat, lng: route.depotLng },
-    etas,
-    stops: stops.map((stop) => driverStop(stop === atDoor ? { ...stop, visit } : stop, etas)),
-  };
+  if (atDoor) atDoor.visit = await visitOf(services.db, atDoor);
+  return withStops(route, stops, await etasOf(services, route.id));
+}
+
+/** A route that has gone to another driver is, to its former one, the visits that they made. Null if they made none. */
+async function formerRoute({ db }, route, driver) {
+  const isTheirs = (stop) => hasOutcome(stop) && stop.driverId === driver.id && stop.vehicleId === route.vehicleId;
+  const stops = (await stopsOfRoutes(db, [route.id])).filter(isTheirs);
+  if (stops.length === 0) return null;
+  const said = { ...NOTHING_SAID, revision: route.said.revision };
+  return withStops({ ...route, said, finishedAt: stops.map(lastActionAt).sort().at(-1) }, stops, []);
 }
 
 /** Today's and tomorrow's routes, a night shift that is still running, and the last week's unfinished ones. */
-function current(timezone, now) {
+function current(driver, timezone, now) {
   const day = (offset) => dateIn(timezone, now + offset * DAY);
   return (query) =>
     query
       .where('date', '>=', day(-UNFINISHED_DAYS))
       .where('date', '<=', day(1))
-      .where((eb) =>
-        eb.or([eb('date', '>=', day(0)), eb('finishedAt', 'is', null), eb('shiftEndAt', '>', toIso(now))]),
-      );
+      .where((eb) => {
+        const isUnfinished = eb('finishedAt', 'is', null).and('routes.driverId', '=', driver.id);
+        return eb.or([eb('date', '>=', day(0)), isUnfinished, eb('shiftEndAt', '>', toIso(now))]);
+      });
 }
 
 export async function listRoutes(services, driver, date) {
   const { db, now } = services;
   const org = await findOrg(db, driver.orgId);
   const routes = await routesOfDriver(db, driver.id)
-    .$call(date ? (query) => query.where('date', '=', date) : current(org.timezone, now()))
+    .$call(date ? (query) => query.where('date', '=', date) : current(driver, org.timezone, now()))
     .orderBy('departAt')
     .execute();
-  for (const route of routes) await notePhoneVersion(services, route);
-  return { routes: await Promise.all(routes.map((route) => driverRoute(services, route))), org: driverOrg(org, now()) };
+  const isOwn = (route) => route.driverId === driver.id;
+  for (const route of routes.filter(isOwn)) await notePhoneVersion(services, route);
+  const views = routes.map((route) =>
+    isOwn(route) ? ownRoute(services, route) : formerRoute(services, route, driver),
+  );
+  return { routes: (await Promise.all(views)).filter(Boolean), org: driverOrg(org, now()) };
 }
 
 export async function routeUpdates(services, driver, id, sinceVersion) {
   const { db, now } = services;
-  const row = await routesOfDriver(db, driver.id).where('routes.id', '=', id).executeTakeFirst();
-  if (!row) throw refusal.notFound('route');
+  const org = driverOrg(await findOrg(db, driver.orgId), now());
+  const row = await routesWithVans(db).where('routes.id', '=', id).executeTakeFirst();
+  if (row?.driverId !== driver.id) {
+    const route = row && (await formerRoute(services, row, driver));
+    if (!route) throw refusal.notFound('route');
+    return {
+      version: row.version,
+      said: route.said,
+      etas: [],
+      route: row.version === sinceVersion ? null : route,
+      org,
+    };
+  }
   await notePhoneVersion(services, row, sinceVersion);
-  const route = row.version === sinceVersion ? null : await driverRoute(services, row);
-  const etas = route?.etas ?? (await etasOf(services, id));
-  return { version: row.version, said: row.said, etas, route, org: driverOrg(await findOrg(db, driver.orgId), now()) };
+  const route = row.version === sinceVersion ? null : await ownRoute(services, row);
+  return { version: row.version, said: row.said, etas: route?.etas ?? (await etasOf(services, id)), route, org };
 }

@@ -14,6 +14,7 @@ const notesByTransaction = new WeakMap();
  *   touched      ids of routes with any change
  *   resent       ids of routes that their phones must fetch again
  *   revised      by route id, the ids of the stops that the planner changed
+ *   moved        by route id, the ids of the stops that the planner put in their place
  *   mistimed     ids of routes whose planned times no longer fit their orders
  *   closed       ids of plans whose last stop has closed
  *   readdressed  ids of orders with a new email address
@@ -46,7 +47,8 @@ export function createChanges({ db, bus, now }) {
     /** Runs `work(trx, now)`. No mail, file or routing work belongs in it. */
     async change(orgId, work) {
       const [touched, resent, mistimed, closed, readdressed] = Array.from({ length: 5 }, () => new Set());
-      const notes = { touched, resent, revised: new Map(), mistimed, closed, readdressed, afterwards: [] };
+      const [revised, moved] = [new Map(), new Map()];
+      const notes = { touched, resent, revised, moved, mistimed, closed, readdressed, afterwards: [] };
       const value = await inTurn(orgId, () => db.transaction().execute((trx) => transact(trx, orgId, notes, work)));
       for (const routeId of touched) bus.publish('route', { orgId, routeId });
       for (const routeId of mistimed) for (const follow of followers.mistimed) await follow(orgId, routeId);

@@ -1,38 +1,50 @@
 // Visits that a driver began and never ended: a forgotten check-out, and a check-in at a stop that is no longer theirs.
-import { FORGOTTEN_CHECKOUT_MS, forgottenCheckOuts, isOnRoute } from '@route-manager/core/stop-state';
+import { STOPPED_MS } from '@route-manager/core/policy';
+import { forgottenCheckOuts, isOnRoute } from '@route-manager/core/stop-state';
 import { toIso } from '@route-manager/core/time';
 import { stopRows } from './queries.js';
-import { reopen } from './reopen.js';
-import { setStop, withFlags } from './writes.js';
+import { reopen } from './visits.js';
+import { setStop } from './writes.js';
+
+export const assumeCheckOut = (trx, { id, outcomeAt, revision }) =>
+  setStop(trx, id, { checkOutAt: outcomeAt, checkOutAssumed: true, revision: revision + 1 });
 
 /** Records the check-outs that `stops` show to have been forgotten by `now`. */
 export async function recordForgottenCheckOuts(trx, stops, now) {
-  for (const { id, ...changes } of forgottenCheckOuts(stops.filter(isOnRoute), now)) {
-    await setStop(trx, id, { ...changes, revision: stops.find((stop) => stop.id === id).revision + 1 });
-  }
+  const ids = forgottenCheckOuts(stops.filter(isOnRoute), now).map(({ id }) => id);
+  for (const stop of stops.filter(({ id }) => ids.includes(id))) await assumeCheckOut(trx, stop);
 }
 
 /** Offers a checked-in stop to its route's driver again. The outcome of the driver who left it is still accepted. */
-export const takeBackCheckIn = (trx, stop, now) =>
-  reopen(trx, stop, { now, changes: { flags: withFlags(stop, 'left_checked_in'), removed: stop.removed } });
+export const takeBackCheckIn = (trx, stop, now) => reopen(trx, stop, { now, flag: 'left_checked_in' });
 
-/** No later event shows these, so the clock finds them. */
+/** No later event shows these, so the clock finds them. It finds only what it will then settle, so none is found twice. */
 export async function tieLooseEnds({ db, record, now }) {
-  const before = toIso(now() - FORGOTTEN_CHECKOUT_MS);
-  const routes = db.selectFrom('routes').innerJoin('stops', 'stops.routeId', 'routes.id');
-  const found = routes.select(['routes.id', 'routes.orgId']).distinct();
-  const notCheckedOut = found.where('finishedAt', 'is', null).where('checkOutAt', 'is', null);
-  const begunElsewhere = found.where('elsewhere', '=', true).where('status', '=', 'CheckedIn');
-  const due = [
-    ...(await notCheckedOut.where('outcomeAt', '<=', before).execute()),
-    ...(await begunElsewhere.where('checkInAt', '<=', before).execute()),
-  ];
-  for (const route of due) {
-    await record.change(route.orgId, async (trx, at) => {
-      const stops = await stopRows(trx, route.id);
-      await recordForgottenCheckOuts(trx, stops, at);
-      const isLeft = (stop) => stop.elsewhere && stop.status === 'CheckedIn' && stop.checkInAt <= before;
-      for (const stop of stops.filter(isLeft)) await takeBackCheckIn(trx, stop, at);
+  const before = toIso(now() - STOPPED_MS);
+  const stops = db.selectFrom('stops').select(['stops.id', 'stops.routeId', 'stops.orgId']);
+  const left = db
+    .selectFrom('stops as other')
+    .select('other.id')
+    .whereRef('other.routeId', '=', 'stops.routeId')
+    .where('other.status', '=', 'Pending')
+    .where('other.removed', 'is', null);
+  const lastOfRoute = stops
+    .where('checkOutAt', 'is', null)
+    .where('outcomeAt', '<=', before)
+    .where((eb) => eb.and([eb.not(eb.ref('elsewhere')), eb.not(eb.exists(left))]));
+  for (const { routeId, orgId } of await lastOfRoute.execute()) {
+    await record.change(orgId, async (trx, at) => recordForgottenCheckOuts(trx, await stopRows(trx, routeId), at));
+  }
+
+  const abandoned = stops
+    .where('elsewhere', 'in', [true, false])
+    .where('status', '=', 'CheckedIn')
+    .where('checkInAt', '<=', before)
+    .where((eb) => eb('elsewhere', '=', true).or('formerWindow', 'is not', null));
+  for (const { id, routeId, orgId } of await abandoned.execute()) {
+    await record.change(orgId, async (trx, at) => {
+      const stop = (await stopRows(trx, routeId)).find((each) => each.id === id && each.status === 'CheckedIn');
+      if (stop) await takeBackCheckIn(trx, stop, at);
     });
   }
 }

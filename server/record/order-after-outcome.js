@@ -1,7 +1,7 @@
 // What a stop's new status means for its order.
 import { setOrder, windowOf } from '../orders/queries.js';
 import { currentStopOf } from './queries.js';
-import { dropDraftStop, reviseStop, setStop, withFlags } from './writes.js';
+import { asRemoved, dropDraftStop, reviseStop, setStop, withFlags } from './writes.js';
 
 /** A delivery can sync after the planner has given its order a new date. It must not go out a second time. */
 async function takeBackNewDate(trx, stop, order) {
@@ -9,7 +9,7 @@ async function takeBackNewDate(trx, stop, order) {
   if (next?.dispatched) {
     const flags = withFlags(next, 'already_delivered');
     if (next.status === 'Completed') return setStop(trx, next.id, { flags });
-    await reviseStop(trx, next.id, { flags, removed: 'cancelled', formerWindow: windowOf(order) });
+    await reviseStop(trx, next.id, { flags, ...asRemoved(next, order, 'cancelled'), formerWindow: windowOf(order) });
   } else if (next) {
     await dropDraftStop(trx, next);
   }

@@ -1,7 +1,7 @@
 // Editing and deleting an order, and what each means for its stop.
 import { isDeepStrictEqual } from 'node:util';
 import { orderInput } from '@route-manager/core/schemas/order';
-import { isClosed } from '@route-manager/core/stop-state';
+import { hasOutcome } from '@route-manager/core/stop-state';
 import { toIso } from '@route-manager/core/time';
 import { findOrg } from '../accounts/orgs.js';
 import { findOwned } from '../db/owned.js';
@@ -12,14 +12,17 @@ import { deleteOrderRow, setOrder, windowOf } from '../orders/queries.js';
 import { alreadyDelivered, driverAtStop, orderCancelled } from '../orders/refusals.js';
 import { dateIn } from '../util/org-time.js';
 import { notesOf } from './change.js';
+import { keepCopies } from './copies.js';
 import { currentStopOf } from './queries.js';
-import { dropDraftStop, reviseStop, setStop, touchAttempts } from './writes.js';
+import { pastDate } from './refusals.js';
+import { asRemoved, dropDraftStop, reviseStop, setStop, touchAttempts } from './writes.js';
 
-/** Runs `work(trx, order, stop, now)` on the order and its current stop. */
+/** Makes `work(trx, order, stop, now)`, on an order and its current stop, into work on the order's id. */
+export const onOrder = (orgId, work) => async (trx, id, now) =>
+  work(trx, await findOwned(trx, 'orders', orgId, id), await currentStopOf(trx, id), now);
+
 const changeOrder = ({ record }, orgId, id, work) =>
-  record.change(orgId, async (trx, now) =>
-    work(trx, await findOwned(trx, 'orders', orgId, id), await currentStopOf(trx, id), now),
-  );
+  record.change(orgId, (trx, now) => onOrder(orgId, work)(trx, id, now));
 
 const sameWindow = (a, b) => a.windowStart === b.windowStart && a.windowEnd === b.windowEnd;
 
@@ -27,17 +30,13 @@ const sameWindow = (a, b) => a.windowStart === b.windowStart && a.windowEnd === 
 function releaseStop(trx, stop, order) {
   if (!stop.dispatched) return dropDraftStop(trx, stop);
   const formerWindow = windowOf(order);
-  if (isClosed(stop) || stop.removed) return setStop(trx, stop.id, { formerWindow });
-  return reviseStop(trx, stop.id, { formerWindow, removed: 'postponed' });
+  if (hasOutcome(stop) || stop.removed) return setStop(trx, stop.id, { formerWindow });
+  return reviseStop(trx, stop.id, { formerWindow, ...asRemoved(stop, order, 'postponed') });
 }
 
-async function followEdit(trx, stop, before, after) {
-  const { timezone } = await findOrg(trx, before.orgId);
-  if (!stop.dispatched && dateIn(timezone, Date.parse(after.windowStart)) !== stop.date)
-    return dropDraftStop(trx, stop);
-  const isFirstNewWindow = stop.dispatched && !stop.firstWindow && !sameWindow(before, after);
-  return reviseStop(trx, stop.id, isFirstNewWindow ? { firstWindow: windowOf(before) } : {});
-}
+/** A draft holds its own date's orders. A dispatched stop stays while its van can serve it, as after midnight on a night shift. */
+const fitsRoute = (stop, { windowStart }, date) =>
+  stop.dispatched ? date >= stop.date && windowStart < stop.shiftEndAt : date === stop.date;
 
 function whyLocked(order, stop) {
   if (order.cancelledAt) return orderCancelled();
@@ -45,7 +44,7 @@ function whyLocked(order, stop) {
   return stop?.status === 'CheckedIn' && !stop.removed && !order.needsNewDate ? driverAtStop() : null;
 }
 
-/** A dispatched order keeps its stop whatever its window becomes, unless it needed a new date or `leavesRoute`. */
+/** A dispatched order keeps its stop, unless it needed a new date, its new window does not fit, or it `leavesRoute`. */
 export async function applyEdits(trx, order, stop, edits, { leavesRoute = false } = {}) {
   const fields = parseOrRefuse(orderInput, { ...order, ...edits });
   if (isDeepStrictEqual({ ...order, ...fields }, order)) return order;
@@ -57,11 +56,18 @@ export async function applyEdits(trx, order, stop, edits, { leavesRoute = false 
     return setOrder(trx, order.id, fields);
   }
 
-  const needsNewDate = order.needsNewDate && sameWindow(order, fields);
-  const edited = await setOrder(trx, order.id, { ...fields, needsNewDate });
+  const { timezone } = await findOrg(trx, order.orgId);
+  const [date, dateBefore] = [fields, order].map(({ windowStart }) => dateIn(timezone, Date.parse(windowStart)));
+  const isNewWindow = !sameWindow(order, fields);
+  const leaves = leavesRoute || (isNewWindow && (order.needsNewDate || (stop && !fitsRoute(stop, fields, date))));
+  if ((leaves || date !== dateBefore) && date < dateIn(timezone, notesOf(trx).now)) throw pastDate('windowStart');
+
+  if (stop) await keepCopies(trx, trx.selectFrom('stops').where('stops.id', '=', stop.id));
+  const edited = await setOrder(trx, order.id, { ...fields, needsNewDate: order.needsNewDate && !isNewWindow });
   await touchAttempts(trx, order.id);
-  if (stop && (leavesRoute || needsNewDate !== order.needsNewDate)) await releaseStop(trx, stop, order);
-  else if (stop) await followEdit(trx, stop, order, edited);
+  const isFirstNewWindow = isNewWindow && stop?.dispatched && !stop.firstWindow;
+  if (stop && leaves) await releaseStop(trx, stop, order);
+  else if (stop) await reviseStop(trx, stop.id, isFirstNewWindow ? { firstWindow: windowOf(order) } : {});
   return edited;
 }
 
@@ -83,7 +89,7 @@ export async function editOrder(services, orgId, id, input) {
 export async function cancelOrder(trx, order, stop, now) {
   if (order.cancelledAt) return order;
   if (stop?.status === 'Completed') throw alreadyDelivered();
-  if (stop?.dispatched) await reviseStop(trx, stop.id, { removed: 'cancelled' });
+  if (stop?.dispatched) await reviseStop(trx, stop.id, asRemoved(stop, order, 'cancelled'));
   else if (stop) await dropDraftStop(trx, stop);
 
   const cancelled = await setOrder(trx, order.id, { cancelledAt: toIso(now), needsNewDate: false });

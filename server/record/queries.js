@@ -1,6 +1,5 @@
 // Reads of the day's record that several parts share.
 import { isOnRoute } from '@route-manager/core/stop-state';
-import { windowOf } from '../orders/queries.js';
 import { routesWithTracks } from './location-queries.js';
 
 /** Every stop row of a route in sequence, removed ones included, without orders. */
@@ -8,29 +7,26 @@ export const stopRows = (db, routeId) =>
   db.selectFrom('stops').selectAll().where('routeId', '=', routeId).orderBy('seq').execute();
 
 /** The stops on these routes in sequence, each with its `order`. Removed stops are included. */
-export async function everyStopOf(db, routeIds) {
-  if (routeIds.length === 0) return [];
-  const onRoutes = db.selectFrom('stops').where('routeId', 'in', routeIds);
-  const stops = await onRoutes.selectAll().orderBy('seq').execute();
-  const orders = await onRoutes.innerJoin('orders', 'orders.id', 'stops.orderId').selectAll('orders').execute();
-  const byId = new Map(orders.map((order) => [order.id, order]));
-  // Outside a transaction a stop can leave between the two reads. Its route's version has then moved on too.
-  return stops.filter((stop) => byId.has(stop.orderId)).map((stop) => withOrder(stop, byId.get(stop.orderId)));
-}
+export const everyStopOf = async (db, routeIds) =>
+  routeIds.length > 0 ? stopsWithOrders(db.selectFrom('stops').where('routeId', 'in', routeIds)) : [];
 
 /** The same, without removed stops that nobody began. */
 export const stopsOfRoutes = async (db, routeIds) => (await everyStopOf(db, routeIds)).filter(isOnRoute);
 
-/** An attempt whose order has since got a new date keeps the window that it had, and has the new one as `orderWindow`. */
-export function withOrder(stop, order) {
-  const window = stop.formerWindow;
+/** The stop's `order` is as its record has it, if it was visited or has left its route. A draft's `number` is its `seq`. */
+export function withOrder(stop, currentOrder) {
+  const order = stop.shownOrder ? { ...currentOrder, ...stop.shownOrder } : currentOrder;
   // A spread would give each stop a hidden class of its own, which makes every later read of it several times slower.
-  if (!window) return Object.assign({}, stop, { order });
-  return {
-    ...stop,
-    order: { ...order, windowStart: window.start, windowEnd: window.end },
-    orderWindow: windowOf(order),
-  };
+  return Object.assign({}, stop, { number: stop.number ?? stop.seq, order, currentOrder });
+}
+
+/** The stops that `query`, on the stops table, finds, in sequence and each with its order. */
+export async function stopsWithOrders(query) {
+  const stops = await query.selectAll('stops').orderBy('seq').execute();
+  const orders = await query.innerJoin('orders', 'orders.id', 'stops.orderId').selectAll('orders').execute();
+  const byId = new Map(orders.map((order) => [order.id, order]));
+  // Outside a transaction a stop can leave between the two reads. Its route's version has then moved on too.
+  return stops.filter((stop) => byId.has(stop.orderId)).map((stop) => withOrder(stop, byId.get(stop.orderId)));
 }
 
 export const findRoute = (db, id) => db.selectFrom('routes').selectAll().where('id', '=', id).executeTakeFirst();
@@ -45,15 +41,21 @@ export const stopDispatchedTo = (db, driverId, stopId) =>
     .where('stopDrivers.driverId', '=', driverId)
     .executeTakeFirst();
 
-/** Dispatched routes, each with its vehicle's name. */
-export const routesOfDriver = (db, driverId) =>
+/** A query for dispatched routes, each with its vehicle's name. */
+export const routesWithVans = (db) =>
   db
     .selectFrom('routes')
     .innerJoin('vehicles', 'vehicles.id', 'routes.vehicleId')
     .selectAll('routes')
     .select('vehicles.name as vehicleName')
-    .where('routes.driverId', '=', driverId)
     .where('routes.dispatchedAt', 'is not', null);
+
+/** Those that the driver has or once had. */
+export function routesOfDriver(db, driverId) {
+  const own = db.selectFrom('routes').select('id').where('driverId', '=', driverId);
+  const former = db.selectFrom('stopCopies').select('routeId as id').where('driverId', '=', driverId);
+  return routesWithVans(db).where('routes.id', 'in', own.union(former));
+}
 
 export const eventsOfStop = (db, stopId) =>
   db
@@ -98,7 +100,7 @@ export async function currentStopOf(trx, orderId) {
     .innerJoin('routes', 'routes.id', 'stops.routeId')
     .leftJoin('stopDrivers', 'stopDrivers.stopId', 'stops.id')
     .selectAll('stops')
-    .select(['routes.date', 'routes.dispatchedAt', 'stopDrivers.driverId as sentTo'])
+    .select(['routes.date', 'routes.shiftEndAt', 'routes.dispatchedAt', 'stopDrivers.driverId as sentTo'])
     .where('orderId', '=', orderId)
     .where('formerWindow', 'is', null)
     .executeTakeFirst();

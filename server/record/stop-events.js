@@ -1,28 +1,59 @@
 // Records one of a driver's events. Whatever happened to the stop meanwhile, the event is kept: the rules in core
 // decide what it changes, and a collision is flagged for the planner.
+import { OFF_DUTY_MS } from '@route-manager/core/policy';
 import { isExpected } from '@route-manager/core/scans';
 import {
   changesFrom,
   checkedInStop,
+  hasOutcome,
   isElsewhere,
-  isOnRoute,
+  isMistake,
   isOvertaken,
   predatesReopen,
+  visitFrom,
 } from '@route-manager/core/stop-state';
 import { toIso } from '@route-manager/core/time';
+import { findOrg } from '../accounts/orgs.js';
 import { findOwned } from '../db/owned.js';
 import { refusal } from '../util/errors.js';
+import { dayBounds } from '../util/org-time.js';
+import { copyShown, recordOf } from './copies.js';
 import { recordForgottenCheckOuts, takeBackCheckIn } from './loose-ends.js';
-import { followStatus } from './order-after-outcome.js';
 import { findRoute, stopDispatchedTo, stopRows, withOrder } from './queries.js';
 import { alreadyCheckedIn } from './refusals.js';
 import { hearDriver } from './route-events.js';
 import { storeOnce } from './store-once.js';
-import { resendRoute, seqOnReturn, setStop, touchRoute, withFlags } from './writes.js';
+import { beginVisit, reopen, withEarlierVisit } from './visits.js';
+import { resendRoute, setStop, touchRoute, withFlags } from './writes.js';
 
-function collisions(stop, route, order, event) {
+/**
+ * What an event is judged by: its `stop`, `route` and `order`; whether that is the driver's `own` route; the `copy` that
+ * their phone showed, if the stop has changed since, and the `shown` order; the `vehicleId` that they drove; and, for a
+ * stop that has left them, when the day on which they had it ended.
+ */
+async function factsOf(trx, stop, event) {
+  const route = await findRoute(trx, stop.routeId);
+  const order = await findOwned(trx, 'orders', stop.orgId, stop.orderId);
+  const copy = await copyShown(trx, stop, route, event);
+  const own = route.driverId === event.driverId;
+  const theirs = own || !copy ? route : await findRoute(trx, copy.routeId);
+  const hasLeft = !own || stop.removed || stop.formerWindow;
+  const isRecorded = stop.removed || stop.driverId === event.driverId;
+  const seen = copy?.stop.order ?? (isRecorded ? withOrder(stop, order).order : order);
+  // A new gate code or phone number is still of use to a driver who has the stop.
+  const shown = copy && !hasLeft ? { ...seen, notes: order.notes, customerPhone: order.customerPhone } : seen;
+  const dayEndsAt = hasLeft ? await endOfDay(trx, theirs) : Infinity;
+  return { stop, route, order, event, own, copy, shown, vehicleId: theirs.vehicleId, dayEndsAt };
+}
+
+async function endOfDay(trx, { orgId, date, shiftEndAt }) {
+  const { timezone } = await findOrg(trx, orgId);
+  return Math.max(Date.parse(dayBounds(timezone, date).to), Date.parse(shiftEndAt) + OFF_DUTY_MS);
+}
+
+function collisions({ stop, order, event, own }) {
   const found = {
-    moved: route.driverId !== event.driverId,
+    moved: !own,
     cancelled: stop.removed === 'cancelled' || Boolean(order.cancelledAt),
     postponed: stop.removed === 'postponed',
     reopened: event.type === 'outcome' && predatesReopen(stop, event),
@@ -31,15 +62,18 @@ function collisions(stop, route, order, event) {
   return Object.keys(found).filter((flag) => found[flag]);
 }
 
+// A stop that was reopened since keeps the event with the attempt that it was made in.
+const attemptOf = (stop, event) => (predatesReopen(stop, event) ? (event.attempt ?? stop.attempt - 1) : stop.attempt);
+
 /** Gives false for a repeat. */
-function storeEvent(trx, stop, order, event, now) {
+function storeEvent(trx, { stop, shown, event }, now) {
   const { id, type, at, counter, code, status, reason, note, handover } = event;
   const row = {
     ...{ id, type, at, counter, code, status, reason, note, handover },
     stopId: stop.id,
     userId: event.driverId,
-    attempt: predatesReopen(stop, event) ? (event.attempt ?? stop.attempt - 1) : stop.attempt,
-    matched: type === 'scan' ? isExpected(order.barcodes, code) : null,
+    attempt: attemptOf(stop, event),
+    matched: type === 'scan' ? isExpected(shown.barcodes, code) : null,
     receivedAt: toIso(now),
   };
   return storeOnce(row, {
@@ -49,32 +83,82 @@ function storeEvent(trx, stop, order, event, now) {
   });
 }
 
-async function applyChanges(trx, { stop, route, order, event }, changes, now) {
-  const own = route.driverId === event.driverId;
-  const others = (await stopRows(trx, route.id)).filter((other) => other.id !== stop.id);
-  const current = own && event.type === 'checkin' && checkedInStop(others);
+/** The time of the check-in that came before an outcome, where the stop does not hold it. */
+async function checkInTimeOf(trx, { stop, event }) {
+  const checkIn = await trx
+    .selectFrom('stopEvents')
+    .select('at')
+    .where((eb) =>
+      eb.and({ stopId: stop.id, userId: event.driverId, type: 'checkin', attempt: attemptOf(stop, event) }),
+    )
+    .where('at', '<=', event.at)
+    .orderBy('at', 'desc')
+    .executeTakeFirst();
+  return checkIn?.at ?? event.at;
+}
+
+async function requireNoOtherCheckIn(trx, { stop, event }, now) {
+  const current = checkedInStop((await stopRows(trx, stop.routeId)).filter(({ id }) => id !== stop.id));
   if (current && !event.afterRestore) throw alreadyCheckedIn(current.id);
   // The phone had seen the other stop reopened, and the backup had not.
   if (current) await takeBackCheckIn(trx, current, now);
+}
 
-  const seq = isOnRoute(stop) ? stop.seq : seqOnReturn(stop, others);
-  const elsewhere = isElsewhere({ ...stop, ...changes }, route.driverId);
-  const changed = await setStop(trx, stop.id, { ...changes, elsewhere, seq, revision: stop.revision + 1 });
-  // The route's own driver did not do this, so their phone has to be told.
-  if (!own) resendRoute(trx, route.id);
-  if (!changes.status) return;
-  await followStatus(trx, changed, order);
+const isSamePlace = (a, b) => a.address === b.address && a.lat === b.lat && a.lng === b.lng;
+
+async function applyVisit(trx, facts, changes, now) {
+  const { stop, route, order, event, own, shown, vehicleId } = facts;
+  // Another van's driver can only withdraw their check-in, and the stop is then its own van's to serve.
+  if (!own && isMistake(changes)) return stop.status === 'CheckedIn' && reopen(trx, stop, { now });
+  if (own && event.type === 'checkin') await requireNoOtherCheckIn(trx, facts, now);
+  const isVisit = !isMistake(changes);
+  const stops = await beginVisit(trx, stop, order, {
+    ...changes,
+    vehicleId,
+    elsewhere: isElsewhere({ ...stop, ...changes }, route.driverId),
+    shownOrder: isVisit || stop.removed || stop.formerWindow ? recordOf(shown) : null,
+    removed: stop.removed ?? (stop.formerWindow && !isVisit ? 'postponed' : null),
+    flag: isVisit && !isSamePlace(shown, order) && 'old_address',
+  });
   // An outcome sent long after the fact is about to be followed by its own check-out, so the clock is not consulted.
-  await recordForgottenCheckOuts(trx, [...others, changed], -Infinity);
+  await recordForgottenCheckOuts(trx, stops, -Infinity);
+}
+
+/** A real outcome that does not stand was still a visit, unless the stop has it already. */
+async function keepAsEarlier(trx, { stop, event, shown, vehicleId }) {
+  const visit = { ...visitFrom(event, event.checkInAt), attempt: attemptOf(stop, event), vehicleId, officeNote: null };
+  const isSame = (other) => ['attempt', 'driverId', 'status'].every((field) => other[field] === visit[field]);
+  if (!hasOutcome(visit) || [stop, ...stop.earlierVisits].some(isSame)) return;
+  await setStop(trx, stop.id, { earlierVisits: withEarlierVisit(stop, visit, shown) });
 }
 
 /** Gives the route's `said`, or null when the route is not this driver's. */
-async function hear(trx, { stop, route, event }, changes, now) {
-  if (route.driverId !== event.driverId) return null;
+async function hear(trx, { stop, route, event, own }, changes, now) {
+  if (!own) return null;
   // An outcome whose check-in has not arrived stands for both.
   const arrived = changes?.status && (event.type === 'checkin' || stop.status === 'Pending');
   const heard = arrived ? { event: { ...event, type: 'checkin', stopId: stop.id }, starts: true } : {};
   return hearDriver(trx, route, { ...heard, now });
+}
+
+async function apply(trx, facts, now) {
+  const { stop, route, event, own } = facts;
+  if (event.type === 'outcome') event.checkInAt = await checkInTimeOf(trx, facts);
+  const changes = isOvertaken(stop, event) ? null : changesFrom(stop, event);
+  const said = await hear(trx, facts, changes, now);
+  if (changes?.status) await applyVisit(trx, facts, changes, now);
+  else if (changes) await setStop(trx, stop.id, { ...changes, revision: stop.revision + 1 });
+  else if (event.type === 'outcome') await keepAsEarlier(trx, facts);
+  // The route's own driver did not do this, so their phone has to be told.
+  if (changes && !own) resendRoute(trx, route.id);
+  return said;
+}
+
+/** A driver reads nothing newer of an order that has left them, nor of its stop once their day is over. */
+function asDriverMayRead(stop, { order, event, own, copy, dayEndsAt }, now) {
+  const present = withOrder(stop, order);
+  if (own || !copy || (stop.driverId === event.driverId && stop.shownOrder)) return present;
+  return now > dayEndsAt ? copy.stop : { ...present, order: copy.stop.order, promise: copy.stop.promise };
 }
 
 /** Gives the `stop` as it now is, its route's `said`, and whether the stop had changed since the driver last saw it. */
@@ -83,22 +167,22 @@ export const recordStopEvent = ({ record }, driver, stopId, input) =>
     const event = { ...input, driverId: driver.id };
     const stop = await stopDispatchedTo(trx, driver.id, stopId);
     if (!stop) throw refusal.notFound('stop');
-    const route = await findRoute(trx, stop.routeId);
-    const order = await findOwned(trx, 'orders', driver.orgId, stop.orderId);
-    if (!(await storeEvent(trx, stop, order, event, now))) {
-      return { stop: withOrder(stop, order), said: route.driverId === driver.id ? route.said : null, collided: false };
+    const facts = await factsOf(trx, stop, event);
+    const { route, own, dayEndsAt } = facts;
+    const saidBefore = own ? route.said : null;
+    if (!(await storeEvent(trx, facts, now))) {
+      return { stop: asDriverMayRead(stop, facts, now), said: saidBefore, own, collided: false };
     }
 
-    const facts = { stop, route, order, event };
-    const flags = collisions(stop, route, order, event);
-    const changes = isOvertaken(stop, event) ? null : changesFrom(stop, event);
-    const said = await hear(trx, facts, changes, now);
-    if (flags.length > 0) await setStop(trx, stop.id, { flags: withFlags(stop, ...flags) });
-    if (changes) await applyChanges(trx, facts, changes, now);
+    const isAfterDay = Date.parse(event.at) > dayEndsAt;
+    const flags = isAfterDay ? ['after_day'] : collisions(facts);
+    if (flags.length > 0) facts.stop = await setStop(trx, stop.id, { flags: withFlags(stop, ...flags) });
+    const said = isAfterDay ? saidBefore : await apply(trx, facts, now);
     touchRoute(trx, route.id);
     return {
-      stop: withOrder(await findOwned(trx, 'stops', driver.orgId, stopId), withOrder(stop, order).order),
+      stop: asDriverMayRead(await findOwned(trx, 'stops', driver.orgId, stopId), facts, now),
       said,
+      own,
       collided: flags.length > 0 || predatesReopen(stop, event) || event.routeVersion < stop.changedVersion,
     };
   });

@@ -1,13 +1,20 @@
 // Every write to plans, routes and stops. Each takes the transaction of a change, and notes there what it touched.
 import { randomUUID } from 'node:crypto';
-import { isOnRoute } from '@route-manager/core/stop-state';
 import { toIso } from '@route-manager/core/time';
 import { sql } from 'kysely';
 import { ownedBy } from '../db/owned.js';
 import { inChunks } from '../db/portable.js';
+import { windowOf } from '../orders/queries.js';
 import { notesOf } from './change.js';
+import { keepCopies, recordOf } from './copies.js';
+import { stopsWithOrders } from './queries.js';
 
 const stamp = (trx) => ({ updatedAt: toIso(notesOf(trx).now) });
+
+function noteIn(idsByRoute, routeId, ids) {
+  if (!idsByRoute.has(routeId)) idsByRoute.set(routeId, []);
+  idsByRoute.get(routeId).push(...ids);
+}
 
 /** Has the route settled, followed and announced although nothing was written to it. */
 export const touchRoute = (trx, routeId) => void notesOf(trx).touched.add(routeId);
@@ -26,15 +33,24 @@ export function resendRoute(trx, routeId) {
 
 /** A planner's change. An event on one of `stopIds` that was made before it is answered with 409. */
 export function reviseRoute(trx, routeId, stopIds = []) {
-  const { revised } = notesOf(trx);
   resendRoute(trx, routeId);
-  revised.set(routeId, [...(revised.get(routeId) ?? []), ...stopIds]);
+  noteIn(notesOf(trx).revised, routeId, stopIds);
 }
+
+/** The planner has put this stop in its place, which undoes a Later on it, even one that has yet to arrive. */
+function noteMoved(trx, { id, routeId }) {
+  reviseRoute(trx, routeId, [id]);
+  noteIn(notesOf(trx).moved, routeId, [id]);
+}
+
+export const movedByPlanner = async (trx, stopId) => noteMoved(trx, await setStop(trx, stopId, {}));
 
 export async function setRoute(trx, id, changes) {
   touchRoute(trx, id);
   await trx.updateTable('routes').set(changes).where('id', '=', id).execute();
 }
+
+export const retimeRoute = (trx, id, times) => setRoute(trx, id, times);
 
 export const addRoute = (trx, row) => trx.insertInto('routes').values(row).execute();
 
@@ -75,6 +91,11 @@ export async function setStop(trx, id, changes) {
   return stop;
 }
 
+// What the floors above keep on a stop.
+export const setPromise = (trx, id, { promise, promiseBasis }) => setStop(trx, id, { promise, promiseBasis });
+export const setLinkGeneration = (trx, id, linkGeneration) => setStop(trx, id, { linkGeneration });
+export const setSeen = (trx, id, seen) => setStop(trx, id, { seen });
+
 /** A planner's change to one stop or its order, after which its route is timed again. */
 export async function reviseStop(trx, id, changes = {}) {
   const stop = await setStop(trx, id, changes);
@@ -83,25 +104,53 @@ export async function reviseStop(trx, id, changes = {}) {
   return stop;
 }
 
+/** A stop that goes to another van, or comes back after it was taken off, is as if it had just been dispatched. */
+async function joinRoutes(trx, placed) {
+  const routeIds = new Map(placed.map(({ id, routeId }) => [id, routeId]));
+  const known = trx.selectFrom('stops').where('stops.id', 'in', [...routeIds.keys()]);
+  const stops = await known.select(['id', 'routeId', 'removed']).execute();
+  const leaving = stops.filter(({ id, routeId }) => routeId !== routeIds.get(id)).map(({ id }) => id);
+  const returning = stops.filter(({ removed }) => removed).map(({ id }) => id);
+  if (leaving.length > 0) {
+    await keepCopies(trx, trx.selectFrom('stops').where('stops.id', 'in', leaving));
+    await trx.updateTable('stops').set({ number: null }).where('id', 'in', leaving).execute();
+    for (const id of leaving) noteMoved(trx, { id, routeId: routeIds.get(id) });
+  }
+  for (const id of returning) await setStop(trx, id, { removed: null, shownOrder: null });
+}
+
 /** Adds stops, or gives existing ones their route, seq and time. It never writes a field that a driver's event sets. */
 export async function placeStops(trx, stops) {
-  const placed = ['routeId', 'seq', 'plannedArrival', 'collectFrom', 'removed', 'updatedAt'];
+  const placed = ['routeId', 'seq', 'plannedArrival', 'collectFrom', 'updatedAt'];
   const asPlaced = ({ ref }) => Object.fromEntries(placed.map((column) => [column, ref(`excluded.${column}`)]));
   for (const chunk of inChunks(stops)) {
+    await joinRoutes(trx, chunk);
     await trx
       .insertInto('stops')
-      .values(chunk.map((stop) => ({ ...stop, removed: null, ...stamp(trx) })))
+      .values(chunk.map((stop) => ({ ...stop, ...stamp(trx) })))
       .onConflict((conflict) => conflict.column('id').doUpdateSet(asPlaced))
       .execute();
   }
 }
 
+/** The fields of a dispatched stop that is taken off its route. It keeps its order as it then was. */
+export const asRemoved = (stop, order, removed) => ({ removed, shownOrder: stop.shownOrder ?? recordOf(order) });
+
 /** A draft's stops are deleted. Dispatched ones stay on record, since a driver with no signal may yet serve them. */
 export async function takeOffRoute(trx, route, stopIds) {
   for (const ids of inChunks(stopIds)) {
-    const postponed = trx.updateTable('stops').set({ removed: 'postponed', ...stamp(trx) });
-    await (route.dispatchedAt ? postponed : trx.deleteFrom('stops')).where('id', 'in', ids).execute();
+    if (!route.dispatchedAt) await trx.deleteFrom('stops').where('id', 'in', ids).execute();
+    for (const stop of await stopsWithOrders(trx.selectFrom('stops').where('stops.id', 'in', ids))) {
+      await setStop(trx, stop.id, asRemoved(stop, stop.order, 'postponed'));
+      reviseRoute(trx, stop.routeId, [stop.id]);
+    }
   }
+}
+
+/** Ends an attempt that is off its route or has an outcome, so that its order gets a new stop and link. */
+export async function supersede(trx, { id }) {
+  const [{ order }] = await stopsWithOrders(trx.selectFrom('stops').where('stops.id', '=', id));
+  await setStop(trx, id, { formerWindow: windowOf(order) });
 }
 
 /** Deletes a stop that no driver has seen, and closes the gap. */
@@ -116,10 +165,6 @@ export async function dropDraftStop(trx, { id, routeId, seq }) {
   reviseRoute(trx, routeId);
   notesOf(trx).mistimed.add(routeId);
 }
-
-/** A stop that had left its route gets its seq back, or goes to the end if one of the `others` has taken it. */
-export const seqOnReturn = (stop, others) =>
-  others.some((other) => other.seq === stop.seq && isOnRoute(other)) ? others.at(-1).seq + 1 : stop.seq;
 
 export const withFlags = (stop, ...flags) => [...new Set([...stop.flags, ...flags])];
 

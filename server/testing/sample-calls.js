@@ -14,6 +14,7 @@ function inputs({ t, date, plan, route, stops, orders, driver }) {
   const emailTemplate = { subject: 'Your delivery', body: 'It is on its way.' };
   const fix = { ...stamp, lat: 43.73, lng: 7.41, accuracyM: 5, speedMps: 3 };
   const passkey = { response: { id: 'x', rawId: 'x', type: 'public-key', response: { clientDataJSON: 'e30' } } };
+  const outcome = { status: 'Rescheduled', reason: 'other', note: 'By phone', at: stamp.at };
   const settings = {
     name: 'Quay',
     timezone: 'UTC',
@@ -51,6 +52,8 @@ function inputs({ t, date, plan, route, stops, orders, driver }) {
     'POST /plans/:id/hand-over': { body: { vehicleId: route.vehicleId, stopIds: [stops[0].id] } },
     'POST /plans/:id/hand-over/proposals': { body: { vehicleId: route.vehicleId } },
     'PATCH /plans/:id/vehicles/:vehicleId': { body: { offRoad: false, shiftEnd: '23:00', driverId: driver.user.id } },
+    'POST /stops/:id/outcome': { body: outcome },
+    'POST /stops/outcomes': { body: { ...outcome, stopIds: [stops.at(-1).id] } },
     'POST /stops/:id/seen': { body: { flags: ['missed'] } },
     'PATCH /simulations/:id': { body: { addVehicles: [vehicle], addOrders: [order], removeOrderIds: [orders[0].id] } },
     'PATCH /routes/:id': { body: { driverId: driver.user.id } },

@@ -6,7 +6,7 @@ import { windowOf } from '../orders/queries.js';
 /** The window of an order that is now to come after this stop's route, or null. */
 export function newWindowOf(route, stop, now) {
   if (stop.order.needsNewDate || stop.order.cancelledAt) return null;
-  if (stop.formerWindow) return stop.orderWindow;
+  if (stop.formerWindow) return windowOf(stop.currentOrder);
   const isAfterShift = stop.status === 'Pending' && stop.order.windowStart > route.shiftEndAt;
   const isLeftOut = isAfterShift && (stop.removed || isHeldOver(route, stop, now) || isOffDuty(route, { now }));
   return isLeftOut ? windowOf(stop.order) : null;
