@@ -1,5 +1,8 @@
 import { ownedBy } from '../db/owned.js';
 
+// PostgreSQL locks rows as it inserts them, so two processes that insert the same rows in different orders deadlock.
+const byKey = (a, b) => a.routeId.localeCompare(b.routeId, 'en') || a.period - b.period;
+
 export const allOrgs = (db) => db.selectFrom('orgs').select(['id', 'timezone']).execute();
 
 /** A date's routes that were begun, each with the stamp of its round if it has one. */
@@ -19,7 +22,7 @@ export const plannedDates = (db, orgId, { from, before }) =>
 export const saveRounds = (db, rows) =>
   db
     .insertInto('rounds')
-    .values(rows)
+    .values(rows.toSorted(byKey))
     .onConflict((conflict) =>
       conflict.column('routeId').doUpdateSet((eb) => ({
         stamp: eb.ref('excluded.stamp'),
@@ -48,7 +51,7 @@ export const forgetRounds = (db, orgId, date) =>
 export const saveForecasts = (db, rows) =>
   db
     .insertInto('forecasts')
-    .values(rows)
+    .values(rows.toSorted(byKey))
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 
