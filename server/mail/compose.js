@@ -5,7 +5,7 @@ import { lastTold, newsBetween } from './news.js';
 import { emailsOfOrder, recipientOf } from './queries.js';
 import { oneLine, renderEmail } from './render.js';
 
-function senderFor({ config, publicUrl }, orgName) {
+export function senderFor({ config, publicUrl }, orgName) {
   const from = config.mailFrom ?? `no-reply@${new URL(publicUrl()).hostname}`;
   const [{ name, address }] = addressparser(from, { flatten: true });
   return { name: name || oneLine(orgName), address };
@@ -19,7 +19,7 @@ function isStillNews(kind, { view, fate, expired }) {
 /** Gives `{ message, record }`, or null when there is no longer anything to tell, or anyone to tell it to. */
 export async function compose(services, { id, stopId, orderId, kind, told: queuedWith }) {
   const { db, tracking } = services;
-  const latest = await tracking.newsFor(stopId, { review: kind === 'update' });
+  const latest = await tracking.latestFor(stopId, { review: kind === 'update' });
   if (!latest) return null;
   const { view, fate, routeId, expired } = latest;
   const before = kind === 'update' ? lastTold(await emailsOfOrder(db, orderId))?.told : null;

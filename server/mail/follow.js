@@ -1,15 +1,14 @@
 // Brings a dispatched route's emails into line with its standing, in the transaction that changed it.
+import { SETTLING_MS } from '@route-manager/core/policy';
 import { standingOf } from '@route-manager/core/standing';
 import { isWaiting, lastActionAt } from '@route-manager/core/stop-state';
-import { MINUTE, SECOND } from '@route-manager/core/time';
+import { SECOND } from '@route-manager/core/time';
 import { atOneDoor } from '@route-manager/core/upcoming';
 import { expiryOf } from '../tracking/customer-view.js';
 import { fateOf } from '../tracking/fate.js';
-import { SETTLING_MS } from '../tracking/promises.js';
 import { lastTold, newsBetween } from './news.js';
 import { deleteWaiting, emailsOfRoute, insertEmails, markSpent } from './queries.js';
 
-const LATE_SYNC_MS = 2 * MINUTE;
 const REST_OF_OUTBOX_MS = 10 * SECOND;
 
 const isUnsent = ({ status, sending }) => status === 'queued' && !sending;
@@ -21,7 +20,7 @@ const isOnItsWay = (stop, { phase, heldOver, now }) =>
 /** A phone that is catching up sends its past one event at a time. An email waits, in case the next one overtakes it. */
 function catchingUpMs(route, { visited, now }) {
   const times = [route.startedAt, route.said.latest?.at, visited.length > 0 && lastActionAt(visited.at(-1))];
-  return now - Math.max(...times.filter(Boolean).map(Date.parse)) > LATE_SYNC_MS ? REST_OF_OUTBOX_MS : 0;
+  return now - Math.max(...times.filter(Boolean).map(Date.parse)) > SETTLING_MS ? REST_OF_OUTBOX_MS : 0;
 }
 
 /** The flats at one door may be served together, and then only the first would ever have its turn. */

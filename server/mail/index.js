@@ -1,6 +1,6 @@
 // Customer emails. A change queues them in its own transaction, and they are sent after it commits.
 import { SECOND } from '@route-manager/core/time';
-import { compose } from './compose.js';
+import { compose, senderFor } from './compose.js';
 import { followRoute } from './follow.js';
 import { deleteOfOrder, notificationsOfStops } from './queries.js';
 import { reviewRoutes } from './review.js';
@@ -22,6 +22,8 @@ export function createMail(services) {
   return {
     drain: sender.drain,
     sendAgain: sender.sendAgain,
+    /** Sends at once, past the queue, and rejects with the mail server's error. */
+    sendNow: (orgName, message) => mailer.send({ from: senderFor(services, orgName), ...message }),
     async forStops(handle, stopIds) {
       const notifications = await notificationsOfStops(handle, stopIds);
       if (mailer) return notifications;

@@ -3,7 +3,7 @@
 import { standingOf } from '@route-manager/core/standing';
 import { MINUTE } from '@route-manager/core/time';
 import { timeStanding } from '@route-manager/core/timeline';
-import { routeWithTrack } from '../record/queries.js';
+import { everyStopOf, routeWithTrack } from '../record/queries.js';
 
 /** Each route has its own second of the minute, the same in every process, so a fleet is never recomputed at once. */
 function nextTickOf(routeId, now) {
@@ -27,12 +27,14 @@ function onLegs(standing, learned, legs) {
  * `{ org, route, track, timeline, arrivals, model, pace, roadSecs, asOf, nextTickAt, validUntil, refined }`, or null for no such route.
  * `arrivals` has the timeline's stops and collections by id, each `estimated` once the way to it has a straight line in it.
  * A snapshot is true until `validUntil`, unless the route changes. If the router was slow, `refined` is the promise of the
- * same snapshot on its road times.
+ * same snapshot on its road times. The stops of `knownRoute`, if given, are used unless its version has moved on.
  */
-export async function takeSnapshot({ db, now, learnedFor, roadLegs, stopsOf }, routeId) {
+export async function takeSnapshot({ db, now, modelFor, paceOf, roadLegs }, routeId, knownRoute) {
+  const stopsOf = ({ version }) => (version === knownRoute?.version ? knownRoute.stops : everyStopOf(db, [routeId]));
   const found = await routeWithTrack(db, routeId, stopsOf);
   if (!found) return null;
-  const learned = await learnedFor(found.route);
+  const model = await modelFor(found.route.orgId);
+  const learned = { model, pace: await paceOf(model, found.route) };
 
   const asOf = now();
   const standing = standingOf(found.route, { now: asOf, fix: found.track.fix });

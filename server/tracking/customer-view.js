@@ -7,7 +7,7 @@ import { windowOf } from '../orders/queries.js';
 import { doingOf, isHeadedFor, isNext } from './driver.js';
 import { endingOf, itemsOf, newWindowOf } from './fate.js';
 import { positionFor } from './position.js';
-import { printedTimes } from './steady.js';
+import { printedTimes } from './shown-times.js';
 
 export const expiryOf = (stop) => Date.parse(stop.order.windowEnd) + DAY;
 

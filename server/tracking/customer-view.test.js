@@ -116,13 +116,12 @@ describe('the shown time', () => {
   it('is the same from every process, whenever each of them first looked', async () => {
     const { van, stops, view } = await trackedDay(t, 3);
     const peer = createTracking(t.server.services);
-    onTestFinished(peer.close);
     await van.moveTo(along(0));
     await view(stops[2]);
     for (let step = 1; step <= 8; step++) {
       advance(25 * SECOND);
       if (step % 3 === 0) await van.moveTo(along(0));
-      expect(await peer.viewFor(stops[2].id)).toEqual(await view(stops[2]));
+      expect((await peer.latestFor(stops[2].id)).view).toEqual(await view(stops[2]));
     }
   });
 
@@ -261,7 +260,7 @@ describe('a router in trouble', () => {
       expect((await view(stops[0])).estimated).toBe(true);
     }
     answer();
-    expect(await t.server.services.tracking.viewFor(stops[0].id)).toMatchObject({ estimated: false });
+    expect((await t.server.services.tracking.latestFor(stops[0].id)).view).toMatchObject({ estimated: false });
     expect(legs.mock.calls.map(([[[from]]]) => from)).not.toContainEqual(along(0.4));
   });
 });

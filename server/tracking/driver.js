@@ -1,15 +1,10 @@
 // What may be said of the driver in the present tense. Each claim needs fresh evidence, and is null without it.
 import { distanceM } from '@route-manager/core/geo';
+import { AT_DOOR_M, FRESH_MS, NEAR_MS, SETTLING_MS } from '@route-manager/core/policy';
 import { isStale } from '@route-manager/core/standing';
 import { lastActionAt } from '@route-manager/core/stop-state';
 import { MINUTE, SECOND } from '@route-manager/core/time';
 import { atOneDoor } from '@route-manager/core/upcoming';
-
-const NEAR_MS = 30 * MINUTE;
-const FRESH_MS = 5 * MINUTE;
-const OVERSTAY_MS = 10 * MINUTE;
-const CATCHING_UP_MS = 2 * MINUTE;
-const AT_DOOR_M = 300;
 
 export const DRIVER_DOINGS = ['at_door', 'at_building', 'at_stop', 'on_break', 'driving', 'waiting', 'held_up'];
 
@@ -18,12 +13,12 @@ export const isWatched = ({ timeline, track, asOf }) =>
   Boolean(timeline.fix) && timeline.phase !== 'over' && !track.paused && !isStale(timeline, asOf);
 
 /** A phone that has its signal back may send its points ahead of its deliveries, and the van then only seems late. */
-export const isCatchingUp = ({ track, asOf }) => Math.abs(asOf - Date.parse(track.backlogAt)) < CATCHING_UP_MS;
+export const isCatchingUp = ({ track, asOf }) => Math.abs(asOf - Date.parse(track.backlogAt)) < SETTLING_MS;
 
 /** A stop is `next` once it is the first Pending one and the van is expected within 30 minutes. */
 export const isNext = ({ timeline, asOf }, stop, etaAt) => stop === timeline.next && etaAt - asOf <= NEAR_MS;
 
-/** The driver has said that they are going there, and there is no cause to doubt it yet. */
+/** The driver has said that they are going there, and either said so just now or is still reporting. */
 export const isHeadedFor = (snapshot, stop) =>
   snapshot.timeline.heading === stop &&
   (isWatched(snapshot) || snapshot.asOf - Date.parse(snapshot.route.said.heading.at) <= FRESH_MS);
@@ -55,7 +50,7 @@ export function doingOf(snapshot, stop) {
   if (current) {
     if (!isAtCurrentStop(snapshot)) return null;
     if (atOneDoor(current.order, stop.order)) return 'at_building';
-    return asOf > Date.parse(current.checkInAt) + currentServiceSec * SECOND + OVERSTAY_MS ? heldUp : 'at_stop';
+    return asOf > Date.parse(current.checkInAt) + currentServiceSec * SECOND + FRESH_MS ? heldUp : 'at_stop';
   }
   if (!isWatched(snapshot) || timeline.departAt > asOf) return null;
   const first = arrivals.get(timeline.calls[0]?.id);

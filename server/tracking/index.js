@@ -1,33 +1,47 @@
 // Customers' links and promises, and the views behind them.
 import { DAY, HOUR, toIso } from '@route-manager/core/time';
 import { notesOf } from '../record/change.js';
-import { createLinks, issueMissingLinks, replaceLinks } from './links.js';
+import { fateOf } from './fate.js';
+import { createLinkFinder, issueMissingLinks, linkOfStop, openTokenOf, replaceLinks } from './links.js';
 import { createPromises } from './promises.js';
-import { deleteShownTimes, openTokenOf } from './queries.js';
+import { deleteShownTimes } from './shown-times.js';
+import { createViews } from './views.js';
 
 export function createTracking(services) {
-  const { config, db, jobs, now, publicUrl, record } = services;
+  const { config, db, jobs, now, publicUrl, record, timelines } = services;
   const promises = createPromises(services);
-  const links = createLinks(services, promises);
+  const views = createViews(services);
 
   record.follow('readdressed', replaceLinks);
   record.follow('route', async (trx, routeId, { route }) => {
     if (await promises.follow(trx, route)) notesOf(trx).afterwards.push(() => promises.give(routeId));
     // A stop that has been through its promise has its link.
-    if (route.stops.some((stop) => !stop.promiseBasis)) await issueMissingLinks(trx, routeId);
+    if (route.stops.some((stop) => !stop.promiseBasis)) await issueMissingLinks(trx, route);
   });
   jobs.every('delete-shown-times', HOUR, () => deleteShownTimes(db, toIso(now() - config.breadcrumbDays * DAY)));
 
   return {
-    links,
+    findLink: createLinkFinder(db),
+    read: views.read,
+    watch: views.watch,
     reviewPromises: promises.review,
-    newsFor: links.newsFor,
-    viewFor: async (stopId) => (await links.newsFor(stopId))?.view ?? null,
+
+    /** What an email needs, which is worth waiting for its promise and for road times. `review` may renew the promise. */
+    async latestFor(stopId, { review } = {}) {
+      const link = await linkOfStop(db, stopId);
+      if (!link) return null;
+      await (review ? promises.review : promises.give)(link.routeId);
+      const present = await timelines.snapshotOf(link.routeId);
+      await present.refined;
+      const { snapshot, stop, expiresAt, json } = await views.find(link);
+      const fate = fateOf(snapshot.route, stop, snapshot.timeline);
+      return { view: JSON.parse(json()), fate, routeId: stop.routeId, expired: now() >= expiresAt };
+    },
+
     /** Null before dispatch, and while the org has links switched off. */
     async urlFor(stopId) {
       const token = await openTokenOf(db, stopId);
       return token && `${publicUrl()}/t/${token}`;
     },
-    close: links.close,
   };
 }

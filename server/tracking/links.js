@@ -1,12 +1,8 @@
-// Tracking links: making them, reading the view behind one, and telling its open pages when that may have changed.
+// Tracking links. A link is `{ stopId, routeId, generation }`, where `routeId` is the route that the stop was last seen on.
 import { randomInt } from 'node:crypto';
-import { SECOND } from '@route-manager/core/time';
 import { LRUCache } from 'lru-cache';
+import { inChunks } from '../db/portable.js';
 import { setStop } from '../record/writes.js';
-import { fateOf } from './fate.js';
-import { insertTokens, linkByToken, linkedStopsOf, routeIdOfStop, stopsWithoutToken } from './queries.js';
-import { linkExpired } from './refusals.js';
-import { createViews } from './views.js';
 
 // Letters and digits only: mail programs leave a trailing dash or underscore out of a link.
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
@@ -16,110 +12,51 @@ const CACHED_LINKS = 100_000;
 
 const newToken = () => Array.from({ length: TOKEN_LENGTH }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
 
-export async function issueMissingLinks(trx, routeId) {
-  const stops = await stopsWithoutToken(trx, routeId);
-  await insertTokens(
-    trx,
-    stops.map(({ id }) => ({ token: newToken(), stopId: id })),
-  );
+const links = (db) =>
+  db
+    .selectFrom('trackingTokens')
+    .innerJoin('stops', 'stops.id', 'trackingTokens.stopId')
+    .select(['stopId', 'routeId', 'generation']);
+
+const currentLinks = (db) => links(db).whereRef('generation', '=', 'linkGeneration');
+
+/** Null before dispatch. */
+export const linkOfStop = async (db, stopId) =>
+  (await currentLinks(db).where('stopId', '=', stopId).executeTakeFirst()) ?? null;
+
+/** The stop's token, unless its org has switched links off. */
+export async function openTokenOf(db, stopId) {
+  const link = await currentLinks(db)
+    .innerJoin('orgs', 'orgs.id', 'stops.orgId')
+    .select('token')
+    .where('stopId', '=', stopId)
+    .where('orgs.trackingLinks', '=', true)
+    .executeTakeFirst();
+  return link?.token ?? null;
+}
+
+export async function issueMissingLinks(trx, route) {
+  const linked = new Set((await links(trx).where('routeId', '=', route.id).execute()).map(({ stopId }) => stopId));
+  const rows = route.stops.filter(({ id }) => !linked.has(id)).map(({ id }) => ({ token: newToken(), stopId: id }));
+  for (const chunk of inChunks(rows)) await trx.insertInto('trackingTokens').values(chunk).execute();
 }
 
 /** Whoever has one of the order's links is not its customer any more. Those links end, and each stop gets a new one. */
 export async function replaceLinks(trx, orderId) {
-  for (const { stopId, generation } of await linkedStopsOf(trx, orderId)) {
-    await setStop(trx, stopId, { linkGeneration: generation + 1 });
-    await insertTokens(trx, [{ token: newToken(), stopId, generation: generation + 1 }]);
+  for (const link of await currentLinks(trx).where('orderId', '=', orderId).execute()) {
+    const generation = link.generation + 1;
+    await setStop(trx, link.stopId, { linkGeneration: generation });
+    await trx.insertInto('trackingTokens').values({ token: newToken(), stopId: link.stopId, generation }).execute();
   }
 }
 
-/** A link is `{ stopId, routeId, generation }`, where `routeId` is the route that the stop was last seen on. */
-export function createLinks(services, promises) {
-  const { db, now, timelines } = services;
+/** Gives the function that finds a token's link. A token never changes its stop, so nothing has to clear this cache. */
+export function createLinkFinder(db) {
   const known = new LRUCache({ max: CACHED_LINKS });
-  const watchersByRoute = new Map();
-  const notify = (routeId) => watchersByRoute.get(routeId)?.forEach((onChange) => onChange());
-  const viewsOf = createViews(services, notify);
-
-  // Time alone changes a view: ETAs slide, and a fix goes stale.
-  const clock = setInterval(() => {
-    for (const routeId of watchersByRoute.keys()) if (!timelines.isFresh(routeId)) notify(routeId);
-  }, SECOND).unref();
-
-  /** Follows a stop that has moved to another route. */
-  async function entryOf(link) {
-    const entry = (await viewsOf(link.routeId)).get(link.stopId);
-    if (entry) return entry;
-    const routeId = await routeIdOfStop(db, link.stopId);
-    if (!routeId) return null;
-    link.routeId = routeId;
-    const moved = (await viewsOf(routeId)).get(link.stopId);
-    if (moved) return moved;
-    // The move was made by another process, whose announcement is still on its way.
-    timelines.drop(routeId);
-    return entryOf(link);
-  }
-
-  /** The view as JSON text. */
-  async function read(link) {
-    const entry = await entryOf(link);
-    const isOpen = entry?.snapshot.org.trackingLinks && link.generation >= entry.stop.linkGeneration;
-    if (!isOpen || now() >= entry.expiresAt) throw linkExpired();
-    return entry.json();
-  }
-
-  function listen(routeId, onChange) {
-    const watchers = watchersByRoute.get(routeId) ?? new Set();
-    watchersByRoute.set(routeId, watchers.add(onChange));
-    return () => watchers.delete(onChange) && watchers.size === 0 && watchersByRoute.delete(routeId);
-  }
-
-  return {
-    read,
-
-    async find(token) {
-      if (known.has(token)) return known.get(token);
-      const link = TOKEN.test(token) ? await linkByToken(db, token) : null;
-      if (link) known.set(token, link);
-      return link ?? null;
-    },
-
-    /** Calls `onChange` whenever `read` may give something new, until `stop`. */
-    watch(link, onChange) {
-      let routeId = link.routeId;
-      let unlisten = listen(routeId, onChange);
-      return {
-        async read() {
-          const json = await read(link);
-          if (unlisten && link.routeId !== routeId) {
-            unlisten();
-            routeId = link.routeId;
-            unlisten = listen(routeId, onChange);
-            onChange();
-          }
-          return json;
-        },
-        stop() {
-          unlisten?.();
-          unlisten = null;
-        },
-      };
-    },
-
-    /** What an email needs, which is worth waiting for its promise and for road times. `review` may renew the promise. */
-    async newsFor(stopId, { review } = {}) {
-      const routeId = await routeIdOfStop(db, stopId);
-      if (!routeId) return null;
-      await promises.give(routeId);
-      if (review) await promises.review(routeId);
-      const present = await timelines.snapshotOf(routeId);
-      await present?.refined;
-      const entry = await entryOf({ stopId, routeId });
-      if (!entry) return null;
-      const { snapshot, stop, expiresAt, json } = entry;
-      const fate = fateOf(snapshot.route, stop, snapshot.timeline);
-      return { view: JSON.parse(json()), fate, routeId: stop.routeId, expired: now() >= expiresAt };
-    },
-
-    close: () => clearInterval(clock),
+  return async (token) => {
+    if (TOKEN.test(token) && !known.has(token)) {
+      known.set(token, await links(db).where('token', '=', token).executeTakeFirst());
+    }
+    return known.get(token);
   };
 }

@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE } from '@route-manager/core/time';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { optimize } from '../testing/day.js';
 import { startServer } from '../testing/server.js';
 import { createTracking } from './index.js';
@@ -54,14 +54,13 @@ describe('a link', () => {
     const second = (await plan()).routes[0].stops.find((stop) => stop.orderId === orderId && stop.id !== stops[0].id);
     const pages = [await watch(stops[0]), await watch(second)];
     const peer = createTracking(t.server.services);
-    onTestFinished(peer.close);
-    const remembered = await peer.links.find((await pathOf(second)).split('/').at(-1));
-    await peer.links.read(remembered);
+    const remembered = await peer.findLink((await pathOf(second)).split('/').at(-1));
+    await peer.read(remembered);
 
     await admin.patch(`/orders/${orderId}`, { customerEmail: 'right@example.com' });
     await Promise.all(pages.map(({ ended }) => ended));
     expect(await Promise.all([stops[0], second, stops[1]].map(status))).toEqual([410, 410, 200]);
-    await expect(peer.links.read(remembered)).rejects.toThrow('Link expired');
+    await expect(peer.read(remembered)).rejects.toThrow('Link expired');
 
     const { trackingUrl } = await admin.get(`/stops/${second.id}`);
     await t.server.services.mail.drain();

@@ -1,15 +1,14 @@
 // The van's position as a customer may see it. Near a place that is somebody else's business, such as another
 // customer's door or the driver's home, it is snapped to a fixed grid.
 import { distanceM, METRES_PER_DEGREE } from '@route-manager/core/geo';
-import { isStale, SAME_SPOT_M } from '@route-manager/core/standing';
+import { SAME_SPOT_M, STOPPED_MS } from '@route-manager/core/policy';
+import { isStale } from '@route-manager/core/standing';
 import { isMistake, lastActionAt } from '@route-manager/core/stop-state';
-import { MINUTE } from '@route-manager/core/time';
 
 const PRIVATE_RADIUS_M = 200;
 const DEPOT_RADIUS_M = 100;
 const CELL_M = 500;
 const WALKING_MPS = 2;
-const PARKED_MS = 15 * MINUTE;
 
 /** The centre of the point's cell. The grid never moves, so many looks at it can't be averaged into a finer fix. */
 export function snapToGrid({ lat, lng }) {
@@ -41,7 +40,7 @@ function isSomewherePrivate({ route, track, timeline }, stop) {
   if (standsAway && others.map((other) => other.order).some(within(SAME_SPOT_M))) return true;
 
   // A driver need not say that they have stopped for lunch, or gone home.
-  const isParked = !current && Date.parse(fix.at) - Date.parse(track.movedTo?.at) > PARKED_MS;
+  const isParked = !current && Date.parse(fix.at) - Date.parse(track.movedTo?.at) > STOPPED_MS;
   const spots = [...track.privateSpots, ...(isParked ? [fix] : [])].filter(
     (spot) => distanceM(spot, route.depot) > DEPOT_RADIUS_M,
   );

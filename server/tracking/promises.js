@@ -6,6 +6,7 @@
 //   first    the promise at dispatch, and `renewed`, once an update has replaced it
 //   reached  how far its van had got at the time, and `slips`, how often it has been put back since the van got that far
 import { isDeepStrictEqual } from 'node:util';
+import { SETTLING_MS } from '@route-manager/core/policy';
 import { promiseFor } from '@route-manager/core/promise';
 import { isHeldOver, isStale } from '@route-manager/core/standing';
 import { isWaiting } from '@route-manager/core/stop-state';
@@ -20,8 +21,6 @@ import { isStalled } from './fate.js';
 
 const OUTSIDE_MS = 15 * MINUTE;
 const FURTHER_MS = 45 * MINUTE;
-/** A planner who is rearranging a route is given this long to finish. */
-export const SETTLING_MS = 2 * MINUTE;
 
 const reachedBy = ({ route, timeline }) => [route.id, route.driverId, timeline.started, timeline.visited.length].join();
 

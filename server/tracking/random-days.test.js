@@ -61,7 +61,7 @@ it('on random days shows no position that it may not, has no open ETA in the pas
       await mail.drain();
       const stored = await stopsOfRoutes(db, [...heardByRoute.keys()]);
       for (const { id } of stops) {
-        const view = viewShape.parse(await t.server.services.tracking.viewFor(id));
+        const view = viewShape.parse((await t.server.services.tracking.latestFor(id)).view);
         const stop = stored.find((other) => other.id === id);
         seen.add(view.state).add(view.driverPos?.approximate);
         checkTimes(view, stop);

@@ -9,13 +9,13 @@ const UNKNOWN_LINKS_PER_MINUTE = 30;
 
 const byToken = z.object({ token: z.string() });
 
-export default async function customerRoutes(app, { tracking: { links } }) {
+export default async function customerRoutes(app, { tracking }) {
   const openStream = await useEventStreams(app);
   const guesses = limitAttempts(app, { what: 'unknown links', max: UNKNOWN_LINKS_PER_MINUTE, windowMs: MINUTE });
 
   // Only a miss is counted or refused, so a guesser never locks out the customers who share their address.
   async function linkOf(request) {
-    const link = await links.find(request.params.token);
+    const link = await tracking.findLink(request.params.token);
     if (link) return link;
     await guesses.count(request);
     throw refusal.notFound('tracking link');
@@ -34,7 +34,7 @@ export default async function customerRoutes(app, { tracking: { links } }) {
       },
     },
     async (request, reply) => {
-      const json = await links.read(await linkOf(request));
+      const json = await tracking.read(await linkOf(request));
       return reply.type('application/json; charset=utf-8').send(json);
     },
   );
@@ -56,8 +56,8 @@ export default async function customerRoutes(app, { tracking: { links } }) {
     async (request, reply) => {
       const link = await linkOf(request);
       // An expired link is refused here, while a status can still be sent.
-      await links.read(link);
-      openStream(reply, (onChange) => links.watch(link, onChange));
+      await tracking.read(link);
+      openStream(reply, (onChange) => tracking.watch(link, onChange));
     },
   );
 }
