@@ -1,37 +1,27 @@
 // The planner's live board: every dispatched route of a date, with exact positions and whatever needs attention.
+import { resultsOf, statesOf } from '@route-manager/core/results';
 import { isStale } from '@route-manager/core/standing';
-import { isMistake, isOnRoute } from '@route-manager/core/stop-state';
+import { isOnRoute } from '@route-manager/core/stop-state';
 import { findOrg } from '../accounts/orgs.js';
+import { crewsOf } from '../fleet/crews.js';
 import { dateIn } from '../util/org-time.js';
 import { pick } from '../util/collections.js';
 import { isOnDuty, readDay } from '../plans/day.js';
 import { follow, timesOf } from '../plans/following.js';
 import { livePlanOn } from '../plans/queries.js';
+import { namedRoutesOf, proofsOf } from '../record/planner-queries.js';
 import { attentionOf, evidenceOf } from './flags.js';
-import { dispatchedRoutes, proofsOf } from './queries.js';
 import { LIVE_ORDER_FIELDS, LIVE_STOP_FIELDS } from './shapes.js';
 
 const UNASSIGNED_LISTED = 100;
 
-function liveStop(stop, etas, { evidence, proofIds }) {
-  const attention = attentionOf(stop, evidence);
-  const has = (flag) => attention.some(({ name }) => name === flag);
-  return Object.assign(pick(stop, LIVE_STOP_FIELDS), timesOf(stop, etas), {
-    attention,
+const liveStop = (stop, etas, { evidence, proofIds }) =>
+  Object.assign(pick(stop, LIVE_STOP_FIELDS), statesOf(stop), timesOf(stop, etas), {
+    attention: attentionOf(stop, evidence),
     flags: stop.flags,
-    mistake: isMistake(stop),
-    scanMismatch: has('scan_mismatch'),
-    emailFailed: has('email_failed'),
     proofUploading: stop.proofIds.some((id) => !proofIds.has(id)),
     order: pick(stop.order, LIVE_ORDER_FIELDS),
   });
-}
-
-/** The van and driver of a row from `namedRoute`. */
-export const crewOf = ({ vehicleId, name, driverId, displayName }) => ({
-  vehicle: { id: vehicleId, name },
-  driver: driverId && { id: driverId, displayName },
-});
 
 function liveRoute(row, snapshot, work, now) {
   const { route, track, timeline, arrivals } = snapshot;
@@ -39,8 +29,8 @@ function liveRoute(row, snapshot, work, now) {
   // A van that was removed after it had finished was on the road that day.
   const retiredAt = route.finishedAt && route.finishedAt < row.retiredAt ? null : row.retiredAt;
   return {
-    ...pick(route, ['id', 'version', 'depot', 'departAt', 'startedAt', 'finishedAt', 'lastHeardAt']),
-    ...crewOf(row),
+    ...pick(route, ['id', 'version', 'driverId', 'depot', 'departAt', 'startedAt', 'finishedAt', 'lastHeardAt']),
+    ...pick(work.crewOf(route), ['vehicle', 'driver']),
     ...course,
     offRoad: !isOnDuty({ retiredAt, ...work.vehicleDays[row.vehicleId] }),
     phoneBehind: row.phoneVersion !== row.version,
@@ -48,6 +38,7 @@ function liveRoute(row, snapshot, work, now) {
     stale: isStale(timeline, now),
     estimated: [...arrivals.values()].some((arrival) => arrival.estimated),
     position: timeline.fix,
+    results: resultsOf(route),
     stops: route.stops.filter(isOnRoute).map((stop) => liveStop(stop, etas, work)),
   };
 }
@@ -64,14 +55,15 @@ const byVehicleName = new Intl.Collator('en', { numeric: true });
 export async function liveBoard({ db, now, timelines }, orgId, date) {
   date ??= dateIn((await findOrg(db, orgId)).timezone, now());
   const plan = await livePlanOn(db, orgId, date);
-  const rows = plan ? await dispatchedRoutes(db, plan.id) : [];
+  const rows = plan ? (await namedRoutesOf(db, plan.id)).filter((row) => row.dispatchedAt) : [];
   if (rows.length === 0) return { date, planId: plan?.id ?? null, routes: [] };
 
-  rows.sort((a, b) => byVehicleName.compare(a.name, b.name));
+  rows.sort((a, b) => byVehicleName.compare(a.vehicleName, b.vehicleName));
   const routeIds = rows.map(({ id }) => id);
   const snapshots = await Promise.all(routeIds.map((id) => timelines.snapshotOf(id)));
   const proofIds = new Set((await proofsOf(db, routeIds)).map(({ id }) => id));
-  const work = { evidence: await evidenceOf(db, snapshots), proofIds, vehicleDays: plan.vehicleDays };
+  const crewOf = await crewsOf(db, orgId);
+  const work = { crewOf, evidence: await evidenceOf(db, snapshots), proofIds, vehicleDays: plan.vehicleDays };
   return {
     date,
     planId: plan.id,

@@ -53,10 +53,11 @@ describe('GET /live', () => {
     await van.complete(stops[3]);
 
     const shown = async () => (await admin.get('/live')).routes[0].stops;
+    const flagged = (...names) => ({ attention: names.map((name) => ({ name })) });
     expect(await shown()).toMatchObject([
-      { scanMismatch: true, proofUploading: false, mistake: false, emailFailed: true, flags: [] },
-      { scanMismatch: false, proofUploading: true, etaAt: null },
-      { mistake: true },
+      { ...flagged('scan_mismatch', 'email_failed'), proofUploading: false, flags: [] },
+      { ...flagged('email_failed'), proofUploading: true, etaAt: null },
+      { ...flagged('mistake', 'email_failed'), state: 'owed', orderState: 'coming' },
       { flags: ['cancelled'] },
     ]);
     await van.prove(stops[1], { id: proofId, kind: 'note', text: 'In the porch' });

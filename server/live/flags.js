@@ -1,9 +1,10 @@
 // What a planner should know about a stop. A flag that has been marked as seen comes back when its cause happens again.
 import { isFarFromDoor } from '@route-manager/core/door-distance';
+import { isLatestAttempt } from '@route-manager/core/results';
 import { hasScanMismatch, matchParcels, scannedCodes } from '@route-manager/core/scans';
-import { isMistake, isOnRoute } from '@route-manager/core/stop-state';
+import { isAhead, isOnRoute, orderStateOf, stateOf } from '@route-manager/core/stop-state';
+import { failedEmailsOf, loadScansOf, scansOf } from '../record/planner-queries.js';
 import { groupBy } from '../util/collections.js';
-import { failedEmailsOf, loadScansOf, scansOf } from './queries.js';
 
 const COLLISIONS = [
   'moved',
@@ -13,14 +14,14 @@ const COLLISIONS = [
   'two_drivers',
   'already_delivered',
   'left_checked_in',
+  'old_address',
+  'after_day',
 ];
 
-// A miss is dealt with once its order has a new date or is cancelled.
-const isOwed = (stop) => stop.status === 'Rescheduled' && !stop.formerWindow && !stop.order.cancelledAt;
-
 const TESTS = {
-  mistake: (stop) => isOwed(stop) && isMistake(stop),
-  missed: (stop) => isOwed(stop) && !isMistake(stop),
+  mistake: (stop) => stateOf(stop) === 'owed',
+  // A miss is dealt with once its order has a new date or is cancelled.
+  missed: (stop) => stateOf(stop) === 'missed' && orderStateOf(stop) === 'needs_date' && isLatestAttempt(stop),
   part_delivery: (stop) => stop.missing.length > 0,
   far_from_door: isFarFromDoor,
   not_loaded: (stop, { notLoaded }) => notLoaded.has(stop.id),
@@ -36,7 +37,7 @@ function stopsNotLoaded({ route, timeline }, scans = []) {
   if (codes.length === 0 || !timeline.started) return [];
   const isCovered = (stop) => !stop.collectFrom && stop.order.createdAt <= scans.at(-1).at;
   const { missing } = matchParcels(route.stops.filter(isOnRoute), codes);
-  return missing.flatMap(({ stop }) => (stop.status === 'Pending' && isCovered(stop) ? stop.id : []));
+  return missing.flatMap(({ stop }) => (isAhead(stop) && isCovered(stop) ? stop.id : []));
 }
 
 /** What the flags of these routes' stops rest on, beyond the stops themselves. */
@@ -51,7 +52,7 @@ export async function evidenceOf(db, snapshots) {
 }
 
 function markOf(name, stop, { failedEmails }) {
-  if (COLLISIONS.includes(name)) return name;
+  if (COLLISIONS.includes(name) && name !== 'old_address') return name;
   return `${name} ${name === 'email_failed' ? failedEmails.get(stop.id).length : stop.attempt}`;
 }
 

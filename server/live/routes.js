@@ -1,15 +1,20 @@
+import { LIMITS } from '@route-manager/core/limits';
 import { date } from '@route-manager/core/schemas/fields';
+import { officeOutcomeInput } from '@route-manager/core/schemas/outcome';
 import { z } from 'zod';
 import { findOwned } from '../db/owned.js';
 import { byId } from '../http/shapes.js';
 import { reopenStop } from '../plans/reopen.js';
 import { trailsOf } from '../record/locations.js';
+import { recordOfficeOutcome, recordOfficeOutcomes } from '../record/office-outcome.js';
+import { batchShape } from '../record/order-routes.js';
 import { liveBoard } from './board.js';
 import { FLAGS } from './flags.js';
 import { detailShape, liveShape, trailsShape } from './shapes.js';
 import { markSeen, stopDetail } from './stop-detail.js';
 
 const route = (summary, schema) => ({ config: { access: 'planner' }, schema: { tags: ['live'], summary, ...schema } });
+const stopIds = z.array(z.string()).max(LIMITS.ordersAtOnce, `must be at most ${LIMITS.ordersAtOnce} stops`);
 const oneStop = { tags: ['stops'], params: byId, response: { 200: detailShape } };
 
 export default async function liveRoutes(app, services) {
@@ -37,20 +42,26 @@ export default async function liveRoutes(app, services) {
     ({ user, params }) => stopDetail(services, user.orgId, params.id),
   );
 
-  app.post(
-    '/stops/:id/seen',
-    route("Mark a stop's flags as seen: those named, or all of them", {
-      ...oneStop,
-      body: z.object({ flags: z.array(z.enum(FLAGS)).optional() }).nullish(),
-    }),
-    async ({ user, params, body }) => {
-      await markSeen(services, user.orgId, params.id, body?.flags);
+  /** A planner's change to one stop, which answers with the stop as it then is. */
+  function changeStop(action, summary, schema, change) {
+    app.post(`/stops/:id/${action}`, route(summary, { ...oneStop, ...schema }), async ({ user, params, body }) => {
+      await change(services, user, params.id, body);
       return stopDetail(services, user.orgId, params.id);
-    },
-  );
+    });
+  }
 
-  app.post('/stops/:id/reopen', route('Put a stop back to Pending', oneStop), async ({ user, params }) => {
-    await reopenStop(services, user, params.id);
-    return stopDetail(services, user.orgId, params.id);
-  });
+  const flags = z.object({ flags: z.array(z.enum(FLAGS)).optional() }).nullish();
+  changeStop('seen', "Mark a stop's flags as seen: those named, or all of them", { body: flags }, markSeen);
+  changeStop('reopen', 'Put a stop back to Pending', {}, reopenStop);
+  changeStop('outcome', "Record a stop's outcome for its driver", { body: officeOutcomeInput }, recordOfficeOutcome);
+
+  app.post(
+    '/stops/outcomes',
+    route('Record the same outcome for many stops', {
+      tags: ['stops'],
+      body: officeOutcomeInput.extend({ stopIds }),
+      response: { 200: batchShape },
+    }),
+    ({ user, body }) => recordOfficeOutcomes(services, user, body),
+  );
 }

@@ -7,6 +7,7 @@ import { FLAGS } from './flags.js';
 export const LIVE_STOP_FIELDS = [
   'id',
   'seq',
+  'number',
   'status',
   'removed',
   'elsewhere',
@@ -15,6 +16,8 @@ export const LIVE_STOP_FIELDS = [
   'outcomeAt',
   'checkOutAt',
   'rescheduleReason',
+  'driverId',
+  'recordedBy',
 ];
 export const LIVE_ORDER_FIELDS = [
   'id',
@@ -29,20 +32,21 @@ export const LIVE_ORDER_FIELDS = [
 ];
 
 const attention = z.array(z.object({ name: z.enum(FLAGS), seen: z.boolean() })).describe('Every flag that it has');
-const crew = {
-  vehicle: z.object({ id: z.string(), name: z.string() }),
-  driver: z.object({ id: z.string(), displayName: z.string() }).nullable(),
+const states = fieldsOf(stopShape, ['state', 'orderState']).required().shape;
+const person = z.object({ id: z.string(), displayName: z.string() }).nullable();
+const crew = { vehicle: z.object({ id: z.string(), name: z.string() }), driver: person };
+const recorder = {
+  planner: person.describe('Who recorded the outcome, where the office did'),
+  officeNote: z.string().nullable(),
 };
 
 const liveStop = fieldsOf(stopShape, LIVE_STOP_FIELDS).extend({
+  ...states,
   etaAt: isoTime.nullable(),
   late: z.boolean(),
   lateMin: z.number(),
   attention,
   flags: z.array(z.string()).describe("Collisions between the driver's work and the planner's"),
-  mistake: z.boolean(),
-  scanMismatch: z.boolean(),
-  emailFailed: z.boolean(),
   proofUploading: z.boolean(),
   order: fieldsOf(orderShape, LIVE_ORDER_FIELDS),
 });
@@ -50,6 +54,7 @@ const liveStop = fieldsOf(stopShape, LIVE_STOP_FIELDS).extend({
 const liveRoute = courseShape.extend({
   id: z.string(),
   version: z.number(),
+  driverId: z.string().nullable(),
   ...crew,
   depot: point,
   departAt: isoTime,
@@ -62,6 +67,9 @@ const liveRoute = courseShape.extend({
   stale: z.boolean(),
   estimated: z.boolean(),
   position: point.extend({ accuracyM: z.number().nullable(), speedMps: z.number().nullable(), at: isoTime }).nullable(),
+  results: z
+    .array(z.object({ driverId: z.string(), minutes: z.number(), delivered: z.number(), onTime: z.number() }))
+    .describe("Each driver's work in this van so far"),
   stops: z.array(liveStop),
 });
 
@@ -84,7 +92,17 @@ export const trailsShape = z.object({
 const codes = z.array(z.string());
 const happened = z.object({ id: z.string(), at: isoTime, attempt: z.number(), userName: z.string() });
 export const detailShape = stopShape.extend({
+  ...states,
   ...crew,
+  ...recorder,
+  currentOrder: orderShape.describe('The order as it is now'),
+  latest: z.boolean().describe('False once its order has been given a new date'),
+  earlierVisits: z
+    .array(z.looseObject({ state: states.state, ...crew, ...recorder, order: orderShape.partial() }))
+    .describe('The visits that a Reopen or a better report replaced, with the fields of a stop that tell of a visit'),
+  recordable: z
+    .array(z.object({ id: z.string(), number: z.number(), order: fieldsOf(orderShape, ['customerName']) }))
+    .describe('The stops of its route that the office can give an outcome. A miss is listed only in its own reply'),
   attention,
   flags: z.array(z.enum(FLAGS)),
   events: z.array(
@@ -103,7 +121,7 @@ export const detailShape = stopShape.extend({
   proofs: z.array(proofShape.extend({ replaced: z.boolean().describe('A later one of its kind stands in its place') })),
   proofUploading: z.number().describe('Proofs that the outcome names and that have not arrived'),
   otherAttempts: z
-    .array(stopShape.pick({ id: true, status: true, outcomeAt: true }))
+    .array(stopShape.pick({ id: true, status: true, state: true, outcomeAt: true }))
     .describe("The order's other stops"),
   notifications: z.array(z.looseObject({ kind: z.string(), status: z.string() })),
   trackingUrl: z.string().nullable(),

@@ -1,34 +1,45 @@
 // Everything about one stop, for the planner.
+import { isLatestAttempt, resultOf, statesOf } from '@route-manager/core/results';
 import { matchScans, scannedCodes, stopExpecting } from '@route-manager/core/scans';
+import { hasOutcome, orderStateOf, stateOf } from '@route-manager/core/stop-state';
 import { toIso } from '@route-manager/core/time';
 import { etasByStop } from '@route-manager/core/timeline';
 import { findOwned } from '../db/owned.js';
-import { refusal } from '../util/errors.js';
+import { crewsOf } from '../fleet/crews.js';
 import { proofsOfStop } from '../proofs/proofs.js';
+import { attemptsOf, namedRoutesOf } from '../record/planner-queries.js';
 import { eventsOfStop, withOrder } from '../record/queries.js';
-import { setStop } from '../record/writes.js';
-import { crewOf } from './board.js';
+import { setSeen } from '../record/writes.js';
+import { pick } from '../util/collections.js';
+import { refusal } from '../util/errors.js';
 import { attentionOf, evidenceOf, flagsOf } from './flags.js';
-import { expectedCodes, namedRoute } from './queries.js';
 
-/** Those of a stop's unexpected codes that another stop of its day expects. */
-async function straysOf(db, route, codes) {
+/** Those of a stop's unexpected codes that another stop of its day expects, on its own route if there is one. */
+async function straysOf({ db, timelines }, route, codes) {
   if (codes.length === 0) return [];
-  const rows = await expectedCodes(db, route.planId, route.id);
-  const stops = rows.map(({ barcodes, ...stop }) => ({ ...stop, order: { barcodes } }));
+  const routes = await namedRoutesOf(db, route.planId);
+  const snapshots = await Promise.all(routes.map(({ id }) => timelines.snapshotOf(id)));
+  const stops = [...route.stops, ...snapshots.flatMap((snapshot) => snapshot?.route.stops ?? [])];
   return codes.flatMap((code) => {
     const stop = stopExpecting(stops, code);
-    return stop ? { code, stopId: stop.id, customerName: stop.customerName, vehicleName: stop.vehicleName } : [];
+    if (!stop) return [];
+    const { vehicleName } = routes.find(({ id }) => id === stop.routeId);
+    return { code, stopId: stop.id, customerName: stop.order.customerName, vehicleName };
   });
 }
 
-// A stop has any number of photos, but one signature, note and recording for each attempt and a later one replaces it.
-const withReplaced = (proof, i, proofs) => ({
-  ...proof,
-  replaced:
-    proof.kind !== 'photo' &&
-    proofs.slice(i + 1).some(({ kind, attempt }) => kind === proof.kind && attempt === proof.attempt),
-});
+const isUndelivered = (stop) => isLatestAttempt(stop) && ['coming', 'needs_date'].includes(orderStateOf(stop));
+
+const recordableOn = ({ dispatchedAt, stops }, stopId) =>
+  stops
+    .filter((stop) => dispatchedAt && isUndelivered(stop) && (stop.id === stopId || !hasOutcome(stop)))
+    .map(({ id, number, order }) => ({ id, number, order: pick(order, ['customerName']) }));
+
+// A visit has any number of photos, but one signature, note and recording, and a later one replaces it.
+function withReplaced(proof, i, proofs) {
+  const isAlike = (other) => ['kind', 'attempt', 'driverId'].every((field) => other[field] === proof[field]);
+  return { ...proof, replaced: proof.kind !== 'photo' && proofs.slice(i + 1).some(isAlike) };
+}
 
 async function readStop({ db, timelines }, orgId, id) {
   const row = await findOwned(db, 'stops', orgId, id);
@@ -39,44 +50,48 @@ async function readStop({ db, timelines }, orgId, id) {
   return { stop: withOrder(row, order), snapshot, evidence: await evidenceOf(db, [snapshot]) };
 }
 
-/** With no `names`, every flag that the stop has. */
-export async function markSeen(services, orgId, id, names) {
+/** With no `flags` named, every flag that the stop has. */
+export async function markSeen(services, { orgId }, id, input) {
+  const names = input?.flags;
   const { stop, evidence } = await readStop(services, orgId, id);
   const marks = flagsOf(stop, evidence).flatMap(({ name, mark }) => (!names || names.includes(name) ? mark : []));
   await services.record.change(orgId, async (trx) => {
     const { seen } = await findOwned(trx, 'stops', orgId, id);
-    await setStop(trx, id, { seen: [...new Set([...seen, ...marks])] });
+    await setSeen(trx, id, [...new Set([...seen, ...marks])]);
   });
 }
 
 export async function stopDetail(services, orgId, id) {
   const { db, now, tracking, mail } = services;
   const { stop, snapshot, evidence } = await readStop(services, orgId, id);
-  const { order } = stop;
+  const crewOf = await crewsOf(db, orgId);
   const events = await eventsOfStop(db, id);
   const proofs = await proofsOfStop(db, id);
   const scans = events.filter((event) => event.type === 'scan');
   const latestCodes = scannedCodes(events.filter((event) => event.attempt === stop.attempt));
-  const scanResult = matchScans(order.barcodes, latestCodes);
+  const scanResult = matchScans(stop.order.barcodes, latestCodes);
   const etaAt = etasByStop(snapshot.timeline, now()).get(id);
-  const others = db
-    .selectFrom('stops')
-    .select(['id', 'status', 'outcomeAt'])
-    .where('orderId', '=', order.id)
-    .where('id', '!=', id);
+  const others = (await attemptsOf(db, stop.orderId)).filter((other) => other.id !== id);
+  const named = (visit) => ({ ...visit, state: stateOf(visit), ...crewOf(snapshot.route, visit) });
 
   return {
-    ...stop,
-    ...crewOf(await namedRoute(db, stop.routeId)),
+    ...named(stop),
+    ...statesOf(stop),
+    latest: isLatestAttempt(stop),
+    earlierVisits: stop.earlierVisits.map(named),
+    recordable: recordableOn(snapshot.route, id),
     attention: attentionOf(stop, evidence),
     etaAt: etaAt ? toIso(etaAt) : null,
     events: events.filter((event) => event.type !== 'scan'),
     scans,
     scanResult,
-    strays: await straysOf(db, snapshot.route, scanResult.unexpected),
+    strays: await straysOf(services, snapshot.route, scanResult.unexpected),
     proofs: proofs.map(withReplaced),
     proofUploading: stop.proofIds.filter((proofId) => !proofs.some((proof) => proof.id === proofId)).length,
-    otherAttempts: await others.orderBy('plannedArrival').execute(),
+    otherAttempts: others.map((other) => ({
+      id: other.id,
+      ...pick(named(resultOf(other)), ['state', 'status', 'outcomeAt']),
+    })),
     notifications: await mail.forStops(db, [id]),
     trackingUrl: (await tracking.urlFor(id)) ?? null,
   };

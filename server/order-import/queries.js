@@ -1,6 +1,6 @@
 import { toIso } from '@route-manager/core/time';
 import { ownedBy } from '../db/owned.js';
-import { onDate } from '../orders/queries.js';
+import { onDate, ordersAmong, ordersOf } from '../orders/queries.js';
 
 const MAPPINGS_USED = 100;
 
@@ -23,16 +23,16 @@ const withOrigins = (query) =>
 
 export const ordersByReference = (db, orgId, references, { from, to }) =>
   withOrigins(
-    ownedBy(db, 'orders', orgId)
+    ordersOf(db, orgId)
       .where('reference', 'in', references)
       .where('windowStart', '>=', from)
       .where('windowStart', '<', to),
   );
 
-export const ordersById = (db, ids) => withOrigins(db.selectFrom('orders').where('orders.id', 'in', ids));
+export const ordersById = (db, ids) => withOrigins(ordersAmong(db, ids));
 
 export const orderIdsOn = (db, org, date, { unreferenced }) =>
-  ownedBy(db, 'orders', org.id)
+  ordersOf(db, org.id)
     .select('orders.id')
     .$call(onDate(org, date))
     .$if(unreferenced, (query) => query.where((eb) => eb(eb.fn.coalesce('reference', eb.val('')), '=', '')))

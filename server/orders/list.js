@@ -1,10 +1,9 @@
 // Lists of orders. Their ids are chosen first, and the orders are then read a few at a time, between other requests.
 import { setImmediate } from 'node:timers/promises';
 import { LIMITS } from '@route-manager/core/limits';
-import { ownedBy } from '../db/owned.js';
 import { inChunks } from '../db/portable.js';
 import { refusal } from '../util/errors.js';
-import { listable, onDate, ordersWithStops } from './queries.js';
+import { listable, onDate, ordersOf, ordersWithStops } from './queries.js';
 import { matching, searchIds } from './search.js';
 
 const idsOf = async (query, most) => {
@@ -13,7 +12,7 @@ const idsOf = async (query, most) => {
 };
 
 async function wholeList(db, org, { date, needsNewDate, q }) {
-  const orders = ownedBy(db, 'orders', org.id)
+  const orders = ordersOf(db, org.id)
     .$if(Boolean(date), (query) => query.$call(onDate(org, date)))
     .$if(Boolean(needsNewDate), (query) => query.where('orders.needsNewDate', '=', true))
     .$if(Boolean(q), (query) => query.$call(matching(q)))
@@ -26,7 +25,7 @@ async function wholeList(db, org, { date, needsNewDate, q }) {
 }
 
 async function latest(db, org, { q }) {
-  const newest = ownedBy(db, 'orders', org.id).orderBy('orders.windowStart', 'desc');
+  const newest = ordersOf(db, org.id).orderBy('orders.windowStart', 'desc');
   const ids = await (q ? searchIds(db, org.id, q) : idsOf(newest, LIMITS.foundOrders + 1));
   return { ids: ids.slice(0, LIMITS.foundOrders), more: ids.length > LIMITS.foundOrders };
 }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { ORDER_DEFAULTS } from '@route-manager/core/schemas/order';
+import { isOpen, stateOf } from '@route-manager/core/stop-state';
 import { toIso } from '@route-manager/core/time';
+import { ownedBy } from '../db/owned.js';
 import { inChunks } from '../db/portable.js';
 import { SEARCHED_FIELDS, searchedText } from '../util/fold-text.js';
 import { dayBounds } from '../util/org-time.js';
@@ -45,21 +47,28 @@ export function listable({ or, eb, exists, selectFrom }) {
   return or([eb('orders.cancelledAt', 'is', null), exists(stops.where('stops.status', '=', 'Completed'))]);
 }
 
-/** Each with the id and status of its current stop, and the van that has it. */
-export const ordersWithStops = (db, ids) =>
-  db
-    .selectFrom('orders')
+/** One of LISTED_STATES, from an order's row joined to its current stop. */
+function listedState(row) {
+  const state = row.stopId && stateOf(row);
+  if (state === 'delivered' || state === 'owed') return state;
+  if (row.needsNewDate) return 'needs_date';
+  return state && isOpen(row) ? state : 'unplanned';
+}
+
+/** Each with its `state`, the id and status of its current stop, and the van that visited it or else has it. */
+export async function ordersWithStops(db, ids) {
+  const rows = await ordersAmong(db, ids)
     .leftJoin('stops', (join) => join.onRef('stops.orderId', '=', 'orders.id').on('stops.formerWindow', 'is', null))
-    .leftJoin('routes', (join) =>
-      join
-        .onRef('routes.id', '=', 'stops.routeId')
-        .on((eb) => eb.or([eb('stops.removed', 'is', null), eb('stops.status', '<>', 'Pending')])),
+    .leftJoin('routes', (join) => join.onRef('routes.id', '=', 'stops.routeId').on('stops.removed', 'is', null))
+    .leftJoin('vehicles', (join) =>
+      join.on((eb) => eb('vehicles.id', '=', eb.fn.coalesce('stops.vehicleId', 'routes.vehicleId'))),
     )
-    .leftJoin('vehicles', 'vehicles.id', 'routes.vehicleId')
     .selectAll('orders')
-    .select(['stops.id as stopId', 'stops.status', 'stops.rescheduleReason', 'vehicles.name as vehicleName'])
-    .where('orders.id', 'in', ids)
+    .select(['stops.id as stopId', 'stops.status', 'stops.removed', 'stops.rescheduleReason'])
+    .select('vehicles.name as vehicleName')
     .execute();
+  return rows.map((row) => Object.assign(row, { state: listedState(row) }));
+}
 
 /** For fields that no search reads. */
 export async function setOrders(trx, ids, changes) {
@@ -67,3 +76,9 @@ export async function setOrders(trx, ids, changes) {
 }
 
 export const deleteOrderRow = (trx, id) => trx.deleteFrom('orders').where('id', '=', id).execute();
+
+/** A query for one org's orders, for other folders to narrow. */
+export const ordersOf = (db, orgId) => ownedBy(db, 'orders', orgId);
+
+/** A query for the orders with these ids. */
+export const ordersAmong = (db, ids) => db.selectFrom('orders').where('orders.id', 'in', ids);

@@ -1,4 +1,5 @@
 import { LIMITS } from '@route-manager/core/limits';
+import { LISTED_STATES } from '@route-manager/core/results';
 import { date, id, text } from '@route-manager/core/schemas/fields';
 import { orderInput } from '@route-manager/core/schemas/order';
 import { z } from 'zod';
@@ -21,6 +22,7 @@ export const pinned = {
     .describe('Remember these coordinates for this address. By default, only if the map lacks it'),
 };
 const listed = orderShape.extend({
+  state: z.enum(LISTED_STATES),
   stopId: z.string().nullable(),
   status: stopShape.shape.status.nullable(),
   vehicleName: z.string().nullable(),

@@ -1,9 +1,8 @@
 // Finds orders on any date by part of a word, through each database's index of three characters in a row.
 import { LIMITS } from '@route-manager/core/limits';
-import { ownedBy } from '../db/owned.js';
 import { isPostgres } from '../db/portable.js';
 import { bareWords } from '../util/fold-text.js';
-import { listable } from './queries.js';
+import { listable, ordersOf } from './queries.js';
 
 const MOST_WORDS = 12;
 const MOST_TRIGRAMS = 16;
@@ -59,7 +58,7 @@ export async function searchIds(db, orgId, q) {
       .select('orders.id')
       .limit(LIMITS.foundOrders + 1)
       .execute();
-  const referenced = ownedBy(db, 'orders', orgId).where('reference', 'in', [q, q.toUpperCase(), `#${q}`]);
+  const referenced = ordersOf(db, orgId).where('reference', 'in', [q, q.toUpperCase(), `#${q}`]);
   const matches = (await candidates(db, parts))
     .crossJoin('orders')
     .whereRef('orders.id', '=', 'orderTexts.orderId')

@@ -8,9 +8,10 @@ import { deleteOrder, editOrder } from './order-edits.js';
 
 const orderIds = z.array(z.string()).max(LIMITS.ordersAtOnce, `must be at most ${LIMITS.ordersAtOnce} orders`);
 const skipped = z.array(z.object({ id: z.string(), code: z.string(), message: z.string() }));
+export const batchShape = z.object({ changed: z.number(), skipped });
 const manyOrders = (fields) => ({
   body: z.object({ orderIds, ...fields }),
-  response: { 200: z.object({ changed: z.number(), skipped }) },
+  response: { 200: batchShape },
 });
 
 export default async function orderEditRoutes(app, services) {

@@ -1,4 +1,3 @@
-import { resultsOf } from '@route-manager/core/results';
 import { HOUR, MINUTE } from '@route-manager/core/time';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
@@ -51,7 +50,7 @@ test("the results give each stop's outcome and real times on the org's clock, an
     { Outcome: 'Cancelled', 'Check-in time': '' },
   ]);
   const { routes } = await admin.get(`/live?date=${date}`);
-  expect(resultsOf(routes[0])).toEqual({ minutes: 604, delivered: 2, onTime: 1 });
+  expect(routes[0].results).toMatchObject([{ minutes: 604, delivered: 2, onTime: 1 }]);
 
   // The missed attempt stays on its own date, with the window that it had.
   const newDate = { windowStart: '2027-03-19T08:00:00Z', windowEnd: '2027-03-19T12:00:00Z' };

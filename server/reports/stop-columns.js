@@ -1,40 +1,40 @@
-// The columns of the results file. Each reads `{ stop, order, route, van, driver, time }`.
-import { wasOnTime } from '@route-manager/core/results';
-import { HANDOVERS, isOnRoute, RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
+// The columns of the results file. Each reads `{ stop, visit, route, crew, time }`, where `visit` is the stop's result.
+import { arrivalOf, outcomeWords, wasOnTime } from '@route-manager/core/results';
+import { HANDOVERS, isAhead, RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
 import { asText } from './csv.js';
 
-const REMOVED = { cancelled: 'Cancelled', postponed: 'Not attempted' };
 const YES_OR_NO = { true: 'Yes', false: 'No' };
 
-function outcomeOf({ stop, order, route }) {
-  if (!isOnRoute(stop)) return REMOVED[stop.removed];
-  if (stop.status === 'Pending' && order.needsNewDate) return REMOVED.postponed;
-  if (stop.status === 'Pending' && !route.dispatchedAt) return 'Not dispatched';
-  if (stop.status === 'CheckedIn') return 'Checked in';
-  return stop.missing.length > 0 ? 'Completed in part' : stop.status;
+function earlierVisits({ stop, visit, time }) {
+  const describe = (earlier) => `${outcomeWords(earlier)} ${time(earlier.outcomeAt)} at ${earlier.order.address}`;
+  return stop.earlierVisits.filter((earlier) => earlier !== visit).map(describe);
 }
 
 export const STOP_COLUMNS = {
   Date: ({ route }) => route.date,
-  Reference: ({ order }) => asText(order.reference),
-  Customer: ({ order }) => asText(order.customerName),
-  Address: ({ order }) => asText(order.address),
-  Outcome: outcomeOf,
-  Reason: ({ stop }) => RESCHEDULE_REASONS[stop.rescheduleReason],
-  'Reason note': ({ stop }) => asText(stop.rescheduleNote),
-  Handover: ({ stop }) => HANDOVERS[stop.handover?.to],
-  'Handover detail': ({ stop }) => asText(stop.handover?.detail),
-  'Missing items': ({ stop }) => asText(stop.missing.join(' | ')),
-  'Window start': ({ order, time }) => time(order.windowStart),
-  'Window end': ({ order, time }) => time(order.windowEnd),
+  Reference: ({ visit }) => asText(visit.order.reference),
+  Customer: ({ visit }) => asText(visit.order.customerName),
+  Address: ({ visit }) => asText(visit.order.address),
+  Outcome: ({ visit, route }) => (route.dispatchedAt || !isAhead(visit) ? outcomeWords(visit) : 'Not dispatched'),
+  Reason: ({ visit }) => RESCHEDULE_REASONS[visit.rescheduleReason],
+  'Reason note': ({ visit }) => asText(visit.rescheduleNote),
+  Handover: ({ visit }) => HANDOVERS[visit.handover?.to],
+  'Handover detail': ({ visit }) => asText(visit.handover?.detail),
+  'Missing items': ({ visit }) => asText(visit.missing.join(' | ')),
+  'Window start': ({ visit, time }) => time(visit.order.windowStart),
+  'Window end': ({ visit, time }) => time(visit.order.windowEnd),
   'Promise start': ({ stop, time }) => time(stop.promise?.start),
   'Promise end': ({ stop, time }) => time(stop.promise?.end),
-  'Check-in time': ({ stop, time }) => time(stop.checkInAt),
-  'Outcome time': ({ stop, time }) => time(stop.outcomeAt),
+  'Check-in time': ({ visit, time }) => time(arrivalOf(visit)),
+  'Outcome time': ({ visit, time }) => time(visit.outcomeAt),
   // An assumed check-out is no real time.
-  'Check-out time': ({ stop, time }) => time(stop.checkOutAssumed ? null : stop.checkOutAt),
-  'On time': ({ stop }) => YES_OR_NO[wasOnTime(stop)],
-  Driver: ({ driver }) => asText(driver),
-  Van: ({ van }) => asText(van),
+  'Check-out time': ({ visit, time }) => time(visit.checkOutAssumed ? null : visit.checkOutAt),
+  'On time': ({ visit }) => YES_OR_NO[wasOnTime(visit)],
+  Driver: ({ crew }) => asText(crew.driver?.displayName),
+  Van: ({ crew }) => asText(crew.vehicle.name),
   'Stop id': ({ stop }) => stop.id,
+  'Stop number': ({ stop }) => stop.number,
+  'Recorded by the office': ({ crew }) => asText(crew.planner?.displayName),
+  'Office note': ({ visit }) => asText(visit.officeNote),
+  'Earlier visits': (row) => asText(earlierVisits(row).join(' | ')),
 };

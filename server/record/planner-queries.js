@@ -1,17 +1,30 @@
-// The SQL behind the console's live board. Each query starts from one plan or its routes, so none grows with other days.
+// The reads behind Live, a stop's panel and the results file. Each starts from one plan, route or order, so none grows
+// with other days.
+import { ownedBy } from '../db/owned.js';
 
-const namedRoutes = (db) =>
+export const livePlansBetween = (db, orgId, { from, to }) =>
+  ownedBy(db, 'plans', orgId)
+    .select('id')
+    .where('kind', '=', 'live')
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .orderBy('date')
+    .execute();
+
+/** A plan's routes, drafts included, each with its van's name and when that was removed from the fleet. */
+export const namedRoutesOf = (db, planId) =>
   db
     .selectFrom('routes')
     .innerJoin('vehicles', 'vehicles.id', 'routes.vehicleId')
-    .leftJoin('users', 'users.id', 'routes.driverId')
-    .select(['routes.id', 'routes.vehicleId', 'vehicles.name', 'routes.driverId', 'users.displayName'])
-    .select(['routes.version', 'routes.phoneVersion', 'vehicles.retiredAt']);
+    .selectAll('routes')
+    .select(['vehicles.name as vehicleName', 'vehicles.retiredAt'])
+    .where('planId', '=', planId)
+    .orderBy('vehicles.name')
+    .orderBy('routes.id')
+    .execute();
 
-export const namedRoute = (db, id) => namedRoutes(db).where('routes.id', '=', id).executeTakeFirst();
-
-export const dispatchedRoutes = (db, planId) =>
-  namedRoutes(db).where('planId', '=', planId).where('dispatchedAt', 'is not', null).execute();
+export const attemptsOf = (db, orderId) =>
+  db.selectFrom('stops').selectAll().where('orderId', '=', orderId).orderBy('plannedArrival').execute();
 
 const ofRoutes = (db, routeIds, table) =>
   db.selectFrom('stops').innerJoin(table, `${table}.stopId`, 'stops.id').where('stops.routeId', 'in', routeIds);
@@ -43,16 +56,4 @@ export const failedEmailsOf = (db, routeIds) =>
   ofRoutes(db, routeIds, 'notifications')
     .select('stopId')
     .where('notifications.status', 'not in', ['queued', 'sent'])
-    .execute();
-
-/** Every stop of a plan with the codes that it expects. Those of the route `routeId` come first. */
-export const expectedCodes = (db, planId, routeId) =>
-  db
-    .selectFrom('routes')
-    .innerJoin('vehicles', 'vehicles.id', 'routes.vehicleId')
-    .innerJoin('stops', 'stops.routeId', 'routes.id')
-    .innerJoin('orders', 'orders.id', 'stops.orderId')
-    .select(['stops.id', 'orders.customerName', 'orders.barcodes', 'vehicles.name as vehicleName'])
-    .where('routes.planId', '=', planId)
-    .orderBy((eb) => eb('routes.id', '=', routeId), 'desc')
     .execute();
