@@ -1,0 +1,23 @@
+// What must hold after every step. Each check takes the day, and compares `day.views` and the phones with `day.world`.
+import { boardsAgree } from './boards.js';
+import { customersAgree } from './customers.js';
+import { emailsAreTrue } from './emails.js';
+import { everyOrderIsOnOneList } from './lists.js';
+import { vansHaveTheirParcels } from './parcels.js';
+import { phonesAgree } from './phones.js';
+import { promisesAreKept } from './promises.js';
+import { savedWorkIsKept } from './saved.js';
+import { visitsNeverChange } from './visits.js';
+
+export const INVARIANTS = {
+  1: [vansHaveTheirParcels],
+  2: [everyOrderIsOnOneList],
+  3: [visitsNeverChange],
+  4: [boardsAgree, phonesAgree, customersAgree],
+  5: [promisesAreKept],
+  6: [emailsAreTrue],
+  7: [savedWorkIsKept],
+};
+
+/** Those that the product is held to. `bench:sync -- simulation --invariants 1,5,6` tries the others. */
+export const SWITCHED_ON = [2, 3, 4, 7];

@@ -1,0 +1,20 @@
+// 1. No van is sent to a door without that parcel, or a call to fetch it first.
+import { expectThat } from '../fault.js';
+
+export async function vansHaveTheirParcels({ world, views }) {
+  // The planner can't be blamed for what a phone has yet to report.
+  if (world.actions.some(({ type, arrivedAt }) => ['outcome', 'collected'].includes(type) && !arrivedAt)) return;
+  for (const { id, status, route } of views.listed.values()) {
+    const stop = world.stops.get(id);
+    const { name, parcel } = stop.order;
+    const van = world.vans.find((each) => each.id === route.vehicle.id);
+    if (status !== 'Pending' || route.date !== views.today || parcel === van) continue;
+    if (parcel === 'depot' && !van.isOut) continue;
+
+    const { collectFrom } = await views.detail(stop);
+    const isFetched = route.interludes.some(({ kind }) => kind === 'collection');
+    const isThere = parcel === 'depot' ? Boolean(collectFrom) : collectFrom?.vehicleId === parcel.id;
+    const details = { order: name, sentOn: van.name, parcelAt: parcel.name ?? parcel, collectFrom };
+    expectThat(isFetched && isThere, 'a van has each parcel, or a call to fetch it', details);
+  }
+}
