@@ -2,15 +2,16 @@
 import { callUrl } from './call-url.js';
 import { MINUTE } from './time.js';
 
+// None names the driver, since the office can record a miss too.
 const MISSES = {
   nobody_home: 'Nobody answered the door.',
-  no_access: "The driver couldn't get access.",
-  wrong_address: "The driver couldn't find you at this address.",
+  no_access: "We couldn't get access.",
+  wrong_address: "We couldn't find you at the address that we had.",
   refused: 'The delivery was turned down at the door.',
   damaged: 'Your order was found to be damaged.',
   missing_parcel: "Your order wasn't on the van.",
-  out_of_time: 'The driver ran out of time.',
-  other: "The driver couldn't complete the delivery.",
+  out_of_time: 'We ran out of time.',
+  other: "The delivery couldn't be completed.",
 };
 
 const LEFT_WITH = {
@@ -24,7 +25,9 @@ const LEFT_WITH = {
 /** With no reason, the day was closed without word from the driver, whose phone may yet report a delivery. */
 export const missInWords = ({ reason }) => MISSES[reason] ?? 'We have no record that it was delivered.';
 
-export const handoverInWords = ({ to }) => LEFT_WITH[to];
+/** At an address that the order no longer has, whoever took the parcel may not have been the customer. */
+export const handoverInWords = ({ handover: { to }, earlierAddress }) =>
+  earlierAddress && ['customer', 'someone_else'].includes(to) ? 'Handed to someone there' : LEFT_WITH[to];
 
 export const itemsInWords = ({ delivered, ordered }) =>
   `${delivered} of ${ordered} ${ordered === 1 ? 'item' : 'items'} delivered`;

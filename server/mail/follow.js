@@ -1,12 +1,12 @@
 // Brings a dispatched route's emails into line with its standing, in the transaction that changed it.
 import { SETTLING_MS } from '@route-manager/core/policy';
 import { standingOf } from '@route-manager/core/standing';
-import { isWaiting, lastActionAt } from '@route-manager/core/stop-state';
+import { isAhead, lastActionAt, orderStateOf } from '@route-manager/core/stop-state';
 import { SECOND } from '@route-manager/core/time';
 import { atOneDoor } from '@route-manager/core/upcoming';
-import { expiryOf } from '../tracking/customer-view.js';
-import { fateOf } from '../tracking/fate.js';
-import { lastTold, newsBetween } from './news.js';
+import { dayAfter } from '../tracking/customer-view.js';
+import { summaryOf } from '../tracking/summary.js';
+import { lastSent, newsBetween } from './news.js';
 import { deleteWaiting, emailsOfRoute, insertEmails, markSpent } from './queries.js';
 
 const REST_OF_OUTBOX_MS = 10 * SECOND;
@@ -14,8 +14,8 @@ const REST_OF_OUTBOX_MS = 10 * SECOND;
 const isUnsent = ({ status, sending }) => status === 'queued' && !sending;
 const isUnsentUpdate = (email) => email.kind === 'update' && isUnsent(email);
 
-const isOnItsWay = (stop, { phase, heldOver, now }) =>
-  isWaiting(stop) && !stop.order.needsNewDate && (phase !== 'over' || heldOver.includes(stop)) && now < expiryOf(stop);
+const isAwaited = (stop, { phase, now }) =>
+  isAhead(stop) && orderStateOf(stop) === 'coming' && phase !== 'over' && now < dayAfter(stop.order);
 
 /** A phone that is catching up sends its past one event at a time. An email waits, in case the next one overtakes it. */
 function catchingUpMs(route, { visited, now }) {
@@ -23,7 +23,7 @@ function catchingUpMs(route, { visited, now }) {
   return now - Math.max(...times.filter(Boolean).map(Date.parse)) > SETTLING_MS ? REST_OF_OUTBOX_MS : 0;
 }
 
-/** The flats at one door may be served together, and then only the first would ever have its turn. */
+/** The flats at one door may be served together, and then only the first would ever be next. */
 function dueTheirSecond({ soon, calls }) {
   const due = new Set(soon);
   calls.forEach(({ stop }, i) => {
@@ -37,61 +37,54 @@ const wasInVain = ({ told }, { route, standing }, isDue) =>
   Boolean(told) &&
   (told.routeId !== route.id || (!isDue && told.after && !standing.visited.some(({ id }) => id === told.after)));
 
-function updateFor(stop, emails, { route, standing }) {
-  const last = lastTold(emails);
-  // Of an order's attempts, the one that the customer last heard of speaks for it until the present one is dispatched.
-  if (!last || (stop.formerWindow && last.stopId !== stop.id)) return null;
+function updateFor(stop, emails, standing) {
+  const last = lastSent(emails);
+  const summary = summaryOf(stop, standing);
+  // An order can have several stops. Its updates are about the one that the customer last heard of, or that delivered it.
+  if (!last || (last.stopId !== stop.id && summary.ending !== 'delivered')) return null;
   if (emails.some((email) => email.status === 'queued' && (email.kind === 'dispatched' || isUnsentUpdate(email))))
     return null;
-  const fate = fateOf(route, stop, standing);
   const newest = emails.at(-1);
   const isInFlight = newest.kind === 'update' && newest.sending;
-  const news = newsBetween(last.told, fate);
+  const news = newsBetween(last.told, summary);
   if (!news && !isInFlight) return null;
-  if (newest.kind === 'update' && newest.status === 'failed' && !newsBetween(newest.told, fate)) return null;
-  // Days later an ending is no news, unless the customer was told of another.
-  const isOld = !stop.formerWindow && standing.now >= expiryOf(stop) && (!last.told.ending || last.told.inherited);
+  if (newest.kind === 'update' && newest.status === 'failed' && !newsBetween(newest.told, summary)) return null;
+  // A miss or a delivery that is reported days late is emailed only to correct an email, such as "no record".
+  const isOld = standing.now >= dayAfter(stop.currentOrder) && (!last.told.ending || last.told.inherited);
   if (isOld && ['missed', 'delivered'].includes(news)) return null;
   // A new promise has settled already, and must not show on the page long before its email.
   const isNewPromise = !isInFlight && ['late', 'early'].includes(news) && stop.promiseBasis?.renewed;
-  return { kind: 'update', told: fate, waitMs: isNewPromise ? 0 : SETTLING_MS };
+  return { kind: 'update', told: summary, waitMs: isNewPromise ? 0 : SETTLING_MS };
 }
 
-/** Gives the emails to `queue`, those that are `overtaken`, and those that are `spent`. */
-export function emailsDue({ route, standing }, emailsByOrder) {
+/** The whole rule, with no I/O. Gives the emails to `queue`, those that are `overtaken`, and those that are `spent`. */
+export function emailsDue({ route, standing }, routeEmails) {
   const due = { queue: [], overtaken: [], spent: [] };
   const second = dueTheirSecond(standing);
   for (const stop of route.stops.filter(({ order }) => order.customerEmail)) {
-    const everyEmail = emailsByOrder.get(stop.orderId) ?? [];
-    const emails = everyEmail.filter(({ spent }) => !spent);
-    const own = (kind) => emails.findLast((email) => email.stopId === stop.id && email.kind === kind);
+    const { orgId, orderId, id: stopId } = stop;
+    const emails = routeEmails.filter((email) => email.orderId === orderId && !email.spent);
+    const own = (kind) => emails.findLast((email) => email.stopId === stopId && email.kind === kind);
     const [dispatched, next] = [own('dispatched'), own('next')];
-    const queue = (email) => {
-      const { orgId, orderId, id: stopId } = stop;
-      const number = Math.max(0, ...everyEmail.map((other) => other.number)) + 1;
-      due.queue.push({ ...email, orgId, orderId, stopId, number });
-      emailsByOrder.set(orderId, everyEmail);
-      everyEmail.push({ ...due.queue.at(-1), status: 'queued' });
-    };
+    const queue = (email) => due.queue.push({ ...email, orgId, orderId, stopId });
 
-    const isAwaited = isOnItsWay(stop, standing);
-    if (isAwaited && !dispatched) {
+    const awaited = isAwaited(stop, standing);
+    if (awaited && !dispatched) {
       due.overtaken.push(...emails.filter(isUnsentUpdate));
       queue({ kind: 'dispatched', waitMs: 0 });
-      emails.push(everyEmail.at(-1));
+    } else {
+      const update = updateFor(stop, emails, standing);
+      if (update) queue(update);
     }
-    if (!isAwaited && dispatched && isUnsent(dispatched)) due.overtaken.push(dispatched);
+    if (!awaited && dispatched && isUnsent(dispatched)) due.overtaken.push(dispatched);
 
-    const isDue = isAwaited && second.has(stop);
-    const inVain = isAwaited && next?.status === 'sent' && wasInVain(next, { route, standing }, isDue);
+    const isDue = awaited && second.has(stop);
+    const inVain = awaited && next?.status === 'sent' && wasInVain(next, { route, standing }, isDue);
     if (inVain) due.spent.push(next);
     if (!isDue && next && isUnsent(next)) due.overtaken.push(next);
     if (isDue && (!next || inVain)) {
       queue({ kind: 'next', told: { after: standing.visited.at(-1)?.id }, waitMs: catchingUpMs(route, standing) });
     }
-
-    const update = updateFor(stop, emails, { route, standing });
-    if (update) queue(update);
   }
   return due;
 }
@@ -99,8 +92,9 @@ export function emailsDue({ route, standing }, emailsByOrder) {
 export async function followRoute(trx, { route, track }, now) {
   if (!route.stops.some(({ order }) => order.customerEmail)) return;
   const standing = standingOf(route, { now, fix: track.fix });
-  const { queue, overtaken, spent } = emailsDue({ route, standing }, await emailsOfRoute(trx, route.id));
+  const emails = await emailsOfRoute(trx, route);
+  const { queue, overtaken, spent } = emailsDue({ route, standing }, emails);
   await deleteWaiting(trx, overtaken);
   await markSpent(trx, spent);
-  await insertEmails(trx, queue, now);
+  await insertEmails(trx, queue, { now, lastNumber: emails.at(-1)?.number ?? 0 });
 }

@@ -2,33 +2,25 @@
 import { randomUUID } from 'node:crypto';
 import { toIso } from '@route-manager/core/time';
 import { inChunks } from '../db/portable.js';
-import { groupBy } from '../util/collections.js';
 
 const SHOWN = ['id', 'stopId', 'kind', 'channel', 'status', 'attempts', 'nextAttemptAt', 'sentAt', 'error'];
 const JUDGED = ['id', 'stopId', 'orderId', 'number', 'kind', 'status', 'sending', 'sentAt', 'told', 'spent'];
 
 const idsOf = (emails) => inChunks(emails.map(({ id }) => id));
 
-/** The emails about each order on the route, oldest first, by order id. They include those of its other attempts. */
-export async function emailsOfRoute(db, routeId) {
-  const orders = db.selectFrom('stops').select('orderId').where('routeId', '=', routeId);
-  const emails = await db.selectFrom('notifications').select(JUDGED).where('orderId', 'in', orders).execute();
-  emails.sort((a, b) => a.number - b.number);
-  return groupBy(emails, ({ orderId }) => orderId);
-}
+/** The emails about these orders, whichever of their stops each was for. An order's come oldest first. */
+export const emailsOfOrders = (db, orderIds) =>
+  db.selectFrom('notifications').select(JUDGED).where('orderId', 'in', orderIds).orderBy('number').execute();
 
-export const emailsOfOrder = (db, orderId) =>
-  db
-    .selectFrom('notifications')
-    .select(JUDGED)
-    .where('orderId', '=', orderId)
-    .where('spent', '=', false)
-    .orderBy('number')
-    .execute();
+export const emailsOfRoute = (db, { stops }) =>
+  emailsOfOrders(
+    db,
+    stops.map(({ orderId }) => orderId),
+  );
 
-export async function insertEmails(trx, emails, now) {
-  const rows = emails.map(({ waitMs, told = null, ...email }) => ({
-    ...{ ...email, told, id: randomUUID() },
+export async function insertEmails(trx, emails, { now, lastNumber }) {
+  const rows = emails.map(({ waitMs, told = null, ...email }, i) => ({
+    ...{ ...email, told, id: randomUUID(), number: lastNumber + i + 1 },
     ...{ nextAttemptAt: toIso(now + waitMs), createdAt: toIso(now) },
   }));
   for (const chunk of inChunks(rows)) await trx.insertInto('notifications').values(chunk).execute();
@@ -48,36 +40,24 @@ export async function markSpent(trx, emails) {
 
 export const deleteOfOrder = (trx, orderId) => trx.deleteFrom('notifications').where('orderId', '=', orderId).execute();
 
-/** The ids of routes whose shift ended after `since` with a stop still owed, and of those that gave a date yet to come. */
-export async function routesWithCustomersWaiting(db, { since, now }) {
-  const owed = db
-    .selectFrom('stops')
-    .select('id')
-    .whereRef('routeId', '=', 'routes.id')
-    .where((stop) => stop('status', '=', 'Pending').or('rescheduleReason', '=', 'checked_in_by_mistake'));
-  const open = await db
-    .selectFrom('routes')
-    .select('id as routeId')
-    .where('shiftEndAt', '>', since)
-    .where('dispatchedAt', 'is not', null)
-    .where(({ exists }) => exists(owed))
-    .execute();
-  const watched = await db
+/** The routes, as `{ routeId }`, of stops whose email gave a new date that is yet to come. */
+export const routesAwaitingNewDates = (db, now) =>
+  db
     .selectFrom('notifications')
     .innerJoin('stops', 'stops.id', 'notifications.stopId')
     .select('routeId')
     .where('watchUntil', '>', now)
     .execute();
-  return new Set([...open, ...watched].map(({ routeId }) => routeId));
-}
 
-export const recipientOf = (db, orderId) =>
+/** Gives nothing once the email has been deleted, as it is when its order's email address is corrected. */
+export const recipientOf = (db, id) =>
   db
-    .selectFrom('orders')
+    .selectFrom('notifications')
+    .innerJoin('orders', 'orders.id', 'notifications.orderId')
     .innerJoin('orgs', 'orgs.id', 'orders.orgId')
     .select(['orders.customerName', 'orders.customerEmail', 'orgs.emailTemplate'])
-    .where('orders.id', '=', orderId)
-    .executeTakeFirstOrThrow();
+    .where('notifications.id', '=', id)
+    .executeTakeFirst();
 
 export async function notificationsOfStops(db, stopIds) {
   const found = [];

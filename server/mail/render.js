@@ -29,10 +29,12 @@ function timeInWords(clock, span, caption) {
 /** The `estimate`, if there is one, and what the email leads with: the promise while it holds, until the second email. */
 function timesOf(clock, news, view, stalled) {
   const { etaAt, window, newWindow, promise, late, stale } = view;
-  // An update gives no time for a van that is getting nowhere, and no estimate from a silent phone if the window will do.
-  if (news in UPDATES && stalled) return { estimate: null, coming: { date: clock.date(etaAt ?? window.start) } };
+  // An update gives no time where the page has none or the van is getting nowhere, and no estimate from a silent phone if
+  // the window will do.
+  if (news in UPDATES && (stalled || !(etaAt || newWindow)))
+    return { estimate: null, coming: { date: clock.date(etaAt ?? window.start) } };
   const isGuess = news in UPDATES && stale && etaAt <= window.end;
-  const estimate = etaAt && !newWindow && !isGuess ? timeInWords(clock, estimateOf(view), 'Estimated for') : null;
+  const estimate = etaAt && !isGuess ? timeInWords(clock, estimateOf(view), 'Estimated for') : null;
   const holds = promise && !late && news !== 'next' && !(etaAt < promise.start);
   const promised = holds ? timeInWords(clock, promise, 'Promised for') : null;
   return { estimate, coming: promised ?? estimate ?? timeInWords(clock, newWindow ?? window, 'On') };

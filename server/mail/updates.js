@@ -4,8 +4,12 @@ import { handoverInWords, itemsInWords, missInWords } from '@route-manager/core/
 
 const when = ({ clock, view }) => view.closedAt && `${clock.date(view.closedAt)} at ${clock.time(view.closedAt)}`;
 
+const atEarlierAddress = ({ view }) =>
+  view.earlierAddress && `That was at the earlier address, ${view.earlierAddress}.`;
+
 const theMiss = (facts) => [
   facts.view.reason && `We couldn't deliver your order on ${when(facts)}.`,
+  atEarlierAddress(facts),
   missInWords(facts.view),
 ];
 
@@ -66,15 +70,16 @@ export const UPDATES = {
     newTime(facts, 'has a new address', 'New address', `We'll bring it to ${facts.view.destination.address}.`),
 
   delivered(facts) {
-    const { handover, items } = facts.view;
+    const { handover, items, earlierAddress } = facts.view;
     return {
-      subject: items ? 'has been delivered in part' : 'has been delivered',
-      heading: handover ? handoverInWords(handover) : 'Your order',
+      subject: `has been delivered${items ? ' in part' : ''}${earlierAddress ? ' to its earlier address' : ''}`,
+      heading: handover ? handoverInWords(facts.view) : 'Your order',
       headline: items ? 'Delivered in part' : 'Delivered',
       caption: when(facts),
       sentences: [
         facts.view.closedAt ? `We delivered on ${when(facts)}.` : 'Your order has been delivered already.',
-        handover && `${[handoverInWords(handover), handover.detail?.replace(/\.$/, '')].filter(Boolean).join(': ')}.`,
+        atEarlierAddress(facts),
+        handover && `${[handoverInWords(facts.view), handover.detail?.replace(/\.$/, '')].filter(Boolean).join(': ')}.`,
         items && `${itemsInWords(items)}. Please contact us about the rest.`,
       ],
     };

@@ -1,5 +1,6 @@
 import { DAY, HOUR } from '@route-manager/core/time';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { recordOfficeOutcome } from '../record/office-outcome.js';
 import { optimize } from '../testing/day.js';
 import { along } from '../tracking/testing/day.js';
 import { useEmailedDays } from './testing/emailed-day.js';
@@ -58,6 +59,65 @@ describe('an update', () => {
     expect(lastEmailTo(stops[0]).text).toMatch(/Nobody answered the door\. We now expect to reach you on .*9:01 am/);
   });
 
+  it('does not go for a move to another day that is undone within two minutes', async () => {
+    const { stops, edit, pass, updatesTo } = await emailedDay(2);
+    const { windowStart, windowEnd } = stops[0].order;
+    await edit(stops[0], tomorrow());
+    await pass(1);
+    await edit(stops[0], { windowStart, windowEnd });
+    for (const minutes of [1, 3]) await pass(minutes);
+    expect(await updatesTo(stops[0])).toEqual([]);
+  });
+
+  it('names the address that a driver with no signal went to, and the new one for what is to come', async () => {
+    const { van, stops, edit, view, pass, updatesTo, lastEmailTo } = await emailedDay(2);
+    const { version: routeVersion } = await van.client.get(`/routes/${van.routeId}/updates`);
+    const [first, second] = stops.map(({ order }) => order.address);
+    for (const stop of stops) await edit(stop, { address: '9 Quay Lane', ...along(9) });
+    await van.moveTo(along(1));
+    await van.checkIn(stops[0], { routeVersion });
+    expect(await view(stops[0])).toMatchObject({
+      state: 'arrived',
+      earlierAddress: first,
+      driver: null,
+      driverPos: null,
+    });
+    await van.complete(stops[0], { routeVersion, handover: { to: 'customer' } });
+    await van.reschedule(stops[1], { routeVersion, reason: 'wrong_address' });
+    await pass(2);
+    expect(await view(stops[0])).toMatchObject({ destination: { address: first }, earlierAddress: first });
+    expect(lastEmailTo(stops[0]).text).toContain(`at the earlier address, ${first}. Handed to someone there.`);
+    expect(lastEmailTo(stops[0]).text).not.toContain('Quay');
+    expect(lastEmailTo(stops[1]).text).toContain(`at the earlier address, ${second}.`);
+
+    await edit(stops[1], tomorrow());
+    await pass(2);
+    expect(await view(stops[1])).toMatchObject({ destination: { address: '9 Quay Lane' }, earlierAddress: second });
+    expect(lastEmailTo(stops[1]).text).toContain('Delivery address: 9 Quay Lane');
+    expect(await Promise.all(stops.map(updatesTo))).toEqual([['delivered'], ['missed', 'moved']]);
+  });
+
+  it("gives the office's outcome with its time, and names no driver", async () => {
+    const { admin, planId, stops, view, pass, updatesTo, lastEmailTo } = await emailedDay(3);
+    const record = (stop, status, at) =>
+      recordOfficeOutcome(t.server.services, admin.user, stop.id, { status, at, note: 'Private' });
+    const closedAt = iso();
+    await pass(10);
+    await admin.post(`/plans/${planId}/close`);
+    await record(stops[0], 'Completed', closedAt);
+    await record(stops[1], 'Rescheduled', closedAt);
+    await pass(2);
+    await record(stops[2], 'Completed', closedAt);
+    await pass(2);
+    expect(await Promise.all(stops.map(updatesTo))).toEqual([[], ['missed'], ['missed', 'delivered']]);
+    expect(await Promise.all(stops.map(view))).toMatchObject([
+      { state: 'delivered', closedAt, handover: null, arrivedAt: null },
+      { state: 'rescheduled', closedAt, reason: 'other' },
+      { state: 'delivered', closedAt },
+    ]);
+    for (const stop of stops.slice(1)) expect(lastEmailTo(stop).text).not.toMatch(/driver|no record|Private/);
+  });
+
   it('follows a miss through its new dates to a cancel, as the link does, and outlasts the link', async () => {
     const { admin, van, stops, edit, view, pass, updatesTo, lastEmailTo } = await emailedDay(2);
     for (const stop of stops) await van.reschedule(stop, { reason: 'no_access' });
@@ -92,7 +152,7 @@ describe('an update', () => {
       await step();
       await pass(2);
       expect(await view(stop)).toMatchObject({
-        state: 'scheduled',
+        state: 'rescheduled',
         newWindow: { start, end },
         stopsAway: null,
         promise: null,

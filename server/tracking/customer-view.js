@@ -1,15 +1,22 @@
 // Everything that a link reveals: the org's name and contact, and this one delivery. Nothing else may be added lightly.
 import { isDeepStrictEqual } from 'node:util';
 import { isStale } from '@route-manager/core/standing';
-import { isMistake } from '@route-manager/core/stop-state';
+import { lastVisitOf, orderStateOf, stateOf } from '@route-manager/core/stop-state';
 import { DAY, toIso } from '@route-manager/core/time';
 import { windowOf } from '../orders/queries.js';
 import { doingOf, isHeadedFor, isNext } from './driver.js';
-import { endingOf, itemsOf, newWindowOf } from './fate.js';
 import { positionFor } from './position.js';
 import { printedTimes } from './shown-times.js';
+import { endingOf } from './summary.js';
 
-export const expiryOf = (stop) => Date.parse(stop.order.windowEnd) + DAY;
+export const dayAfter = ({ windowEnd }) => Date.parse(windowEnd) + DAY;
+
+/** The link of a stop that left its route unvisited lasts for the order's new date, unless it had expired by then. */
+export function expiryOf(stop) {
+  const own = dayAfter(stop.order);
+  const followsOrder = stateOf(stop) === 'moved' && Date.parse(stop.updatedAt) < own;
+  return followsOrder ? Math.max(own, dayAfter(stop.currentOrder)) : own;
+}
 
 const NOTHING_KNOWN = {
   ...{ promise: null, firstPromise: null, newWindow: null },
@@ -23,52 +30,63 @@ const NOTHING_KNOWN = {
     breakUntil: null,
     lastHeardAt: null,
   },
-  ...{ arrivedAt: null, closedAt: null, reason: null, handover: null, items: null },
+  ...{ arrivedAt: null, closedAt: null, reason: null, handover: null, items: null, earlierAddress: null },
 };
 
 const unlessSame = (first, present) => (first && !isDeepStrictEqual(first, present) ? first : null);
 
-const deliveredBy = (stop) =>
-  stop?.status === 'Completed' && { closedAt: stop.outcomeAt, handover: stop.handover, items: itemsOf(stop) };
+/** The address that a visit went to, if the order now has another. */
+const earlierAddressOf = (visit, { currentOrder }) => unlessSame(visit.order.address, currentOrder.address);
 
-const missOf = (stop) =>
-  stop.status === 'Rescheduled' && !isMistake(stop) && { closedAt: stop.outcomeAt, reason: stop.rescheduleReason };
+function delivered(stop, visit) {
+  const { outcomeAt, handover, missing, order } = visit;
+  const ordered = Math.max(order.barcodes.length, missing.length);
+  const items = missing.length > 0 ? { delivered: ordered - missing.length, ordered } : null;
+  return { closedAt: outcomeAt, handover, items, earlierAddress: earlierAddressOf(visit, stop) };
+}
 
 /** The view of a stop that this route's van is not going to, or null. */
-function offTheRoute({ route, asOf }, stop, deliveries) {
-  const delivery = deliveredBy(stop) || deliveredBy(deliveries.get(stop.orderId));
-  const ending = delivery ? 'delivered' : endingOf(route, stop, asOf);
-  if (ending === 'missed') return { state: 'rescheduled', ...missOf(stop) };
-  if (ending) return { state: ending, promise: ending === 'delivered' ? stop.promise : null, ...delivery };
-  const newWindow = newWindowOf(route, stop, asOf);
-  if (!newWindow) return null;
-  if (stop.formerWindow) return { state: 'rescheduled', newWindow, ...missOf(stop) };
-  const { start: from, end: to } = newWindow;
-  return { state: 'scheduled', newWindow, ...(from > toIso(asOf) && { etaAt: from, etaRange: { from, to } }) };
+function offTheRoute(stop, delivery) {
+  const ending = delivery ? 'delivered' : endingOf(stop);
+  if (ending === 'cancelled') return { state: ending };
+  if (ending === 'delivered')
+    return { state: ending, promise: stop.promise, ...(delivery && delivered(stop, delivery)) };
+  if (!ending && orderStateOf(stop) !== 'moved') return null;
+  const view = { state: 'rescheduled', newWindow: ending ? null : windowOf(stop.currentOrder) };
+  const miss = lastVisitOf(stop);
+  if (!miss) return view;
+  return {
+    ...view,
+    closedAt: miss.outcomeAt,
+    reason: miss.rescheduleReason,
+    earlierAddress: earlierAddressOf(miss, stop),
+  };
 }
 
 // A view is served until the snapshot's `nextTickAt`, so no time in it is earlier than that.
 function estimateFor({ arrivals, timeline, nextTickAt }, stop, shown) {
-  if (timeline.phase === 'over' && !isMistake(stop)) return { overdue: true };
-  if (stop.status === 'CheckedIn') return { etaAt: toIso(nextTickAt), stopsAway: 0 };
+  if (timeline.phase === 'over') return { overdue: true };
+  if (stateOf(stop) === 'at_door') return { etaAt: toIso(nextTickAt), stopsAway: 0 };
   // After a check-in by mistake, nobody can say when the van will come until the planner reopens the stop.
-  if (!arrivals.has(stop.id)) return {};
+  if (stateOf(stop) === 'owed') return {};
   const { stopsAway, estimated } = arrivals.get(stop.id);
   const earliest = Math.max(nextTickAt, Date.parse(stop.order.windowStart));
   const { etaAt, from, to } = printedTimes(shown[stop.id], earliest);
   return { etaAt: toIso(etaAt), etaRange: { from: toIso(from), to: toIso(to) }, stopsAway, estimated };
 }
 
-function stateOf(snapshot, stop, { etaAt }) {
-  if (stop.status === 'CheckedIn') return 'arrived';
-  if (!snapshot.timeline.started) return 'scheduled';
+function stageOf(snapshot, stop, { etaAt }) {
+  if (stateOf(stop) === 'at_door') return 'arrived';
+  if (stateOf(stop) === 'owed' || !snapshot.timeline.started) return 'scheduled';
   return isNext(snapshot, stop, Date.parse(etaAt)) ? 'next' : 'on_the_way';
 }
 
 function vanFor(snapshot, stop, state) {
   const { route, track, timeline, asOf } = snapshot;
-  // The van at the door of a stop marked `elsewhere` is not this route's.
-  if (state === 'scheduled' || stop.elsewhere) return {};
+  if (state === 'scheduled') return {};
+  const earlierAddress = earlierAddressOf(stop, stop);
+  // The van that has checked in is another route's, or is not at this customer's door.
+  if (state === 'arrived' && (timeline.current !== stop || earlierAddress)) return { earlierAddress };
   const driver = doingOf(snapshot, stop);
   return {
     stale: isStale(timeline, asOf),
@@ -85,7 +103,7 @@ function vanFor(snapshot, stop, state) {
 function onTheRoute(snapshot, stop, shown) {
   const { promise, promiseBasis, order } = stop;
   const estimate = estimateFor(snapshot, stop, shown);
-  const state = stateOf(snapshot, stop, estimate);
+  const state = stageOf(snapshot, stop, estimate);
   const isAwaited = state !== 'arrived' && !estimate.overdue;
   const view = {
     state,
@@ -97,15 +115,15 @@ function onTheRoute(snapshot, stop, shown) {
   return Object.assign(view, estimate, vanFor(snapshot, stop, state));
 }
 
-/**
- * `shown` holds the steady times of the snapshot's Pending stops, by stop id. `deliveries` holds, by order id, the stops
- * that delivered what this route's earlier attempts did not.
- */
-export function customerView(snapshot, stop, { shown, deliveries }) {
+/** `shown` holds the route's shown times. `delivery` is the stop that delivered the order, which may be a later one. */
+export function customerView(snapshot, stop, shown, delivery) {
   const { org } = snapshot;
-  const { lat, lng, address, reference } = stop.order;
+  const news = offTheRoute(stop, delivery) ?? onTheRoute(snapshot, stop, shown);
+  // A visit keeps the order as the driver had it. What is still to come goes by the order as it is.
+  const { lat, lng, address, reference } =
+    delivery?.order ?? (news.state === 'arrived' ? stop.order : stop.currentOrder);
   const window = windowOf(stop.order);
-  const delivery = {
+  const booking = {
     orgName: org.name,
     timezone: org.timezone,
     contact: org.contact,
@@ -114,6 +132,5 @@ export function customerView(snapshot, stop, { shown, deliveries }) {
     window,
     firstWindow: unlessSame(stop.firstWindow, window),
   };
-  const news = offTheRoute(snapshot, stop, deliveries) ?? onTheRoute(snapshot, stop, shown);
-  return Object.assign(delivery, NOTHING_KNOWN, news);
+  return Object.assign(booking, NOTHING_KNOWN, news);
 }

@@ -143,20 +143,14 @@ describe('a stop that does not go to plan', () => {
     expect(await view(stops[0])).toMatchObject({ state: 'next', closedAt: null, etaAt: expect.any(String) });
   });
 
-  it('shows neither Rescheduled nor a time after a check-in by mistake', async () => {
-    const { van, stops, view } = await trackedDay(t, 2);
+  it('claims no van and no time after a check-in by mistake, and needs a new date once the day is closed', async () => {
+    const { admin, planId, van, stops, view } = await trackedDay(t, 2);
     await van.moveTo(along(0));
     await van.reschedule(stops[0], { reason: 'checked_in_by_mistake' });
-    expect(await view(stops[0])).toMatchObject({ state: 'on_the_way', etaAt: null, driverPos: null, closedAt: null });
-  });
-
-  it('shows a mistake that nobody reopened as rescheduled, once the driver has gone off duty', async () => {
-    const { van, stops, view } = await trackedDay(t, 1);
-    advance(17 * HOUR);
-    await van.reschedule(stops[0], { reason: 'checked_in_by_mistake' });
-    expect((await view(stops[0])).state).toBe('on_the_way');
-    advance(2 * HOUR);
-    expect(await view(stops[0])).toMatchObject({ state: 'rescheduled', closedAt: null });
+    const nothing = { etaAt: null, stopsAway: null, driver: null, driverPos: null, closedAt: null, reason: null };
+    expect(await view(stops[0])).toMatchObject({ state: 'scheduled', ...nothing });
+    await admin.post(`/plans/${planId}/close`);
+    expect(await view(stops[0])).toMatchObject({ state: 'rescheduled', newWindow: null, ...nothing });
   });
 
   it('says what was first promised while its window is another', async () => {
@@ -193,10 +187,13 @@ describe('a stop that does not go to plan', () => {
     expect((await view(stops[0])).state).toBe('delivered');
   });
 
-  it('shows what was left when the plan was closed as rescheduled', async () => {
-    const { admin, planId, stops, view } = await trackedDay(t, 1);
+  it('shows what was left when the plan was closed as rescheduled, with the reason of a miss that was reopened', async () => {
+    const { admin, planId, van, stops, view } = await trackedDay(t, 2);
+    await van.reschedule(stops[0], { reason: 'no_access' });
+    await admin.post(`/stops/${stops[0].id}/reopen`);
     await admin.post(`/plans/${planId}/close`);
-    expect(await view(stops[0])).toMatchObject({ state: 'rescheduled', etaAt: null });
+    expect(await view(stops[0])).toMatchObject({ state: 'rescheduled', reason: 'no_access', closedAt: iso() });
+    expect(await view(stops[1])).toMatchObject({ state: 'rescheduled', reason: null, etaAt: null });
   });
 
   it("keeps an old attempt's window and expiry when its order gets a new date", async () => {
@@ -209,11 +206,27 @@ describe('a stop that does not go to plan', () => {
     expect(await status(stops[0])).toBe(410);
   });
 
+  it('keeps the link of an unvisited stop for its new date, unless it had expired before that was set', async () => {
+    const { admin, stops, status } = await trackedDay(t, 2);
+    const window = { windowStart: iso(5 * DAY), windowEnd: iso(5 * DAY + HOUR) };
+    await admin.patch(`/orders/${stops[0].orderId}`, window);
+    expect(await Promise.all(stops.map(status))).toEqual([200, 200]);
+    advance(3 * DAY);
+    await admin.patch(`/orders/${stops[1].orderId}`, window);
+    expect(await Promise.all(stops.map(status))).toEqual([200, 410]);
+    advance(3 * DAY + HOUR);
+    expect(await status(stops[0])).toBe(410);
+  });
+
   it('holds nobody up, and sees no van, once its window is moved to another day', async () => {
     const { admin, van, stops, view } = await trackedDay(t, 3);
     await admin.patch(`/orders/${stops[0].orderId}`, { windowStart: iso(DAY), windowEnd: iso(DAY + HOUR) });
     await van.moveTo(along(0));
-    expect(await view(stops[0])).toMatchObject({ state: 'scheduled', etaAt: iso(DAY), driverPos: null });
+    expect(await view(stops[0])).toMatchObject({
+      state: 'rescheduled',
+      newWindow: { start: iso(DAY) },
+      driverPos: null,
+    });
     expect(await view(stops[1])).toMatchObject({
       state: 'next',
       etaAt: iso(straightLineLeg(along(0), along(2)).seconds * SECOND),

@@ -39,7 +39,7 @@ function isStandingStill({ route, track, timeline, asOf }) {
 export function doingOf(snapshot, stop) {
   const { route, timeline, arrivals, asOf } = snapshot;
   const { current, currentServiceSec, phase } = timeline;
-  if (stop.status === 'CheckedIn') return current === stop && isAtCurrentStop(snapshot) ? 'at_door' : null;
+  if (current === stop) return isAtCurrentStop(snapshot) ? 'at_door' : null;
   if (phase === 'on_break') {
     const { from, minutes } = route.said.breaks.at(-1);
     return isWatched(snapshot) || asOf <= Date.parse(from) + minutes * MINUTE + FRESH_MS ? 'on_break' : null;

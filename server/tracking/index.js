@@ -1,10 +1,10 @@
 // Customers' links and promises, and the views behind them.
 import { DAY, HOUR, toIso } from '@route-manager/core/time';
 import { notesOf } from '../record/change.js';
-import { fateOf } from './fate.js';
 import { createLinkFinder, issueMissingLinks, linkOfStop, openTokenOf, replaceLinks } from './links.js';
 import { createPromises } from './promises.js';
 import { deleteShownTimes } from './shown-times.js';
+import { summaryOf } from './summary.js';
 import { createViews } from './views.js';
 
 export function createTracking(services) {
@@ -34,8 +34,8 @@ export function createTracking(services) {
       const present = await timelines.snapshotOf(link.routeId);
       await present.refined;
       const { snapshot, stop, expiresAt, json } = await views.find(link);
-      const fate = fateOf(snapshot.route, stop, snapshot.timeline);
-      return { view: JSON.parse(json()), fate, routeId: stop.routeId, expired: now() >= expiresAt };
+      const summary = summaryOf(stop, snapshot.timeline);
+      return { view: JSON.parse(await json()), summary, routeId: stop.routeId, expired: now() >= expiresAt };
     },
 
     /** Null before dispatch, and while the org has links switched off. */

@@ -2,7 +2,7 @@
 import { randomInt } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
 import { inChunks } from '../db/portable.js';
-import { setStop } from '../record/writes.js';
+import { setLinkGeneration } from '../record/writes.js';
 
 // Letters and digits only: mail programs leave a trailing dash or underscore out of a link.
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz0123456789';
@@ -45,7 +45,7 @@ export async function issueMissingLinks(trx, route) {
 export async function replaceLinks(trx, orderId) {
   for (const link of await currentLinks(trx).where('orderId', '=', orderId).execute()) {
     const generation = link.generation + 1;
-    await setStop(trx, link.stopId, { linkGeneration: generation });
+    await setLinkGeneration(trx, link.stopId, generation);
     await trx.insertInto('trackingTokens').values({ token: newToken(), stopId: link.stopId, generation }).execute();
   }
 }

@@ -3,7 +3,7 @@
 import { distanceM, METRES_PER_DEGREE } from '@route-manager/core/geo';
 import { SAME_SPOT_M, STOPPED_MS } from '@route-manager/core/policy';
 import { isStale } from '@route-manager/core/standing';
-import { isMistake, lastActionAt } from '@route-manager/core/stop-state';
+import { lastActionAt } from '@route-manager/core/stop-state';
 
 const PRIVATE_RADIUS_M = 200;
 const DEPOT_RADIUS_M = 100;
@@ -28,12 +28,13 @@ function isSomewherePrivate({ route, track, timeline }, stop) {
   if (route.said.breaks.some(({ endedAt }) => fix.at <= endedAt)) return true;
 
   const others = route.stops.filter((other) => other !== stop);
-  const served = visited.filter((other) => other !== stop);
-  // Stop events can arrive ahead of the points, which leaves the newest fix at a door further back.
-  const justLeft = served.filter((other) => other === served.at(-1) || lastActionAt(other) >= fix.at);
-  // A driver who checked in by mistake may have been standing at that door.
-  const mistaken = others.filter((other) => isMistake(other) && other.checkInAt >= (served.at(-1)?.checkInAt ?? ''));
-  if ([...justLeft, ...mistaken].map((other) => other.order).some(within(PRIVATE_RADIUS_M))) return true;
+  // Stop events can arrive ahead of the points, which leaves the newest fix at a door further back. A check-in that was a
+  // mistake, or whose outcome the office gave, is not among `visited`, and the van may have been at that door too.
+  const since = visited.findLast((other) => other !== stop)?.checkInAt ?? '';
+  const justLeft = others.filter(
+    (other) => other.checkInAt && (other.checkInAt >= since || lastActionAt(other) >= fix.at),
+  );
+  if (justLeft.map((other) => other.order).some(within(PRIVATE_RADIUS_M))) return true;
 
   // A van also stands at a door before the driver checks in, and after the planner reopens or cancels the stop.
   const standsAway = (fix.speedMps ?? 0) < WALKING_MPS && !within(SAME_SPOT_M)(stop.order);

@@ -8,16 +8,15 @@
 import { isDeepStrictEqual } from 'node:util';
 import { SETTLING_MS } from '@route-manager/core/policy';
 import { promiseFor } from '@route-manager/core/promise';
-import { isHeldOver, isStale } from '@route-manager/core/standing';
-import { isWaiting } from '@route-manager/core/stop-state';
+import { isStale } from '@route-manager/core/standing';
+import { isAhead } from '@route-manager/core/stop-state';
 import { MINUTE, toIso } from '@route-manager/core/time';
 import { IANAZone } from 'luxon';
 import { windowOf } from '../orders/queries.js';
-import { notesOf } from '../record/change.js';
 import { everyStopOf } from '../record/queries.js';
-import { setStop } from '../record/writes.js';
+import { setPromise } from '../record/writes.js';
 import { isCatchingUp } from './driver.js';
-import { isStalled } from './fate.js';
+import { isStalled } from './summary.js';
 
 const OUTSIDE_MS = 15 * MINUTE;
 const FURTHER_MS = 45 * MINUTE;
@@ -56,12 +55,12 @@ export function createPromises({ log, mailConfigured, record, timelines }) {
     const dueIn = (snapshot) => [...snapshot.arrivals.values()].filter((item) => item.stop && isDue(item, snapshot));
     if (dueIn(first).length === 0) return;
     const snapshot = (await first.refined) ?? first;
-    const basisOf = (stop) => [isWaiting(stop), stop.seq, stop.promiseBasis, windowOf(stop.order)];
+    const basisOf = (stop) => [isAhead(stop), stop.seq, stop.promiseBasis, windowOf(stop.order)];
     await record.change(snapshot.route.orgId, async (trx) => {
       const latest = new Map((await everyStopOf(trx, [routeId])).map((stop) => [stop.id, basisOf(stop)]));
       for (const item of dueIn(snapshot)) {
         const isUnchanged = isDeepStrictEqual(latest.get(item.id), basisOf(item.stop));
-        if (isUnchanged) await setStop(trx, item.id, promised(snapshot, item));
+        if (isUnchanged) await setPromise(trx, item.id, promised(snapshot, item));
       }
     });
   }
@@ -87,15 +86,14 @@ export function createPromises({ log, mailConfigured, record, timelines }) {
     review: (routeId) =>
       promiseWhere(routeId, (item, snapshot) => !item.stop.promiseBasis || isRenewable(item, snapshot)),
 
-    /** In a change: takes back the promises of windows that have changed. Gives true when a stop is owed one. */
+    /** In a change: takes back the promises of windows that have changed. Gives true when a stop needs one. */
     async follow(trx, route) {
-      const { now } = notesOf(trx);
-      for (const stop of route.stops.filter(({ status, promiseBasis }) => status === 'Pending' && promiseBasis)) {
-        if (isDeepStrictEqual(stop.promiseBasis.window, windowOf(stop.order))) continue;
-        await setStop(trx, stop.id, { promise: null, promiseBasis: null });
-        Object.assign(stop, { promise: null, promiseBasis: null });
-      }
-      return route.stops.some((stop) => isWaiting(stop) && !stop.promiseBasis && !isHeldOver(route, stop, now));
+      const unpromised = route.stops.filter(
+        (stop) => isAhead(stop) && !isDeepStrictEqual(stop.promiseBasis?.window, windowOf(stop.order)),
+      );
+      for (const stop of unpromised)
+        if (stop.promiseBasis) await setPromise(trx, stop.id, { promise: null, promiseBasis: null });
+      return unpromised.length > 0;
     },
   };
 }

@@ -34,6 +34,7 @@ export const viewShape = z.strictObject({
   arrivedAt: isoTime.nullable(),
   closedAt: isoTime.nullable().describe('The time of the delivery or the miss'),
   reason: z.enum(Object.keys(RESCHEDULE_REASONS)).nullable().describe('Why it was missed'),
+  earlierAddress: text.describe('The address that the visit went to, if the order now has another'),
   handover: z.object({ to: z.enum(Object.keys(HANDOVERS)), detail: text }).nullable(),
   items: z.object({ delivered: z.number(), ordered: z.number() }).nullable().describe('Only for a delivery in part'),
 });

@@ -1,21 +1,25 @@
 // The view behind each link. A route's views belong to its snapshot, and go when it does.
+import { orderStateOf, stateOf } from '@route-manager/core/stop-state';
+import { deliveryOf } from '../record/customer-queries.js';
 import { Refusal } from '../util/errors.js';
 import { customerView, expiryOf } from './customer-view.js';
 import { linkOfStop } from './links.js';
-import { deliveriesOf } from './queries.js';
 import { shownTimesFor } from './shown-times.js';
 
 export function createViews({ db, log, now, timelines }) {
   const viewsBySnapshot = new WeakMap();
 
+  function deliveryFor(stop) {
+    if (stateOf(stop) === 'delivered') return stop;
+    return ['moved', 'delivered'].includes(orderStateOf(stop)) ? deliveryOf(db, stop.orderId) : null;
+  }
+
   async function buildViews(snapshot) {
     const shown = await shownTimesFor({ db, log }, snapshot);
-    const retried = snapshot.route.stops.filter((stop) => stop.formerWindow).map(({ order }) => order);
-    const known = { shown, deliveries: await deliveriesOf(db, retried) };
     const entryOf = (stop) => {
       let json;
-      const write = () => (json ??= JSON.stringify(customerView(snapshot, stop, known)));
-      return { snapshot, stop, expiresAt: expiryOf(stop), json: write };
+      const write = async () => JSON.stringify(customerView(snapshot, stop, shown, await deliveryFor(stop)));
+      return { snapshot, stop, expiresAt: expiryOf(stop), json: async () => (json ??= await write()) };
     };
     return new Map(snapshot.route.stops.map((stop) => [stop.id, entryOf(stop)]));
   }

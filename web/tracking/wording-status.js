@@ -70,13 +70,18 @@ function whereTheDriverIs({ view, lost, now, clock }) {
   return driver === 'at_stop' && state === 'next' ? 'At the stop before yours' : stopsBefore(view);
 }
 
-function deliveredRows({ handover, items, orgName }) {
-  const where = handover && { title: handoverInWords(handover), text: handover.detail };
+function deliveredRows(view) {
+  const { handover, items, earlierAddress, orgName } = view;
+  const where = handover && { title: handoverInWords(view), text: handover.detail };
   return [
     items && { icon: 'cube', tone: 'warning', title: itemsInWords(items), text: `Contact ${orgName} about the rest.` },
     where && { icon: 'home', tone: 'success', ...where },
-    !items &&
-      !where && { icon: 'home', tone: 'success', title: 'All done', text: `Can't find it? Contact ${orgName}.` },
+    !(items || where || earlierAddress) && {
+      icon: 'home',
+      tone: 'success',
+      title: 'All done',
+      text: `Can't find it? Contact ${orgName}.`,
+    },
   ];
 }
 
@@ -99,9 +104,15 @@ function rowsFor(moment) {
   if (state === 'cancelled') return [{ icon: 'informationCircle', title: 'Not what you expected?', text: contactUs }];
   if (isOverdue(moment))
     return [{ icon: 'informationCircle', tone: 'warning', title: 'Still waiting for it?', text: contactUs }];
-  if (state === 'rescheduled' || view.newWindow) return missedRows(moment);
-  const text = state === 'scheduled' ? !lost && "The route hasn't started yet" : heard;
+  if (state === 'rescheduled') return missedRows(moment);
+  const text = state === 'scheduled' ? view.etaAt && !lost && "The route hasn't started yet" : heard;
   return [{ icon: view.driver === 'on_break' && !lost ? 'cafe' : 'van', title: whereTheDriverIs(moment), text }];
 }
 
-export const rowsOf = (moment) => rowsFor(moment).filter(Boolean);
+function earlierAddressRow({ state, earlierAddress, orgName }) {
+  const title = `${{ delivered: 'Delivered to', arrived: 'Arrived at' }[state] ?? 'We tried'} the earlier address`;
+  const text = state === 'rescheduled' ? earlierAddress : `${earlierAddress}. Contact ${orgName} if that's wrong.`;
+  return earlierAddress && { icon: 'location', tone: 'warning', title, text };
+}
+
+export const rowsOf = (moment) => [earlierAddressRow(moment.view), ...rowsFor(moment)].filter(Boolean);

@@ -36,8 +36,8 @@ const STEPS = [
   { name: 'Your door', icon: 'home', states: ['arrived'] },
 ];
 
-function stepsOf({ state, newWindow, overdue }) {
-  if (newWindow || overdue) return [];
+function stepsOf({ state, overdue }) {
+  if (overdue) return [];
   const current = state === 'delivered' ? STEPS.length : STEPS.findIndex(({ states }) => states.includes(state));
   if (current < 0) return [];
   const standing = (i) => (i < current ? 'done' : i === current ? 'current' : 'ahead');
