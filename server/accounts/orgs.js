@@ -5,6 +5,8 @@ import { insertUser, newUser } from './users.js';
 
 export const findOrg = (db, id) => db.selectFrom('orgs').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 
+export const anyOrgExists = async (db) => Boolean(await db.selectFrom('orgs').select('id').limit(1).executeTakeFirst());
+
 /** An org and its first admin. */
 export async function createOrg({ db, now }, { name, timezone, email, password, displayName = email.split('@')[0] }) {
   const id = randomUUID();

@@ -1,3 +1,4 @@
+import { anyOrgExists } from '../accounts/orgs.js';
 import { lockFolder } from '../db/sqlite-folder.js';
 import { startApp } from '../start.js';
 
@@ -6,12 +7,12 @@ export async function serve(config) {
   const { services, url, close } = await startApp({ config });
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, close);
 
-  const anOrg = await services.db.selectFrom('orgs').select('id').limit(1).executeTakeFirst();
+  const hasOrg = await anyOrgExists(services.db);
   const notes = [
     `Ready at ${url}`,
     `  Planner console  ${services.publicUrl()}/console/`,
     `  Driver app       ${services.publicUrl()}/driver/`,
-    !anOrg && 'There is no org yet. Create one with: route-manager org create --help',
+    !hasOrg && 'There is no org yet. Create one with: route-manager org create --help',
     !config.publicUrl && 'PUBLIC_URL is not set, so tracking links work on this machine only.',
     !services.mailConfigured && 'SMTP_URL is not set, so customers get no email.',
   ];
