@@ -1,9 +1,12 @@
 import { Code, Group, Radio, SimpleGrid, Switch, Text, Textarea, TextInput } from '@mantine/core';
 import { DEFAULT_EMAIL_TEMPLATE, EMAIL_PLACEHOLDERS } from '@route-manager/core/email-template';
-import { timeOutline } from 'ionicons/icons';
+import { useMutation } from '@tanstack/react-query';
+import { mailOutline, timeOutline } from 'ionicons/icons';
+import { api } from '../../api/http.js';
 import { useOrg } from '../../api/queries.js';
 import { Press } from '../../components/Buttons.jsx';
 import { Facts } from '../../components/Facts.jsx';
+import { Notice } from '../../components/Notice.jsx';
 import { Tag } from '../../components/Tag.jsx';
 import { EmailPreview } from './EmailPreview.jsx';
 import { NoMailNotice } from './NoMailNotice.jsx';
@@ -16,8 +19,23 @@ const PLACEHOLDERS = Object.entries(EMAIL_PLACEHOLDERS).map(([name, meaning]) =>
   meaning,
 ]);
 
+function TestEmail() {
+  const { mutate, isPending, data, error } = useMutation({ mutationFn: () => api.post('/org/test-email') });
+  return (
+    <>
+      <Press icon={mailOutline} w="fit-content" loading={isPending} onClick={() => mutate()}>
+        Send a test email
+      </Press>
+      {data && (
+        <Notice tone="success">The mail server accepted it for {data.to}. Check your inbox and spam folder.</Notice>
+      )}
+      {error && <Notice tone="error">{error.message}</Notice>}
+    </>
+  );
+}
+
 export function CustomerSettings() {
-  const { notificationChannel } = useOrg();
+  const { notificationChannel, mailConfigured } = useOrg();
   const form = useSettingsForm({
     valuesOf: ({ trackingLinks, emailTemplate }) => ({
       trackingLinks,
@@ -50,6 +68,7 @@ export function CustomerSettings() {
               {...form.field('trackingLinks', 'Tracking links', { type: 'checkbox' })}
               description="When off, emails have no link, and links already sent stop working."
             />
+            {mailConfigured && <TestEmail />}
           </Card>
           <Card title="Email template">
             <TextInput {...form.field('emailTemplate.subject', 'Subject')} />

@@ -8,7 +8,7 @@ import { useLinkTo } from '../../utils/chosen-date.js';
 import { CompanySettings } from './CompanySettings.jsx';
 import { CustomerSettings } from './CustomerSettings.jsx';
 import { DriverAppSettings } from './DriverAppSettings.jsx';
-import { Users } from './Users.jsx';
+import { Users } from './UserTable.jsx';
 
 const SECTIONS = [
   { name: 'depot', label: 'Company and depot', Section: CompanySettings },

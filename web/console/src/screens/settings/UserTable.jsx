@@ -1,12 +1,16 @@
 import { Group } from '@mantine/core';
-import { banOutline, checkmarkCircle, createOutline, keyOutline } from 'ionicons/icons';
+import { useDisclosure } from '@mantine/hooks';
+import { add, banOutline, checkmarkCircle, createOutline, keyOutline } from 'ionicons/icons';
 import { useState } from 'react';
 import { api } from '../../api/http.js';
-import { useAction, useIsAdmin } from '../../api/queries.js';
+import { useAction, useIsAdmin, useUsers } from '../../api/queries.js';
 import { IconPress, Press } from '../../components/Buttons.jsx';
 import { Clipped, DataTable } from '../../components/DataTable.jsx';
 import { ask } from '../../components/Questions.jsx';
+import { Heading } from '../../components/Screen.jsx';
+import { Loaded } from '../../components/States.jsx';
 import { Tag } from '../../components/Tag.jsx';
+import { capitalize } from '../../utils/format.js';
 import { ResetPasswordDialog, UserDialog } from './UserDialogs.jsx';
 
 const ACTIVE = { tone: 'success', icon: checkmarkCircle, label: 'Active' };
@@ -55,6 +59,27 @@ export function UserTable({ label, users, detail }) {
       <DataTable label={label} columns={columns.filter(Boolean)} rows={users} />
       {editing && <UserDialog title="Edit user" user={editing} onClose={() => setEditing(null)} />}
       {resetting && <ResetPasswordDialog user={resetting} onClose={() => setResetting(null)} />}
+    </>
+  );
+}
+
+const ROLE = { title: 'Role', width: 140, cell: (user) => capitalize(user.role) };
+
+export function Users() {
+  const [isAdding, adding] = useDisclosure();
+  return (
+    <>
+      <Heading title="Users">
+        {useIsAdmin() && (
+          <Press main icon={add} onClick={adding.open}>
+            Add user
+          </Press>
+        )}
+      </Heading>
+      <Loaded query={useUsers()} what="the users">
+        {(users) => <UserTable label="Users" users={users} detail={ROLE} />}
+      </Loaded>
+      {isAdding && <UserDialog title="Add user" user={{ role: 'planner' }} onClose={adding.close} />}
     </>
   );
 }
