@@ -1,4 +1,4 @@
-# Sourced by .ci/run. Installs what is missing of PostgreSQL, nginx, Firefox, OpenSSL (Debian) and SeaweedFS (conda-forge).
+# Sourced by .ci/run. Installs what is missing of PostgreSQL, Firefox, nginx, Caddy and their tools (Debian), and SeaweedFS (conda-forge).
 # Starts PostgreSQL and SeaweedFS on loopback in a temporary folder, and stops them when the shell exits.
 POSTGRES_PORT=${POSTGRES_PORT:-15432}
 S3_PORT=${S3_PORT:-18333}
@@ -14,10 +14,15 @@ as_postgres=()
 PATH=$PATH:/usr/sbin
 missing=()
 compgen -G '/usr/lib/postgresql/*/bin/initdb' >/dev/null || missing+=(postgresql)
-for program in nginx firefox-esr openssl; do command -v "$program" >/dev/null || missing+=("$program"); done
+for program in nginx caddy firefox-esr openssl; do command -v "$program" >/dev/null || missing+=("$program"); done
+command -v systemd-analyze >/dev/null || missing+=(systemd)
 if [ ${#missing[@]} -gt 0 ]; then
   "${as_root[@]}" apt-get update -qq
   "${as_root[@]}" env DEBIAN_FRONTEND=noninteractive apt-get install -y -qq "${missing[@]}"
+  # Debian starts a web server as it installs it. The checks start their own, on loopback.
+  for program in nginx caddy; do
+    [[ ! -d /run/systemd/system || " ${missing[*]} " != *" $program "* ]] || "${as_root[@]}" systemctl disable --now "$program"
+  done
 fi
 postgres_bin=$(printf '%s\n' /usr/lib/postgresql/*/bin | sort -V | tail -n 1)
 

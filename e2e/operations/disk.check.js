@@ -2,20 +2,30 @@
 import { spawn, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import fs from 'node:fs/promises';
+import path from 'node:path';
+import Database from 'better-sqlite3';
 import { expect, onTestFinished, test } from 'vitest';
+import { DATABASE_FILE } from '../../server/db/sqlite-folder.js';
 import { writeTown } from '../../server/demo/town.js';
 import { httpClient } from '../../server/testing/client.js';
 import { runCommand, startCommand } from '../../server/testing/command.js';
 import { driving, PNG } from '../../server/testing/driving.js';
-import { operatedDay, tempFolder } from '../../server/testing/operator.js';
+import { operatedDay, serve, tempFolder } from '../../server/testing/operator.js';
 import { freePort, run, tokenOf } from './support.js';
 
 // Containers often forbid user namespaces.
 const onSmallDisk = test.runIf(spawnSync('unshare', ['-rm', 'mount', '-t', 'tmpfs', 'small', '/mnt']).status === 0);
 
-async function smallDisk() {
+async function smallDisk(size = '24m') {
   const folder = await tempFolder();
-  const holder = spawn('unshare', ['-rm', 'sh', '-c', 'mount -t tmpfs -o size=24m small "$0" && echo && cat', folder]);
+  const holder = spawn('unshare', [
+    '-rm',
+    'sh',
+    '-c',
+    `mount -t tmpfs -o size=${size} small "$0" && echo && cat`,
+    folder,
+  ]);
   onTestFinished(() => void holder.stdin.end());
   await once(holder.stdout, 'data');
   const through = ['nsenter', '--target', String(holder.pid), '--user', '--mount', '--preserve-credentials'];
@@ -105,3 +115,47 @@ onSmallDisk('a map import that runs out of room says so, at whatever step, and l
   }
   expect(refusals).toBeGreaterThan(1);
 });
+
+const DAY_TABLES = 'orders plans routes stops stopDrivers stopEvents proofs trackingTokens notifications'.split(' ');
+
+/** A released database, with its days repeated in each of many earlier weeks. */
+async function longHistory(release, weeks) {
+  const file = path.join(await tempFolder(), DATABASE_FILE);
+  const database = new Database(file).unsafeMode(true);
+  database.pragma('foreign_keys = OFF');
+  database.exec(await fs.readFile(new URL(`../../server/db/fixtures/mid-day-${release}.sql`, import.meta.url), 'utf8'));
+  function copyOf({ name }) {
+    if (/^(id|token\w*|(stop|route|order|plan)Id)$/.test(name)) return `"${name}" || '-' || week`;
+    return name === 'date' ? "date(date, (-7 * week) || ' days')" : `"${name}"`;
+  }
+  const earlier = `with recursive earlier(week) as (select 1 union all select week + 1 from earlier limit ${weeks})`;
+  for (const table of DAY_TABLES) {
+    const columns = database.pragma(`table_info(${table})`).map(copyOf);
+    database.exec(`${earlier} insert into ${table} select ${columns} from earlier, ${table}`);
+  }
+  database.pragma('journal_mode = WAL');
+  database.close();
+  return { file, size: (await fs.stat(file)).size };
+}
+
+// The spare disk that docs/server.md asks for, as a share of the database's size.
+for (const [release, spare] of Object.entries({ '0.1.0': 1.5, '0.2.0': 0.5 })) {
+  onSmallDisk(
+    `an upgrade from ${release} fits in the documented spare disk, and changes nothing without it`,
+    async () => {
+      const { file, size } = await longHistory(release, 1000);
+      const { env, through, shell } = await smallDisk((1 + spare) * size);
+      await shell(
+        `mkdir "$0/data" && cp ${file} "$0/data" && head -c ${Math.round((spare - 0.05) * size)} /dev/zero >"$0/filler"`,
+      );
+      expect(await runCommand(['serve'], { env, through })).toEqual({
+        code: 1,
+        output: expect.stringContaining('the disk is full'),
+      });
+      await shell(`cmp ${file} "$0/data/${DATABASE_FILE}" && rm "$0/filler"`);
+
+      const server = await serve(env, through);
+      expect(await httpClient(server.url).get('/health')).toEqual({ ok: true });
+    },
+  );
+}

@@ -1,6 +1,7 @@
 // Installs the package outside the checkout, as an operator would, and runs it there.
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
+import fs from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
@@ -36,6 +37,8 @@ test.each(Object.keys(SOURCES))(
   async (source) => {
     const folder = await tempFolder();
     await npm(folder, 'install', '--prefix', folder, await SOURCES[source](folder));
+    const deploy = path.join(folder, 'node_modules/delivery-route-manager/deploy');
+    expect(await fs.readdir(deploy)).toEqual(await fs.readdir(path.join(ROOT, 'deploy')));
 
     for (const command of ['demo', 'serve']) {
       const url = await startInstalled(folder, command);

@@ -1,4 +1,4 @@
-// deploy/Caddyfile, and the nginx block of docs/server.md, with only their addresses and certificates changed.
+// The proxies' files in deploy/, with only their addresses and certificates changed.
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
@@ -9,15 +9,16 @@ import tls from 'node:tls';
 import { expect, onTestFinished, test } from 'vitest';
 import { driving, PNG, proofForm } from '../../server/testing/driving.js';
 import { emptyInstallation, operatedDay, tempFolder } from '../../server/testing/operator.js';
-import { documented, freePort, makeCertificate, tokenOf } from './support.js';
+import { freePort, makeCertificate, tokenOf } from './support.js';
 
 const MB = 1024 * 1024;
+const shipped = (name) => fs.readFile(new URL(`../../deploy/${name}`, import.meta.url), 'utf8');
 
 // Each writes its configuration into `folder`, and gives its command and the file of the certificate to trust.
 const PROXIES = {
   async nginx(folder, port, upstream) {
     const { certFile, keyFile } = await makeCertificate();
-    const site = (await documented('proxy_pass'))
+    const site = (await shipped('nginx.conf'))
       .replace('listen 443', `listen 127.0.0.1:${port}`)
       .replace('/etc/ssl/routes.pem', certFile)
       .replace('/etc/ssl/routes.key', keyFile)
@@ -32,7 +33,7 @@ const PROXIES = {
   async Caddy(folder, port, upstream) {
     // Caddy signs its own certificate: it asks no outside authority, and leaves the system's trust store alone.
     const local = ['local_certs', 'skip_install_trust', 'default_bind 127.0.0.1', 'auto_https disable_redirects'];
-    const config = (await fs.readFile(new URL('../../deploy/Caddyfile', import.meta.url), 'utf8'))
+    const config = (await shipped('Caddyfile'))
       .replace('admin off', ['admin off', ...local, `https_port ${port}`].join('\n'))
       .replace('localhost:3000', upstream)
       .replace('routes.example.com', '127.0.0.1');
