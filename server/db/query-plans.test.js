@@ -5,7 +5,7 @@ import { startSampleCalls, statusOf } from '../testing/sample-calls.js';
 
 // These grow with each day. Reading one whole, or all of one org's part, would slow down as history builds up.
 const GROWING =
-  'orders|plans|routes|stops|stopDrivers|stopEvents|routeEvents|proofs|locationPoints|tracks|trackingTokens|notifications';
+  'orders|plans|routes|stops|stopDrivers|stopCopies|stopEvents|routeEvents|proofs|locationPoints|tracks|trackingTokens|notifications';
 const READS_ALL = new RegExp(`^SCAN (${GROWING})\\b|^SEARCH (${GROWING}) .*(\\(orgId=\\?\\)$|AUTOMATIC)`);
 
 test("no call or timed job reads other days' or other orgs' rows", async () => {

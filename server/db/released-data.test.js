@@ -109,3 +109,47 @@ test("a 0.1.0 vehicle at the org's depot keeps that address when the org's depot
   await admin.patch('/org', { depot: { lat: 1, lng: 2 } });
   expect((await admin.get('/vehicles')).vehicles).toMatchObject([{ depotAddress: '1 Quay' }]);
 });
+
+test("0.2.0's held-over stop leaves its route, its visits become records, and its mistake is owed", async () => {
+  const mailer = createFakeMailer();
+  const { t, admin, plan } = await startOn('bad-day-0.2.0.sql', { at: '2027-03-18T08:16:00.000Z', mailer });
+  const [first, second] = plan.routes;
+  const listed = ({ stops }) => stops.map(({ number, state }) => [number, state]);
+  expect(listed(first)).toEqual([
+    [1, 'delivered'],
+    [3, 'missed'],
+  ]);
+  expect(listed(second)[3]).toEqual([4, 'owed']);
+  const live = await admin.get('/live?date=2027-03-18');
+  expect([plan.status, ...live.routes.map(({ finishedAt }) => Boolean(finishedAt))]).toEqual([
+    'dispatched',
+    true,
+    false,
+  ]);
+  expect((await admin.post('/plans', { date: '2027-03-19' })).unassigned).toHaveLength(1);
+  const { earlierVisits } = await admin.get(`/stops/${first.stops[0].id}`);
+  expect(earlierVisits).toMatchObject([{ status: 'Rescheduled', order: { address: '6 Harbour Road' } }]);
+
+  for (let minute = 0; minute < 4; minute++) {
+    for (const job of t.services.jobs.names()) await t.services.jobs.run(job);
+    t.clock.advance(MINUTE);
+  }
+  await t.services.mail.drain();
+  expect(mailer.messages).toEqual([]);
+
+  const [miss, handedOver, owed] = [first.stops[1], second.stops[0], second.stops[3]];
+  await admin.post(`/stops/${handedOver.id}/reopen`);
+  for (const { orderId } of [miss, handedOver]) await admin.patch(`/orders/${orderId}`, { notes: 'Gate 4411' });
+  const { users } = await admin.get('/users');
+  const [former, present] = await Promise.all(
+    ['Driver 1', 'Driver 2'].map(async (name) => {
+      const { email } = users.find(({ displayName }) => displayName === name);
+      return driving(await signIn(t.url, email, PASSWORD), t.clock);
+    }),
+  );
+  for (const stop of [miss, handedOver]) expect((await former.scan(stop, 'P0')).body.stop.order.notes).toBeNull();
+
+  await admin.post(`/stops/${owed.id}/reopen`);
+  for (const stop of [handedOver, owed]) await present.deliver(stop);
+  expect((await admin.get(`/plans/${plan.id}`)).status).toBe('closed');
+});

@@ -148,7 +148,7 @@ it('a route is not under way before its day, whatever arrives', async () => {
     wait(ms);
     expect(await day.view(stops[1])).toMatchObject({ state: 'scheduled', driverPos: null });
   }
-  expect((await day.emailCounts(stops))[1]).toBeLessThan(2);
+  expect((await day.emailCounts(stops))[1]).toBe(1);
   await drive(van, along(0));
   expect(await statesOf(day)).toEqual(['delivered', 'on_the_way']);
   wait(HOUR);
