@@ -27,7 +27,7 @@ const SERVER_FLOORS = [
       ...['stops', 'stopDrivers', 'stopCopies', 'stopEvents'],
     ],
   },
-  { fleet: ['vehicles'], orders: ['orders', 'orderTexts', 'pins'] },
+  { fleet: ['vehicles'], orders: ['orders', 'orderTexts', 'orderTrigrams', 'pins'] },
   { accounts: ['orgs', 'users', 'sessions', 'passkeys', 'passkeyChallenges'], maps: [], optimizer: [] },
   { http: [] },
   { db: ['jobs'] },

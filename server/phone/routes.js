@@ -1,10 +1,12 @@
 // The calls of a driver's phone.
+import { createHash } from 'node:crypto';
 import { LIMITS } from '@route-manager/core/limits';
 import { date } from '@route-manager/core/schemas/fields';
 import { isAhead } from '@route-manager/core/stop-state';
 import { z } from 'zod';
 import { refusal } from '../util/errors.js';
 import { errorBody } from '../http/error-reply.js';
+import { bearerToken, routeOptions } from '../http/guard.js';
 import { byId, errorShape } from '../http/shapes.js';
 import { recordLocations } from '../record/locations.js';
 import { stopChanged } from '../record/refusals.js';
@@ -16,7 +18,18 @@ import { etasShape, phoneOrg, phoneRoute, phoneStop, saidShape } from './shapes.
 import { driverStop, etasOf, listRoutes, routeUpdates } from './views.js';
 
 const said = saidShape.nullable().describe("Null when the route is no longer this driver's");
-const corrected = (request) => ({ ...request.body, at: request.correctTime(request.body.at) });
+
+// A phone that gives no id of its own is known by its sign-in.
+const phoneIdOf = (request) =>
+  request.body.phoneId ??
+  createHash('sha256')
+    .update(`phone ${bearerToken(request)}`)
+    .digest('base64url');
+const eventOf = (request) => ({
+  ...request.body,
+  at: request.correctTime(request.body.at),
+  phoneId: phoneIdOf(request),
+});
 
 async function refuseLongBatch({ body }) {
   if (Array.isArray(body?.points) && body.points.length > LIMITS.pointsPerBatch) {
@@ -24,7 +37,7 @@ async function refuseLongBatch({ body }) {
   }
 }
 
-const route = (summary, schema) => ({ config: { access: 'driver' }, schema: { tags: ['driver'], summary, ...schema } });
+const route = (summary, schema) => routeOptions('driver')('driver', summary, schema);
 
 export default async function driverRoutes(app, services) {
   app.get(
@@ -66,7 +79,7 @@ export default async function driverRoutes(app, services) {
         services,
         request.user,
         request.params.id,
-        corrected(request),
+        eventOf(request),
       );
       const etas = own && isAhead(stop) ? await etasOf(services, stop.routeId) : [];
       reply.code(collided ? 409 : 200);
@@ -84,7 +97,7 @@ export default async function driverRoutes(app, services) {
         response: { 200: z.object({ said, version: z.number() }) },
       },
     ),
-    (request) => recordRouteEvent(services, request.user, request.params.id, corrected(request)),
+    (request) => recordRouteEvent(services, request.user, request.params.id, eventOf(request)),
   );
 
   app.post(

@@ -48,7 +48,7 @@ export const saidShape = z
     putOff: z.array(z.string()),
     breaks: z.array(z.object({ from: isoTime, minutes: z.number(), endedAt: isoTime.nullable() })),
     collected: z.array(z.object({ id: z.string(), at: isoTime })),
-    latest: z.object({ at: isoTime, counter: z.number().nullable() }).nullable(),
+    latest: z.object({ at: isoTime, counter: z.number().nullable(), phoneId: z.string().nullish() }).nullable(),
     revision: z.number(),
   })
   .describe("What the driver's route events add up to");

@@ -3,7 +3,6 @@
 // versions, settles routes and plans, tells its followers, and announces.
 import { lockOrg } from '../db/portable.js';
 import { createTurns } from '../util/turns.js';
-import { routeWithTrack } from './queries.js';
 import { raiseVersions, settleRoute } from './settle.js';
 
 const notesByTransaction = new WeakMap();
@@ -34,9 +33,8 @@ export function createChanges({ db, bus, now }) {
     await raiseVersions(trx, notes);
     for (const orderId of notes.readdressed) for (const follow of followers.readdressed) await follow(trx, orderId);
     for (const routeId of notes.touched) {
-      if (!(await settleRoute(trx, routeId, notes))) continue;
-      const found = await routeWithTrack(trx, routeId);
-      for (const follow of followers.route) await follow(trx, routeId, found);
+      const found = await settleRoute(trx, routeId, notes);
+      if (found) for (const follow of followers.route) await follow(trx, routeId, found);
     }
     for (const planId of notes.closed)
       for (const follow of followers.closed) await follow(trx, { orgId, planId }, notes.now);

@@ -1,7 +1,7 @@
 // What a stop's new status means for its order.
 import { setOrder, windowOf } from '../orders/queries.js';
 import { currentStopOf } from './queries.js';
-import { asRemoved, dropDraftStop, reviseStop, setStop, withFlags } from './writes.js';
+import { asRemoved, dropDraftStop, reviseStop, setStop, touchAttempts, withFlags } from './writes.js';
 
 /** A delivery can sync after the planner has given its order a new date. It must not go out a second time. */
 async function takeBackNewDate(trx, stop, order) {
@@ -35,6 +35,7 @@ async function isGivenUp(trx, stop, order) {
 
 export async function followStatus(trx, stop, order) {
   const delivered = stop.status === 'Completed';
+  await touchAttempts(trx, order.id);
   if (stop.formerWindow) return delivered && takeBackNewDate(trx, stop, order);
   const needsNewDate = !order.cancelledAt && !delivered && (await isGivenUp(trx, stop, order));
   if (needsNewDate !== order.needsNewDate) await setOrder(trx, order.id, { needsNewDate });

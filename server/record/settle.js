@@ -5,6 +5,7 @@ import { toIso } from '@route-manager/core/time';
 import { sql } from 'kysely';
 import { inChunks } from '../db/portable.js';
 import { groupBy } from '../util/collections.js';
+import { routeWithTrack } from './queries.js';
 
 const raised = (eb) => ({ version: eb('version', '+', 1) });
 const updateRoute = (trx, id, changes) => trx.updateTable('routes').set(changes).where('id', '=', id).execute();
@@ -35,8 +36,9 @@ export async function raiseVersions(trx, { resent, revised, moved }) {
 }
 
 /** Parcels are loaded by their stops' numbers, so a route never uses one twice. */
-async function numberStops(trx, { id, lastNumber }, stops) {
-  const unnumbered = stops.filter((stop) => stop.number === null && isOnRoute(stop));
+async function numberStops(trx, { id, lastNumber }) {
+  const stops = trx.selectFrom('stops').select(['id', 'seq', 'status', 'removed']).where('routeId', '=', id);
+  const unnumbered = (await stops.where('number', 'is', null).orderBy('seq').execute()).filter(isOnRoute);
   if (unnumbered.length === 0) return;
   // At dispatch the seqs run from 1, and one statement numbers the whole route.
   const offsets = unnumbered.map((stop, i) => ({ id: stop.id, offset: lastNumber + i + 1 - stop.seq }));
@@ -67,7 +69,7 @@ const openStopOfPlan = (trx, planId) =>
     .limit(1)
     .executeTakeFirst();
 
-/** Brings a route and its plan into line with its stops. Gives false, and does nothing, unless it was dispatched. */
+/** Brings a route and its plan into line with its stops. Gives it as `routeWithTrack` does, or null for a draft. */
 export async function settleRoute(trx, routeId, { now, closed }) {
   const route = await trx
     .selectFrom('routes')
@@ -75,22 +77,20 @@ export async function settleRoute(trx, routeId, { now, closed }) {
     .select(['routes.id', 'planId', 'dispatchedAt', 'finishedAt', 'lastNumber', 'plans.status'])
     .where('routes.id', '=', routeId)
     .executeTakeFirst();
-  if (!route?.dispatchedAt) return false;
+  if (!route?.dispatchedAt) return null;
 
-  const stops = await trx
-    .selectFrom('stops')
-    .select(['id', 'seq', 'number', 'status', 'rescheduleReason', 'checkOutAt', 'elsewhere', 'removed'])
-    .where('routeId', '=', routeId)
-    .orderBy('seq')
-    .execute();
-  await numberStops(trx, route, stops);
+  await numberStops(trx, route);
+  const found = await routeWithTrack(trx, routeId);
+  const { stops } = found.route;
   const finished = isRouteFinished(stops);
-  if (finished !== Boolean(route.finishedAt))
-    await updateRoute(trx, routeId, { finishedAt: finished ? toIso(now) : null });
+  if (finished !== Boolean(route.finishedAt)) {
+    found.route.finishedAt = finished ? toIso(now) : null;
+    await updateRoute(trx, routeId, { finishedAt: found.route.finishedAt });
+  }
 
   const open = stops.some(isOpen) || (await openStopOfPlan(trx, route.planId));
   const status = open ? 'dispatched' : 'closed';
   if (status !== route.status) await trx.updateTable('plans').set({ status }).where('id', '=', route.planId).execute();
   if (status !== route.status && !open) closed.add(route.planId);
-  return true;
+  return found;
 }

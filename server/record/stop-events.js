@@ -19,7 +19,7 @@ import { refusal } from '../util/errors.js';
 import { dayBounds } from '../util/org-time.js';
 import { copyShown, recordOf } from './copies.js';
 import { recordForgottenCheckOuts, takeBackCheckIn } from './loose-ends.js';
-import { findRoute, stopDispatchedTo, stopRows, withOrder } from './queries.js';
+import { findRoute, stopDispatchedTo, withOrder } from './queries.js';
 import { alreadyCheckedIn } from './refusals.js';
 import { hearDriver } from './route-events.js';
 import { storeOnce } from './store-once.js';
@@ -98,7 +98,8 @@ async function checkInTimeOf(trx, { stop, event }) {
 }
 
 async function requireNoOtherCheckIn(trx, { stop, event }, now) {
-  const current = checkedInStop((await stopRows(trx, stop.routeId)).filter(({ id }) => id !== stop.id));
+  const others = trx.selectFrom('stops').selectAll().where('routeId', '=', stop.routeId).where('id', '<>', stop.id);
+  const current = checkedInStop(await others.where('status', '=', 'CheckedIn').execute());
   if (current && !event.afterRestore) throw alreadyCheckedIn(current.id);
   // The phone had seen the other stop reopened, and the backup had not.
   if (current) await takeBackCheckIn(trx, current, now);
