@@ -3,6 +3,8 @@ import { toIso } from '@route-manager/core/time';
 import { lockOrg } from '../db/portable.js';
 import { insertUser, newUser } from './users.js';
 
+export const allOrgs = (db) => db.selectFrom('orgs').select(['id', 'timezone']).execute();
+
 export const findOrg = (db, id) => db.selectFrom('orgs').selectAll().where('id', '=', id).executeTakeFirstOrThrow();
 
 export const anyOrgExists = async (db) => Boolean(await db.selectFrom('orgs').select('id').limit(1).executeTakeFirst());

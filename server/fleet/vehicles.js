@@ -5,8 +5,11 @@ import { findOrg } from '../accounts/orgs.js';
 import { findOwned, ownedBy } from '../db/owned.js';
 import { refusal } from '../util/errors.js';
 
-export const listVehicles = (db, orgId) =>
-  ownedBy(db, 'vehicles', orgId).selectAll().where('retiredAt', 'is', null).orderBy('name').orderBy('id').execute();
+/** Retired ones too. */
+export const everyVehicle = (db, orgId) =>
+  ownedBy(db, 'vehicles', orgId).selectAll().orderBy('name').orderBy('id').execute();
+
+export const listVehicles = async (db, orgId) => (await everyVehicle(db, orgId)).filter(({ retiredAt }) => !retiredAt);
 
 /** Refuses anyone but an active driver of the org. */
 export async function checkDriver(db, orgId, driverId) {

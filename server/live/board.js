@@ -8,7 +8,7 @@ import { dateIn } from '../util/org-time.js';
 import { pick } from '../util/collections.js';
 import { isOnDuty, readDay } from '../plans/day.js';
 import { follow, timesOf } from '../plans/following.js';
-import { livePlanOn } from '../plans/queries.js';
+import { livePlanOn } from '../record/plan-queries.js';
 import { namedRoutesOf, proofsOf } from '../record/planner-queries.js';
 import { attentionOf, evidenceOf } from './flags.js';
 import { LIVE_ORDER_FIELDS, LIVE_STOP_FIELDS } from './shapes.js';
@@ -44,8 +44,8 @@ function liveRoute(row, snapshot, work, now) {
 }
 
 async function unassignedOf(db, orgId, planId) {
-  const { waiting, held, unlisted } = await readDay(db, orgId, planId, () => false);
-  const orders = [...waiting.map(({ order }) => order), ...held].sort((a, b) => b.urgent - a.urgent);
+  const { waiting, unlisted } = await readDay(db, orgId, planId, () => false);
+  const orders = waiting.toSorted((a, b) => b.urgent - a.urgent);
   return { count: orders.length + unlisted, orders: orders.slice(0, UNASSIGNED_LISTED) };
 }
 

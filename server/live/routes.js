@@ -4,7 +4,7 @@ import { officeOutcomeInput } from '@route-manager/core/schemas/outcome';
 import { z } from 'zod';
 import { findOwned } from '../db/owned.js';
 import { byId } from '../http/shapes.js';
-import { reopenStop } from '../plans/reopen.js';
+import { reopenStop } from '../plans/closing.js';
 import { trailsOf } from '../record/locations.js';
 import { recordOfficeOutcome, recordOfficeOutcomes } from '../record/office-outcome.js';
 import { batchShape } from '../record/order-routes.js';

@@ -1,7 +1,7 @@
 // The replies of Live and of a stop's panel.
 import { z } from 'zod';
 import { fieldsOf, isoTime, orderShape, point, proofShape, stopShape } from '../http/shapes.js';
-import { courseShape } from '../plans/course-shape.js';
+import { courseShape } from '../plans/shapes.js';
 import { FLAGS } from './flags.js';
 
 export const LIVE_STOP_FIELDS = [

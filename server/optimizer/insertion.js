@@ -4,7 +4,7 @@
 import { costOf, LATE_WEIGHT } from './cost.js';
 import { pick } from './random.js';
 import { LEFT_OUT } from './solution.js';
-import { atPace, newTotals } from './timing.js';
+import { scaled, newTotals } from './timing.js';
 
 const NEAR = 50;
 // Overlooking a position now and then keeps the search from rebuilding the routes that it just took apart.
@@ -27,14 +27,14 @@ export class Insertion {
     this.random = random;
     const { goal, jobs, vehicles } = solution.network;
     this.#isByDriveAlone = goal.waitWeight === 0;
-    this.notePaces();
+    this.noteFactors();
     this.#isExact = !jobs.some(({ margin }) => margin) && !vehicles.some(({ rest }) => rest);
   }
 
-  /** To be called again when the vehicles' paces have changed. */
-  notePaces() {
-    const quickest = (pace) => Math.min(...this.network.vehicles.map((vehicle) => vehicle[pace]));
-    [this.#quickestLeg, this.#quickestStay] = [quickest('legPace'), quickest('servicePace')];
+  /** To be called again when the vehicles' factors have changed. */
+  noteFactors() {
+    const quickest = (factor) => Math.min(...this.network.vehicles.map((vehicle) => vehicle[factor]));
+    [this.#quickestLeg, this.#quickestStay] = [quickest('legFactor'), quickest('serviceFactor')];
   }
 
   /** Tries every position on every route. A job that fits nowhere stays out. */
@@ -114,12 +114,12 @@ export class Insertion {
     const { opens, closes, service, vehicles } = this.network;
     const { vehicleOf, next, onward, leaves, safeArrival, lastArrival } = this.solution;
     const vehicle = vehicleOf[node];
-    const { legPace, servicePace } = vehicles[vehicle];
+    const { legFactor, serviceFactor } = vehicles[vehicle];
     const following = next[node];
-    const there = atPace(roadThere, legPace);
-    const back = atPace(roadBack, legPace);
+    const there = scaled(roadThere, legFactor);
+    const back = scaled(roadBack, legFactor);
     const detour = there + back - onward[node];
-    const stay = atPace(service[job], servicePace);
+    const stay = scaled(service[job], serviceFactor);
     const begins = leaves[node] + there > opens[job] ? leaves[node] + there : opens[job];
     const arrives = begins + stay + back;
     if (arrives > lastArrival[following]) return;

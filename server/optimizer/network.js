@@ -35,9 +35,9 @@ export function findKinds({ jobs, vehicles }) {
 
 /** Every vehicle has every field, in one order. */
 function inFull({ start, end, from, until, capacity, ...given }, goal) {
-  const { legPace = 1, servicePace = 1, worked = 0, rest = null, underWay = false } = given;
+  const { legFactor = 1, serviceFactor = 1, worked = 0, rest = null, underWay = false } = given;
   const leavesLater = goal.waitWeight > 0 && !underWay;
-  return { start, end, from, until, capacity, legPace, servicePace, worked, rest, underWay, leavesLater };
+  return { start, end, from, until, capacity, legFactor, serviceFactor, worked, rest, underWay, leavesLater };
 }
 
 export function buildNetwork({ travel, jobs, vehicles: given, goal: goalName = 'driving' }) {

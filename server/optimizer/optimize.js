@@ -6,7 +6,7 @@
 //             legs whose times are only guesses, and none of those is on a route that comes back
 //   vehicles  [{ start, end, from, until, capacity }]  start and end are rows of the matrix. Optional:
 //               rest                  { seconds, from, until }, the break that is owed
-//               legPace, servicePace  what its driver takes, as multiples of the times given
+//               legFactor, serviceFactor  what its driver takes, as multiples of the times given
 //               underWay, worked      that it has left already, and the seconds of work behind it
 //   jobs      [{ row, opens, closes, service, load, margin?, priority?, allowed? }]
 //             Service should start `margin` before `closes`. A higher priority (0 to 2) is placed first. `allowed`
@@ -19,7 +19,7 @@ import { Insertion } from './insertion.js';
 import { buildNetwork } from './network.js';
 import { seededRandom } from './random.js';
 import { reasonFor } from './reasons.js';
-import { correctLegs, correctPaces, correctShifts, setWary, shareOutWork } from './revisions.js';
+import { correctLegs, correctFactors, correctShifts, penalizeGuesses, shareOutWork } from './revisions.js';
 import { Solution } from './solution.js';
 import { twoOpt } from './two-opt.js';
 
@@ -37,12 +37,12 @@ const LONG_MS = 1000;
 const LAST_STAGE = 0.96;
 const LAST_REVIEWS = 20;
 
-const ALL_WELL = { legs: [], paces: [], ends: [] };
+const NO_CORRECTIONS = { legs: [], factors: [], ends: [] };
 
 /** Makes a whole plan of `routes`: drops what may no longer stay, inserts every other job, and runs 2-opt. */
 function complete(solution, routes, { insertion, random, outOfTime }) {
   const { network } = solution;
-  insertion.notePaces();
+  insertion.noteFactors();
   solution.setRoutes(routes.map((route, vehicle) => route.filter((job) => network.mayCarry(vehicle, job))));
   routes.forEach((_, vehicle) => {
     while (solution.costs[vehicle] === Infinity) solution.setRoute(vehicle, solution.routes[vehicle].slice(0, -1));
@@ -60,7 +60,7 @@ function improve(solution, { vehicles, starts = [] }, search) {
   const mend = () => complete(solution, solution.routes, search);
   const startWithBestOf = (plans) =>
     solution.setRoutes(bestOf(plans.map((routes) => complete(solution, routes, search))).routes);
-  const isCorrected = (answer) => [correctLegs(network, answer), correctPaces(network, answer)].includes(true);
+  const isCorrected = (answer) => [correctLegs(network, answer), correctFactors(network, answer)].includes(true);
   function settle(isWrong) {
     // No 2-opt here: it would only go looking for more guesses to like.
     for (let i = 0; i < LAST_REVIEWS && isWrong(review(solution.routes)); i++) {
@@ -86,23 +86,23 @@ function improve(solution, { vehicles, starts = [] }, search) {
     annealing.runTo(LAST_STAGE);
     solution.setRoutes(annealing.bestRoutes());
     settle((answer) => correctLegs(network, answer));
-    setWary(network, true);
+    penalizeGuesses(network, true);
     mend();
     annealing.forgetBest();
   }
   annealing.runTo(1);
   startWithBestOf([...starts.slice(0, 1).filter((routes) => routes.flat().length > 0), annealing.bestRoutes()]);
   solution.setRoutes(withFamiliarVehicles(solution.routes, starts[0] ?? [], network.kinds));
-  if (network.guessed) setWary(network, false);
+  if (network.guessed) penalizeGuesses(network, false);
   settle((answer) => correctLegs(network, answer) || correctShifts(solution, answer, vehicles));
 }
 
 /**
  * Returns `{ routes, unassigned: [{ job, reason }] }`, where jobs are indexes and there is a route for each vehicle.
- * `review(routes)` is asked now and then how those routes really go, and gives `{ legs, paces, ends }`: see
+ * `review(routes)` is asked now and then how those routes really go, and gives `{ legs, factors, ends }`: see
  * revisions.js. The clock stops while it answers.
  */
-export function optimize(problem, { timeLimitMs, seed = 1, onProgress, review = () => ALL_WELL }) {
+export function optimize(problem, { timeLimitMs, seed = 1, onProgress, review = () => NO_CORRECTIONS }) {
   let began = performance.now();
   const timeSpent = () => (performance.now() - began) / timeLimitMs;
   const { jobs, vehicles } = problem;

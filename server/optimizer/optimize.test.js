@@ -167,7 +167,7 @@ test('no guessed leg is kept unconfirmed, and a route that its true times make t
   function review(routes) {
     const cells = cellsOf(routes).filter((cell) => guessed[cell] && !confirmed.has(cell));
     for (const cell of cells) confirmed.add(cell);
-    return { legs: cells.map((cell) => [cell, truth.seconds[cell]]), paces: [], ends: [] };
+    return { legs: cells.map((cell) => [cell, truth.seconds[cell]]), factors: [], ends: [] };
   }
   const { routes } = solve(problem, { review });
   expect(cellsOf(routes).filter((cell) => guessed[cell] && !confirmed.has(cell))).toEqual([]);

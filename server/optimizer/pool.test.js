@@ -3,7 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createOptimizer } from './pool.js';
 
-const ALL_WELL = { legs: [], paces: [], ends: [] };
+const NO_CORRECTIONS = { legs: [], factors: [], ends: [] };
 const problem = (review) => ({
   travel: { size: 2, seconds: Int32Array.of(0, 10, 10, 0) },
   jobs: [{ row: 1, opens: 0, closes: 100, service: 0, load: 1 }],
@@ -20,7 +20,7 @@ test("another org's search and an urgent one finish while one org's many are stu
     solve(() => new Promise(() => {}), { orgId: 'large', signal: cancel.signal }).catch(({ name }) => name),
   );
   const solved = [{ routes: [[0]], unassigned: [] }];
-  expect(await solve(async () => ALL_WELL, { orgId: 'small' })).toEqual(solved);
+  expect(await solve(async () => NO_CORRECTIONS, { orgId: 'small' })).toEqual(solved);
   expect(await solve()).toEqual(solved);
   await expect(solve(() => Promise.reject(new Error('No map')))).rejects.toThrow('No map');
   cancel.abort();
@@ -36,11 +36,11 @@ test("a worker that is woken by its last answer's late signal goes on waiting fo
   async function review() {
     // Piscina signals through a longer array of its own.
     const [answered] = notify.mock.calls.find(([shared]) => shared.length === 1) ?? [];
-    if (!answered) return ALL_WELL;
+    if (!answered) return NO_CORRECTIONS;
     await vi.waitUntil(() => Atomics.notify(answered, 0) === 1, { interval: 5, timeout: 10_000 });
     strayWakeUps++;
     await setTimeout(50);
-    return ALL_WELL;
+    return NO_CORRECTIONS;
   }
   const results = await optimizer.solve([problem(review), problem(review)], { timeLimitMs: 100 });
   expect(results.map(({ routes }) => routes)).toEqual([[[0]], [[0]]]);

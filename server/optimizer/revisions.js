@@ -3,7 +3,7 @@ import { findKinds, NO_ROAD } from './network.js';
 
 // The share is set a little low, so that all vans are beyond it and each has a reason to pass work to a less busy one.
 const SHARE = 0.9;
-const WARY_SEC = 240;
+const GUESS_PENALTY_SEC = 240;
 
 /** Under a goal of even workloads, sets each van's share from the work that there now is. Says whether it did. */
 export function shareOutWork(solution) {
@@ -25,11 +25,11 @@ export function correctLegs({ seconds, guessed }, { legs }) {
   return legs.length > 0;
 }
 
-/** Takes in each vehicle's `{ legPace, servicePace }`, where it has one. Says whether there were any. */
-export function correctPaces(network, { paces }) {
-  paces.forEach((pace, vehicle) => Object.assign(network.vehicles[vehicle], pace));
-  if (paces.length > 0) network.kinds = findKinds(network);
-  return paces.length > 0;
+/** Takes in each vehicle's `{ legFactor, serviceFactor }`, where it has one. Says whether there were any. */
+export function correctFactors(network, { factors }) {
+  factors.forEach((factor, vehicle) => Object.assign(network.vehicles[vehicle], factor));
+  if (factors.length > 0) network.kinds = findKinds(network);
+  return factors.length > 0;
 }
 
 /** Where a route really `ends` after its shift, takes as much off the time that it has here. Says whether any did. */
@@ -44,8 +44,8 @@ export function correctShifts({ network, routes, totals }, { ends }, given) {
   return over.length > 0;
 }
 
-/** While the search is wary, a guessed leg looks so much longer that it is used only where nothing else will do. */
-export function setWary({ seconds, guessed }, isWary) {
-  const shift = isWary ? WARY_SEC : -WARY_SEC;
+/** While this is on, a guessed leg looks so much longer that it is used only where nothing else will do. */
+export function penalizeGuesses({ seconds, guessed }, isOn) {
+  const shift = isOn ? GUESS_PENALTY_SEC : -GUESS_PENALTY_SEC;
   for (let cell = 0; cell < seconds.length; cell++) if (guessed[cell]) seconds[cell] += shift;
 }

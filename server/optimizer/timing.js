@@ -2,7 +2,7 @@
 // arrivals.js, kept free of objects for speed, and a property test holds the two together.
 
 /** Rounds as Math.round does for what is not negative, in a fraction of its time. */
-export const atPace = (seconds, pace) => (pace === 1 ? seconds : (seconds * pace + 0.5) | 0);
+export const scaled = (seconds, factor) => (factor === 1 ? seconds : (seconds * factor + 0.5) | 0);
 
 /** What driving a route comes to. `late` and `tight` are the seconds past windows' ends and inside their margins. */
 export const newTotals = () => ({
@@ -40,10 +40,12 @@ export class Timing {
   /** Fills in `totals`. A van that may leave later does, by as much of its waiting as puts no stop at risk. */
   time(vehicle, route, totals) {
     const { drive, opens, startOf, vehicles } = this.network;
-    const { from, until, underWay, leavesLater, legPace, rest } = vehicles[vehicle];
+    const { from, until, underWay, leavesLater, legFactor, rest } = vehicles[vehicle];
     // A van that has not left waits at the depot rather than at its first door.
     const isOff = underWay || route.length === 0;
-    const departs = isOff ? from : Math.max(from, opens[route[0]] - atPace(drive(startOf(vehicle), route[0]), legPace));
+    const departs = isOff
+      ? from
+      : Math.max(from, opens[route[0]] - scaled(drive(startOf(vehicle), route[0]), legFactor));
     this.#drive(vehicle, route, departs, totals, this.soonest);
     let delay = leavesLater ? Math.min(totals.wait, totals.latest - departs) : 0;
     if (!rest) {
@@ -62,7 +64,7 @@ export class Timing {
 
   #drive(vehicle, route, departs, totals, { legs, begins, leaves }) {
     const { drive, opens, aims, closes, service, startOf, endOf, vehicles } = this.network;
-    const { legPace, servicePace, worked, rest, leavesLater } = vehicles[vehicle];
+    const { legFactor, serviceFactor, worked, rest, leavesLater } = vehicles[vehicle];
     let at = startOf(vehicle);
     let clock = departs;
     let owed = rest !== null;
@@ -75,8 +77,8 @@ export class Timing {
     for (let i = 0; i <= route.length; i++) {
       const isHome = i === route.length;
       const node = isHome ? endOf(vehicle) : route[i];
-      const leg = atPace(drive(at, node), legPace);
-      const stay = atPace(service[node], servicePace);
+      const leg = scaled(drive(at, node), legFactor);
+      const stay = scaled(service[node], serviceFactor);
       let begin = clock + leg;
       if (begin < opens[node]) begin = opens[node];
       if (owed && !isHome && clock < rest.until) {

@@ -1,26 +1,21 @@
 // Reads everything that planning a date depends on, in one shape for live plans and simulations.
 //
 //   vans     [{ vehicle, route, stops, driver, shift }]  one for each vehicle; route and driver may be null
-//   waiting  [{ order, stop }]  the date's orders that are on no route; stop is one that the planner removed, or null
-//   held     the date's orders that another day's route still has
-//   unlisted how many more of those two there are, on a date that has more than a plan can hold
+//   waiting  the date's orders that have no stop, oldest first
+//   unlisted how many more of those there are, on a date that has more than a plan can hold
 import { LIMITS } from '@route-manager/core/limits';
 import { NOTHING_SAID } from '@route-manager/core/said';
-import { isOnRoute, UNTOUCHED } from '@route-manager/core/stop-state';
+import { UNTOUCHED } from '@route-manager/core/stop-state';
 import { DAY, toIso } from '@route-manager/core/time';
 import { findOrg } from '../accounts/orgs.js';
+import { listUsers } from '../accounts/users.js';
 import { findOwned } from '../db/owned.js';
-import { dayBounds, shiftOn } from '../util/org-time.js';
+import { everyVehicle } from '../fleet/vehicles.js';
+import { countOf, unplannedOrders } from '../orders/plan-queries.js';
+import { routesOfPlan } from '../record/plan-queries.js';
 import { stopsOfRoutes } from '../record/queries.js';
-import {
-  countOf,
-  driversOf,
-  findSimulation,
-  ordersOffPlan,
-  routesOfPlan,
-  vehiclesOfPlan,
-  withCurrentStops,
-} from './queries.js';
+import { dayBounds, shiftOn } from '../util/org-time.js';
+import { findSimulation } from './queries.js';
 import { planRefusal } from './refusals.js';
 
 const LISTED_WHEN_OVERFULL = 100;
@@ -48,40 +43,43 @@ export function hoursOf(timezone, date, fleet) {
   return { ...bounds, night: { until: toIso(lastEnd), closeBy: toIso(closeBy) } };
 }
 
-/** The plan's vehicles as they are on its date. */
-export const fleetOf = async (db, plan) =>
-  (await vehiclesOfPlan(db, plan)).map((vehicle) => ({ ...vehicle, ...plan.vehicleDays[vehicle.id] }));
+/** The org's fleet as it is on the plan's date, with any retired vehicle that has one of the plan's `routes`. */
+export const fleetOf = async (db, plan, routes) =>
+  (await everyVehicle(db, plan.orgId))
+    .filter(({ id, retiredAt }) => !retiredAt || routes.some(({ vehicleId }) => vehicleId === id))
+    .map((vehicle) => ({ ...vehicle, ...plan.vehicleDays[vehicle.id] }));
+
+async function readWaiting(db, orgId, hours) {
+  const orders = unplannedOrders(db, orgId, hours);
+  const count = await countOf(orders);
+  const isOverfull = count > LIMITS.planOrders;
+  const listed = isOverfull ? orders.orderBy('orders.windowStart').limit(LISTED_WHEN_OVERFULL) : orders;
+  const waiting = count > 0 ? await listed.selectAll('orders').execute() : [];
+  waiting.sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1));
+  return { waiting, unlisted: isOverfull ? count - waiting.length : 0 };
+}
 
 async function readLive(db, plan, timezone, only) {
-  const routes = new Map((await routesOfPlan(db, plan.id)).map((route) => [route.vehicleId, route]));
-  const drivers = new Map((await driversOf(db, plan.orgId)).map((driver) => [driver.id, driver]));
-  const fleet = await fleetOf(db, plan);
+  const routes = await routesOfPlan(db, plan.id);
+  const drivers = (await listUsers(db, plan.orgId)).filter(({ role, active }) => role === 'driver' && active);
+  const fleet = await fleetOf(db, plan, routes);
   const vans = fleet
     .map((vehicle) => {
-      const route = routes.get(vehicle.id) ?? null;
+      const route = routes.find(({ vehicleId }) => vehicleId === vehicle.id) ?? null;
       // A route names a driver only once one is chosen for it or it is dispatched.
-      return { vehicle, route, driver: drivers.get(route?.driverId ?? vehicle.driverId) ?? null, stops: [] };
+      const driver = drivers.find(({ id }) => id === (route?.driverId ?? vehicle.driverId)) ?? null;
+      return { vehicle, route, driver, stops: [] };
     })
     .filter(only);
   const byRoute = new Map(vans.filter((van) => van.route).map((van) => [van.route.id, van]));
   for (const stop of await stopsOfRoutes(db, [...byRoute.keys()])) byRoute.get(stop.routeId).stops.push(stop);
 
-  const orders = ordersOffPlan(db, plan, hoursOf(timezone, plan.date, fleet));
-  const count = await countOf(orders);
-  const isOverfull = count > LIMITS.planOrders;
-  const listed = isOverfull ? orders.orderBy('orders.windowStart').limit(LISTED_WHEN_OVERFULL) : orders;
-  const offPlan = count > 0 ? await withCurrentStops(listed) : [];
-  const isHeld = ({ stop }) => Boolean(stop && isOnRoute(stop));
-  return {
-    fleet,
-    vans,
-    dispatchedRoute: [...routes.values()].find((route) => route.dispatchedAt),
-    waiting: offPlan.filter((item) => !isHeld(item)),
-    held: offPlan.filter(isHeld).map(({ order }) => order),
-    unlisted: isOverfull ? count - offPlan.length : 0,
-    simulation: null,
-  };
+  const hours = hoursOf(timezone, plan.date, fleet);
+  const dispatchedRoute = routes.find((route) => route.dispatchedAt);
+  return { fleet, vans, hours, dispatchedRoute, ...(await readWaiting(db, plan.orgId, hours)), simulation: null };
 }
+
+const NEVER_SENT = { said: NOTHING_SAID, dispatchedAt: null, startedAt: null, finishedAt: null };
 
 function simulated(plan, simulation) {
   const unrouted = new Map(simulation.orders.map((order) => [order.id, order]));
@@ -89,23 +87,15 @@ function simulated(plan, simulation) {
     const saved = simulation.routes.find(({ vehicleId }) => vehicleId === vehicle.id);
     if (!saved) return { vehicle, route: null, driver: null, stops: [] };
     const { visits, ...times } = saved;
-    const route = {
-      ...times,
-      id: vehicle.id,
-      version: plan.version,
-      said: NOTHING_SAID,
-      dispatchedAt: null,
-      startedAt: null,
-    };
+    const route = { ...times, ...NEVER_SENT, id: vehicle.id, version: plan.version };
     const stops = visits.map((visit, i) => {
       const order = unrouted.get(visit.orderId);
       unrouted.delete(order.id);
-      return { ...UNTOUCHED, ...visit, id: order.id, routeId: route.id, seq: i + 1, order };
+      return { ...UNTOUCHED, ...visit, id: order.id, routeId: route.id, seq: i + 1, number: i + 1, order };
     });
     return { vehicle, route, driver: null, stops };
   });
-  const waiting = [...unrouted.values()].map((order) => ({ order, stop: null }));
-  return { fleet: simulation.vehicles, vans, waiting, held: [], unlisted: 0, simulation };
+  return { fleet: simulation.vehicles, vans, waiting: [...unrouted.values()], unlisted: 0, simulation };
 }
 
 function dayOf(plan, timezone, { fleet, vans, ...rest }) {

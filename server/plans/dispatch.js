@@ -1,64 +1,88 @@
-// Sends routes to their drivers, and changes who drives one.
+// Sends routes to their drivers, and says what is wrong with one. Edits to orders, vehicles and drivers are never refused
+// for a plan's sake, so a route that was sound when it was made can stop being so.
 import { isDeepStrictEqual } from 'node:util';
-import { toIso } from '@route-manager/core/time';
-import { findOwned } from '../db/owned.js';
-import { checkDriver } from '../fleet/vehicles.js';
-import { changeDriver } from '../record/driver-change.js';
-import { revisePlan, sendToDriver } from '../record/writes.js';
-import { amendPlan } from './amend.js';
+import { FRESH_MS } from '@route-manager/core/policy';
+import { isOpen, orderStateOf } from '@route-manager/core/stop-state';
+import { sendToDriver } from '../record/writes.js';
+import { changePlan, saveSchedules } from './change.js';
 import { requireLive, requireVersion } from './day.js';
-import { faultsOf } from './faults.js';
-import { planRefusal } from './refusals.js';
+import { planRefusal, vanProblem } from './refusals.js';
 import { requireIdle } from './runs.js';
-import { saveOutings } from './save.js';
-import { overrunMs, timeOutings } from './timetable.js';
-import { asItStands, isPastReview, locateVans, overdueMs } from './vans.js';
+import { overrunMs, scheduleAll, vehicleFields } from './schedule.js';
+import { asItStands, isOverloaded, locateVans } from './vans.js';
 
-const vehicleHasChanged = ({ route, shift, depot }) =>
-  route.shiftStartAt !== toIso(shift.start) ||
-  route.shiftEndAt !== toIso(shift.end) ||
-  !isDeepStrictEqual(route.plannedBreak, shift.plannedBreak) ||
-  route.depotLat !== depot.lat ||
-  route.depotLng !== depot.lng;
+/** How much later than planned a van can leave at the earliest. */
+const overdueMs = (van) => (van.started ? 0 : Math.max(0, van.from - Date.parse(van.route.departAt)));
+
+// A draft that fills its shift would stop fitting while the planner looks it over, so its times stand for a while.
+const hasStaleTimes = (van) => overdueMs(van) > FRESH_MS;
+
+const problemsAmong = (van, tests) => Object.keys(tests).flatMap((code) => (tests[code] ? vanProblem(code, van) : []));
+
+/** The problems that keep a route from being dispatched. `times` are its newest. */
+function faultsOf(day, van, times = van.route, isPastShift = overrunMs(van, times) > 0) {
+  const isDayOver = !day.simulation && van.pending.some((stop) => orderStateOf(stop) === 'needs_date');
+  if (isDayOver) return [vanProblem('day_over', van)];
+  return problemsAmong(van, {
+    no_driver: !van.driver && !day.simulation,
+    retired: van.barred === 'retired',
+    off_road: van.barred === 'off_road',
+    unreachable: times.unreachable,
+    capacity: isOverloaded(van, van.pending),
+    shift: van.barred === 'shift' || isPastShift,
+  });
+}
+
+const sharesDriver = (van, other) =>
+  other.vehicle !== van.vehicle &&
+  other.driver === van.driver &&
+  other.stops.some(isOpen) &&
+  other.route.departAt < van.route.returnAt &&
+  van.route.departAt < other.route.returnAt;
+
+const noticesOf = (day, van) =>
+  problemsAmong(van, {
+    driver_busy: van.driver && day.vans.some((other) => sharesDriver(van, other)),
+    shift_over: van.shiftOver && !van.barred,
+    departure_passed: !day.simulation && !van.route.dispatchedAt && hasStaleTimes(van),
+  });
+
+/** `isPastShift` is given for a route that is being driven, whose planned times no longer say. */
+export const problemsOf = (day, van, isPastShift) => [
+  ...faultsOf(day, van, van.route, isPastShift).map((fault) => ({ ...fault, blocking: true })),
+  ...noticesOf(day, van).map((notice) => ({ ...notice, blocking: false })),
+];
+
+const vehicleHasChanged = (van) => !isDeepStrictEqual({ ...van.route }, { ...van.route, ...vehicleFields(van) });
 
 /** New times for the routes that the clock or the fleet has overtaken. */
 async function refreshStale(maps, vans) {
   const stale = vans.filter((van) => vehicleHasChanged(van) || overdueMs(van) > 0);
-  const outings = await timeOutings(maps, stale.map(asItStands));
-  return outings.filter(({ van, times }) => vehicleHasChanged(van) || isPastReview(van) || !overrunMs(van, times));
+  const schedules = await scheduleAll(maps, stale.map(asItStands));
+  return schedules.filter(({ van, times }) => vehicleHasChanged(van) || hasStaleTimes(van) || !overrunMs(van, times));
 }
 
 /** Sends every route that has not gone out yet, or none of them. A draft that has gone stale is timed again first. */
 export function dispatchPlan(services, orgId, planId, { planVersion }) {
   const { db, maps, now } = services;
-  return amendPlan(services, orgId, planId, async (day) => {
+  return changePlan(services, orgId, planId, async (day) => {
     requireLive(day);
     await requireIdle(db, planId, now());
     const vans = (await locateVans(services, day)).filter((van) => van.pending.length > 0 && !van.route.dispatchedAt);
     if (vans.length === 0 && day.dispatched) return null;
     if (vans.length === 0) throw planRefusal.nothingToDispatch();
 
-    const outings = await refreshStale(maps, vans);
-    const faults = vans.flatMap((van) => faultsOf(day, van, outings.find((outing) => outing.van === van)?.times));
+    const schedules = await refreshStale(maps, vans);
+    const faults = vans.flatMap((van) => faultsOf(day, van, schedules.find((each) => each.van === van)?.times));
     if (faults.length > 0) throw planRefusal.unfit(faults);
     return {
       vans: day.vans,
       async write(trx, latest) {
         requireVersion(latest, planVersion);
         await requireIdle(trx, planId, now());
-        await saveOutings(trx, { day, outings });
+        await saveSchedules(trx, day, schedules, { status: 'dispatched' });
         for (const { route, driver } of vans) await sendToDriver(trx, route.id, driver.id);
-        await revisePlan(trx, planId, { status: 'dispatched' });
       },
     };
   });
 }
-
-/** Returns the id of the route's plan. */
-export const setDriver = ({ record }, orgId, routeId, { driverId }) =>
-  record.change(orgId, async (trx, now) => {
-    const route = await findOwned(trx, 'routes', orgId, routeId);
-    await checkDriver(trx, orgId, driverId);
-    if (route.driverId !== driverId) await changeDriver(trx, route, driverId, now);
-    return route.planId;
-  });

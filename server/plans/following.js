@@ -1,7 +1,8 @@
-// How a dispatched route is going, read from its timeline. Plan and Live both show this, so they tell one story.
-import { lateMsOf } from '@route-manager/core/results';
-import { isWaiting } from '@route-manager/core/stop-state';
-import { MINUTE, toIso } from '@route-manager/core/time';
+// How a dispatched route is going, read from its timeline. Plan and Live both show this, so they agree.
+import { straightLineLeg } from '@route-manager/core/geo';
+import { arrivalOf, lateMsOf } from '@route-manager/core/results';
+import { isAhead, orderStateOf } from '@route-manager/core/stop-state';
+import { MINUTE, SECOND, toIso } from '@route-manager/core/time';
 import { etasByStop } from '@route-manager/core/timeline';
 import { pick } from '../util/collections.js';
 
@@ -10,8 +11,8 @@ export const lateMinAt = (instant, order) => (instant ? Math.ceil(lateMsOf(insta
 
 /** A stop's ETA, and its lateness as served or expected. Nobody expects one that needs a new date. `etas` are by stop id. */
 export function timesOf(stop, etas) {
-  const etaAt = etas.has(stop.id) && !stop.order.needsNewDate ? toIso(etas.get(stop.id)) : null;
-  const lateMin = lateMinAt(stop.checkInAt ?? etaAt, stop.order);
+  const etaAt = etas.has(stop.id) && orderStateOf(stop) !== 'needs_date' ? toIso(etas.get(stop.id)) : null;
+  const lateMin = lateMinAt(arrivalOf(stop) ?? etaAt, stop.order);
   return { etaAt, late: lateMin > 0, lateMin };
 }
 
@@ -33,7 +34,7 @@ const interludesOf = ({ items }) =>
 /** `etas` are by stop id, and `course` is what a reply says of the route. */
 export function follow({ route, timeline }, now) {
   const etas = etasByStop(timeline, now);
-  const waiting = route.stops.filter(isWaiting).map(({ id }) => id);
+  const waiting = route.stops.filter(isAhead).map(({ id }) => id);
   const course = {
     phase: timeline.phase,
     upcoming: [...etas.keys()],
@@ -43,4 +44,15 @@ export function follow({ route, timeline }, now) {
     interludes: interludesOf(timeline),
   };
   return { etas, course };
+}
+
+// No road is taken to be this much slower than the straight line, which spares the router most of a route's stops.
+const longestMs = (from, to) => 4 * straightLineLeg(from, to).seconds * SECOND + 15 * MINUTE;
+
+/** The ids of the stops ahead from which the van would not be back by `shiftEnd`, going by its timeline. */
+export async function stopsPastShift(maps, { route: { depot }, timeline }, shiftEnd) {
+  const nearEnd = timeline.items.filter((item) => item.stop && item.leaveAt + longestMs(item, depot) > shiftEnd);
+  if (nearEnd.length === 0) return [];
+  const legs = await maps.legs(nearEnd.map(({ lat, lng }) => [{ lat, lng }, depot]));
+  return nearEnd.filter(({ leaveAt }, i) => leaveAt + legs[i].seconds * SECOND > shiftEnd).map(({ id }) => id);
 }

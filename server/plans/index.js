@@ -2,8 +2,8 @@
 // each day's end.
 import { MINUTE } from '@route-manager/core/time';
 import { createOptimizer } from '../optimizer/pool.js';
-import { endDays, giveUpOnUnassigned } from './day-end.js';
-import { retime } from './retime.js';
+import { retime } from './change.js';
+import { endDays, giveUpOnUnassigned } from './closing.js';
 import { createRuns } from './runs.js';
 
 export function createPlans(services) {

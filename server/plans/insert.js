@@ -2,59 +2,75 @@
 import { LIMITS } from '@route-manager/core/limits';
 import { lateMsOf } from '@route-manager/core/results';
 import { isOnRoute } from '@route-manager/core/stop-state';
-import { refusal } from '../util/errors.js';
+import { findOwned } from '../db/owned.js';
+import { setOrders } from '../orders/queries.js';
+import { currentStopOf } from '../record/queries.js';
+import { supersede } from '../record/writes.js';
+import { pick, sum } from '../util/collections.js';
 import { dateIn } from '../util/org-time.js';
-import { sum } from '../util/collections.js';
-import { amendPlan } from './amend.js';
+import { changePlan, orderFacts, saveSchedules } from './change.js';
 import { readDay, requireLive } from './day.js';
 import { askVans, bestOffer, describeOffers } from './offers.js';
-import { looseParcel } from './parcels.js';
-import { orderWithStop } from './queries.js';
+import { newStop } from './parcels.js';
 import { planRefusal } from './refusals.js';
-import { saveOutings } from './save.js';
-import { seqsFor } from './seqs.js';
+import { seqsFor } from './schedule.js';
 import { findVan, locateVans } from './vans.js';
 
-async function findLoose(db, day, orderId) {
-  const item = await orderWithStop(db, day.plan.orgId, orderId);
-  if (!item) throw refusal.notFound('order');
-  if (item.order.cancelledAt) throw planRefusal.cancelled();
-  if (item.stop && isOnRoute(item.stop)) throw planRefusal.alreadyPlanned();
-  const opens = Date.parse(item.order.windowStart);
+/** The order, with the stop that was taken off when a plan was closed, if it has one. */
+async function findUnplanned(db, day, orderId) {
+  const order = await findOwned(db, 'orders', day.plan.orgId, orderId);
+  const takenOff = await currentStopOf(db, orderId);
+  if (order.cancelledAt) throw planRefusal.cancelled();
+  if (takenOff && isOnRoute(takenOff)) throw planRefusal.alreadyPlanned();
+  const opens = Date.parse(order.windowStart);
   // A night shift serves orders dated the next day.
   const inShift = day.vans.some(({ shift }) => opens >= shift.start && opens < shift.end);
   if (!inShift && dateIn(day.timezone, opens) !== day.plan.date) throw planRefusal.wrongDate(day.plan.date);
-  return item;
+  return { order, takenOff };
 }
 
 async function gatherOffers(services, day, { orderId, ...target }) {
   requireLive(day);
-  const item = await findLoose(services.db, day, orderId);
+  const { order, takenOff } = await findUnplanned(services.db, day, orderId);
   if (sum(day.vans, (van) => van.stops.length) >= LIMITS.planOrders) throw planRefusal.tooManyOrders();
+  // A stop that was taken off this plan returns with its id and link. Another day's stays there, as an earlier attempt.
+  const returns = takenOff?.date === day.plan.date;
+  const stop = { ...newStop(order), ...(returns && pick(takenOff, ['id', 'routeId', 'number', 'collectFrom'])) };
   const vans = await locateVans(services, day);
   const chosen = target.routeId || target.vehicleId ? findVan(vans, target) : null;
-  return { item, chosen, ...(await askVans(services, day, chosen ? [chosen] : vans, [looseParcel(vans, item)])) };
+  return { stop, takenOff, ...(await askVans(services, day, { vans, chosen, stops: [stop] })) };
 }
 
-export async function proposeInsertion(services, orgId, planId, orderId) {
+function numberOn(route, stop, seq) {
+  if (!route?.dispatchedAt) return seq;
+  return (stop.routeId === route.id && stop.number) || route.lastNumber + 1;
+}
+
+export async function proposeInsertion(services, orgId, planId, request) {
   const day = await readDay(services.db, orgId, planId);
-  return describeOffers(await gatherOffers(services, day, { orderId }), ({ van, outing, taken: [{ order }] }) => {
-    const index = outing.orders.indexOf(order);
-    return {
-      seq: seqsFor(van.stops, outing.orders.length)[index],
-      plannedArrival: outing.arrivals[index],
-      late: lateMsOf(outing.arrivals[index], order) > 0,
-    };
+  return describeOffers(await gatherOffers(services, day, request), ({ van, schedule, taken: [stop] }) => {
+    const index = schedule.stops.indexOf(stop);
+    const seq = seqsFor(van.stops, schedule.stops.length)[index];
+    const plannedArrival = schedule.arrivals[index];
+    const late = lateMsOf(plannedArrival, stop.order) > 0;
+    return { seq, number: numberOn(van.route, stop, seq), plannedArrival, late };
   });
 }
 
 export const insertOrder = (services, orgId, planId, request) =>
-  amendPlan(services, orgId, planId, async (day) => {
-    const found = await gatherOffers(services, day, request);
-    const { van, outing, taken } = bestOffer(found, planRefusal.unplaceable);
+  changePlan(services, orgId, planId, async (day) => {
+    const { stop, takenOff, ...found } = await gatherOffers(services, day, request);
+    const { van, schedule } = bestOffer(found, planRefusal.unplaceable);
     return {
       vans: [van],
-      loose: [found.item],
-      write: (trx) => saveOutings(trx, { day, outings: [outing], loose: taken }),
+      async isCurrent(trx) {
+        const latest = await findUnplanned(trx, day, stop.orderId);
+        return orderFacts(latest.order) === orderFacts(stop.order) && latest.takenOff?.id === takenOff?.id;
+      },
+      async write(trx) {
+        await setOrders(trx, [stop.orderId], { needsNewDate: false });
+        if (takenOff && takenOff.id !== stop.id) await supersede(trx, takenOff);
+        await saveSchedules(trx, day, [schedule]);
+      },
     };
   });

@@ -1,24 +1,23 @@
 // Moves one Pending stop by hand, within its route or to another. Every other stop keeps its order.
 import { withoutLater } from '@route-manager/core/said';
+import { isAhead } from '@route-manager/core/stop-state';
 import { findOwned } from '../db/owned.js';
-import { forgetLater } from '../record/route-events.js';
-import { amendPlan } from './amend.js';
-import { takeOn } from './collections.js';
+import { movedByPlanner } from '../record/writes.js';
+import { changePlan, saveSchedules } from './change.js';
 import { requireVersion } from './day.js';
-import { isOverloaded } from './loads.js';
-import { parcelsOn } from './parcels.js';
+import { obstacle } from './offers.js';
+import { takeOn } from './parcels.js';
 import { planRefusal } from './refusals.js';
 import { isAnyCutOff } from './roads.js';
 import { requireIdle } from './runs.js';
-import { saveOutings } from './save.js';
-import { overrunMs, timeOutings } from './timetable.js';
-import { asItStands, findVan, isNamed, locateVans, pendingOrders } from './vans.js';
+import { overrunMs, scheduleAll } from './schedule.js';
+import { asItStands, findVan, isNamed, locateVans, without } from './vans.js';
 
-/** The target's orders, with `order` in the place of the Pending stop that is at `seq` or next after it. */
-function withOrderAt(target, order, seq) {
-  const displaced = target.stops.find((stop) => stop.status === 'Pending' && stop.seq >= seq);
-  const others = pendingOrders(target).filter((other) => other !== order);
-  return others.toSpliced(displaced ? target.pending.indexOf(displaced) : others.length, 0, order);
+/** The van's sequence with `stop` in the place of the Pending stop that is at `seq` or next after it. */
+function withStopAt(van, stop, seq) {
+  const displaced = van.stops.find((other) => isAhead(other) && other.seq >= seq);
+  const { stops } = without(van, [stop]);
+  return { van, stops: stops.toSpliced(displaced ? van.pending.indexOf(displaced) : stops.length, 0, stop) };
 }
 
 function asIfNotPutOff(day, stopId) {
@@ -29,17 +28,18 @@ function asIfNotPutOff(day, stopId) {
   return { ...day, vans };
 }
 
-async function checkTarget(maps, source, target, order) {
-  if (target.barred) throw planRefusal.van(target.barred, target);
-  if (source.route.dispatchedAt && !target.driver) throw planRefusal.van('no_driver', target);
-  if (isOverloaded(target, [...pendingOrders(target), order])) throw planRefusal.van('capacity', target);
-  if (await isAnyCutOff(maps, target.depot, [order])) throw planRefusal.van('unreachable', target);
+async function moveBetween(maps, source, target, stop, seq) {
+  const reason = obstacle(target, [stop], source.route.dispatchedAt);
+  if (reason) throw planRefusal.van(reason, target);
+  if (await isAnyCutOff(maps, target.depot, [stop.order])) throw planRefusal.van('unreachable', target);
+  const { van, stops } = takeOn([source], target, [stop]);
+  return [withStopAt(van, stops[0], seq), without(source, [stop])];
 }
 
 /** A van that is already running past its shift may still be rearranged, as long as that makes it no later. */
-async function checkShifts(maps, outings) {
-  for (const { van, times } of outings.filter(({ van, orders, times }) => orders.length && overrunMs(van, times))) {
-    const [before] = await timeOutings(maps, [asItStands(van)]);
+async function checkShifts(maps, schedules) {
+  for (const { van, times } of schedules.filter(({ van, stops, times }) => stops.length && overrunMs(van, times))) {
+    const [before] = await scheduleAll(maps, [asItStands(van)]);
     if (overrunMs(van, times) > overrunMs(van, before.times)) throw planRefusal.van('shift', van);
   }
 }
@@ -52,30 +52,23 @@ export async function moveStop(services, orgId, stopId, { seq, planVersion, ...d
   const propose = async (day) => {
     requireVersion(day, planVersion);
     const vans = await locateVans(services, asIfNotPutOff(day, stopId));
-    const target = findVan(vans, destination);
-    const source = vans.find((van) => van.pending.some((stop) => stop.id === stopId));
-    if (!source) throw planRefusal.stopBegun();
-    const parcel = parcelsOn(source).find(({ stop }) => stop.id === stopId);
-    const { order } = parcel;
-
-    const { van, parcels: loose } = source === target ? { van: target, parcels: [] } : takeOn(target, [parcel]);
-    const sequences = [{ van, orders: withOrderAt(target, order, seq) }];
-    if (source !== target) {
-      await checkTarget(maps, source, target, order);
-      sequences.push({ van: source, orders: pendingOrders(source).filter((other) => other !== order) });
-    }
-    const outings = await timeOutings(maps, sequences);
-    await checkShifts(maps, outings);
+    const [source, target] = [findVan(vans, { routeId }), findVan(vans, destination)];
+    const stop = source.pending.find(({ id }) => id === stopId);
+    if (!stop) throw planRefusal.stopBegun();
+    const sequences =
+      source === target ? [withStopAt(target, stop, seq)] : await moveBetween(maps, source, target, stop, seq);
+    const schedules = await scheduleAll(maps, sequences);
+    await checkShifts(maps, schedules);
     return {
       vans: [source, target],
       async write(trx, latest) {
         requireVersion(latest, planVersion);
         await requireIdle(trx, planId, now());
-        await forgetLater(trx, day.vans.find((van) => van.route?.id === routeId).route, stopId);
-        await saveOutings(trx, { day, outings, loose });
+        await saveSchedules(trx, day, schedules);
+        await movedByPlanner(trx, stopId);
       },
     };
   };
-  await amendPlan(services, orgId, planId, propose, (van) => isNamed(van, { routeId }) || isNamed(van, destination));
+  await changePlan(services, orgId, planId, propose, (van) => isNamed(van, { routeId }) || isNamed(van, destination));
   return planId;
 }

@@ -1,16 +1,14 @@
-// What it would cost each van to take some more parcels. Its remaining stops are replanned with them, and none of those
+// What it would cost each van to take some more stops. Its remaining stops are replanned with them, and none of those
 // changes van or is given up to make room.
 import { MINUTE, SECOND } from '@route-manager/core/time';
 import { inChunks } from '../db/portable.js';
 import { costOf, GOALS } from '../optimizer/cost.js';
-import { takeOn } from './collections.js';
-import { isOverloaded } from './loads.js';
-import { parcelsOn } from './parcels.js';
+import { takeOn } from './parcels.js';
 import { buildProblem } from './problem.js';
 import { planRefusal, vanProblem } from './refusals.js';
 import { gatherRoadsFor } from './roads.js';
-import { rounded, timeOutings } from './timetable.js';
-import { asItStands, asSaid, pendingOrders } from './vans.js';
+import { rounded, scheduleAll } from './schedule.js';
+import { asItStands, inDriversOrder, isOverloaded } from './vans.js';
 
 const SEARCH_MS = SECOND / 2;
 const THREADS = 4;
@@ -18,20 +16,18 @@ const VANS_FOR_A_THREAD = 8;
 const OBSTACLES = ['unreachable', 'shift', 'capacity'];
 
 /** What rules a van out before any search. */
-function obstacle(day, van, orders) {
+export function obstacle(van, stops, needsDriver) {
   if (van.barred) return van.barred;
-  if (day.dispatched && !van.driver) return 'no_driver';
-  return isOverloaded(van, [...pendingOrders(van), ...orders]) ? 'capacity' : null;
+  if (needsDriver && !van.driver) return 'no_driver';
+  return isOverloaded(van, [...van.pending, ...stops]) ? 'capacity' : null;
 }
 
-async function prepare(maps, van, wanted) {
-  const { van: taker, parcels: offered } = takeOn(van, wanted);
-  const own = parcelsOn(van).filter(({ order }) => !van.heldOver.has(order));
-  const parcels = [...own, ...offered];
-  const roads = await gatherRoadsFor(maps, [taker], parcels);
-  const priorityOf = (parcel) => (own.includes(parcel) ? 2 : Number(parcel.order.urgent));
-  const problem = buildProblem({ vans: [taker], parcels, roads, mayCarry: () => true, priorityOf });
-  return { van, taker, offered, parcels, roads, problem };
+async function prepare(maps, { van, stops: offered }) {
+  const stops = [...van.pending, ...offered];
+  const roads = await gatherRoadsFor(maps, [van], stops);
+  const priorityOf = (stop) => (offered.includes(stop) ? Number(stop.order.urgent) : 2);
+  const problem = buildProblem({ vans: [van], stops, roads, carriersOf: () => [true], priorityOf });
+  return { van, offered, stops, roads, problem };
 }
 
 /** A search mostly waits for the router to confirm its legs, so a large fleet's searches share a few threads. */
@@ -42,40 +38,44 @@ async function solveAll(optimizer, asked) {
   return (await Promise.all(shares.map(solve))).flat();
 }
 
-async function price(maps, { van, taker, offered, parcels, roads }, { routes: [jobs], unassigned }, partly) {
-  const placed = jobs.map((job) => parcels[job]);
-  const taken = offered.filter((parcel) => placed.includes(parcel));
-  const isEnough = partly
-    ? taken.length > 0 && unassigned.length === offered.length - taken.length
-    : !unassigned.length;
-  if (!isEnough)
+async function price(maps, { van, offered, stops, roads }, { routes: [jobs], unassigned }, partly) {
+  const placed = jobs.map((job) => stops[job]);
+  const taken = offered.filter((stop) => placed.includes(stop));
+  const keepsItsOwn = placed.length - taken.length === van.pending.length;
+  if (!keepsItsOwn || taken.length < (partly ? 1 : offered.length)) {
     return { van, reason: unassigned.some(({ reason }) => reason === 'unreachable') ? 'unreachable' : 'shift' };
-
-  const orders = asSaid(van, [...placed.map(({ order }) => order), ...van.heldOver]);
-  const [before, outing] = await timeOutings(maps, [asItStands(van), { van: taker, orders }], roads);
-  const addedMin = outing.times.driveMin - before.times.driveMin;
-  const addedKm = outing.times.distanceKm - before.times.distanceKm;
-  const addedLateMin = (outing.lateMs - before.lateMs) / MINUTE;
-  const wait = outing.times.waitMin - before.times.waitMin;
-  const cost = costOf(GOALS[van.goal], { drive: addedMin, late: addedLateMin, wait });
-  return { van, outing, taken, addedMin, addedKm, addedLateMin, cost };
+  }
+  const [before, after] = await scheduleAll(maps, [asItStands(van), inDriversOrder(van, placed)], roads);
+  const added = (field) => after.times[field] - before.times[field];
+  const late = (after.lateMs - before.lateMs) / MINUTE;
+  const cost = costOf(GOALS[van.goal], { drive: added('driveMin'), late, wait: added('waitMin') });
+  const extra = {
+    addedMin: rounded(added('driveMin')),
+    addedKm: rounded(added('distanceKm')),
+    addedLateMin: rounded(late),
+    collects: taken.some(({ collectFrom }) => collectFrom),
+  };
+  return { van, schedule: after, taken, cost, extra };
 }
 
 /**
- * `{ offers, refused }`, with the cheapest offer first. An offer is for all of the parcels or, with `partly`, for as many
- * as fit, and the one that has `taken` most comes first.
+ * Asks the `chosen` one of the day's `vans`, or else all but the `source`, to take `stops`. Gives `{ offers, refused }`, with
+ * the cheapest offer first. An offer is for all of the stops or, with `partly`, for as many as fit, and the one that has
+ * `taken` most comes first.
  */
-export async function askVans({ maps, plans }, day, vans, parcels, { partly = false } = {}) {
-  const orders = partly ? [] : parcels.map(({ order }) => order);
-  const screened = vans.map((van) => ({ van, reason: obstacle(day, van, orders) }));
+export async function askVans({ maps, plans }, day, { vans, stops, source, chosen, partly = false }) {
+  const candidates = chosen ? [chosen] : vans.filter((van) => van !== source);
+  const screened = candidates.map((van) => ({ van, reason: obstacle(van, partly ? [] : stops, day.dispatched) }));
   const able = screened.filter(({ reason }) => !reason);
-  const prepareAll = (some) => Promise.all(some.map(({ van }) => prepare(maps, van, parcels)));
-  // One van goes ahead, or each would ask the router for the same ways between the depot and the parcels.
+  const prepareAll = (some) => Promise.all(some.map(({ van }) => prepare(maps, takeOn(vans, van, stops))));
+  // One van goes ahead, or each would ask the router for the same ways between the depot and the stops.
   const asked = [...(await prepareAll(able.slice(0, 1))), ...(await prepareAll(able.slice(1)))];
   const results = await solveAll(plans.optimizer, asked);
   const answers = await Promise.all(asked.map((question, i) => price(maps, question, results[i], partly)));
   return {
-    offers: answers.filter(({ outing }) => outing).sort((a, b) => b.taken.length - a.taken.length || a.cost - b.cost),
+    source,
+    chosen,
+    offers: answers.filter(({ reason }) => !reason).sort((a, b) => b.taken.length - a.taken.length || a.cost - b.cost),
     refused: [...screened, ...answers].filter(({ reason }) => reason),
   };
 }
@@ -96,13 +96,6 @@ const naming = ({ route, vehicle }) => ({
 
 /** Offers as a reply gives them. `more(offer)` adds fields to each. */
 export const describeOffers = ({ offers, refused }, more) => ({
-  proposals: offers.map((offer) => ({
-    ...naming(offer.van),
-    addedMin: rounded(offer.addedMin),
-    addedKm: rounded(offer.addedKm),
-    addedLateMin: rounded(offer.addedLateMin),
-    collects: offer.taken.some(({ collectFrom }) => collectFrom),
-    ...more(offer),
-  })),
+  proposals: offers.map((offer) => ({ ...naming(offer.van), ...offer.extra, ...more(offer) })),
   refused: refused.map(({ van, reason }) => ({ ...naming(van), reason, message: vanProblem(reason, van).message })),
 });

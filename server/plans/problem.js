@@ -1,125 +1,149 @@
-// Turns vans and parcels into the optimizer's numbers, and answers its questions about the routes that it has so far.
+// Turns vans and stops into the optimizer's numbers, and answers its questions about the routes that it has so far.
 import { setImmediate } from 'node:timers/promises';
+import { walk } from '@route-manager/core/arrivals';
+import { learnedTimes } from '@route-manager/core/learned';
 import { callAt } from '@route-manager/core/standing';
 import { SECOND } from '@route-manager/core/time';
 import { legsAhead } from '@route-manager/core/timeline';
 import { sum } from '../util/collections.js';
-import { deadlineOf, marginMsOf } from './deadlines.js';
-import { roomAhead, toUnits, unitsOf } from './loads.js';
-import { paceOf, staySecOf } from './paces.js';
-import { callsFor, opensAt, timeAhead } from './timetable.js';
-import { pendingOrders } from './vans.js';
+import { callsFor, deadlineOf, marginMsOf, timeAhead } from './schedule.js';
+import { asItStands, roomAfter, toUnits } from './vans.js';
 
-/** The leg and the number of stops that a van's pace is first tried on. */
+/** The leg and the number of stops that a van's factors are first fitted on. */
 const TRIAL = { roadSec: 120, stops: 20 };
 
-// The parcels on a started van's route take up its room whatever the search does with them.
-const roomOf = (van) => Math.max(0, roomAhead(van) - (van.started ? unitsOf(pendingOrders(van)) : 0));
+// The org's model knows the hour, the door and the driver. The optimizer has only one service time for each stop and two
+// factors for each van, so those are fitted to what the model expects.
+
+/** Driving and service in all, by the model, for calls that are made one after another. */
+function workSecOf({ model, pace, standing, from }, calls, roadSecs) {
+  const timesOf = learnedTimes(model, { ...standing, calls }, { roadSecs, pace });
+  return sum(walk(calls, { startAt: from, owedBreak: null }, timesOf), (times) => times.legSec + times.serviceSec);
+}
+
+/** What a stop takes apart from the road to it, for no driver in particular. With no history it is the planner's time. */
+function staySecOf({ model, standing, from }, stop) {
+  const call = callAt(stop);
+  const underWay = { ...standing, driverId: null, enRoute: true };
+  return workSecOf({ model, standing: underWay, from: Math.max(from, call.opensAt) }, [call], [0]);
+}
+
+/** The multiples of `roadSecs` and of `staySec`, the calls' stays together, at which this van would make them. */
+function fitFactors(van, calls, roadSecs, staySec) {
+  const parkedSec = workSecOf(van, calls, Array(calls.length).fill(0));
+  const ratio = (learned, given) => (learned > 0 && given > 0 ? learned / given : 1);
+  return {
+    legFactor: ratio(workSecOf(van, calls, roadSecs) - parkedSec, sum(roadSecs)),
+    serviceFactor: ratio(parkedSec, staySec),
+  };
+}
 
 /** The search has a say only after the stop that the driver is heading for and any parcels to fetch. */
-function outsetOf(van, roads) {
+function searchStartOf(van, roads) {
   const { calls, heading, owedBreak } = van.standing;
-  const settled = calls.filter(({ stop }) => !stop || stop === heading);
+  const settled = calls.filter(({ stop }) => !stop || stop.id === heading?.id);
   if (settled.length === 0) return { spot: van.origin, from: van.from, owedBreak };
   const { items } = timeAhead(van, settled, roads.secondsOf);
   const hasRested = items.some(({ kind }) => kind === 'break' && !van.standing.takingBreak);
   return { spot: settled.at(-1), from: items.at(-1).leaveAt, owedBreak: hasRested ? null : owedBreak };
 }
 
-function vehicleOf(van, { spot, from, owedBreak }, roads) {
+// These take up a van's room whatever the search does with them.
+const stopsAboard = (van) => (van.started ? van.pending : []);
+
+function vehicleOf(van, roads) {
+  const { spot, from, owedBreak: owed } = searchStartOf(van, roads);
   const inSeconds = (ms) => Math.ceil(ms / SECOND);
   return {
     start: roads.rowOf(spot),
     end: roads.rowOf(van.depot),
     from: inSeconds(from),
     until: van.shift.end / SECOND,
-    capacity: roomOf(van),
-    rest: owedBreak && {
-      seconds: inSeconds(owedBreak.ms),
-      from: inSeconds(owedBreak.from),
-      until: inSeconds(owedBreak.until),
-    },
+    capacity: Math.max(0, roomAfter(van, stopsAboard(van))),
+    rest: owed && { seconds: inSeconds(owed.ms), from: inSeconds(owed.from), until: inSeconds(owed.until) },
     underWay: van.started || spot !== van.origin,
     worked: van.started ? Math.max(0, inSeconds(from - Date.parse(van.route.departAt))) : 0,
   };
 }
 
-/** `starts` are plans to improve on, each a Map from vehicle id to order ids. The vans' own routes always come first. */
-export function buildProblem({ vans, parcels, roads, mayCarry, priorityOf, starts = [] }) {
-  const jobOf = new Map(parcels.map(({ order }, job) => [order.id, job]));
-  const toJobs = (orderIds = []) => orderIds.map((id) => jobOf.get(id)).filter((job) => job !== undefined);
+/**
+ * `carriersOf(stop)` gives a boolean for each van. The search improves on the vans' own routes, and on `start` if that is
+ * given: sequences from an earlier search.
+ */
+export function buildProblem({ vans, stops, roads, carriersOf, priorityOf, start }) {
+  const jobOf = new Map(stops.map(({ orderId }, job) => [orderId, job]));
+  const toJobs = (sequences) =>
+    vans.map(({ vehicle }) => {
+      const sequence = sequences.find(({ van }) => van.vehicle.id === vehicle.id);
+      return sequence?.stops.flatMap(({ orderId }) => jobOf.get(orderId) ?? []) ?? [];
+    });
+  // Stops that may go on the same vans share one list.
   const lists = new Map();
-  const allowedFor = (parcel) => {
-    const list = vans.map((van) => mayCarry(van, parcel));
+  function allowedFor(stop) {
+    const list = carriersOf(stop);
     const key = list.map(Number).join('');
     if (!lists.has(key)) lists.set(key, list.every(Boolean) ? null : list);
     return lists.get(key);
-  };
+  }
 
   const [anyVan] = vans;
   const isLearned = Boolean(anyVan?.model.legs);
   const marginMs = anyVan ? marginMsOf(anyVan) : 0;
-  const vehicles = vans.map((van) => vehicleOf(van, outsetOf(van, roads), roads));
-  const headedFor = new Map(vans.map(({ standing }, i) => [standing.heading?.orderId, vehicles[i]]));
-  const putOff = new Set(vans.flatMap(({ facts }) => facts.said.putOff));
-  const stays = parcels.map(({ order }) => (isLearned ? staySecOf(anyVan, order) : Math.round(order.serviceMin * 60)));
+  const vehicles = vans.map((van) => vehicleOf(van, roads));
+  const aboard = new Set(vans.flatMap(stopsAboard));
+  const headedFor = new Map(vans.map(({ standing }, i) => [standing.heading, vehicles[i]]));
+  const putOff = new Map(vans.flatMap(({ facts, shift }) => facts.said.putOff.map((id) => [id, shift.end])));
+  const stays = stops.map((stop) => (isLearned ? staySecOf(anyVan, stop) : Math.round(stop.order.serviceMin * 60)));
 
-  function visitOf({ order, stop, home, promised }, job) {
+  function visitOf(stop, job) {
     // The stop that a driver is heading for is already in the van's start, and takes no time there.
-    const { start, from } = headedFor.get(order.id) ?? {};
-    if (from) return { row: start, opens: from, closes: from, service: 0 };
+    const { start: row, from } = headedFor.get(stop) ?? {};
+    if (from) return { row, opens: from, closes: from, service: 0 };
     // One that its driver has put off is served last whatever its window, so that must not bend the order of the rest.
-    const { closes, aims } =
-      home && putOff.has(stop.id)
-        ? { closes: home.shift.end, aims: home.shift.end }
-        : deadlineOf({ order, promise: promised ? stop.promise : null }, marginMs);
-    const window = { opens: opensAt(order) / SECOND, closes: closes / SECOND, margin: (closes - aims) / SECOND };
-    return { row: roads.rowOf(order), service: stays[job], ...window };
+    const shiftEnd = putOff.get(stop.id);
+    const { closes, aims } = shiftEnd ? { closes: shiftEnd, aims: shiftEnd } : deadlineOf(stop, marginMs);
+    const window = { opens: callAt(stop).opensAt / SECOND, closes: closes / SECOND, margin: (closes - aims) / SECOND };
+    return { row: roads.rowOf(stop.order), service: stays[job], ...window };
   }
 
-  function paceOn(van, calls, roadSecs) {
-    const stayOf = ({ stop, serviceMin }) => stays[jobOf.get(stop?.order.id)] ?? serviceMin * 60;
-    return isLearned ? paceOf(van, calls, roadSecs, sum(calls, stayOf)) : {};
+  function factorsOn(van, calls, roadSecs) {
+    const stayOf = ({ stop, serviceMin }) => stays[jobOf.get(stop?.orderId)] ?? serviceMin * 60;
+    return isLearned ? fitFactors(van, calls, roadSecs, sum(calls, stayOf)) : {};
   }
 
   async function review(routes) {
-    const sequences = routes.map((jobs, i) => ({ van: vans[i], orders: jobs.map((job) => parcels[job].order) }));
-    const spots = sequences.map(({ van, orders }, i) =>
-      orders.length === 0 ? [] : [vehicles[i].start, ...orders.map(roads.rowOf), roads.rowOf(van.depot)],
-    );
-    const legs = await roads.confirm(spots);
-    const [paces, ends] = [[], []];
-    for (const [i, sequence] of sequences.entries()) {
-      const { van } = sequence;
-      const calls = callsFor(sequence);
+    const rowsOf = (jobs, i) => [
+      vehicles[i].start,
+      ...jobs.map((job) => roads.rowOf(stops[job].order)),
+      vehicles[i].end,
+    ];
+    const legs = await roads.confirm(routes.map((jobs, i) => (jobs.length > 0 ? rowsOf(jobs, i) : [])));
+    const [factors, ends] = [[], []];
+    for (const [i, van] of vans.entries()) {
+      const calls = callsFor({ van, stops: routes[i].map((job) => stops[job]) });
       if (calls.length === 0) continue;
       const roadSecs = legsAhead({ origin: van.origin, calls }).map((pair) => roads.secondsOf(...pair));
-      if (isLearned) paces[i] = paceOn(van, calls, roadSecs);
+      if (isLearned) factors[i] = factorsOn(van, calls, roadSecs);
       ends[i] = timeAhead(van, calls, roads.secondsOf).returns / SECOND;
-      // Drivers' calls get a turn between two vans.
+      // Drivers' calls are let through between two vans.
       await setImmediate();
     }
-    return { legs, paces, ends };
+    return { legs, factors, ends };
   }
 
-  const trial = parcels.slice(0, TRIAL.stops).map(({ order }) => ({ ...callAt({ order }), opensAt: 0 }));
+  const trial = stops.slice(0, TRIAL.stops).map((stop) => ({ ...callAt(stop), opensAt: 0 }));
+  const trialSecs = trial.map(() => TRIAL.roadSec);
   return {
     goal: anyVan?.goal,
     travel: roads.travel,
-    vehicles: vans.map((van, i) => ({
-      ...vehicles[i],
-      ...paceOn(van, trial, Array(trial.length).fill(TRIAL.roadSec)),
+    vehicles: vans.map((van, i) => ({ ...vehicles[i], ...factorsOn(van, trial, trialSecs) })),
+    jobs: stops.map((stop, job) => ({
+      ...visitOf(stop, job),
+      load: aboard.has(stop) ? 0 : toUnits(stop.order.load),
+      priority: priorityOf(stop),
+      allowed: allowedFor(stop),
     })),
-    jobs: parcels.map((parcel, job) => ({
-      ...visitOf(parcel, job),
-      load: parcel.aboard && parcel.promised ? 0 : toUnits(parcel.order.load),
-      priority: priorityOf(parcel),
-      allowed: allowedFor(parcel),
-    })),
-    starts: [
-      vans.map((van) => toJobs(van.pending.map((stop) => stop.orderId))),
-      ...starts.map((start) => vans.map(({ vehicle }) => toJobs(start.get(vehicle.id)))),
-    ],
+    starts: [vans.map(asItStands), start].filter(Boolean).map(toJobs),
     review,
   };
 }

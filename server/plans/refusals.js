@@ -1,14 +1,19 @@
 import { LIMITS } from '@route-manager/core/limits';
 import { Refusal } from '../util/errors.js';
 
-/** Why an order is on no route. */
-export const REASONS = {
+const NO_ROUTE = {
   capacity: 'No vehicle has room for its load.',
   shift: 'No vehicle can serve it and be back by the end of its shift.',
   unreachable: "It can't be reached by road. Check its pin.",
   no_vehicle: 'No vehicle is available for it.',
+};
+
+/** Why an order is on no route. Only a search can tell `shift` and `unreachable`, so those say when they were found. */
+export const REASONS = {
+  ...NO_ROUTE,
+  shift: 'At the last Optimize, no vehicle with room could serve it and be back by the end of its shift.',
+  unreachable: 'At the last Optimize, it could not be reached by road. Check its pin.',
   not_planned: 'It is waiting for Optimize or Insert.',
-  on_another_plan: "It is still on another day's route. Optimize that day, or close it if it is over.",
 };
 
 const WRONG_WITH_VAN = {
@@ -21,7 +26,6 @@ const WRONG_WITH_VAN = {
   day_over: (name) => `The day has ended. The orders left on ${name} are in Orders, under Needs new date.`,
   shift_over: (name) => `The shift of ${name} is over, so its times run from the shift's start.`,
   driver_busy: (name) => `The driver of ${name} has another route at the same time.`,
-  held_over: (name) => `${name} has a stop whose window is after its shift. Optimize to plan it elsewhere.`,
   departure_passed: (name) => `${name} was due to leave already. Dispatch will move its times later.`,
 };
 
@@ -44,7 +48,7 @@ export const planRefusal = {
     const mend = code === 'day_over' ? [] : ['Change the plan, or optimize it again.'];
     return impossible(code, [...problems.map(({ message }) => message), ...mend].join(' '), problems);
   },
-  unplaceable: (reason) => impossible(reason, `This order fits no route. ${REASONS[reason]}`),
+  unplaceable: (reason) => impossible(reason, `This order fits no route. ${NO_ROUTE[reason]}`),
   noTaker: (reason) => impossible(reason, NO_TAKER[reason]),
   sameVan: () => impossible('same_vehicle', 'A vehicle cannot hand over to itself.'),
   nothingToHandOver: ({ vehicle }) => impossible('nothing_to_hand_over', `${vehicle.name} has no Pending stops.`),

@@ -3,6 +3,7 @@ import { upcomingStops } from '@route-manager/core/upcoming';
 import { describe, expect, test } from 'vitest';
 import { addUser, optimize } from '../testing/day.js';
 import { createFakeMailer } from '../testing/fake-mailer.js';
+import { pick } from '../util/collections.js';
 import {
   at,
   DATE,
@@ -14,8 +15,6 @@ import {
   numberOf,
   numbersOn,
   openDesk,
-  problemsOf,
-  reasonsOf,
   refusalOf,
   stopOf,
   TOMORROW,
@@ -59,7 +58,8 @@ describe('an urgent order', () => {
     expect((await desk.plan()).version).toBe(plan.version);
 
     const { body } = await desk.insert({ orderId, routeId: plan.routes[0].id });
-    expect(stopOf(body, 5)).toMatchObject({ seq: proposals[1].seq, plannedArrival: proposals[1].plannedArrival });
+    expect(stopOf(body, 5)).toMatchObject(pick(proposals[1], ['seq', 'number', 'plannedArrival']));
+    expect(stopOf(body, 5)).toMatchObject({ number: 3, state: 'ahead', orderState: 'coming' });
     expect(body.routes[1]).toEqual(plan.routes[1]);
     expect(refusalOf(await desk.insert({ orderId }))).toBe('409 already_planned');
   });
@@ -158,20 +158,16 @@ describe('optimizing after dispatch', () => {
     await desk.close();
     const { id: vehicleId } = await desk.addVan();
     const back = stopOf((await desk.insert({ orderId: desk.orders[1].id, vehicleId })).body, 2);
-    expect(back).toMatchObject({ id: stopOf(plan, 2).id, collectFrom: { vehicleName: 'Van 1' } });
+    expect(back).toMatchObject({ id: stopOf(plan, 2).id, state: 'ahead', collectFrom: { vehicleName: 'Van 1' } });
     expect(await linkOf(desk, back)).toBe(link);
   });
 
-  test('an order edited to another date is on one plan at a time', async () => {
+  test('an order edited to another date leaves its route at once, and gets a new stop on that day', async () => {
     const desk = await openDesk({ orders: 2 });
     const plan = await desk.dispatched();
     await desk.admin.patch(`/orders/${desk.orders[1].id}`, windowOf('09:00', '10:00', TOMORROW));
-    expect(problemsOf((await desk.plan()).routes[0])).toEqual(['held_over']);
-    const { id } = await desk.admin.post('/plans', { date: TOMORROW });
-    expect(reasonsOf(await optimize(desk.admin, id))).toEqual({ 2: 'on_another_plan' });
-
-    expect(await desk.optimize()).toMatchObject({ unassigned: [], totals: { stops: 1 } });
-    const next = await optimize(desk.admin, id);
+    expect(await desk.plan()).toMatchObject({ unassigned: [], totals: { stops: 1 }, routes: [{ problems: [] }] });
+    const next = await optimize(desk.admin, (await desk.admin.post('/plans', { date: TOMORROW })).id);
     expect(next).toMatchObject({ status: 'draft', unassigned: [], totals: { stops: 1 } });
     expect(stopOf(next, 2).id).not.toBe(stopOf(plan, 2).id);
   });

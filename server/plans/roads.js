@@ -4,7 +4,7 @@ import { straightLineLeg } from '@route-manager/core/geo';
 const spotOf = ({ lat, lng, isVan }) => ({ lat, lng, isVan });
 const pointKey = ({ lat, lng, isVan = false }) => `${lat},${lng},${isVan}`;
 
-/** The travel matrix of some points. Points at the same spot share a row. With no `orgId` to wait its turn, it is urgent. */
+/** The travel matrix of some points. Points at the same spot share a row. With no `orgId` to queue under, it is urgent. */
 async function gatherRoads(maps, points, { depots, ...options }) {
   const distinct = new Map(points.map((point) => [pointKey(point), spotOf(point)]));
   const rows = new Map([...distinct.keys()].map((key, row) => [key, row]));
@@ -52,14 +52,14 @@ async function gatherRoads(maps, points, { depots, ...options }) {
   };
 }
 
-export const pointsOf = (vans, parcels) => [
+export const pointsOf = (vans, stops) => [
   ...vans.flatMap((van) => [van.depot, van.origin, ...van.standing.calls.filter(({ collection }) => collection)]),
-  ...parcels.map((parcel) => parcel.order),
+  ...stops.map((stop) => stop.order),
 ];
 
 /** The roads for a search. A van whose fix is off the map's roads got there somehow, so it must not lose its stops. */
-export async function gatherRoadsFor(maps, vans, parcels, options) {
-  const roads = await gatherRoads(maps, pointsOf(vans, parcels), {
+export async function gatherRoadsFor(maps, vans, stops, options) {
+  const roads = await gatherRoads(maps, pointsOf(vans, stops), {
     depots: vans.map(({ depot }) => depot),
     ...options,
   });

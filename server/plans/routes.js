@@ -2,33 +2,22 @@ import { LIMITS } from '@route-manager/core/limits';
 import { date, id, number, requiredText, timeOfDay } from '@route-manager/core/schemas/fields';
 import { simulationChanges } from '@route-manager/core/schemas/simulation';
 import { z } from 'zod';
-import { findOwned } from '../db/owned.js';
+import { routeOptions } from '../http/guard.js';
 import { byId } from '../http/shapes.js';
 import { ensureLivePlan } from '../record/writes.js';
-import { closePlan } from './close.js';
-import { dispatchPlan, setDriver } from './dispatch.js';
+import { closePlan } from './closing.js';
+import { dispatchPlan } from './dispatch.js';
 import { handOver, proposeHandOver } from './hand-over.js';
 import { insertOrder, proposeInsertion } from './insert.js';
 import { moveStop } from './move.js';
-import { simulationsOn } from './queries.js';
 import { startOptimizing } from './replan.js';
-import {
-  goalShape,
-  pathShape,
-  planShape,
-  progressShape,
-  proposalsShape,
-  simulationsShape,
-  takersShape,
-} from './shapes.js';
-import { copyPlan, deleteSimulation, editSimulation } from './simulations.js';
-import { changeVehicleDay } from './vehicle-day.js';
+import * as shapes from './shapes.js';
+import { copyPlan, deleteSimulation, editSimulation, listSimulations } from './simulations.js';
+import { changeVehicleDay, setDriver } from './vehicle-day.js';
 import { viewPath, viewPlan, viewProgress } from './view.js';
 
-const route = (summary, schema) => ({
-  config: { access: 'planner' },
-  schema: { tags: ['plans'], summary, params: byId, response: { 200: planShape }, ...schema },
-});
+const route = (summary, schema) =>
+  routeOptions('plans')('planner', summary, { params: byId, response: { 200: shapes.planShape }, ...schema });
 
 const optionalBody = (fields) => z.object(fields).partial().nullish();
 const counted = number(1, 2 ** 31 - 1).int('must be a whole number');
@@ -40,43 +29,55 @@ const handedOver = z.object({
   stopIds: z.array(id).min(1).max(LIMITS.planOrders).nullish().describe('By default, all of its Pending stops'),
 });
 
-function planRoutes(app, services) {
+export default async function planRoutes(app, services) {
+  // Every action takes `(services, orgId, id, input)`, where `input` is the body with the path's other parameters.
+  const calling = (action) => (request) => {
+    const { id: subjectId, ...params } = request.params;
+    return action(services, request.user.orgId, subjectId, { ...request.body, ...params });
+  };
+
+  /** Replies with the plan as it then stands. An action on anything but that plan returns the plan's id. */
+  const thenView =
+    (action, status = 200) =>
+    async (request, reply) => {
+      const planId = (await calling(action)(request)) ?? request.params.id;
+      reply.code(status);
+      return viewPlan(services, request.user.orgId, planId);
+    };
+
   app.post(
     '/plans',
     route("A date's live plan, made if it is missing", { params: z.object({}), body: z.object({ date }) }),
-    async ({ user, body }) =>
-      viewPlan(services, user.orgId, (await ensureLivePlan(services.db, user.orgId, body.date)).id),
+    thenView(async ({ db }, orgId, _id, input) => (await ensureLivePlan(db, orgId, input.date)).id),
   );
 
-  app.get('/plans/:id', route('A plan with its routes, totals and unassigned orders'), ({ user, params }) =>
-    viewPlan(services, user.orgId, params.id),
-  );
+  app.get('/plans/:id', route('A plan with its routes, totals and unassigned orders'), calling(viewPlan));
 
   app.get(
     '/plans/:id/progress',
-    route('How far optimizing has come', { response: { 200: progressShape } }),
-    ({ user, params }) => viewProgress(services, user.orgId, params.id),
+    route('How far optimizing has come', { response: { 200: shapes.progressShape } }),
+    calling(viewProgress),
   );
 
   app.get(
     '/plans/:id/routes/:routeId/path',
     route("A route's line along the streets", {
       params: byId.extend({ routeId: z.string() }),
-      response: { 200: pathShape },
+      response: { 200: shapes.pathShape },
     }),
-    ({ user, params }) => viewPath(services, user.orgId, params.id, params.routeId),
+    calling(viewPath),
   );
 
   app.post(
     '/plans/:id/optimize',
     route('Start optimizing. After dispatch, this replans the Pending stops', {
-      body: optionalBody({ timeLimitSec: number(0.1, LIMITS.optimizeSec), goal: goalShape }),
-      response: { 202: progressShape },
+      body: optionalBody({ timeLimitSec: number(0.1, LIMITS.optimizeSec), goal: shapes.goalShape }),
+      response: { 202: shapes.progressShape },
     }),
-    async ({ user, params, body }, reply) => {
-      await startOptimizing(services, user.orgId, params.id, body ?? {});
+    async (request, reply) => {
+      await calling(startOptimizing)(request);
       reply.code(202);
-      return viewProgress(services, user.orgId, params.id);
+      return calling(viewProgress)(request);
     },
   );
 
@@ -84,29 +85,19 @@ function planRoutes(app, services) {
     '/plans/:id/proposals',
     route('What adding an order would cost each vehicle. Changes nothing', {
       body: z.object({ orderId: id }),
-      response: { 200: proposalsShape },
+      response: { 200: shapes.proposalsShape },
     }),
-    ({ user, params, body }) => proposeInsertion(services, user.orgId, params.id, body.orderId),
+    calling(proposeInsertion),
   );
 
   app.post(
     '/plans/:id/hand-over/proposals',
     route("What taking a vehicle's stops would cost each other one. Changes nothing", {
       body: handedOver,
-      response: { 200: takersShape },
+      response: { 200: shapes.takersShape },
     }),
-    ({ user, params, body }) => proposeHandOver(services, user.orgId, params.id, body),
+    calling(proposeHandOver),
   );
-}
-
-/** Each of these replies with the plan as it then stands. */
-function editRoutes(app, services) {
-  const thenView =
-    (edit) =>
-    async ({ user, params, body }) => {
-      const planId = await edit(services, user.orgId, params.id, body ?? {});
-      return viewPlan(services, user.orgId, planId ?? params.id);
-    };
 
   app.post(
     '/plans/:id/dispatch',
@@ -138,10 +129,7 @@ function editRoutes(app, services) {
       params: byId.extend({ vehicleId: z.string() }),
       body: z.object({ offRoad: z.boolean(), shiftEnd: timeOfDay.nullable(), driverId: id.nullable() }).partial(),
     }),
-    async ({ user, params, body }) => {
-      await changeVehicleDay(services, user.orgId, params.id, params.vehicleId, body);
-      return viewPlan(services, user.orgId, params.id);
-    },
+    thenView(changeVehicleDay),
   );
 
   app.post('/plans/:id/close', route('Close a plan, and send what is left to "Needs new date"'), thenView(closePlan));
@@ -163,43 +151,28 @@ function editRoutes(app, services) {
     route("Add to or remove from a simulation's vehicles and orders", { body: simulationChanges }),
     thenView(editSimulation),
   );
-}
 
-function simulationRoutes(app, services) {
   app.post(
     '/plans/:id/simulations',
     route('Copy a plan as a simulation', {
       body: optionalBody({ name: requiredText() }),
-      response: { 201: planShape },
+      response: { 201: shapes.planShape },
     }),
-    async ({ user, params, body }, reply) => {
-      const copyId = await copyPlan(services, user.orgId, params.id, body?.name);
-      reply.code(201);
-      return viewPlan(services, user.orgId, copyId);
-    },
+    thenView(copyPlan, 201),
   );
 
   app.get(
     '/plans/:id/simulations',
-    route("The simulations of a plan's date", { response: { 200: simulationsShape } }),
-    async ({ user, params }) => {
-      const plan = await findOwned(services.db, 'plans', user.orgId, params.id);
-      return { simulations: await simulationsOn(services.db, user.orgId, plan.date) };
-    },
+    route("The simulations of a plan's date", { response: { 200: shapes.simulationsShape } }),
+    calling(listSimulations),
   );
 
   app.delete(
     '/simulations/:id',
     route('Delete a simulation', { response: { 204: z.undefined() } }),
-    async ({ user, params }, reply) => {
-      await deleteSimulation(services, user.orgId, params.id);
+    async (request, reply) => {
+      await calling(deleteSimulation)(request);
       return reply.code(204).send();
     },
   );
-}
-
-export default async function allPlanRoutes(app, services) {
-  planRoutes(app, services);
-  editRoutes(app, services);
-  simulationRoutes(app, services);
 }

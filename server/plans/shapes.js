@@ -1,8 +1,8 @@
 // The replies of the plan calls, for the OpenAPI document.
+import { PHASES } from '@route-manager/core/standing';
 import { z } from 'zod';
-import { isoTime, orderShape, point, stopShape } from '../http/shapes.js';
+import { fieldsOf, isoTime, orderShape, point, stopShape } from '../http/shapes.js';
 import { GOALS } from '../optimizer/cost.js';
-import { courseShape } from './course-shape.js';
 import { REASONS } from './refusals.js';
 
 const number = z.number();
@@ -28,14 +28,33 @@ const totals = z.object({
   unassigned: number,
 });
 
-const stop = stopShape
-  .pick({ id: true, routeId: true, orderId: true, seq: true, status: true, plannedArrival: true, order: true })
-  .extend({
-    etaAt: isoTime.nullable(),
-    late: z.boolean().describe('As planned or, once dispatched, as served or expected'),
-    lateMin: number,
-    pastShift: z.boolean().describe('The van is not expected back from it by the end of its shift'),
-  });
+const stop = stopShape.partial().extend({
+  ...fieldsOf(stopShape, ['id', 'routeId', 'orderId', 'seq', 'number', 'status', 'plannedArrival', 'order']).shape,
+  etaAt: isoTime.nullable(),
+  late: z.boolean().describe('As planned or, once dispatched, as served or expected'),
+  lateMin: number,
+  pastShift: z.boolean().describe('The van is not expected back from it by the end of its shift'),
+});
+
+/** How a dispatched route is going, in the replies of both Plan and Live. */
+export const courseShape = z.object({
+  phase: z.enum(PHASES),
+  upcoming: z.array(z.string()).describe('The ids of the open stops, in the order that they will be served'),
+  headingStopId: z.string().nullable().describe('The stop that the driver says they are driving to'),
+  putOff: z.array(z.string()).describe('The ids of the stops that the driver has left for later'),
+  breakUntil: isoTime.nullable(),
+  interludes: z
+    .array(
+      z.object({
+        kind: z.enum(['break', 'collection']),
+        from: isoTime,
+        until: isoTime,
+        beforeStopId: z.string().nullable(),
+        collection: point.extend({ vehicleName: z.string(), stops: z.number() }).nullable(),
+      }),
+    )
+    .describe('The breaks and the collections from other vans that lie ahead'),
+});
 
 const route = courseShape.partial().extend({
   id: text,
@@ -56,6 +75,7 @@ const route = courseShape.partial().extend({
   dispatchedAt: isoTime.nullable(),
   startedAt: isoTime.nullable(),
   finishedAt: isoTime.nullable(),
+  cannotGoOn: z.boolean().describe('It has stops ahead, but its van is removed, off the road or past its shift'),
   problems: z.array(z.object({ code: text, message: text, blocking: z.boolean().describe('Stops a dispatch') })),
   stops: z.array(stop),
 });
@@ -108,7 +128,7 @@ const offers = (fields) =>
     refused: z.array(van.extend({ reason: text, message: text })),
   });
 
-export const proposalsShape = offers({ seq: number, plannedArrival: isoTime, late: z.boolean() });
+export const proposalsShape = offers({ seq: number, number, plannedArrival: isoTime, late: z.boolean() });
 export const takersShape = offers({ returnAt: isoTime });
 
 export const pathShape = z.object({ line: z.array(z.array(number)).describe('[lng, lat] pairs') });

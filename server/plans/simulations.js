@@ -4,23 +4,25 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@route-manager/core/limits';
 import { ORDER_DEFAULTS } from '@route-manager/core/schemas/order';
 import { toIso } from '@route-manager/core/time';
-import { ownedBy } from '../db/owned.js';
+import { findOwned } from '../db/owned.js';
 import { refusal } from '../util/errors.js';
 import { checkBreak, depotOf } from '../fleet/vehicles.js';
 import { withPlace } from '../orders/create.js';
 import { dateIn } from '../util/org-time.js';
 import { addPlan, deletePlan, revisePlan } from '../record/writes.js';
 import { isOnDuty, readDay, requireLive, requireWithinLimits, simulatedDay } from './day.js';
-import { deleteRun, insertSimulation, updateSimulation } from './queries.js';
+import { deleteRun, insertSimulation, simulationsOn, updateSimulation } from './queries.js';
 import { planRefusal } from './refusals.js';
-import { ROUTE_TIMES } from './timetable.js';
-import { totalsOfDay, totalsOfRoutes } from './totals.js';
+import { totalsOfRoutes } from './schedule.js';
+import { totalsOfDay } from './view.js';
 
 const savedRoute = (vehicle, times, visits) => ({
-  ...Object.fromEntries(ROUTE_TIMES.map((field) => [field, times[field]])),
+  ...times,
   vehicleId: vehicle.id,
   visits: visits.map(({ orderId, plannedArrival }) => ({ orderId, plannedArrival })),
 });
+
+const timesOnly = ({ id, planId, driverId, said, lastHeardAt, ...times }) => times;
 
 // Planning needs none of these, and a copy would outlive the order's deletion.
 const UNNEEDED = { customerEmail: null, notes: null, barcodes: [] };
@@ -28,28 +30,25 @@ const UNNEEDED = { customerEmail: null, notes: null, barcodes: [] };
 function snapshotOf(day) {
   const { vans } = day;
   const onDuty = vans.filter(({ vehicle }) => isOnDuty(vehicle));
-  // An order that was tried twice in the day has two stops, and is simulated once.
-  const stops = vans.flatMap((van) => van.stops);
-  const present = [...stops.filter((stop) => !stop.formerWindow), ...day.waiting].map(({ order }) => order);
-  const isTriedAgain = (stop) =>
-    [...present, ...day.held].some(({ id }) => id === stop.orderId) ||
-    stops.findLast(({ orderId }) => orderId === stop.orderId) !== stop;
-  const stopsOf = (van) => van.stops.filter((stop) => !stop.formerWindow || !isTriedAgain(stop));
-  const orders = [...vans.flatMap(stopsOf), ...day.waiting].map(({ order }) => order);
+  // An order that was tried twice in the day is simulated once, as its latest attempt.
+  const timeOf = (stop) => Date.parse(stop.checkInAt ?? stop.plannedArrival);
+  const stops = vans.flatMap((van) => van.stops).sort((a, b) => timeOf(a) - timeOf(b));
+  const latest = new Map([...stops, ...day.waiting.map((order) => ({ order }))].map((each) => [each.order.id, each]));
+  const stopsOf = (van) => van.stops.filter((stop) => latest.get(stop.orderId) === stop);
   const working = vans.filter((van) => stopsOf(van).length > 0);
   return {
     baseline: totalsOfDay(day),
     vehicles: onDuty.map(({ vehicle }) => ({ ...vehicle, driverId: null, hypothetical: false })),
-    orders: [...orders, ...day.held].map((order) => ({ ...order, ...UNNEEDED, hypothetical: false })),
+    orders: [...latest.values()].map(({ order }) => ({ ...order, ...UNNEEDED, hypothetical: false })),
     routes: working.every((van) => onDuty.includes(van))
-      ? working.map((van) => savedRoute(van.vehicle, van.route, stopsOf(van)))
+      ? working.map((van) => savedRoute(van.vehicle, timesOnly(van.route), stopsOf(van)))
       : [],
     leftOut: { vehicles: [], orders: [] },
   };
 }
 
 /** Returns the copy's id. */
-export const copyPlan = (services, orgId, planId, name = 'Simulation') =>
+export const copyPlan = (services, orgId, planId, { name = 'Simulation' }) =>
   services.record.change(orgId, async (trx) => {
     const day = await readDay(trx, orgId, planId);
     requireLive(day);
@@ -61,12 +60,16 @@ export const copyPlan = (services, orgId, planId, name = 'Simulation') =>
     return plan.id;
   });
 
-async function requireSimulation(db, orgId, id) {
-  const query = ownedBy(db, 'plans', orgId).select('id').where('id', '=', id).where('kind', '=', 'simulation');
-  if (!(await query.executeTakeFirst())) throw refusal.notFound('simulation');
+export async function listSimulations({ db }, orgId, planId) {
+  const { date } = await findOwned(db, 'plans', orgId, planId);
+  return { simulations: await simulationsOn(db, orgId, date) };
 }
 
-async function imagine(services, orgId, { addVehicles = [], addOrders = [] }) {
+async function requireSimulation(db, orgId, id) {
+  if ((await findOwned(db, 'plans', orgId, id)).kind !== 'simulation') throw refusal.notFound('simulation');
+}
+
+async function hypotheticalItems(services, orgId, { addVehicles = [], addOrders = [] }) {
   addVehicles.forEach(checkBreak);
   const made = (fields) => ({ ...fields, id: randomUUID(), hypothetical: true });
   const fresh = { needsNewDate: false, cancelledAt: null, createdAt: toIso(services.now()) };
@@ -78,15 +81,12 @@ async function imagine(services, orgId, { addVehicles = [], addOrders = [] }) {
 
 const real = (items) => items.filter(({ hypothetical }) => !hypothetical);
 
-const without = (items, ids) => {
-  const unwanted = new Set(ids);
-  return items.filter(({ id }) => !unwanted.has(id));
-};
+const without = (items, ids = []) => items.filter(({ id }) => !ids.includes(id));
 
 /** A change to its vehicles or orders clears its routes, since they no longer answer the question. */
 export async function editSimulation(services, orgId, id, { name, ...changes }) {
   await requireSimulation(services.db, orgId, id);
-  const added = await imagine(services, orgId, changes);
+  const added = await hypotheticalItems(services, orgId, changes);
   await services.record.change(orgId, async (trx) => {
     const { plan, simulation, timezone } = await readDay(trx, orgId, id);
     if (name) await updateSimulation(trx, id, { name });
@@ -101,10 +101,7 @@ export async function editSimulation(services, orgId, id, { name, ...changes }) 
     await deleteRun(trx, id);
     const taken = (kind, kept) => [
       ...simulation.leftOut[kind],
-      ...without(
-        real(simulation[kind]),
-        kept.map((item) => item.id),
-      ),
+      ...real(simulation[kind]).filter((item) => !kept.includes(item)),
     ];
     const leftOut = simulation.leftOut && { vehicles: taken('vehicles', vehicles), orders: taken('orders', orders) };
     await updateSimulation(trx, id, { vehicles, orders, leftOut });
@@ -112,19 +109,19 @@ export async function editSimulation(services, orgId, id, { name, ...changes }) 
   });
 }
 
-const savedRoutes = (outings) =>
-  outings
-    .filter(({ orders }) => orders.length > 0)
-    .map(({ van, orders, arrivals, times }) => {
-      const visits = orders.map((order, i) => ({ orderId: order.id, plannedArrival: arrivals[i] }));
+const savedRoutes = (schedules) =>
+  schedules
+    .filter(({ stops }) => stops.length > 0)
+    .map(({ van, stops, arrivals, times }) => {
+      const visits = stops.map(({ orderId }, i) => ({ orderId, plannedArrival: arrivals[i] }));
       return savedRoute(van.vehicle, times, visits);
     });
 
 /**
- * The totals to compare a simulation's `outings` with: its real vehicles and orders, planned by `planAlike(day)` as it was
- * itself. Null when those that it has will do, as for one that was made before it kept what it leaves out.
+ * The totals to compare a simulation's `schedules` with: its real vehicles and orders, planned by `planAlike(day)` as it was
+ * itself. Null when its stored baseline is still right, or when it is from 0.1.0, which did not keep what was left out.
  */
-export async function baselineFor(day, outings, planAlike) {
+export async function baselineFor(day, schedules, planAlike) {
   const { plan, simulation } = day;
   const { vehicles, orders, leftOut } = simulation;
   if (!leftOut) return null;
@@ -132,13 +129,13 @@ export async function baselineFor(day, outings, planAlike) {
     [...vehicles, ...orders].some((item) => item.hypothetical) || Object.values(leftOut).flat().length > 0;
   if (isChanged && simulation.baselineGoal === plan.goal) return null;
   const original = { vehicles: [...real(vehicles), ...leftOut.vehicles], orders: [...real(orders), ...leftOut.orders] };
-  const routes = savedRoutes(isChanged ? await planAlike(simulatedDay(day, { ...original, routes: [] })) : outings);
+  const routes = savedRoutes(isChanged ? await planAlike(simulatedDay(day, { ...original, routes: [] })) : schedules);
   const planned = { ...day, plan: { ...plan, ...totalsOfRoutes(routes) } };
   return { baseline: totalsOfDay(simulatedDay(planned, { ...original, routes })), baselineGoal: plan.goal };
 }
 
-export async function saveSimulated(trx, plan, outings, reasons, baseline) {
-  const routes = savedRoutes(outings);
+export async function saveSimulated(trx, plan, schedules, reasons, baseline) {
+  const routes = savedRoutes(schedules);
   await updateSimulation(trx, plan.id, { routes, ...baseline });
   await revisePlan(trx, plan.id, { ...totalsOfRoutes(routes), reasons, goal: plan.goal });
 }

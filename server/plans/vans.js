@@ -1,16 +1,17 @@
-// Where each van of a day stands at one moment: what it has done, what is left, and when and where it can go on from.
+// Where each van of a day stands at one moment: what it has done, what is left, how much room it has, and when
+// and where it can go on from.
 import { NO_HISTORY } from '@route-manager/core/learned';
+import { parcelPlace } from '@route-manager/core/parcels';
 import { NOTHING_SAID } from '@route-manager/core/said';
 import { standingOf } from '@route-manager/core/standing';
+import { isAhead } from '@route-manager/core/stop-state';
 import { MINUTE, SECOND, toIso } from '@route-manager/core/time';
 import { freeAt } from '@route-manager/core/timeline';
 import { upcomingStops } from '@route-manager/core/upcoming';
-import { refusal } from '../util/errors.js';
-import { dayBounds } from '../util/org-time.js';
 import { newestFixes } from '../record/location-queries.js';
-
-// A draft is not stale until its departure is this long past, or one that fills its shift could never be reviewed in time.
-const REVIEW_MS = 5 * MINUTE;
+import { sum } from '../util/collections.js';
+import { refusal } from '../util/errors.js';
+import { isOnDuty } from './day.js';
 
 const roundUp = (ms, step) => Math.ceil(ms / step) * step;
 
@@ -42,7 +43,7 @@ function routeOf({ vehicle, route, driver, stops, shift }, earliest) {
  * `fixes` holds the newest fix by route id. `leadMs` is how long the planning itself may take. Only timing needs what
  * `learnedOf` gives.
  */
-export function vansAt(day, time, { fixes = new Map(), leadMs = 0, model = NO_HISTORY, paces = new Map() } = {}) {
+export function vansAt(day, time, { fixes = new Map(), leadMs = 0, model = NO_HISTORY, paceOf = () => 1 } = {}) {
   const isPastDraft = !day.simulation && !day.dispatched && day.lastShiftEnd <= time;
   return day.vans.map((van) => {
     const { route, shift } = van;
@@ -56,16 +57,14 @@ export function vansAt(day, time, { fixes = new Map(), leadMs = 0, model = NO_HI
       ...van,
       facts,
       model,
-      pace: paces.get(route?.id),
+      pace: paceOf(route?.id),
       goal: day.plan.goal,
       standing,
       visited,
       started,
       shiftOver,
       depot: facts.depot,
-      pending: upcomingStops(facts).filter((stop) => stop.status === 'Pending'),
-      // A draft's stop is not held over: its window has to fit the shift before it goes out.
-      heldOver: new Set(route?.dispatchedAt ? standing.heldOver.map((stop) => stop.order) : []),
+      pending: upcomingStops(facts).filter(isAhead),
       origin,
       from: roundUp(freeAt(standing, model).at, SECOND),
       barred: whyBarred({ ...van, shiftOver }, isPastDraft),
@@ -77,11 +76,11 @@ const startedIds = (day) => day.vans.filter(({ route }) => route?.startedAt).map
 
 export const fixesOf = (db, day) => newestFixes(db, startedIds(day));
 
-/** The org's `model`, and the `paces` at which its started routes are going today, by route id. */
+/** The org's `model`, and `paceOf(routeId)`, which is above 1 for a started route that is going slowly today. */
 export async function learnedOf(timelines, day) {
   const model = await timelines.modelFor(day.plan.orgId);
   const snapshots = await Promise.all((model.legs ? startedIds(day) : []).map(timelines.snapshotOf));
-  return { model, paces: new Map(snapshots.map(({ route, pace }) => [route.id, pace])) };
+  return { model, paceOf: (id) => snapshots.find(({ route }) => route.id === id)?.pace };
 }
 
 export const locateVans = async ({ db, now, timelines }, day) =>
@@ -97,20 +96,35 @@ export function findVan(vans, name) {
   return van;
 }
 
-export const pendingOrders = (van) => van.pending.map((stop) => stop.order);
-export const asItStands = (van) => ({ van, orders: pendingOrders(van) });
+/** True for one of a day's vans that has dispatched stops ahead, but is removed, off the road or past its shift. */
+export const cannotGoOn = ({ vehicle, route, shift, stops }, now) =>
+  Boolean(route?.dispatchedAt) && stops.some(isAhead) && (!isOnDuty(vehicle) || shift.end <= now);
 
-/** These orders with the one that the driver is heading for first, and those that they have put off last. */
-export function asSaid(van, orders) {
-  const ranks = new Map(van.pending.map((stop) => [stop.order, van.facts.said.putOff.indexOf(stop.id) + 1]));
-  ranks.set(van.standing.heading?.order, -1);
-  return orders.toSorted((a, b) => (ranks.get(a) ?? 0) - (ranks.get(b) ?? 0));
+// Sequences, as schedule.js takes them.
+export const asItStands = (van) => ({ van, stops: van.pending });
+export const without = (van, gone) => ({
+  van,
+  stops: van.pending.filter((stop) => !gone.some(({ id }) => id === stop.id)),
+});
+
+/** These stops with the one that the driver is heading for first, and those that they have put off last. */
+export function inDriversOrder(van, stops) {
+  const rankOf = (stop) => (stop === van.standing.heading ? -1 : van.facts.said.putOff.indexOf(stop.id) + 1);
+  return { van, stops: stops.toSorted((a, b) => rankOf(a) - rankOf(b)) };
 }
 
-/** An order that was edited to a later day while it was on the route has its new date already. */
-export const hasLaterDate = ({ plan, timezone }, van, { windowStart }) =>
-  Date.parse(windowStart) >= van.shift.end && windowStart >= dayBounds(timezone, plan.date).to;
+// Loads are added in millionths, so that 0.1 and 0.2 fit a capacity of 0.3.
+const UNITS = 1_000_000;
+export const toUnits = (load) => Math.round(load * UNITS);
 
-/** How much later than planned a van can leave at the earliest. */
-export const overdueMs = (van) => (van.started ? 0 : Math.max(0, van.from - Date.parse(van.route.departAt)));
-export const isPastReview = (van) => overdueMs(van) > REVIEW_MS;
+/** The load of `ahead`, and of what the van still carries for stops that it has begun. */
+function unitsWith({ vehicle, route, stops }, ahead) {
+  const isStillAboard = (stop) => !isAhead(stop) && parcelPlace(stop, { ...route, stops }).vehicleId === vehicle.id;
+  return sum([...stops.filter(isStillAboard), ...ahead], ({ order }) => toUnits(order.load));
+}
+
+export const loadOf = (van) => unitsWith(van, van.pending) / UNITS;
+
+/** The units that a van has free if its stops ahead are these. Negative when they are too much. */
+export const roomAfter = (van, ahead) => toUnits(van.vehicle.capacity) - unitsWith(van, ahead);
+export const isOverloaded = (van, ahead) => roomAfter(van, ahead) < 0;

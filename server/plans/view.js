@@ -1,30 +1,54 @@
 // A plan as the planner sees it.
 import { setImmediate } from 'node:timers/promises';
+import { statesOf } from '@route-manager/core/results';
 import { callsOf } from '@route-manager/core/standing';
+import { isAhead } from '@route-manager/core/stop-state';
 import { visitedStops } from '@route-manager/core/upcoming';
 import { findOwned } from '../db/owned.js';
+import { stopShape } from '../http/shapes.js';
 import { stopsOfRoutes } from '../record/queries.js';
+import { pick, sum } from '../util/collections.js';
 import { readDay } from './day.js';
-import { problemsOf } from './faults.js';
-import { follow, timesOf } from './following.js';
-import { carriedBy, loadOf } from './loads.js';
-import { stopsPastShift } from './past-shift.js';
-import { reasonsIn } from './reasons.js';
+import { problemsOf } from './dispatch.js';
+import { follow, lateMinAt, stopsPastShift, timesOf } from './following.js';
 import { REASONS } from './refusals.js';
 import { progressOf } from './runs.js';
-import { plannedLateMin, totalsOfDay } from './totals.js';
-import { findVan, vansAt } from './vans.js';
+import { rounded } from './schedule.js';
+import { cannotGoOn, findVan, loadOf, roomAfter, toUnits, vansAt } from './vans.js';
+
+const STOP_FIELDS = Object.keys(stopShape.shape);
+const PLAN_FIELDS = ['id', 'orgId', 'date', 'kind', 'status', 'version', 'goal', 'totalsKm', 'totalsMin'];
+
+const plannedLateMin = (stop) => lateMinAt(stop.plannedArrival, stop.order);
+
+export function totalsOfDay({ plan, vans, waiting, unlisted }, lateMinOf = plannedLateMin) {
+  const working = vans.filter((van) => van.stops.length > 0);
+  const lateness = working.flatMap((van) => van.stops.map(lateMinOf));
+  return {
+    km: plan.totalsKm,
+    minutes: plan.totalsMin,
+    driveMin: rounded(sum(working, (van) => van.route.driveMin)),
+    waitMin: rounded(sum(working, (van) => van.route.waitMin)),
+    vehicles: working.length,
+    stops: lateness.length,
+    lateStops: lateness.filter(Boolean).length,
+    lateMin: sum(lateness),
+    unassigned: waiting.length + unlisted,
+  };
+}
 
 const vehicleView = ({ id, name, capacity, shiftEnd, offRoad = false }) => ({ id, name, capacity, shiftEnd, offRoad });
 const driverView = ({ driver }) => ({ driverId: driver?.id ?? null, driverName: driver?.displayName ?? null });
 
 /** A dispatched route's stops have the times and the lateness that Live shows. */
-function stopView({ seen, ...stop }, followed) {
-  if (followed && stop.status === 'Pending') {
-    return Object.assign(stop, timesOf(stop, followed.etas), { pastShift: followed.pastShift.includes(stop.id) });
-  }
-  const lateMin = followed ? timesOf(stop, followed.etas).lateMin : plannedLateMin(stop);
-  return Object.assign(stop, { etaAt: null, late: lateMin > 0, lateMin, pastShift: false });
+function stopView(stop, followed) {
+  const { etaAt, lateMin } = followed ? timesOf(stop, followed.etas) : { etaAt: null, lateMin: plannedLateMin(stop) };
+  return Object.assign(pick(stop, STOP_FIELDS), statesOf(stop), {
+    etaAt: isAhead(stop) ? etaAt : null,
+    late: lateMin > 0,
+    lateMin,
+    pastShift: followed?.pastShift.includes(stop.id) ?? false,
+  });
 }
 
 async function followVan({ maps, now, timelines }, { route, shift }) {
@@ -37,50 +61,51 @@ async function routeView(services, day, van) {
   const { depotLat, depotLng, phoneVersion, ...route } = van.route;
   const followed = await followVan(services, van);
   return {
-    finishedAt: null,
     ...route,
     ...followed?.course,
     ...driverView(van),
     vehicle: vehicleView(van.vehicle),
     depot: { lat: depotLat, lng: depotLng },
-    load: loadOf(carriedBy(van).map((stop) => stop.order)),
+    load: loadOf(van),
+    cannotGoOn: cannotGoOn(van, services.now()),
     problems: van.pending.length > 0 ? problemsOf(day, van, followed ? followed.pastShift.length > 0 : undefined) : [],
     stops: van.stops.map((stop) => stopView(stop, followed)),
   };
 }
 
-const unassignedView = (order, reason) => ({ orderId: order.id, reason, message: REASONS[reason], order });
-
-function simulationView({ name, baseline, vehicles, orders }) {
-  return { name, baseline, vehicles, orders };
+/** The reasons are the last Optimize's. `no_vehicle` and `capacity` are checked against the vans as they are now. */
+function unassignedView({ plan, waiting }, vans) {
+  const rooms = vans.filter((van) => !van.barred).map((van) => roomAfter(van, van.pending));
+  const isOutdated = (reason, { load }) =>
+    (reason === 'no_vehicle' && rooms.length > 0) || (reason === 'capacity' && toUnits(load) <= Math.max(...rooms));
+  return waiting.map((order) => {
+    const found = plan.reasons[order.id];
+    const reason = !found || isOutdated(found, order) ? 'not_planned' : found;
+    return { orderId: order.id, reason, message: REASONS[reason], order };
+  });
 }
 
 export async function viewPlan(services, orgId, planId) {
   const { db, now } = services;
-  // A large plan takes a while to read, and often follows a large write. Other calls get a turn between the two.
+  // A large plan takes a while to read, and often follows a large write. Other calls are let through between the two.
   await setImmediate();
   // Progress is read first, so that a plan which says that it is idle already holds its run's result.
   const progress = await progressOf(db, planId, now());
   const day = await readDay(db, orgId, planId);
   await setImmediate();
-  const { reasons, grounds, vehicleDays, ...plan } = day.plan;
   const vans = vansAt(day, now());
   const routes = await Promise.all(vans.filter((van) => van.route).map((van) => routeView(services, day, van)));
   const lateMins = new Map(routes.flatMap((route) => route.stops.map(({ id, lateMin }) => [id, lateMin])));
-  const reasonOf = reasonsIn(day, vans);
   return {
-    ...plan,
+    ...pick(day.plan, PLAN_FIELDS),
     ...progress,
     totals: totalsOfDay(day, ({ id }) => lateMins.get(id)),
     estimated: routes.some((route) => route.estimated),
     shiftsOver: day.dispatched && day.lastShiftEnd <= now(),
     routes,
-    unassigned: [
-      ...day.waiting.map(({ order }) => unassignedView(order, reasonOf(order))),
-      ...day.held.map((order) => unassignedView(order, 'on_another_plan')),
-    ],
+    unassigned: unassignedView(day, vans),
     idleVehicles: vans.filter((van) => !van.route).map((van) => ({ ...vehicleView(van.vehicle), ...driverView(van) })),
-    simulation: day.simulation && simulationView(day.simulation),
+    simulation: day.simulation && pick(day.simulation, ['name', 'baseline', 'vehicles', 'orders']),
   };
 }
 
@@ -96,7 +121,7 @@ async function routeWithStops(db, orgId, planId, routeId) {
   return { route: await findOwned(db, 'routes', orgId, routeId), stops: await stopsOfRoutes(db, [routeId]) };
 }
 
-export async function viewPath({ db, maps }, orgId, planId, routeId) {
+export async function viewPath({ db, maps }, orgId, planId, { routeId }) {
   const { route, stops } = await routeWithStops(db, orgId, planId, routeId);
   const depot = { lat: route.depotLat, lng: route.depotLng };
   const facts = { ...route, stops };

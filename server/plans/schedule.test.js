@@ -2,14 +2,16 @@ import { NO_HISTORY } from '@route-manager/core/learned';
 import { NOTHING_SAID } from '@route-manager/core/said';
 import { callAt, standingOf } from '@route-manager/core/standing';
 import { MINUTE, SECOND, toIso } from '@route-manager/core/time';
+import { upcomingStops } from '@route-manager/core/upcoming';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { GOALS } from '../optimizer/cost.js';
 import { buildNetwork } from '../optimizer/network.js';
 import { Solution } from '../optimizer/solution.js';
 import { sum } from '../util/collections.js';
+import { newStop } from './parcels.js';
 import { buildProblem } from './problem.js';
-import { timeAhead } from './timetable.js';
+import { seqsFor, timeAhead } from './schedule.js';
 
 const START = Date.parse('2027-03-18T08:00Z');
 const after = (minutes) => START + minutes * MINUTE;
@@ -61,8 +63,8 @@ test('the optimizer times a route exactly as the timeline does, with any goal, b
   const seen = { rested: 0, delayed: 0 };
   const check = (day) => {
     const { van, orders, roads } = layOut(day);
-    const parcels = orders.map((order) => ({ order }));
-    const problem = buildProblem({ vans: [van], parcels, roads, mayCarry: () => true, priorityOf: () => 0 });
+    const stops = orders.map(newStop);
+    const problem = buildProblem({ vans: [van], stops, roads, carriersOf: () => [true], priorityOf: () => 0 });
     const solution = new Solution(buildNetwork(problem));
     solution.setRoute(0, [...orders.keys()]);
     const { departs, ends, wait, late, rest } = solution.totals[0];
@@ -76,4 +78,30 @@ test('the optimizer times a route exactly as the timeline does, with any goal, b
   };
   fc.assert(fc.property(days, check), { seed: 1, numRuns: 1000 });
   expect(Math.min(seen.rested, seen.delayed)).toBeGreaterThan(50);
+});
+
+const doorOf = (seq) => ({ lat: seq, lng: 0 });
+
+test('a driver who follows the list serves a replan in its order, whatever they passed over before', () => {
+  const visits = fc.uniqueArray(fc.integer({ min: 1, max: 9 }), { maxLength: 6 });
+  const check = (visited, stillThere, count) => {
+    let clock = 10;
+    const begun = visited.map((seq) => ({ seq, order: doorOf(seq), status: 'Completed', checkInAt: `${clock++}` }));
+    if (stillThere && begun.length > 0) begun.at(-1).status = 'CheckedIn';
+    const seqs = seqsFor(begun, count);
+    expect(new Set([...visited, ...seqs]).size).toBe(visited.length + count);
+
+    const stops = [...begun, ...seqs.map((seq) => ({ id: seq, seq, order: doorOf(seq), status: 'Pending' }))].sort(
+      (a, b) => a.seq - b.seq,
+    );
+    const left = () =>
+      upcomingStops({ stops, said: NOTHING_SAID }).flatMap((stop) => (stop.status === 'Pending' ? stop.seq : []));
+    for (let served = 0; upcomingStops({ stops, said: NOTHING_SAID }).length > 0;) {
+      expect(left()).toEqual(seqs.slice(served));
+      const [next] = upcomingStops({ stops, said: NOTHING_SAID });
+      if (next.status === 'Pending') served++;
+      Object.assign(next, { status: 'Completed', checkInAt: next.checkInAt ?? `${clock++}` });
+    }
+  };
+  fc.assert(fc.property(visits, fc.boolean(), fc.integer({ min: 0, max: 8 }), check), { seed: 1, numRuns: 500 });
 });

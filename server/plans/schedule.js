@@ -1,57 +1,67 @@
-// Times a van's day for a given order of its remaining stops. The result is an outing:
+// Times a van's day for a sequence, `{ van, stops }`, which is one order of the stops that it has yet to make. The result
+// is a schedule:
 //
-//   { van, orders, arrivals, lateMs, times }   times holds the route's fields, and covers the stops already made too
+//   { van, stops, arrivals, lateMs, times }   times holds the route's fields, and covers the stops already made too
 import { lateMsOf } from '@route-manager/core/results';
-import { callAt, callsOf } from '@route-manager/core/standing';
-import { lastActionAt } from '@route-manager/core/stop-state';
+import { NOTHING_SAID } from '@route-manager/core/said';
+import { callsOf } from '@route-manager/core/standing';
+import { isAhead, lastActionAt } from '@route-manager/core/stop-state';
 import { MINUTE, SECOND, toIso } from '@route-manager/core/time';
 import { legsAhead, timeStanding } from '@route-manager/core/timeline';
+import { upcomingStops } from '@route-manager/core/upcoming';
 import { GOALS } from '../optimizer/cost.js';
 import { LATER_TRIES } from '../optimizer/timing.js';
-import { sum } from '../util/collections.js';
-import { deadlineOf, marginMsOf } from './deadlines.js';
+import { pick, sum } from '../util/collections.js';
 import { gatherLegs, isAnyCutOff } from './roads.js';
-import { seqsFor } from './seqs.js';
 
-/** The fields of a route that timing it sets. */
-export const ROUTE_TIMES = [
-  'depotLat',
-  'depotLng',
-  'departAt',
-  'returnAt',
-  'shiftStartAt',
-  'shiftEndAt',
-  'plannedBreak',
-  'distanceKm',
-  'driveMin',
-  'durationMin',
-  'waitMin',
-  'estimated',
-  'unreachable',
-];
+/** A learned time is a usual one, so about half of all arrivals come after it, and few more than this much. */
+const LEARNED_MARGIN_MS = 40 * MINUTE;
+/** A van that may leave later would otherwise be planned to arrive in a window's last second. */
+const LEAVING_LATER_MARGIN_MS = 15 * MINUTE;
+const MOST_OF_WINDOW = 1 / 3;
+
+/** With no history and the default goal it is 0, which leaves the plain formula. */
+export function marginMsOf({ model, goal }) {
+  if (model.legs) return LEARNED_MARGIN_MS;
+  return GOALS[goal].waitWeight > 0 ? LEAVING_LATER_MARGIN_MS : 0;
+}
+
+/**
+ * When a stop's service must have begun (`closes`) and when it should have (`aims`), on whole seconds. A promise takes the
+ * window's place, unless the window has since moved away from it.
+ */
+export function deadlineOf({ order, promise }, marginMs) {
+  const [opens, ends] = [order.windowStart, order.windowEnd].map(Date.parse);
+  const [from, until] = [promise?.start, promise?.end].map(Date.parse);
+  const [start, end] = until > opens && until <= ends ? [from, until] : [opens, ends];
+  const closes = Math.floor(end / SECOND) * SECOND;
+  return { closes, aims: closes - Math.floor(Math.min(marginMs, MOST_OF_WINDOW * (end - start)) / SECOND) * SECOND };
+}
 
 export const rounded = (value) => Math.round(value * 100) / 100;
-
-export const opensAt = (order) => callAt({ order }).opensAt;
 
 const legsAlong = (points) => points.slice(1).map((to, i) => [points[i], to]);
 const legsOfDay = ({ depot, visited }, calls) =>
   legsAlong([depot, ...visited.map((stop) => stop.order), ...calls, depot]);
 
-/** The van's calls if its Pending stops were these orders. What its driver has said still comes first. */
-export function callsFor({ van, orders }) {
-  const known = new Map([...van.pending, ...(van.incoming ?? [])].map((stop) => [stop.orderId, stop]));
-  const due = orders.filter((order) => !van.heldOver.has(order));
-  const seqs = seqsFor(van.stops, due.length);
-  const pending = due.map((order, i) => ({
-    id: order.id,
-    ...known.get(order.id),
-    status: 'Pending',
-    seq: seqs[i],
-    order,
-  }));
-  const stops = [...van.stops.filter((stop) => stop.status !== 'Pending'), ...pending];
-  return callsOf({ ...van.facts, stops: stops.sort((a, b) => a.seq - b.seq) });
+/**
+ * `count` seqs on a route with these stops, in the order that the driver will be sent to them. Begun stops keep theirs, and
+ * a seq that the driver has passed over is served last, so the free ones are not always driven in numerical order.
+ */
+export function seqsFor(stops, count) {
+  const begun = stops.filter((stop) => !isAhead(stop));
+  const taken = new Set(begun.map((stop) => stop.seq));
+  const free = [];
+  for (let seq = 1; free.length < count; seq++) if (!taken.has(seq)) free.push({ id: seq, seq, status: 'Pending' });
+  const upcoming = upcomingStops({ stops: [...begun, ...free], said: NOTHING_SAID });
+  return upcoming.filter(isAhead).map((stop) => stop.seq);
+}
+
+/** The van's calls for a sequence. A stop that its driver is heading for still comes first, and those put off last. */
+export function callsFor({ van, stops }) {
+  const seqs = seqsFor(van.stops, stops.length);
+  const all = [...van.stops.filter((stop) => !isAhead(stop)), ...stops.map((stop, i) => ({ ...stop, seq: seqs[i] }))];
+  return callsOf({ ...van.facts, stops: all.sort((a, b) => a.seq - b.seq) });
 }
 
 function leavingAt(departAt, { standing, model, pace }, calls, { roadSecs, homeSec }) {
@@ -104,49 +114,57 @@ export function timeAhead(van, calls, secondsOf) {
   return GOALS[van.goal].waitWeight > 0 ? leavingLater(van, soonest, timeFrom) : soonest;
 }
 
-function timeOuting({ van, orders }, calls, leg) {
+/** The fields that a route takes from its vehicle. */
+export const vehicleFields = ({ depot, facts }) => ({
+  depotLat: depot.lat,
+  depotLng: depot.lng,
+  ...pick(facts, ['shiftStartAt', 'shiftEndAt', 'plannedBreak']),
+});
+
+function schedule({ van, stops }, calls, leg) {
   const { departAt, timed, waitMs, returns } = timeAhead(van, calls, (from, to) => leg(from, to).seconds);
-  const etas = new Map(timed.filter(({ stop }) => stop).map(({ stop, etaAt }) => [stop.order, etaAt]));
-  const arrivals = orders.map((order) => toIso(etas.get(order) ?? opensAt(order)));
+  const etas = new Map(timed.map(({ id, etaAt }) => [id, etaAt]));
+  const arrivals = stops.map(({ id }) => toIso(etas.get(id)));
   const departs = van.started ? Date.parse(van.route.departAt) : departAt;
   const legs = legsOfDay(van, calls).map((pair) => leg(...pair));
   const roadSecsAhead = legsAhead({ origin: van.origin, calls }).map((pair) => leg(...pair).seconds);
   const learnedSec = sum(timed, ({ legSec }) => legSec) - sum(roadSecsAhead);
   const driveMin = (sum(legs, ({ seconds }) => seconds) + learnedSec) / 60;
-  // A van that set off early, or whose shift is over, has spent time that its timetable no longer shows.
+  // A van that set off early, or whose shift is over, has spent time that its schedule no longer shows.
   const busyMin =
     driveMin + sum(van.visited, ({ order }) => order.serviceMin) + sum(timed, ({ serviceSec }) => serviceSec) / 60;
   const times = {
-    depotLat: van.depot.lat,
-    depotLng: van.depot.lng,
+    ...vehicleFields(van),
     departAt: toIso(departs),
     returnAt: toIso(returns),
-    shiftStartAt: van.facts.shiftStartAt,
-    shiftEndAt: van.facts.shiftEndAt,
-    plannedBreak: van.facts.plannedBreak,
     distanceKm: rounded(sum(legs, ({ metres }) => metres) / 1000),
     driveMin: rounded(driveMin),
     durationMin: rounded(Math.max(busyMin, (returns - departs) / MINUTE)),
     waitMin: rounded(waitMs / MINUTE),
     estimated: legs.some(({ estimated }) => estimated),
   };
-  return { van, orders, arrivals, times, lateMs: sum([...orders.keys()], (i) => lateMsOf(arrivals[i], orders[i])) };
+  return { van, stops, arrivals, times, lateMs: sum(stops.map(({ order }, i) => lateMsOf(arrivals[i], order))) };
 }
 
-/** `sequences` is `[{ van, orders }]`. Legs that are not in `roads` are asked of the map. */
-export async function timeOutings(maps, sequences, roads) {
+/** A schedule for each sequence. Legs that are not in `roads` are asked of the map. */
+export async function scheduleAll(maps, sequences, roads) {
   const calls = sequences.map(callsFor);
   const pairs = sequences.flatMap(({ van }, i) => [
     ...legsOfDay(van, calls[i]),
     ...legsAlong([van.origin, ...calls[i], van.depot]),
   ]);
   const leg = await gatherLegs(maps, pairs, roads);
-  const outings = sequences.map((sequence, i) => timeOuting(sequence, calls[i], leg));
-  for (const [i, { van, times }] of outings.entries()) {
+  const schedules = sequences.map((sequence, i) => schedule(sequence, calls[i], leg));
+  for (const [i, { van, times }] of schedules.entries()) {
     // The optimizer, which alone brings `roads`, never uses a missing road.
     times.unreachable = !roads && times.estimated && (await isAnyCutOff(maps, van.depot, calls[i]));
   }
-  return outings;
+  return schedules;
 }
 
 export const overrunMs = (van, { returnAt }) => Math.max(0, Date.parse(returnAt) - van.shift.end);
+
+export const totalsOfRoutes = (routes) => ({
+  totalsKm: rounded(sum(routes, (route) => route.distanceKm)),
+  totalsMin: rounded(sum(routes, (route) => route.durationMin)),
+});

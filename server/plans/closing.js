@@ -1,0 +1,83 @@
+// Ending a day's plan, by hand, with its last stop or at the day's end, and opening a stop of it again. Each way leaves
+// every undelivered order on one list: its plan's, or "Needs new date".
+import { isLatestAttempt } from '@route-manager/core/results';
+import { checkedInStop, isAhead, isOnRoute, stateOf } from '@route-manager/core/stop-state';
+import { allOrgs } from '../accounts/orgs.js';
+import { findOwned } from '../db/owned.js';
+import { idsOf, unplannedOrders } from '../orders/plan-queries.js';
+import { setOrders } from '../orders/queries.js';
+import { endDay, lastDayEnd } from '../record/day-ends.js';
+import { livePlanOn, routesOfPlan } from '../record/plan-queries.js';
+import { findRoute } from '../record/queries.js';
+import { hasNewDate } from '../record/refusals.js';
+import { reopen } from '../record/visits.js';
+import { takeOffRoute, touchRoute } from '../record/writes.js';
+import { dateIn, dayBounds } from '../util/org-time.js';
+import { changePlan, saveSchedules } from './change.js';
+import { fleetOf, hoursOf, readDay, requireLive } from './day.js';
+import { deleteRun } from './queries.js';
+import { planRefusal } from './refusals.js';
+import { scheduleAll } from './schedule.js';
+import { isNamed, isOverloaded, locateVans } from './vans.js';
+
+/** Stops that are ahead or owed come off their routes. Their orders, and the unassigned ones, need a new date. */
+export const closePlan = (services, orgId, planId) =>
+  changePlan(services, orgId, planId, async (day) => {
+    requireLive(day);
+    const vans = (await locateVans(services, day)).filter((van) => van.pending.length > 0);
+    const emptied = vans.map((van) => ({ van, stops: [] }));
+    const schedules = await scheduleAll(services.maps, emptied);
+    return {
+      vans: day.vans,
+      async write(trx) {
+        const planned = vans.flatMap((van) => van.pending.map((stop) => stop.orderId));
+        const unplanned = await idsOf(unplannedOrders(trx, orgId, day.hours));
+        await setOrders(trx, [...planned, ...unplanned], { needsNewDate: true });
+        await deleteRun(trx, planId);
+        await saveSchedules(trx, day, schedules, { reasons: {}, status: 'closed' });
+        for (const { route, stops } of day.vans) {
+          const owedIds = stops.filter((stop) => stateOf(stop) === 'owed').map(({ id }) => id);
+          await takeOffRoute(trx, route, owedIds);
+          // A driver who is at a door finishes there, and the plan closes with that stop.
+          if (checkedInStop(stops)) touchRoute(trx, route.id);
+        }
+      },
+    };
+  });
+
+/** When a plan's last stop closes, no van is left for what could not be placed. Later orders can still be planned. */
+export async function giveUpOnUnassigned(trx, { orgId, planId }, now) {
+  const { plan, waiting } = await readDay(trx, orgId, planId, () => false);
+  const ids = waiting
+    .filter(({ id, windowEnd }) => plan.reasons[id] || Date.parse(windowEnd) < now)
+    .map(({ id }) => id);
+  await setOrders(trx, ids, { needsNewDate: true });
+}
+
+/** A day ends at midnight, or with its last night shift. */
+export async function endDays({ db, now, record }) {
+  for (const { id, timezone } of await allOrgs(db)) {
+    const date = dateIn(timezone, Date.parse(dayBounds(timezone, dateIn(timezone, now())).from) - 1);
+    if (date === (await lastDayEnd(db, id))?.date) continue;
+    const plan = await livePlanOn(db, id, date);
+    const { to, night } = hoursOf(timezone, date, plan ? await fleetOf(db, plan, await routesOfPlan(db, plan.id)) : []);
+    if (night && now() < Date.parse(night.until)) continue;
+    await record.change(id, (trx, at) => endDay(trx, id, { date, to }, at));
+  }
+}
+
+/** A stop that was taken off its route may have lost its room in the van to another order. */
+async function requireRoom(trx, routeId) {
+  const { orgId, planId } = await findRoute(trx, routeId);
+  const [van] = (await readDay(trx, orgId, planId, (each) => isNamed(each, { routeId }))).vans;
+  if (isOverloaded(van, van.stops.filter(isAhead))) throw planRefusal.van('capacity', van);
+}
+
+export const reopenStop = ({ record }, planner, id) =>
+  record.change(planner.orgId, async (trx, now) => {
+    const stop = await findOwned(trx, 'stops', planner.orgId, id);
+    if (!isLatestAttempt(stop)) throw hasNewDate();
+    if (['ahead', 'cancelled'].includes(stateOf(stop))) return;
+    await reopen(trx, stop, { now, by: planner });
+    if (!isOnRoute(stop)) await requireRoom(trx, stop.routeId);
+  });

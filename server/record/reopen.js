@@ -1,1 +1,0 @@
-export { reopen } from './visits.js';
