@@ -9,11 +9,33 @@ export const TOO_OLD = 'Not sent: it was more than a day old.';
 
 const MAX_ATTEMPTS = RETRY_AFTER_MS.length + 1;
 
+const FIRST_GAP_MS = 50;
+const LONGEST_GAP_MS = 30 * SECOND;
+
+/**
+ * Finds the rate that a mail server accepts. There is no wait between emails until it says "too fast". The wait then
+ * grows with each refusal in a row, and shrinks again with each email that it takes.
+ */
+export function createThrottle() {
+  let gapMs = 0;
+  let refusalsInARow = 0;
+  return {
+    waitMs: () => Math.min(gapMs * 1.5 ** refusalsInARow, LONGEST_GAP_MS),
+    slowDown() {
+      if (refusalsInARow++ === 0) gapMs = Math.min(Math.max(gapMs * 1.25, FIRST_GAP_MS), LONGEST_GAP_MS);
+    },
+    speedUp() {
+      refusalsInARow = 0;
+      gapMs = gapMs < 1 ? 0 : gapMs * 0.98;
+    },
+  };
+}
+
 /**
  * `compose(notification)` gives `{ message, record }`, or null to drop the email. `record` is optional: columns that are
  * saved on the notification once its message has gone.
  */
-export async function attempt({ db, log, now, mailer, compose, pace }, notification) {
+export async function attempt({ db, log, now, mailer, compose, throttle }, notification) {
   const end = (changes) => settle(db, notification, changes);
   const uncounted = { attempts: notification.attempts - 1 };
   const giveUp = (error) => end({ ...uncounted, status: 'failed', error });
@@ -21,7 +43,7 @@ export async function attempt({ db, log, now, mailer, compose, pace }, notificat
   function recordFailure(failure) {
     const error = failure.message.replace(/[\s\p{Cc}]+/gu, ' ').slice(0, 300);
     if (failure.rateLimited) {
-      pace.slowDown();
+      throttle.slowDown();
       return end({ ...uncounted, nextAttemptAt: toIso(now()), error });
     }
     // The error's text can hold the customer's address, so only the planner sees it.
@@ -40,6 +62,6 @@ export async function attempt({ db, log, now, mailer, compose, pace }, notificat
     return recordFailure(failure);
   }
   if (!email) return deleteNotification(db, notification);
-  pace.speedUp();
+  throttle.speedUp();
   return end({ ...email.record, status: 'sent', sentAt: toIso(now()), error: null });
 }

@@ -31,7 +31,7 @@ export function withLinks(text) {
 }
 
 /** Each line is text, or a list of pieces. */
-export const paragraphs = (lines) =>
+const paragraphs = (lines) =>
   lines.map((line, i) => {
     const [first, ...rest] = [line].flat(2);
     return markup`${i > 0 ? markup`<br>` : ''}${first.replace(/^ /, '\u00A0')}${rest}`;
@@ -78,7 +78,7 @@ export const emailLayout = (email) => markup`<!doctype html>
 <table ${TABLE} style="max-width:520px;text-align:left;">
 ${band(email)}
 <tr><td bgcolor="${colors.surface}" style="padding:28px 24px;border-radius:0 0 ${radii.large}px ${radii.large}px;">
-  <p style="${type(fontSizes.body, 400, colors.text)}">${email.message}</p>
+  <p style="${type(fontSizes.body, 400, colors.text)}">${paragraphs(email.lines)}</p>
   ${email.link && button(email)}
   <table ${TABLE} bgcolor="${colors.tint}" style="margin-top:24px;border-radius:${radii.medium}px;">${email.facts.map(fact)}</table>
   ${email.contacts.length > 0 ? help(email) : ''}

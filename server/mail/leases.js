@@ -7,8 +7,8 @@ const LANES = { urgent: sql`kind <> 'dispatched'`, burst: sql`kind = 'dispatched
 
 const queued = (db) => db.updateTable('notifications').where('status', '=', 'queued');
 
-/** Urgent kinds go before a dispatch's burst. In each lane the orgs take turns, and `turns` notes who went last. */
-async function nextDue(db, { at, busy, turns }) {
+/** Urgent kinds go before a dispatch's burst. In each lane the orgs take turns, and `lastOrgs` notes who went last. */
+async function nextDue(db, { at, busy, lastOrgs }) {
   for (const [lane, inLane] of Object.entries(LANES)) {
     const due = db
       .selectFrom('notifications')
@@ -23,17 +23,17 @@ async function nextDue(db, { at, busy, turns }) {
       .limit(sql.lit(1));
     const first = await due.executeTakeFirst();
     if (!first) continue;
-    const next = (await due.where('orgId', '>', turns[lane] ?? '').executeTakeFirst()) ?? first;
-    turns[lane] = next.orgId;
+    const next = (await due.where('orgId', '>', lastOrgs[lane] ?? '').executeTakeFirst()) ?? first;
+    lastOrgs[lane] = next.orgId;
     return next;
   }
   return null;
 }
 
 /** Takes the next due email, so that no other process takes it before `until`. `busy` holds ids to leave alone. */
-export async function leaseNext(db, { at, until, busy = [], turns = {} }) {
+export async function leaseNext(db, { at, until, busy = [], lastOrgs = {} }) {
   for (;;) {
-    const next = await nextDue(db, { at, busy, turns });
+    const next = await nextDue(db, { at, busy, lastOrgs });
     if (!next) return null;
     const taken = await queued(db)
       .set((column) => ({ sending: true, nextAttemptAt: until, attempts: column('attempts', '+', 1) }))

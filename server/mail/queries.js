@@ -60,13 +60,7 @@ export const recipientOf = (db, id) =>
     .executeTakeFirst();
 
 export async function notificationsOfStops(db, stopIds) {
-  const found = [];
-  for (const chunk of inChunks(stopIds)) {
-    const query = db
-      .selectFrom('notifications')
-      .select([...SHOWN, 'told'])
-      .where('stopId', 'in', chunk);
-    found.push(...(await query.orderBy('stopId').orderBy('number').execute()));
-  }
+  const query = db.selectFrom('notifications').select([...SHOWN, 'told']);
+  const found = await query.where('stopId', 'in', stopIds).orderBy('number').execute();
   return found.map(({ told, ...email }) => ({ ...email, ending: told?.ending ?? null }));
 }

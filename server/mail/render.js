@@ -3,7 +3,7 @@
 import { contactsOf, estimateOf, spanInWords, windowsOf } from '@route-manager/core/delivery-words';
 import { DEFAULT_EMAIL_TEMPLATE, templatePieces } from '@route-manager/core/email-template';
 import { wallClock } from '@route-manager/core/wall-clock';
-import { emailLayout, linkTo, paragraphs, withLinks } from './layout.js';
+import { emailLayout, linkTo, withLinks } from './layout.js';
 import { UPDATES } from './updates.js';
 
 export const oneLine = (text) => text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
@@ -72,10 +72,11 @@ const windowOn = (clock, window, date) =>
   clock.date(window.start) === date ? clock.window(window) : `${clock.date(window.start)}, ${clock.window(window)}`;
 
 /**
- * `news` is 'dispatched', 'next' or one of UPDATES, and `before` is what an update's reader was last told. `link` is null
+ * `news` is 'dispatched', 'next' or one of UPDATES, and `before` is what an update's reader was last sent. `link` is null
  * when there is none to give, and a line of the template that holds `{link}` is then left out.
  */
-export function renderEmail({ template, news, customerName, view, before, link, stalled }) {
+export function renderEmail(request) {
+  const { news, customerName, view, link, stalled } = request;
   // An email can't know its reader's habit, and "am" and "pm" can't be misread.
   const clock = wallClock(view.timezone, { hour12: true });
   const { estimate, coming } = timesOf(clock, news, view, stalled);
@@ -85,16 +86,7 @@ export function renderEmail({ template, news, customerName, view, before, link, 
     address: oneLine(view.destination.address),
   };
   const write = news in UPDATES ? asUpdate : fromTemplate;
-  const { text, lines, hasLink, ...words } = write({
-    template,
-    news,
-    view,
-    before,
-    link,
-    values,
-    coming,
-    clock,
-  });
+  const { text, lines, hasLink, ...words } = write({ ...request, values, coming, clock });
 
   const isComing = !['cancelled', 'missed', 'delivered'].includes(news);
   // A promise that has gone by is no part of an update's news.
@@ -115,15 +107,6 @@ export function renderEmail({ template, news, customerName, view, before, link, 
     contacts.length > 0 &&
       [`Contact ${values.orgName}:`, ...contacts.map((contact) => oneLine(contact.text))].join('\n'),
   ];
-  const email = {
-    ...words,
-    subject,
-    orgName: values.orgName,
-    message: paragraphs(lines),
-    facts,
-    contacts,
-    action,
-    link,
-  };
-  return { subject, text: `${parts.filter(Boolean).join('\n\n')}\n`, html: String(emailLayout(email)) };
+  const html = emailLayout({ ...words, subject, orgName: values.orgName, lines, facts, contacts, action, link });
+  return { subject, text: `${parts.filter(Boolean).join('\n\n')}\n`, html: String(html) };
 }

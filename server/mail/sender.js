@@ -1,11 +1,10 @@
 // Works through the queue, a few emails at a time. Each is chosen only when a place is free, so an urgent one never
 // waits behind others that were taken earlier, and a slow one holds up nothing but its own place.
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate as yieldToRequests, setTimeout as sleep } from 'node:timers/promises';
 import { HOUR, MINUTE, SECOND, toIso } from '@route-manager/core/time';
 import { Refusal } from '../util/errors.js';
-import { attempt, RETRY_AFTER_MS, SHELF_LIFE_MS, TOO_OLD } from './attempt.js';
+import { attempt, createThrottle, RETRY_AFTER_MS, SHELF_LIFE_MS, TOO_OLD } from './attempt.js';
 import { bringForward, failOverdue, leaseNext, requeueFailed, requeueYoung } from './leases.js';
-import { createPace } from './pace.js';
 
 export const SENT_AT_ONCE = 5;
 export const LEASE_MS = 5 * MINUTE;
@@ -16,10 +15,10 @@ const LONGEST_WAIT_MS = Math.max(LEASE_MS, ...RETRY_AFTER_MS);
 
 /** With no `mailer` nothing is sent, and the queue only expires. */
 export function createSender({ bus, db, jobs, log, now }, { mailer, compose }) {
-  const pace = createPace();
+  const throttle = createThrottle();
   const closing = new AbortController();
   const inFlight = new Map();
-  const turns = {};
+  const lastOrgs = {};
   let running = null;
   let wanted = false;
   let wake;
@@ -30,7 +29,7 @@ export function createSender({ bus, db, jobs, log, now }, { mailer, compose }) {
   }
 
   function begin(notification) {
-    const sending = attempt({ db, log, now, mailer, compose, pace }, notification)
+    const sending = attempt({ db, log, now, mailer, compose, throttle }, notification)
       .catch((error) => log.error({ err: error }, "An email's attempt was not recorded"))
       .finally(() => {
         inFlight.delete(notification.id);
@@ -41,7 +40,7 @@ export function createSender({ bus, db, jobs, log, now }, { mailer, compose }) {
 
   async function beginNext() {
     const busy = [...inFlight.keys()];
-    const next = await leaseNext(db, { at: toIso(now()), until: toIso(now() + LEASE_MS), busy, turns });
+    const next = await leaseNext(db, { at: toIso(now()), until: toIso(now() + LEASE_MS), busy, lastOrgs });
     if (!next) return;
     wanted = true;
     begin(next);
@@ -55,13 +54,13 @@ export function createSender({ bus, db, jobs, log, now }, { mailer, compose }) {
   }
 
   // Even with no wait, the request that queued the email replies first, and others get in between emails.
-  const pause = (ms) => (ms > 0 ? sleep(ms, null, { signal: closing.signal }).catch(() => null) : nextTurn());
+  const pause = (ms) => (ms > 0 ? sleep(ms, null, { signal: closing.signal }).catch(() => null) : yieldToRequests());
 
   async function work() {
     try {
       while (wanted || inFlight.size > 0) {
         if (!wanted) await untilWanted();
-        await pause(pace.waitMs());
+        await pause(throttle.waitMs());
         if (closing.signal.aborted) return;
         wanted = false;
         if (inFlight.size < SENT_AT_ONCE) await beginNext();

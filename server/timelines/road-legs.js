@@ -1,4 +1,5 @@
 // Road times for a route's calls, without ever waiting long for the router.
+import { setTimeout } from 'node:timers/promises';
 import { legLike } from '@route-manager/core/offline-timeline';
 import { legsAhead } from '@route-manager/core/timeline';
 import { LRUCache } from 'lru-cache';
@@ -7,12 +8,6 @@ const ROUTER_WAIT_MS = 250;
 const REMEMBERED_LEGS = 100_000;
 
 const keyOf = ({ id, lat, lng }) => `${id} ${lat} ${lng}`;
-
-async function within(ms, promise) {
-  let timer;
-  const timeout = new Promise((resolve) => (timer = setTimeout(resolve, ms, null)));
-  return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
-}
 
 export function createRoadLegs({ maps, log }) {
   // The last road leg into each stop. Going by it keeps ETAs from jumping to the straight line while the router is slow.
@@ -56,7 +51,7 @@ export function createRoadLegs({ maps, log }) {
     asking.set(routeId, answer);
 
     // While an earlier answer is overdue this one will be too, unless its legs are cached.
-    const legs = await within(isBehind ? 0 : ROUTER_WAIT_MS, answer);
+    const legs = await Promise.race([answer, setTimeout(isBehind ? 0 : ROUTER_WAIT_MS)]);
     if (legs) return { legs, answer: null };
     if (!isBehind) answer.then(() => (isBehind = false));
     isBehind = true;

@@ -6,6 +6,7 @@ import { DAY, toIso } from '@route-manager/core/time';
 import { windowOf } from '../orders/queries.js';
 import { doingOf, isHeadedFor, isNext } from './driver.js';
 import { positionFor } from './position.js';
+import { viewShape } from './shapes.js';
 import { printedTimes } from './shown-times.js';
 import { endingOf } from './summary.js';
 
@@ -18,49 +19,30 @@ export function expiryOf(stop) {
   return followsOrder ? Math.max(own, dayAfter(stop.currentOrder)) : own;
 }
 
-const NOTHING_KNOWN = {
-  ...{ promise: null, firstPromise: null, newWindow: null },
-  ...{ etaAt: null, etaRange: null, stopsAway: null, estimated: false, late: false, overdue: false },
-  ...{
-    stale: false,
-    paused: false,
-    heading: false,
-    driver: null,
-    driverPos: null,
-    breakUntil: null,
-    lastHeardAt: null,
-  },
-  ...{ arrivedAt: null, closedAt: null, reason: null, handover: null, items: null, earlierAddress: null },
-};
+/** Every view has every field. A flag that does not apply is false, and anything else null. */
+const NOTHING_KNOWN = Object.fromEntries(
+  Object.entries(viewShape.shape).map(([field, { type }]) => [field, type === 'boolean' ? false : null]),
+);
 
 const unlessSame = (first, present) => (first && !isDeepStrictEqual(first, present) ? first : null);
 
-/** The address that a visit went to, if the order now has another. */
-const earlierAddressOf = (visit, { currentOrder }) => unlessSame(visit.order.address, currentOrder.address);
-
-function delivered(stop, visit) {
-  const { outcomeAt, handover, missing, order } = visit;
+/** What a customer reads of a visit. `earlierAddress` is where it went, if the order now has another address. */
+function visitOf({ outcomeAt, rescheduleReason, handover, missing, order }, { currentOrder }) {
   const ordered = Math.max(order.barcodes.length, missing.length);
   const items = missing.length > 0 ? { delivered: ordered - missing.length, ordered } : null;
-  return { closedAt: outcomeAt, handover, items, earlierAddress: earlierAddressOf(visit, stop) };
+  const earlierAddress = unlessSame(order.address, currentOrder.address);
+  return { closedAt: outcomeAt, reason: rescheduleReason, handover, items, earlierAddress };
 }
 
 /** The view of a stop that this route's van is not going to, or null. */
 function offTheRoute(stop, delivery) {
-  const ending = delivery ? 'delivered' : endingOf(stop);
-  if (ending === 'cancelled') return { state: ending };
-  if (ending === 'delivered')
-    return { state: ending, promise: stop.promise, ...(delivery && delivered(stop, delivery)) };
+  if (delivery) return { state: 'delivered', promise: stop.promise, ...visitOf(delivery, stop) };
+  const ending = endingOf(stop);
+  if (ending && ending !== 'missed') return { state: ending };
   if (!ending && orderStateOf(stop) !== 'moved') return null;
-  const view = { state: 'rescheduled', newWindow: ending ? null : windowOf(stop.currentOrder) };
   const miss = lastVisitOf(stop);
-  if (!miss) return view;
-  return {
-    ...view,
-    closedAt: miss.outcomeAt,
-    reason: miss.rescheduleReason,
-    earlierAddress: earlierAddressOf(miss, stop),
-  };
+  const newWindow = ending ? null : windowOf(stop.currentOrder);
+  return { state: 'rescheduled', newWindow, ...(miss && visitOf(miss, stop)) };
 }
 
 // A view is served until the snapshot's `nextTickAt`, so no time in it is earlier than that.
@@ -84,7 +66,7 @@ function stageOf(snapshot, stop, { etaAt }) {
 function vanFor(snapshot, stop, state) {
   const { route, track, timeline, asOf } = snapshot;
   if (state === 'scheduled') return {};
-  const earlierAddress = earlierAddressOf(stop, stop);
+  const earlierAddress = unlessSame(stop.order.address, stop.currentOrder.address);
   // The van that has checked in is another route's, or is not at this customer's door.
   if (state === 'arrived' && (timeline.current !== stop || earlierAddress)) return { earlierAddress };
   const driver = doingOf(snapshot, stop);
@@ -123,7 +105,8 @@ export function customerView(snapshot, stop, shown, delivery) {
   const { lat, lng, address, reference } =
     delivery?.order ?? (news.state === 'arrived' ? stop.order : stop.currentOrder);
   const window = windowOf(stop.order);
-  const booking = {
+  return {
+    ...NOTHING_KNOWN,
     orgName: org.name,
     timezone: org.timezone,
     contact: org.contact,
@@ -131,6 +114,6 @@ export function customerView(snapshot, stop, shown, delivery) {
     destination: { lat, lng, address },
     window,
     firstWindow: unlessSame(stop.firstWindow, window),
+    ...news,
   };
-  return Object.assign(booking, NOTHING_KNOWN, news);
 }

@@ -1,14 +1,12 @@
 // Customers' links and promises, and the views behind them.
-import { DAY, HOUR, toIso } from '@route-manager/core/time';
 import { notesOf } from '../record/change.js';
 import { createLinkFinder, issueMissingLinks, linkOfStop, openTokenOf, replaceLinks } from './links.js';
 import { createPromises } from './promises.js';
-import { deleteShownTimes } from './shown-times.js';
 import { summaryOf } from './summary.js';
 import { createViews } from './views.js';
 
 export function createTracking(services) {
-  const { config, db, jobs, now, publicUrl, record, timelines } = services;
+  const { db, now, publicUrl, record, timelines } = services;
   const promises = createPromises(services);
   const views = createViews(services);
 
@@ -18,7 +16,6 @@ export function createTracking(services) {
     // A stop that has been through its promise has its link.
     if (route.stops.some((stop) => !stop.promiseBasis)) await issueMissingLinks(trx, route);
   });
-  jobs.every('delete-shown-times', HOUR, () => deleteShownTimes(db, toIso(now() - config.breadcrumbDays * DAY)));
 
   return {
     findLink: createLinkFinder(db),

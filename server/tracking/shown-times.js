@@ -43,8 +43,6 @@ export async function shownTimesFor({ db, log }, { route, arrivals, asOf, refine
   return times;
 }
 
-export const deleteShownTimes = (db, before) => db.deleteFrom('shownTimes').where('updatedAt', '<', before).execute();
-
 /** Times as they are printed: none before `earliest`, and a range in round minutes that holds the ETA. */
 export function printedTimes(times, earliest) {
   const etaAt = Math.max(times.etaAt, earliest);

@@ -1,3 +1,5 @@
+import * as icons from './icons.js';
+
 export const part = (id) => document.getElementById(id);
 
 /** Children that are strings become text, never markup. */
@@ -6,6 +8,12 @@ export function element(tag, className, ...children) {
   if (className) made.className = className;
   made.append(...children.filter(Boolean));
   return made;
+}
+
+const SVGS = new Map(Object.entries(icons).map(([name, text]) => [name, text.slice(text.indexOf('<svg'))]));
+
+export function icon(name) {
+  return Object.assign(element('span', 'icon'), { ariaHidden: 'true', innerHTML: SVGS.get(name) });
 }
 
 const drawn = new WeakMap();

@@ -29,7 +29,7 @@
       </div>
 
       <div class="sheet">
-        <div class="notices" id="notices"></div>
+        <div class="notices" id="notices" hidden></div>
         <section class="map" id="map" aria-label="Where your driver is" hidden>
           <div class="map-canvas" id="map-canvas"></div>
           <p class="map-note" id="map-note" hidden></p>

@@ -1,6 +1,5 @@
 // Puts a wording on the page.
-import { draw, element, part } from './dom.js';
-import { icon } from './icons.js';
+import { draw, element, icon, part } from './dom.js';
 
 const tile = (name) => element('span', 'tile', icon(name));
 

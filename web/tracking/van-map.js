@@ -2,9 +2,8 @@
 import { METRES_PER_DEGREE } from '@route-manager/core/geo';
 import { colors } from '@route-manager/core/tokens';
 import { createMap, loadMapLibre } from '../map/index.js';
-import { element } from './dom.js';
+import { element, icon } from './dom.js';
 import { createGlide } from './glide.js';
-import { icon } from './icons.js';
 
 const FRAMING = { padding: { top: 100, right: 52, bottom: 48, left: 52 }, maxZoom: 16.5 };
 // An approximate position is the middle of a 500 m square, and this circle covers it.
@@ -44,18 +43,8 @@ export async function createVanMap(container, recentreButton, firstView) {
     cooperativeGestures: true,
   });
   map.addSource('area', { type: 'geojson', data: areaOf(null), tolerance: 0 });
-  map.addLayer({
-    id: 'area',
-    type: 'fill',
-    source: 'area',
-    paint: { 'fill-color': colors.accent, 'fill-opacity': 0.16 },
-  });
-  map.addLayer({
-    id: 'area-edge',
-    type: 'line',
-    source: 'area',
-    paint: { 'line-color': colors.accent, 'line-width': 1.5 },
-  });
+  const paint = { 'fill-color': `${colors.accent}29`, 'fill-outline-color': colors.accent };
+  map.addLayer({ id: 'area', type: 'fill', source: 'area', paint });
 
   const van = new Marker({ element: pin('van', 'van', 'Your driver'), subpixelPositioning: true });
   const door = new Marker({ element: pin('door', 'home', 'Your address'), anchor: 'bottom' });

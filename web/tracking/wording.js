@@ -30,15 +30,15 @@ const NO_DELIVERY = {
 };
 
 const STEPS = [
-  { name: 'Scheduled', icon: 'calendar', states: ['scheduled'] },
-  { name: 'On the way', icon: 'van', states: ['on_the_way'] },
-  { name: 'Next stop', icon: 'navigate', states: ['next'] },
-  { name: 'Your door', icon: 'home', states: ['arrived'] },
+  { name: 'Scheduled', icon: 'calendar', state: 'scheduled' },
+  { name: 'On the way', icon: 'van', state: 'on_the_way' },
+  { name: 'Next stop', icon: 'navigate', state: 'next' },
+  { name: 'Your door', icon: 'home', state: 'arrived' },
 ];
 
 function stepsOf({ state, overdue }) {
   if (overdue) return [];
-  const current = state === 'delivered' ? STEPS.length : STEPS.findIndex(({ states }) => states.includes(state));
+  const current = state === 'delivered' ? STEPS.length : STEPS.findIndex((step) => step.state === state);
   if (current < 0) return [];
   const standing = (i) => (i < current ? 'done' : i === current ? 'current' : 'ahead');
   return STEPS.map(({ name, icon }, i) => ({ name, icon: i < current ? 'checkmark' : icon, standing: standing(i) }));
@@ -47,17 +47,7 @@ function stepsOf({ state, overdue }) {
 function withoutDelivery(state) {
   const { advice, ...hero } = NO_DELIVERY[state];
   const rows = [{ icon: 'informationCircle', title: advice[0], text: advice[1] }];
-  return {
-    state,
-    hero,
-    title: hero.headline,
-    rows,
-    notices: [],
-    steps: [],
-    record: [],
-    contacts: [],
-    canRetry: state === 'unreachable',
-  };
+  return { state, hero, title: hero.headline, rows, notices: [], canRetry: state === 'unreachable' };
 }
 
 function recordOf(moment) {

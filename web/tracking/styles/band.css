@@ -25,6 +25,7 @@
 }
 
 .signal {
+  --ripple: var(--accent);
   display: flex;
   flex: none;
   gap: 8px;
@@ -38,7 +39,6 @@
 }
 
 .signal::before {
-  --ripple: var(--accent);
   --ripple-reach: 6px;
   width: 8px;
   height: 8px;
@@ -49,14 +49,9 @@
 }
 
 .signal[data-signal='Offline'] {
+  --ripple: transparent;
   background: var(--warning-ground);
   color: var(--warning-text);
-}
-
-.signal[data-signal='Offline']::before {
-  border: 2px solid;
-  background: none;
-  animation: none;
 }
 
 .hero {
@@ -104,15 +99,12 @@
 .headline {
   display: block;
   min-height: 1.15em;
+  margin-top: 2px;
   /* With large text set, the longest word must still fit on a line. */
   font-size: min(clamp(var(--size-display), 10vw, 3.25rem), 13.5vw);
   letter-spacing: -0.025em;
   line-height: 1.15;
   text-wrap: balance;
-}
-
-.label + .headline {
-  margin-top: 2px;
 }
 
 .counting .headline {

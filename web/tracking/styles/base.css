@@ -116,6 +116,5 @@ button:active {
   ::before,
   ::after {
     animation: none !important;
-    transition: none !important;
   }
 }

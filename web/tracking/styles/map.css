@@ -89,12 +89,6 @@
   rotate: -45deg;
 }
 
-@media (width < 48rem) {
-  .with-map .sheet {
-    padding-top: 20px;
-  }
-}
-
 @media (min-width: 48rem) {
   .map {
     height: auto;

@@ -1,8 +1,16 @@
-.sheet {
+.sheet,
+.details,
+.notices,
+.rows,
+.contacts {
   display: grid;
   grid-template-columns: minmax(0, 1fr);
-  gap: 20px;
+  gap: 8px;
   align-content: start;
+}
+
+.sheet {
+  gap: 20px;
   max-width: var(--column);
   min-height: 120px;
   margin: -30px auto 0;
@@ -11,20 +19,8 @@
   background: var(--surface);
 }
 
-.details,
-.notices {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr);
+.details {
   gap: 16px;
-  align-content: start;
-}
-
-.notices,
-.rows,
-.contacts {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr);
-  gap: 8px;
 }
 
 .notice,
@@ -74,23 +70,17 @@
   height: 46px;
   border-radius: var(--radius-small);
   background: var(--surface);
-  color: var(--brand);
+  color: var(--tone, var(--brand));
 }
 
 .row.success {
+  --tone: var(--success-text);
   background: var(--success-ground);
 }
 
-.row.success .tile {
-  color: var(--success-text);
-}
-
 .row.warning {
+  --tone: var(--warning-text);
   background: var(--warning-ground);
-}
-
-.row.warning .tile {
-  color: var(--warning-text);
 }
 
 .record {
@@ -143,7 +133,6 @@
 }
 
 .contact .icon {
-  flex: none;
   font-size: 20px;
 }
 
@@ -174,10 +163,6 @@ a.contact:active {
   height: 80px;
   border-radius: var(--radius-large);
   background: var(--tint);
-}
-
-[data-state='loading'] .notices {
-  display: none;
 }
 
 @media (min-width: 48rem) {
