@@ -13,14 +13,14 @@ const SERVER_FLOORS = [
   { cli: [] },
   { demo: [] },
   { live: [], reports: [] },
-  { mail: ['notifications'], learning: ['etaModels', 'forecasts', 'rounds'], push: [] },
+  { mail: ['notifications'], learning: ['forecasts', 'rounds'], push: [] },
   {
     tracking: ['trackingTokens', 'shownTimes'],
     plans: ['planRuns', 'simulations'],
     'order-import': ['importedRows', 'importMappings'],
     phone: [],
   },
-  { timelines: [], proofs: ['proofs'] },
+  { timelines: ['etaModels'], proofs: ['proofs'] },
   {
     record: [
       ...['plans', 'routes', 'routeEvents', 'dayEnds', 'locationPoints', 'tracks'],

@@ -1,9 +1,9 @@
 // The inputs of the ETA sum, corrected by a model of one org's history. The server fits the model; these functions only
 // read it. Instants are epoch milliseconds.
-import { applyEffects, describeVisit, hourOf, LEG_EFFECTS, SERVICE_EFFECTS } from './learned-effects.js';
+import { applyEffects, LEG_EFFECTS, SERVICE_EFFECTS } from './learned-effects.js';
 import { horizonOf, missesAt, withMiss } from './learned-spread.js';
 import { pausesOf } from './pauses.js';
-import { HOUR, SECOND } from './time.js';
+import { DAY, HOUR, MINUTE, SECOND } from './time.js';
 import { atOneDoor } from './upcoming.js';
 
 /** With this model a leg takes the router's time, a stop takes the planner's, and the range runs to a third slower. */
@@ -12,8 +12,10 @@ export const NO_HISTORY = { legs: null, services: null, breaks: null, spread: nu
 export const expectedLegSec = (model, visit, roadSec) =>
   model.legs ? applyEffects(LEG_EFFECTS, model.legs, visit, roadSec) : roadSec;
 
-export const expectedServiceSec = (model, visit) =>
-  model.services ? applyEffects(SERVICE_EFFECTS, model.services, visit, visit.serviceMin * 60) : visit.serviceMin * 60;
+export const expectedServiceSec = ({ services }, visit) =>
+  services ? applyEffects(SERVICE_EFFECTS, services, visit, visit.stop.serviceMin * 60) : visit.stop.serviceMin * 60;
+
+export const hourOf = (at, offsetMin) => Math.floor(((at + offsetMin * MINUTE) % DAY) / HOUR);
 
 /** For each of `points` in order, how many in a row share its door. Together they are one visit. */
 export function doorShares(points) {
@@ -28,14 +30,11 @@ export function doorShares(points) {
 
 const sharesOf = ({ visited, calls }) => doorShares([...visited.map(({ order }) => order), ...calls]);
 
-/** The whole service time of a standing's current stop, which the driver checked in at `at`. */
-export function learnedServiceSec(model, standing, at) {
+/** The whole service time of a standing's current stop. */
+export function learnedServiceSec(model, standing) {
   const { driverId, current, visited } = standing;
-  const stop = current.order;
-  if (!model.services) return Math.round(stop.serviceMin * 60);
   const together = sharesOf(standing)[visited.indexOf(current)];
-  const where = { from: stop, stop, together, index: 0, count: 1 };
-  return Math.round(expectedServiceSec(model, describeVisit({ driverId, at, offsetMin: model.offsetMin, ...where })));
+  return Math.round(expectedServiceSec(model, { driverId, stop: current.order, together }));
 }
 
 /** True for an hour at which the org's drivers usually stop. A long hold-up at another hour is not their lunch. */
@@ -66,15 +65,16 @@ export function learnedTimes(model, standing, { roadSecs, pace = 1 }) {
   const shares = sharesOf(standing);
   return (i, at) => {
     const index = visited.length + i;
-    const from = calls[i - 1] ?? lastCall;
+    const [from, stop] = [calls[i - 1] ?? lastCall, calls[i]];
+    const [together, hour] = [shares[index], hourOf(at, offsetMin)];
     // What sets a first leg apart is loading and getting away, which are over once the van is moving.
     const first = index === 0 && !enRoute;
-    const together = shares[index];
-    const visit = describeVisit({ driverId, at, offsetMin, from, stop: calls[i], index, count, first, together });
-    if (i === 0 || !visit.sameDoor) doors += 1;
-    const usualLegSec = visit.sameDoor ? 0 : expectedLegSec(model, visit, roadSecs[i]) * pace;
+    const visit = { driverId, from, stop, hour, first, count, left: count - index, together, weeksAgo: 0 };
+    const sameDoor = together > 1 && atOneDoor(from, stop);
+    if (i === 0 || !sameDoor) doors += 1;
+    const usualLegSec = sameDoor ? 0 : expectedLegSec(model, visit, roadSecs[i]) * pace;
     const serviceSec = Math.round(expectedServiceSec(model, visit) * pace);
-    const breakSec = i === 0 || visit.sameDoor ? 0 : breakShare * model.breaks[visit.hour];
+    const breakSec = i === 0 || sameDoor ? 0 : breakShare * model.breaks[hour];
     usualSec += usualLegSec + Math.max(0, breakSec - uncountedSec);
     uncountedSec = Math.max(0, uncountedSec - breakSec);
     // If ten usual stops add up to 60 minutes but ten in a row usually take 66, the org's median miss adds the other 6.

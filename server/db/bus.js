@@ -3,8 +3,7 @@
 //
 //   route  { orgId, routeId }  its stops, orders or driver changed
 //   fix    { orgId, routeId }  new GPS points, or a pause
-//   org    { orgId }           its settings changed
-//   model  { orgId }           its ETA model was refitted
+//   org    { orgId }           its settings or its ETA model changed
 //   resync {}                  messages may have been missed: drop whatever is cached
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';

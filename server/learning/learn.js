@@ -8,7 +8,7 @@ import { fitBreaks } from './breaks.js';
 import { fitEffects } from './fit.js';
 import { addMisses, fadeMisses, noMisses, spreadOf } from './misses.js';
 import { slotReachOf, withTrial } from './slots.js';
-import { outcomesOf } from './told.js';
+import { outcomesOf } from './forecasts.js';
 import { timingsOf } from '../timelines/rounds.js';
 
 /** Older rounds have faded too far to matter. */
@@ -36,7 +36,12 @@ function fitModel(rounds, offsetMin) {
   for (const { visit, weight, roadSec, legSec, serviceSec } of timings.flat()) {
     if (legSec !== null) legs.push({ visit, weight, givenSec: roadSec, takenSec: legSec });
     // The stops of one visit are one piece of evidence between them.
-    const service = { visit, weight: weight / visit.together, givenSec: visit.serviceMin * 60, takenSec: serviceSec };
+    const service = {
+      visit,
+      weight: weight / visit.together,
+      givenSec: visit.stop.serviceMin * 60,
+      takenSec: serviceSec,
+    };
     if (serviceSec !== null) services.push(service);
   }
   if (legs.length < FEWEST_LEGS) return NO_HISTORY;
@@ -46,7 +51,7 @@ function fitModel(rounds, offsetMin) {
 
 /**
  * `before` is this function's last result, or NOTHING_LEARNED. `rounds` is the org's history by date, and those with
- * `told`, the forecasts given on them, have not been through here yet. `offsetMin` is the org's UTC offset on the day that the model is for.
+ * `forecasts` have not been scored yet. `offsetMin` is the org's UTC offset on the day that the model is for.
  */
 export function learn(before, rounds, offsetMin) {
   const through = rounds.at(-1).date;
@@ -60,7 +65,7 @@ export function learn(before, rounds, offsetMin) {
   );
   let { trials } = before;
 
-  for (const round of recent.filter(({ told, date }) => told && isWithin(ACCURACY_DAYS, date))) {
+  for (const round of recent.filter(({ forecasts, date }) => forecasts && isWithin(ACCURACY_DAYS, date))) {
     const outcomes = outcomesOf(round);
     addToScore((scores[round.date] ??= noScore()), outcomes);
     addMisses(misses, outcomes);

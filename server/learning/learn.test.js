@@ -12,9 +12,9 @@ const daysOf = (count, drivers) =>
   Array.from({ length: count }, (_, day) => drivers.map((habits) => madeUpRound(random, day, habits)));
 const modelOf = (days) => learnNightly(days).at(-1).model;
 
-/** The times for a stop that is 300 s away by the router, in the middle of a round. */
+/** The times for a door that no round has been to, 300 s away by the router, in the middle of a round. */
 function timesAhead(model, options) {
-  const stop = { lat: 43.715, lng: 7.415, roadSec: 300, serviceMin: 5 };
+  const stop = { lat: 43.715, lng: 7.385, roadSec: 300, serviceMin: 5 };
   const lastCall = { lat: 43.7, lng: 7.41 };
   const ten = Array(10).fill(stop);
   const visited = ten.map(() => ({ order: lastCall }));

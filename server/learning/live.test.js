@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, MINUTE, SECOND, toIso } from '@route-manager/core/time';
+import { sql } from 'kysely';
 import { expect, test } from 'vitest';
+import { up as dropEffects } from '../db/migrations/205-fewer-effects.js';
 import { DEPOT, dispatchedDay, optimize, sampleOrder } from '../testing/day.js';
 import { driving } from '../testing/driving.js';
 import { startServer } from '../testing/server.js';
@@ -102,4 +104,51 @@ test('a day is learned once it is over, again after a late sync, and is scored o
   t.clock.advance(MINUTE);
   t.services.maps.current = () => ({});
   expect(await nightly()).toMatchObject({ routes: 1, forecasts: first.forecasts, learnedAt: t.clock.iso() });
+});
+
+/** Stores the model, trials and forecasts as earlier releases did, with the leg's time in effects that have since gone. */
+async function storeAsReleased(db, dueAt) {
+  const { model, trials } = await db.selectFrom('etaModels').selectAll().executeTakeFirstOrThrow();
+  const legs = { fixed: { all: 0 }, pace: { all: 0 }, driverFixed: {}, plannedService: { 5: Math.log(153 / 30) } };
+  const oldTrials = JSON.stringify(trials).replaceAll('uncertainty', 'doubt');
+  expect(oldTrials).toContain('doubt');
+  await db
+    .updateTable('etaModels')
+    .set({ model: { ...model, legs }, trials: oldTrials })
+    .execute();
+  await db.schema.alterTable('forecasts').renameColumn('forecast', 'told').execute();
+  await db
+    .updateTable('forecasts')
+    .set({ told: sql`replace(told, 'uncertainty', 'doubt')` })
+    .execute();
+  await db.insertInto('jobs').values({ name: 'learning', dueAt }).execute();
+}
+
+test("an earlier release's model is fitted again as the server starts, and its forecasts are still scored", async () => {
+  const t = await startServer();
+  const fleet = await startFleet(t);
+  let { route, date } = fleet;
+  async function finishDay(startAt) {
+    t.clock.advance(DAY);
+    await report(t, fleet.driver, route, startAt);
+    await t.services.jobs.run('learning');
+  }
+  for (let day = 0; day < 2; day++) {
+    await finishDay(t.clock.now());
+    route = await dispatchAgain(t, fleet, (date = tomorrowOf(date)));
+  }
+  await t.restart();
+  await storeAsReleased(t.services.db, t.clock.iso(30 * MINUTE));
+  await dropEffects(t.services.db);
+  const startAt = t.clock.now();
+  const missNow = async () => missMin(await setOff(t, fleet.driver, route), startAt);
+  expect(await missNow()).toBeGreaterThan(10);
+
+  t.services.jobs.start();
+  await expect.poll(missNow, { timeout: 20_000, interval: 200 }).toBeLessThan(3);
+  // A restart stops the timed jobs again.
+  await t.restart();
+  await finishDay(startAt);
+  // Two days' forecasts at dispatch, and the third's at dispatch and on setting off.
+  expect(await fleet.admin.get('/eta/accuracy')).toMatchObject({ routes: 3, forecasts: 4 * STOPS });
 });

@@ -18,10 +18,10 @@ export const fadeMisses = (misses, share) =>
 /** Enters one round's `outcomes`. Those of the plain formula say nothing of a model. */
 export function addMisses(misses, outcomes) {
   const reached = new Set();
-  for (const { doubt, middle, etaAt, arrivedAt } of outcomes.filter(({ middle }) => middle !== null)) {
+  for (const { uncertainty, middle, etaAt, arrivedAt } of outcomes.filter(({ middle }) => middle !== null)) {
     // The model had allowed for its median miss already. The record is of misses before any such allowance.
-    const miss = missFrom(doubt, arrivedAt - etaAt) + middle;
-    const horizon = misses[Math.round(doubt.horizon)];
+    const miss = missFrom(uncertainty, arrivedAt - etaAt) + middle;
+    const horizon = misses[Math.round(uncertainty.horizon)];
     horizon.bins[Math.max(0, Math.min(BINS - 1, Math.floor((miss + WIDEST_MISS) / BIN)))] += 1;
     reached.add(horizon);
   }
@@ -43,7 +43,7 @@ export function spreadOf(misses) {
     if (rounds === 0) return guess;
     const trust = Math.min(1, rounds / ROUNDS_TO_TRUST);
     const blend = (name, share) => trust * percentile(bins, share) + (1 - trust) * guess[name];
-    // A waiting van is expected as the window opens and never before, so all of its doubt is on the late side.
+    // A waiting van is expected as the window opens and never before, so all of its uncertainty is on the late side.
     if (horizon === WAITING) return { ...guess, high: blend('high', 0.8) };
     const found = { low: blend('low', 0.1), middle: blend('middle', 0.5), high: blend('high', 0.9) };
     if (trust === 1) nearer = found;

@@ -1,35 +1,25 @@
 import { ownedBy } from '../db/owned.js';
+import { routesWithVans } from '../record/queries.js';
 
-// PostgreSQL locks rows as it inserts them, so two processes that insert the same rows in different orders deadlock.
-const byKey = (a, b) => a.routeId.localeCompare(b.routeId, 'en') || a.period - b.period;
-
-export const allOrgs = (db) => db.selectFrom('orgs').select(['id', 'timezone']).execute();
-
-/** A date's routes that were begun, each with the stamp of its round if it has one. */
-export const startedRoutes = (db, orgId, date) =>
-  ownedBy(db, 'plans', orgId)
-    .innerJoin('routes', 'routes.planId', 'plans.id')
+/** The routes of some dates that were begun, each with the stamp of its round if it has one. */
+export const startedRoutes = (db, orgId, { from, before }) =>
+  routesWithVans(db)
+    .innerJoin('plans', 'plans.id', 'routes.planId')
     .leftJoin('rounds', 'rounds.routeId', 'routes.id')
-    .selectAll('routes')
-    .select('rounds.stamp')
-    .where('plans.date', '=', date)
-    .where('routes.startedAt', 'is not', null)
+    .clearSelect()
+    .select(['routes.id', 'routes.version', 'lastHeardAt', 'finishedAt', 'shiftEndAt', 'stamp'])
+    .where('plans.orgId', '=', orgId)
+    .where('plans.date', '>=', from)
+    .where('plans.date', '<', before)
+    .where('startedAt', 'is not', null)
     .execute();
 
-export const plannedDates = (db, orgId, { from, before }) =>
-  ownedBy(db, 'plans', orgId).select('date').distinct().where('date', '>=', from).where('date', '<', before).execute();
-
-export const saveRounds = (db, rows) =>
+/** `newIn` stays as it was for a round that is saved again. */
+export const saveRound = (db, { newIn, ...row }) =>
   db
     .insertInto('rounds')
-    .values(rows.toSorted(byKey))
-    .onConflict((conflict) =>
-      conflict.column('routeId').doUpdateSet((eb) => ({
-        stamp: eb.ref('excluded.stamp'),
-        changedIn: eb.ref('excluded.changedIn'),
-        round: eb.ref('excluded.round'),
-      })),
-    )
+    .values({ newIn, ...row })
+    .onConflict((conflict) => conflict.column('routeId').doUpdateSet(row))
     .execute();
 
 export const anyRoundChangedIn = (db, orgId, generation) =>
@@ -39,33 +29,25 @@ export const roundDates = (db, orgId) =>
   ownedBy(db, 'rounds', orgId).select('date').distinct().orderBy('date').execute();
 
 export const roundsOn = (db, orgId, date) =>
-  ownedBy(db, 'rounds', orgId)
-    .select(['routeId', 'newIn', 'round'])
-    .where('date', '=', date)
-    .orderBy('routeId')
-    .execute();
+  ownedBy(db, 'rounds', orgId).select(['routeId', 'round']).where('date', '=', date).orderBy('routeId').execute();
 
-export const forgetRounds = (db, orgId, date) =>
-  db.deleteFrom('rounds').where('orgId', '=', orgId).where('date', '=', date).execute();
+export const forgetRounds = (db, orgId, before) =>
+  db.deleteFrom('rounds').where('orgId', '=', orgId).where('date', '<', before).execute();
 
-export const saveForecasts = (db, rows) =>
+export const saveForecast = (db, row) =>
   db
     .insertInto('forecasts')
-    .values(rows.toSorted(byKey))
+    .values(row)
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 
-export const forecastsOn = (db, orgId, date) =>
-  ownedBy(db, 'forecasts', orgId).select(['routeId', 'told']).where('date', '=', date).execute();
+/** The forecasts on the rounds that this generation of the model is the first to see. */
+export const unscoredForecasts = (db, orgId, generation) =>
+  ownedBy(db, 'rounds', orgId)
+    .innerJoin('forecasts', 'forecasts.routeId', 'rounds.routeId')
+    .select(['forecasts.routeId', 'forecast'])
+    .where('newIn', '=', generation)
+    .execute();
 
 export const forgetForecasts = (db, orgId, before) =>
   db.deleteFrom('forecasts').where('orgId', '=', orgId).where('date', '<', before).execute();
-
-export const findLearned = (db, orgId, columns) => ownedBy(db, 'etaModels', orgId).select(columns).executeTakeFirst();
-
-export const saveLearned = (db, orgId, learned) =>
-  db
-    .insertInto('etaModels')
-    .values({ orgId, ...learned })
-    .onConflict((conflict) => conflict.column('orgId').doUpdateSet(learned))
-    .execute();

@@ -2,9 +2,9 @@ import { DAY } from '@route-manager/core/time';
 import { z } from 'zod';
 import { findOrg } from '../accounts/orgs.js';
 import { isoTime } from '../http/shapes.js';
+import { findLearned } from '../timelines/models.js';
 import { dateIn } from '../util/org-time.js';
 import { ACCURACY_DAYS, summarize } from './accuracy.js';
-import { findLearned } from './queries.js';
 
 const average = (meaning) => z.number().nullable().describe(`${meaning}. Null with no forecasts.`);
 const averages = z.object({

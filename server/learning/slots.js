@@ -16,7 +16,7 @@ const REACHES = Array.from({ length: 41 }, (_, step) => 0.5 + step / 20);
 
 // Enough to tell by, whatever the fleet's size.
 const MOST_ROUNDS = 150;
-const FIELDS = ['earliestAt', 'etaAt', 'doubt', 'middle', 'window', 'arrivedAt'];
+const FIELDS = ['earliestAt', 'etaAt', 'uncertainty', 'middle', 'window', 'arrivedAt'];
 
 /** `trials` has a list of outcomes for each round, oldest first. Gives it with one more round's. */
 export function withTrial(trials, outcomes) {
@@ -25,20 +25,21 @@ export function withTrial(trials, outcomes) {
 }
 
 /** An old forecast as `model` would give it, which may have learned since that vans run later or earlier. */
-function retold(model, { etaAt: toldAt, doubt, middle, window: order, ...outcome }) {
+function revised(model, { etaAt: givenAt, uncertainty, middle, window: order, ...outcome }) {
   const [opensAt, closesAt] = [order.windowStart, order.windowEnd].map(Date.parse);
-  const laterSec = withMiss(doubt.workSec, missesAt(model, doubt.horizon).middle - middle) - doubt.workSec;
+  const laterSec =
+    withMiss(uncertainty.workSec, missesAt(model, uncertainty.horizon).middle - middle) - uncertainty.workSec;
   const etaAt = Math.max(
     opensAt,
-    toldAt + (laterSec > 0 ? Math.max(0, laterSec - doubt.waitedSec) : laterSec) * SECOND,
+    givenAt + (laterSec > 0 ? Math.max(0, laterSec - uncertainty.waitedSec) : laterSec) * SECOND,
   );
   const isInWindow = opensAt <= outcome.arrivedAt && outcome.arrivedAt <= closesAt;
-  return { ...outcome, stop: { order }, etaAt, isInWindow, ...spanOf(model, { etaAt, opensAt, doubt }) };
+  return { ...outcome, stop: { order }, etaAt, isInWindow, ...spanOf(model, { etaAt, opensAt, uncertainty }) };
 }
 
 /** A model's `slotReach`. */
 export function slotReachOf(model, trials) {
-  const items = trials.flat().map((outcome) => retold(model, outcome));
+  const items = trials.flat().map((outcome) => revised(model, outcome));
   const isEnough = (reach) => {
     let [promised, inWindow, kept] = [0, 0, 0];
     for (const item of items) {

@@ -4,8 +4,8 @@ import { EventEmitter } from 'node:events';
 import { NO_HISTORY } from '@route-manager/core/learned';
 import { MINUTE, SECOND } from '@route-manager/core/time';
 import { LRUCache } from 'lru-cache';
-import { ownedBy } from '../db/owned.js';
 import { createLivePace } from './live-pace.js';
+import { findLearned } from './models.js';
 import { createRoadLegs } from './road-legs.js';
 import { takeSnapshot } from './snapshot.js';
 
@@ -23,7 +23,7 @@ export function createTimelines({ bus, db, log, maps, now }) {
 
   async function loadModel(orgId) {
     try {
-      return (await ownedBy(db, 'etaModels', orgId).select('model').executeTakeFirst())?.model ?? NO_HISTORY;
+      return (await findLearned(db, orgId, ['model']))?.model ?? NO_HISTORY;
     } catch (error) {
       models.delete(orgId);
       throw error;
@@ -80,7 +80,7 @@ export function createTimelines({ bus, db, log, maps, now }) {
     if (entries.has(routeId)) entries.peek(routeId).hasNewFix = true;
     watchers.emit(routeId);
   });
-  for (const topic of ['org', 'model', 'resync']) bus.subscribe(topic, dropOrg);
+  for (const topic of ['org', 'resync']) bus.subscribe(topic, dropOrg);
 
   // Time alone changes a snapshot: ETAs slide, and a fix goes stale.
   const clock = setInterval(() => {

@@ -1,17 +1,21 @@
 // A round is what one van really did on one route, and is all that learning reads:
 //
 //   { date, offsetMin, driverId, count, start: { lat, lng, at }, breaks: [{ from, to }],
-//     stops: [{ id, lat, lng, roadSec, serviceMin, windowStart, arrivedAt, leftAt, fetched }] }
+//     stops: [{ id, driverId, lat, lng, roadSec, serviceMin, windowStart, arrivedAt, leftAt, fetched }] }
 //
 // Stops are in the order driven, out of the `count` that the route held. `at`, `arrivedAt` and `leftAt` are epoch
 // milliseconds as the phone recorded them, so a late sync changes nothing. `breaks` are those declared, and `fetched`
-// marks a stop that was reached by way of another van. This file decides which of them to believe.
-import { doorShares } from '@route-manager/core/learned';
-import { describeVisit } from '@route-manager/core/learned-effects';
-import { isClosed, isMistake, isOnRoute } from '@route-manager/core/stop-state';
+// marks a stop that was reached by way of another van. A stop with no `driverId` was made by the round's driver.
+// This file decides which of the times to believe.
+import { doorShares, hourOf } from '@route-manager/core/learned';
+import { hasOutcome, isAhead, isDriven } from '@route-manager/core/stop-state';
 import { MINUTE, SECOND } from '@route-manager/core/time';
-import { visitedStops } from '@route-manager/core/upcoming';
+import { atOneDoor, visitedStops } from '@route-manager/core/upcoming';
+import { inChunks } from '../db/portable.js';
 import { sum } from '../util/collections.js';
+
+// Live ETAs share the router, and never wait behind more than this many of a round's legs.
+const LEGS_AT_ONCE = 5;
 
 // Nobody drives a leg in under a fifth of the router's time: the taps were made somewhere else.
 const FASTEST_SHARE = 0.2;
@@ -20,12 +24,16 @@ const isTooQuick = (ms, roadSec) => ms < FASTEST_SHARE * roadSec * SECOND;
 // A van that could have been early and arrives about when the window opens has waited, for a time that nobody recorded.
 const NEAR_OPENING_MS = 5 * MINUTE;
 
-/** The stops that this route's van has been to and closed. */
-export const servedStops = (route) => visitedStops(route).filter(isClosed);
-
-/** The `[from, to]` points of each leg that the van has driven. */
-export const drivenLegs = (route) =>
-  servedStops(route).map((stop, i, served) => [i === 0 ? route.depot : served[i - 1].order, stop.order]);
+/**
+ * The stops that this route's van has finished, up to the first that follows an outcome which the office recorded, in
+ * time or in sequence. Nobody knows where the van went for that one, so the legs and forecasts beyond it can't be judged.
+ */
+export function servedStops(route) {
+  const byOffice = route.stops.filter((stop) => stop.recordedBy);
+  const follows = (stop) => byOffice.some(({ seq, checkInAt }) => seq < stop.seq || checkInAt < stop.checkInAt);
+  const served = visitedStops(route).filter(hasOutcome);
+  return served.some(follows) ? served.slice(0, served.findIndex(follows)) : served;
+}
 
 /** Null when the route began with its first check-in, since nothing then says when the van left. */
 function setOffAt({ startedAt, departAt }, firstStop) {
@@ -48,21 +56,25 @@ const afterCollections = (served, collected) =>
     return served.find((stop) => (at && stop.checkInAt > at) || stop.collectFrom?.id === collectFrom.id);
   });
 
-/** `route` has its `depot` and its `stops` with their orders. `roadSecs` has the router's time for each of `drivenLegs`. */
-export function roundOf(route, { roadSecs, offsetMin }) {
+/** The round so far of a route that has its `depot`, and its `stops` with their orders. */
+export async function readRound(maps, route, offsetMin) {
   const served = servedStops(route);
+  const pairs = served.map((stop, i) => [served[i - 1]?.order ?? route.depot, stop.order]);
+  const roadSecs = [];
+  for (const some of inChunks(pairs, LEGS_AT_ONCE)) roadSecs.push(...(await maps.legs(some)).map((leg) => leg.seconds));
   const fetched = afterCollections(served, route.said.collected);
   return {
     date: route.date,
     offsetMin,
     driverId: route.driverId,
-    count: route.stops.filter((stop) => isOnRoute(stop) && !stop.elsewhere && !isMistake(stop)).length,
+    count: route.stops.filter((stop) => isDriven(stop) || isAhead(stop)).length,
     start: { ...route.depot, at: setOffAt(route, served[0]) },
     breaks: route.said.breaks.flatMap(({ from, endedAt }) =>
       endedAt ? { from: Date.parse(from), to: Date.parse(endedAt) } : [],
     ),
     stops: served.map((stop, i) => ({
       id: stop.id,
+      driverId: stop.driverId,
       lat: stop.order.lat,
       lng: stop.order.lng,
       roadSec: roadSecs[i],
@@ -95,23 +107,21 @@ function shareServices(timings) {
   for (let first = 0; first < timings.length; first += timings[first].visit.together) {
     const atDoor = timings.slice(first, first + timings[first].visit.together);
     const isKnown = atDoor.every(({ serviceSec }) => serviceSec !== null);
-    let totalSec = 0;
+    const totalSec = sum(atDoor, ({ serviceSec, legSec, sameDoor }) => serviceSec + (sameDoor ? legSec : 0));
     for (const timing of atDoor) {
-      totalSec += timing.serviceSec + (timing.visit.sameDoor ? timing.legSec : 0);
-      if (timing.visit.sameDoor) timing.legSec = null;
+      timing.serviceSec = isKnown ? totalSec / atDoor.length : null;
+      if (timing.sameDoor) timing.legSec = null;
     }
-    const each = isKnown ? totalSec / atDoor.length : null;
-    for (const timing of atDoor) timing.serviceSec = each;
   }
   return timings;
 }
 
 /**
- * Each stop as `{ visit, roadSec, legSec, serviceSec, restSec }`. A time that can't be known or believed is null. `restSec`
+ * Each stop as `{ visit, sameDoor, roadSec, legSec, serviceSec, restSec }`. A time that can't be known or believed is null. `restSec`
  * is the declared break on the way there or at the door, which is in neither time.
  */
 export function timingsOf(round, weeksAgo = 0) {
-  const { driverId, offsetMin, count } = round;
+  const { offsetMin, count } = round;
   const shares = doorShares(round.stops);
   const timings = round.stops.map((stop, index) => {
     const { origin: from, at } = departureFor(round, index);
@@ -122,12 +132,15 @@ export function timingsOf(round, weeksAgo = 0) {
     const believed = wasTimedAtTheDoor(round, index);
     // A break that was ended only by the next check-in hides when the van drove on.
     const legMs = arrivedAt - at - legRestMs;
-    const isLeg = believed && at !== null && !waited && !stop.fetched && !isTooQuick(legMs, roadSec);
+    const isDirect = !stop.fetched && (index === 0 || from.driverId === stop.driverId);
+    const isLeg = believed && at !== null && !waited && isDirect && !isTooQuick(legMs, roadSec);
     const servedFrom = opensAt > arrivedAt && opensAt < stop.leftAt ? opensAt : arrivedAt;
     const doorRestMs = restMs(round, servedFrom, stop.leftAt);
-    const position = { index, count, first: index === 0, together: shares[index] };
+    const [driverId, hour] = [stop.driverId ?? round.driverId, hourOf(at ?? arrivedAt, offsetMin)];
+    const together = shares[index];
     return {
-      visit: describeVisit({ driverId, at: at ?? arrivedAt, offsetMin, from, stop, weeksAgo, ...position }),
+      visit: { driverId, from, stop, hour, first: index === 0, count, left: count - index, together, weeksAgo },
+      sameDoor: together > 1 && atOneDoor(from, stop),
       roadSec,
       legSec: isLeg ? legMs / SECOND : null,
       serviceSec: believed ? (stop.leftAt - servedFrom - doorRestMs) / SECOND : null,

@@ -6,10 +6,10 @@ import { standingOf } from '@route-manager/core/standing';
 import { UNTOUCHED } from '@route-manager/core/stop-state';
 import { DAY, toIso } from '@route-manager/core/time';
 import { legsAhead, timeStanding } from '@route-manager/core/timeline';
-import { paceAfter } from '../../timelines/pace.js';
+import { paceAfter } from '../../timelines/live-pace.js';
 import { departureFor } from '../../timelines/rounds.js';
 import { learn, NOTHING_LEARNED } from '../learn.js';
-import { periodOf, toldBy } from '../told.js';
+import { periodOf, forecastOf } from '../forecasts.js';
 
 function routeAfter({ driverId, start, stops, plan = [...stops.keys()], announces }, served) {
   const [departAt, shiftEndAt] = [toIso(start.at), toIso(start.at + DAY)];
@@ -45,7 +45,7 @@ export function* replayDays(days) {
   for (const [day, rounds] of days.entries()) {
     const forecasts = rounds.map((round) => replay(learned.model, round));
     const isKept = ({ timeline }, i, all) => i === 0 || periodOf(timeline) !== periodOf(all[i - 1].timeline);
-    const fresh = rounds.map((round, i) => ({ ...round, told: forecasts[i].filter(isKept).map(toldBy) }));
+    const fresh = rounds.map((round, i) => ({ ...round, forecasts: forecasts[i].filter(isKept).map(forecastOf) }));
     learned = learn(learned, [...days.slice(0, day).flat(), ...fresh], rounds.at(-1).offsetMin);
     yield { forecasts, learned };
   }

@@ -20,21 +20,21 @@ const stopsOf = ({ items }) => items.filter(({ stop }) => stop);
  * `middle` is the median miss that the model had allowed for, or null for the plain formula. Before the van sets off, a
  * forecast is what slots are cut from, and keeps each `window`.
  */
-export function toldBy({ timeline, model, roadSecs }) {
+export function forecastOf({ timeline, model, roadSecs }) {
   const byFormula = stopsOf(model.legs ? timeStanding(timeline, { roadSecs }) : timeline);
-  const stops = stopsOf(timeline).map(({ id, stop, earliestAt, etaAt, from, to, doubt }, i) => {
-    const middle = model.legs ? missesAt(model, doubt.horizon).middle : null;
+  const stops = stopsOf(timeline).map(({ id, stop, earliestAt, etaAt, from, to, uncertainty }, i) => {
+    const middle = model.legs ? missesAt(model, uncertainty.horizon).middle : null;
     const forSlot = !timeline.started && { earliestAt, window: pick(stop.order, ['windowStart', 'windowEnd']) };
-    return { id, etaAt, from, to, doubt, middle, ...forSlot, formulaAt: byFormula[i].etaAt };
+    return { id, etaAt, from, to, uncertainty, middle, ...forSlot, formulaAt: byFormula[i].etaAt };
   });
   return { at: timeline.now, stops };
 }
 
-/** Each forecast that a round was `told`, with the real arrival. One for a stop that had been made already is left out. */
+/** Each stop of a round's `forecasts`, with the real arrival. One for a stop that had been made already is left out. */
 export function outcomesOf(round) {
   const timed = round.stops.filter((_, index) => wasTimedAtTheDoor(round, index));
   const arrivals = new Map(timed.map(({ id, arrivedAt }) => [id, arrivedAt]));
-  return round.told.flatMap(({ at, stops }) =>
+  return round.forecasts.flatMap(({ at, stops }) =>
     stops
       .map((stop, i) => ({ ...stop, stopsAhead: i + 1, arrivedAt: arrivals.get(stop.id) }))
       .filter(({ arrivedAt }) => arrivedAt >= at),
