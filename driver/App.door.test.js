@@ -38,7 +38,7 @@ describe('At the door', () => {
     phone.hardware.diskFull = false;
     await tap('Complete');
     await tap('Check out');
-    shows('Stop 2 of 6');
+    shows('Stop 2');
     expect(server.events.map(({ type }) => type)).toEqual(['checkin', 'outcome', 'checkout']);
   });
 
@@ -149,7 +149,7 @@ describe('A real round', () => {
     shows('Completed in part');
     shows('Stop 3 · Customer 3');
     await tap('Check out');
-    shows('Stop 4 of 6');
+    shows('Stop 4');
     const handover = { to: 'neighbour', detail: 'On the left' };
     expect(server.route.stops.slice(0, 3)).toMatchObject(
       [[], [], ['B3']].map((missing) => ({ status: 'Completed', checkOutAt: expect.any(String), handover, missing })),

@@ -1,9 +1,8 @@
-// First, because the system may start the app for a GPS fix alone, with no screen.
-import './src/store/launch';
+// First, because the system may start the app for a GPS fix alone, with no screen, and the store defines that task.
+import { actions } from './src/store';
 import { registerRootComponent } from 'expo';
 import { App } from './App';
 import { beginLaunch } from './src/services/launch';
-import { actions } from './src/store';
 
 // The disk is read while React starts.
 actions.open();

@@ -6,6 +6,15 @@ const SAMPLE_MS = 30 * SECOND;
 const SAMPLE_M = 50;
 export const WORST_ACCURACY_M = 100;
 
+/** expo-location and the browser describe a position alike. */
+export const fixOf = (coords, timestamp) => ({
+  lat: coords.latitude,
+  lng: coords.longitude,
+  accuracyM: coords.accuracy,
+  speedMps: coords.speed,
+  timestamp,
+});
+
 const isWithin = (value, lowest, highest) => Number.isFinite(value) && value >= lowest && value <= highest;
 
 /** False for impossible coordinates, and for an accuracy that is unknown or worse than 100 m. */

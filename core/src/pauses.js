@@ -1,9 +1,9 @@
 // The times that a van has stood for about as long as a break, whether or not its driver declared one. They are read from
 // check-ins and the newest fix, with no router, so that the phone finds the same ones.
 import { straightLineLeg } from './geo.js';
-import { MINUTE, SECOND } from './time.js';
+import { STOPPED_MS } from './policy.js';
+import { SECOND } from './time.js';
 
-const SHORTEST_PAUSE_MS = 15 * MINUTE;
 // Getting from one check-in to the next may take this many times the plain estimate with no pause at all.
 const SLOW_GOING = 1.4;
 
@@ -15,6 +15,6 @@ export function pausesOf({ visited, fix }) {
     const last = seen[i];
     const busySec = last.point.serviceMin * 60 + straightLineLeg(last.point, point).seconds;
     const ms = at - last.at - SLOW_GOING * busySec * SECOND;
-    return ms >= SHORTEST_PAUSE_MS ? [{ from: last.at, to: at, ms }] : [];
+    return ms >= STOPPED_MS ? [{ from: last.at, to: at, ms }] : [];
   });
 }

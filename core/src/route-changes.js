@@ -1,43 +1,40 @@
 // What a new version of a route means to its driver. The comparison is with the stops that they had on screen, however many
 // versions lie between, so a change that was made and undone unseen is no change.
+import { isAhead, isOpen } from './stop-state.js';
+import { upcomingStops } from './upcoming.js';
 
+const PLACE = ['address', 'lat', 'lng'];
 const DETAILS = ['customerName', 'customerPhone', 'windowStart', 'windowEnd', 'notes', 'barcodes', 'urgent'];
-const LISTS = ['added', 'removed', 'edited', 'reopened'];
+const LISTS = ['added', 'removed', 'edited', 'reopened', 'recorded'];
 
-const outlineOf = ({ id, status, attempt, order }) => ({
-  stopId: id,
-  name: order.customerName,
-  address: order.address,
-  pin: `${order.lat},${order.lng}`,
-  details: JSON.stringify(DETAILS.map((field) => order[field])),
-  pending: status === 'Pending',
-  attempt,
-});
+const named = ({ id, order }) => ({ stopId: id, name: order.customerName, address: order.address });
+const byId = ({ stops }) => new Map(stops.map((stop) => [stop.id, stop]));
 
-const named = ({ stopId, name, address }) => ({ stopId, name, address });
-const byStopId = (outline) => new Map(outline.map((stop) => [stop.stopId, stop]));
-
-/** `{ added, removed, edited, reopened, reordered }`, or null when nothing that is left to do has changed. */
-export function summarizeChange(stopsBefore, stopsAfter) {
-  const [before, after] = [stopsBefore, stopsAfter].map((stops) => stops.map(outlineOf));
-  const was = byStopId(before);
-  const is = byStopId(after);
-  const open = after.filter((stop) => stop.pending);
-  const known = open.filter((stop) => was.has(stop.stopId));
-  const isReopened = (stop) => stop.attempt > was.get(stop.stopId).attempt;
-  const hasMoved = (stop) => ['address', 'pin'].some((field) => stop[field] !== was.get(stop.stopId)[field]);
+/**
+ * Compares two versions of a route. Gives `{ added, removed, edited, reopened, recorded, reordered }`, or null when nothing
+ * that is left to do has changed. `recorded` stops were closed by the office, and `reordered` is about the order of
+ * driving, so it allows for what the driver has put off.
+ */
+export function summarizeChange(before, after) {
+  const [was, is] = [before, after].map(byId);
+  const ahead = after.stops.filter(isAhead);
+  const known = ahead.filter(({ id }) => was.has(id));
+  const differs = ({ id, order }, fields) =>
+    JSON.stringify(order, fields) !== JSON.stringify(was.get(id).order, fields);
+  const isReopened = ({ id, attempt }) => attempt > (was.get(id).announcedAttempt ?? was.get(id).attempt);
 
   const lists = {
-    added: open.filter((stop) => !was.has(stop.stopId)).map(named),
-    removed: before.filter((stop) => stop.pending && !is.has(stop.stopId)).map(named),
+    added: ahead.filter(({ id }) => !was.has(id)).map(named),
+    removed: before.stops.filter((stop) => isAhead(stop) && !is.has(stop.id)).map(named),
     edited: known
-      .filter((stop) => hasMoved(stop) || stop.details !== was.get(stop.stopId).details)
-      .map((stop) => ({ ...named(stop), addressChanged: hasMoved(stop) })),
+      .filter((stop) => differs(stop, [...PLACE, ...DETAILS]))
+      .map((stop) => ({ ...named(stop), addressChanged: differs(stop, PLACE) })),
     reopened: known.filter(isReopened).map(named),
+    recorded: before.stops.filter((stop) => isOpen(stop) && is.get(stop.id)?.recordedBy).map(named),
   };
-  const stillOpen = (outline, other) => outline.filter((stop) => stop.pending && other.get(stop.stopId)?.pending);
-  const formerOrder = stillOpen(before, is);
-  const reordered = stillOpen(after, was).some((stop, i) => stop.stopId !== formerOrder[i].stopId);
+  const inBoth = ({ id }) => [was.get(id), is.get(id)].every((stop) => stop && isAhead(stop));
+  const [formerOrder, order] = [before, after].map((route) => upcomingStops(route).filter(inBoth));
+  const reordered = order.some(({ id }, i) => id !== formerOrder[i].id);
   return reordered || Object.values(lists).some((list) => list.length > 0) ? { ...lists, reordered } : null;
 }
 
@@ -48,10 +45,11 @@ export function summarizeChange(stopsBefore, stopsAfter) {
 export function followedBy(shown, next) {
   if (!shown || !next) return next ?? shown;
   const isIn = (list, { stopId }) => list.some((stop) => stop.stopId === stopId);
-  const stands = (name, stop) => ![next[name], next.added, next.removed].some((list) => isIn(list, stop));
+  const stands = (name, stop) =>
+    ![next[name], next.added, next.removed, next.recorded].some((list) => isIn(list, stop));
   const moved = shown.edited.filter(({ addressChanged }) => addressChanged);
   const edited = next.edited.map((stop) => ({ ...stop, addressChanged: stop.addressChanged || isIn(moved, stop) }));
   const news = { ...next, edited };
   const lists = LISTS.map((name) => [name, [...news[name], ...shown[name].filter((stop) => stands(name, stop))]]);
-  return { ...Object.fromEntries(lists), reordered: shown.reordered || next.reordered };
+  return { ...shown, ...Object.fromEntries(lists), reordered: shown.reordered || next.reordered };
 }

@@ -1,5 +1,8 @@
 import { expect, test } from 'vitest';
-import { followedBy, summarizeChange as summary } from './route-changes.js';
+import { followedBy, summarizeChange } from './route-changes.js';
+import { NOTHING_SAID } from './said.js';
+
+const summary = (...versions) => summarizeChange(...versions.map((stops) => ({ stops, said: NOTHING_SAID })));
 
 const stop = (id, { order, ...fields } = {}) => ({
   id,
@@ -18,6 +21,11 @@ test("the driver's own progress and new planned times are no change", () => {
 test('adding or removing a stop does not count as reordering the rest', () => {
   expect(summary([a, b], [c, b])).toMatchObject({ added: [{ name: 'c' }], removed: [{ name: 'a' }], reordered: false });
   expect(summary([a, b, c], [a, c, b])).toMatchObject({ added: [], removed: [], reordered: true });
+});
+
+test('a new sequence that leaves the order of driving as it was is no change', () => {
+  const said = { ...NOTHING_SAID, putOff: ['a'] };
+  expect(summarizeChange({ stops: [a, b, c], said }, { stops: [b, a, c], said })).toBeNull();
 });
 
 test('a moved pin is a change of address, and a new note is a change of details', () => {

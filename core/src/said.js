@@ -5,16 +5,17 @@
 //   putOff     the ids of the stops left for later, in the order that they were put off
 //   breaks     [{ from, minutes, endedAt }]
 //   collected  [{ id, at }]: the collections from other vans that they have made
-//   latest     the { at, counter } of the newest heading, break or check-in
+//   latest     the { at, phoneId, counter } of the newest heading, break or check-in
 //   revision   rises with each change, so that a phone can tell the newer of two copies
-import { HOUR } from './time.js';
+import { OFF_DUTY_MS } from './policy.js';
+import { isAhead } from './stop-state.js';
 
 export const BREAK_MINUTES = [15, 30, 45, 60];
 
 export const NOTHING_SAID = { heading: null, putOff: [], breaks: [], collected: [], latest: null, revision: 0 };
 
 /** Until this moment a route is not under way, whatever arrives from a phone. */
-export const dueAt = (route) => Date.parse(route.shiftStartAt) - 2 * HOUR;
+export const dueAt = (route) => Date.parse(route.shiftStartAt) - OFF_DUTY_MS;
 
 export const isWithinDay = (route, at) => Boolean(at) && Date.parse(at) >= dueAt(route);
 
@@ -24,8 +25,15 @@ const endBreaks = ({ breaks }, at) => breaks.map((taken) => (taken.endedAt ? tak
 /** What was said, as if this stop had not been put off. */
 export const withoutLater = (said, stopId) => ({ ...said, putOff: without(said.putOff, stopId) });
 
+/**
+ * True for a Later that puts nothing off: its stop has been begun or has left the route, or the planner has moved that
+ * very stop since the version that the driver saw. A change to any other stop leaves it standing.
+ */
+export const isOverruled = (route, stop, { type, routeVersion }) =>
+  type === 'later' && (stop?.routeId !== route.id || !isAhead(stop) || routeVersion < stop.movedVersion);
+
 // Each of these says what the driver is doing now, so it replaces the one before it.
-const DOINGS = {
+const ACTIVITIES = {
   heading: (said, { stopId, at }) => ({ heading: stopId ? { stopId, at } : null, breaks: endBreaks(said, at) }),
   checkin: (said, { stopId, at }) => ({
     heading: null,
@@ -36,7 +44,7 @@ const DOINGS = {
   break_end: (said, { at }) => ({ breaks: endBreaks(said, at) }),
 };
 
-const NEWS = {
+const ADDITIONS = {
   later: ({ heading, putOff }, { stopId }) => ({
     heading: heading?.stopId === stopId ? null : heading,
     putOff: [...without(putOff, stopId), stopId],
@@ -47,17 +55,20 @@ const NEWS = {
 };
 
 /** False for an event that `saidAfter` always passes over, such as a scan. */
-export const bearsOnSaid = ({ type }) => type in NEWS || type in DOINGS;
+export const bearsOnSaid = ({ type }) => type in ADDITIONS || type in ACTIVITIES;
 
-// A phone's clock can be set back between two taps, and its counter then tells their order.
-const isOutdated = ({ latest }, { at, counter }) =>
-  latest !== null && at < latest.at && !(latest.counter !== null && counter > latest.counter);
+// One phone's clock can be set back between two taps, so its counter orders them. Two phones' counters are unrelated.
+function isOutdated({ latest }, { at, phoneId = null, counter = null }) {
+  if (!latest) return false;
+  const isCounted = phoneId === (latest.phoneId ?? null) && counter !== null && latest.counter !== null;
+  return isCounted && counter !== latest.counter ? counter < latest.counter : at < latest.at;
+}
 
 /** The route's `said` after a route event or a check-in. It is the same object when the event changes nothing. */
 export function saidAfter(route, event) {
   const { said } = route;
-  const { type, at, counter = null } = event;
-  if (type in NEWS) return { ...said, ...NEWS[type](said, event) };
-  if (!(type in DOINGS) || !isWithinDay(route, at) || isOutdated(said, event)) return said;
-  return { ...said, ...DOINGS[type](said, event), latest: { at, counter } };
+  const { type, at, phoneId = null, counter = null } = event;
+  if (type in ADDITIONS) return { ...said, ...ADDITIONS[type](said, event) };
+  if (!(type in ACTIVITIES) || !isWithinDay(route, at) || isOutdated(said, event)) return said;
+  return { ...said, ...ACTIVITIES[type](said, event), latest: { at, phoneId, counter } };
 }

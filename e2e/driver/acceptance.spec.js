@@ -52,7 +52,7 @@ test('Acceptance 4: a check-in at stop 2 is refused while stop 1 is checked in',
 
   await expect(app.notice('You are still checked in at stop 1')).toBeVisible();
   await app.tap('Open stop 1');
-  await expect(app.heading('Stop 1 of 3')).toBeVisible();
+  await expect(app.heading('Stop 1')).toBeVisible();
   await expect.poll(async () => (await day.stopOnServer(0)).status).toBe('CheckedIn');
   expect((await day.stopOnServer(1)).status).toBe('Pending');
 });

@@ -26,7 +26,7 @@ test('A plain delivery takes three taps in one spot, and a double tap takes only
   }
   await page.clock.resume();
 
-  await expect(app.heading('Stop 2 of 3')).toBeVisible();
+  await expect(app.heading('Stop 2')).toBeVisible();
   await app.tap('Back');
   await expect(app.row('Customer 2')).toHaveAttribute('aria-current', 'step');
   await app.expectPending(0);
@@ -125,7 +125,7 @@ test('A long route scrolls to its end on Today, and going back from a stop retur
     await expect(app.row('Customer 30')).toBeInViewport({ timeout: 100 });
   }).toPass({ intervals: [0] });
   await app.row('Customer 30').click();
-  await expect(app.heading('Stop 30 of 30')).toBeVisible();
+  await expect(app.heading('Stop 30')).toBeVisible();
 
   await page.goBack();
 

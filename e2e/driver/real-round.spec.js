@@ -61,7 +61,7 @@ test('Four flats are loaded, called and handed over together, far from the door 
   await expect(app.notice('Recorded 560 m from the door.')).toBeVisible();
   await page.reload();
   await app.tap('Check out');
-  await expect(app.heading('Stop 5 of 5')).toBeVisible();
+  await expect(app.heading('Stop 5')).toBeVisible();
 
   await context.setOffline(false);
   await app.tap('Back');

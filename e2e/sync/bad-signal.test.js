@@ -203,3 +203,18 @@ test('a Wi-Fi login page that forbids everything refuses nothing', async () => {
   for (let i = 0; i < 6; i += 1) await phone.wait(60 * SECOND);
   expect(phone.state('outbox')).toEqual({ offline: true, pending: 4, refused: [] });
 });
+
+test('a check-out stays behind its refused outcome, whichever of them is retried', async () => {
+  const { phone, stops, onServer, server } = await startPhoneDay();
+  const refuse = answer(422, { error: { code: 'invalid', message: 'Not now.' } });
+  phone.network = (request, send) => (request.data?.includes('"outcome"') ? refuse(request) : send());
+  await phone.actions.checkIn(stops[0].id);
+  await phone.actions.complete(stops[0].id);
+  await phone.wait(60 * SECOND);
+  await phone.actions.checkOut(stops[0].id);
+  await phone.settle();
+  phone.network = (_request, send) => send();
+  await phone.actions.retry(phone.state('outbox').refused.at(-1).id);
+  await phone.settle();
+  expect(await onServer(stops[0])).toMatchObject({ status: 'Completed', checkOutAt: server.clock.iso() });
+});

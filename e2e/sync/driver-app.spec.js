@@ -29,7 +29,7 @@ test('a route that changes mid-stop gives one banner after the outcome, and clos
   await admin.post(`/plans/${plan.id}/insert`, { orderId: order.id });
   await admin.delete(`/orders/${stops[3].orderId}`);
   await bothChanges;
-  await expect(app.heading('Stop 2 of 4')).toBeVisible();
+  await expect(app.heading('Stop 2')).toBeVisible();
   await expect(app.notice('Route updated')).toHaveCount(0);
 
   await app.tap('Complete');

@@ -42,3 +42,16 @@ test('work done while the route was briefly with another driver still gets its f
   const { checkOutAt, outcomeAt } = await onServer(stops[0]);
   expect([checkOutAt, phone.stops()[0].checkOutAt]).toEqual([outcomeAt, outcomeAt]);
 });
+
+test("a driver whose route is given away at noon keeps the morning's stops, on a new phone too", async () => {
+  const { phone, stops, route, admin, driver, addPhone } = await startPhoneDay();
+  await phone.deliver(stops[0]);
+  await phone.settle();
+  await giveRoute({ admin, route }, await addUser(admin, 'driver'));
+  await phone.actions.refresh();
+  await phone.actions.dismissChange();
+  for (const each of [phone, await addPhone(driver)]) {
+    expect(each.state('routes').route).toMatchObject({ gone: true, stops: [{ number: 1, status: 'Completed' }] });
+    expect(each.hardware.gpsRunning).toBe(false);
+  }
+});

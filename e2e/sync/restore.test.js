@@ -29,8 +29,8 @@ test('lost work goes again before newer work, with its times and proof, and noth
   await phone.deliver(stops[1]);
   await phone.wait(POLL);
   phone.online = false;
-  await phone.wait(DAY);
   await phone.deliver(stops[2]);
+  await phone.wait(DAY);
   await restore();
   await admin.post(`/plans/${plan.id}/close`);
   expect((await admin.get('/orders?needsNewDate=true')).orders).toHaveLength(3);

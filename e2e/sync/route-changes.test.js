@@ -141,9 +141,12 @@ test('a route that is given to another driver leaves the phone with one banner, 
   await phone.actions.setTracking(true);
   await admin.patch(`/routes/${route.id}`, { driverId: (await addUser(admin, 'driver')).user.id });
   await phone.wait(POLL);
-  expect(phone.state('routes')).toMatchObject({ load: 'ready', route: null });
+  expect(phone.state('routes')).toMatchObject({ load: 'takenAway', route: null });
   expect(idsOf(phone.state('routes').change.removed)).toEqual(idsOf(stops));
   expect(phone.hardware.gpsRunning).toBe(false);
+  await phone.actions.dismissChange();
+  await phone.launch();
+  expect(phone.state('routes')).toMatchObject({ load: 'takenAway', change: null });
 });
 
 test("a checked-in stop that is reopened and moved to the driver's other van does not block the next check-in", async () => {
@@ -223,4 +226,27 @@ test('a mistake that is reported offline leaves a reopened stop Pending', async 
   await phone.actions.checkOut(stops[0].id);
   await phone.reconnect();
   expect([(await onServer(stops[0])).status, phone.statuses()[0]]).toEqual(['Pending', 'Pending']);
+});
+
+test('a delivery made offline at an address that had been changed keeps that address, and the driver is told', async () => {
+  const { phone, stops, admin } = await startPhoneDay();
+  const { address, lat } = stops[0].order;
+  phone.online = false;
+  await admin.patch(`/orders/${stops[0].orderId}`, { address: '9 Mill Lane', lat: lat + 0.05, lng: 7.41 });
+  await phone.deliver(stops[0]);
+  await phone.reconnect();
+  await phone.wait(POLL);
+  await phone.launch();
+  expect(phone.place(stops[0]).stop).toMatchObject({ status: 'Completed', oldAddress: true, order: { address } });
+});
+
+test('an outcome that the office records comes with a banner', async () => {
+  const { phone, stops, admin } = await startPhoneDay();
+  await admin.post(`/stops/${stops[0].id}/outcome`, { status: 'Completed', note: 'Collected at the depot' });
+  await phone.wait(POLL);
+  expect(phone.state('routes')).toMatchObject({
+    nextStopId: stops[1].id,
+    change: { recorded: [{ stopId: stops[0].id }] },
+  });
+  expect(phone.place(stops[0]).stop.recordedBy).toBe(admin.user.id);
 });

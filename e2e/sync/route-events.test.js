@@ -1,4 +1,5 @@
 import { MINUTE, SECOND } from '@route-manager/core/time';
+import { upcomingStops } from '@route-manager/core/upcoming';
 import { expect, test } from 'vitest';
 import { startPhoneDay } from './support/setup.js';
 
@@ -29,11 +30,86 @@ test('heading, Later and a break work with no signal, through a restart, and the
   expect((await rowsOf('routeEvents')).map(({ type }) => type).sort()).toEqual(['break', 'heading', 'later']);
 });
 
-test("a planner's move undoes a Later on the phone", async () => {
+const numbersOn = (phone) => upcomingStops(phone.state('routes').route).map(({ number }) => number);
+
+test.each([
+  ['offline', 4, [1, 4, 3, 2]],
+  ['checked in', 4, [4, 3, 2]],
+  ['offline', 2, [1, 3, 2, 4]],
+  ['checked in', 2, [3, 2, 4]],
+])(
+  'stop 2 is put off while %s, unaware that stop %i is now third, and a banner brings the order %j',
+  async (how, moved, order) => {
+    const { phone, stops, route, move, driver } = await startPhoneDay({ stops: 4 });
+    if (how === 'offline') phone.online = false;
+    else await phone.actions.checkIn(stops[0].id);
+    await phone.settle();
+    await move(stops[moved - 1], route.id, 3);
+    await phone.actions.putOff(stops[1].id);
+    await phone.wait(15 * SECOND);
+    await phone.launch();
+    expect([numbersOn(phone), phone.state('routes').change]).toEqual([[1, 3, 4, 2], null]);
+
+    if (how !== 'offline') await phone.actions.complete(stops[0].id);
+    await phone.reconnect();
+    await phone.wait(15 * SECOND);
+    expect([numbersOn(phone), phone.state('routes').change?.reordered]).toEqual([order, true]);
+    expect((await driver.get(`/routes/${route.id}/updates`)).said.putOff).toEqual(moved === 2 ? [] : [stops[1].id]);
+  },
+);
+
+test("a planner's move of a put-off stop to its old place undoes the Later, with a banner", async () => {
   const { phone, stops, route, move } = await startPhoneDay();
   await phone.actions.putOff(stops[0].id);
-  await phone.settle();
-  await move(stops[0], route.id, 2);
   await phone.wait(15 * SECOND);
-  expect(upcomingOn(phone)).toEqual([1, 0, 2].map((i) => stops[i].id));
+  await move(stops[0], route.id, 1);
+  await phone.wait(15 * SECOND);
+  expect([numbersOn(phone), phone.state('routes').change?.reordered]).toEqual([[1, 2, 3], true]);
+});
+
+test("a dead phone's unsent break does not start again after work on another, whose counter is lower", async () => {
+  const { phone: dead, stops, driver, route, addPhone } = await startPhoneDay();
+  await dead.deliver(stops[0]);
+  await dead.settle();
+  dead.online = false;
+  await dead.actions.startBreak(30);
+  await dead.wait(35 * MINUTE);
+  const spare = await addPhone(driver);
+  await spare.actions.checkIn(stops[1].id);
+  await spare.settle();
+  await dead.reconnect();
+  expect(dead.state('outbox').pending).toBe(0);
+  expect((await driver.get(`/routes/${route.id}/updates`)).said.breaks).toEqual([]);
+});
+
+test('ETAs that the server worked out before it heard that a break was over are not shown', async () => {
+  const { phone, stops } = await startPhoneDay();
+  await phone.actions.headFor(stops[0].id);
+  await phone.actions.startBreak(60);
+  await phone.wait(15 * SECOND);
+  phone.online = false;
+  await phone.actions.endBreak();
+  await phone.wait(SECOND);
+  const etas = phone.state('etas').byStop;
+
+  // The list is asked for first, and answered last.
+  let listed, ended;
+  const [afterList, afterEnd] = [new Promise((done) => (listed = done)), new Promise((done) => (ended = done))];
+  phone.network = async ({ url }, send) => {
+    if (url !== '/routes') return afterList.then(send).finally(() => setTimeout(ended, 20));
+    const reply = await send().finally(listed);
+    return afterEnd.then(() => reply);
+  };
+  await phone.reconnect();
+  expect(phone.state('etas').byStop).toEqual(etas);
+});
+
+test('while an update is held, the ETAs follow the order on screen', async () => {
+  const { phone, stops, route, move } = await startPhoneDay();
+  await phone.actions.checkIn(stops[0].id);
+  await phone.settle();
+  await move(stops[2], route.id, 2);
+  await phone.wait(15 * SECOND);
+  const { byStop } = phone.state('etas');
+  expect(byStop[stops[1].id] < byStop[stops[2].id]).toBe(true);
 });

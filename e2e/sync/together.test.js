@@ -1,5 +1,5 @@
 // Work on several stops that is saved as one, as for flats at one door.
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createClock } from '../../driver/src/store/clock.js';
 import { createOutbox } from '../../driver/src/store/outbox.js';
 import { createRows } from '../../driver/src/store/rows.js';
@@ -10,7 +10,7 @@ const flat = (id) => ({ id, attempt: 1, order: { customerName: `Flat ${id}` } })
 async function openOutbox(hardware) {
   const { device, killed } = createFakeDevice({ hardware, now: () => 0 });
   const context = { device, rows: createRows(device.storage), owner: 'sam', inBackground: (work) => work };
-  const outbox = createOutbox({ ...context, clock: createClock(context) }, () => undefined);
+  const outbox = createOutbox({ ...context, clock: createClock(context) }, { onChange: vi.fn(), onAdded: vi.fn() });
   await outbox.load();
   return { outbox, killed };
 }

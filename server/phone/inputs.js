@@ -26,6 +26,7 @@ const event = z.object({
   routeVersion: count.nullish().transform((version) => version ?? undefined),
   routeId: id.nullish().describe('The route that `routeVersion` is a version of'),
   attempt: count.nullish().describe("The stop's attempt, as the phone last saw it"),
+  phoneId: requiredText(64).nullish().describe('The phone that `counter` belongs to. By default each sign-in is one'),
   counter: z.int().min(0).nullish().describe("Orders one phone's events, whatever its clock says"),
 });
 

@@ -2,7 +2,7 @@
 // nothing is stored, any server process can answer, and a change between two requests is never missed.
 import { createHash } from 'node:crypto';
 import { DAY, SECOND, toIso } from '@route-manager/core/time';
-import { routeVersionsOf, versionOfRoute } from './queries.js';
+import { routesWithVans } from '../record/queries.js';
 
 // Proxies commonly end a request that is silent for 30 seconds.
 const HOLD_MS = 25 * SECOND;
@@ -18,13 +18,17 @@ export function createNudges({ db, bus, now }) {
   const waiters = new Set();
   let closed = false;
 
-  const routesOf = (driverId) => routeVersionsOf(db, driverId, toIso(now() - LOOK_BACK_MS).slice(0, 10));
+  const versions = () => routesWithVans(db).clearSelect().select(['routes.id', 'routes.driverId', 'routes.version']);
+  function routesOf(driverId) {
+    const recent = versions().where('date', '>=', toIso(now() - LOOK_BACK_MS).slice(0, 10));
+    return recent.where('routes.driverId', '=', driverId).orderBy('routes.id').execute();
+  }
   const wakeAll = () => waiters.forEach((waiter) => waiter.wake());
 
   // Drivers' own events are announced too. They leave the version as it is, and wake nobody.
   async function onRoute({ orgId, routeId }) {
     if (![...waiters].some((waiter) => waiter.user.orgId === orgId)) return;
-    const route = await versionOfRoute(db, routeId);
+    const route = await versions().where('routes.id', '=', routeId).executeTakeFirst();
     for (const waiter of waiters) {
       const known = waiter.routes.find(({ id }) => id === routeId)?.version;
       const current = route?.driverId === waiter.user.id ? route.version : undefined;

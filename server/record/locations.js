@@ -1,5 +1,6 @@
 // Takes in a phone's GPS points and its pauses, and forgets them when they are old.
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
+import { FRESH_MS } from '@route-manager/core/policy';
 import { isWithinDay } from '@route-manager/core/said';
 import { DAY, MINUTE, toIso } from '@route-manager/core/time';
 import * as queries from './location-queries.js';
@@ -8,7 +9,6 @@ import { isNewest, linesOf, NO_POINTS, withPoints, withSwitch } from './track.js
 import { setRoute } from './writes.js';
 
 const MAX_TRAIL_POINTS = 2000;
-const BACKLOG_MS = 5 * MINUTE;
 
 /**
  * Sorts by the phone's times and then corrects them. A point dated in the future would stay the newest, and fresh,
@@ -42,16 +42,16 @@ async function withoutFuture(trx, key, track, now) {
 }
 
 /** Gives how many points were new. A batch takes no change, since batches are the bulk of all writes. */
-async function storeBatch(trx, key, { points, turned, heardAt }) {
+async function storeBatch(trx, key, { points, switched, heardAt }) {
   const { said } = await queries.markHeard(trx, key, heardAt);
   const before = await queries.holdTrack(trx, key, heardAt);
   const known = await withoutFuture(trx, key, before, Date.parse(heardAt));
-  const track = turned ? withSwitch(known, turned) : known;
+  const track = switched ? withSwitch(known, switched) : known;
   const added = await queries.insertPoints(trx, key, points);
   const inOrder = track === before && (added.length === 0 || isNewest(track, added[0]));
   const breaks = said?.breaks ?? [];
   const traced = inOrder ? withPoints(track, added, breaks) : await fromAllPoints(trx, key, track, breaks);
-  const isBacklog = Date.parse(heardAt) - Date.parse(added[0]?.at) > BACKLOG_MS;
+  const isBacklog = Date.parse(heardAt) - Date.parse(added[0]?.at) > FRESH_MS;
   await queries.saveTrack(trx, key, isBacklog ? { ...traced, backlogAt: heardAt } : traced);
   return added.length;
 }
@@ -62,8 +62,8 @@ export async function recordLocations(services, driver, { routeId, points: given
   const now = services.now();
   const route = await queries.routeOnceHad(db, driver, routeId);
   const points = inTimeOrder(given, correctTime, now);
-  const turned = paused == null ? null : { paused, at: toIso(at ? Math.min(Date.parse(correctTime(at)), now) : now) };
-  const batch = { points, turned, heardAt: toIso(now) };
+  const switched = paused == null ? null : { paused, at: toIso(at ? Math.min(Date.parse(correctTime(at)), now) : now) };
+  const batch = { points, switched, heardAt: toIso(now) };
   const stored = await db.transaction().execute((trx) => storeBatch(trx, { routeId, driverId: driver.id }, batch));
   bus.publish('fix', { orgId: driver.orgId, routeId });
 
@@ -101,6 +101,6 @@ export async function trailsOf(db, routeId) {
 /** Works in small steps, so that no driver's call waits behind it. */
 export async function deleteOldBreadcrumbs({ config, db, now }, signal) {
   const before = toIso(now() - config.breadcrumbDays * DAY);
-  while (!signal.aborted && (await queries.deleteSomePoints(db, before))) await nextTurn();
+  while (!signal.aborted && (await queries.deleteSomePoints(db, before))) await setImmediate();
   await queries.deleteIdleTracks(db, before);
 }

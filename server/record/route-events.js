@@ -1,6 +1,6 @@
 // Records what a driver says about their route: where they are heading, a stop left for later, a break, a parcel loaded
 // or a collection made. Every event is kept, and the rule in core decides what it changes.
-import { isWithinDay, saidAfter, withoutLater } from '@route-manager/core/said';
+import { isOverruled, isWithinDay, saidAfter, withoutLater } from '@route-manager/core/said';
 import { toIso } from '@route-manager/core/time';
 import { refusal } from '../util/errors.js';
 import { routeOnceHad } from './location-queries.js';
@@ -40,10 +40,6 @@ function storeEvent(trx, routeId, userId, event, now) {
     about: 'routeId',
   });
 }
-
-// On sequence the planner wins, so a Later that was made before they changed the stop puts nothing off.
-const isOverruled = (route, stop, { type, routeVersion }) =>
-  type === 'later' && (stop.routeId !== route.id || stop.status !== 'Pending' || routeVersion < stop.changedVersion);
 
 /** Gives the route's `said` and `version` as they now are. */
 export const recordRouteEvent = ({ record }, driver, routeId, event) =>

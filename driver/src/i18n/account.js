@@ -15,6 +15,7 @@ export const signIn = {
   emailMissing: 'Enter your email.',
   passwordMissing: 'Enter your password.',
   expired: 'Your session has ended. Sign in again, and any unsent work will be sent.',
+  roleChanged: "Your account is no longer a driver's. Ask your office. Any unsent work is kept on this phone.",
   unsent: 'This phone has unsent work. It goes when the driver who did it signs in here.',
 };
 

@@ -14,6 +14,7 @@ export const today = {
   openStop: 'Open stop',
   allStops: 'All stops',
   finished: 'Route finished',
+  moreToday: (vehicle) => `Done with ${vehicle}. You have more stops today.`,
   finishedBody: (completed, rescheduled) => `${completed} completed, ${rescheduled} rescheduled.`,
   owed: (numbers) =>
     `You checked in at ${stopsNumbered(numbers)} by mistake. Ask your dispatcher to reopen ${numbers.length === 1 ? 'it' : 'them'}.`,
@@ -41,9 +42,12 @@ export const stops = {
   eta: (time) => `ETA ${time}`,
   lateEta: (time) => `ETA ${time}, late`,
   earlier: (n) => `Show ${count(n, 'earlier stop')}`,
-  named: (number, name) => `Stop ${number} · ${name}`,
+  named: ({ number, order }) => `Stop ${number} · ${order.customerName}`,
   atDoor: (n) => `${n} orders at this door`,
   owed: 'Still owed',
+  takenOff: 'Taken off',
+  byOffice: 'By the office',
+  oldAddress: 'Old address',
   inPart: 'Completed in part',
   putOff: 'Later',
   find: 'Find a stop',
@@ -98,13 +102,14 @@ export const offline = {
   banner: (pending) => (pending > 0 ? `Offline · ${pending} waiting to send` : 'Offline · showing the saved route'),
 };
 
-const changeLists = ({ added, removed, edited, reopened }) =>
+const changeLists = (change) =>
   [
-    { title: 'Added', stops: added },
-    { title: 'Removed', stops: removed },
-    { title: 'Reopened', stops: reopened },
-    { title: 'New address for', stops: edited.filter((stop) => stop.addressChanged), withAddress: true },
-    { title: 'New details for', stops: edited.filter((stop) => !stop.addressChanged) },
+    { title: change.newVehicle ? `New route in ${change.newVehicle} for` : 'Added', stops: change.added },
+    { title: 'Removed', stops: change.removed },
+    { title: 'Reopened', stops: change.reopened },
+    { title: 'The office recorded', stops: change.recorded },
+    { title: 'New address for', stops: change.edited.filter((stop) => stop.addressChanged), withAddress: true },
+    { title: 'New details for', stops: change.edited.filter((stop) => !stop.addressChanged) },
   ].filter((list) => list.stops.length > 0);
 
 function sentenceOf({ title, stops: changed, withAddress }) {

@@ -2,7 +2,7 @@ import { HANDOVERS } from '@route-manager/core/stop-state';
 import { count, someOf } from './grammar';
 
 export const stop = {
-  title: (number, total) => `Stop ${number} of ${total}`,
+  title: (number) => `Stop ${number}`,
   eta: 'ETA',
   late: (time) => `${time}, late`,
   reference: 'Reference',
@@ -23,7 +23,10 @@ export const stop = {
   far: (distance) => `You are ${distance} from this door.`,
   wasFar: (distance) => `Recorded ${distance} from the door.`,
   reschedule: 'Reschedule',
-  elsewhere: 'Another driver has worked this stop.',
+  byAnotherDriver: 'Another driver has worked this stop.',
+  byOffice: 'Your office recorded this outcome.',
+  oldAddress: ({ number, order }) =>
+    `The address of stop ${number} was changed before you got to ${order.address}. Call your dispatcher.`,
   gone: 'Your dispatcher took that stop off your route.',
   withdrawn: {
     cancelled: 'Your dispatcher has cancelled this order.',
@@ -112,7 +115,7 @@ export const scanner = {
   repeat: (code) => `${code} was already scanned.`,
   takeBack: 'Take back',
   takeBackNamed: (code) => `Take back ${code}`,
-  belongsTo: (number, name) => `Belongs to stop ${number}, ${name}`,
+  belongsTo: ({ number, order }) => `Belongs to stop ${number}, ${order.customerName}`,
   empty: 'This order lists no barcodes. Anything that you scan is recorded.',
   noCamera: 'You can type the codes instead.',
 };

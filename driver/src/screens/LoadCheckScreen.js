@@ -13,7 +13,6 @@ const { load } = words;
 function LoadCheck({ route, onDone }) {
   const matches = useMemo(() => matchParcels(route.stops, route.loaded), [route]);
   const { matched, missing, unexpected } = matches;
-  const numberOf = (stop) => route.stops.findIndex(({ id }) => id === stop.id) + 1;
   return (
     <Scanner
       title={load.count(matched.length, matched.length + missing.length)}
@@ -21,8 +20,8 @@ function LoadCheck({ route, onDone }) {
       matches={matches}
       labels={load.results}
       empty={load.empty}
-      ownerOf={({ stop }) => stop && words.stops.named(numberOf(stop), stop.order.customerName)}
-      headlineOf={({ stop }) => stop && load.stop(numberOf(stop))}
+      ownerOf={({ stop }) => stop && words.stops.named(stop)}
+      headlineOf={({ stop }) => stop && load.stop(stop.number)}
       onScan={(code, options) => actions.scanLoad(route.id, code, options)}
       onTakeBack={(code) => actions.unscanLoad(route.id, code).catch(showError)}
       onDone={onDone}

@@ -19,7 +19,7 @@ const VERBATIM = { autoCapitalize: 'none', autoCorrect: false };
 
 export function SignInScreen() {
   const savedServer = useSettings((settings) => settings.serverUrl);
-  const expired = useSession((session) => session.expired);
+  const endedBy = useSession((session) => session.endedBy);
   const hasUnsent = useSession((session) => session.hasUnsent);
   // Null while the field is folded away behind its link.
   const [server, setServer] = useState(savedServer ? null : '');
@@ -47,7 +47,7 @@ export function SignInScreen() {
 
   return (
     <Welcome picture={mark} title={signIn.title} subtitle={signIn.subtitle}>
-      {(expired || hasUnsent) && <Notice text={expired ? signIn.expired : signIn.unsent} />}
+      {(endedBy || hasUnsent) && <Notice text={signIn[endedBy ?? 'unsent']} />}
       {server !== null && (
         <Field
           label={signIn.server}

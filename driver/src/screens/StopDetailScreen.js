@@ -1,11 +1,11 @@
+import { isByAnotherDriver, nextStep } from '@route-manager/core/driver-stop';
 import { missingProof } from '@route-manager/core/proof-policy';
-import { isStillOwed } from '@route-manager/core/stop-state';
+import { isAhead, stateOf } from '@route-manager/core/stop-state';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useAction } from '../components/hooks/useAction';
 import { useHandover } from '../components/hooks/useHandover';
 import { useWallClock } from '../components/hooks/useOrgTime';
-import { useStopPlace } from '../components/hooks/useStopPlace';
 import { CallOffice, StillOwed } from '../components/route/CallOffice';
 import { RouteBanners } from '../components/route/RouteBanners';
 import { FarFromDoor } from '../components/stop/FarFromDoor';
@@ -24,20 +24,20 @@ import { Notice } from '../components/ui/Notice';
 import { Screen, Scroll } from '../components/ui/Screen';
 import { showError, showToast } from '../components/ui/Toast';
 import { words } from '../i18n';
-import { actions, inOneDraw, nextStep, useRoutes, useVisit } from '../store';
+import { actions, inOneDraw, useRoutes, useVisit } from '../store';
 import { styles } from '../styles/StopDetailScreen.styles';
 import { useStopNavigation } from './useStopNavigation';
 
 const PROGRESS = { checkIn: [0, 0, 0], outcome: [1, 0, 0], checkOut: [1, 1, 0] };
 
 /** Puts the stop off to the end of the route, and says so, with a word if that misses its window. */
-function LaterButton({ stop, number, onPutOff }) {
+function LaterButton({ stop, onPutOff }) {
   const clock = useWallClock();
   const { run } = useAction({ onError: showError });
   async function putOff() {
     const etaAt = await actions.putOff(stop.id);
     const isLate = etaAt > stop.order.windowEnd;
-    showToast(isLate ? words.stop.putOffLate(number, clock.time(etaAt)) : words.stop.putOff(number));
+    showToast(isLate ? words.stop.putOffLate(stop.number, clock.time(etaAt)) : words.stop.putOff(stop.number));
     onPutOff();
   }
   return (
@@ -62,7 +62,6 @@ function StatusButton({ stopId, onStatus }) {
 
 export function StopDetailScreen({ navigation, stop }) {
   const stopId = stop.id;
-  const { number, total } = useStopPlace(stopId);
   const { proofs, policy } = useVisit(stopId);
   const { openStop, showStops, goOn } = useStopNavigation();
   const orders = useHandover(stop).stops.length;
@@ -101,7 +100,7 @@ export function StopDetailScreen({ navigation, stop }) {
   const bar = (
     <>
       <StatusButton stopId={stopId} onStatus={() => setSheet('status')} />
-      {stop.status === 'Pending' && isTodays && <LaterButton stop={stop} number={number} onPutOff={showStops} />}
+      {isAhead(stop) && isTodays && <LaterButton stop={stop} onPutOff={showStops} />}
       {step === 'outcome' && (
         <Button
           look="plain"
@@ -119,7 +118,7 @@ export function StopDetailScreen({ navigation, stop }) {
         <>
           <StepRefusal
             error={refusal || null}
-            stopId={stopId}
+            stop={stop}
             onOpenStop={openStop}
             onConfirm={(answer) => takeStep({ confirmed: true, ...answer })}
             onClose={clearError}
@@ -131,7 +130,7 @@ export function StopDetailScreen({ navigation, stop }) {
   );
   const band = (
     <Band
-      title={words.stop.title(number, total)}
+      title={words.stop.title(stop.number)}
       subtitle={stop.order.customerName}
       onBack={navigation.goBack}
       actions={<CallOffice />}
@@ -143,8 +142,9 @@ export function StopDetailScreen({ navigation, stop }) {
     <Screen head={band} footer={footer}>
       <RouteBanners />
       <Scroll ref={scroll}>
-        {stop.elsewhere && <Notice text={words.stop.elsewhere} />}
-        {isStillOwed(stop) && <StillOwed text={words.stop.owed} />}
+        {isByAnotherDriver(stop) && <Notice text={words.stop.byAnotherDriver} />}
+        {stop.recordedBy && <Notice text={words.stop.byOffice} />}
+        {stateOf(stop) === 'owed' && <StillOwed text={words.stop.owed} />}
         <FarFromDoor stop={stop} />
         {(step === 'checkIn' || step === 'outcome') && <SameDoor stop={stop} canJoin={step === 'outcome'} />}
         <StopCard stop={stop} />

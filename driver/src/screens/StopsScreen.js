@@ -1,4 +1,4 @@
-import { isClosed, isStillOwed } from '@route-manager/core/stop-state';
+import { isOpen } from '@route-manager/core/stop-state';
 import { memo, useMemo, useState } from 'react';
 import { useShownRoute } from '../components/hooks/useShownRoute';
 import { CheckOutDock } from '../components/route/CheckOutDock';
@@ -35,7 +35,7 @@ const Stops = memo(function Stops({ route, nextStopId }) {
   const finding = query !== null;
   const skip = finding || unfoldedAt === nextStopId ? 0 : foldedCount(all, nextStopId);
   const rows = query?.trim() ? findRows(all, query) : all.slice(skip);
-  const done = all.filter(({ stop }) => isClosed(stop) && !isStillOwed(stop)).length;
+  const done = all.filter(({ stop }) => !isOpen(stop)).length;
   const find = (text) => setSearch({ query: text, at: nextStopId });
 
   const details = all.length > 0 && {

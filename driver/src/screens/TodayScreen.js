@@ -1,4 +1,5 @@
 import { openCollections } from '@route-manager/core/standing';
+import { isAhead } from '@route-manager/core/stop-state';
 import { memo, useMemo } from 'react';
 import { useShownRoute } from '../components/hooks/useShownRoute';
 import { BreakRow } from '../components/route/Break';
@@ -48,7 +49,7 @@ function OtherRoutes() {
 /** Parcels to collect take the next stop's place, unless the driver is at that stop or on the way to it. */
 function WhereToGo({ route, next, onOpen }) {
   const isHeading = Boolean(next) && route.said.heading?.stopId === next.stop.id;
-  const isFirst = isHeading || next?.stop.status === 'CheckedIn' || openCollections(route).length === 0;
+  const isFirst = isHeading || (next && !isAhead(next.stop)) || openCollections(route).length === 0;
   return (
     <>
       {next && isFirst && <NextStopCard {...next} isHeading={isHeading} onOpen={onOpen} />}
@@ -70,7 +71,7 @@ function Overview({ route, next }) {
       {isWorked && <TrackingNotice />}
       <WhereToGo route={route} next={next} onOpen={openStop} />
       <LoadCheckRow route={route} onPress={showLoadCheck} />
-      {isWorked && next?.stop.status === 'Pending' && <BreakRow route={route} />}
+      {isWorked && next && isAhead(next.stop) && <BreakRow route={route} />}
       <OtherRoutes />
       <SectionTitle>{words.today.allStops}</SectionTitle>
     </>

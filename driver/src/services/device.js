@@ -10,6 +10,8 @@ import { playChime } from './player';
 import { proofFiles } from './proof-files';
 import { storage } from './storage';
 
+crashReports.start(process.env.EXPO_PUBLIC_SENTRY_DSN);
+
 export const device = {
   defaultServerUrl: process.env.EXPO_PUBLIC_API_URL || (Platform.OS === 'web' ? globalThis.location.origin : ''),
   // Both systems block plain HTTP in a release build, and the failure looks like no signal.

@@ -9,3 +9,6 @@ export class Failure extends Error {
 /** True when sending the same thing again would get the same answer. */
 export const isRefusal = (error) =>
   error.status >= 400 && error.status < 500 && ![401, 408, 429].includes(error.status);
+
+/** For `catch`, where what the server refuses is of no more use. */
+export const unlessRefused = (error) => (isRefusal(error) ? null : Promise.reject(error));

@@ -1,12 +1,12 @@
 // The phone's receiver. One system task delivers fixes whether the app is open, in the background or launched with no
 // screen; with only the "while using" permission it runs for as long as the system lets the app live.
+import { fixOf } from '@route-manager/core/gps';
 import { colors } from '@route-manager/core/tokens';
 import { isRunningInExpoGo } from 'expo';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
 import { AppState, PermissionsAndroid, Platform } from 'react-native';
 import { trackingNotification } from '../i18n/account';
-import { fixOf } from './gps-fix.js';
 
 const TASK = 'route-position';
 

@@ -1,6 +1,6 @@
 // The browser's geolocation, which works only while the page is in view.
+import { fixOf } from '@route-manager/core/gps';
 import { SECOND } from '@route-manager/core/time';
-import { fixOf } from './gps-fix.js';
 
 const PARKED_MS = 10 * SECOND;
 const OPTIONS = { enableHighAccuracy: true, maximumAge: 0 };

@@ -34,7 +34,7 @@ export function createClock({ device, rows, inBackground }) {
 
   function noteJump(jumpMs, seenAt) {
     const { skewMs, era, jumps } = saved.get();
-    // Time never runs backwards, and a jump that just cancels the known error is no nap.
+    // Sleep can't explain a jump backwards, and one that equals the known error is the clock being set right.
     const changeMs = jumpMs < 0 || Math.abs(jumpMs - skewMs) < JUMP_MS ? jumpMs : 0;
     const jump = { era: era + 1, jumpMs, changeMs, settled: false };
     update({ skewMs: skewMs - changeMs, era: jump.era, seenAt, jumps: [...jumps, jump].slice(-JUMPS_KEPT) });
@@ -69,7 +69,7 @@ export function createClock({ device, rows, inBackground }) {
     /** A stamp's time, for a request that leaves now. */
     forServer: (stamp) => toIso(onPresentClock(stamp)),
     /** True when a stamp should wait for a reply from the server before it is sent. */
-    isInDoubt({ era }) {
+    needsServerTime({ era }) {
       read();
       return jumpsSince(era).some(({ settled }) => !settled);
     },

@@ -1,6 +1,7 @@
 // What a driver does at a stop. Each action checks core's rules against what is on screen, writes one row, and only
-// then shows. Actions take turns, so a double tap meets the result of the first.
+// then shows. Actions run one at a time, so a double tap meets the result of the first.
 import { distanceFromDoor } from '@route-manager/core/door-distance';
+import { nextStep } from '@route-manager/core/driver-stop';
 import { LIMITS } from '@route-manager/core/limits';
 import { missingProof } from '@route-manager/core/proof-policy';
 import { matchParcels } from '@route-manager/core/scans';
@@ -8,22 +9,14 @@ import { callsOf } from '@route-manager/core/standing';
 import { checkedInStop, RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
 import { isOutOfSequence } from '@route-manager/core/upcoming';
 import { Failure } from '../services/failure.js';
-import { createTurns } from './in-turn.js';
 import { draftFor, handoverAt, othersAtDoor } from './one-door.js';
 import { handoverFrom, proofFrom, withinLimit } from './proof-input.js';
 import { createScanning } from './scanning.js';
-import { nextStep } from './stop-view.js';
 
 const CONFIRMATIONS_KEPT = 200;
 
-export const DOOR_ACTIONS = [
-  ...['checkIn', 'chooseHandover', 'chooseTogether', 'complete', 'reschedule', 'checkOut'],
-  ...['scan', 'unscan', 'scanLoad', 'unscanLoad', 'addProof', 'removeProof', 'noteRecording'],
-];
-
-export function createDoor(day, { outbox, routes, onRecorded }) {
-  const { device, rows, clock, owner, signal, stores, publish, inBackground } = day;
-  const turns = createTurns();
+export function createDoor(day, { outbox, routes }) {
+  const { device, rows, clock, owner, signal, stores, publish, act, inBackground } = day;
   const confirmations = rows.record(`confirmed/${owner}`, { defaults: { stopIds: [] }, signal });
   const unfinished = rows.record(`door/${owner}`, {
     defaults: { draft: null, recordingAt: null },
@@ -31,7 +24,7 @@ export function createDoor(day, { outbox, routes, onRecorded }) {
     signal,
   });
 
-  const routeOf = ({ routeId }) => routes.all().find(({ id }) => id === routeId);
+  const routeOf = ({ routeId }) => routes.byId(routeId);
   const policyOf = (visit) => visit.policy ?? stores.routes.getState().org.proofPolicy;
   const proofsHere = (visit) => visit.proofs.flatMap(({ id }) => outbox.get(id) ?? []);
   const othersAt = (found) => othersAtDoor(routeOf(found), found.stop, stores.routes.getState().leavingIds);
@@ -42,27 +35,20 @@ export function createDoor(day, { outbox, routes, onRecorded }) {
     return unfinished.save({ draft });
   }
 
-  const inTurn = (act) =>
-    turns(() => {
-      if (signal.aborted) throw new Failure('signed_out');
-      return act();
-    });
-
-  /** Runs `act` in its turn, if the stop is then at one of these steps. */
-  const atStep = (stopId, steps, act) =>
-    inTurn(() => {
+  /** Runs `task` after the actions before it, if the stop is then at one of these steps. */
+  const atStep = (stopId, steps, task) =>
+    act(() => {
       const found = routes.placeOf(stopId);
       if (!found || !steps.includes(nextStep(found.stop))) throw new Failure('stop_changed');
-      return act(found);
+      return task(found);
     });
 
   /** Saves all of `works` or none. Each is an event or a proof, with its `stop`. */
-  async function recordAll(found, works) {
-    const routeVersion = routeOf(found)?.version;
-    await outbox.addTogether(
-      works.map((work) => (work.event ? { ...work, event: { ...work.event, routeVersion } } : work)),
+  function recordAll(found, works) {
+    const shown = { routeId: found.routeId, routeVersion: routeOf(found)?.version };
+    return outbox.addTogether(
+      works.map((work) => (work.event ? { ...work, event: { ...work.event, ...shown } } : work)),
     );
-    onRecorded();
   }
 
   const record = (found, event, more) => recordAll(found, [{ stop: found.stop, event, ...more }]);
@@ -106,11 +92,7 @@ export function createDoor(day, { outbox, routes, onRecorded }) {
   }
 
   const actions = {
-    ...createScanning(
-      day,
-      { outbox, onRecorded },
-      { inTurn, atStep, routeOf, othersAt, handingOver, saveDraft, record },
-    ),
+    ...createScanning(day, { outbox, routes }, { atStep, othersAt, handingOver, saveDraft, record }),
 
     checkIn: (stopId, { confirmed = false } = {}) =>
       atStep(stopId, ['checkIn', 'outcome'], async (found) => {
@@ -164,14 +146,10 @@ export function createDoor(day, { outbox, routes, onRecorded }) {
         const served = stops.filter((stop) => lackedBy(stop).length < Math.max(1, stop.order.barcodes.length));
         if (served[0] !== found.stop) throw new Failure('nothing_handed_over');
         // The other orders get copies, and only this phone's proof can be copied.
-        const absent =
-          served.length > 1
-            ? missingProof(
-                policyOf(found.visit),
-                proofsHere(found.visit).map(({ proof }) => proof),
-              )
-            : [];
-        if (absent.length > 0) throw new Failure('proof_elsewhere', { details: { kinds: absent } });
+        const copied = proofsHere(found.visit).map(({ proof }) => proof);
+        const absent = missingProof(policyOf(found.visit), copied);
+        if (served.length > 1 && absent.length > 0)
+          throw new Failure('proof_elsewhere', { details: { kinds: absent } });
         const delivered = (stop, proofs) =>
           outcomeOf(stop, proofs, {
             status: 'Completed',

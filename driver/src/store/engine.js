@@ -3,7 +3,6 @@
 import { Failure } from '../services/failure.js';
 import { createHttp } from '../services/http.js';
 import { createClock } from './clock.js';
-import { DOOR_ACTIONS } from './door.js';
 import { itemsIn } from './outbox.js';
 import { createReceiver } from './receiver.js';
 import { createRows } from './rows.js';
@@ -13,7 +12,8 @@ import { clearDriverState, createStores } from './stores.js';
 import { openWorkday } from './workday.js';
 
 const DRIVER_ACTIONS = [
-  ...DOOR_ACTIONS,
+  ...['checkIn', 'chooseHandover', 'chooseTogether', 'complete', 'reschedule', 'checkOut'],
+  ...['scan', 'unscan', 'scanLoad', 'unscanLoad', 'addProof', 'removeProof', 'noteRecording'],
   ...['headFor', 'putOff', 'startBreak', 'endBreak', 'collected'],
   ...['refresh', 'retry', 'discard', 'showRoute', 'dismissChange', 'setTracking', 'dismissTrackingNotice'],
 ];
@@ -48,17 +48,17 @@ export function createEngine(device) {
   const settings = createSettings(context);
   const session = createSession(context, { onChange: onSession, beforeSignIn: settings.prepareFor });
 
-  async function onSession(current, { expired }) {
+  async function onSession(current, endedBy) {
     const userId = current?.user.id ?? null;
     workday = null;
-    if (!current) stores.session.setState({ status: 'signedOut', user: null, expired });
+    if (!current) stores.session.setState({ status: 'signedOut', user: null, endedBy });
     clearDriverState(stores);
     device.crashReports.setUser(userId);
     if (!current) return void (await Promise.all([receiver.want(false), findUnsent()].map(inBackground)));
     const opened = await openWorkday(context, current);
     if (current.signal.aborted) return;
     workday = opened;
-    stores.session.setState({ status: 'signedIn', user: current.user, expired: false });
+    stores.session.setState({ status: 'signedIn', user: current.user, endedBy });
     if (started && device.isInFront()) workday.resume();
   }
 

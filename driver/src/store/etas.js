@@ -4,28 +4,30 @@ import { offlineTimeline } from '@route-manager/core/offline-timeline';
 import { MINUTE, toIso } from '@route-manager/core/time';
 import { etasByStop } from '@route-manager/core/timeline';
 
-const FRESH_MS = MINUTE / 2;
+const USED_FOR_MS = MINUTE / 2;
 // A tap's own screen is drawn first, and the ETAs that it moves follow.
 const AFTER_TAP_MS = 300;
 
 const minuteOf = (instant) => instant?.slice(0, 16);
-const progressOf = (route) => JSON.stringify([route.stops.map(({ id, status }) => id + status), route.said]);
 
 export function createEtas({ device, clock, stores, publish, signal }, { routes, outbox }) {
-  const heard = new Map();
+  const received = new Map();
   let cancel = null;
+
+  // The ETAs of another version, such as one that is held, are for another order of stops.
+  const receivedFor = ({ id, version }) => (received.get(id)?.version === version ? received.get(id) : {});
 
   function timelineOf(route, now) {
     const { fix } = stores.tracking.getState();
-    const etas = heard.get(route.id)?.etas ?? route.etas;
+    const etas = receivedFor(route).etas ?? route.etas;
     return offlineTimeline({ ...route, etas }, { now, fix: fix?.routeId === route.id ? fix : null });
   }
 
   function etasOf(route, timeline) {
-    const { etas, at, progress } = heard.get(route.id) ?? {};
+    const { etas, at, counter } = receivedFor(route);
     const { now } = timeline;
     const worked = Object.fromEntries([...etasByStop(timeline, now)].map(([stopId, etaAt]) => [stopId, toIso(etaAt)]));
-    if (!(Math.abs(now - at) < FRESH_MS) || progress !== progressOf(route)) return worked;
+    if (!(Math.abs(now - at) < USED_FOR_MS) || counter !== outbox.counter()) return worked;
     const given = etas.filter(({ stopId }) => stopId in worked).map(({ stopId, etaAt }) => [stopId, etaAt]);
     return { ...worked, ...Object.fromEntries(given) };
   }
@@ -49,10 +51,10 @@ export function createEtas({ device, clock, stores, publish, signal }, { routes,
     showSoon() {
       cancel ??= device.later(AFTER_TAP_MS, show);
     },
-    receive(routeId, etas) {
-      const route = routes.all().find(({ id }) => id === routeId);
-      const isAllSent = outbox.waiting('events').next().done;
-      heard.set(routeId, { etas, at: clock.now(), progress: route && isAllSent && progressOf(route) });
+    /** Call it before a request, and give the reply to the function that it returns: the server knew only what it had then. */
+    expect() {
+      const counter = outbox.waiting('events').next().done ? outbox.counter() : null;
+      return (routeId, { version, etas }) => received.set(routeId, { version, etas, at: clock.now(), counter });
     },
   };
 }

@@ -2,12 +2,38 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { device } from '../services/device';
-import { engine } from './app-engine';
-import { holdable } from './one-draw.js';
-import { NO_VISIT } from './stop-view.js';
+import { createEngine } from './engine.js';
+import { NO_VISIT } from './route-view.js';
 
-export { inOneDraw } from './one-draw.js';
-export { nextStep } from './stop-view.js';
+const engine = createEngine(device);
+
+// A tap that records something and then changes screen would draw twice: the screen that it is leaving, and the next.
+let holds = 0;
+const waiting = new Set();
+
+/** The store as the screens see it. Its state is always current, and only the notice of a change can wait. */
+const holdable = (store) => ({
+  ...store,
+  subscribe(listener) {
+    const unsubscribe = store.subscribe(() => (holds > 0 ? waiting.add(listener) : listener()));
+    return () => {
+      unsubscribe();
+      waiting.delete(listener);
+    };
+  },
+});
+
+/** Tells the screens of what a brief `task` changed only once it is over. */
+export async function inOneDraw(task) {
+  holds += 1;
+  try {
+    return await task();
+  } finally {
+    holds -= 1;
+    waiting.forEach((listener) => listener());
+    waiting.clear();
+  }
+}
 
 const stores = Object.fromEntries(Object.entries(engine.stores).map(([name, store]) => [name, holdable(store)]));
 export const { actions, start: startApp } = engine;
@@ -20,6 +46,10 @@ export const useOutbox = (select) => useStore(stores.outbox, select);
 export const useTracking = (select) => useStore(stores.tracking, select);
 
 export const useStop = (stopId) => useRoutes(({ places }) => places.get(stopId)?.stop);
+export const useRouteOf = (stopId) =>
+  useRoutes(({ route, otherRoutes, places }) =>
+    [route, ...otherRoutes].find((each) => each?.id === places.get(stopId)?.routeId),
+  );
 export const useVisit = (stopId) => useRoutes(({ places }) => places.get(stopId)?.visit ?? NO_VISIT);
 export const useEta = (stopId) => useStore(stores.etas, ({ byStop }) => byStop[stopId] ?? null);
 /** Core's timeline of the route on screen, or null once it is finished. It follows a tap by a moment. */

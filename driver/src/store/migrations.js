@@ -19,7 +19,7 @@ const routeFrom1 = (route) => ({
   })),
 });
 
-// Format 1 had one switch for each route. The one that is on becomes the last turn.
+// Format 1 had one switch for each route. The one that is on becomes the last.
 function trackingFrom1(byRoute) {
   const switches = Object.entries(byRoute).sort(([, a], [, b]) => (a.mode === 'on') - (b.mode === 'on') || a.at - b.at);
   return {
@@ -37,7 +37,34 @@ const FROM_1 = {
   points: (row) => ({ ...row, era: 0 }),
 };
 
-const STEPS = [FROM_1];
+const NO_OFFICE_WORK = { recordedBy: null, oldAddress: false };
+
+// A stop whose window opens after the shift was held over on its route, and now leaves it. It stays in the row, where
+// unsent work on it still shows.
+function stopFrom2(stop, { shiftEndAt }) {
+  const { windowStart: start, windowEnd: end } = stop.order;
+  const isHeldOver = stop.status === 'Pending' && start > shiftEndAt;
+  const left = isHeldOver && { removed: 'postponed', formerWindow: { start, end } };
+  return { ...NO_OFFICE_WORK, number: stop.seq, movedVersion: 0, formerWindow: null, ...stop, ...left };
+}
+
+const routeFrom2 = ({ gone, ...route }) => ({
+  ...route,
+  driverId: gone ? null : route.driverId,
+  stops: route.stops.map((stop) => stopFrom2(stop, route)),
+});
+
+const FROM_2 = {
+  routes: ({ route, held, change }) => ({
+    route: routeFrom2(route),
+    held: held && routeFrom2(held),
+    change: change && { ...change, recorded: [] },
+  }),
+  outbox: (item) => ({ ...item, reply: item.reply && { ...NO_OFFICE_WORK, ...item.reply } }),
+  tracking: ({ turns, notice }) => ({ switches: turns.map(({ told, ...each }) => ({ ...each, sent: told })), notice }),
+};
+
+const STEPS = [FROM_1, FROM_2];
 
 export const FORMAT = STEPS.length + 1;
 

@@ -1,7 +1,7 @@
 // One driver's stop events, route events and proofs, a row each. An item is `waiting`, `refused` or `sent`. A sent event
 // keeps the server's reply until the cached route holds it too, so every step is one write and a kill between any two is
 // safe. Items that are added together share one row at first, so that all of them are saved or none.
-import { createTurns } from './in-turn.js';
+import { createQueue } from './queue.js';
 import { saving, UNREADABLE } from './rows.js';
 
 const EXTENSIONS = { 'image/jpeg': 'jpg', 'image/svg+xml': 'svg', 'audio/mp4': 'm4a', 'audio/webm': 'webm' };
@@ -15,7 +15,7 @@ const laneOf = (item) => (item.event ? 'events' : 'proofs');
 const subjectOf = (item) => item.stopId ?? item.routeId;
 const aboutStop = (stop) => ({ stopId: stop.id, stopName: stop.order.customerName, attempt: stop.attempt });
 
-export function createOutbox({ device, rows, clock, owner, signal, inBackground }, onChange) {
+export function createOutbox({ device, rows, clock, owner, sessionId, signal, inBackground }, { onChange, onAdded }) {
   const prefix = `outbox/${owner}/`;
   const items = new Map();
   const bySubject = new Map();
@@ -26,7 +26,7 @@ export function createOutbox({ device, rows, clock, owner, signal, inBackground 
   const unreadable = new Set();
   // Rows are dropped once they are sent, so the highest counter is kept apart from them.
   const highest = rows.record(`counter/${owner}`, { defaults: { counter: 0 }, signal });
-  const inTurn = createTurns();
+  const enqueue = createQueue();
   let newest = 0;
   let counter = 0;
 
@@ -56,10 +56,15 @@ export function createOutbox({ device, rows, clock, owner, signal, inBackground 
   // An item's own row is newer than the one that it shared.
   const indexShared = (item) => items.has(item.id) || index(item.id, item);
 
-  function show(item) {
-    index(item.id, item);
+  /** Each of `changed` goes to the end of its group, in the order given. */
+  function show(changed) {
+    changed.forEach((item) => index(item.id, item));
     onChange();
   }
+
+  /** `again`, in the order that they were made among the events that are waiting. */
+  const amongWaiting = (again) =>
+    [...new Map([...again, ...waiting.events.values()].map((item) => [item.id, item])).values()].sort(inOrder);
 
   /** Leaves the shared rows that hold any of `leaving` with only their other items. */
   async function unshare(leaving) {
@@ -82,13 +87,14 @@ export function createOutbox({ device, rows, clock, owner, signal, inBackground 
   }
 
   // A write may have to wait for room, and must not then overtake a later one.
-  const persist = (id) => inTurn(() => items.has(id) && rows.write(prefix + id, items.get(id)));
+  const persist = (id) => enqueue(() => items.has(id) && rows.write(prefix + id, items.get(id)));
 
   async function save(works) {
     const stamp = clock.stamp();
     counter = Math.max(counter, newest, highest.get().counter);
     const added = works.map((work) => ({
       id: device.newId(),
+      phoneId: sessionId,
       counter: (counter += 1),
       ...stamp,
       ...work,
@@ -104,6 +110,7 @@ export function createOutbox({ device, rows, clock, owner, signal, inBackground 
     }
     index(rowId, row);
     onChange();
+    if (added.some(({ event }) => event)) onAdded();
   }
 
   // The planner is waiting for each proof that an outcome named, unless the server has no such stop.
@@ -170,34 +177,37 @@ export function createOutbox({ device, rows, clock, owner, signal, inBackground 
 
     /** Each work also has its `stop`. A proof may have an `id`, for an outcome to name, and another item's `file`. */
     addTogether: (works) => save(works.map(({ stop, ...work }) => ({ ...aboutStop(stop), ...work }))),
-    addToRoute: (route, event) => save([{ routeId: route.id, event }]),
+    addToRoute: (route, event) => save([{ routeId: route.id, event: { ...event, routeVersion: route.version } }]),
 
     /** Records the server's answer. It counts even if the write fails: after a restart the item just goes again. */
     async settle(id, answer) {
       if (!items.has(id)) return;
-      show({ ...items.get(id), ...answer });
+      show([{ ...items.get(id), ...answer }]);
       await persist(id);
     },
 
-    /** Needs no write: the row stays refused until the server gives another answer. */
+    /**
+     * Retries all that was refused of the item's stop, since a check-out that overtook its outcome would change nothing.
+     * It needs no write: the rows stay refused until the server gives another answer.
+     */
     retry(id) {
-      if (refused.has(id)) show({ ...refused.get(id), state: 'waiting', refusal: undefined });
+      if (!refused.has(id)) return;
+      const again = bySubject.get(subjectOf(refused.get(id))).filter(({ state }) => state === 'refused');
+      show(amongWaiting(again.map((item) => ({ ...item, state: 'waiting', refusal: undefined }))));
     },
 
     /** Lets the rest of its lane go first. */
     stepAside: (id) => items.has(id) && index(id, items.get(id)),
 
-    /** For a server that has gone back: `lost` waits again, each item in its old turn, and no earlier reply counts. */
+    /** For a server that has gone back: `lost` waits again, each item in its old place, and no earlier reply counts. */
     async sendAgain(lost) {
-      const waitingAgain = new Map([...lost, ...waiting.events.values()].map((item) => [item.id, item]));
-      const changed = [
-        ...[...sent.values()].filter(({ id, reply }) => reply && !waitingAgain.has(id)),
-        ...[...waitingAgain.values()]
-          .sort(inOrder)
-          .map((item) => ({ ...item, state: 'waiting', restores: (item.restores ?? 0) + 1 })),
-      ];
-      changed.forEach((item) => index(item.id, { ...item, reply: undefined }));
-      onChange();
+      const again = amongWaiting(lost).map((item) => ({
+        ...item,
+        state: 'waiting',
+        restores: (item.restores ?? 0) + 1,
+      }));
+      const changed = [...[...sent.values()].filter(({ reply }) => reply), ...again];
+      show(changed.map((item) => ({ ...item, reply: undefined })));
       await Promise.all(changed.map(({ id }) => persist(id)));
     },
 
@@ -212,12 +222,12 @@ export function createOutbox({ device, rows, clock, owner, signal, inBackground 
     async forget(unwanted) {
       if (unwanted.some((item) => item.event && item.counter > highest.get().counter))
         await highest.save({ counter: newest });
-      await inTurn(() => removeRows(unwanted));
+      await enqueue(() => removeRows(unwanted));
     },
 
     /** For an item that can never be sent. */
     async discard(id) {
-      if (refused.has(id)) return inTurn(() => refused.has(id) && giveUp(refused.get(id)));
+      if (refused.has(id)) return enqueue(() => refused.has(id) && giveUp(refused.get(id)));
       if (!unreadable.has(id)) return;
       await rows.remove([prefix + id]);
       unreadable.delete(id);

@@ -1,13 +1,13 @@
 // GPS points that wait to be sent, in rows of up to 100. A row is one request, short enough for a poor link.
-import { isRefusal } from '../services/failure.js';
-import { createTurns } from './in-turn.js';
+import { unlessRefused } from '../services/failure.js';
+import { createQueue } from './queue.js';
 import { UNREADABLE } from './rows.js';
 
 const POINTS_PER_ROW = 100;
 
 export function createPointBuffer({ device, rows, owner, signal }) {
   const prefix = `points/${owner}/`;
-  const inTurn = createTurns();
+  const enqueue = createQueue();
   const keys = new Set();
   let number = 0;
   let filling = null;
@@ -42,14 +42,14 @@ export function createPointBuffer({ device, rows, owner, signal }) {
       number = found.length > 0 ? numberOf(found.at(-1)) : 0;
     },
 
-    /** `before()` is awaited first, in the batch's turn. */
+    /** `before()` is awaited just before the batch is written. */
     add: (batch, before) =>
-      inTurn(async () => {
+      enqueue(async () => {
         await before();
         await append(batch);
       }),
     /** Later points begin a new row, so that they can't join one that is about to be sent. */
-    endRow: () => void inTurn(() => (filling = null)),
+    endRow: () => void enqueue(() => (filling = null)),
 
     /** Sends the oldest row with `send(batch)`. Resolves to false if there was none. */
     async sendOldest(send) {
@@ -61,8 +61,8 @@ export function createPointBuffer({ device, rows, owner, signal }) {
         return true;
       }
       // Points for a route that the server doesn't know as this driver's are of no use to anyone.
-      await send(batch).catch((error) => (isRefusal(error) ? null : Promise.reject(error)));
-      await inTurn(() => drop(key, batch.points.length));
+      await send(batch).catch(unlessRefused);
+      await enqueue(() => drop(key, batch.points.length));
       return true;
     },
   };

@@ -1,6 +1,6 @@
 // Keeps the cached routes up to date, one fetch at a time so that an old answer never follows a newer one.
 import { MINUTE } from '@route-manager/core/time';
-import { createTurns } from './in-turn.js';
+import { createQueue } from './queue.js';
 
 // Most polls only ask whether the open routes changed. The whole list is larger, and also shows new routes.
 const LIST_EVERY_MS = 5 * MINUTE;
@@ -13,8 +13,8 @@ function hasGoneBack(known, { version, said, stops = [] }) {
   return version < known.version || said.revision < known.saidRevision || stops.some(isBehind);
 }
 
-export function createPoller({ api, device, signal, stores, inBackground }, { routes, etas, keeper, onPolled }) {
-  const inTurn = createTurns();
+export function createPoller({ api, device, signal, inBackground }, { routes, etas, archive, onPolled }) {
+  const enqueue = createQueue();
   let listedAt = null;
   let listWanted = false;
   let next = null;
@@ -32,53 +32,55 @@ export function createPoller({ api, device, signal, stores, inBackground }, { ro
 
   async function fetchList() {
     const known = knownRoutes();
+    const receiveEtas = etas.expect();
     const reply = await api.routes();
-    if (reply.routes.some((route) => hasGoneBack(known.get(route.id), route))) await keeper.recover();
+    if (reply.routes.some((route) => hasGoneBack(known.get(route.id), route))) await archive.recover();
     listedAt = device.now();
     routes.receiveOrg(reply.org);
     routes.cache.receiveAll(reply.routes);
-    reply.routes.forEach((route) => etas.receive(route.id, route.etas));
+    reply.routes.forEach((route) => receiveEtas(route.id, route));
   }
 
   async function fetchUpdates() {
     for (const [routeId, known] of knownRoutes()) {
       if (known.finished) continue;
+      const receiveEtas = etas.expect();
       const reply = await api.updates(routeId, known.version);
       // What the driver did on another phone raises no version, and shows only in `said`.
       const isAhead = !reply.route && reply.said.revision > knownRoutes().get(routeId)?.saidRevision;
       if (isAhead || hasGoneBack(known, reply.route ?? reply)) return fetchList();
       routes.receiveOrg(reply.org);
       if (reply.route) routes.cache.receive(reply.route);
-      etas.receive(routeId, reply.etas);
+      receiveEtas(routeId, reply);
     }
   }
 
-  function fetchNews() {
-    const route = routes.all().find(({ id }) => id === stores.routes.getState().todayRouteId);
+  function fetchRoutes() {
+    const route = routes.worked();
     const isListOld = listedAt === null || Math.abs(device.now() - listedAt) >= LIST_EVERY_MS;
     if (listWanted || isListOld || !route || route.finished) {
       listWanted = false;
       listedAt = null;
       return fetchList();
     }
-    // A route that was given to another driver is not found.
+    // A route that was given to another driver before its first visit is not found.
     return fetchUpdates().catch((error) => (error.status === 404 ? fetchList() : Promise.reject(error)));
   }
 
   async function run() {
     next = null;
     if (signal.aborted) return;
-    const answered = (await inBackground(fetchNews().then(() => 'answered'))) === 'answered';
-    routes.heardFromServer(answered);
+    const answered = (await inBackground(fetchRoutes().then(() => 'answered'))) === 'answered';
+    routes.noteAnswer(answered);
     if (signal.aborted) return;
     onPolled();
-    await inBackground(keeper.tidy({ answered }));
+    await inBackground(archive.tidy({ answered }));
   }
 
   /** Resolves after a fetch that began after this call. Never rejects. */
   return function poll({ list = false } = {}) {
     listWanted ||= list;
-    next ??= inTurn(run);
+    next ??= enqueue(run);
     return next;
   };
 }

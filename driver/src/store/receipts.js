@@ -4,7 +4,6 @@ import { Failure } from '../services/failure.js';
 
 // Replies on two lanes, and repeats, do not come in just the order that the server stored them.
 const NAMED = 6;
-const ASKED_AT_ONCE = 1000;
 
 /** `onWentBack()` is awaited, and the refused request then counts as unanswered. */
 export function createReceipts({ rows, owner, signal, inBackground }, { request, onWentBack }) {
@@ -29,14 +28,4 @@ export function createReceipts({ rows, owner, signal, inBackground }, { request,
       }
     },
   };
-}
-
-/** The ids of those of `items` that the server does not have. */
-export async function missingOf(api, items) {
-  const missing = new Set();
-  for (let i = 0; i < items.length; i += ASKED_AT_ONCE) {
-    const reply = await api.receipts(items.slice(i, i + ASKED_AT_ONCE).map(({ id }) => id));
-    reply.missing.forEach((id) => missing.add(id));
-  }
-  return missing;
 }

@@ -1,11 +1,11 @@
 // Switches the GPS receiver on and off, and knows what the driver has allowed. The system's task outlives the app,
 // so at launch nothing is assumed about whether it is running.
-import { createTurns } from './in-turn.js';
+import { createQueue } from './queue.js';
 
 export const isAllowed = ({ permission }) => permission === 'whileUsing' || permission === 'always';
 
 export function createReceiver({ device, stores }) {
-  const inTurn = createTurns();
+  const enqueue = createQueue();
   let wanted = false;
   let running = null;
 
@@ -35,7 +35,7 @@ export function createReceiver({ device, stores }) {
 
   /** Reads the permission again, and restarts a receiver that the system may have stopped. */
   const recheck = () =>
-    inTurn(async () => {
+    enqueue(async () => {
       await readAccess();
       running = null;
       await apply();
@@ -46,7 +46,7 @@ export function createReceiver({ device, stores }) {
     recheck,
     want(on) {
       wanted = on;
-      return inTurn(apply);
+      return enqueue(apply);
     },
     actions: {
       askLocation: () => device.gps.ask().then(recheck),

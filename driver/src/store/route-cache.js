@@ -1,13 +1,11 @@
 // The driver's routes as the server last sent them, a row each. An entry is `{ route, held, change }`: the
 // version on screen, a newer one that waits while a stop is checked in, and the banner that has not been dismissed.
+import { isAtDoor, withNewerWork, withReplies } from '@route-manager/core/driver-stop';
 import { followedBy, summarizeChange } from '@route-manager/core/route-changes';
 import { checkedInStop } from '@route-manager/core/stop-state';
-import { createTurns } from './in-turn.js';
+import { createQueue } from './queue.js';
 import { itemsOn, newestSaid } from './route-view.js';
 import { UNREADABLE } from './rows.js';
-import { isAtDoor, withNewerWork, withReplies } from './stop-view.js';
-
-const asAnnounced = (stop) => ({ ...stop, attempt: stop.announcedAttempt ?? stop.attempt });
 
 const asOldest = (route) => ({
   ...route,
@@ -21,21 +19,22 @@ function withWorkOf(route, other) {
   return { ...route, said, stops: route.stops.map((stop) => withNewerWork(stop, copies.get(stop.id))) };
 }
 
-export function createRouteCache({ device, rows, owner, signal, inBackground }, { outbox, viewOf }) {
+export function createRouteCache({ device, rows, clock, stores, owner, signal, inBackground }, { outbox, viewOf }) {
   const prefix = `routes/${owner}/`;
   const entries = new Map();
-  const inTurn = createTurns();
+  const enqueue = createQueue();
 
-  /** Writes the entry as it is when its turn comes, so an earlier write never overtakes a later one. */
+  /** Writes the entry as it is by then, so an earlier write never overtakes a later one. */
   const persist = (id) =>
-    inTurn(async () => {
+    enqueue(async () => {
       if (signal.aborted) return;
       await (entries.has(id) ? rows.write(prefix + id, entries.get(id)) : rows.remove([prefix + id]));
     });
 
   function put(entry) {
     const { route, change } = entry;
-    if (route.gone && route.stops.length === 0 && !change && !entry.held) entries.delete(route.id);
+    const isOver = route.driverId !== owner && route.stops.length === 0 && Date.parse(route.shiftEndAt) < clock.now();
+    if (isOver && !change && !entry.held) entries.delete(route.id);
     else entries.set(route.id, entry);
     return inBackground(persist(route.id));
   }
@@ -61,28 +60,34 @@ export function createRouteCache({ device, rows, owner, signal, inBackground }, 
     const listed = new Set(stops.map(({ id }) => id));
     const shown = viewOf(route).route.stops;
     const served = route.stops
-      .filter(({ id }, i) => !listed.has(id) && shown[i].driverId === owner)
+      .filter(({ id }) => !listed.has(id) && shown.some((stop) => stop.id === id && stop.driverId === owner))
       .filter(({ id }) => outbox.ofStop(id).length > 0 && !isOnAnotherRoute(id, route.id));
-    return { ...held, said, stops: [...served, ...stops].sort((a, b) => a.seq - b.seq) };
+    const isMoved = (id) => stops.some((stop) => stop.id === id && stop.movedVersion > route.version);
+    const putOff = said.putOff.filter((id) => held.said.putOff.includes(id) || !isMoved(id));
+    return { ...held, said: { ...said, putOff }, stops: [...served, ...stops].sort((a, b) => a.seq - b.seq) };
   }
 
   /** The entry with its held version applied, or the same entry if the driver is still at the door. */
   function released(entry) {
-    const isSameVersion = entry.held.version === entry.route.version && !entry.held.gone;
+    const isSameVersion = entry.held.version === entry.route.version && entry.held.driverId === owner;
     if (!isSameVersion && isStillAtDoor(entry)) return entry;
     const route = merged(entry);
-    const [before, after] = [entry.route, route].map((version) => viewOf(version).route.stops);
-    return { route, held: null, change: followedBy(entry.change, summarizeChange(before.map(asAnnounced), after)) };
+    const [before, after] = [entry.route, route].map((version) => viewOf(version).route);
+    return { route, held: null, change: followedBy(entry.change, summarizeChange(before, after)) };
   }
 
-  function receive(route) {
+  /** A route for today that arrives `besideOthers` may be hidden behind them, so it gets a banner. */
+  function receive(route, besideOthers) {
     const entry = entries.get(route.id);
-    put(entry ? released({ ...entry, held: route }) : { route, held: null, change: null });
+    if (entry) return put(released({ ...entry, held: route }));
+    const isNews = besideOthers && route.date <= stores.routes.getState().today;
+    const added = isNews && summarizeChange({ ...route, stops: [] }, route);
+    put({ route, held: null, change: added ? { ...added, newVehicle: route.vehicle.name } : null });
   }
 
   function withAllReplies(route) {
     const stops = route.stops.map((stop) => withReplies(stop, outbox.ofStop(stop.id)));
-    return { ...route, stops, said: newestSaid(route, itemsOn(route, outbox)) };
+    return { ...route, stops, said: newestSaid({ ...route, stops }, itemsOn(route, outbox)) };
   }
 
   // Each browser tab polls for itself. But a tab that drops sent events leaves their replies only in its routes.
@@ -102,14 +107,8 @@ export function createRouteCache({ device, rows, owner, signal, inBackground }, 
       for (const [, entry] of found) if (entry && entry !== UNREADABLE) entries.set(entry.route.id, entry);
     },
 
-    entries: () => [...entries.values()].sort((a, b) => (a.route.departAt < b.route.departAt ? -1 : 1)),
+    entries: () => [...entries.values()].sort((a, b) => Date.parse(a.route.departAt) - Date.parse(b.route.departAt)),
     receive,
-    changeOf: (routeId) => entries.get(routeId)?.change,
-    /** Raises a banner that names all of a route's stops. */
-    announce(routeId) {
-      const entry = entries.get(routeId);
-      put({ ...entry, change: entry.change ?? summarizeChange([], viewOf(entry.route).route.stops) });
-    },
     /** For a server that has gone back: what is on screen stays, but gives way to whatever the server says next. */
     rewind: () =>
       Promise.all(
@@ -117,13 +116,14 @@ export function createRouteCache({ device, rows, owner, signal, inBackground }, 
           put({ route: asOldest(withAllReplies(route)), held: held && asOldest(held), change }),
         ),
       ),
-    erase: () => inTurn(async () => rows.remove(await rows.keys(prefix))),
+    erase: () => enqueue(async () => rows.remove(await rows.keys(prefix))),
 
     /** Takes the whole list. A cached route that is not on it is no longer this driver's. */
     receiveAll(routes) {
       const missing = [...entries.values()].filter(({ route }) => !routes.some(({ id }) => id === route.id));
-      routes.forEach(receive);
-      missing.forEach(({ route }) => receive({ ...route, stops: [], gone: true }));
+      const hadOthers = routes.some(({ id }) => entries.has(id));
+      routes.forEach((route) => receive(route, hadOthers));
+      missing.forEach(({ route }) => receive({ ...route, stops: [], driverId: null }));
     },
 
     /** Applies what was held for a stop that is no longer checked in. */
@@ -134,12 +134,10 @@ export function createRouteCache({ device, rows, owner, signal, inBackground }, 
       }
     },
 
-    dismissChanges: (change) =>
-      Promise.all(
-        [...entries.values()]
-          .filter((entry) => entry.change && entry.change === change)
-          .map((entry) => put({ ...entry, change: null })),
-      ),
+    async dismiss(change) {
+      const entry = change && [...entries.values()].find((each) => each.change === change);
+      if (entry) await put({ ...entry, change: null });
+    },
 
     /** Copies the replies to `items` into their routes, and resolves once that is on disk. */
     async absorbReplies(items) {

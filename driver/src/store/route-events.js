@@ -1,64 +1,52 @@
-// What a driver says about their route. Like the work at a door, each action writes one row and only then shows, and
-// actions take turns, so a double tap meets the result of the first.
+// What a driver says about their route. Like the work at a door, each action writes one row and only then shows. Each
+// resolves to false if it had nothing new to say.
 import { isWithinDay } from '@route-manager/core/said';
+import { isAhead } from '@route-manager/core/stop-state';
 import { toIso } from '@route-manager/core/time';
 import { Failure } from '../services/failure.js';
-import { createTurns } from './in-turn.js';
 
 const isOnBreak = ({ said }) => said.breaks.some(({ endedAt }) => !endedAt);
-const isPending = ({ stops }, stopId) => stops.some(({ id, status }) => id === stopId && status === 'Pending');
+const hasAhead = (route, stopId) => route?.stops.some((stop) => stop.id === stopId && isAhead(stop));
 
-export function createRouteEvents({ clock, stores, signal }, { outbox, routes, onRecorded }) {
-  const inTurn = createTurns();
-  const todays = () => stores.routes.getState().todayRouteId;
+export function createRouteEvents({ clock, act }, { outbox, routes }) {
+  const isDue = (route) => route && isWithinDay(route, toIso(clock.now()));
 
-  /** Records the event that `eventFor(route)` gives. Resolves to false if it gives none, having nothing new to say. */
-  const say = (routeIdOf, eventFor) =>
-    inTurn(async () => {
-      if (signal.aborted) throw new Failure('signed_out');
-      const route = routes.all().find(({ id }) => id === routeIdOf());
-      const event = eventFor(route);
-      if (!event) return false;
-      await outbox.addToRoute(route, { ...event, routeVersion: route.version });
-      onRecorded();
-      return true;
+  /** An action that records the event, if any, that `eventFor(route, input)` gives for `routeOf(input)`. */
+  const saying = (routeOf, eventFor) => (input) =>
+    act(async () => {
+      const route = routeOf(input);
+      const event = eventFor(route, input);
+      if (event) await outbox.addToRoute(route, event);
+      return Boolean(event);
     });
 
-  const isDue = (route) => route && isWithinDay(route, toIso(clock.now()));
-  function demand(route) {
-    if (!route) throw new Failure('no_route');
-    return route;
-  }
+  const routeOfStop = (stopId) => routes.byId(routes.placeOf(stopId)?.routeId);
+  const routeOfCollection = (id) => routes.all().find(({ stops }) => stops.some((stop) => stop.collectFrom?.id === id));
 
   return {
-    headFor: (stopId) =>
-      say(todays, (route) => {
-        if (!isDue(route) || (stopId && !isPending(route, stopId))) return null;
-        const { heading, latest } = route.said;
-        const isSaid = latest && (heading?.stopId ?? null) === stopId && !isOnBreak(route);
-        return !isSaid && { type: 'heading', stopId };
-      }),
+    headFor: saying(routes.worked, (route, stopId) => {
+      if (!isDue(route) || (stopId && !hasAhead(route, stopId))) return null;
+      const { heading, latest } = route.said;
+      const isSaid = latest && (heading?.stopId ?? null) === stopId && !isOnBreak(route);
+      return !isSaid && { type: 'heading', stopId };
+    }),
 
-    putOff: (stopId) =>
-      say(
-        () => routes.placeOf(stopId)?.routeId,
-        (route) => {
-          if (!route || !isPending(route, stopId)) throw new Failure('stop_changed');
-          const { putOff, heading } = route.said;
-          return (putOff.at(-1) !== stopId || heading?.stopId === stopId) && { type: 'later', stopId };
-        },
-      ),
+    putOff: saying(routeOfStop, (route, stopId) => {
+      if (!hasAhead(route, stopId)) throw new Failure('stop_changed');
+      const { putOff, heading } = route.said;
+      return (putOff.at(-1) !== stopId || heading?.stopId === stopId) && { type: 'later', stopId };
+    }),
 
-    startBreak: (minutes) =>
-      say(todays, (route) => !isOnBreak(demand(isDue(route) && route)) && { type: 'break', minutes }),
+    startBreak: saying(routes.worked, (route, minutes) => {
+      if (!isDue(route)) throw new Failure('no_route');
+      return !isOnBreak(route) && { type: 'break', minutes };
+    }),
 
-    endBreak: () => say(todays, (route) => route && isOnBreak(route) && { type: 'break_end' }),
+    endBreak: saying(routes.worked, (route) => route && isOnBreak(route) && { type: 'break_end' }),
 
-    collected: (collectionId) =>
-      say(
-        () => routes.all().find(({ stops }) => stops.some((stop) => stop.collectFrom?.id === collectionId))?.id,
-        (route) =>
-          !demand(route).said.collected.some(({ id }) => id === collectionId) && { type: 'collected', collectionId },
-      ),
+    collected: saying(routeOfCollection, (route, collectionId) => {
+      if (!route) throw new Failure('no_route');
+      return !route.said.collected.some(({ id }) => id === collectionId) && { type: 'collected', collectionId };
+    }),
   };
 }

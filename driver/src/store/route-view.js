@@ -1,21 +1,65 @@
 // Turns cached routes into the routes that the driver sees, and picks the one for Today. A stop that has not changed
 // stays the same object, so a tap redraws one row however long the route is.
-import { bearsOnSaid, isWithinDay, saidAfter } from '@route-manager/core/said';
+import { isAtDoor, viewOfStop } from '@route-manager/core/driver-stop';
+import { bearsOnSaid, isOverruled, isWithinDay, saidAfter } from '@route-manager/core/said';
 import { scannedCodes } from '@route-manager/core/scans';
 import { isOffDuty } from '@route-manager/core/standing';
-import { forgottenCheckOuts, isStillOwed, isRouteFinished } from '@route-manager/core/stop-state';
+import {
+  awaitsCheckOut,
+  forgottenCheckOuts,
+  isAhead,
+  isDriven,
+  isOnRoute,
+  isRouteFinished,
+  lastActionAt,
+} from '@route-manager/core/stop-state';
 import { MINUTE, offsetAt, toIso } from '@route-manager/core/time';
-import { viewOfStop, visitAt } from './stop-view.js';
+import { inOrder } from './outbox.js';
+
+export const NO_VISIT = { scans: [], proofs: [], policy: null };
 
 export const sameItems = (a, b) => a.length === b.length && a.every((item, i) => item === b[i]);
 
-/** The newest `said` that the server has sent, with the route itself or in reply to one of `items`. */
-export const newestSaid = (route, items) =>
-  items.reduce(
-    (newest, { reply }) =>
-      reply?.routeId === route.id && reply.said?.revision > newest.revision ? reply.said : newest,
-    route.said,
-  );
+/**
+ * The scans and proofs of the present visit, and the proof policy that was in force at its check-in. A visit that was begun
+ * on another phone has what that phone sent, and the `usualPolicy`.
+ */
+function visitAt(stop, items, usualPolicy) {
+  // A server that was restored from a backup may have forgotten a reopen.
+  const current = items.filter((item) => item.attempt >= stop.attempt);
+  if (current.length === 0 && !isAtDoor(stop)) return NO_VISIT;
+  const sent = stop.visit?.attempt === stop.attempt ? stop.visit : NO_VISIT;
+  const fromAnotherPhone = (list) => list.filter(({ id }) => !current.some((item) => item.id === id));
+  return {
+    scans: scannedCodes([...fromAnotherPhone(sent.scans), ...current.flatMap(({ event }) => event ?? [])]),
+    proofs: [
+      ...fromAnotherPhone(sent.proofs).map((proof) => ({ ...proof, file: null, removable: false })),
+      ...current
+        .filter((item) => item.proof)
+        .map(({ id, at, proof, file }) => ({ id, at, ...proof, file: file?.name ?? null, removable: isAtDoor(stop) })),
+    ],
+    policy: current.findLast((item) => item.policy)?.policy ?? usualPolicy,
+  };
+}
+
+/** False for a route that is finished, and for one that has only owed stops, which wait for the planner. */
+export const hasWorkLeft = ({ stops }) => stops.some((stop) => isAhead(stop) || isAtDoor(stop) || awaitsCheckOut(stop));
+
+const stopOf = (route, stopId) => route.stops.find(({ id }) => id === stopId);
+
+/**
+ * The newest `said` that the server has sent, with the route itself or in reply to one of `items`. A reply never undoes a
+ * Later: that takes the planner's new version of the route, which brings its banner.
+ */
+export function newestSaid(route, items) {
+  const replies = items.flatMap(({ reply }) => (reply?.routeId === route.id && reply.said) || []);
+  const said = replies.reduce((newest, other) => (other.revision > newest.revision ? other : newest), route.said);
+  const laters = items.flatMap(({ event, state }) => (state === 'sent' && event?.type === 'later' ? event : []));
+  const standing = laters.filter((later) => !isOverruled(route, stopOf(route, later.stopId), later));
+  const shown = new Set([...route.said.putOff, ...standing.map(({ stopId }) => stopId)]);
+  const isUndone = (stop) => stop && isAhead(stop) && !said.putOff.includes(stop.id);
+  return { ...said, putOff: [...[...shown].filter((id) => isUndone(stopOf(route, id))), ...said.putOff] };
+}
 
 export const itemsOn = (route, outbox) => [
   ...outbox.ofRoute(route.id),
@@ -29,7 +73,7 @@ export function createViewer({ owner, clock }, { outbox, usualPolicy }) {
   function placeOf(cached, routeId) {
     const items = outbox.ofStop(cached.id);
     const skewMs = clock.skewMs();
-    const policy = cached.status === 'CheckedIn' || items.length > 0 ? usualPolicy() : null;
+    const policy = isAtDoor(cached) || items.length > 0 ? usualPolicy() : null;
     let memo = stopMemos.get(cached);
     if (memo?.items !== items || memo.skewMs !== skewMs || memo.policy !== policy) {
       const stop = viewOfStop(cached, items, { owner, corrected: clock.corrected });
@@ -39,24 +83,20 @@ export function createViewer({ owner, clock }, { outbox, usualPolicy }) {
     return memo.place;
   }
 
-  function saidOf(cached, former) {
-    const items = itemsOn(cached, outbox);
-    const unsent = items
-      .filter(({ event, state }) => event && state === 'waiting' && bearsOnSaid(event))
-      .sort((a, b) => a.counter - b.counter);
-    const said = unsent.reduce(
-      (before, item) => {
-        const event = { stopId: item.stopId, ...item.event, at: clock.corrected(item), counter: item.counter };
-        return saidAfter({ ...cached, said: before }, event);
-      },
-      newestSaid(cached, items),
-    );
+  function saidOf(route, former) {
+    const items = itemsOn(route, outbox);
+    const unsent = items.filter(({ event, state }) => state === 'waiting' && event && bearsOnSaid(event)).sort(inOrder);
+    let said = newestSaid(route, items);
+    for (const item of unsent) {
+      const event = { ...item, ...item.event, at: clock.corrected(item) };
+      if (!isOverruled(route, stopOf(route, event.stopId), event)) said = saidAfter({ ...route, said }, event);
+    }
     return JSON.stringify(said) === JSON.stringify(former) ? former : said;
   }
 
   /** `{ route, places }`, where each place is `{ stop, visit, routeId }`. */
   return function viewOf(cached) {
-    const plain = cached.stops.map((stop) => placeOf(stop, cached.id));
+    const plain = cached.stops.map((stop) => placeOf(stop, cached.id)).filter(({ stop }) => isOnRoute(stop));
     const forgotten = forgottenCheckOuts(
       plain.map(({ stop }) => stop),
       clock.now(),
@@ -71,11 +111,11 @@ export function createViewer({ owner, clock }, { outbox, usualPolicy }) {
     const events = outbox.ofRoute(cached.id);
     if (memo?.events === events && sameItems(memo.places, places)) return memo;
     const stops = places.map(({ stop }) => stop);
-    const said = saidOf(cached, memo?.route.said);
+    const said = saidOf({ ...cached, stops }, memo?.route.said);
     const loaded = scannedCodes(events.map(({ event }) => event));
-    const owed = stops.flatMap((stop) => (isStillOwed(stop) && !cached.gone ? stop.id : []));
-    const finished = isRouteFinished(stops) && owed.length === 0;
-    const view = { events, places, route: { ...cached, stops, said, loaded, owed, finished } };
+    const gone = cached.driverId !== owner;
+    const finished = gone ? !hasWorkLeft({ stops }) : isRouteFinished(stops);
+    const view = { events, places, route: { ...cached, stops, said, loaded, gone, finished } };
     routeMemos.set(cached, view);
     return view;
   };
@@ -83,16 +123,23 @@ export function createViewer({ owner, clock }, { outbox, usualPolicy }) {
 
 export const dateAt = (org, now) => toIso(now + offsetAt(org.utcOffsets, now) * MINUTE).slice(0, 10);
 
-/** A night route while its shift runs, then today's or one that starts just after midnight, then an earlier one that is only overrunning. */
+const lastWorkedAt = ({ stops }) =>
+  Math.max(0, ...stops.filter(isDriven).map((stop) => Date.parse(lastActionAt(stop))));
+
+/**
+ * A night route while its shift runs, then today's or one that starts just after midnight, then an earlier one that is only
+ * overrunning. Of two on one day, the driver stays on the one that they last worked until it has no work left.
+ */
 export function routeForToday(routes, { today, now }) {
-  const earlier = routes.filter((route) => route.date < today && !route.finished);
-  const todays = routes.filter((route) => route.date === today);
+  const earlier = routes.filter((route) => route.date < today && hasWorkLeft(route));
+  const todays = routes.filter((route) => route.date === today).sort((a, b) => lastWorkedAt(b) - lastWorkedAt(a));
   return (
     earlier.findLast((route) => now < Date.parse(route.shiftEndAt)) ??
-    todays.find((route) => !route.finished) ??
+    todays.find(hasWorkLeft) ??
     routes.find((route) => route.date > today && isWithinDay(route, toIso(now))) ??
-    todays.at(-1) ??
-    earlier.findLast((route) => !isOffDuty(route, { now })) ??
+    todays.find((route) => !route.finished) ??
+    todays[0] ??
+    routes.findLast((route) => route.date < today && !route.finished && !isOffDuty(route, { now })) ??
     null
   );
 }

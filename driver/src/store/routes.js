@@ -1,9 +1,9 @@
 // Publishes the routes store from the cache and the outbox, and sounds the one alert for a change.
-import { awaitsCheckOut, checkedInStop } from '@route-manager/core/stop-state';
+import { isAtDoor, withdrawalOf } from '@route-manager/core/driver-stop';
+import { awaitsCheckOut, checkedInStop, isOpen } from '@route-manager/core/stop-state';
 import { upcomingStops } from '@route-manager/core/upcoming';
 import { createRouteCache } from './route-cache.js';
-import { createViewer, dateAt, routeForToday, sameItems } from './route-view.js';
-import { isAtDoor } from './stop-view.js';
+import { createViewer, dateAt, hasWorkLeft, routeForToday } from './route-view.js';
 
 // A stop that moves between two of the driver's routes is on both until each is updated. The copy that they are checked
 // in at has to be the one that they can reach.
@@ -17,7 +17,7 @@ function placesOf(views) {
 
 const leavingIn = ({ route, held }) =>
   held
-    ? route.stops.map(({ id }) => id).filter((id) => !held.stops.some((stop) => stop.id === id && !stop.removed))
+    ? route.stops.map(({ id }) => id).filter((id) => !held.stops.some((stop) => stop.id === id && isOpen(stop)))
     : [];
 
 export function createRoutes(day, outbox) {
@@ -27,30 +27,13 @@ export function createRoutes(day, outbox) {
   const saved = rows.record(`org/${owner}`, { defaults: { org: null }, signal });
   const alerted = new WeakSet();
   let chosen = null;
-  let usualId = null;
-  let heard = null;
+  let answered = null;
 
-  /** Why the planner took away the stop that the driver is at, if they did. */
-  function withdrawalOf(stop, { route, held }) {
-    const reply = outbox.ofStop(stop.id).findLast((item) => item.reply)?.reply;
-    const listed = held?.stops.find(({ id }) => id === stop.id);
-    if (listed) return listed.removed;
-    const hasLeft = reply && (held || reply.routeId !== route.id);
-    return reply?.removed ?? stop.removed ?? (hasLeft ? 'moved' : null);
+  function withdrawnIn(entry) {
+    const stop = checkedInStop(viewOf(entry.route).route.stops);
+    const reason = stop && withdrawalOf(stop, outbox.ofStop(stop.id), entry);
+    return reason && { stopId: stop.id, name: stop.order.customerName, reason };
   }
-
-  function withdrawnOf(entries, views) {
-    const at = views.findIndex(({ route }) => checkedInStop(route.stops));
-    const atDoor = views[at] && checkedInStop(views[at].route.stops);
-    const reason = atDoor && withdrawalOf(atDoor, entries[at]);
-    if (!reason) return null;
-    const { withdrawn } = stores.routes.getState();
-    return withdrawn?.stopId === atDoor.id && withdrawn.reason === reason
-      ? withdrawn
-      : { stopId: atDoor.id, name: atDoor.order.customerName, reason };
-  }
-
-  const bannerOf = (byUrgency) => byUrgency.map((route) => cache.changeOf(route?.id)).find(Boolean) ?? null;
 
   function alertOnce(news, quietly) {
     const fresh = news.filter((item) => item && !alerted.has(item));
@@ -60,9 +43,20 @@ export function createRoutes(day, outbox) {
   }
 
   // "No route dispatched yet" is the server's to say. Until it has, an empty cache proves nothing.
-  function loadState(route) {
-    if (route || heard) return 'ready';
-    return heard === null ? 'loading' : 'unreachable';
+  function loadState(route, isTakenAway) {
+    if (route) return 'ready';
+    if (isTakenAway) return 'takenAway';
+    return answered === null ? 'loading' : answered ? 'ready' : 'unreachable';
+  }
+
+  /** The `route` to show, and the one that is being `worked`. They differ while the driver only looks at another. */
+  function pick(routes, { today, now }) {
+    const usual = routeForToday(routes, { today, now });
+    const choice = chosen?.on === today && routes.find(({ id }) => id === chosen.routeId);
+    // A choice lasts for the day that it was made on, or until the driver has worked that route to its end.
+    const route = choice && (hasWorkLeft(choice) || !chosen.hadWork) ? choice : usual;
+    const isWorkable = route && hasWorkLeft(route) && (usual ? route.date === usual.date : route.date < today);
+    return { route, worked: isWorkable ? route : usual };
   }
 
   function show({ quietly = false } = {}) {
@@ -70,72 +64,65 @@ export function createRoutes(day, outbox) {
     const { org } = saved.get();
     const entries = org ? cache.entries() : [];
     const views = entries.map((entry) => viewOf(entry.route));
-    const routes = views.map((view) => view.route).filter((route) => route.stops.length > 0);
+    const cached = views.map((view) => view.route);
+    const routes = cached.filter(({ stops }) => stops.length > 0);
     const now = clock.now();
     const today = org && dateAt(org, now);
-    const usual = routeForToday(routes, { today, now });
-    // A choice lasts for the day that it was made on. Another day's route is only looked at, unless it is left
-    // over from an earlier day and there is no other.
-    const route = (chosen?.on === today && routes.find(({ id }) => id === chosen.routeId)) || usual;
-    const todays = (usual ? route.date === usual.date : route?.date < today) ? route : usual;
-    // A route that arrives behind a preview would otherwise go unseen.
-    if (usual && usual.id !== usualId && route !== todays) cache.announce(usual.id);
-    usualId = usual?.id ?? null;
+    const { route, worked } = pick(routes, { today, now });
     const stops = route?.stops ?? [];
-    const atDoor = checkedInStop(stops);
-    const others = routes.filter((other) => other !== route && (!other.finished || other.date === today));
-    const leaving = entries.flatMap(leavingIn);
-    const { otherRoutes, leavingIds } = stores.routes.getState();
-    const change = bannerOf([todays, route, ...entries.map((each) => each.route).filter(({ gone }) => gone)]);
-    const withdrawn = withdrawnOf(entries, views);
+    const announced = [worked, route, ...cached.filter(({ date, gone }) => gone || date === today)];
+    const changeOf = (shown) => entries[cached.indexOf(shown)]?.change;
 
     publish('routes', {
-      load: loadState(route),
+      load: loadState(
+        route,
+        cached.some(({ date }) => date === today),
+      ),
       route,
-      todayRouteId: todays?.id ?? null,
-      otherRoutes: sameItems(others, otherRoutes) ? otherRoutes : others,
+      todayRouteId: worked?.id ?? null,
+      otherRoutes: routes.filter((other) => other !== route && (!other.finished || other.date === today)),
       today,
       org,
       nextStopId: (route && upcomingStops(route)[0]?.id) ?? null,
-      checkedInStopId: atDoor?.id ?? null,
+      checkedInStopId: checkedInStop(stops)?.id ?? null,
       checkOutStopId: stops.findLast(awaitsCheckOut)?.id ?? null,
-      change,
-      withdrawn,
-      leavingIds: sameItems(leaving, leavingIds) ? leavingIds : leaving,
+      change: announced.map(changeOf).find(Boolean) ?? null,
+      withdrawn: entries.map(withdrawnIn).find(Boolean) ?? null,
+      leavingIds: entries.flatMap(leavingIn),
       places: placesOf(views),
     });
+    const { change, withdrawn } = stores.routes.getState();
     alertOnce([change, withdrawn], quietly);
   }
 
-  const placeOf = (stopId) => stores.routes.getState().places.get(stopId);
   /** Every cached route as the driver sees it. */
   const all = () => cache.entries().map((entry) => viewOf(entry.route).route);
+  const byId = (routeId) => all().find(({ id }) => id === routeId);
 
   return {
     cache,
     show,
-    placeOf,
-    load: () => Promise.all([cache.load(), saved.load()]),
     all,
+    byId,
+    worked: () => byId(stores.routes.getState().todayRouteId),
+    placeOf: (stopId) => stores.routes.getState().places.get(stopId),
+    load: () => Promise.all([cache.load(), saved.load()]),
 
     /** Notes whether the last attempt to fetch routes got an answer. */
-    heardFromServer(answered) {
-      heard = answered;
+    noteAnswer(came) {
+      answered = came;
     },
     receiveOrg(org) {
       if (JSON.stringify(org) !== JSON.stringify(saved.get().org)) inBackground(saved.force({ org }));
     },
-
     choose(routeId) {
-      chosen = { routeId, on: stores.routes.getState().today };
+      const route = byId(routeId);
+      chosen = route && { routeId, on: stores.routes.getState().today, hadWork: hasWorkLeft(route) };
     },
-
-    actions: {
-      async dismissChange() {
-        const written = cache.dismissChanges(stores.routes.getState().change);
-        show();
-        await written;
-      },
+    async dismissChange() {
+      const written = cache.dismiss(stores.routes.getState().change);
+      show();
+      await written;
     },
   };
 }

@@ -1,7 +1,7 @@
 // What the app keeps on disk: JSON rows, each marked with its format. A row in a format that this build doesn't know
 // is left as it is, so that no upgrade or downgrade drops work.
 import { Failure } from '../services/failure.js';
-import { createTurns } from './in-turn.js';
+import { createQueue } from './queue.js';
 import { FORMAT, upgraded } from './migrations.js';
 
 // Enough to halve every copy away. On iOS a copy that failed to be written is found again, so there may always be one more.
@@ -70,7 +70,7 @@ export function createRows(storage) {
 
     /** One row that holds an object of settings. */
     record(key, { defaults = {}, onChange, signal }) {
-      const inTurn = createTurns();
+      const enqueue = createQueue();
       let value = defaults;
       const show = (next) => {
         value = next === null || next === UNREADABLE ? defaults : { ...defaults, ...next };
@@ -82,14 +82,14 @@ export function createRows(storage) {
         load: async () => show(await rows.read(key)),
         /** Takes effect once it is on disk. */
         save: (fields) =>
-          inTurn(async () => {
+          enqueue(async () => {
             await rows.write(key, { ...value, ...fields });
             show({ ...value, ...fields });
           }),
         /** Replaces the value at once, for what must hold even on a full disk. Still rejects if the write fails. */
         force(next) {
           show(next);
-          return inTurn(() => rows.write(key, value));
+          return enqueue(() => rows.write(key, value));
         },
       };
     },

@@ -16,8 +16,11 @@ function verdictOn(code, stops, earlier) {
   return after.unexpected.length > before.unexpected.length ? { result: 'unexpected' } : REPEAT;
 }
 
-export function createScanning({ device }, { outbox, onRecorded }, door) {
-  const { inTurn, atStep, routeOf, othersAt, handingOver, saveDraft, record } = door;
+export function createScanning(
+  { device, act },
+  { outbox, routes },
+  { atStep, othersAt, handingOver, saveDraft, record },
+) {
   const lastSeen = new Map();
 
   function isStillInView(key) {
@@ -34,15 +37,12 @@ export function createScanning({ device }, { outbox, onRecorded }, door) {
       return camera && isStillInView(`${id} ${barcodeKey(code)}`) ? REPEAT : take(id, code);
     };
 
-  const onRoute = (routeId, act) =>
-    inTurn(() => {
-      const route = routeOf({ routeId });
+  const onRoute = (routeId, task) =>
+    act(() => {
+      const route = routes.byId(routeId);
       if (!route) throw new Failure('no_route');
-      return act(route);
+      return task(route);
     });
-
-  const recordLoad = (route, event) =>
-    outbox.addToRoute(route, { ...event, routeVersion: route.version }).then(() => void onRecorded());
 
   return {
     scan: reading((stopId, code) =>
@@ -78,12 +78,12 @@ export function createScanning({ device }, { outbox, onRecorded }, door) {
     scanLoad: reading((routeId, code) =>
       onRoute(routeId, async (route) => {
         const verdict = verdictOn(code, route.stops, route.loaded);
-        if (verdict !== REPEAT) await recordLoad(route, { type: 'load', code });
+        if (verdict !== REPEAT) await outbox.addToRoute(route, { type: 'load', code });
         return verdict;
       }),
     ),
 
     unscanLoad: (routeId, code) =>
-      onRoute(routeId, (route) => route.loaded.includes(code) && recordLoad(route, { type: 'unscan', code })),
+      onRoute(routeId, (route) => route.loaded.includes(code) && outbox.addToRoute(route, { type: 'unscan', code })),
   };
 }

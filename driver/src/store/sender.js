@@ -1,40 +1,34 @@
 // The outbox's two lanes. Events never wait for a proof, and a refused item steps aside for the rest.
+import { isAtDoor, replyFrom } from '@route-manager/core/driver-stop';
 import { Failure, isRefusal } from '../services/failure.js';
 import { createLane } from './lane.js';
-import { workOn } from './stop-view.js';
 
 // One odd answer may be a Wi-Fi login page, or a proxy that is being restarted.
 const TRIES = 3;
 
-const refused = (code, message = null) => ({ answer: { state: 'refused', refusal: { code, message } } });
+const refused = (code, message = null) => ({ state: 'refused', refusal: { code, message } });
 
-/** `isHeld(item)` keeps back a proof that the driver can still remove. `onConflict` hears of each 409. */
-export function createSender(day, { outbox, receipts, isHeld, onConflict }) {
+/** `onConflict` hears of each 409. */
+export function createSender(day, { outbox, routes, receipts, onConflict }) {
   const { api, device, clock, settleClock, stores, inBackground } = day;
   const failures = new WeakMap();
 
-  async function sendEvent({ id, stopId, routeId, attempt, counter, restores, event }, at) {
-    if (!stopId) {
-      const { said } = await api.sendRouteEvent(routeId, { id, at, counter, ...event });
-      return { answer: { state: 'sent', reply: { routeId, said } } };
-    }
-    const { stop, said, error } = await api.sendEvent(stopId, {
-      id,
-      at,
-      attempt,
-      counter,
-      afterRestore: restores && true,
-      ...event,
-    });
-    const reply = { ...workOn(stop), routeId: stop.routeId, removed: stop.removed, said };
-    return { answer: { state: 'sent', reply }, conflict: Boolean(error) };
+  async function sendEvent({ id, stopId, routeId, attempt, phoneId, counter, restores, event }, at) {
+    const body = { id, at, phoneId, counter, ...event };
+    if (!stopId) return { state: 'sent', reply: { routeId, said: (await api.sendRouteEvent(routeId, body)).said } };
+    // The server would acknowledge a check-out that has no outcome, and do nothing with it.
+    const outcome = outbox.refused().find((item) => item.stopId === stopId && item.event?.type === 'outcome');
+    if (event.type === 'checkout' && outcome?.attempt === attempt)
+      return { state: 'refused', refusal: outcome.refusal };
+    const answer = await api.sendEvent(stopId, { ...body, attempt, afterRestore: restores && true });
+    return { state: 'sent', reply: replyFrom(answer), conflict: Boolean(answer.error) };
   }
 
   async function sendProof({ id, stopId, attempt, proof, file }, at) {
     const part = file && (await device.files.formPart(file.name, file.type));
     if (file && !part) return refused('file_missing');
     await api.sendProof({ id, stopId, at, attempt, ...proof }, part);
-    return { answer: { state: 'sent' } };
+    return { state: 'sent' };
   }
 
   /** The answer for an item that will never be taken. Rejects for one that should be tried again. */
@@ -54,6 +48,12 @@ export function createSender(day, { outbox, receipts, isHeld, onConflict }) {
     throw error;
   }
 
+  // The server can't take a proof back, so one waits for as long as the driver can still remove it.
+  function isHeld({ proof, stopId, attempt }) {
+    const stop = proof && routes.placeOf(stopId)?.stop;
+    return Boolean(stop) && isAtDoor(stop) && attempt >= stop.attempt;
+  }
+
   function firstDue(lane) {
     for (const item of outbox.waiting(lane)) if (!isHeld(item)) return item;
     return null;
@@ -64,7 +64,7 @@ export function createSender(day, { outbox, receipts, isHeld, onConflict }) {
       const item = firstDue(lane);
       if (!item) return false;
       await settleClock(item);
-      const { answer, conflict } = await send(item, clock.forServer(item)).catch((error) => asRefusal(item, error));
+      const { conflict, ...answer } = await send(item, clock.forServer(item)).catch((error) => asRefusal(item, error));
       if (answer.state === 'sent') receipts.add(item.id);
       await inBackground(outbox.settle(item.id, answer));
       if (conflict) onConflict();

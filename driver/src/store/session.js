@@ -1,10 +1,12 @@
 // Who is signed in. The user is a row and the token is in the keychain, so a keychain that can't be read holds up
-// sending but signs nobody out. Only the server's own 401, or the driver, does that.
+// sending but signs nobody out. Only the driver does that, or the server, when the session has ended or its user is no
+// longer a driver.
 import { driverCalls, signInCalls } from '../services/api.js';
 import { Failure } from '../services/failure.js';
 import { UNREADABLE } from './rows.js';
 
 const KEY = 'session';
+const ENDINGS = { 401: 'expired', 403: 'roleChanged' };
 
 async function withKeychain(task) {
   try {
@@ -14,7 +16,7 @@ async function withKeychain(task) {
   }
 }
 
-/** `onChange(session | null, { expired })` opens or closes the driver's day, and is awaited. */
+/** `onChange(session | null, endedBy)` opens or closes the driver's day, and is awaited. */
 export function createSession({ device, rows, request, inBackground }, { onChange, beforeSignIn }) {
   const signIn = signInCalls(request);
   const callsWith = (token) => driverCalls((options) => request({ ...options, token }));
@@ -26,13 +28,13 @@ export function createSession({ device, rows, request, inBackground }, { onChang
     session.request = (options) => requestAs(session, options);
     current?.end();
     current = session;
-    return onChange(session, { expired: false });
+    return onChange(session, null);
   }
 
-  function close({ expired }) {
+  function close(endedBy) {
     current?.end();
     current = null;
-    return onChange(null, { expired });
+    return onChange(null, endedBy);
   }
 
   // The token is stored with its user's id, so that one driver's work can never go out under another's name.
@@ -48,13 +50,12 @@ export function createSession({ device, rows, request, inBackground }, { onChang
       // With no token, as on a phone restored from a backup, the server's 401 asks for a new sign-in.
       return await request({ signal: session.signal, ...options, token: await tokenOf(session) });
     } catch (error) {
-      if (error.status === 401 && session === current) inBackground(forget({ expired: true }));
-      throw error;
+      const endedBy = ENDINGS[error.status];
+      if (!endedBy) throw error;
+      if (session === current)
+        inBackground(Promise.all([close(endedBy), rows.remove([KEY]), withKeychain(device.keychain.remove)]));
+      throw new Failure('signed_out');
     }
-  }
-
-  async function forget(reason) {
-    await Promise.all([close(reason), rows.remove([KEY]), withKeychain(device.keychain.remove)]);
   }
 
   async function accept({ token, user: { id, role, displayName, email } }) {
@@ -70,24 +71,19 @@ export function createSession({ device, rows, request, inBackground }, { onChang
     await begin(saved, token);
   }
 
-  const restore = (saved) => (saved && saved !== UNREADABLE ? begin(saved) : close({ expired: false }));
+  const restore = (saved) => (saved && saved !== UNREADABLE ? begin(saved) : close(null));
   rows.watch(KEY, (_key, saved) => inBackground(restore(saved)));
 
   return {
     load: async () => restore(await rows.read(KEY)),
 
-    /**
-     * Signs out here at once. `leave` runs just before, and resolves to `lastWords(api)`. Those and the server's own
-     * sign-out follow if there is signal.
-     */
+    /** Signs out here at once, just after `leave`. The server's own sign-out follows if there is signal. */
     async signOut(leave) {
       const { token } = current;
       await rows.remove([KEY]);
-      const lastWords = await leave();
-      await Promise.all([close({ expired: false }), inBackground(withKeychain(device.keychain.remove))]);
-      if (!token) return;
-      const api = callsWith(token);
-      inBackground(inBackground(lastWords(api)).then(api.signOut));
+      await leave();
+      await Promise.all([close(null), inBackground(withKeychain(device.keychain.remove))]);
+      if (token) inBackground(callsWith(token).signOut());
     },
 
     actions: {

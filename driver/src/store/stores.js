@@ -1,5 +1,6 @@
 // The state that the screens read, as zustand stores. docs/offline.md describes how it comes about.
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
 const SIGNED_OUT = {
   routes: {
@@ -30,7 +31,7 @@ const SIGNED_OUT = {
 export function createStores(device) {
   const { backgroundPossible } = device.gps;
   return {
-    session: createStore(() => ({ status: 'opening', user: null, expired: false, hasUnsent: false })),
+    session: createStore(() => ({ status: 'opening', user: null, endedBy: null, hasUnsent: false })),
     settings: createStore(() => ({ serverUrl: device.defaultServerUrl, soundOn: true, batteryWarningSeen: false })),
     routes: createStore(() => SIGNED_OUT.routes),
     door: createStore(() => SIGNED_OUT.door),
@@ -43,6 +44,13 @@ export function createStores(device) {
       backgroundPossible,
     })),
   };
+}
+
+/** Sets `state`, but keeps each list or object whose members are the same, so that what shows it is not redrawn. */
+export function publishTo(store, state) {
+  const shown = store.getState();
+  const isChanged = ([field, value]) => value instanceof Map || !shallow(shown[field], value);
+  store.setState(Object.fromEntries(Object.entries(state).filter(isChanged)));
 }
 
 /** Leaves nothing of one driver's day for the next to see. */

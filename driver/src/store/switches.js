@@ -1,64 +1,61 @@
-// Every turn of the tracking switch, in order, as `{ routeId, mode, at, era, sessionId, told }`. The mode is 'on', 'paused'
-// by the driver, or 'stopped' by the app. The server is told of each one, since it hides where a pause was taken.
+// Every change of the tracking switch, in order, as `{ routeId, date, mode, at, era, sessionId, sent }`. The mode is
+//
+//   on       by the driver's tap or check-in
+//   paused   by the driver's tap. It holds for that date's other routes too
+//   stopped  by the app, at the route's end
+//   off      by the app, at a sign-in, a sign-out or the end of the day
+//
+// The server hears of all but `off`, which is about this phone alone: the driver may be tracking on another.
 import { DAY } from '@route-manager/core/time';
-import { isRefusal } from '../services/failure.js';
+import { unlessRefused } from '../services/failure.js';
 
 const KEPT_MS = 8 * DAY;
 
 export function createSwitches({ api, rows, owner, signal, clock, settleClock, sessionId, inBackground }) {
-  const saved = rows.record(`tracking/${owner}`, { defaults: { turns: [], notice: null }, signal });
+  const saved = rows.record(`tracking/${owner}`, { defaults: { switches: [], notice: null }, signal });
   let unsaved = false;
-  const turns = () => saved.get().turns;
+  const all = () => saved.get().switches;
 
-  // A turn takes effect before it is written: Pause must stop the receiver even on a full disk.
+  // A switch takes effect before it is written: Pause must stop the receiver even on a full disk.
   async function update(fields) {
     unsaved = true;
     await saved.force({ ...saved.get(), ...fields });
     unsaved = false;
   }
 
-  /** The turn that switched tracking on, while it is on. */
-  const running = () => (turns().at(-1)?.mode === 'on' ? turns().at(-1) : null);
-  const firstUntold = () => turns().find(({ told }) => !told);
-
-  const tell = (calls, turn) =>
-    calls
-      .sendLocations({ routeId: turn.routeId, points: [], paused: turn.mode !== 'on', at: clock.forServer(turn) })
-      .catch((error) => (isRefusal(error) ? null : Promise.reject(error)));
+  /** The switch that turned tracking on, while it is on. */
+  const running = () => (all().at(-1)?.mode === 'on' ? all().at(-1) : null);
+  const isUnsent = ({ sent, mode }) => !sent && mode !== 'off';
 
   return {
     load: saved.load,
     running,
-    firstUntold,
-    modeOf: (routeId) => turns().findLast((turn) => turn.routeId === routeId)?.mode ?? 'stopped',
+    lastFor: (route) => all().findLast(({ routeId, date }) => routeId === route.id || date === route.date),
     notice: () => saved.get().notice,
     forgetNotice: () => update({ notice: null }),
-    /** A point must not outlast, on disk, the turns before it. */
+    /** A point must not outlast, on disk, the switches before it. */
     saveAgain: () => unsaved && update({}),
 
-    turn(routeId, mode, notice = null) {
-      const made = { ...clock.stamp(), sessionId, told: false };
-      const kept = turns().filter(({ told, at }) => !told || Date.parse(made.at) - Date.parse(at) < KEPT_MS);
+    add({ routeId, date }, mode, notice) {
+      const made = { ...clock.stamp(), sessionId, sent: false };
+      const kept = all().filter((each) => isUnsent(each) || Date.parse(made.at) - Date.parse(each.at) < KEPT_MS);
       const other = running() && running().routeId !== routeId ? [{ ...running(), ...made, mode: 'stopped' }] : [];
-      return update({ turns: [...kept, ...other, { ...made, routeId, mode }], notice });
+      return update({ switches: [...kept, ...other, { ...made, routeId, date, mode }], notice });
     },
 
-    /** Tells the server of the oldest turn that it has not heard. */
-    async tellNext() {
-      const turn = firstUntold();
-      await settleClock(turn);
-      await tell(api, turn);
-      if (signal.aborted) return;
-      inBackground(update({ turns: turns().map((each) => (each === turn ? { ...turn, told: true } : each)) }));
+    /** Resolves to false if the server has them all. */
+    async sendOldest() {
+      const next = all().find(isUnsent);
+      if (!next) return false;
+      await settleClock(next);
+      const paused = next.mode !== 'on';
+      await api
+        .sendLocations({ routeId: next.routeId, points: [], paused, at: clock.forServer(next) })
+        .catch(unlessRefused);
+      const switches = all().map((each) => (each === next ? { ...next, sent: true } : each));
+      if (!signal.aborted) inBackground(update({ switches }));
+      return true;
     },
-    tellAgain: () => update({ turns: turns().map((turn) => ({ ...turn, told: false })) }),
-
-    /** For a sign-out: the function that tells of every turn still untold, once the rows are closed. */
-    lastWords() {
-      const untold = turns().filter(({ told }) => !told);
-      return async (calls) => {
-        for (const turn of untold) await tell(calls, turn);
-      };
-    },
+    sendAgain: () => update({ switches: all().map((each) => ({ ...each, sent: false })) }),
   };
 }

@@ -1,42 +1,39 @@
 // When the driver is tracked, and the third lane, which sends pauses and points. Only the driver starts tracking, with the
 // switch or a check-in, and only on today's route.
 import { knownSpeed, onPhoneClock, sampleFixes } from '@route-manager/core/gps';
+import { FRESH_MS } from '@route-manager/core/policy';
 import { isWithinDay } from '@route-manager/core/said';
 import { isOffDuty } from '@route-manager/core/standing';
-import { checkedInStop, isRouteFinished } from '@route-manager/core/stop-state';
+import { checkedInStop } from '@route-manager/core/stop-state';
 import { MINUTE, toIso } from '@route-manager/core/time';
 import { Failure } from '../services/failure.js';
 import { createLane } from './lane.js';
 import { createPointBuffer } from './point-buffer.js';
 import { isAllowed } from './receiver.js';
+import { hasWorkLeft } from './route-view.js';
 import { createSwitches } from './switches.js';
 
 const SILENT_MS = 2 * MINUTE;
-// By then customers' pages have said that the position is old.
-const LONG_SILENT_MS = 5 * MINUTE;
 
 export function createTracking(day, { routes, outbox, onRouteVersion }) {
   const { api, device, signal, sessionId, clock, settleClock, stores, publish, receiver, inBackground } = day;
   const switches = createSwitches(day);
   const buffer = createPointBuffer(day);
-  const lane = createLane(day, () =>
-    switches.firstUntold() ? switches.tellNext().then(() => true) : buffer.sendOldest(sendPoints),
-  );
+  const lane = createLane(day, async () => (await switches.sendOldest()) || buffer.sendOldest(sendPoints));
   let lastKept = null;
-  let heardAt = null;
+  let lastFixAt = null;
   let seenCounter = null;
-  let leaving = false;
 
-  function todaysRoute() {
-    const { todayRouteId } = stores.routes.getState();
-    return routes.all().find(({ id, finished }) => id === todayRouteId && !finished);
+  function openRoute() {
+    const route = routes.worked();
+    return route && !route.finished ? { ...route, routeId: route.id } : null;
   }
 
-  function turn(routeId, mode, notice = null) {
+  function switchTo(mode, route, notice = null) {
     lastKept = null;
-    heardAt = null;
+    lastFixAt = null;
     buffer.endRow();
-    const written = switches.turn(routeId, mode, notice);
+    const written = switches.add(route, mode, notice);
     publish('tracking', { notice, fix: null });
     lane.wake();
     return written;
@@ -50,39 +47,43 @@ export function createTracking(day, { routes, outbox, onRouteVersion }) {
   }
 
   function stopIfOver(on) {
+    if (on.sessionId !== sessionId) return switchTo('off', on);
     const now = clock.now();
-    const route = routes.all().find(({ id, finished }) => id === on.routeId && !finished);
+    const route = routes.byId(on.routeId);
     const isLaterDay = route?.date > stores.routes.getState().today && !isWithinDay(route, toIso(now));
-    if (!route || isLaterDay || on.sessionId !== sessionId) return turn(on.routeId, 'stopped');
+    if (!route || route.finished || isLaterDay) return switchTo('stopped', on);
     const onAt = clock.corrected(on);
     // A stop that is still owed keeps the route open, but may never be reopened, and the driver goes home.
-    const hasLeftLast = isRouteFinished(route.stops) && route.stops.some(({ checkOutAt }) => checkOutAt >= onAt);
-    if (hasLeftLast) return turn(on.routeId, 'stopped');
-    if (isOffDuty(route, { now, switchedOnAt: Date.parse(onAt) })) return turn(on.routeId, 'stopped', 'idle');
+    const hasLeftLast = !hasWorkLeft(route) && route.stops.some(({ checkOutAt }) => checkOutAt >= onAt);
+    if (hasLeftLast) return switchTo('stopped', on);
+    if (isOffDuty(route, { now, switchedOnAt: Date.parse(onAt) })) return switchTo('off', on, 'idle');
   }
 
-  // A check-in counts as it is made. One that is found on disk, or on the server, starts nothing.
-  function startOnCheckIn() {
-    const isNew = ({ event, counter }) => event?.type === 'checkin' && counter > seenCounter;
-    const route = outbox.counter() > seenCounter && todaysRoute();
+  // A check-in starts tracking as it is made. One that is found on disk, or on the server, starts nothing.
+  function followDriver() {
+    const route = openRoute();
+    const last = route && switches.lastFor(route);
     const atDoor = route && checkedInStop(route.stops);
-    const isAsked = atDoor && outbox.ofStop(atDoor.id).some(isNew) && switches.modeOf(route.id) === 'stopped';
+    const isNew = ({ event, counter }) => event?.type === 'checkin' && counter > seenCounter;
+    const hasCheckedIn = atDoor && outbox.ofStop(atDoor.id).some(isNew);
     seenCounter = outbox.counter();
-    if (isAsked) return turn(route.id, 'on');
+    // The server keeps a track for each route, so it is told that a Pause holds on this one too.
+    const mode = last?.mode === 'paused' ? 'paused' : hasCheckedIn && 'on';
+    if (mode && (last?.mode !== mode || last.routeId !== route.id)) return switchTo(mode, route);
   }
 
   function noteSilence() {
     const { on, notice } = stores.tracking.getState();
-    heardAt = on ? (heardAt ?? clock.now()) : null;
-    if (on && !notice && clock.now() - heardAt > SILENT_MS) publish('tracking', { notice: 'no_fixes' });
+    lastFixAt = on ? (lastFixAt ?? clock.now()) : null;
+    if (on && !notice && clock.now() - lastFixAt > SILENT_MS) publish('tracking', { notice: 'no_fixes' });
   }
 
   // A driver who was in another app never saw the first notice. A browser is known to stop there.
   function endSilence() {
     const { notice, backgroundPossible } = stores.tracking.getState();
-    const wasLong = backgroundPossible && heardAt !== null && clock.now() - heardAt > LONG_SILENT_MS;
+    const wasLong = backgroundPossible && lastFixAt !== null && clock.now() - lastFixAt > FRESH_MS;
     if (wasLong || notice === 'no_fixes') publish('tracking', { notice: wasLong ? 'was_silent' : null });
-    heardAt = clock.now();
+    lastFixAt = clock.now();
   }
 
   /** Brings the switch and the receiver in line with the routes. */
@@ -90,8 +91,8 @@ export function createTracking(day, { routes, outbox, onRouteVersion }) {
     if (signal.aborted) return;
     seenCounter ??= outbox.counter();
     if (switches.running()) inBackground(stopIfOver(switches.running()));
-    if (!leaving) inBackground(startOnCheckIn());
-    publish('tracking', { available: Boolean(switches.running() || todaysRoute()) });
+    inBackground(followDriver());
+    publish('tracking', { available: Boolean(switches.running() || openRoute()) });
     await receiver.want(Boolean(switches.running()));
     noteSilence();
   }
@@ -99,7 +100,7 @@ export function createTracking(day, { routes, outbox, onRouteVersion }) {
   return {
     lane,
     review,
-    tellAgain: switches.tellAgain,
+    sendAgain: switches.sendAgain,
     async load() {
       await Promise.all([switches.load(), buffer.load()]);
       publish('tracking', { notice: switches.notice() });
@@ -132,24 +133,17 @@ export function createTracking(day, { routes, outbox, onRouteVersion }) {
       return true;
     },
 
-    /** Stops for a sign-out, and resolves to the function that tells the server so. */
-    async leave() {
-      leaving = true;
-      if (switches.running()) await inBackground(turn(switches.running().routeId, 'stopped'));
-      return switches.lastWords();
-    },
-
     actions: {
       async setTracking(on) {
         if (on && !isAllowed(stores.tracking.getState())) await receiver.actions.askLocation();
         // Location may be allowed hours from now, and must not start tracking then.
         if (on && !isAllowed(stores.tracking.getState())) return;
-        const routeId = (!on && switches.running()?.routeId) || todaysRoute()?.id;
-        if (!routeId) throw new Failure('no_route');
-        await Promise.all([turn(routeId, on ? 'on' : 'paused'), review()]);
+        const route = (!on && switches.running()) || openRoute();
+        if (!route) throw new Failure('no_route');
+        await Promise.all([switchTo(on ? 'on' : 'paused', route), review()]);
       },
       async dismissTrackingNotice() {
-        heardAt = null;
+        lastFixAt = null;
         publish('tracking', { notice: null });
         await inBackground(switches.forgetNotice());
       },

@@ -1,18 +1,21 @@
 // Everything that belongs to the signed-in driver: routes, outbox and tracking. It is opened from disk with no network
 // call, and it goes silent when its session ends, whatever is still in flight.
+import { isAtDoor } from '@route-manager/core/driver-stop';
 import { SECOND } from '@route-manager/core/time';
 import { driverCalls } from '../services/api.js';
+import { Failure } from '../services/failure.js';
 import { createPushChannel } from '../services/push-channel.js';
+import { createArchive } from './archive.js';
 import { createDoor } from './door.js';
 import { createEtas } from './etas.js';
-import { createKeeper } from './keeper.js';
 import { createOutbox } from './outbox.js';
 import { createPoller } from './poller.js';
+import { createQueue } from './queue.js';
 import { createReceipts } from './receipts.js';
 import { createRouteEvents } from './route-events.js';
 import { createRoutes } from './routes.js';
 import { createSender } from './sender.js';
-import { isAtDoor } from './stop-view.js';
+import { publishTo } from './stores.js';
 import { createTracking } from './tracking.js';
 
 const POLL_MS = 15 * SECOND;
@@ -31,33 +34,29 @@ function refusalsOf(outbox) {
 
 export async function openWorkday(context, { id: sessionId, user, request, signal }) {
   const { device, clock, stores, inBackground } = context;
-  const publish = (name, state) => signal.aborted || stores[name].setState(state);
+  const publish = (name, state) => signal.aborted || publishTo(stores[name], state);
   const mine = { ...context, owner: user.id, sessionId, signal, publish };
-  const receipts = createReceipts(mine, { request, onWentBack: () => keeper.recover() });
+  const receipts = createReceipts(mine, { request, onWentBack: () => archive.recover() });
   const api = driverCalls(receipts.request);
   // Any reply tells the time, and this is the shortest.
-  const settleClock = (stamp) => clock.isInDoubt(stamp) && api.receipts([]);
-  const day = { ...mine, api, settleClock };
+  const settleClock = (stamp) => clock.needsServerTime(stamp) && api.receipts([]);
+  // The driver's actions run one at a time, so a double tap meets the result of the first.
+  const enqueue = createQueue();
+  const act = (task) => enqueue(() => (signal.aborted ? Promise.reject(new Failure('signed_out')) : task()));
+  const day = { ...mine, api, settleClock, act };
   let opened = false;
   let cancelTick = null;
 
-  const outbox = createOutbox(day, onOutboxChange);
+  const outbox = createOutbox(day, { onChange: onOutboxChange, onAdded: () => sender.events.wake() });
   const routes = createRoutes(day, outbox);
   const etas = createEtas(day, { routes, outbox });
-  const recording = { outbox, routes, onRecorded: () => sender.events.wake() };
-  const door = createDoor(day, recording);
-  const routeEvents = createRouteEvents(day, recording);
-  const keeper = createKeeper(day, { outbox, routes, receipts, onRecovered });
-  const poll = createPoller(day, { routes, etas, keeper, onPolled });
+  const door = createDoor(day, { outbox, routes });
+  const routeEvents = createRouteEvents(day, { outbox, routes });
+  const archive = createArchive(day, { outbox, routes, receipts, onRecovered });
+  const poll = createPoller(day, { routes, etas, archive, onPolled });
   const tracking = createTracking(day, { routes, outbox, onRouteVersion });
-  const sender = createSender(day, { outbox, receipts, isHeld, onConflict: () => poll({ list: true }) });
+  const sender = createSender(day, { outbox, routes, receipts, onConflict: () => poll({ list: true }) });
   const push = createPushChannel({ api, later: device.later, report: device.crashReports.report });
-
-  // The server can't take a proof back, so one waits for as long as the driver can still remove it.
-  function isHeld({ proof, stopId, attempt }) {
-    const stop = proof && routes.placeOf(stopId)?.stop;
-    return Boolean(stop) && isAtDoor(stop) && attempt >= stop.attempt;
-  }
 
   function show(options) {
     routes.show(options);
@@ -91,7 +90,7 @@ export async function openWorkday(context, { id: sessionId, user, request, signa
   const send = () => Promise.all([sender.events.wake(), sender.proofs.wake(), tracking.lane.wake()]);
 
   async function onRecovered(renewReceipts) {
-    await inBackground(tracking.tellAgain());
+    await inBackground(tracking.sendAgain());
     renewReceipts();
     send();
     poll({ list: true });
@@ -124,13 +123,11 @@ export async function openWorkday(context, { id: sessionId, user, request, signa
 
     /** For a sign-out. Customers' addresses leave the phone, unless there is work to come back to. */
     async leave() {
-      const lastWords = await tracking.leave();
       const isAllSent = outbox.pendingCount() + outbox.refused().length === 0;
       if (isAllSent && !routes.all().some(({ stops }) => stops.some(isAtDoor))) {
         await inBackground(routes.cache.erase().then(() => outbox.remove(outbox.sent())));
       }
-      await inBackground(keeper.erase());
-      return lastWords;
+      await inBackground(archive.erase());
     },
 
     /** The app is in front, or its connection changed: send, fetch, and go on polling. */
@@ -168,7 +165,7 @@ export async function openWorkday(context, { id: sessionId, user, request, signa
         await outbox.discard(itemId);
         poll({ list: true });
       },
-      ...routes.actions,
+      dismissChange: routes.dismissChange,
       async showRoute(routeId) {
         routes.choose(routeId);
         show();

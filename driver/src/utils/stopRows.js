@@ -1,7 +1,7 @@
-// The rows of a stop list. A stop keeps its planned number wherever the driver's own order puts it.
+// The rows of a stop list.
 import { barcodeKey } from '@route-manager/core/scans';
 import { openCollections } from '@route-manager/core/standing';
-import { isStillOwed } from '@route-manager/core/stop-state';
+import { isAhead, stateOf } from '@route-manager/core/stop-state';
 import { atOneDoor, upcomingStops } from '@route-manager/core/upcoming';
 
 const doneAt = (stop) => stop.outcomeAt ?? stop.checkInAt;
@@ -12,16 +12,15 @@ const byOutcome = (a, b) => (doneAt(a) > doneAt(b)) - (doneAt(a) < doneAt(b));
  * at one door, the first has their count as `atDoor`, and the rest are `joined` to it.
  */
 export function stopRows(route) {
-  const ahead = new Set([...upcomingStops(route), ...route.stops.filter(isStillOwed)]);
+  const ahead = new Set([...upcomingStops(route), ...route.stops.filter((stop) => stateOf(stop) === 'owed')]);
   const behind = route.stops.filter((stop) => !ahead.has(stop)).sort(byOutcome);
-  const numbers = new Map(route.stops.map((stop, index) => [stop, index + 1]));
   const uncollected = new Set(openCollections(route).flatMap(({ stops }) => stops));
   const rows = [];
   let first = null;
   for (const stop of [...behind, ...ahead]) {
     const joined = first !== null && atOneDoor(first.stop.order, stop.order);
-    const putOff = stop.status === 'Pending' && route.said.putOff.includes(stop.id);
-    rows.push({ stop, number: numbers.get(stop), joined, atDoor: 1, putOff, uncollected: uncollected.has(stop) });
+    const putOff = isAhead(stop) && route.said.putOff.includes(stop.id);
+    rows.push({ stop, joined, atDoor: 1, putOff, uncollected: uncollected.has(stop) });
     if (joined) first.atDoor += 1;
     else first = rows.at(-1);
   }

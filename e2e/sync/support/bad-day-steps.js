@@ -1,9 +1,9 @@
 // What can happen on a bad day. fast-check draws a list of these steps, and each is carried out on the running day.
 // A `pick` chooses among whatever is there at the time, so every step is possible in every state.
 import { randomUUID } from 'node:crypto';
+import { nextStep } from '@route-manager/core/driver-stop';
 import { HOUR, MINUTE, SECOND } from '@route-manager/core/time';
 import fc from 'fast-check';
-import { nextStep } from '../../../driver/src/store/stop-view.js';
 import { NEVER } from '../../../driver/src/store/testing/fake-device.js';
 import { DEPOT, sampleOrder } from '../../../server/testing/day.js';
 import { PNG } from '../../../server/testing/driving.js';

@@ -1,8 +1,8 @@
 // Runs one bad day: two drivers' real engines against the real server, then an evening with good signal.
 import { randomUUID } from 'node:crypto';
+import { nextStep } from '@route-manager/core/driver-stop';
 import { HOUR, MINUTE, SECOND } from '@route-manager/core/time';
 import fc from 'fast-check';
-import { nextStep } from '../../../driver/src/store/stop-view.js';
 import { signIn } from '../../../server/testing/client.js';
 import { addUser, dispatchedDay } from '../../../server/testing/day.js';
 import { backUp, canBackUp } from './backup.js';

@@ -1,7 +1,6 @@
 import { useMemo } from 'react';
-import { useDoor, useRoutes, useVisit } from '../../store';
+import { useDoor, useRouteOf, useRoutes, useVisit } from '../../store';
 import { handoverAt, othersAtDoor } from '../../store/one-door';
-import { useRouteOf } from './useStopPlace';
 
 /** What Complete would hand over at this stop, and the `others` at its door that could go with it. */
 export function useHandover(stop) {

@@ -1,4 +1,5 @@
 // Instants as text in the org's time zone.
+import { isAhead } from '@route-manager/core/stop-state';
 import { wallClock } from '@route-manager/core/wall-clock';
 import { useMemo } from 'react';
 import { useRoutes } from '../../store';
@@ -26,9 +27,10 @@ export function useWindowText({ windowStart: start, windowEnd: end }) {
 }
 
 /** The slot that a Pending stop's customer was promised, or null where that says no more than the window. */
-export function usePromiseText({ promise, order, status }) {
+export function usePromiseText(stop) {
+  const { promise, order } = stop;
   const clock = useWallClock();
-  if (!clock || !promise || status !== 'Pending') return null;
+  if (!clock || !promise || !isAhead(stop)) return null;
   const text = clock.window(promise);
   return text === clock.window({ start: order.windowStart, end: order.windowEnd }) ? null : text;
 }

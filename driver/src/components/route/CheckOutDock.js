@@ -4,7 +4,6 @@ import { actions, inOneDraw, useRoutes, useStop } from '../../store';
 import { styles } from '../../styles/CheckOutDock.styles';
 import { colors } from '../../theme';
 import { useAction } from '../hooks/useAction';
-import { useStopPlace } from '../hooks/useStopPlace';
 import { FarFromDoor } from '../stop/FarFromDoor';
 import { Dock } from '../ui/Dock';
 import { MainButton } from '../ui/MainButton';
@@ -12,7 +11,6 @@ import { ErrorNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 
 function CheckOut({ stop, onCheckedOut }) {
-  const { number } = useStopPlace(stop.id);
   const { run, error } = useAction();
   const checkOut = () => run(() => inOneDraw(() => actions.checkOut(stop.id).then(onCheckedOut)));
   return (
@@ -20,7 +18,7 @@ function CheckOut({ stop, onCheckedOut }) {
       <ErrorNotice error={error} />
       <FarFromDoor stop={stop} />
       <Text variant="bar" color={colors.muted} numberOfLines={1} style={styles.stop}>
-        {words.stops.named(number, stop.order.customerName)}
+        {words.stops.named(stop)}
       </Text>
       <MainButton label={words.stops.checkOut} icon="exit-outline" onPress={checkOut} />
     </Dock>

@@ -6,7 +6,7 @@ import { navigateToVan } from '../stop/handOff';
 import { showError } from '../ui/Toast';
 import { HeroCard } from './HeroCard';
 
-function CollectionCard({ collection, route }) {
+function CollectionCard({ collection }) {
   const { id, vehicleName, stops } = collection;
   const eta = useTimeText(useTimeline((timeline) => timeline?.items.find((item) => item.id === id)?.etaAt));
   const { collect } = words;
@@ -14,7 +14,7 @@ function CollectionCard({ collection, route }) {
     <HeroCard
       heading={collect.heading}
       title={collect.from(vehicleName)}
-      subtitle={collect.stops(stops.map((stop) => route.stops.indexOf(stop) + 1))}
+      subtitle={collect.stops(stops.map((stop) => stop.number))}
       facts={[eta && words.stops.eta(eta)]}
       main={{ icon: 'navigate', label: words.stop.navigate, guard: true, onPress: () => navigateToVan(collection) }}
       other={{
@@ -29,6 +29,4 @@ function CollectionCard({ collection, route }) {
 
 /** A card for each drive to another van, for the parcels of the stops that it has handed over. */
 export const Collections = ({ route }) =>
-  openCollections(route).map((collection) => (
-    <CollectionCard key={collection.id} collection={collection} route={route} />
-  ));
+  openCollections(route).map((collection) => <CollectionCard key={collection.id} collection={collection} />);

@@ -1,15 +1,16 @@
+import { isAhead } from '@route-manager/core/stop-state';
 import { words } from '../../i18n';
 import { useEta } from '../../store';
 import { usePromiseText, useTimeText, useWindowText } from '../hooks/useOrgTime';
 import { navigateToStop } from '../stop/handOff';
 import { HeroCard } from './HeroCard';
 
-export function NextStopCard({ stop, number, atDoor, isHeading, onOpen }) {
-  const { id: stopId, order, status } = stop;
+export function NextStopCard({ stop, atDoor, isHeading, onOpen }) {
+  const { id: stopId, order, number } = stop;
   const window = useWindowText(order);
   const promise = usePromiseText(stop);
   const eta = useTimeText(useEta(stopId));
-  const ahead = status === 'Pending';
+  const ahead = isAhead(stop);
   const { today } = words;
   const heading = isHeading ? today.headingTo : today.nextStop;
 

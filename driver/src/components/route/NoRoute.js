@@ -9,6 +9,8 @@ export function NoRoute() {
   const retry = (label) => ({ label, onPress: () => actions.refresh() });
 
   if (load === 'loading') return <Message title={today.loading} />;
+  if (load === 'takenAway')
+    return <Message icon="swap-horizontal" title={today.givenAway} body={today.givenAwayBody} />;
   if (load === 'unreachable') {
     return (
       <Message

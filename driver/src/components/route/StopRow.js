@@ -1,4 +1,4 @@
-import { isClosed, isStillOwed } from '@route-manager/core/stop-state';
+import { isAhead, isOpen } from '@route-manager/core/stop-state';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { words } from '../../i18n';
@@ -24,10 +24,10 @@ function Eta({ stop }) {
   );
 }
 
-function Card({ stop, number, joined, putOff, uncollected, isNext, onOpen }) {
-  const { order, status } = stop;
+function Card({ stop, joined, putOff, uncollected, isNext, onOpen }) {
+  const { order, number } = stop;
   const window = useWindowText(order);
-  const closed = isClosed(stop) && !isStillOwed(stop);
+  const closed = !isOpen(stop);
   return (
     <Touchable
       onPress={() => onOpen(stop.id)}
@@ -41,7 +41,7 @@ function Card({ stop, number, joined, putOff, uncollected, isNext, onOpen }) {
         </Text>
         {isNext && (
           <Text variant="bar" color={colors.onBrand}>
-            {status === 'Pending' ? words.stops.next : words.stops.here}
+            {isAhead(stop) ? words.stops.next : words.stops.here}
           </Text>
         )}
       </View>
@@ -66,8 +66,10 @@ function Card({ stop, number, joined, putOff, uncollected, isNext, onOpen }) {
           <Text variant="caption" color={colors.muted}>
             {window}
           </Text>
-          {status === 'Pending' && <Eta stop={stop} />}
+          {isAhead(stop) && <Eta stop={stop} />}
           {order.urgent && !closed && <Chip label={words.stops.urgent} icon="flash" tone="urgent" />}
+          {stop.recordedBy && <Chip label={words.stops.byOffice} icon="headset-outline" tone="quiet" />}
+          {stop.oldAddress && <Chip label={words.stops.oldAddress} icon="alert-circle" tone="warning" />}
           {putOff && <Chip label={words.stops.putOff} icon="arrow-down" tone="quiet" />}
           {uncollected && <Chip label={words.collect.chip} icon="cube-outline" tone="warning" />}
         </View>

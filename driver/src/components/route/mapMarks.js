@@ -1,11 +1,11 @@
-import { isClosed } from '@route-manager/core/stop-state';
+import { hasOutcome } from '@route-manager/core/stop-state';
 import { atOneDoor } from '@route-manager/core/upcoming';
 import { colors, tones } from '../../theme';
 import { statusLook } from '../stop/statusLook';
 
 function paintOf(stop, isNext) {
   if (isNext) return { fill: colors.brand, ink: colors.onBrand, rank: 2 };
-  if (!isClosed(stop)) return { fill: colors.surface, ink: colors.brand, rank: 1 };
+  if (!hasOutcome(stop)) return { fill: colors.surface, ink: colors.brand, rank: 1 };
   const { text, ground } = tones[statusLook(stop).tone];
   return { fill: ground, ink: text, rank: 0 };
 }
@@ -15,9 +15,9 @@ function paintOf(stop, isNext) {
  * Of two that are alike, that is the earlier stop. A mark that hides others at its door has a plus.
  */
 export function mapMarks({ depot, stops }, nextStopId) {
-  const marks = stops.map((stop, index) => ({
+  const marks = stops.map((stop) => ({
     id: stop.id,
-    label: `${index + 1}${stops.some((other) => other !== stop && atOneDoor(other.order, stop.order)) ? '+' : ''}`,
+    label: `${stop.number}${stops.some((other) => other !== stop && atOneDoor(other.order, stop.order)) ? '+' : ''}`,
     lat: stop.order.lat,
     lng: stop.order.lng,
     ...paintOf(stop, stop.id === nextStopId),

@@ -7,7 +7,6 @@ import { colors } from '../../theme';
 import { useAction } from '../hooks/useAction';
 import { useHandover } from '../hooks/useHandover';
 import { useWindowText } from '../hooks/useOrgTime';
-import { useStopPlace } from '../hooks/useStopPlace';
 import { CheckRow } from '../ui/CheckRow';
 import { MainButton } from '../ui/MainButton';
 import { ErrorNotice } from '../ui/Notice';
@@ -19,7 +18,6 @@ const { together } = words;
 const namesOf = (stops) => stops.map(({ order }) => order.customerName);
 
 function OtherOrder({ stop, ...rest }) {
-  const { number } = useStopPlace(stop.id);
   const { order } = stop;
   const facts = [
     order.reference,
@@ -29,7 +27,7 @@ function OtherOrder({ stop, ...rest }) {
   return (
     <>
       <CheckRow
-        title={words.stops.named(number, order.customerName)}
+        title={words.stops.named(stop)}
         detail={`${order.address}\n${facts.filter(Boolean).join(' · ')}`}
         {...rest}
       />

@@ -1,6 +1,6 @@
 import { asPrinted } from '@route-manager/core/scans';
 import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { Vibration, View } from 'react-native';
 import { useAction } from '../hooks/useAction';
 import { RESULT_LOOKS, ScanResults } from './ScanResults';
 import { Viewfinder } from './Viewfinder';
@@ -12,8 +12,10 @@ import { ErrorNotice, Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { describeError, words } from '../../i18n';
-import { buzz } from '../../services/haptics';
 import { styles } from '../../styles/Scanner.styles';
+
+// For a driver whose eyes are on the parcel.
+const BUZZ_MS = 40;
 
 function TypedCode({ onCode }) {
   const [code, setCode] = useState('');
@@ -64,7 +66,7 @@ export function Scanner({ title, summary, onScan, onDone, headlineOf, ...results
   async function record(code, options) {
     const { result, stop } = await onScan(code, options);
     if (result !== 'repeat') {
-      buzz();
+      Vibration.vibrate(BUZZ_MS);
       setLatest({ code: code.trim(), result, stop });
       setCameraError(null);
     }

@@ -1,25 +1,23 @@
 import { words } from '../../i18n';
-import { useRoutes } from '../../store';
+import { useRoutes, useStop } from '../../store';
 import { formatDate } from '../../utils/format';
-import { useStopPlace } from '../hooks/useStopPlace';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ErrorNotice, Notice } from '../ui/Notice';
 import { MismatchSheet } from './MismatchSheet';
 
 function BusyElsewhere({ stopId, onOpenStop }) {
-  const { number } = useStopPlace(stopId);
+  const number = useStop(stopId)?.number;
   const action = { label: words.stop.goTo(number), onPress: () => onOpenStop(stopId) };
   return <Notice tone="error" text={words.stop.busyElsewhere(number)} action={action} pinned />;
 }
 
-function OutOfSequence({ stopId, ...answers }) {
-  const here = useStopPlace(stopId).number;
-  const next = useStopPlace(useRoutes((routes) => routes.nextStopId)).number;
+function OutOfSequence({ stop, ...answers }) {
+  const next = useStop(useRoutes((routes) => routes.nextStopId));
   const { outOfSequence, outOfSequenceBody, checkInHere } = words.stop;
   return (
     <ConfirmSheet
       title={outOfSequence}
-      body={outOfSequenceBody(here, next)}
+      body={outOfSequenceBody(stop.number, next?.number)}
       confirm={checkInHere}
       icon="location"
       {...answers}
@@ -28,13 +26,13 @@ function OutOfSequence({ stopId, ...answers }) {
 }
 
 /** What the driver sees when Check in, Complete or Check out was not taken: a question, or the reason. */
-export function StepRefusal({ error, stopId, onOpenStop, ...answers }) {
+export function StepRefusal({ error, stop, onOpenStop, ...answers }) {
   const { laterDay, laterDayBody, checkInAnyway } = words.stop;
   switch (error?.code) {
     case 'already_checked_in':
       return <BusyElsewhere stopId={error.details.stopId} onOpenStop={onOpenStop} />;
     case 'out_of_sequence':
-      return <OutOfSequence stopId={stopId} {...answers} />;
+      return <OutOfSequence stop={stop} {...answers} />;
     case 'later_day':
       return (
         <ConfirmSheet

@@ -1,4 +1,5 @@
 import { callUrl } from '@route-manager/core/call-url';
+import { isAhead } from '@route-manager/core/stop-state';
 import { View } from 'react-native';
 import { words } from '../../i18n';
 import { useEta } from '../../store';
@@ -48,7 +49,7 @@ function Customer({ order }) {
 
 /** The record of a stop: when, where, for whom and what. */
 export function StopCard({ stop }) {
-  const { order, status } = stop;
+  const { order } = stop;
   const window = useWindowText(order);
   const promise = usePromiseText(stop);
   return (
@@ -79,7 +80,7 @@ export function StopCard({ stop }) {
           <Text selectable>{order.notes}</Text>
         </View>
       )}
-      {status === 'Pending' && <EtaFact stop={stop} />}
+      {isAhead(stop) && <EtaFact stop={stop} />}
       <Fact icon="mail-outline" label={words.stop.promised} value={promise} />
       <Fact icon="cube-outline" label={words.stop.items} value={words.stop.itemList(order.barcodes)} />
       <Fact icon="pricetag-outline" label={words.stop.reference} value={order.reference} />

@@ -1,3 +1,4 @@
+import { isAtDoor } from '@route-manager/core/driver-stop';
 import { PROOF_KINDS } from '@route-manager/core/proof-policy';
 import { matchParcels } from '@route-manager/core/scans';
 import { useState } from 'react';
@@ -48,7 +49,7 @@ export function StopTasks({ stop, highlightMissing, onOpen }) {
       {required.map((kind) => (
         <ProofTask key={kind} stopId={stop.id} kind={kind} highlightMissing={highlightMissing} onOpen={onOpen} />
       ))}
-      {stop.status === 'CheckedIn' && (
+      {isAtDoor(stop) && (
         <>
           <ScanTask stops={stops} codes={codes} onPress={() => onOpen('Scanner')} />
           <HandoverTask stopId={stop.id} handover={handover} />
