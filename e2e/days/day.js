@@ -12,11 +12,14 @@ const outlineOf = (listed) =>
 
 /** Optimize and Insert choose the van, so the world learns from Live which driver has been given which stop. */
 function noteDispatches({ world, views, before, touched }) {
-  for (const { id, order, route } of views.listed.values()) {
+  for (const { id, order, route, removed } of views.listed.values()) {
     const stop = world.stops.get(id) ?? { id, order: world.orders.find((each) => each.id === order.id), drivers: [] };
     const driver = world.drivers.find((each) => each.id === route.driver?.id);
     if (stop.routeId !== route.id || stop.driver !== driver) stop.givenAt = views.at;
-    world.stops.set(id, Object.assign(stop, { routeId: route.id, date: route.date, driver }));
+    world.stops.set(
+      id,
+      Object.assign(stop, { routeId: route.id, date: route.date, driver, isWithdrawn: Boolean(removed) }),
+    );
     if (!stop.drivers.includes(driver)) stop.drivers.push(driver);
     for (const house of housesIn(order.address)) driver.mayKnow.add(house);
   }
@@ -65,10 +68,11 @@ export async function createDay(stage, invariants) {
     /** What the product showed after this step, and after the one before. */
     views: null,
     before: null,
-    /** What this step did: the orders that it bore on, the replies that drivers got, and the planner's edit. */
+    /** What this step did: the orders that it bore on, the replies that drivers got, and the planner's edit or replan. */
     touched: new Set(),
     replies: [],
     edit: null,
+    isReplanned: false,
     /** For an invariant's own notes from one step to the next. */
     memory: {},
 
@@ -91,7 +95,10 @@ export async function createDay(stage, invariants) {
 
     /** Does something, lets the phones poll, and checks every invariant. */
     async step(act) {
+      const lines = day.story.length;
       await act();
+      // A command that found nothing to act on.
+      if (day.story.length === lines) return;
       await day.wait(POLL_MS);
       day.before = day.views;
       day.views = await readViews(day);
@@ -103,7 +110,7 @@ export async function createDay(stage, invariants) {
       const crashes = day.handsets().flatMap(({ phone }) => phone.crashes);
       expectSame([...failed, ...crashes, ...stage.errors], [], 'neither the server nor the app reports an error');
       for (const check of invariants) await check(day);
-      Object.assign(day, { touched: new Set(), replies: [], edit: null });
+      Object.assign(day, { touched: new Set(), replies: [], edit: null, isReplanned: false });
     },
 
     async close() {

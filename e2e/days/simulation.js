@@ -28,7 +28,7 @@ async function morning(day, picks) {
   for (const pick of picks) await addOrder(day, pick);
   await optimize(day);
   await dispatch(day);
-  for (const { id } of day.world.vans) await day.planner.demand('PATCH', `/vehicles/${id}`, { capacity: 100 });
+  for (const { id } of day.world.vans) await day.planner.demand('PATCH', `/vehicles/${id}`, { capacity: 6 });
   await addVan(day, picks[0] % 3 > 0 ? ana : spare, { shiftStart: '10:00', shiftEnd: '20:00' });
   for (const driver of [ana, ben]) await phoneInHand(day, driver);
 }

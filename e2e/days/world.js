@@ -46,7 +46,8 @@ export const arrivedAt = (world, stop, ...types) =>
 export function noteArrival(action, at) {
   action.arrivedAt ??= at;
   const { stop, by } = action;
-  action.isAfterDay ??= Boolean(stop) && by !== OFFICE && stop.driver !== by && dateOf(action.at) > stop.date;
+  const hasLeft = Boolean(stop) && by !== OFFICE && (stop.driver !== by || stop.isWithdrawn);
+  action.isAfterDay ??= hasLeft && dateOf(action.at) > stop.date;
   action.addressOnArrival ??= stop?.order.fields.address;
 }
 

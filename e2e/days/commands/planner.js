@@ -74,6 +74,7 @@ export async function optimize(day) {
     await setTimeout(8);
     progress = await day.planner.get(`/plans/${id}/progress`);
   }
+  day.isReplanned = true;
   expectThat(!progress?.optimizeError, 'Optimize ends well', progress);
   day.touchAll();
 }
@@ -90,6 +91,7 @@ async function insert(day, order, van, aboard) {
   const words = `inserts ${order.name} on ${van?.name ?? 'the cheapest van'}${aboard ? ', which has it aboard' : ''}`;
   const plan = await call(day, words, ['POST', `/plans/${id}/insert`, body], order);
   if (!plan) return;
+  day.isReplanned = true;
   if (aboard && order.parcel === 'depot') order.parcel = van;
   day.dates.add(day.today());
   if (plan.routes.some(({ dispatchedAt }) => !dispatchedAt)) await dispatch(day);

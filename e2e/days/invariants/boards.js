@@ -52,7 +52,7 @@ function checkMistakes({ world, views }, route, plan) {
 
 /** A Later stands until its stop is begun or moved by the planner. One made on an outdated screen may go either way. */
 function checkLater({ world }, route) {
-  for (const listed of route.stops.filter(({ status }) => status === 'Pending')) {
+  for (const listed of route.stops.filter(({ id, status }) => status === 'Pending' && id !== route.headingStopId)) {
     const stop = world.stops.get(listed.id);
     const later = arrivedAt(world, stop, 'later').findLast(({ by }) => by === stop.driver);
     const isPutOff = route.putOff.includes(stop.id);

@@ -3,7 +3,7 @@
 import { distanceM } from '@route-manager/core/geo';
 import { MINUTE, toIso } from '@route-manager/core/time';
 import { expectSame, expectThat } from '../fault.js';
-import { arrived, deliveriesOf, endOf, isToDo, MISTAKE, OFFICE } from '../world.js';
+import { arrived, choose, deliveriesOf, endOf, isToDo, MISTAKE, OFFICE } from '../world.js';
 
 /** The most that steadying, and never showing a time within the present minute, can move a customer's time. */
 const STEADYING_MS = 3 * MINUTE;
@@ -107,13 +107,19 @@ async function checkNewestEmail(day, order, email) {
   expectThat(email.text.includes(order.fields.address), "a customer's newest email has their address", about);
 }
 
+/** To save time, pages that the step is unlikely to have changed are looked at in rotation. */
+function isLookingAt({ world, views, touched, story }, order, stop) {
+  const isNear = views.routes.some(({ upcoming, position }) => position && upcoming.slice(0, 2).includes(stop.id));
+  return isNear || touched.has(order) || order === choose(world.orders, story.length);
+}
+
 export async function customersAgree(day) {
   const { world, views, memory } = day;
   const links = (memory.links ??= new Map());
   if (views.routes.some(({ version }, i) => version !== day.before?.routes[i]?.version)) memory.replannedAt = views.at;
   for (const order of world.orders) {
     const stop = [...world.stops.values()].findLast((each) => each.order === order);
-    if (!stop) continue;
+    if (!stop || !isLookingAt(day, order, stop)) continue;
     const key = `${stop.id} ${order.fields.customerEmail}`;
     if (!links.has(key)) links.set(key, (await views.detail(stop)).trackingUrl);
     const { status, body } = links.get(key) ? await views.page(links.get(key)) : { status: 410 };

@@ -6,12 +6,13 @@ import { everyOrderIsOnOneList } from './lists.js';
 import { vansHaveTheirParcels } from './parcels.js';
 import { phonesAgree } from './phones.js';
 import { promisesAreKept } from './promises.js';
+import { replansCanBeDriven } from './replans.js';
 import { savedWorkIsKept } from './saved.js';
 import { visitsNeverChange } from './visits.js';
 
 export const INVARIANTS = {
   1: [vansHaveTheirParcels],
-  2: [everyOrderIsOnOneList],
+  2: [everyOrderIsOnOneList, replansCanBeDriven],
   3: [visitsNeverChange],
   4: [boardsAgree, phonesAgree, customersAgree],
   5: [promisesAreKept],

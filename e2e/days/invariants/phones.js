@@ -24,7 +24,8 @@ function checkRoute({ world }, handset, route) {
     about,
   );
   expectSame(shown.finished, Boolean(route.finishedAt), 'a phone and Live agree on whether a route is finished', about);
-  const putOff = shown.said.putOff.filter((id) => pendingIn(shown.stops).some((stop) => stop.id === id));
+  const waiting = pendingIn(shown.stops).filter(({ id }) => id !== shown.said.heading?.stopId);
+  const putOff = shown.said.putOff.filter((id) => waiting.some((stop) => stop.id === id));
   expectSame(putOff.map(nameOf), route.putOff.map(nameOf), 'a phone and Live agree on what is put off', about);
   if (/not_due|over/.test(route.phase)) return;
 

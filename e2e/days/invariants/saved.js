@@ -1,6 +1,6 @@
 // 7. Nothing that a driver was shown as saved is dropped unless they are told.
 import { expectSame, expectThat } from '../fault.js';
-import { arrivedAt, MISTAKE, OFFICE } from '../world.js';
+import { arrived, arrivedAt, MISTAKE, OFFICE } from '../world.js';
 import { recordsOf } from './visits.js';
 
 const SENT = /^(checkin|outcome|checkout|later|heading|break|break_end|collected)$/;
@@ -13,6 +13,12 @@ function checkSent({ world }, handset) {
     .filter((tap) => !refused.some(({ at }) => at === tap.at))
     .map(({ type, at }) => `${type} at ${at}`);
   expectSame(dropped, [], 'a tap reaches the server, or is listed as refused', handset.name);
+
+  const { atDoor } = handset.screen();
+  const isThere = ({ stop, type, by }) => stop?.id === atDoor.id && by === handset.driver && type !== 'checkout';
+  const last = atDoor && arrived(world, isThere).at(-1);
+  const isUndone = last?.handset === handset && last.type === 'outcome' && last.at > atDoor.checkInAt;
+  expectThat(!isUndone, 'an outcome never turns back into a check-in', handset.name);
 }
 
 function checkKept(world, stop, detail) {

@@ -1,0 +1,18 @@
+// A few seeded days. `npm run bench:sync -- simulation` runs two thousand, and cuts a failing one down to its steps.
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { checkDay } from './simulation.js';
+import { openStage } from './stage.js';
+
+const SEEDS = Array.from({ length: 20 }, (_, i) => i + 1);
+
+let stage;
+beforeAll(async () => {
+  stage = await openStage();
+});
+afterAll(() => stage.close());
+
+test.each(SEEDS)('every invariant holds through the day of seed %i', async (seed) => {
+  const { report, actions } = await checkDay(stage, seed);
+  expect(report ?? '').toBe('');
+  expect(actions).toBeGreaterThan(0);
+});
