@@ -1,10 +1,20 @@
+import fs from 'node:fs/promises';
 import { distanceM } from '@route-manager/core/geo';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { writePbf } from '../../demo/town-pbf.js';
+import { dataBlock, writePbf } from '../../demo/town-pbf.js';
 import { box, createSheet } from '../../demo/town-sheet.js';
 import { WISCONSIN } from '../testing/county.js';
 import { importDrawn, openMaps } from '../testing/open.js';
+
+/** A block with one relation, which names the street of a house. Field numbers are those of osmformat.proto. */
+const associatedStreet = (name, wayId) =>
+  dataBlock(4, [{ tags: { type: 'associatedStreet', name } }], (_relation, pbf, indexOf) => {
+    pbf.writeVarintField(1, 1);
+    pbf.writePackedVarint(8, [indexOf('house')]);
+    pbf.writePackedSVarint(9, [wayId]);
+    pbf.writePackedVarint(10, [1]);
+  });
 
 const ASHBY = { x: 0, tags: { 'addr:city': 'Ashby', 'addr:postcode': '54001' } };
 // Its houses name no town, as most don't.
@@ -48,14 +58,11 @@ async function writeStreets(file) {
   sheet.node([2500, 0], { place: 'village', name: 'Bramley' });
   sheet.node([8, 12], { name: 'Bakery', 'addr:street': 'High St', 'addr:housenumber': '2' });
   const ref = sheet.area(box(2500, 760, 2520, 780), { building: 'yes', 'addr:housenumber': '9' });
-  const members = [{ type: 'way', ref, role: 'house' }];
   // A building that the extract's edge has cut down to one corner.
   const tags = { building: 'yes', 'addr:street': 'Quiet Close', 'addr:housenumber': '40' };
   sheet.ways.push({ id: 999, refs: [sheet.node([2600, 760]), 9001, 9002], tags });
-  await writePbf(file, {
-    ...sheet,
-    relations: [{ id: 1, members, tags: { type: 'associatedStreet', name: 'Quiet Close' } }],
-  });
+  await writePbf(file, sheet);
+  await fs.appendFile(file, associatedStreet('Quiet Close', ref));
   return sheet.at;
 }
 

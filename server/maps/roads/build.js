@@ -38,10 +38,8 @@ export async function buildRoads({ file, folder, drivingSide }, onProgress) {
   builder.stderr.on('data', (text) => (complaint = `${complaint}${text}`.slice(-300)));
   let reached = 0;
   readline.createInterface(builder.stdout).on('line', (line) => {
-    reached = Math.max(
-      reached,
-      STAGES.findIndex((stage) => stage.test(line)),
-    );
+    const stage = STAGES.findIndex((pattern) => pattern.test(line));
+    reached = Math.max(reached, stage);
     onProgress(reached / STAGES.length);
   });
   const [code, signal] = await once(builder, 'close');

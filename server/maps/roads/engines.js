@@ -1,6 +1,7 @@
 // The two ways to reach Valhalla. An engine's `ask(action, request, { timeoutMs, isBulk })` gives `{ result }`, or
 // `{ refusal }` with Valhalla's error code, and throws when it gets no answer.
 import { fork } from 'node:child_process';
+import { once } from 'node:events';
 import os from 'node:os';
 
 const CHILD = new URL('child.js', import.meta.url);
@@ -8,24 +9,9 @@ const IDLE_MS = 120_000;
 const BULK_NICENESS = 5;
 const PATHS = { route: 'route', locate: 'locate', matrix: 'sources_to_targets' };
 
-function exchange(child, message, timeoutMs) {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => child.kill('SIGKILL'), timeoutMs);
-    const settle = (finish, value) => {
-      clearTimeout(timer);
-      child.off('message', answered).off('exit', ended);
-      finish(value);
-    };
-    const answered = (reply) => settle(resolve, reply);
-    const ended = () => settle(reject, new Error('The routing process ended.'));
-    child.on('message', answered).on('exit', ended);
-    child.send(message, (error) => error && ended());
-  });
-}
-
 /** Child processes on the roads in `folder`. They start when needed, one for each question being answered. */
 export function localEngine(folder, log) {
-  const children = new Map();
+  const children = new Set();
   let isClosed = false;
 
   function start(isBulk) {
@@ -34,31 +20,34 @@ export function localEngine(folder, log) {
     const env = { ...process.env, UV_THREADPOOL_SIZE: '1' };
     const child = fork(CHILD, [folder], { env, execArgv: [], stdio: ['ignore', 'ignore', 'inherit', 'ipc'] });
     child.on('error', (error) => log.warn({ err: error }, 'A routing process failed'));
-    child.on('exit', () => {
-      clearTimeout(children.get(child).idleTimer);
-      children.delete(child);
-    });
     if (!child.pid) throw new Error('A routing process could not be started.');
-    children.set(child, { isBulk });
+    const state = { child, isBulk, exit: new AbortController() };
+    children.add(state);
+    child.on('exit', () => {
+      clearTimeout(state.killTimer);
+      children.delete(state);
+      state.exit.abort('The routing process ended.');
+    });
     if (isBulk) os.setPriority(child.pid, Math.min(os.getPriority() + BULK_NICENESS, 19));
-    return child;
+    return state;
   }
 
+  function killAfter(state, ms) {
+    clearTimeout(state.killTimer);
+    if (ms) state.killTimer = setTimeout(() => state.child.kill('SIGKILL'), ms);
+  }
+
+  /** A process that fails stays busy, so it is not asked again before it is killed. */
   async function askOnce(message, { timeoutMs, isBulk }) {
-    const free = [...children].find(([child, state]) => !child.killed && !state.isBusy && state.isBulk === isBulk);
-    const child = free?.[0] ?? start(isBulk);
-    const state = children.get(child);
-    clearTimeout(state.idleTimer);
+    const isFree = (state) => !state.child.killed && !state.isBusy && state.isBulk === isBulk;
+    const state = [...children].find(isFree) ?? start(isBulk);
     state.isBusy = true;
-    try {
-      const reply = await exchange(child, message, timeoutMs);
-      state.isBusy = false;
-      if (isBulk) state.idleTimer = setTimeout(() => child.kill('SIGKILL'), IDLE_MS);
-      return reply;
-    } catch (error) {
-      child.kill('SIGKILL');
-      throw error;
-    }
+    killAfter(state, timeoutMs);
+    state.child.send(message);
+    const [reply] = await once(state.child, 'message', { signal: state.exit.signal });
+    state.isBusy = false;
+    killAfter(state, isBulk ? IDLE_MS : null);
+    return reply;
   }
 
   return {
@@ -71,7 +60,7 @@ export function localEngine(folder, log) {
       askOnce({ action, request }, options).catch(() => askOnce({ action, request }, options)),
     close() {
       isClosed = true;
-      for (const child of children.keys()) child.kill('SIGKILL');
+      for (const { child } of children) child.kill('SIGKILL');
     },
   };
 }
