@@ -6,7 +6,7 @@ import { DAY } from '@route-manager/core/time';
 import { ACCURACY_DAYS, addToScore, noScore } from './accuracy.js';
 import { fitBreaks } from './breaks.js';
 import { fitEffects } from './fit.js';
-import { addMisses, fadeMisses, noMisses, spreadOf } from './misses.js';
+import { addMisses, fadeMisses, NO_MISSES, spreadOf } from './misses.js';
 import { slotReachOf, withTrial } from './slots.js';
 import { outcomesOf } from './forecasts.js';
 import { timingsOf } from '../timelines/rounds.js';
@@ -59,10 +59,8 @@ export function learn(before, rounds, offsetMin) {
   const recent = rounds.filter((round) => isWithin(HISTORY_DAYS, round.date));
   const scores = structuredClone(before.scores);
   const elapsed = Math.max(0, Math.min(HISTORY_DAYS, daysBetween(before.through ?? through, through)));
-  const misses = fadeMisses(
-    before.misses.length > 0 ? before.misses : noMisses(),
-    0.5 ** (elapsed / MISSES_HALF_LIFE_DAYS),
-  );
+  const kept = 0.5 ** (elapsed / MISSES_HALF_LIFE_DAYS);
+  const misses = fadeMisses(before.misses.length > 0 ? before.misses : NO_MISSES, kept);
   let { trials } = before;
 
   for (const round of recent.filter(({ forecasts, date }) => forecasts && isWithin(ACCURACY_DAYS, date))) {

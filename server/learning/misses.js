@@ -10,7 +10,7 @@ const BINS = (2 * WIDEST_MISS) / BIN;
 // The forecasts of one round miss together, so trust goes by rounds.
 const ROUNDS_TO_TRUST = 8;
 
-export const noMisses = () => FIRST_SPREAD.map(() => ({ rounds: 0, bins: Array(BINS).fill(0) }));
+export const NO_MISSES = FIRST_SPREAD.map(() => ({ rounds: 0, bins: Array(BINS).fill(0) }));
 
 export const fadeMisses = (misses, share) =>
   misses.map(({ rounds, bins }) => ({ rounds: rounds * share, bins: bins.map((weight) => weight * share) }));

@@ -4,7 +4,7 @@ import { missesAt, withMiss } from '@route-manager/core/learned-spread';
 import { promiseFor } from '@route-manager/core/promise';
 import { FIRST_SLOT_REACH, spanOf, stretched } from '@route-manager/core/ranges';
 import { SECOND } from '@route-manager/core/time';
-import { pick } from '../util/collections.js';
+import { pick, sum } from '../util/collections.js';
 
 // The promise is nine in ten. A route's slots are kept or lost together, so aiming at just that would often fall short.
 const KEPT_SHARE = 0.915;
@@ -41,15 +41,12 @@ function revised(model, { etaAt: givenAt, uncertainty, middle, window: order, ..
 export function slotReachOf(model, trials) {
   const items = trials.flat().map((outcome) => revised(model, outcome));
   const isEnough = (reach) => {
-    let [promised, inWindow, kept] = [0, 0, 0];
-    for (const item of items) {
-      const promise = promiseFor({ ...item, slot: stretched(item, reach) }, model);
-      if (!promise) continue;
-      promised += 1;
-      inWindow += Number(item.isInWindow);
-      kept += Number(promise.start <= item.arrivedAt && item.arrivedAt <= promise.end);
-    }
-    return kept >= Math.min(KEPT_SHARE * promised, (1 - SPARE_SHARE) * inWindow);
+    const promised = items
+      .map((item) => ({ item, slot: promiseFor({ ...item, slot: stretched(item, reach) }, model) }))
+      .filter(({ slot }) => slot);
+    const kept = sum(promised, ({ item, slot }) => Number(slot.start <= item.arrivedAt && item.arrivedAt <= slot.end));
+    const inWindow = sum(promised, ({ item }) => Number(item.isInWindow));
+    return kept >= Math.min(KEPT_SHARE * promised.length, (1 - SPARE_SHARE) * inWindow);
   };
   const trust = Math.min(1, trials.length / ROUNDS_TO_TRUST);
   return trust * (REACHES.find(isEnough) ?? REACHES.at(-1)) + (1 - trust) * FIRST_SLOT_REACH;
