@@ -1,8 +1,8 @@
 // What came of a day's work, in the words that the console and the results file share.
-import { lastActionAt, lastVisitOf, orderStateOf, stateOf } from './stop-state.js';
+import { isAhead, lastActionAt, lastVisitOf, orderStateOf, stateOf } from './stop-state.js';
 import { MINUTE } from './time.js';
 
-/** The word for each state of a stop, and for the two that only an order can be in. */
+/** The word for each result of a stop, and for the two that only an order can be in. */
 export const STATE_WORDS = {
   unplanned: 'Not planned',
   ahead: 'Pending',
@@ -12,22 +12,31 @@ export const STATE_WORDS = {
   missed: 'Rescheduled',
   needs_date: 'Needs new date',
   not_attempted: 'Not attempted',
-  moved: 'Not attempted',
   cancelled: 'Cancelled',
 };
 
 /** The states that an order shows in a list. */
 export const LISTED_STATES = ['unplanned', 'ahead', 'at_door', 'owed', 'delivered', 'needs_date'];
 
-export const statesOf = (stop) => ({ state: stateOf(stop), orderState: orderStateOf(stop) });
-
 /** False once the stop's order has been given a new date. Such a stop can no longer be changed. */
 export const isLatestAttempt = (stop) => !stop.formerWindow;
 
-/** What a stop's result is read from: the stop itself, or the miss that was reopened and then not tried again. */
-export const resultOf = (stop) => (['not_attempted', 'moved'].includes(stateOf(stop)) && lastVisitOf(stop)) || stop;
+// A day's end leaves its unvisited stops on their route, with their orders in need of a new date.
+const isGivenUp = (stop) =>
+  ['not_attempted', 'moved'].includes(stateOf(stop)) || (isAhead(stop) && orderStateOf(stop) === 'needs_date');
 
-export const outcomeWords = (visit) => (visit.missing.length > 0 ? 'Completed in part' : STATE_WORDS[stateOf(visit)]);
+/** What a stop's result is read from: the stop itself, or the miss that was reopened and then not tried again. */
+export const resultVisitOf = (stop) => (isGivenUp(stop) && lastVisitOf(stop)) || stop;
+
+/** The state that a planner reads. A stop that will get no further visit is `missed` if it had one, else `not_attempted`. */
+export function resultOf(stop) {
+  if (!isGivenUp(stop)) return stateOf(stop);
+  return lastVisitOf(stop) ? 'missed' : 'not_attempted';
+}
+
+export const statesOf = (stop) => ({ state: stateOf(stop), orderState: orderStateOf(stop), result: resultOf(stop) });
+
+export const outcomeWords = (visit) => (visit.missing.length > 0 ? 'Completed in part' : STATE_WORDS[resultOf(visit)]);
 
 /** When the driver came to the door. The office's record does not say. */
 export const arrivalOf = (visit) => (visit.recordedBy || stateOf(visit) === 'owed' ? null : visit.checkInAt);

@@ -54,7 +54,8 @@ test('Plan follows the driver, and a van that runs past its shift is mended by a
   await expect(change).toContainText('Van 2 would not be back by the end of its shift.');
   await expectAccessible(page);
   await change.getByRole('checkbox', { name: names[2] }).uncheck();
-  await press(change, 'Move to that date');
+  await press(change, 'Or give them a new date');
+  await press(dialog(page, 'New date for 1 order'), 'Move');
   await expect(card).toContainText('1 stop would keep it out past its shift');
 
   await press(card, 'Change Van 1 for this date');

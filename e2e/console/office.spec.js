@@ -15,7 +15,7 @@ import {
   saveSettings,
   signInToConsole,
 } from '../support/console.js';
-import { expect, test } from '../support/fixtures.js';
+import { expect, expectAccessible, test } from '../support/fixtures.js';
 
 test.use(DESK);
 
@@ -128,4 +128,41 @@ test("a finished day shows its results, and the fullest stop's proof prints on o
   await page.emulateMedia({ media: 'print' });
   await expect(page.getByRole('heading')).toHaveText(['Proof of delivery']);
   await expect(page.locator('img:visible')).toHaveCount(6);
+});
+
+test("the office records a dead phone's deliveries, and no screen claims that a driver did", async ({
+  page,
+  server,
+}) => {
+  const { admin, stops } = await dispatchedDay(server, { stops: 3 });
+  const names = stops.map(({ order }) => order.customerName);
+  await signInToConsole(page, await addUser(admin, 'planner', 'Noor'));
+  const panel = await openStop(page, names[0]);
+  await press(panel, 'Record outcome');
+  const form = dialog(page, 'Record an outcome');
+  await form.getByRole('checkbox', { name: `2. ${names[1]}` }).check();
+  const now = await field(form, 'Time').inputValue();
+  await fillIn(form, { Time: '2099-01-01T10:00', Note: 'The driver rang in.' });
+  await press(form, 'Record');
+  await expect(field(form, 'Time')).toHaveAccessibleDescription('Time is in the future.');
+  await expectAccessible(page);
+  await fillIn(form, { Time: now });
+  await press(form, 'Record');
+
+  await expect(page.getByText('2 stops recorded as Completed.')).toBeVisible();
+  await expect(panel).toContainText('Recorded byThe office (Noor)Office noteThe driver rang in.');
+  await expect(panel).toContainText('(the office: Noor)');
+  const claims = /Driver 1|Arrived|From the door|No proof|Not scanned|Check-out/;
+  await expect(panel).not.toContainText(claims);
+  await page.emulateMedia({ media: 'print' });
+  const printed = page.locator('body > :visible');
+  await expect(printed).toContainText(/Proof of delivery.*The office \(Noor\)/);
+  await expect(printed).not.toContainText(claims);
+  await page.emulateMedia({ media: 'screen' });
+  await page.keyboard.press('Escape');
+  await expect(routeCard(page, 'Van 1').getByRole('listitem')).toHaveText([
+    /By the office/,
+    /By the office/,
+    /Pending/,
+  ]);
 });

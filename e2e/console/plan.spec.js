@@ -71,7 +71,7 @@ test('the keyboard moves a stop within its route and to another, by arrows or fr
   await expect(dragHandle(page, expected[1])).toBeEnabled();
   await dragHandle(page, expected[1]).press('Enter');
   await field(page, 'Route').selectOption(full.vehicleId);
-  await field(page, 'Position').selectOption(`2: before ${left[1]}`);
+  await field(page, 'Position').selectOption(`Before stop 2, ${left[1]}`);
   await press(page, 'Move');
   await expect.poll(full.saved).toEqual([left[0], expected[1], left[1]]);
 });

@@ -3,6 +3,7 @@ import { date } from '@route-manager/core/schemas/fields';
 import { officeOutcomeInput } from '@route-manager/core/schemas/outcome';
 import { z } from 'zod';
 import { findOwned } from '../db/owned.js';
+import { routeOptions } from '../http/guard.js';
 import { byId } from '../http/shapes.js';
 import { reopenStop } from '../plans/closing.js';
 import { trailsOf } from '../record/locations.js';
@@ -13,7 +14,7 @@ import { FLAGS } from './flags.js';
 import { detailShape, liveShape, trailsShape } from './shapes.js';
 import { markSeen, stopDetail } from './stop-detail.js';
 
-const route = (summary, schema) => ({ config: { access: 'planner' }, schema: { tags: ['live'], summary, ...schema } });
+const route = (summary, schema) => routeOptions('live')('planner', summary, schema);
 const stopIds = z.array(z.string()).max(LIMITS.ordersAtOnce, `must be at most ${LIMITS.ordersAtOnce} stops`);
 const oneStop = { tags: ['stops'], params: byId, response: { 200: detailShape } };
 

@@ -32,7 +32,8 @@ export const LIVE_ORDER_FIELDS = [
 ];
 
 const attention = z.array(z.object({ name: z.enum(FLAGS), seen: z.boolean() })).describe('Every flag that it has');
-const states = fieldsOf(stopShape, ['state', 'orderState']).required().shape;
+const result = stopShape.shape.state.unwrap().describe('The state that the console and the results file name');
+const states = { ...fieldsOf(stopShape, ['state', 'orderState']).required().shape, result };
 const person = z.object({ id: z.string(), displayName: z.string() }).nullable();
 const crew = { vehicle: z.object({ id: z.string(), name: z.string() }), driver: person };
 const recorder = {
@@ -111,6 +112,7 @@ export const detailShape = stopShape.extend({
       status: z.string().nullable(),
       reason: z.string().nullable(),
       note: z.string().nullable(),
+      byOffice: z.boolean().describe('Made by a planner who has recorded an outcome of this stop'),
     }),
   ),
   scans: z.array(happened.extend({ code: z.string(), matched: z.boolean() })),
@@ -121,7 +123,7 @@ export const detailShape = stopShape.extend({
   proofs: z.array(proofShape.extend({ replaced: z.boolean().describe('A later one of its kind stands in its place') })),
   proofUploading: z.number().describe('Proofs that the outcome names and that have not arrived'),
   otherAttempts: z
-    .array(stopShape.pick({ id: true, status: true, state: true, outcomeAt: true }))
+    .array(stopShape.pick({ id: true, status: true, outcomeAt: true }).extend({ result }))
     .describe("The order's other stops"),
   notifications: z.array(z.looseObject({ kind: z.string(), status: z.string() })),
   trackingUrl: z.string().nullable(),

@@ -41,6 +41,8 @@ function withReplaced(proof, i, proofs) {
   return { ...proof, replaced: proof.kind !== 'photo' && proofs.slice(i + 1).some(isAlike) };
 }
 
+const otherAttempt = (stop) => ({ ...pick(stop, ['id', 'status', 'outcomeAt']), result: resultOf(stop) });
+
 async function readStop({ db, timelines }, orgId, id) {
   const row = await findOwned(db, 'stops', orgId, id);
   const order = await findOwned(db, 'orders', orgId, row.orderId);
@@ -71,7 +73,8 @@ export async function stopDetail(services, orgId, id) {
   const latestCodes = scannedCodes(events.filter((event) => event.attempt === stop.attempt));
   const scanResult = matchScans(stop.order.barcodes, latestCodes);
   const etaAt = etasByStop(snapshot.timeline, now()).get(id);
-  const others = (await attemptsOf(db, stop.orderId)).filter((other) => other.id !== id);
+  const attempts = (await attemptsOf(db, stop.orderId)).map((row) => withOrder(row, stop.currentOrder));
+  const planners = [stop, ...stop.earlierVisits].map((visit) => visit.recordedBy);
   const named = (visit) => ({ ...visit, state: stateOf(visit), ...crewOf(snapshot.route, visit) });
 
   return {
@@ -82,16 +85,15 @@ export async function stopDetail(services, orgId, id) {
     recordable: recordableOn(snapshot.route, id),
     attention: attentionOf(stop, evidence),
     etaAt: etaAt ? toIso(etaAt) : null,
-    events: events.filter((event) => event.type !== 'scan'),
+    events: events
+      .filter(({ type }) => type !== 'scan')
+      .map((event) => ({ ...event, byOffice: planners.includes(event.userId) })),
     scans,
     scanResult,
     strays: await straysOf(services, snapshot.route, scanResult.unexpected),
     proofs: proofs.map(withReplaced),
     proofUploading: stop.proofIds.filter((proofId) => !proofs.some((proof) => proof.id === proofId)).length,
-    otherAttempts: others.map((other) => ({
-      id: other.id,
-      ...pick(named(resultOf(other)), ['state', 'status', 'outcomeAt']),
-    })),
+    otherAttempts: attempts.filter((other) => other.id !== id).map(otherAttempt),
     notifications: await mail.forStops(db, [id]),
     trackingUrl: (await tracking.urlFor(id)) ?? null,
   };

@@ -5,16 +5,14 @@ import { orderInput } from '@route-manager/core/schemas/order';
 import { z } from 'zod';
 import { findOrg } from '../accounts/orgs.js';
 import { findOwned } from '../db/owned.js';
+import { routeOptions } from '../http/guard.js';
 import { byId, done, orderShape, point, stopShape } from '../http/shapes.js';
 import { createOrder } from './create.js';
 import { listOrders } from './list.js';
 import { forgetPin, suggestAddresses } from './locate.js';
 import { sendInPieces } from './long-reply.js';
 
-export const orderRoute = (summary, schema) => ({
-  config: { access: 'planner' },
-  schema: { tags: ['orders'], summary, ...schema },
-});
+export const orderRoute = (summary, schema) => routeOptions('orders')('planner', summary, schema);
 export const pinned = {
   pinned: z
     .boolean()

@@ -1,6 +1,6 @@
 // The columns of the results file. Each reads `{ stop, visit, route, crew, time }`, where `visit` is the stop's result.
-import { arrivalOf, outcomeWords, wasOnTime } from '@route-manager/core/results';
-import { HANDOVERS, isAhead, RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
+import { arrivalOf, outcomeWords, resultOf, wasOnTime } from '@route-manager/core/results';
+import { HANDOVERS, RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
 import { asText } from './csv.js';
 
 const YES_OR_NO = { true: 'Yes', false: 'No' };
@@ -15,7 +15,8 @@ export const STOP_COLUMNS = {
   Reference: ({ visit }) => asText(visit.order.reference),
   Customer: ({ visit }) => asText(visit.order.customerName),
   Address: ({ visit }) => asText(visit.order.address),
-  Outcome: ({ visit, route }) => (route.dispatchedAt || !isAhead(visit) ? outcomeWords(visit) : 'Not dispatched'),
+  Outcome: ({ visit, route }) =>
+    route.dispatchedAt || resultOf(visit) !== 'ahead' ? outcomeWords(visit) : 'Not dispatched',
   Reason: ({ visit }) => RESCHEDULE_REASONS[visit.rescheduleReason],
   'Reason note': ({ visit }) => asText(visit.rescheduleNote),
   Handover: ({ visit }) => HANDOVERS[visit.handover?.to],

@@ -1,6 +1,6 @@
 // The results file, made one route at a time as the caller reads it, so that a year takes no more memory than a day.
 import { setImmediate } from 'node:timers/promises';
-import { resultOf } from '@route-manager/core/results';
+import { resultVisitOf } from '@route-manager/core/results';
 import { MINUTE, toIso } from '@route-manager/core/time';
 import { IANAZone } from 'luxon';
 import { crewsOf } from '../fleet/crews.js';
@@ -34,7 +34,7 @@ export async function* stopsFile(db, org, dates) {
     const time = localTimes(org.timezone);
     for (const route of await namedRoutesOf(db, plan.id)) {
       const rows = (await everyStopOf(db, [route.id])).map((stop) => {
-        const visit = resultOf(stop);
+        const visit = resultVisitOf(stop);
         const row = { stop, visit, route, crew: crewOf(route, visit), time };
         return CELLS.map((cell) => cell(row));
       });

@@ -9,11 +9,25 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
 import { Router } from 'wouter';
 import { queryClient } from './api/queries.js';
-import { App } from './App.jsx';
+import { session } from './api/session.js';
 import { Questions } from './components/Questions.jsx';
 import { Toast } from './components/Toast.jsx';
 import { askBeforeLeaving } from './forms/unsaved.js';
+import { SessionEndedDialog, SignIn } from './screens/sign-in/SignIn.jsx';
+import { Shell } from './shell/Shell.jsx';
 import { cssVariables, theme } from './theme.js';
+import { useCell } from './utils/cell.js';
+
+function App() {
+  const current = useCell(session);
+  if (!current) return <SignIn />;
+  return (
+    <>
+      <Shell />
+      {!current.token && <SessionEndedDialog email={current.user.email} />}
+    </>
+  );
+}
 
 createRoot(document.getElementById('root')).render(
   <MantineProvider theme={theme} cssVariablesResolver={cssVariables} forceColorScheme="light">

@@ -53,8 +53,7 @@ export const useVehicles = () => useGet('/vehicles', undefined, { select: vehicl
 
 // No screen shows until the org and the user have loaded.
 export const useOrg = () => useOrgQuery().data;
-export const useMe = () => useMeQuery().data;
-export const useIsAdmin = () => useMe().role === 'admin';
+export const useIsAdmin = () => useMeQuery().data.role === 'admin';
 
 export function useClock() {
   const { timezone } = useOrg();

@@ -1,6 +1,7 @@
 // A dialog is open for as long as it is rendered. Dialogs can lie on one another, and Escape closes only the top one.
-import { Drawer, Modal } from '@mantine/core';
+import { Drawer, Group, Modal, Stack } from '@mantine/core';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { Press } from './Buttons.jsx';
 
 const closers = [];
 
@@ -36,8 +37,18 @@ export function Dialog({ title, side, size = 'md', onClose, children }) {
           </Kind.Title>
           {onClose && <Kind.CloseButton aria-label="Close" size="lg" />}
         </Kind.Header>
-        <Kind.Body>{children}</Kind.Body>
+        <Kind.Body component={Stack} gap="sm">
+          {children}
+        </Kind.Body>
       </Kind.Content>
     </Kind.Root>
   );
 }
+
+/** A dialog's last row: a button that leaves it, and the main one, which takes the other props. */
+export const DialogFooter = ({ cancel = 'Cancel', onCancel, ...main }) => (
+  <Group justify="end" gap="xs" mt="xs">
+    <Press onClick={onCancel}>{cancel}</Press>
+    <Press main {...main} />
+  </Group>
+);

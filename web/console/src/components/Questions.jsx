@@ -18,7 +18,7 @@ export function Questions() {
   return (
     <Dialog title={question.title} onClose={() => answer(false)}>
       <Text className="as-typed">{question.text}</Text>
-      <Group justify="end" gap="xs" mt="lg">
+      <Group justify="end" gap="xs" mt="xs">
         <Press data-autofocus onClick={() => answer(false)}>
           {question.no ?? (question.danger ? 'Keep' : 'Cancel')}
         </Press>

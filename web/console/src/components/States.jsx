@@ -1,5 +1,5 @@
 // Loading, empty and failed look different, and each says what to do next.
-import { EmptyState, Group, Loader } from '@mantine/core';
+import { EmptyState, Group, Loader, Progress, Text } from '@mantine/core';
 import { cloudOfflineOutline, refresh } from 'ionicons/icons';
 import { Press } from './Buttons.jsx';
 import { Icon } from './Icon.jsx';
@@ -50,3 +50,15 @@ export function Loaded({ query, what, children }) {
     </>
   );
 }
+
+export const ProgressBar = ({ label, percent }) => (
+  <Group px="md" py={10} bg="var(--tint)" bdrs="md" wrap="nowrap" flex="none">
+    <Text fw={600} role="status" flex="none">
+      {label}…
+    </Text>
+    <Progress aria-label={label} value={percent} flex={1} bg="white" />
+    <Text c="dimmed" w={44} ta="end">
+      {Math.round(percent)}%
+    </Text>
+  </Group>
+);

@@ -1,12 +1,23 @@
-import { statusLooks, tones } from '@route-manager/core/tokens';
-import { calendarOutline, checkmarkCircle, flash, location, timeOutline } from 'ionicons/icons';
+import { STATE_WORDS } from '@route-manager/core/results';
+import { tones } from '@route-manager/core/tokens';
+import {
+  alertCircle,
+  calendarOutline,
+  checkmarkCircle,
+  closeCircle,
+  flash,
+  location,
+  timeOutline,
+} from 'ionicons/icons';
 import { Icon } from './Icon.jsx';
 
-const STATUS_ICONS = {
-  'time-outline': timeOutline,
-  location,
-  'checkmark-circle': checkmarkCircle,
-  'calendar-outline': calendarOutline,
+const NOT_DELIVERED = { tone: 'warning', icon: calendarOutline };
+const LOOKS = {
+  ahead: { tone: 'neutral', icon: timeOutline },
+  at_door: { tone: 'active', icon: location },
+  owed: { tone: 'error', icon: alertCircle },
+  delivered: { tone: 'success', icon: checkmarkCircle },
+  cancelled: { tone: 'neutral', icon: closeCircle },
 };
 
 export const Tag = ({ tone, icon, label }) => (
@@ -16,9 +27,9 @@ export const Tag = ({ tone, icon, label }) => (
   </span>
 );
 
-export function StatusTag({ status }) {
-  const look = statusLooks[status];
-  return <Tag {...look} icon={STATUS_ICONS[look.icon]} />;
-}
+/** The state of a stop, or of an order in a list. */
+export const StateTag = ({ state, label = STATE_WORDS[state] }) => (
+  <Tag {...(LOOKS[state] ?? NOT_DELIVERED)} label={label} />
+);
 
 export const UrgentTag = () => <Tag tone="urgent" icon={flash} label="Urgent" />;

@@ -1,12 +1,11 @@
 import { Group, Stack, TextInput } from '@mantine/core';
-import { Press } from '../components/Buttons.jsx';
-import { Dialog } from '../components/Dialog.jsx';
+import { Dialog, DialogFooter } from '../components/Dialog.jsx';
 import { Notice } from '../components/Notice.jsx';
 import { askToDiscard } from './unsaved.js';
 
 /** The fields of a `useRuleForm`, then any failure to save, then the buttons. */
 export const Form = ({ form, buttons, children }) => (
-  <Stack component="form" noValidate onSubmit={form.onSubmit} gap="sm">
+  <Stack component="form" noValidate autoComplete="off" onSubmit={form.onSubmit} gap="sm">
     {children}
     {form.failure && <Notice tone="error">{form.failure}</Notice>}
     {buttons}
@@ -18,12 +17,9 @@ export function FormDialog({ form, title, size, submitLabel = 'Save', onClose, c
     if (!form.isUnsaved || (await askToDiscard())) onClose();
   }
   const buttons = (
-    <Group justify="end" gap="xs" mt="xs">
-      <Press onClick={close}>Cancel</Press>
-      <Press main type="submit" loading={form.submitting}>
-        {submitLabel}
-      </Press>
-    </Group>
+    <DialogFooter onCancel={close} type="submit" loading={form.submitting}>
+      {submitLabel}
+    </DialogFooter>
   );
   return (
     <Dialog title={title} size={size} onClose={close}>
@@ -36,7 +32,7 @@ export function FormDialog({ form, title, size, submitLabel = 'Save', onClose, c
 
 /** Keeps every character that is typed, for `typedNumber` to read or refuse. Dropping one would turn 1:30 into 130. */
 export const NumberField = ({ onChange, ...props }) => (
-  <TextInput autoComplete="off" {...props} onChange={(event) => onChange(event.target.value)} />
+  <TextInput {...props} onChange={(event) => onChange(event.target.value)} />
 );
 
 /** Fields side by side, equally wide. */

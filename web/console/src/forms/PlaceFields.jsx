@@ -110,7 +110,6 @@ export function PlaceFields({ form, label = 'Address', mapHeight = 260, disabled
     <Stack gap="xs">
       <Autocomplete
         {...form.field('address', label)}
-        autoComplete="off"
         disabled={disabled}
         description={suggestions.error ? `No suggestions. ${suggestions.error.message}` : HINTS[placedBy]}
         inputWrapperOrder={['label', 'description', 'error', 'input']}

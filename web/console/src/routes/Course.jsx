@@ -1,36 +1,71 @@
-// What a driver has said and what lies between the stops, as Plan and Live both show it.
-import { cafeOutline, navigate, returnDownForward, swapHorizontal } from 'ionicons/icons';
+// How a route is going, as Plan and Live both show it: its stops in running order, and what lies between them.
+import { cafeOutline, navigate, personOutline, returnDownForward, swapHorizontal } from 'ionicons/icons';
+import { Fragment } from 'react';
+import { useUsers } from '../api/queries.js';
 import { Icon } from '../components/Icon.jsx';
 import { Tag } from '../components/Tag.jsx';
 import { countOf, formatMinutes } from '../utils/format.js';
-import { LateTag } from './RouteParts.jsx';
+import { LateTag, StopLine } from './RouteParts.jsx';
 import classes from './routes.module.css';
 
-export function stopTime(stop, time) {
+export const inState = (stops, ...states) => stops.filter((stop) => states.includes(stop.state));
+
+/** The route with its stops in the order that they were and will be served, which a driver can change. */
+export function inRunningOrder(route) {
+  if (!route.upcoming) return route;
+  const places = new Map(route.upcoming.map((id, place) => [id, place]));
+  const placeOf = (stop) => places.get(stop.id) ?? (['ahead', 'owed'].includes(stop.state) ? Infinity : -1);
+  const byPlace = (a, b) => placeOf(a) - placeOf(b) || Date.parse(a.checkInAt) - Date.parse(b.checkInAt) || 0;
+  return { ...route, stops: route.stops.toSorted(byPlace) };
+}
+
+function stopTime(stop, time) {
   const happenedAt = stop.outcomeAt ?? stop.checkInAt;
   if (happenedAt) return time(happenedAt);
   return stop.etaAt ? `ETA ${time(stop.etaAt)}` : time(stop.plannedArrival);
 }
 
-export const CourseTags = ({ route, stop }) => (
-  <>
+export const useUserName = (id) => useUsers().data?.find((user) => user.id === id)?.displayName ?? 'another driver';
+
+const OtherDriver = ({ id }) => <Tag tone="neutral" icon={personOutline} label={`By ${useUserName(id)}`} />;
+
+/** A stop's line on its route. `children` are the screen's own tags. */
+export const CourseStop = ({ route, stop, number = stop.number, clock, date, children }) => (
+  <StopLine
+    number={number}
+    order={stop.order}
+    time={stopTime(stop, (at) => clock.time(at, date))}
+    window={clock.window(stop.order, date)}
+  >
     {route.headingStopId === stop.id && <Tag tone="active" icon={navigate} label="Heading here" />}
     {route.putOff?.includes(stop.id) && <Tag tone="neutral" icon={returnDownForward} label="Later" />}
     {stop.late && <LateTag label={`${formatMinutes(stop.lateMin)} late`} />}
-  </>
+    {stop.driverId && stop.driverId !== route.driverId && <OtherDriver id={stop.driverId} />}
+    {stop.recordedBy && <Tag tone="neutral" icon={personOutline} label="By the office" />}
+    {children}
+  </StopLine>
 );
 
 const wordsFor = ({ collection }) =>
   collection ? `Collects the parcels of ${countOf(collection.stops, 'stop')} from ${collection.vehicleName}` : 'Break';
 
-/** The rows of the breaks and collections that come before a stop. */
-export const Interludes = ({ route, stop, time }) =>
-  route.interludes
-    ?.filter(({ beforeStopId }) => beforeStopId === stop.id)
-    .map((interlude, index) => (
-      <li key={index} className={`${classes.row} ${classes.interlude}`}>
-        <Icon icon={interlude.collection ? swapHorizontal : cafeOutline} />
-        <span className={classes.who}>{wordsFor(interlude)}</span>
-        {time(interlude.from)}–{time(interlude.until)}
-      </li>
-    ));
+/** A route's stops, each drawn by `row(stop, index)`, with the breaks and collections between them. */
+export function CourseList({ route: { stops, interludes = [] }, clock, date, row }) {
+  const interlude = (each, index) => (
+    <li key={index} className={`${classes.row} ${classes.interlude}`}>
+      <Icon icon={each.collection ? swapHorizontal : cafeOutline} />
+      <span className={classes.who}>{wordsFor(each)}</span>
+      {clock.time(each.from, date)}–{clock.time(each.until, date)}
+    </li>
+  );
+  return (
+    <ol>
+      {stops.map((stop, index) => (
+        <Fragment key={stop.id}>
+          {interludes.filter(({ beforeStopId }) => beforeStopId === stop.id).map(interlude)}
+          {row(stop, index)}
+        </Fragment>
+      ))}
+    </ol>
+  );
+}

@@ -1,4 +1,3 @@
-import { isClosed } from '@route-manager/core/stop-state';
 import { colors } from '@route-manager/core/tokens';
 
 // Far apart in hue, and each dark enough to carry a white number.
@@ -20,7 +19,7 @@ export function routePoints(routes, openIds) {
       kind: openIds.has(route.id) ? 'stop' : 'dot',
       label: String(stop.number),
       color: routeColor(index),
-      hollow: isClosed(stop),
+      hollow: ['delivered', 'missed'].includes(stop.state),
       faded: isFaded(route, openIds),
     }));
   return [

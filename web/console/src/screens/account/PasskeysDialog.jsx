@@ -36,30 +36,28 @@ export function PasskeysDialog({ onClose }) {
   const query = useGet('/auth/passkeys');
   return (
     <Dialog title="Passkeys" onClose={onClose}>
-      <Stack gap="md">
-        <Loaded query={query} what="your passkeys">
-          {({ passkeys }) =>
-            passkeys.length > 0 ? (
-              <Stack component="ul" gap="sm" m={0} p={0}>
-                {passkeys.map((passkey) => (
-                  <Passkey key={passkey.id} passkey={passkey} />
-                ))}
-              </Stack>
-            ) : (
-              <Text c="dimmed">You have none yet. A passkey signs you in with your fingerprint, face or PIN.</Text>
-            )
-          }
-        </Loaded>
-        <ActionButton
-          main
-          icon={add}
-          ml="auto"
-          action={addPasskey}
-          done="Passkey added. Use it the next time you sign in."
-        >
-          Add a passkey
-        </ActionButton>
-      </Stack>
+      <Loaded query={query} what="your passkeys">
+        {({ passkeys }) =>
+          passkeys.length > 0 ? (
+            <Stack component="ul" gap="sm" m={0} p={0}>
+              {passkeys.map((passkey) => (
+                <Passkey key={passkey.id} passkey={passkey} />
+              ))}
+            </Stack>
+          ) : (
+            <Text c="dimmed">You have none yet. A passkey signs you in with your fingerprint, face or PIN.</Text>
+          )
+        }
+      </Loaded>
+      <ActionButton
+        main
+        icon={add}
+        ml="auto"
+        action={addPasskey}
+        done="Passkey added. Use it the next time you sign in."
+      >
+        Add a passkey
+      </ActionButton>
     </Dialog>
   );
 }

@@ -74,7 +74,7 @@ export function VehicleDialog({ title, vehicle = {}, withDriver = true, save, on
     <FormDialog form={form} title={title} size={860} onClose={onClose}>
       <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="lg">
         <Stack gap="sm">
-          <TextInput {...form.field('name', 'Name')} data-autofocus autoComplete="off" />
+          <TextInput {...form.field('name', 'Name')} data-autofocus />
           <NumberField {...form.field('capacity', 'Capacity')} description="In the same unit as an order’s load." />
           <FieldRow>
             <TextInput {...form.field('shiftStart', 'Shift start')} type="time" />

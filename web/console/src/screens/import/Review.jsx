@@ -4,7 +4,7 @@ import { arrowForward, cloudUploadOutline } from 'ionicons/icons';
 import { Link } from 'wouter';
 import { Press } from '../../components/Buttons.jsx';
 import { Notice } from '../../components/Notice.jsx';
-import { ProgressBar } from '../../components/ProgressBar.jsx';
+import { ProgressBar } from '../../components/States.jsx';
 import { useUnsaved } from '../../forms/unsaved.js';
 import { useChosenDate } from '../../utils/chosen-date.js';
 import { countOf } from '../../utils/format.js';

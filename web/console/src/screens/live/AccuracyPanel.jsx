@@ -1,4 +1,4 @@
-import { Stack, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { statsChartOutline } from 'ionicons/icons';
 import { useGet } from '../../api/queries.js';
 import { Dialog } from '../../components/Dialog.jsx';
@@ -19,26 +19,20 @@ export function AccuracyPanel({ onClose }) {
   return (
     <Dialog title="ETA accuracy" size={760} onClose={onClose}>
       <Loaded query={useGet('/eta/accuracy')} what="the figures">
-        {(accuracy) =>
-          accuracy.forecasts > 0 ? (
-            <Measures accuracy={accuracy} />
-          ) : (
-            <Empty
-              icon={statsChartOutline}
-              title="Nothing to measure yet"
-              text="Accuracy appears the day after your first finished routes."
-            />
-          )
-        }
+        {(accuracy) => <Measures accuracy={accuracy} />}
       </Loaded>
     </Dialog>
   );
 }
 
 function Measures({ accuracy }) {
+  if (accuracy.forecasts === 0) {
+    const text = 'Accuracy appears the day after your first finished routes.';
+    return <Empty icon={statsChartOutline} title="Nothing to measure yet" text={text} />;
+  }
   const rows = [{ ...accuracy, stopsAhead: 'All' }, ...accuracy.bands.filter((band) => band.forecasts > 0)];
   return (
-    <Stack gap="sm">
+    <>
       <Text>
         How close the ETAs that customers were given came to the real arrival, over {countOf(accuracy.routes, 'route')}{' '}
         in the last {accuracy.days} days. Their range aims to hold 80% of arrivals.
@@ -48,6 +42,6 @@ function Measures({ accuracy }) {
         titles={['Stops ahead', ...MEASURES.map(({ title }) => title)]}
         rows={rows.map((row) => [row.stopsAhead, ...MEASURES.map(({ key, format }) => format(row[key]))])}
       />
-    </Stack>
+    </>
   );
 }

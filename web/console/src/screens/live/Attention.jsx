@@ -2,10 +2,9 @@ import { RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
 import { Press } from '../../components/Buttons.jsx';
 import { Tag } from '../../components/Tag.jsx';
 import classes from '../../routes/routes.module.css';
-import { ShortList } from '../../routes/ShortList.jsx';
+import { ShortList, Who } from '../../routes/RouteParts.jsx';
 import { flagsOf } from '../stop/flags.js';
-import { ReopenButton } from '../stop/ReopenButton.jsx';
-import { SeenButton } from '../stop/SeenButton.jsx';
+import { ReopenButton, SeenButton } from '../stop/StopButtons.jsx';
 
 const labelOf = (flag, stop) => (flag.name === 'missed' ? RESCHEDULE_REASONS[stop.rescheduleReason] : flag.label);
 
@@ -14,16 +13,13 @@ export function Attention({ routes, onSelect }) {
   const flagged = routes
     .flatMap((route) => route.stops.map((stop) => ({ route, stop, flags: flagsOf(stop).filter(({ seen }) => !seen) })))
     .filter(({ flags }) => flags.length > 0)
-    .sort((a, b) => b.stop.mistake - a.stop.mistake);
+    .sort((a, b) => (b.stop.state === 'owed') - (a.stop.state === 'owed'));
   return (
     <ShortList title="Needs attention" items={flagged}>
       {({ route, stop, flags }) => (
         <li key={stop.id}>
           <div className={classes.row}>
-            <span className={classes.who}>
-              <strong className="clip">{stop.order.customerName}</strong>
-              <span className="clip">{route.vehicle.name}</span>
-            </span>
+            <Who name={stop.order.customerName} detail={route.vehicle.name} />
             {flags.some(({ name }) => name === 'mistake' || name === 'missed') && <ReopenButton stop={stop} />}
             <Press
               size="xs"

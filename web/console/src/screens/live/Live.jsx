@@ -1,21 +1,19 @@
+import { STATE_WORDS } from '@route-manager/core/results';
 import { isOut } from '@route-manager/core/standing';
 import { HOUR, MINUTE, toIso } from '@route-manager/core/time';
 import { downloadOutline, flash, radioOutline, statsChartOutline } from 'ionicons/icons';
 import { useState } from 'react';
-import { Link } from 'wouter';
 import { useClock, useGet } from '../../api/queries.js';
-import { DialogButton } from '../../components/Actions.jsx';
-import { Press } from '../../components/Buttons.jsx';
+import { DialogButton, LinkButton } from '../../components/Actions.jsx';
 import { DateChooser } from '../../components/DateChooser.jsx';
 import { Figures } from '../../components/Figures.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Empty, Loaded } from '../../components/States.jsx';
+import { inRunningOrder, inState } from '../../routes/Course.jsx';
 import { routeColor } from '../../routes/route-points.js';
-import { ListAndMap } from '../../routes/RouteParts.jsx';
-import { inRunningOrder, runningLate } from '../../routes/running-order.js';
-import { useOpenRoutes } from '../../routes/useOpenRoutes.js';
-import { useChosenDate, useLinkTo } from '../../utils/chosen-date.js';
+import { ListAndMap, runningLate, useOpenRoutes } from '../../routes/RouteParts.jsx';
+import { useChosenDate } from '../../utils/chosen-date.js';
 import { formatNumber } from '../../utils/format.js';
 import { OrderDialog } from '../orders/OrderDialog.jsx';
 import { InsertDialog } from '../plan/InsertDialog.jsx';
@@ -43,7 +41,6 @@ const asRunning = (live) => ({ ...live, routes: live.routes.map(inRunningOrder) 
 export function Live() {
   const clock = useClock();
   const [date] = useChosenDate();
-  const linkTo = useLinkTo();
   const query = useGet('/live', { date }, { refetchInterval: POLL_MS, select: asRunning });
   const [inserting, setInserting] = useState(null);
 
@@ -81,9 +78,7 @@ export function Live() {
               title="Nothing is dispatched for this date"
               text="Routes show here once you dispatch them."
             >
-              <Press component={Link} href={linkTo('/plan')}>
-                Open Plan
-              </Press>
+              <LinkButton to="/plan">Open Plan</LinkButton>
             </Empty>
           )
         }
@@ -95,13 +90,13 @@ export function Live() {
 
 function figuresOf(routes, unassigned) {
   const stops = routes.flatMap((route) => route.stops);
-  const having = (...statuses) => stops.filter((stop) => statuses.includes(stop.status)).length;
+  const having = (...states) => inState(stops, ...states).length;
   const counted = (label, count, tone) => [label, formatNumber(count), count > 0 ? tone : undefined];
   return [
     ['Vans out', `${routes.filter(isOut).length} of ${routes.length}`],
-    counted('Stops left', having('Pending', 'CheckedIn')),
-    counted('Completed', having('Completed')),
-    counted('Rescheduled', having('Rescheduled'), 'warning'),
+    counted('Stops left', having('ahead', 'at_door', 'owed')),
+    counted(STATE_WORDS.delivered, having('delivered')),
+    counted(STATE_WORDS.missed, having('missed'), 'warning'),
     counted('Served late', stops.filter((stop) => stop.late).length - runningLate(stops), 'warning'),
     counted('Running late', runningLate(stops), 'error'),
     counted('Unassigned', unassigned.count, 'warning'),
@@ -110,15 +105,14 @@ function figuresOf(routes, unassigned) {
 
 function LateNotice() {
   const openPlan = (
-    <Press size="xs" variant="white" flex="none" component={Link} href={useLinkTo()('/plan')}>
+    <LinkButton to="/plan" size="xs" variant="white">
       Open Plan
-    </Press>
+    </LinkButton>
   );
   return <Notice action={openPlan}>Optimizing again may bring late stops back into their windows.</Notice>;
 }
 
 function Board({ date, routes, unassigned, now }) {
-  const clock = useClock();
   const [openIds, setOpen] = useOpenRoutes(routes);
   const [stopId, setStopId] = useState(null);
   return (
@@ -136,7 +130,6 @@ function Board({ date, routes, unassigned, now }) {
             route={route}
             color={routeColor(index)}
             date={date}
-            clock={clock}
             now={now}
             isOpen={openIds.has(route.id)}
             setOpen={setOpen}

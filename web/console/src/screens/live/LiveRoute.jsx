@@ -1,6 +1,4 @@
-import { resultsOf } from '@route-manager/core/results';
 import { isOut } from '@route-manager/core/standing';
-import { isClosed } from '@route-manager/core/stop-state';
 import { MINUTE } from '@route-manager/core/time';
 import {
   cafeOutline,
@@ -11,20 +9,18 @@ import {
   phonePortraitOutline,
   timeOutline,
 } from 'ionicons/icons';
-import { Fragment } from 'react';
-import { StatusTag, Tag } from '../../components/Tag.jsx';
-import { CourseTags, Interludes, stopTime } from '../../routes/Course.jsx';
-import { LateTag, OFF_ROAD, RouteCard, RouteHeader, StopLine } from '../../routes/RouteParts.jsx';
+import { useClock } from '../../api/queries.js';
+import { StateTag, Tag } from '../../components/Tag.jsx';
+import { CourseList, CourseStop, inState, useUserName } from '../../routes/Course.jsx';
+import { OFF_ROAD, RouteCard, RouteHeader } from '../../routes/RouteParts.jsx';
 import classes from '../../routes/routes.module.css';
-import { runningLate } from '../../routes/running-order.js';
 import { formatMinutes } from '../../utils/format.js';
 import { flagsOf, PROOF_UPLOADING } from '../stop/flags.js';
 
 function routeTag(route, time) {
   if (route.offRoad) return OFF_ROAD;
   if (route.finishedAt) return { tone: 'success', icon: checkmarkCircle, label: 'Finished' };
-  if (route.phase === 'over' && route.upcoming.length > 0)
-    return { tone: 'warning', icon: timeOutline, label: 'Unfinished' };
+  if (route.phase === 'over') return { tone: 'warning', icon: timeOutline, label: 'Unfinished' };
   if (route.phase === 'on_break')
     return { tone: 'neutral', icon: cafeOutline, label: `Break until ${time(route.breakUntil)}` };
   if (!isOut(route)) return { tone: 'neutral', icon: timeOutline, label: 'Not started' };
@@ -39,71 +35,62 @@ function lastHeard({ lastHeardAt }, now) {
   return minutes < 1 ? 'last heard just now' : `last heard ${formatMinutes(minutes)} ago`;
 }
 
-const closedCount = (stops) => stops.filter(isClosed).length;
-
-/** "6 h 12 min worked · 95% on time" for a route of Live that is finished or whose day is over, and otherwise null. */
-function resultWords(route) {
-  const results = (route.finishedAt || route.phase === 'over') && resultsOf(route);
-  if (!results) return null;
-  const { minutes, delivered, onTime } = results;
+/** "6 h 12 min worked · 95% on time" */
+function resultWords({ minutes, delivered, onTime }) {
   // Rounded down, so that 100% means every one.
   const share = delivered > 0 ? `${Math.floor((100 * onTime) / delivered)}% on time` : 'none delivered';
   return `${formatMinutes(minutes)} worked · ${share}`;
 }
 
-export function LiveRoute({ route, color, date, clock, now, isOpen, setOpen, onSelect }) {
-  const { stops, vehicle, driver } = route;
-  const late = runningLate(stops);
-  const time = (at) => clock.time(at, date);
-  const summary = [
+const FormerDriver = ({ result }) => (
+  <div>
+    Before: {useUserName(result.driverId)} · {resultWords(result)}
+  </div>
+);
+
+function Summary({ route, now }) {
+  const { stops, driver, results } = route;
+  const own = results.find(({ driverId }) => driverId === route.driverId);
+  const parts = [
     driver?.displayName,
-    `${closedCount(stops)} of ${stops.length} done`,
-    resultWords(route) ?? lastHeard(route, now),
+    `${inState(stops, 'delivered', 'missed').length} of ${stops.length} done`,
+    own && (route.finishedAt || route.phase === 'over') ? resultWords(own) : lastHeard(route, now),
   ];
   return (
-    <RouteCard name={vehicle.name} color={color}>
-      <RouteHeader
-        name={vehicle.name}
-        isOpen={isOpen}
-        onToggle={() => setOpen(route.id, !isOpen)}
-        summary={summary.filter(Boolean).join(' · ')}
-      >
-        {late > 0 && <LateTag label={`${late} late`} />}
-        <Tag {...routeTag(route, time)} />
+    <>
+      {parts.filter(Boolean).join(' · ')}
+      {results.map((result) => result !== own && <FormerDriver key={result.driverId} result={result} />)}
+    </>
+  );
+}
+
+// The state's own tag says these.
+const isBesideState = ({ name }) => name !== 'missed' && name !== 'mistake';
+
+export function LiveRoute({ route, color, date, now, isOpen, setOpen, onSelect }) {
+  const clock = useClock();
+  const row = (stop) => (
+    <li>
+      <button type="button" className={classes.row} onClick={() => onSelect(stop.id)}>
+        <CourseStop route={route} stop={stop} clock={clock} date={date}>
+          {flagsOf(stop).map((flag) => isBesideState(flag) && <Tag key={flag.name} {...flag} />)}
+          {stop.proofUploading && <Tag {...PROOF_UPLOADING} />}
+          <StateTag state={stop.result} />
+        </CourseStop>
+      </button>
+    </li>
+  );
+  return (
+    <RouteCard name={route.vehicle.name} color={color}>
+      <RouteHeader route={route} isOpen={isOpen} setOpen={setOpen} summary={<Summary route={route} now={now} />}>
+        <Tag {...routeTag(route, (at) => clock.time(at, date))} />
       </RouteHeader>
       {route.phoneBehind && (route.phase !== 'over' || date === clock.today()) && (
         <div className={classes.below}>
           <Tag tone="warning" icon={phonePortraitOutline} label="The latest change is not on the phone yet" />
         </div>
       )}
-      {isOpen && (
-        <ol>
-          {stops.map((stop) => (
-            <Fragment key={stop.id}>
-              <Interludes route={route} stop={stop} time={time} />
-              <li>
-                <button type="button" className={classes.row} onClick={() => onSelect(stop.id)}>
-                  <StopLine
-                    number={stop.number}
-                    order={stop.order}
-                    time={stopTime(stop, time)}
-                    window={clock.window(stop.order, date)}
-                  >
-                    {flagsOf(stop)
-                      .filter(({ name }) => name !== 'missed')
-                      .map((flag) => (
-                        <Tag key={flag.name} {...flag} />
-                      ))}
-                    {stop.proofUploading && <Tag {...PROOF_UPLOADING} />}
-                    <CourseTags route={route} stop={stop} />
-                    <StatusTag status={stop.status} />
-                  </StopLine>
-                </button>
-              </li>
-            </Fragment>
-          ))}
-        </ol>
-      )}
+      {isOpen && <CourseList route={route} clock={clock} date={date} row={row} />}
     </RouteCard>
   );
 }

@@ -6,9 +6,8 @@ import { calendarOutline, trashOutline } from 'ionicons/icons';
 import { useState } from 'react';
 import { z } from 'zod';
 import { api } from '../../api/http.js';
-import { useAction, useClock } from '../../api/queries.js';
-import { Press } from '../../components/Buttons.jsx';
-import { ask } from '../../components/Questions.jsx';
+import { useClock } from '../../api/queries.js';
+import { ActionButton, DialogButton } from '../../components/Actions.jsx';
 import { toast } from '../../components/Toast.jsx';
 import { FormDialog } from '../../forms/Form.jsx';
 import { useRuleForm } from '../../forms/useRuleForm.js';
@@ -16,30 +15,33 @@ import { countOf, formatNumber } from '../../utils/format.js';
 import { formatDate } from '../../utils/org-clock.js';
 import { onNextDay } from './order-values.js';
 
-/** Sends the orders and says what became of them. `done` reads on from "3 orders". */
+/** Says what became of a call for many things. `done` reads on from "3 orders", and `nameOf(id)` gives a customer. */
+export function reportBatch({ changed, skipped }, noun, done, nameOf) {
+  const summary = `${countOf(changed, noun)} ${done}.`;
+  if (skipped.length === 0) return toast('success', summary);
+  const [{ id, message }] = skipped;
+  toast('warning', `${summary} Left unchanged: ${formatNumber(skipped.length)}. ${nameOf(id)}: ${message}`);
+}
+
 async function changeAll(path, orders, fields, done) {
   const skipped = [];
   for (let from = 0; from < orders.length; from += LIMITS.ordersAtOnce) {
     const orderIds = orders.slice(from, from + LIMITS.ordersAtOnce).map(({ id }) => id);
     skipped.push(...(await api.post(path, { orderIds, ...fields })).skipped);
   }
-  const summary = `${countOf(orders.length - skipped.length, 'order')} ${done}.`;
-  if (skipped.length === 0) return toast('success', summary);
-  const [{ id, message }] = skipped;
-  const { customerName } = orders.find((order) => order.id === id);
-  toast('warning', `${summary} Left unchanged: ${formatNumber(skipped.length)}. ${customerName}: ${message}`);
+  const nameOf = (id) => orders.find((order) => order.id === id).customerName;
+  reportBatch({ changed: orders.length - skipped.length, skipped }, 'order', done, nameOf);
 }
 
-function NewDateDialog({ orders: given, onClose }) {
+export function NewDateDialog({ orders: given, onClose, onMoved = onClose }) {
   const [orders] = useState(given);
   const clock = useClock();
   const last = orders.reduce((a, b) => (a.windowStart > b.windowStart ? a : b));
   const form = useRuleForm({
     initialValues: { date: clock.dateOf(onNextDay(clock, last).windowStart) },
     rule: z.object({ date }),
-    check: (values) => (values.date && values.date < clock.today() ? { date: 'has already passed' } : {}),
     save: (body) => changeAll('/orders/move', orders, body, `moved to ${formatDate(body.date)}`),
-    onSaved: onClose,
+    onSaved: onMoved,
     guarded: false,
   });
   return (
@@ -59,15 +61,14 @@ function NewDateDialog({ orders: given, onClose }) {
 
 /** `chosen` are the ticked ones among the `open` orders that are listed. */
 export function ChosenOrders({ open, chosen, onChoose }) {
-  const [isMoving, setIsMoving] = useState(false);
-  const remove = useAction((orders) => changeAll('/orders/cancel', orders, {}, 'removed'));
-
-  async function askToRemove() {
-    const title = `Delete ${countOf(chosen.length, 'order')}?`;
-    const text = 'Any that have been dispatched are cancelled, and their drivers are told.';
-    if (await ask({ title, text, yes: 'Delete', no: 'Keep', danger: true })) remove.mutate(chosen);
-  }
-
+  const question = {
+    title: `Delete ${countOf(chosen.length, 'order')}?`,
+    text: 'Any that have been dispatched are cancelled, and their drivers are told.',
+    yes: 'Delete',
+    danger: true,
+  };
+  const remove = () => changeAll('/orders/cancel', chosen, {}, 'deleted');
+  const newDate = (close) => <NewDateDialog orders={chosen} onClose={close} />;
   return (
     <Group gap="xs" mih={36} pl={10} flex="none">
       <Checkbox
@@ -82,15 +83,14 @@ export function ChosenOrders({ open, chosen, onChoose }) {
           <Text fw={600} mx="xs">
             {formatNumber(chosen.length)} selected
           </Text>
-          <Press size="xs" icon={calendarOutline} onClick={() => setIsMoving(true)}>
+          <DialogButton size="xs" icon={calendarOutline} dialog={newDate}>
             Give a new date
-          </Press>
-          <Press size="xs" color="error" icon={trashOutline} loading={remove.isPending} onClick={askToRemove}>
+          </DialogButton>
+          <ActionButton size="xs" color="error" icon={trashOutline} question={question} action={remove}>
             Delete selected
-          </Press>
+          </ActionButton>
         </>
       )}
-      {isMoving && <NewDateDialog orders={chosen} onClose={() => setIsMoving(false)} />}
     </Group>
   );
 }

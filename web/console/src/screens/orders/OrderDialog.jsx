@@ -10,17 +10,17 @@ import { addDays, daysBetween, isDate } from '../../utils/org-clock.js';
 import { onNextDay, orderBody, orderValues, skippedTimes } from './order-values.js';
 import { editOrder, useNewOrder } from './save-order.js';
 
-const titleOf = (order) => (order.needsNewDate ? 'Give a new date' : order.id ? 'Edit order' : 'New order');
-
 /** Edits `order` when it has an id, and otherwise makes one that starts from it. `save` can keep it somewhere else. */
 export function OrderDialog({ title, order: given = {}, submitLabel, save, onSaved, onClose, children }) {
   // Changes are measured from the order as it was when the dialog opened.
   const [order] = useState(given);
+  const isNewDate = order.state === 'needs_date';
+  title ??= isNewDate ? 'Give a new date' : order.id ? 'Edit order' : 'New order';
   const clock = useClock();
   const [date] = useChosenDate();
   const addOrder = useNewOrder();
   const form = useRuleForm({
-    initialValues: orderValues(clock, date, order.needsNewDate ? onNextDay(clock, order) : order),
+    initialValues: orderValues(clock, date, isNewDate ? onNextDay(clock, order) : order),
     rule: orderInput,
     toBody: (values) => orderBody(clock, values, order),
     check: (values) => skippedTimes(clock, values),
@@ -33,36 +33,22 @@ export function OrderDialog({ title, order: given = {}, submitLabel, save, onSav
   });
 
   return (
-    <FormDialog form={form} title={title ?? titleOf(order)} size={980} submitLabel={submitLabel} onClose={onClose}>
+    <FormDialog form={form} title={title} size={980} submitLabel={submitLabel} onClose={onClose}>
       {children}
       <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="lg">
         <Stack gap="sm">
           <FieldRow>
-            <TextInput
-              {...form.field('customerName', 'Customer name')}
-              data-autofocus={!order.needsNewDate || undefined}
-              autoComplete="off"
-            />
-            <TextInput {...form.field('reference', 'Reference')} placeholder="Optional" autoComplete="off" />
+            <TextInput {...form.field('customerName', 'Customer name')} data-autofocus={!isNewDate || undefined} />
+            <TextInput {...form.field('reference', 'Reference')} placeholder="Optional" />
           </FieldRow>
           <PlaceFields form={form} mapHeight={230} />
         </Stack>
         <Stack gap="sm">
           <FieldRow>
-            <TextInput
-              {...form.field('customerEmail', 'Customer email')}
-              type="email"
-              placeholder="Optional"
-              autoComplete="off"
-            />
-            <TextInput
-              {...form.field('customerPhone', 'Customer phone')}
-              type="tel"
-              placeholder="Optional"
-              autoComplete="off"
-            />
+            <TextInput {...form.field('customerEmail', 'Customer email')} type="email" placeholder="Optional" />
+            <TextInput {...form.field('customerPhone', 'Customer phone')} type="tel" placeholder="Optional" />
           </FieldRow>
-          <WindowFields form={form} zone={clock.zone} isFirst={order.needsNewDate} />
+          <WindowFields form={form} zone={clock.zone} isFirst={isNewDate} />
           <FieldRow>
             <NumberField {...form.field('serviceMin', 'Service minutes')} />
             <NumberField {...form.field('load', 'Load')} />

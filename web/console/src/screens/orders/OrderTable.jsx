@@ -1,38 +1,32 @@
 import { Checkbox, Group } from '@mantine/core';
+import { STATE_WORDS } from '@route-manager/core/results';
 import { RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
-import { calendarOutline, createOutline, documentTextOutline, trashOutline } from 'ionicons/icons';
+import { createOutline, documentTextOutline, trashOutline } from 'ionicons/icons';
 import { useState } from 'react';
 import { api } from '../../api/http.js';
 import { useAction, useClock } from '../../api/queries.js';
 import { IconPress, Press } from '../../components/Buttons.jsx';
 import { Clipped, DataTable } from '../../components/DataTable.jsx';
 import { ask } from '../../components/Questions.jsx';
-import { StatusTag, Tag, UrgentTag } from '../../components/Tag.jsx';
+import { StateTag, UrgentTag } from '../../components/Tag.jsx';
 import { StopPanel } from '../stop/StopPanel.jsx';
 import { ChosenOrders } from './ChosenOrders.jsx';
 import { orderColumns } from './order-columns.jsx';
-import { STATUS_LABELS, statusOf } from './order-status.js';
 
-function Status({ order }) {
-  if (order.needsNewDate) {
-    return (
-      <Tag
-        tone="warning"
-        icon={calendarOutline}
-        label={RESCHEDULE_REASONS[order.rescheduleReason] ?? 'Not delivered'}
-      />
-    );
-  }
-  const isPlanned = statusOf(order) !== 'unplanned';
-  return isPlanned ? <StatusTag status={order.status} /> : <span className="muted">{STATUS_LABELS.unplanned}</span>;
+function State({ order: { state, rescheduleReason } }) {
+  if (state === 'unplanned') return <span className="muted">{STATE_WORDS.unplanned}</span>;
+  return <StateTag state={state} label={state === 'needs_date' ? RESCHEDULE_REASONS[rescheduleReason] : undefined} />;
 }
+
+const isUndelivered = (order) => order.state !== 'delivered';
+const needsDate = (order) => order.state === 'needs_date';
 
 export function OrderTable({ orders, date, onEdit }) {
   const clock = useClock();
   const [stopId, setStopId] = useState(null);
   const [ticked, setTicked] = useState(new Set());
   // Only what is listed can be acted on, whatever was ticked before a filter hid it.
-  const open = orders.filter((order) => order.status !== 'Completed');
+  const open = orders.filter(isUndelivered);
   const chosen = open.filter(({ id }) => ticked.has(id));
   const choose = (some) => setTicked(new Set(some.map(({ id }) => id)));
   const remove = useAction((order) => api.delete(`/orders/${order.id}`), { done: 'Order removed.' });
@@ -40,11 +34,11 @@ export function OrderTable({ orders, date, onEdit }) {
   async function askToRemove(order) {
     const afterDispatch = order.stopId ? '\n\nIf it has been dispatched, it is cancelled and its driver is told.' : '';
     const text = `${order.customerName}, ${order.address}${afterDispatch}`;
-    if (await ask({ title: 'Delete this order?', text, yes: 'Delete', no: 'Keep', danger: true })) remove.mutate(order);
+    if (await ask({ title: 'Delete this order?', text, yes: 'Delete', danger: true })) remove.mutate(order);
   }
 
   const tick = (order) =>
-    order.status !== 'Completed' && (
+    isUndelivered(order) && (
       <Checkbox
         aria-label={`Select ${order.customerName}`}
         checked={ticked.has(order.id)}
@@ -54,14 +48,14 @@ export function OrderTable({ orders, date, onEdit }) {
 
   const status = (order) => (
     <Group gap={4}>
-      <Status order={order} />
+      <State order={order} />
       {order.urgent && <UrgentTag />}
     </Group>
   );
 
   const buttons = (order) => (
     <Group gap={0} justify="end" wrap="nowrap">
-      {order.needsNewDate && (
+      {needsDate(order) && (
         <Press size="xs" mr={4} aria-label={`New date for ${order.customerName}`} onClick={() => onEdit(order)}>
           New date
         </Press>
@@ -73,10 +67,10 @@ export function OrderTable({ orders, date, onEdit }) {
           onClick={() => setStopId(order.stopId)}
         />
       )}
-      {!order.needsNewDate && order.status !== 'Completed' && (
+      {!needsDate(order) && isUndelivered(order) && (
         <IconPress icon={createOutline} label={`Edit ${order.customerName}`} onClick={() => onEdit(order)} />
       )}
-      {order.status !== 'Completed' && (
+      {isUndelivered(order) && (
         <IconPress icon={trashOutline} label={`Delete ${order.customerName}`} onClick={() => askToRemove(order)} />
       )}
     </Group>
@@ -92,7 +86,7 @@ export function OrderTable({ orders, date, onEdit }) {
     {
       title: 'Actions',
       unlabelled: true,
-      width: orders.some((order) => order.needsNewDate) ? 184 : 120,
+      width: orders.some(needsDate) ? 184 : 120,
       cell: buttons,
     },
   ];

@@ -1,9 +1,10 @@
 import { Group, NativeSelect, SegmentedControl, Text, TextInput } from '@mantine/core';
 import { useDebouncedValue } from '@mantine/hooks';
+import { LISTED_STATES, STATE_WORDS } from '@route-manager/core/results';
 import { add, calendarOutline, cloudUploadOutline, cubeOutline, search } from 'ionicons/icons';
 import { useState } from 'react';
-import { Link } from 'wouter';
 import { useClock, useGet } from '../../api/queries.js';
+import { LinkButton } from '../../components/Actions.jsx';
 import { Press } from '../../components/Buttons.jsx';
 import { DateChooser } from '../../components/DateChooser.jsx';
 import { Icon } from '../../components/Icon.jsx';
@@ -11,11 +12,10 @@ import { Notice } from '../../components/Notice.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Empty, Loaded } from '../../components/States.jsx';
 import { toast } from '../../components/Toast.jsx';
-import { useChosenDate, useLinkTo } from '../../utils/chosen-date.js';
+import { useChosenDate } from '../../utils/chosen-date.js';
 import { countOf, sortedBy } from '../../utils/format.js';
 import { formatDate } from '../../utils/org-clock.js';
 import { useWaitingRows } from '../import/waiting-rows.js';
-import { STATUS_LABELS, statusOf } from './order-status.js';
 import { OrderDialog } from './OrderDialog.jsx';
 import { OrderTable } from './OrderTable.jsx';
 
@@ -37,25 +37,35 @@ const inDayOrder = ({ orders }) => ({
   ),
 });
 
-const STATUS_CHOICES = Object.entries({ '': 'Any status', ...STATUS_LABELS }).map(([value, label]) => ({
-  value,
-  label,
-}));
+const STATUS_CHOICES = ['', ...LISTED_STATES].map((value) => ({ value, label: STATE_WORDS[value] ?? 'Any status' }));
 
 const foundWords = ({ orders, more }) =>
   more
     ? `More than ${countOf(orders.length, 'order')} match, and these are the latest. Add a word to see fewer.`
     : `${countOf(orders.length, 'order')} found.`;
 
+function WaitingRows() {
+  const { rows } = useWaitingRows();
+  if (rows.length === 0) return null;
+  const dropPins = (
+    <LinkButton to="/orders/import" size="xs" variant="white" color="warning">
+      Drop pins
+    </LinkButton>
+  );
+  return (
+    <Notice tone="warning" action={dropPins}>
+      {countOf(rows.length, 'imported row')} can't be planned without a pin.
+    </Notice>
+  );
+}
+
 export function Orders() {
   const clock = useClock();
   const [date] = useChosenDate();
-  const linkTo = useLinkTo();
   const [chosenList, setChosenList] = useState('date');
   const [typed, setTyped] = useState('');
   const [q] = useDebouncedValue(typed.trim(), 200);
   const [status, setStatus] = useState('');
-  const waiting = useWaitingRows().rows.length;
   const [editing, setEditing] = useState(null);
 
   const queries = {
@@ -72,27 +82,16 @@ export function Orders() {
       beside={<DateChooser />}
       actions={
         <>
-          <Press component={Link} href={linkTo('/orders/import')} icon={cloudUploadOutline}>
+          <LinkButton to="/orders/import" icon={cloudUploadOutline}>
             Import CSV or Excel
-          </Press>
+          </LinkButton>
           <Press main icon={add} onClick={() => setEditing({})}>
             New order
           </Press>
         </>
       }
     >
-      {waiting > 0 && (
-        <Notice
-          tone="warning"
-          action={
-            <Press size="xs" variant="white" color="warning" component={Link} href={linkTo('/orders/import')}>
-              Drop pins
-            </Press>
-          }
-        >
-          {countOf(waiting, 'imported row')} can't be planned without a pin.
-        </Notice>
-      )}
+      <WaitingRows />
       <Group gap="xs" flex="none">
         {q ? (
           <Text role="status">{queries.found.data && foundWords(queries.found.data)}</Text>
@@ -127,7 +126,7 @@ export function Orders() {
       </Group>
       <Loaded query={queries[list]} what="the orders">
         {({ orders }) => {
-          const shown = status ? orders.filter((order) => statusOf(order) === status) : orders;
+          const shown = status ? orders.filter((order) => order.state === status) : orders;
           if (shown.length === 0) return <Empty {...EMPTY[orders.length > 0 ? 'filtered' : list]} />;
           return (
             <OrderTable

@@ -73,10 +73,14 @@ export function DragArea({ onDrop, children }) {
   );
 }
 
-/** The props that make an element the end of a route. `where` is read out, and `look` is 'before' or 'into'. */
-export function useRouteEnd({ id, position, where, look, disabled }) {
-  const { setNodeRef, isOver } = useDroppable({ id, data: { position, where }, disabled });
-  return { ref: setNodeRef, 'data-drop': isOver ? look : undefined };
+/** The end of `route`, or of an idle van's, as a place to drop. `look` is 'before' or 'into'. */
+export function RouteEnd({ route: { id, vehicle, stops }, look, disabled, ...props }) {
+  const data = {
+    position: { routeId: id, vehicleId: vehicle.id, index: stops.length },
+    where: `the end of ${vehicle.name}`,
+  };
+  const { setNodeRef, isOver } = useDroppable({ id: `${look}-${vehicle.id}`, data, disabled });
+  return <div ref={setNodeRef} data-drop={isOver ? look : undefined} {...props} />;
 }
 
 /** `onPress(id)` is called for a click or Enter, where there was no drag. */

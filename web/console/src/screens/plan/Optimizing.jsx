@@ -5,7 +5,7 @@ import { api } from '../../api/http.js';
 import { useAction } from '../../api/queries.js';
 import { Press } from '../../components/Buttons.jsx';
 import { Notice } from '../../components/Notice.jsx';
-import { ProgressBar } from '../../components/ProgressBar.jsx';
+import { ProgressBar } from '../../components/States.jsx';
 import { dismissToast } from '../../components/Toast.jsx';
 import { useProgress } from './plan-data.js';
 

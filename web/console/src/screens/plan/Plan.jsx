@@ -2,7 +2,7 @@ import { Anchor } from '@mantine/core';
 import { LIMITS } from '@route-manager/core/limits';
 import { createOutline, cubeOutline, lockClosed, paperPlane } from 'ionicons/icons';
 import { Link } from 'wouter';
-import { Press } from '../../components/Buttons.jsx';
+import { LinkButton } from '../../components/Actions.jsx';
 import { DateChooser } from '../../components/DateChooser.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { Screen } from '../../components/Screen.jsx';
@@ -42,22 +42,17 @@ export function Plan() {
               <PlanBoard key={plan.id} plan={plan} />
             </>
           ) : (
-            <NoOrders />
+            <Empty
+              icon={cubeOutline}
+              title="No orders for this date"
+              text="Add or import orders, or choose another date."
+            >
+              <LinkButton to="/orders">Open Orders</LinkButton>
+            </Empty>
           )
         }
       </Loaded>
     </Screen>
-  );
-}
-
-function NoOrders() {
-  const linkTo = useLinkTo();
-  return (
-    <Empty icon={cubeOutline} title="No orders for this date" text="Add or import orders, or choose another date.">
-      <Press component={Link} href={linkTo('/orders')}>
-        Open Orders
-      </Press>
-    </Empty>
   );
 }
 

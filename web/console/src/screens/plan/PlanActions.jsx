@@ -2,6 +2,7 @@ import { lockClosedOutline, paperPlaneOutline } from 'ionicons/icons';
 import { api } from '../../api/http.js';
 import { Press } from '../../components/Buttons.jsx';
 import { ask } from '../../components/Questions.jsx';
+import { inState } from '../../routes/Course.jsx';
 import { countOf } from '../../utils/format.js';
 import { OptimizeButton } from './Optimizing.jsx';
 import { hasOrders, stopCount, usePlanChange } from './plan-data.js';
@@ -23,7 +24,7 @@ function dispatchQuestion(plan, routes) {
 }
 
 function closeQuestion(plan) {
-  const left = stopsOf(plan.routes).filter((stop) => stop.status === 'Pending').length + plan.unassigned.length;
+  const left = inState(stopsOf(plan.routes), 'ahead', 'owed').length + plan.unassigned.length;
   return {
     title: 'Close this plan?',
     text: `${countOf(left, 'order')} will move to “Needs new date”, and pending stops will leave the drivers’ phones.`,
@@ -38,14 +39,8 @@ const closedMessage = ({ status }) =>
     ? 'Plan closed.'
     : 'Pending stops are off the routes. The plan closes when the stops under way do.';
 
-const cannotGoOn = ({ dispatchedAt, shiftEndAt, problems }) =>
-  dispatchedAt &&
-  problems.some(
-    ({ code }) => ['retired', 'off_road'].includes(code) || (code === 'shift' && Date.parse(shiftEndAt) <= Date.now()),
-  );
-
 function optimizeQuestion(plan) {
-  const stopped = plan.routes.filter(cannotGoOn).map((route) => route.vehicle.name);
+  const stopped = plan.routes.filter((route) => route.cannotGoOn).map((route) => route.vehicle.name);
   const replanned = [
     'Pending stops may change places, and drivers will be told. None is taken off: you will see any that no longer fit a shift, and choose what to do with them.',
     stopped.length > 0 && `The stops of ${stopped.join(' and ')} will go to other vans, as far as they fit.`,

@@ -2,8 +2,7 @@ import { useEffect, useState } from 'react';
 import { api } from '../../api/http.js';
 import { useClock } from '../../api/queries.js';
 import { routeColor } from '../../routes/route-points.js';
-import { ListAndMap } from '../../routes/RouteParts.jsx';
-import { useOpenRoutes } from '../../routes/useOpenRoutes.js';
+import { ListAndMap, useOpenRoutes } from '../../routes/RouteParts.jsx';
 import { DragArea } from './Dragging.jsx';
 import { MoveDialog } from './MoveDialog.jsx';
 import { moveRequest, withMove } from './moves.js';
@@ -21,7 +20,7 @@ export function PlanBoard({ plan }) {
   const [changingId, setChangingId] = useState(null);
   const pressed = plan.routes
     .flatMap((route) => route.stops)
-    .find(({ id, status }) => id === pressedId && status === 'Pending');
+    .find(({ id, state }) => id === pressedId && state === 'ahead');
   const move = usePlanChange(({ stopId, request }) => api.post(`/stops/${stopId}/move`, request));
   const routes = move.isPending ? withMove(plan.routes, move.variables.stopId, move.variables.to) : plan.routes;
 

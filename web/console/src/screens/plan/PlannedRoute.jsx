@@ -1,59 +1,39 @@
 import { Stack } from '@mantine/core';
 import { moonOutline, paperPlane } from 'ionicons/icons';
-import { Fragment, memo } from 'react';
+import { memo } from 'react';
 import { Press } from '../../components/Buttons.jsx';
 import { Notice } from '../../components/Notice.jsx';
-import { StatusTag, Tag } from '../../components/Tag.jsx';
-import { CourseTags, Interludes, stopTime } from '../../routes/Course.jsx';
-import { LateTag, OFF_ROAD, RouteCard, RouteHeader, StopLine } from '../../routes/RouteParts.jsx';
+import { StateTag, Tag } from '../../components/Tag.jsx';
+import { CourseList, CourseStop } from '../../routes/Course.jsx';
+import { OFF_ROAD, RouteCard, RouteHeader, Who } from '../../routes/RouteParts.jsx';
 import classes from '../../routes/routes.module.css';
-import { runningLate } from '../../routes/running-order.js';
 import { countOf, formatKm, formatMinutes, formatNumber } from '../../utils/format.js';
-import { DraggableStop, useRouteEnd } from './Dragging.jsx';
+import { DraggableStop, RouteEnd } from './Dragging.jsx';
 import { DriverChooser, IdleDriverChooser } from './DriverChooser.jsx';
+import { idleRoute } from './moves.js';
 
-const endOf = (route) => ({
-  position: { routeId: route.id, vehicleId: route.vehicleId, index: route.stops.length },
-  where: `the end of ${route.vehicle.name}`,
-});
-
-function FoldedTarget({ route, isOpen, children }) {
-  const target = useRouteEnd({ ...endOf(route), id: `header-${route.id}`, look: 'into', disabled: isOpen });
-  return <div {...target}>{children}</div>;
+// Once a route is being driven, its stops' ETAs say more than its planned start and end.
+function hoursOf({ departAt, returnAt, shiftEndAt, dispatchedAt }, time) {
+  const planned = dispatchedAt ? '' : `Leaves ${time(departAt)}, and is back at ${time(returnAt)}. `;
+  return `${planned}The shift ends at ${time(shiftEndAt)}.`;
 }
 
-function ReturnToDepot({ route, children }) {
-  const target = useRouteEnd({ ...endOf(route), id: `end-${route.id}`, look: 'before' });
-  return (
-    <div className={`${classes.row} ${classes.depot}`} {...target}>
-      {children}
-    </div>
-  );
-}
-
-function Stops({ route, date, clock, isLocked, onPress }) {
-  const time = (at) => clock.time(at, date);
+const UnfoldedRoute = memo(function UnfoldedRoute({ route, date, clock, isLocked, onPress }) {
   const row = (stop, index) => {
+    // A draft's stops are renumbered as soon as one is dropped, before the server has answered.
+    const number = route.dispatchedAt ? stop.number : index + 1;
     const line = (
-      <StopLine
-        number={route.dispatchedAt ? stop.number : index + 1}
-        order={stop.order}
-        time={stopTime(stop, time)}
-        window={clock.window(stop.order, date)}
-      >
+      <CourseStop route={route} stop={stop} number={number} clock={clock} date={date}>
         {stop.pastShift && <Tag tone="warning" icon={moonOutline} label="After the shift" />}
-        <CourseTags route={route} stop={stop} />
-        {stop.status !== 'Pending' && <StatusTag status={stop.status} />}
-      </StopLine>
+        {stop.state !== 'ahead' && <StateTag state={stop.result} />}
+      </CourseStop>
     );
-    if (stop.status !== 'Pending') {
-      return <li className={`${classes.row} ${classes.fixed}`}>{line}</li>;
-    }
+    if (stop.state !== 'ahead') return <li className={`${classes.row} ${classes.fixed}`}>{line}</li>;
     return (
       <DraggableStop
         id={stop.id}
         name={stop.order.customerName}
-        where={`stop ${index + 1} of ${route.vehicle.name}`}
+        where={`stop ${number} of ${route.vehicle.name}`}
         position={{ routeId: route.id, index }}
         disabled={isLocked}
         onPress={onPress}
@@ -62,30 +42,12 @@ function Stops({ route, date, clock, isLocked, onPress }) {
       </DraggableStop>
     );
   };
-  return route.stops.map((stop, index) => (
-    <Fragment key={stop.id}>
-      <Interludes route={route} stop={stop} time={time} />
-      {row(stop, index)}
-    </Fragment>
-  ));
-}
-
-// Once a route is being driven, its stops' ETAs say more than its planned start and end.
-function hoursOf({ departAt, returnAt, shiftEndAt, dispatchedAt }, time) {
-  const planned = dispatchedAt ? '' : `Leaves ${time(departAt)}, and is back at ${time(returnAt)}. `;
-  return `${planned}The shift ends at ${time(shiftEndAt)}.`;
-}
-
-const UnfoldedRoute = memo(function UnfoldedRoute(props) {
-  const { route, date, clock } = props;
   return (
     <>
-      <ol>
-        <Stops {...props} />
-      </ol>
-      <ReturnToDepot route={route}>
+      <CourseList route={route} clock={clock} date={date} row={row} />
+      <RouteEnd route={route} look="before" className={`${classes.row} ${classes.depot}`}>
         {route.stops.length === 0 ? 'No stops. Drag one here.' : hoursOf(route, (at) => clock.time(at, date))}
-      </ReturnToDepot>
+      </RouteEnd>
     </>
   );
 });
@@ -103,7 +65,6 @@ function wordsOf({ code, message }, { stops }) {
 }
 
 const Heading = memo(function Heading({ route, isOpen, setOpen, onChange }) {
-  const late = runningLate(route.stops);
   const problems = route.problems.filter((problem) => problem.blocking);
   const summary = [
     countOf(route.stops.length, 'stop'),
@@ -112,14 +73,8 @@ const Heading = memo(function Heading({ route, isOpen, setOpen, onChange }) {
     `load ${formatNumber(route.load)} of ${formatNumber(route.vehicle.capacity)}`,
   ];
   return (
-    <FoldedTarget route={route} isOpen={isOpen}>
-      <RouteHeader
-        name={route.vehicle.name}
-        isOpen={isOpen}
-        onToggle={() => setOpen(route.id, !isOpen)}
-        summary={summary.join(' · ')}
-      >
-        {late > 0 && <LateTag label={`${late} late`} />}
+    <RouteEnd route={route} look="into" disabled={isOpen}>
+      <RouteHeader route={route} isOpen={isOpen} setOpen={setOpen} summary={summary.join(' · ')}>
         {route.vehicle.offRoad ? (
           <Tag {...OFF_ROAD} />
         ) : (
@@ -137,7 +92,7 @@ const Heading = memo(function Heading({ route, isOpen, setOpen, onChange }) {
           ))}
         </Stack>
       )}
-    </FoldedTarget>
+    </RouteEnd>
   );
 });
 
@@ -148,24 +103,15 @@ export const PlannedRoute = ({ color, isOpen, setOpen, onChange, ...props }) => 
   </RouteCard>
 );
 
-export function IdleVehicle({ plan, vehicle, onChange }) {
-  const position = { routeId: null, vehicleId: vehicle.id, index: 0 };
-  const target = useRouteEnd({
-    id: `idle-${vehicle.id}`,
-    position,
-    where: `${vehicle.name}, which has no stops`,
-    look: 'into',
-  });
-  return (
-    <RouteCard name={vehicle.name}>
-      <div className={classes.row} {...target}>
-        <span className={classes.who}>
-          <strong className="clip">{vehicle.name}</strong>
-          {!vehicle.offRoad && plan.routes.length > 0 && <span>Not used. Drag a stop here.</span>}
-        </span>
-        {vehicle.offRoad ? <Tag {...OFF_ROAD} /> : <IdleDriverChooser planId={plan.id} vehicle={vehicle} />}
-        <ChangeButton vehicle={vehicle} onChange={onChange} />
-      </div>
-    </RouteCard>
-  );
-}
+export const IdleVehicle = ({ plan, vehicle, onChange }) => (
+  <RouteCard name={vehicle.name}>
+    <RouteEnd route={idleRoute(vehicle)} look="into" className={classes.row}>
+      <Who
+        name={vehicle.name}
+        detail={!vehicle.offRoad && plan.routes.length > 0 ? 'Not used. Drag a stop here.' : ''}
+      />
+      {vehicle.offRoad ? <Tag {...OFF_ROAD} /> : <IdleDriverChooser planId={plan.id} vehicle={vehicle} />}
+      <ChangeButton vehicle={vehicle} onChange={onChange} />
+    </RouteEnd>
+  </RouteCard>
+);

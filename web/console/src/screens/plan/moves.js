@@ -24,3 +24,6 @@ export function withMove(routes, stopId, to) {
     return others.length === route.stops.length ? route : { ...route, stops: others };
   });
 }
+
+/** The empty route of a vehicle that has none yet. */
+export const idleRoute = (vehicle) => ({ id: null, vehicle, stops: [], load: 0 });

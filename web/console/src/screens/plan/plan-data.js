@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { api } from '../../api/http.js';
 import { queryClient, refreshAll, useGet } from '../../api/queries.js';
 import { dismissToast, toast } from '../../components/Toast.jsx';
-import { inRunningOrder } from '../../routes/running-order.js';
+import { inRunningOrder } from '../../routes/Course.jsx';
 import { sortedBy } from '../../utils/format.js';
 
 const BUSY_POLL_MS = 400;

@@ -75,7 +75,7 @@ export function SignIn() {
 
 export const SessionEndedDialog = ({ email: knownEmail }) => (
   <Dialog title="Sign in again">
-    <Text mb="sm">Your session has ended. Anything you were typing is still here.</Text>
+    <Text>Your session has ended. Anything you were typing is still here.</Text>
     <SignInForm knownEmail={knownEmail} />
   </Dialog>
 );

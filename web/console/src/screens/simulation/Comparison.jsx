@@ -3,7 +3,7 @@ import { FigureTable } from '../../components/Figures.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { Heading } from '../../components/Screen.jsx';
 import classes from '../../routes/routes.module.css';
-import { ShortList } from '../../routes/ShortList.jsx';
+import { ShortList } from '../../routes/RouteParts.jsx';
 import { TOTALS } from '../plan/Summary.jsx';
 
 const TITLES = [<VisuallyHidden>Total</VisuallyHidden>, 'Plan', 'Simulation', 'Difference'];

@@ -1,10 +1,10 @@
 // A simulation's vehicles and orders. Hypothetical ones are listed first.
 import { Group } from '@mantine/core';
 import { add, flaskOutline, removeCircleOutline } from 'ionicons/icons';
-import { useState } from 'react';
 import { api } from '../../api/http.js';
 import { useAction, useClock, useOrg } from '../../api/queries.js';
-import { IconPress, Press } from '../../components/Buttons.jsx';
+import { DialogButton } from '../../components/Actions.jsx';
+import { IconPress } from '../../components/Buttons.jsx';
 import { DataTable } from '../../components/DataTable.jsx';
 import { Heading } from '../../components/Screen.jsx';
 import { Tag } from '../../components/Tag.jsx';
@@ -15,7 +15,7 @@ import { orderColumns } from '../orders/order-columns.jsx';
 import { OrderDialog } from '../orders/OrderDialog.jsx';
 import classes from './WhatIf.module.css';
 
-function Items({ title, noun, items, columns, nameOf, onAdd, onRemove }) {
+function Items({ title, noun, items, columns, nameOf, dialog, onRemove }) {
   const last = {
     title: 'Actions',
     unlabelled: true,
@@ -30,9 +30,9 @@ function Items({ title, noun, items, columns, nameOf, onAdd, onRemove }) {
   return (
     <>
       <Heading title={`${title} (${formatNumber(items.length)})`}>
-        <Press size="xs" icon={add} onClick={onAdd}>
+        <DialogButton size="xs" icon={add} dialog={dialog}>
           Add {noun}
-        </Press>
+        </DialogButton>
       </Heading>
       {items.length > 0 && (
         <DataTable
@@ -49,7 +49,6 @@ function Items({ title, noun, items, columns, nameOf, onAdd, onRemove }) {
 export function WhatIf({ plan, children }) {
   const clock = useClock();
   const { depot } = useOrg();
-  const [adding, setAdding] = useState(null);
   const { vehicles, orders } = plan.simulation;
   const edit = (changes) => api.patch(`/simulations/${plan.id}`, changes);
   const remove = useAction(edit);
@@ -59,6 +58,19 @@ export function WhatIf({ plan, children }) {
     ...vehicles.at(-1),
     name: `Extra van ${vehicles.filter((vehicle) => vehicle.hypothetical).length + 1}`,
   };
+
+  const newVehicle = (close) => (
+    <VehicleDialog
+      title="Hypothetical vehicle"
+      vehicle={likeTheLast}
+      withDriver={false}
+      save={(vehicle) => edit({ addVehicles: [vehicle] })}
+      onClose={close}
+    />
+  );
+  const newOrder = (close) => (
+    <OrderDialog title="Hypothetical order" save={(order) => edit({ addOrders: [order] })} onClose={close} />
+  );
 
   return (
     <div className={classes.sideBySide}>
@@ -70,7 +82,7 @@ export function WhatIf({ plan, children }) {
           items={sortedBy(vehicles, (vehicle) => vehicle.name)}
           columns={vehicleColumns(depot)}
           nameOf={(vehicle) => vehicle.name}
-          onAdd={() => setAdding('vehicle')}
+          dialog={newVehicle}
           onRemove={(id) => remove.mutate({ removeVehicleIds: [id] })}
         />
         <Items
@@ -79,26 +91,10 @@ export function WhatIf({ plan, children }) {
           items={orders}
           columns={orderColumns(clock, plan.date)}
           nameOf={(order) => order.customerName}
-          onAdd={() => setAdding('order')}
+          dialog={newOrder}
           onRemove={(id) => remove.mutate({ removeOrderIds: [id] })}
         />
       </div>
-      {adding === 'vehicle' && (
-        <VehicleDialog
-          title="Hypothetical vehicle"
-          vehicle={likeTheLast}
-          withDriver={false}
-          save={(vehicle) => edit({ addVehicles: [vehicle] })}
-          onClose={() => setAdding(null)}
-        />
-      )}
-      {adding === 'order' && (
-        <OrderDialog
-          title="Hypothetical order"
-          save={(order) => edit({ addOrders: [order] })}
-          onClose={() => setAdding(null)}
-        />
-      )}
     </div>
   );
 }

@@ -1,9 +1,9 @@
 // An org with no vehicle yet is shown what to do first. Any other goes straight to its orders.
 import { Group, Stack, Text, ThemeIcon } from '@mantine/core';
 import { busOutline, checkmark, cubeOutline, homeOutline, mapOutline, personOutline } from 'ionicons/icons';
-import { Link, Redirect } from 'wouter';
+import { Redirect } from 'wouter';
 import { useOrg, useUsers, useVehicles } from '../../api/queries.js';
-import { Press } from '../../components/Buttons.jsx';
+import { LinkButton } from '../../components/Actions.jsx';
 import { Icon } from '../../components/Icon.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Loaded } from '../../components/States.jsx';
@@ -71,9 +71,9 @@ const Step = ({ icon, title, text, screen, done }) => (
         Done
       </Text>
     ) : (
-      <Press component={Link} href={`/${screen.toLowerCase()}`} variant="white">
+      <LinkButton to={`/${screen.toLowerCase()}`} variant="white">
         Open {screen}
-      </Press>
+      </LinkButton>
     )}
   </Group>
 );

@@ -1,7 +1,3 @@
-.page {
-  display: none;
-}
-
 @media print {
   body:has(> .page) > :not(.page) {
     display: none !important;

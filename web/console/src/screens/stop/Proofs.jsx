@@ -1,13 +1,13 @@
-import { Box, Loader, SimpleGrid, Stack, Text, UnstyledButton } from '@mantine/core';
+import { Box, SimpleGrid, Stack, Text, UnstyledButton } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { PROOF_KINDS } from '@route-manager/core/proof-policy';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 import { call } from '../../api/http.js';
-import { Press } from '../../components/Buttons.jsx';
 import { Dialog } from '../../components/Dialog.jsx';
 import { Notice } from '../../components/Notice.jsx';
-import { captionOf } from './stop-words.js';
+import { Loaded } from '../../components/States.jsx';
+import { captionOf } from './visits.js';
 
 // Proof files need the Bearer header, so each is fetched and shown from memory.
 export const fileQuery = (proof) => ({
@@ -70,27 +70,19 @@ const Recording = ({ blob, onError }) => (
 function ProofFile({ proof }) {
   const [isUnreadable, setUnreadable] = useState(false);
   const file = useQuery(fileQuery(proof));
-  if (file.error) {
-    const retry = (
-      <Press size="xs" color="error" variant="outline" onClick={() => file.refetch()}>
-        Try again
-      </Press>
-    );
-    return (
-      <Notice tone="error" action={retry}>
-        {file.error.message}
-      </Notice>
-    );
-  }
-  if (!file.data) return <Loader size="sm" role="status" aria-label="Loading the proof" />;
   if (isUnreadable)
     return <Notice tone="warning">This browser can’t open the file ({proof.contentType}). Try another browser.</Notice>;
   const Viewer = proof.kind === 'voice' ? Recording : Picture;
-  return <Viewer blob={file.data} proof={proof} onError={() => setUnreadable(true)} />;
+  return (
+    <Loaded query={file} what="the proof">
+      {(blob) => <Viewer blob={blob} proof={proof} onError={() => setUnreadable(true)} />}
+    </Loaded>
+  );
 }
 
 /** `stamp(proof)` says when it was taken. */
 export function Proofs({ proofs, stamp }) {
+  if (proofs.length === 0) return null;
   const inOrder = PROOF_KINDS.flatMap((kind) => proofs.filter((proof) => proof.kind === kind));
   return (
     <SimpleGrid cols={2} spacing="sm">

@@ -1,4 +1,5 @@
 import { Anchor, CopyButton, Group, Stack, Text, Title } from '@mantine/core';
+import { STATE_WORDS } from '@route-manager/core/results';
 import { asPrinted } from '@route-manager/core/scans';
 import { RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
 import { copyOutline } from 'ionicons/icons';
@@ -18,12 +19,12 @@ export const Section = ({ title, children }) => (
 
 const StopLink = (props) => <Anchor component="button" size="sm" ta="start" underline="always" {...props} />;
 
-export function Scans({ stop: { scans, scanResult, strays, attempt, order }, onSelect }) {
+export function Scans({ stop: { scans, scanResult, strays, attempt, order, planner }, onSelect }) {
   if (!scans.some((scan) => scan.attempt === attempt)) {
     return (
       order.barcodes.length > 0 && (
         <Section title="Items">
-          <Facts facts={[['Not scanned', order.barcodes.join(', ')]]} />
+          <Facts facts={[[planner ? 'Expected' : 'Not scanned', order.barcodes.join(', ')]]} />
         </Section>
       )
     );
@@ -66,13 +67,13 @@ function emailState({ id, status, sentAt, error, attempts }, time) {
   return error ? `Waiting. ${error}` : 'Waiting to be sent';
 }
 
-export function Customer({ stop: { order, notifications, trackingUrl }, time }) {
+export function Customer({ stop: { currentOrder, notifications, trackingUrl }, time }) {
   const { trackingLinks } = useOrg();
   return (
     <Section title="Customer tracking">
       <Facts
         facts={[
-          ['Email', order.customerEmail ?? 'None given'],
+          ['Email', currentOrder.customerEmail ?? 'None given'],
           ...notifications.map((email) => [emailName(email), emailState(email, time)]),
         ]}
       />
@@ -125,17 +126,20 @@ function describeEvent({ type, status, reason, note, code }) {
   return [status, RESCHEDULE_REASONS[reason], note && `“${note}”`].filter(Boolean).join(' · ');
 }
 
-export function History({ stop: { events, otherAttempts, checkOutAt, checkOutAssumed }, time, onSelect }) {
+export function History({ stop, time, onSelect }) {
+  const { events, otherAttempts, checkOutAt, checkOutAssumed, planner } = stop;
   if (events.length + otherAttempts.length === 0) return null;
-  const assumed = checkOutAssumed ? [[time(checkOutAt), 'Check-out assumed, since the driver made none']] : [];
+  const facts = events.map((event) => [
+    time(event.at),
+    `${describeEvent(event)} (${event.byOffice ? 'the office: ' : ''}${event.userName})`,
+  ]);
+  if (checkOutAssumed && !planner) facts.push([time(checkOutAt), 'Check-out assumed, since the driver made none']);
   return (
     <Section title="History">
-      <Facts
-        facts={[...events.map((event) => [time(event.at), `${describeEvent(event)} (${event.userName})`]), ...assumed]}
-      />
-      {otherAttempts.map(({ id, status, outcomeAt }) => (
+      <Facts facts={facts} />
+      {otherAttempts.map(({ id, result, outcomeAt }) => (
         <StopLink key={id} onClick={() => onSelect(id)}>
-          Another attempt: {status} {outcomeAt && time(outcomeAt)}
+          Another attempt: {STATE_WORDS[result]} {outcomeAt && time(outcomeAt)}
         </StopLink>
       ))}
     </Section>

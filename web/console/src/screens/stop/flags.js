@@ -45,6 +45,11 @@ const FLAGS = {
     'Already delivered',
     'An earlier attempt turned out to have delivered this order, so this stop was not needed.',
   ),
+  old_address: collision('Old address', 'The driver had not heard that the address had changed.'),
+  after_day: collision(
+    'Worked after its day',
+    'A driver sent work dated after the day on which they had this stop. It changed nothing.',
+  ),
   left_checked_in: collision(
     'Left checked in',
     'A former driver checked in here and gave no outcome, so the stop was offered to its new driver.',
