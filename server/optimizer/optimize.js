@@ -16,9 +16,8 @@ import { isBetter, snapshot, startAnnealing } from './annealing.js';
 import { withFamiliarVehicles } from './familiar.js';
 import { inFirstOrder } from './insertion-order.js';
 import { Insertion } from './insertion.js';
-import { buildNetwork } from './network.js';
+import { buildNetwork, NO_ROAD } from './network.js';
 import { seededRandom } from './random.js';
-import { reasonFor } from './reasons.js';
 import { correctLegs, correctFactors, correctShifts, penalizeGuesses, shareOutWork } from './revisions.js';
 import { Solution } from './solution.js';
 import { twoOpt } from './two-opt.js';
@@ -95,6 +94,17 @@ function improve(solution, { vehicles, starts = [] }, search) {
   solution.setRoutes(withFamiliarVehicles(solution.routes, starts[0] ?? [], network.kinds));
   if (network.guessed) penalizeGuesses(network, false);
   settle((answer) => correctLegs(network, answer) || correctShifts(solution, answer, vehicles));
+}
+
+/** Why a job was left out. `capacity` means that no vehicle has room, and `shift` that none with room has time. */
+function reasonFor(solution, job) {
+  const { vehicles, jobs, drive, mayCarry, startOf, endOf } = solution.network;
+  const allowed = [...vehicles.keys()].filter((vehicle) => mayCarry(vehicle, job));
+  if (allowed.length === 0) return 'no_vehicle';
+  const joined = allowed.filter((vehicle) => drive(startOf(vehicle), job) + drive(job, endOf(vehicle)) < NO_ROAD);
+  if (joined.length === 0) return 'unreachable';
+  const fitsAShift = joined.some((vehicle) => solution.price(vehicle, [job]) < Infinity);
+  return fitsAShift && allowed.every((vehicle) => jobs[job].load > solution.room[vehicle]) ? 'capacity' : 'shift';
 }
 
 /**

@@ -126,9 +126,10 @@ export async function saveSchedules(trx, day, schedules, { replanned = false, ..
 
   const emptied = inUse.flatMap(({ van: { route }, stops }) => (stops.length || route.dispatchedAt ? [] : route.id));
   await deleteDraftRoutes(trx, emptied);
+  const routes = await routesOfPlan(trx, day.plan.id);
   // With its last undispatched route gone, a plan may have no open stop left. Touching a route has that checked.
-  if (emptied.length > 0 && day.dispatched) touchRoute(trx, day.dispatchedRoute.id);
-  const totals = totalsOfRoutes(await routesOfPlan(trx, day.plan.id));
+  if (emptied.length > 0 && day.dispatched) touchRoute(trx, routes.find((route) => route.dispatchedAt).id);
+  const totals = totalsOfRoutes(routes);
   const open = day.dispatched ? 'dispatched' : 'draft';
   await revisePlan(trx, day.plan.id, { ...totals, status: placed.size > 0 ? open : undefined, ...changes });
 }

@@ -15,8 +15,8 @@ import { takeOffRoute, touchRoute } from '../record/writes.js';
 import { dateIn, dayBounds } from '../util/org-time.js';
 import { changePlan, saveSchedules } from './change.js';
 import { fleetOf, hoursOf, readDay, requireLive } from './day.js';
-import { deleteRun } from './queries.js';
 import { planRefusal } from './refusals.js';
+import { deleteRun } from './runs.js';
 import { scheduleAll } from './schedule.js';
 import { isNamed, isOverloaded, locateVans } from './vans.js';
 

@@ -15,32 +15,29 @@ import { countOf, unplannedOrders } from '../orders/plan-queries.js';
 import { routesOfPlan } from '../record/plan-queries.js';
 import { stopsOfRoutes } from '../record/queries.js';
 import { dayBounds, shiftOn } from '../util/org-time.js';
-import { findSimulation } from './queries.js';
 import { planRefusal } from './refusals.js';
 
 const LISTED_WHEN_OVERFULL = 100;
 
 export const isOnDuty = (vehicle) => !vehicle.retiredAt && !vehicle.offRoad;
 
-/** Gives a function from each of these vehicles to its shift on the date. Most of a fleet share a few patterns. */
-function shiftsOn(timezone, date, fleet) {
-  const keyOf = (vehicle) => JSON.stringify([vehicle.shiftStart, vehicle.shiftEnd, vehicle.break]);
-  const patterns = new Map(fleet.map((vehicle) => [keyOf(vehicle), vehicle]));
-  const shifts = new Map([...patterns].map(([key, vehicle]) => [key, shiftOn(timezone, date, vehicle)]));
-  return (vehicle) => shifts.get(keyOf(vehicle));
-}
-
 /**
  * A date's orders are those that open between `from` and `to`. With a night shift, so are those that open before
- * `night.until` and can't wait for the next day's vans, since they close by `night.closeBy`.
+ * `night.until` and can't wait for the next day's vans, since they close by `night.closeBy`. `shiftOf` gives the shift of
+ * any vehicle in the fleet, most of which share a few patterns.
  */
 export function hoursOf(timezone, date, fleet) {
-  const bounds = dayBounds(timezone, date);
-  const shifts = fleet.filter(isOnDuty).map(shiftsOn(timezone, date, fleet));
-  const lastEnd = Math.max(...shifts.map(({ end }) => end));
-  if (lastEnd <= Date.parse(bounds.to)) return { ...bounds, night: null };
-  const closeBy = Math.max(lastEnd, Math.min(...shifts.map(({ start }) => start)) + DAY);
-  return { ...bounds, night: { until: toIso(lastEnd), closeBy: toIso(closeBy) } };
+  const keyOf = (vehicle) => JSON.stringify([vehicle.shiftStart, vehicle.shiftEnd, vehicle.break]);
+  const patterns = new Map(fleet.map((vehicle) => [keyOf(vehicle), vehicle]));
+  const byPattern = new Map([...patterns].map(([key, vehicle]) => [key, shiftOn(timezone, date, vehicle)]));
+  const shiftOf = (vehicle) => byPattern.get(keyOf(vehicle));
+
+  const { from, to } = dayBounds(timezone, date);
+  const shifts = fleet.filter(isOnDuty).map(shiftOf);
+  const lastShiftEnd = Math.max(...shifts.map(({ end }) => end));
+  const closeBy = Math.max(lastShiftEnd, Math.min(...shifts.map(({ start }) => start)) + DAY);
+  const night = lastShiftEnd > Date.parse(to) ? { until: toIso(lastShiftEnd), closeBy: toIso(closeBy) } : null;
+  return { from, to, night, lastShiftEnd, shiftOf };
 }
 
 /** The org's fleet as it is on the plan's date, with any retired vehicle that has one of the plan's `routes`. */
@@ -63,62 +60,52 @@ async function readLive(db, plan, timezone, only) {
   const routes = await routesOfPlan(db, plan.id);
   const drivers = (await listUsers(db, plan.orgId)).filter(({ role, active }) => role === 'driver' && active);
   const fleet = await fleetOf(db, plan, routes);
+  const hours = hoursOf(timezone, plan.date, fleet);
   const vans = fleet
     .map((vehicle) => {
       const route = routes.find(({ vehicleId }) => vehicleId === vehicle.id) ?? null;
       // A route names a driver only once one is chosen for it or it is dispatched.
       const driver = drivers.find(({ id }) => id === (route?.driverId ?? vehicle.driverId)) ?? null;
-      return { vehicle, route, driver, stops: [] };
+      return { vehicle, route, driver, stops: [], shift: hours.shiftOf(vehicle) };
     })
     .filter(only);
   const byRoute = new Map(vans.filter((van) => van.route).map((van) => [van.route.id, van]));
   for (const stop of await stopsOfRoutes(db, [...byRoute.keys()])) byRoute.get(stop.routeId).stops.push(stop);
 
-  const hours = hoursOf(timezone, plan.date, fleet);
-  const dispatchedRoute = routes.find((route) => route.dispatchedAt);
-  return { fleet, vans, hours, dispatchedRoute, ...(await readWaiting(db, plan.orgId, hours)), simulation: null };
+  const dispatched = routes.some((route) => route.dispatchedAt);
+  return { plan, timezone, hours, vans, dispatched, ...(await readWaiting(db, plan.orgId, hours)), simulation: null };
 }
 
 const NEVER_SENT = { said: NOTHING_SAID, dispatchedAt: null, startedAt: null, finishedAt: null };
 
-function simulated(plan, simulation) {
+/** The day that a simulation's contents make. */
+export function simulatedDay({ plan, timezone }, simulation) {
+  const hours = hoursOf(timezone, plan.date, simulation.vehicles);
   const unrouted = new Map(simulation.orders.map((order) => [order.id, order]));
   const vans = simulation.vehicles.map((vehicle) => {
-    const saved = simulation.routes.find(({ vehicleId }) => vehicleId === vehicle.id);
-    if (!saved) return { vehicle, route: null, driver: null, stops: [] };
-    const { visits, ...times } = saved;
-    const route = { ...times, ...NEVER_SENT, id: vehicle.id, version: plan.version };
+    const { visits = [], ...times } = simulation.routes.find(({ vehicleId }) => vehicleId === vehicle.id) ?? {};
+    const route = visits.length > 0 ? { ...times, ...NEVER_SENT, id: vehicle.id, version: plan.version } : null;
     const stops = visits.map((visit, i) => {
       const order = unrouted.get(visit.orderId);
       unrouted.delete(order.id);
       return { ...UNTOUCHED, ...visit, id: order.id, routeId: route.id, seq: i + 1, number: i + 1, order };
     });
-    return { vehicle, route, driver: null, stops };
+    return { vehicle, route, driver: null, stops, shift: hours.shiftOf(vehicle) };
   });
-  return { fleet: simulation.vehicles, vans, waiting: [...unrouted.values()], unlisted: 0, simulation };
+  return { plan, timezone, hours, vans, dispatched: false, waiting: [...unrouted.values()], unlisted: 0, simulation };
 }
-
-function dayOf(plan, timezone, { fleet, vans, ...rest }) {
-  const shiftOf = shiftsOn(timezone, plan.date, fleet);
-  return {
-    ...rest,
-    plan,
-    timezone,
-    vans: vans.map((van) => ({ ...van, shift: shiftOf(van.vehicle) })),
-    dispatched: Boolean(rest.dispatchedRoute),
-    lastShiftEnd: Math.max(...fleet.filter(isOnDuty).map((vehicle) => shiftOf(vehicle).end)),
-  };
-}
-
-/** The day that a simulation's contents make. */
-export const simulatedDay = ({ plan, timezone }, simulation) => dayOf(plan, timezone, simulated(plan, simulation));
 
 /** `only({ vehicle, route })` narrows a live day's vans, which spares a small change from reading every stop. */
 export async function readDay(db, orgId, planId, only = () => true) {
   const plan = await findOwned(db, 'plans', orgId, planId);
   const { timezone } = await findOrg(db, orgId);
-  if (plan.kind !== 'live') return simulatedDay({ plan, timezone }, await findSimulation(db, plan.id));
-  return dayOf(plan, timezone, await readLive(db, plan, timezone, only));
+  if (plan.kind === 'live') return readLive(db, plan, timezone, only);
+  const simulation = await db
+    .selectFrom('simulations')
+    .selectAll()
+    .where('planId', '=', planId)
+    .executeTakeFirstOrThrow();
+  return simulatedDay({ plan, timezone }, simulation);
 }
 
 /** Gives how many orders the day has. */

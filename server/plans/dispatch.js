@@ -17,22 +17,6 @@ const overdueMs = (van) => (van.started ? 0 : Math.max(0, van.from - Date.parse(
 // A draft that fills its shift would stop fitting while the planner looks it over, so its times stand for a while.
 const hasStaleTimes = (van) => overdueMs(van) > FRESH_MS;
 
-const problemsAmong = (van, tests) => Object.keys(tests).flatMap((code) => (tests[code] ? vanProblem(code, van) : []));
-
-/** The problems that keep a route from being dispatched. `times` are its newest. */
-function faultsOf(day, van, times = van.route, isPastShift = overrunMs(van, times) > 0) {
-  const isDayOver = !day.simulation && van.pending.some((stop) => orderStateOf(stop) === 'needs_date');
-  if (isDayOver) return [vanProblem('day_over', van)];
-  return problemsAmong(van, {
-    no_driver: !van.driver && !day.simulation,
-    retired: van.barred === 'retired',
-    off_road: van.barred === 'off_road',
-    unreachable: times.unreachable,
-    capacity: isOverloaded(van, van.pending),
-    shift: van.barred === 'shift' || isPastShift,
-  });
-}
-
 const sharesDriver = (van, other) =>
   other.vehicle !== van.vehicle &&
   other.driver === van.driver &&
@@ -40,18 +24,27 @@ const sharesDriver = (van, other) =>
   other.route.departAt < van.route.returnAt &&
   van.route.departAt < other.route.returnAt;
 
-const noticesOf = (day, van) =>
-  problemsAmong(van, {
+/** These keep no route from being dispatched. */
+const NOTICES = ['driver_busy', 'shift_over', 'departure_passed'];
+
+/** `times` are the route's newest. `isPastShift` is given for one that is being driven, whose times no longer say. */
+export function problemsOf(day, van, { times = van.route, isPastShift = overrunMs(van, times) > 0 }) {
+  const isLive = !day.simulation;
+  const tests = {
+    day_over: isLive && van.pending.some((stop) => orderStateOf(stop) === 'needs_date'),
+    no_driver: isLive && !van.driver,
+    retired: van.barred === 'retired',
+    off_road: van.barred === 'off_road',
+    unreachable: times.unreachable,
+    capacity: isOverloaded(van, van.pending),
+    shift: van.barred === 'shift' || isPastShift,
     driver_busy: van.driver && day.vans.some((other) => sharesDriver(van, other)),
     shift_over: van.shiftOver && !van.barred,
-    departure_passed: !day.simulation && !van.route.dispatchedAt && hasStaleTimes(van),
-  });
-
-/** `isPastShift` is given for a route that is being driven, whose planned times no longer say. */
-export const problemsOf = (day, van, isPastShift) => [
-  ...faultsOf(day, van, van.route, isPastShift).map((fault) => ({ ...fault, blocking: true })),
-  ...noticesOf(day, van).map((notice) => ({ ...notice, blocking: false })),
-];
+    departure_passed: isLive && !van.route.dispatchedAt && hasStaleTimes(van),
+  };
+  const codes = tests.day_over ? ['day_over'] : Object.keys(tests).filter((code) => tests[code]);
+  return codes.map((code) => ({ ...vanProblem(code, van), blocking: !NOTICES.includes(code) }));
+}
 
 const vehicleHasChanged = (van) => !isDeepStrictEqual({ ...van.route }, { ...van.route, ...vehicleFields(van) });
 
@@ -73,7 +66,8 @@ export function dispatchPlan(services, orgId, planId, { planVersion }) {
     if (vans.length === 0) throw planRefusal.nothingToDispatch();
 
     const schedules = await refreshStale(maps, vans);
-    const faults = vans.flatMap((van) => faultsOf(day, van, schedules.find((each) => each.van === van)?.times));
+    const problems = vans.flatMap((van) => problemsOf(day, van, schedules.find((each) => each.van === van) ?? {}));
+    const faults = problems.filter(({ blocking }) => blocking);
     if (faults.length > 0) throw planRefusal.unfit(faults);
     return {
       vans: day.vans,

@@ -7,6 +7,7 @@ import { relieveVans } from './hand-over.js';
 import { carriersOf, newStop } from './parcels.js';
 import { buildProblem } from './problem.js';
 import { gatherRoadsFor, pointsOf } from './roads.js';
+import { finishRun } from './runs.js';
 import { scheduleAll } from './schedule.js';
 import { baselineFor, saveSimulated } from './simulations.js';
 import { fixesOf, inDriversOrder, learnedOf, vansAt } from './vans.js';
@@ -103,7 +104,7 @@ async function replan(services, plan, { timeLimitMs, goal }, run) {
         return day.waiting.every((order) => waiting.has(orderFacts(order)));
       },
       async write(trx) {
-        await run.finish(trx);
+        await finishRun(trx, run);
         if (day.simulation) await saveSimulated(trx, day.plan, schedules, reasons, baseline);
         else await saveSchedules(trx, day, schedules, { replanned: true, reasons, goal });
       },
@@ -116,7 +117,7 @@ export async function startOptimizing(services, orgId, planId, request) {
   const day = await readDay(services.db, orgId, planId);
   const orderCount = requireWithinLimits(day);
   // Once every shift has ended there is no time left to plan, and a dispatched day is never moved into the past.
-  if (day.dispatched && day.lastShiftEnd <= services.now()) return;
+  if (day.dispatched && day.hours.lastShiftEnd <= services.now()) return;
   const timeLimitMs = Math.min(timeLimitSec * SECOND, searchMsFor(orderCount));
   await services.plans.runs.start(planId, (run) => replan(services, day.plan, { timeLimitMs, goal }, run));
 }

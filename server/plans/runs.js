@@ -4,7 +4,6 @@ import { randomUUID } from 'node:crypto';
 import { SECOND, toIso } from '@route-manager/core/time';
 import { Refusal } from '../util/errors.js';
 import { createProgress } from '../optimizer/pool.js';
-import { deleteRun, findRun, replaceRun, updateRun } from './queries.js';
 import { planRefusal } from './refusals.js';
 
 const REPORT_MS = 400;
@@ -13,8 +12,17 @@ const QUIET_MS = 15 * SECOND;
 const INTERRUPTED = 'The server stopped before it had finished optimizing. Optimize again.';
 const FAILED = 'Optimizing failed, and the plan is unchanged. The server log has the cause.';
 
+/** False when the run is no longer its plan's own. */
+async function updateRun(db, { planId, id }, fields) {
+  const query = db.updateTable('planRuns').set(fields).where('planId', '=', planId).where('id', '=', id);
+  return (await query.executeTakeFirst()).numUpdatedRows > 0;
+}
+
+/** A run whose row is gone stops, and saves nothing. */
+export const deleteRun = (trx, planId) => trx.deleteFrom('planRuns').where('planId', '=', planId).execute();
+
 export async function progressOf(db, planId, now) {
-  const run = await findRun(db, planId);
+  const run = await db.selectFrom('planRuns').selectAll().where('planId', '=', planId).executeTakeFirst();
   if (!run) return { optimizing: null, optimizeError: null };
   const error = run.error ?? (Math.abs(now - Date.parse(run.heardAt)) > QUIET_MS ? INTERRUPTED : null);
   return { optimizing: error ? null : { phase: run.phase, percent: run.percent }, optimizeError: error };
@@ -22,6 +30,13 @@ export async function progressOf(db, planId, now) {
 
 export async function requireIdle(db, planId, now) {
   if ((await progressOf(db, planId, now)).optimizing) throw planRefusal.optimizing();
+}
+
+/** For the transaction that saves a run's result. It throws if another run has taken this one's place. */
+export async function finishRun(trx, run) {
+  if (!(await updateRun(trx, run, { percent: 100 }))) run.controller.abort();
+  run.signal.throwIfAborted();
+  await deleteRun(trx, run.planId);
 }
 
 export function createRuns({ db, now, log }) {
@@ -48,29 +63,14 @@ export function createRuns({ db, now, log }) {
     }
   }
 
-  function createRun(planId) {
-    const controller = new AbortController();
-    return {
-      id: randomUUID(),
-      planId,
-      controller,
-      signal: controller.signal,
-      phase: 'roads',
-      progress: createProgress(),
-      /** For the transaction that saves the result. It throws if another run has taken this one's place. */
-      async finish(trx) {
-        if (!(await updateRun(trx, this, { percent: 100 }))) controller.abort();
-        controller.signal.throwIfAborted();
-        await deleteRun(trx, planId);
-      },
-    };
-  }
-
   return {
     /** Starts `work(run)` in place of any run that the plan has. */
     async start(planId, work) {
-      const run = createRun(planId);
-      await replaceRun(db, { planId, id: run.id, phase: run.phase, percent: 0, heardAt: toIso(now()), error: null });
+      const row = { planId, id: randomUUID(), phase: 'roads', percent: 0, heardAt: toIso(now()), error: null };
+      const inserting = db.insertInto('planRuns').values(row);
+      await inserting.onConflict((conflict) => conflict.column('planId').doUpdateSet(row)).execute();
+      const controller = new AbortController();
+      const run = { ...row, controller, signal: controller.signal, progress: createProgress() };
       running.add(run);
       run.done = carryOut(run, work);
     },

@@ -1,7 +1,6 @@
 // A simulation is a snapshot of a live plan's vehicles, orders and routes, with hypothetical ones added or real ones
 // left out. It is stored as one document and has no rows among the org's orders, vehicles, routes or stops.
 import { randomUUID } from 'node:crypto';
-import { LIMITS } from '@route-manager/core/limits';
 import { ORDER_DEFAULTS } from '@route-manager/core/schemas/order';
 import { toIso } from '@route-manager/core/time';
 import { findOwned } from '../db/owned.js';
@@ -9,12 +8,16 @@ import { refusal } from '../util/errors.js';
 import { checkBreak, depotOf } from '../fleet/vehicles.js';
 import { withPlace } from '../orders/create.js';
 import { dateIn } from '../util/org-time.js';
+import { plansOn } from '../record/plan-queries.js';
 import { addPlan, deletePlan, revisePlan } from '../record/writes.js';
 import { isOnDuty, readDay, requireLive, requireWithinLimits, simulatedDay } from './day.js';
-import { deleteRun, insertSimulation, simulationsOn, updateSimulation } from './queries.js';
 import { planRefusal } from './refusals.js';
+import { deleteRun } from './runs.js';
 import { totalsOfRoutes } from './schedule.js';
 import { totalsOfDay } from './view.js';
+
+const updateSimulation = (trx, planId, fields) =>
+  trx.updateTable('simulations').set(fields).where('planId', '=', planId).execute();
 
 const savedRoute = (vehicle, times, visits) => ({
   ...times,
@@ -56,13 +59,16 @@ export const copyPlan = (services, orgId, planId, { name = 'Simulation' }) =>
     const plan = { ...day.plan, id: randomUUID(), kind: 'simulation', status: 'draft', version: 1 };
     const contents = snapshotOf(day);
     await addPlan(trx, { ...plan, reasons: contents.routes.length > 0 ? plan.reasons : {} });
-    await insertSimulation(trx, plan.id, { ...contents, name, createdAt: toIso(services.now()) });
+    const row = { ...contents, planId: plan.id, name, createdAt: toIso(services.now()) };
+    await trx.insertInto('simulations').values(row).execute();
     return plan.id;
   });
 
 export async function listSimulations({ db }, orgId, planId) {
   const { date } = await findOwned(db, 'plans', orgId, planId);
-  return { simulations: await simulationsOn(db, orgId, date) };
+  const ofDate = plansOn(db, orgId, date).innerJoin('simulations', 'simulations.planId', 'plans.id');
+  const oldestFirst = ofDate.select(['plans.id', 'name', 'createdAt']).orderBy('createdAt').orderBy('plans.id');
+  return { simulations: await oldestFirst.execute() };
 }
 
 async function requireSimulation(db, orgId, id) {
@@ -96,8 +102,7 @@ export async function editSimulation(services, orgId, id, { name, ...changes }) 
     const orders = [...without(simulation.orders, changes.removeOrderIds), ...added.orders];
     const offDate = ({ windowStart }) => dateIn(timezone, Date.parse(windowStart)) !== plan.date;
     if (added.orders.some(offDate)) throw planRefusal.wrongDate(plan.date);
-    if (orders.length > LIMITS.planOrders) throw planRefusal.tooManyOrders();
-    if (vehicles.length > LIMITS.planVehicles) throw planRefusal.tooManyVehicles();
+    requireWithinLimits(simulatedDay({ plan, timezone }, { vehicles, orders, routes: [] }));
     await deleteRun(trx, id);
     const taken = (kind, kept) => [
       ...simulation.leftOut[kind],
@@ -130,8 +135,7 @@ export async function baselineFor(day, schedules, planAlike) {
   if (isChanged && simulation.baselineGoal === plan.goal) return null;
   const original = { vehicles: [...real(vehicles), ...leftOut.vehicles], orders: [...real(orders), ...leftOut.orders] };
   const routes = savedRoutes(isChanged ? await planAlike(simulatedDay(day, { ...original, routes: [] })) : schedules);
-  const planned = { ...day, plan: { ...plan, ...totalsOfRoutes(routes) } };
-  return { baseline: totalsOfDay(simulatedDay(planned, { ...original, routes })), baselineGoal: plan.goal };
+  return { baseline: totalsOfDay(simulatedDay(day, { ...original, routes })), baselineGoal: plan.goal };
 }
 
 export async function saveSimulated(trx, plan, schedules, reasons, baseline) {

@@ -44,7 +44,7 @@ function routeOf({ vehicle, route, driver, stops, shift }, earliest) {
  * `learnedOf` gives.
  */
 export function vansAt(day, time, { fixes = new Map(), leadMs = 0, model = NO_HISTORY, paceOf = () => 1 } = {}) {
-  const isPastDraft = !day.simulation && !day.dispatched && day.lastShiftEnd <= time;
+  const isPastDraft = !day.simulation && !day.dispatched && day.hours.lastShiftEnd <= time;
   return day.vans.map((van) => {
     const { route, shift } = van;
     const shiftOver = !day.simulation && shift.end <= time;

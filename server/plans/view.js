@@ -21,14 +21,15 @@ const PLAN_FIELDS = ['id', 'orgId', 'date', 'kind', 'status', 'version', 'goal',
 
 const plannedLateMin = (stop) => lateMinAt(stop.plannedArrival, stop.order);
 
-export function totalsOfDay({ plan, vans, waiting, unlisted }, lateMinOf = plannedLateMin) {
+export function totalsOfDay({ vans, waiting, unlisted }, lateMinOf = plannedLateMin) {
   const working = vans.filter((van) => van.stops.length > 0);
+  const total = (field) => rounded(sum(vans, ({ route }) => route?.[field] ?? 0));
   const lateness = working.flatMap((van) => van.stops.map(lateMinOf));
   return {
-    km: plan.totalsKm,
-    minutes: plan.totalsMin,
-    driveMin: rounded(sum(working, (van) => van.route.driveMin)),
-    waitMin: rounded(sum(working, (van) => van.route.waitMin)),
+    km: total('distanceKm'),
+    minutes: total('durationMin'),
+    driveMin: total('driveMin'),
+    waitMin: total('waitMin'),
     vehicles: working.length,
     stops: lateness.length,
     lateStops: lateness.filter(Boolean).length,
@@ -54,7 +55,8 @@ function stopView(stop, followed) {
 async function followVan({ maps, now, timelines }, { route, shift }) {
   if (!route.dispatchedAt) return null;
   const snapshot = await timelines.snapshotOf(route.id);
-  return { ...follow(snapshot, now()), pastShift: await stopsPastShift(maps, snapshot, shift.end) };
+  const pastShift = await stopsPastShift(maps, snapshot, shift.end);
+  return { ...follow(snapshot, now()), pastShift, isPastShift: pastShift.length > 0 };
 }
 
 async function routeView(services, day, van) {
@@ -68,7 +70,7 @@ async function routeView(services, day, van) {
     depot: { lat: depotLat, lng: depotLng },
     load: loadOf(van),
     cannotGoOn: cannotGoOn(van, services.now()),
-    problems: van.pending.length > 0 ? problemsOf(day, van, followed ? followed.pastShift.length > 0 : undefined) : [],
+    problems: van.pending.length > 0 ? problemsOf(day, van, followed ?? {}) : [],
     stops: van.stops.map((stop) => stopView(stop, followed)),
   };
 }
@@ -101,7 +103,7 @@ export async function viewPlan(services, orgId, planId) {
     ...progress,
     totals: totalsOfDay(day, ({ id }) => lateMins.get(id)),
     estimated: routes.some((route) => route.estimated),
-    shiftsOver: day.dispatched && day.lastShiftEnd <= now(),
+    shiftsOver: day.dispatched && day.hours.lastShiftEnd <= now(),
     routes,
     unassigned: unassignedView(day, vans),
     idleVehicles: vans.filter((van) => !van.route).map((van) => ({ ...vehicleView(van.vehicle), ...driverView(van) })),
