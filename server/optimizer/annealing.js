@@ -1,6 +1,6 @@
 // Improves a solution by taking stops out and inserting them again, round after round. A worse result is accepted now
 // and then, often at first and hardly ever at the end, which lets the search leave a plan that no single round betters.
-import { inSomeOrder } from './insertion-order.js';
+import { inSomeOrder } from './insertion.js';
 import { below, pick } from './random.js';
 import { removeStrings } from './string-removal.js';
 

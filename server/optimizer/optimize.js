@@ -14,8 +14,7 @@
 //   starts    plans to improve on, the one in use first; each is a list of jobs for every vehicle
 import { isBetter, snapshot, startAnnealing } from './annealing.js';
 import { withFamiliarVehicles } from './familiar.js';
-import { inFirstOrder } from './insertion-order.js';
-import { Insertion } from './insertion.js';
+import { inFirstOrder, Insertion } from './insertion.js';
 import { buildNetwork, NO_ROAD } from './network.js';
 import { seededRandom } from './random.js';
 import { correctLegs, correctFactors, correctShifts, penalizeGuesses, shareOutWork } from './revisions.js';

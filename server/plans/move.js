@@ -8,7 +8,6 @@ import { requireVersion } from './day.js';
 import { obstacle } from './offers.js';
 import { takeOn } from './parcels.js';
 import { planRefusal } from './refusals.js';
-import { isAnyCutOff } from './roads.js';
 import { requireIdle } from './runs.js';
 import { overrunMs, scheduleAll } from './schedule.js';
 import { asItStands, findVan, isNamed, locateVans, without } from './vans.js';
@@ -28,20 +27,19 @@ function asIfNotPutOff(day, stopId) {
   return { ...day, vans };
 }
 
-async function moveBetween(maps, source, target, stop, seq) {
+function moveBetween(source, target, stop, seq) {
   const reason = obstacle(target, [stop], source.route.dispatchedAt);
   if (reason) throw planRefusal.van(reason, target);
-  if (await isAnyCutOff(maps, target.depot, [stop.order])) throw planRefusal.van('unreachable', target);
   const { van, stops } = takeOn([source], target, [stop]);
   return [withStopAt(van, stops[0], seq), without(source, [stop])];
 }
 
-/** A van that is already running past its shift may still be rearranged, as long as that makes it no later. */
-async function checkShifts(maps, schedules) {
-  for (const { van, times } of schedules.filter(({ van, stops, times }) => stops.length && overrunMs(van, times))) {
-    const [before] = await scheduleAll(maps, [asItStands(van)]);
-    if (overrunMs(van, times) > overrunMs(van, before.times)) throw planRefusal.van('shift', van);
-  }
+/** A route that already runs past its shift, or has a stop with no road, may still be rearranged if that makes it no worse. */
+async function requireNoWorse(maps, { van, stops, times }) {
+  if (stops.length === 0 || !(times.unreachable || overrunMs(van, times))) return;
+  const [{ times: before }] = await scheduleAll(maps, [asItStands(van)]);
+  if (times.unreachable && !before.unreachable) throw planRefusal.van('unreachable', van);
+  if (overrunMs(van, times) > overrunMs(van, before)) throw planRefusal.van('shift', van);
 }
 
 /** Returns the id of the stop's plan. */
@@ -55,10 +53,9 @@ export async function moveStop(services, orgId, stopId, { seq, planVersion, ...d
     const [source, target] = [findVan(vans, { routeId }), findVan(vans, destination)];
     const stop = source.pending.find(({ id }) => id === stopId);
     if (!stop) throw planRefusal.stopBegun();
-    const sequences =
-      source === target ? [withStopAt(target, stop, seq)] : await moveBetween(maps, source, target, stop, seq);
+    const sequences = source === target ? [withStopAt(target, stop, seq)] : moveBetween(source, target, stop, seq);
     const schedules = await scheduleAll(maps, sequences);
-    await checkShifts(maps, schedules);
+    for (const schedule of schedules) await requireNoWorse(maps, schedule);
     return {
       vans: [source, target],
       async write(trx, latest) {
