@@ -31,7 +31,8 @@ export const resultVisitOf = (stop) => (isGivenUp(stop) && lastVisitOf(stop)) ||
 /** The state that a planner reads. A stop that will get no further visit is `missed` if it had one, else `not_attempted`. */
 export function resultOf(stop) {
   if (!isGivenUp(stop)) return stateOf(stop);
-  return lastVisitOf(stop) ? 'missed' : 'not_attempted';
+  // A simulation's stops have no visits.
+  return stop.earlierVisits && lastVisitOf(stop) ? 'missed' : 'not_attempted';
 }
 
 export const statesOf = (stop) => ({ state: stateOf(stop), orderState: orderStateOf(stop), result: resultOf(stop) });

@@ -110,8 +110,9 @@ test("the office's outcome names the planner, and claims no driver, arrival or l
 });
 
 test('a miss needs attention only until its order has a new date, even if it is missed again', async () => {
-  const { t, admin, driver, drive, detail, stops } = await startDay({ stops: 1 });
+  const { t, admin, driver, drive, detail, stops, plan: today } = await startDay({ stops: 1 });
   await drive.reschedule(stops[0]);
+  expect((await admin.send('POST', `/plans/${today.id}/simulations`)).body.error).toBeUndefined();
   const date = '2027-03-19';
   await admin.post('/orders/move', { orderIds: [stops[0].orderId], date });
   const plan = await optimize(admin, (await admin.post('/plans', { date })).id);
