@@ -1,6 +1,5 @@
 import { DAY, HOUR } from '@route-manager/core/time';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { recordOfficeOutcome } from '../record/office-outcome.js';
 import { optimize } from '../testing/day.js';
 import { along } from '../tracking/testing/day.js';
 import { useEmailedDays } from './testing/emailed-day.js';
@@ -99,8 +98,7 @@ describe('an update', () => {
 
   it("gives the office's outcome with its time, and names no driver", async () => {
     const { admin, planId, stops, view, pass, updatesTo, lastEmailTo } = await emailedDay(3);
-    const record = (stop, status, at) =>
-      recordOfficeOutcome(t.server.services, admin.user, stop.id, { status, at, note: 'Private' });
+    const record = (stop, status, at) => admin.post(`/stops/${stop.id}/outcome`, { status, at, note: 'Private' });
     const closedAt = iso();
     await pass(10);
     await admin.post(`/plans/${planId}/close`);

@@ -83,7 +83,8 @@ function vanFor(snapshot, stop, state) {
 }
 
 function onTheRoute(snapshot, stop, shown) {
-  const { promise, promiseBasis, order } = stop;
+  const { promiseBasis, order } = stop;
+  const promise = stateOf(stop) === 'owed' ? null : stop.promise;
   const estimate = estimateFor(snapshot, stop, shown);
   const state = stageOf(snapshot, stop, estimate);
   const isAwaited = state !== 'arrived' && !estimate.overdue;

@@ -147,7 +147,7 @@ describe('a stop that does not go to plan', () => {
     const { admin, planId, van, stops, view } = await trackedDay(t, 2);
     await van.moveTo(along(0));
     await van.reschedule(stops[0], { reason: 'checked_in_by_mistake' });
-    const nothing = { etaAt: null, stopsAway: null, driver: null, driverPos: null, closedAt: null, reason: null };
+    const nothing = { etaAt: null, promise: null, stopsAway: null, driverPos: null, closedAt: null, reason: null };
     expect(await view(stops[0])).toMatchObject({ state: 'scheduled', ...nothing });
     await admin.post(`/plans/${planId}/close`);
     expect(await view(stops[0])).toMatchObject({ state: 'rescheduled', newWindow: null, ...nothing });

@@ -91,6 +91,16 @@ describe("the van's position", () => {
     expect(await positions()).toEqual([null, null, snapped(1)]);
   });
 
+  it('does not give away a door whose outcome the office recorded', async () => {
+    const { admin, van, stops, driveTo, positions } = await drivenDay(2);
+    await driveTo(0);
+    await driveTo(1);
+    await van.checkIn(stops[0]);
+    await admin.post(`/stops/${stops[0].id}/outcome`, { status: 'Completed', note: 'The driver rang' });
+    await driveTo(1.2);
+    expect(await positions()).toEqual([null, snapped(1.2)]);
+  });
+
   it('does not give away a door that the van stands at without checking in', async () => {
     const { driveTo, positions } = await drivenDay(2);
     await driveTo(0);

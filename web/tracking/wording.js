@@ -98,5 +98,5 @@ export function wordingOf({ view, heardAt, deadEnd, ...feed }, now, habits) {
 
 function signalOf({ view, lost }) {
   if (lost) return 'Offline';
-  return view.state === 'scheduled' || !view.etaAt || view.stale || view.paused ? null : 'Live';
+  return view.state === 'scheduled' || !view.lastHeardAt || !view.etaAt || view.stale || view.paused ? null : 'Live';
 }
