@@ -54,7 +54,7 @@ export async function replaceLinks(trx, orderId) {
 export function createLinkFinder(db) {
   const known = new LRUCache({ max: CACHED_LINKS });
   return async (token) => {
-    if (TOKEN.test(token) && !known.has(token)) {
+    if (!known.has(token) && TOKEN.test(token)) {
       known.set(token, await links(db).where('token', '=', token).executeTakeFirst());
     }
     return known.get(token);
