@@ -28,6 +28,7 @@ const effect = (scales, prior, key) => ({ scales, prior, key });
 export const LEG_EFFECTS = {
   fixed: effect('fixed', 2, () => 'all'),
   pace: effect('pace', 2, () => 'all'),
+  driverFixed: effect('fixed', 0.35, (visit) => visit.driverId),
   driverPace: effect('pace', 0.35, (visit) => visit.driverId),
   driverFirst: effect('both', 0.35, (visit) => (visit.first ? visit.driverId : null)),
   routeSize: effect('both', 0.15, (visit) => roughly(visit.count)),
