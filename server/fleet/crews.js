@@ -1,14 +1,13 @@
 // The names of who did a piece of work, and in which van. Former drivers and removed vans keep theirs.
 import { listUsers } from '../accounts/users.js';
-import { ownedBy } from '../db/owned.js';
+import { everyVehicle } from './vehicles.js';
 
 /**
  * Gives `crewOf(route, visit)`: the `vehicle` and `driver` of a visit, or the `planner` who recorded it instead. A stop
  * that nobody has visited, or no `visit` at all, has its route's.
  */
 export async function crewsOf(db, orgId) {
-  const vehicles = await ownedBy(db, 'vehicles', orgId).select(['id', 'name']).execute();
-  const vans = new Map(vehicles.map((vehicle) => [vehicle.id, vehicle]));
+  const vans = new Map((await everyVehicle(db, orgId)).map(({ id, name }) => [id, { id, name }]));
   const users = new Map((await listUsers(db, orgId)).map(({ id, displayName }) => [id, { id, displayName }]));
   return (route, { vehicleId, driverId, recordedBy } = {}) => ({
     vehicle: vans.get(vehicleId ?? route.vehicleId),

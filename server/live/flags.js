@@ -52,6 +52,7 @@ export async function evidenceOf(db, snapshots) {
 }
 
 function markOf(name, stop, { failedEmails }) {
+  // An old address belongs to one visit, so it can happen again after a Reopen.
   if (COLLISIONS.includes(name) && name !== 'old_address') return name;
   return `${name} ${name === 'email_failed' ? failedEmails.get(stop.id).length : stop.attempt}`;
 }

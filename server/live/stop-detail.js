@@ -2,10 +2,10 @@
 import { isLatestAttempt, resultOf, statesOf } from '@route-manager/core/results';
 import { matchScans, scannedCodes, stopExpecting } from '@route-manager/core/scans';
 import { hasOutcome, orderStateOf, stateOf } from '@route-manager/core/stop-state';
-import { toIso } from '@route-manager/core/time';
 import { etasByStop } from '@route-manager/core/timeline';
 import { findOwned } from '../db/owned.js';
 import { crewsOf } from '../fleet/crews.js';
+import { timesOf } from '../plans/following.js';
 import { proofsOfStop } from '../proofs/proofs.js';
 import { attemptsOf, namedRoutesOf } from '../record/planner-queries.js';
 import { eventsOfStop, withOrder } from '../record/queries.js';
@@ -72,7 +72,6 @@ export async function stopDetail(services, orgId, id) {
   const scans = events.filter((event) => event.type === 'scan');
   const latestCodes = scannedCodes(events.filter((event) => event.attempt === stop.attempt));
   const scanResult = matchScans(stop.order.barcodes, latestCodes);
-  const etaAt = etasByStop(snapshot.timeline, now()).get(id);
   const attempts = (await attemptsOf(db, stop.orderId)).map((row) => withOrder(row, stop.currentOrder));
   const planners = [stop, ...stop.earlierVisits].map((visit) => visit.recordedBy);
   const named = (visit) => ({ ...visit, state: stateOf(visit), ...crewOf(snapshot.route, visit) });
@@ -84,7 +83,7 @@ export async function stopDetail(services, orgId, id) {
     earlierVisits: stop.earlierVisits.map(named),
     recordable: recordableOn(snapshot.route, id),
     attention: attentionOf(stop, evidence),
-    etaAt: etaAt ? toIso(etaAt) : null,
+    etaAt: timesOf(stop, etasByStop(snapshot.timeline, now())).etaAt,
     events: events
       .filter(({ type }) => type !== 'scan')
       .map((event) => ({ ...event, byOffice: planners.includes(event.userId) })),

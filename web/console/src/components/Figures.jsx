@@ -1,4 +1,4 @@
-import { Group, Stack, Table, Text } from '@mantine/core';
+import { DataList, Group, Stack, Table, Text } from '@mantine/core';
 
 /** A row of headline figures, from `[label, value, tone]`, with any notices in `children` beside it. */
 export const Figures = ({ label, figures, children }) => (
@@ -56,4 +56,18 @@ export const FigureTable = ({ label, titles, rows, ...props }) => (
       ))}
     </Table.Tbody>
   </Table>
+);
+
+/** Labelled lines, from `[label, value]` pairs. A pair with no value is left out. */
+export const Facts = ({ facts }) => (
+  <DataList gap={6} labelWidth={124}>
+    {facts
+      .filter(([, value]) => value)
+      .map(([label, value], i) => (
+        <DataList.Item key={i}>
+          <DataList.ItemLabel>{label}</DataList.ItemLabel>
+          <DataList.ItemValue className="as-typed">{value}</DataList.ItemValue>
+        </DataList.Item>
+      ))}
+  </DataList>
 );

@@ -25,7 +25,7 @@ const UnfoldedRoute = memo(function UnfoldedRoute({ route, date, clock, isLocked
     const line = (
       <CourseStop route={route} stop={stop} number={number} clock={clock} date={date}>
         {stop.pastShift && <Tag tone="warning" icon={moonOutline} label="After the shift" />}
-        {stop.state !== 'ahead' && <StateTag state={stop.result} />}
+        {stop.result !== 'ahead' && <StateTag state={stop.result} />}
       </CourseStop>
     );
     if (stop.state !== 'ahead') return <li className={`${classes.row} ${classes.fixed}`}>{line}</li>;

@@ -1,5 +1,6 @@
-import { Group, NativeSelect, SimpleGrid, Stack, TextInput } from '@mantine/core';
+import { NativeSelect, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { useIsAdmin, useOrg } from '../../api/queries.js';
+import { FieldRow } from '../../forms/Form.jsx';
 import { PlaceFields } from '../../forms/PlaceFields.jsx';
 import { placeValues, requirePin, typedPosition } from '../../forms/values.js';
 import { Card, SettingsForm, useSettingsForm } from './SettingsForm.jsx';
@@ -40,10 +41,9 @@ export function CompanySettings() {
           <Card title="Company">
             <TextInput
               {...form.field('name', 'Name')}
-              autoComplete="off"
               description="Customers see it in emails and on the tracking page."
             />
-            <Group grow gap="sm" align="start">
+            <FieldRow>
               <NativeSelect
                 {...form.field('timezone', 'Time zone')}
                 data={zonesWith(org.timezone)}
@@ -53,26 +53,16 @@ export function CompanySettings() {
                 }
               />
               <NativeSelect {...form.field('units', 'Distances')} data={UNITS} />
-            </Group>
+            </FieldRow>
           </Card>
           <Card
             title="Contact"
             text="Customers see both, and their replies go to the email. Drivers can call the phone from the app."
           >
-            <Group grow gap="sm" align="start">
-              <TextInput
-                {...form.field('contact.phone', 'Phone')}
-                type="tel"
-                placeholder="Optional"
-                autoComplete="off"
-              />
-              <TextInput
-                {...form.field('contact.email', 'Email')}
-                type="email"
-                placeholder="Optional"
-                autoComplete="off"
-              />
-            </Group>
+            <FieldRow>
+              <TextInput {...form.field('contact.phone', 'Phone')} type="tel" placeholder="Optional" />
+              <TextInput {...form.field('contact.email', 'Email')} type="email" placeholder="Optional" />
+            </FieldRow>
           </Card>
         </Stack>
         <Card

@@ -5,7 +5,7 @@ import { mailOutline, timeOutline } from 'ionicons/icons';
 import { api } from '../../api/http.js';
 import { useOrg } from '../../api/queries.js';
 import { Press } from '../../components/Buttons.jsx';
-import { Facts } from '../../components/Facts.jsx';
+import { Facts } from '../../components/Figures.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { Tag } from '../../components/Tag.jsx';
 import { EmailPreview } from './EmailPreview.jsx';

@@ -37,8 +37,8 @@ export function UserDialog({ title, user, onClose }) {
   });
   return (
     <FormDialog form={form} title={title} onClose={onClose}>
-      <TextInput {...form.field('displayName', 'Name')} data-autofocus autoComplete="off" />
-      <TextInput {...form.field('email', 'Email')} type="email" autoComplete="off" />
+      <TextInput {...form.field('displayName', 'Name')} data-autofocus />
+      <TextInput {...form.field('email', 'Email')} type="email" />
       {!id && <NewPassword form={form} label="Password" />}
       <NativeSelect {...form.field('role', 'Role')} data={ROLE_OPTIONS} description={ROLE_HINTS[form.values.role]} />
     </FormDialog>

@@ -1,9 +1,9 @@
 import { Group } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
 import { add, banOutline, checkmarkCircle, createOutline, keyOutline } from 'ionicons/icons';
 import { useState } from 'react';
 import { api } from '../../api/http.js';
 import { useAction, useIsAdmin, useUsers } from '../../api/queries.js';
+import { DialogButton } from '../../components/Actions.jsx';
 import { IconPress, Press } from '../../components/Buttons.jsx';
 import { Clipped, DataTable } from '../../components/DataTable.jsx';
 import { ask } from '../../components/Questions.jsx';
@@ -66,20 +66,19 @@ export function UserTable({ label, users, detail }) {
 const ROLE = { title: 'Role', width: 140, cell: (user) => capitalize(user.role) };
 
 export function Users() {
-  const [isAdding, adding] = useDisclosure();
+  const newUser = (close) => <UserDialog title="Add user" user={{ role: 'planner' }} onClose={close} />;
   return (
     <>
       <Heading title="Users">
         {useIsAdmin() && (
-          <Press main icon={add} onClick={adding.open}>
+          <DialogButton main icon={add} dialog={newUser}>
             Add user
-          </Press>
+          </DialogButton>
         )}
       </Heading>
       <Loaded query={useUsers()} what="the users">
         {(users) => <UserTable label="Users" users={users} detail={ROLE} />}
       </Loaded>
-      {isAdding && <UserDialog title="Add user" user={{ role: 'planner' }} onClose={adding.close} />}
     </>
   );
 }

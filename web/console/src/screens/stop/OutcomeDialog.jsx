@@ -3,6 +3,7 @@ import { NativeSelect, Text, Textarea, TextInput } from '@mantine/core';
 import { OFFICE_REASONS, officeOutcomeInput } from '@route-manager/core/schemas/outcome';
 import { RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
 import { toIso } from '@route-manager/core/time';
+import { useState } from 'react';
 import { api } from '../../api/http.js';
 import { useClock } from '../../api/queries.js';
 import { FieldRow, FormDialog } from '../../forms/Form.jsx';
@@ -14,6 +15,8 @@ const REASONS = OFFICE_REASONS.map((value) => ({ value, label: RESCHEDULE_REASON
 
 export function OutcomeDialog({ stop, onClose }) {
   const clock = useClock();
+  // A stop leaves the list when its driver's outcome arrives, even while it is ticked.
+  const ticked = ({ stopIds }) => stopIds.filter((id) => stop.recordable.some((open) => open.id === id));
   const form = useRuleForm({
     initialValues: {
       stopIds: [stop.id],
@@ -25,24 +28,21 @@ export function OutcomeDialog({ stop, onClose }) {
     rule: officeOutcomeInput,
     // A time that wasn't touched is the server's own now, whatever this computer's clock says.
     toBody: (values) => ({ ...values, at: form.isDirty('at') ? (clock.fromInput(values.at) ?? values.at) : null }),
-    check: ({ stopIds, at }) => ({
-      ...(stopIds.length === 0 && { stopIds: 'Tick at least one stop.' }),
-      ...(!clock.fromInput(at) && { at: `must be a date and time in ${clock.zone}` }),
+    check: (values) => ({
+      ...(ticked(values).length === 0 && { stopIds: 'Tick at least one stop.' }),
+      ...(!clock.fromInput(values.at) && { at: `must be a date and time in ${clock.zone}` }),
     }),
-    async save(outcome, { stopIds }) {
+    async save(outcome, values) {
+      const stopIds = ticked(values);
       // The first goes alone, so that a time that is refused shows at its field before any stop has changed.
       await api.post(`/stops/${stopIds[0]}/outcome`, outcome);
       const nameOf = (id) => stop.recordable.find((other) => other.id === id)?.order.customerName;
-      reportBatch(
-        await api.post('/stops/outcomes', { ...outcome, stopIds }),
-        'stop',
-        `recorded as ${outcome.status}`,
-        nameOf,
-      );
+      const reply = await api.post('/stops/outcomes', { ...outcome, stopIds });
+      reportBatch(reply, 'stop', `recorded as ${outcome.status}`, nameOf);
     },
     onSaved: onClose,
   });
-  const outcomes = stop.state === 'missed' ? ['Completed'] : ['Completed', 'Rescheduled'];
+  const [outcomes] = useState(stop.state === 'missed' ? ['Completed'] : ['Completed', 'Rescheduled']);
   return (
     <FormDialog form={form} title="Record an outcome" size="lg" submitLabel="Record" onClose={onClose}>
       <Text c="dimmed">
@@ -54,7 +54,7 @@ export function OutcomeDialog({ stop, onClose }) {
         <TextInput {...form.field('at', 'Time')} type="datetime-local" />
       </FieldRow>
       {form.values.status !== outcomes[0] && <NativeSelect {...form.field('reason', 'Reason')} data={REASONS} />}
-      <Textarea {...form.field('note', 'Note')} rows={2} placeholder="How you know. The customer doesn’t see this" />
+      <Textarea {...form.field('note', 'Note')} rows={2} placeholder="How you know. It is printed on the proof" />
     </FormDialog>
   );
 }

@@ -24,6 +24,11 @@ function someCodes(codes) {
 
 const isPicture = ({ kind }) => kind === 'signature' || kind === 'photo';
 
+function titleOf(stop, visit) {
+  if (visit.state !== 'delivered') return 'Record of a missed delivery';
+  return visit === stop ? 'Proof of delivery' : 'Record of an outcome that no longer stands';
+}
+
 function factsOf(stop, visit, proofs, clock) {
   function span(window) {
     const date = clock.dateOf(window.windowStart);
@@ -61,7 +66,7 @@ export function PrintProof({ stop, visit, isChosen, onChoose }) {
   const page = (
     <div hidden className={isChosen ? classes.page : undefined}>
       <header>
-        <h1>{visit.state === 'delivered' ? 'Proof of delivery' : 'Record of a missed delivery'}</h1>
+        <h1>{titleOf(stop, visit)}</h1>
         <p>{[org.name, org.contact.phone, org.contact.email].filter(Boolean).join(' · ')}</p>
       </header>
       <dl>

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useClock, useGet } from '../../api/queries.js';
 import { DialogButton } from '../../components/Actions.jsx';
 import { Dialog } from '../../components/Dialog.jsx';
-import { Facts } from '../../components/Facts.jsx';
+import { Facts } from '../../components/Figures.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { Loaded } from '../../components/States.jsx';
 import { StateTag, UrgentTag } from '../../components/Tag.jsx';
@@ -66,6 +66,8 @@ function StopDetails({ stop, onSelect }) {
       place >= 0 && <PrintProof stop={stop} visit={visit} isChosen={isChosen} onChoose={() => setPrinted(place)} />
     );
   }
+  const isRecordable = stop.recordable.some(({ id }) => id === stop.id);
+  const outcomeDialog = (close) => <OutcomeDialog stop={stop} onClose={close} />;
   const editDialog = (close) => <OrderDialog order={{ ...stop.currentOrder, state: orderState }} onClose={close} />;
 
   return (
@@ -75,15 +77,15 @@ function StopDetails({ stop, onSelect }) {
         {order.urgent && <UrgentTag />}
         <Group gap={6} ml="auto">
           {printButton(stop)}
-          {stop.recordable.some(({ id }) => id === stop.id) && (
-            <DialogButton
-              size="xs"
-              icon={checkmarkDone}
-              dialog={(close) => <OutcomeDialog stop={stop} onClose={close} />}
-            >
-              Record outcome
-            </DialogButton>
-          )}
+          {/* Only hidden, so that its dialog lasts while this stop is recorded and the others are not yet. */}
+          <DialogButton
+            size="xs"
+            icon={checkmarkDone}
+            display={isRecordable ? undefined : 'none'}
+            dialog={outcomeDialog}
+          >
+            Record outcome
+          </DialogButton>
           {stop.latest && (
             <DialogButton size="xs" icon={createOutline} dialog={editDialog}>
               {orderState === 'needs_date' ? 'New date' : 'Edit order'}

@@ -7,7 +7,7 @@ import { api } from '../../api/http.js';
 import { useOrg } from '../../api/queries.js';
 import { ActionButton } from '../../components/Actions.jsx';
 import { Press } from '../../components/Buttons.jsx';
-import { Facts } from '../../components/Facts.jsx';
+import { Facts } from '../../components/Figures.jsx';
 import { countOf } from '../../utils/format.js';
 
 export const Section = ({ title, children }) => (
@@ -19,24 +19,17 @@ export const Section = ({ title, children }) => (
 
 const StopLink = (props) => <Anchor component="button" size="sm" ta="start" underline="always" {...props} />;
 
-export function Scans({ stop: { scans, scanResult, strays, attempt, order, planner }, onSelect }) {
-  if (!scans.some((scan) => scan.attempt === attempt)) {
-    return (
-      order.barcodes.length > 0 && (
-        <Section title="Items">
-          <Facts facts={[[planner ? 'Expected' : 'Not scanned', order.barcodes.join(', ')]]} />
-        </Section>
-      )
-    );
-  }
+export function Scans({ stop: { scans, scanResult, strays, attempt, planner }, onSelect }) {
   const { matched, unexpected, missing } = scanResult;
+  const wasScanned = scans.some((scan) => scan.attempt === attempt);
+  if (matched.length + unexpected.length + missing.length === 0) return null;
   return (
     <Section title="Items">
       <Facts
         facts={[
           ['Matched', matched.join(', ')],
           ['Unexpected', unexpected.map(asPrinted).join(', ')],
-          ['Missing', missing.join(', ')],
+          [planner ? 'Expected' : wasScanned ? 'Missing' : 'Not scanned', missing.join(', ')],
         ]}
       />
       {strays.map(({ code, stopId, customerName, vehicleName }) => (

@@ -12,6 +12,8 @@ import {
 
 const flag = (icon, label, text, tone = 'warning') => ({ tone, icon, label, text });
 const collision = (label, text) => flag(gitCompareOutline, label, text);
+const workedAfter = (change, news) =>
+  collision(`Worked after ${change}`, `A driver worked on this stop before hearing that it ${news}.`);
 
 const FLAGS = {
   mistake: flag(
@@ -30,15 +32,9 @@ const FLAGS = {
   not_loaded: flag(cubeOutline, 'Not in the load check', 'A parcel of this order was not scanned in the load check.'),
   scan_mismatch: flag(barcodeOutline, 'Scan mismatch', 'The scans don’t match the order.'),
   email_failed: flag(mailOutline, 'Email failed', 'An email to the customer could not be sent.', 'error'),
-  moved: collision('Worked after a move', 'A driver worked on this stop after it had been given to another.'),
-  cancelled: collision(
-    'Worked after cancelling',
-    'The driver worked on this stop before hearing that it was cancelled.',
-  ),
-  postponed: collision(
-    'Worked after removal',
-    'The driver worked on this stop before hearing that it had left the route.',
-  ),
+  moved: workedAfter('a move', 'had been given to another'),
+  cancelled: workedAfter('cancelling', 'was cancelled'),
+  postponed: workedAfter('removal', 'had left the route'),
   reopened: collision('Outcome before reopening', 'An outcome from before this stop was reopened arrived afterwards.'),
   two_drivers: collision('Two drivers', 'Two drivers worked on this stop. Proof from both is kept.'),
   already_delivered: collision(
