@@ -77,7 +77,7 @@ test('sign-in names its cause: no server, a bad address, no signal, a wrong pass
   phone.online = false;
   expect(await codeOf(phone.signIn(driver))).toBe('unreachable');
   phone.online = true;
-  expect(await codeOf(phone.signIn({ ...driver, password: 'guess' }))).toBe('wrong_password');
+  expect(await codeOf(phone.signIn({ ...driver, password: 'guess' }))).toBe('wrong_sign_in');
   expect(await codeOf(phone.signIn(admin))).toBe('not_a_driver');
   await phone.signIn(driver);
   expect(phone.stops()).toHaveLength(1);
@@ -143,7 +143,7 @@ test('each driver on a phone gets the battery warning once, and only the right p
   await phone.actions.signOut();
   await admin.patch(`/users/${drivers[0].user.id}`, { active: false });
   await expect(phone.signIn(drivers[0])).rejects.toMatchObject({ code: 'deactivated' });
-  await expect(phone.signIn({ ...drivers[0], password: 'a guess' })).rejects.toMatchObject({ code: 'wrong_password' });
+  await expect(phone.signIn({ ...drivers[0], password: 'a guess' })).rejects.toMatchObject({ code: 'wrong_sign_in' });
 });
 
 test("signing out or in on one phone stops its own GPS, and leaves another's tracking on", async () => {

@@ -38,7 +38,7 @@ test('wherever the app is killed, every flat has its whole visit with the proof,
     await Promise.race([work(), killed]);
 
     const after = (await openOutbox(hardware)).outbox;
-    const [b, c] = ['b', 'c'].map((id) => after.ofStop(id).filter(({ state }) => state === 'waiting').length);
+    const [b, c] = ['b', 'c'].map((id) => after.about(id).filter(({ state }) => state === 'waiting').length);
     counts.add(`${b} ${c}`);
     expect([...hardware.files.values()]).toEqual(['pixels']);
   }

@@ -1,5 +1,8 @@
 import { z } from 'zod';
+import { routeOptions } from '../http/guard.js';
 import { createNudges } from './nudges.js';
+
+const route = routeOptions('driver');
 
 export default async function pushRoutes(app, services) {
   const nudges = createNudges(services);
@@ -7,17 +10,11 @@ export default async function pushRoutes(app, services) {
 
   app.get(
     '/push',
-    {
-      config: { access: 'driver' },
-      schema: {
-        tags: ['Driver'],
-        summary: "Wait up to 25 seconds for a change to the driver's routes",
-        description:
-          'Answers at once when `cursor` is missing or out of date. A new cursor means that a route changed.',
-        querystring: z.object({ cursor: z.string().max(100).optional() }),
-        response: { 200: z.object({ cursor: z.string() }) },
-      },
-    },
+    route('driver', "Wait up to 25 seconds for a change to the driver's routes", {
+      description: 'Answers at once when `cursor` is missing or out of date. A new cursor means that a route changed.',
+      querystring: z.object({ cursor: z.string().max(100).optional() }),
+      response: { 200: z.object({ cursor: z.string() }) },
+    }),
     async (request, reply) => {
       const hungUp = new AbortController();
       reply.raw.once('close', () => hungUp.abort());

@@ -1,7 +1,5 @@
 // The SQL behind GPS points and tracks.
-import { findOwned } from '../db/owned.js';
 import { inChunks } from '../db/portable.js';
-import { refusal } from '../util/errors.js';
 
 const ROWS_PER_DELETE = 2000;
 
@@ -18,26 +16,6 @@ const ofTrack =
   ({ routeId, driverId }) =>
   (query) =>
     query.where('routeId', '=', routeId).where('driverId', '=', driverId);
-
-/** True when the driver has reported on the route before, or was once sent one of its stops. */
-async function hadRoute(db, key) {
-  const track = db.selectFrom('tracks').select('routeId').$call(ofTrack(key));
-  const stop = db
-    .selectFrom('stops')
-    .innerJoin('stopDrivers', 'stopDrivers.stopId', 'stops.id')
-    .select('routeId')
-    .where('routeId', '=', key.routeId)
-    .where('stopDrivers.driverId', '=', key.driverId);
-  return Boolean((await track.executeTakeFirst()) ?? (await stop.executeTakeFirst()));
-}
-
-/** A dispatched route that is this driver's, or was. One who has handed it over may still hold reports from before. */
-export async function routeOnceHad(db, driver, routeId) {
-  const route = await findOwned(db, 'routes', driver.orgId, routeId);
-  const had = route.driverId === driver.id || (await hadRoute(db, { routeId, driverId: driver.id }));
-  if (!route.dispatchedAt || !had) throw refusal.notFound('route');
-  return route;
-}
 
 export const saveTrack = (trx, key, track) => trx.updateTable('tracks').set(track).$call(ofTrack(key)).execute();
 

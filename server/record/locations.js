@@ -3,12 +3,23 @@ import { setImmediate } from 'node:timers/promises';
 import { FRESH_MS } from '@route-manager/core/policy';
 import { isWithinDay } from '@route-manager/core/said';
 import { DAY, MINUTE, toIso } from '@route-manager/core/time';
+import { findOwned } from '../db/owned.js';
+import { refusal } from '../util/errors.js';
 import * as queries from './location-queries.js';
-import { findRoute } from './queries.js';
+import { findRoute, routesOfDriver } from './queries.js';
 import { isNewest, linesOf, NO_POINTS, withPoints, withSwitch } from './track.js';
 import { setRoute } from './writes.js';
 
 const MAX_TRAIL_POINTS = 2000;
+
+/** A dispatched route that is this driver's, or was. One who has handed it over may still hold reports from before. */
+export async function routeOnceHad(db, driver, routeId) {
+  const route = await findOwned(db, 'routes', driver.orgId, routeId);
+  const former = routesOfDriver(db, driver.id).where('routes.id', '=', routeId);
+  const had = route.driverId === driver.id || (await former.executeTakeFirst());
+  if (!route.dispatchedAt || !had) throw refusal.notFound('route');
+  return route;
+}
 
 /**
  * Sorts by the phone's times and then corrects them. A point dated in the future would stay the newest, and fresh,
@@ -60,7 +71,7 @@ async function storeBatch(trx, key, { points, switched, heardAt }) {
 export async function recordLocations(services, driver, { routeId, points: given, paused, at }, correctTime) {
   const { bus, db, record } = services;
   const now = services.now();
-  const route = await queries.routeOnceHad(db, driver, routeId);
+  const route = await routeOnceHad(db, driver, routeId);
   const points = inTimeOrder(given, correctTime, now);
   const switched = paused == null ? null : { paused, at: toIso(at ? Math.min(Date.parse(correctTime(at)), now) : now) };
   const batch = { points, switched, heardAt: toIso(now) };

@@ -1,10 +1,9 @@
 // Records what a driver says about their route: where they are heading, a stop left for later, a break, a parcel loaded
 // or a collection made. Every event is kept, and the rule in core decides what it changes.
-import { isOverruled, isWithinDay, saidAfter, withoutLater } from '@route-manager/core/said';
+import { isOverruled, isWithinDay, saidAfter } from '@route-manager/core/said';
 import { toIso } from '@route-manager/core/time';
 import { refusal } from '../util/errors.js';
-import { routeOnceHad } from './location-queries.js';
-import { retrace } from './locations.js';
+import { retrace, routeOnceHad } from './locations.js';
 import { stopDispatchedTo } from './queries.js';
 import { storeOnce } from './store-once.js';
 import { setRoute } from './writes.js';
@@ -22,12 +21,6 @@ export async function hearDriver(trx, route, { event, starts, now }) {
   const hadBreak = route.said.breaks.some(({ endedAt }) => !endedAt);
   if (said !== route.said && hadBreak) await retrace(trx, { ...route, said }, now);
   return said;
-}
-
-/** A planner's move of a stop undoes its Later. */
-export async function forgetLater(trx, { id, said }, stopId) {
-  if (!said.putOff.includes(stopId)) return;
-  await setRoute(trx, id, { said: { ...withoutLater(said, stopId), revision: said.revision + 1 } });
 }
 
 /** Gives false for a repeat. */
@@ -50,8 +43,7 @@ export const recordRouteEvent = ({ record }, driver, routeId, event) =>
     const isNew = await storeEvent(trx, routeId, driver.id, event, now);
     if (route.driverId !== driver.id) return { said: null, version: route.version };
     if (!isNew) return { said: route.said, version: route.version };
-    const heard = isOverruled(route, stop, event)
-      ? {}
-      : { event, starts: ['heading', 'collected'].includes(event.type) };
+    const starts = ['heading', 'collected'].includes(event.type);
+    const heard = isOverruled(route, stop, event) ? {} : { event, starts };
     return { said: await hearDriver(trx, route, { ...heard, now }), version: route.version };
   });

@@ -3,7 +3,7 @@ const PROOF_NAMES = { signature: 'a signature', photo: 'a photo' };
 const named = (kinds) => kinds.map((kind) => PROOF_NAMES[kind]).join(' and ');
 
 const SENTENCES = {
-  wrong_password: 'That email and password do not match.',
+  wrong_sign_in: 'That email and password do not match.',
   not_a_driver: 'This app is for drivers. Planners sign in to the console.',
   too_many: ({ retryAfterSec = 60 }) => `Too many tries. Wait ${Math.ceil(retryAfterSec / 60)} min, then try again.`,
   unreachable: "Can't reach the server. Check your signal and try again.",

@@ -1,11 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useUnsentCount } from '../components/hooks/useUnsentCount';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { words } from '../i18n';
-import { useRoutes } from '../store';
+import { useRoutes, useUnsentCount } from '../store';
 import { styles } from '../styles/TabBar.styles';
 import { colors, tones } from '../theme';
 

@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { lazyModule } from '../components/hooks/lazyModule';
-import { useDrawings } from '../components/hooks/useDrawings';
+import { lazyModule, useDrawings } from '../components/hooks/lazyModule';
 import { mapMarks } from '../components/route/mapMarks';
 import { NoRoute } from '../components/route/NoRoute';
 import { StreetMap } from '../components/route/StreetMap';

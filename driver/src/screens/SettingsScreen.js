@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useAction } from '../components/hooks/useAction';
-import { useUnsentCount } from '../components/hooks/useUnsentCount';
 import { TrackingNotice } from '../components/route/TrackingNotice';
 import { TrackingSwitch } from '../components/route/TrackingSwitch';
 import { UnsentWork } from '../components/settings/UnsentWork';
@@ -13,7 +12,7 @@ import { SwitchRow } from '../components/ui/SwitchRow';
 import { Text } from '../components/ui/Text';
 import { showError, showToast } from '../components/ui/Toast';
 import { words } from '../i18n';
-import { actions, useSession, useSettings } from '../store';
+import { actions, useSession, useSettings, useUnsentCount } from '../store';
 import { styles } from '../styles/SettingsScreen.styles';
 import { colors } from '../theme';
 

@@ -6,6 +6,7 @@ const NUDGE_TIMEOUT_MS = 40 * SECOND;
 
 const isSession = (reply) => typeof reply.token === 'string' && typeof reply.user?.id === 'string';
 const isChallenge = (reply) => typeof reply.challenge === 'string';
+const hasVersion = (reply) => Number.isInteger(reply.version);
 const isNotAPage = (reply, status) => status !== 409 && (reply === '' || typeof reply === 'object');
 
 function formOf(fields, file) {
@@ -21,59 +22,38 @@ export const signInCalls = (request) => ({
   withPasskey: (response) => request({ url: '/auth/passkey-login', data: { response }, isAnswer: isSession }),
 });
 
-/** `request` must add the driver's token, and to a `checked` call the work that the server last acknowledged. */
+/** `request` must add the driver's token, and the work that the server last acknowledged unless the call is `unchecked`. */
 export const driverCalls = (request) => ({
   signOut: () => request({ url: '/auth/logout', data: {}, quiet: true, isAnswer: isNotAPage }),
   passkeyChallenge: () => request({ url: '/auth/passkeys/options', data: {}, isAnswer: isChallenge }),
   addPasskey: (response) => request({ url: '/auth/passkeys', data: { response }, isAnswer: isNotAPage }),
 
-  routes: () => request({ url: '/routes', checked: true, isAnswer: (reply) => Array.isArray(reply.routes) }),
-  receipts: (ids) => request({ url: '/receipts', data: { ids }, isAnswer: (reply) => Array.isArray(reply.missing) }),
+  routes: () => request({ url: '/routes', isAnswer: (reply) => Array.isArray(reply.routes) }),
+  receipts: (ids) =>
+    request({ url: '/receipts', data: { ids }, unchecked: true, isAnswer: (reply) => Array.isArray(reply.missing) }),
   updates: (routeId, sinceVersion) =>
-    request({
-      url: `/routes/${routeId}/updates`,
-      params: { sinceVersion },
-      checked: true,
-      isAnswer: (reply) => Number.isInteger(reply.version),
-    }),
+    request({ url: `/routes/${routeId}/updates`, params: { sinceVersion }, isAnswer: hasVersion }),
   nudge: (cursor, signal) =>
     request({
       url: '/push',
       params: { cursor },
       signal,
+      unchecked: true,
       quiet: true,
       timeout: NUDGE_TIMEOUT_MS,
       isAnswer: (reply) => typeof reply.cursor === 'string',
     }),
 
   sendEvent: (stopId, event) =>
-    request({
-      url: `/stops/${stopId}/events`,
-      data: event,
-      checked: true,
-      isAnswer: (reply) => reply.stop?.id === stopId,
-    }),
-  sendRouteEvent: (routeId, event) =>
-    request({
-      url: `/routes/${routeId}/events`,
-      data: event,
-      checked: true,
-      isAnswer: (reply) => Number.isInteger(reply.version),
-    }),
+    request({ url: `/stops/${stopId}/events`, data: event, isAnswer: (reply) => reply.stop?.id === stopId }),
+  sendRouteEvent: (routeId, event) => request({ url: `/routes/${routeId}/events`, data: event, isAnswer: hasVersion }),
   sendProof: (fields, file) =>
     request({
       url: '/proofs',
       form: formOf(fields, file),
-      checked: true,
       quiet: true,
       isAnswer: (reply) => reply.proof?.id === fields.id,
     }),
   sendLocations: (batch) =>
-    request({
-      url: '/locations',
-      data: batch,
-      checked: true,
-      quiet: true,
-      isAnswer: (reply) => Number.isInteger(reply.stored),
-    }),
+    request({ url: '/locations', data: batch, quiet: true, isAnswer: (reply) => Number.isInteger(reply.stored) }),
 });

@@ -12,3 +12,12 @@ export const isRefusal = (error) =>
 
 /** For `catch`, where what the server refuses is of no more use. */
 export const unlessRefused = (error) => (isRefusal(error) ? null : Promise.reject(error));
+
+/** Runs `task`, and gives whatever goes wrong in it the one `code`. */
+export async function failingAs(code, task) {
+  try {
+    return await task();
+  } catch (cause) {
+    throw new Failure(code, { cause });
+  }
+}

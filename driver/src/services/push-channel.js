@@ -6,7 +6,7 @@ import { Failure } from './failure.js';
 const RETRY_MS = 15 * SECOND;
 
 export function createPushChannel({ api, later, report }) {
-  const listeners = new Set();
+  let notify;
   let connection = null;
   let cancelRetry = null;
   let cursor;
@@ -17,7 +17,7 @@ export function createPushChannel({ api, later, report }) {
       const reply = await api.nudge(cursor, signal);
       const changed = cursor !== undefined && reply.cursor !== cursor;
       cursor = reply.cursor;
-      if (changed) listeners.forEach((listener) => listener({ type: 'plan_changed' }));
+      if (changed) notify?.({ type: 'plan_changed' });
       if (!signal.aborted) listen({ signal });
       return cursor;
     } catch (error) {
@@ -41,8 +41,7 @@ export function createPushChannel({ api, later, report }) {
     },
     unregister,
     onMessage(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
+      notify = listener;
     },
   };
 }

@@ -15,7 +15,7 @@ const MOST_RESTORES = 10;
 
 const filesOf = (items) => new Set(items.flatMap(({ file }) => file?.name ?? []));
 
-export function createArchive(day, { outbox, routes, receipts, onRecovered }) {
+export function createArchive(day, { outbox, routes, receipts, tracking, onRecovered }) {
   const { api, device, rows, clock, owner, signal, inBackground } = day;
   // Tidying and recovery run one at a time, so that neither removes what the other has just put back.
   const enqueue = createQueue();
@@ -80,22 +80,22 @@ export function createArchive(day, { outbox, routes, receipts, onRecovered }) {
     if (!stopId) return !event.code || routes.byId(routeId)?.finished !== false;
     const stop = routes.placeOf(stopId)?.stop;
     const isOpen = stop && ['outcome', 'checkOut'].includes(nextStep(stop));
-    const isAllSent = outbox.ofStop(stopId).every((item) => item.proof || item.state === 'sent');
+    const isAllSent = outbox.about(stopId).every((item) => item.proof || item.state === 'sent');
     return isAllSent && (!isOpen || attempt < stop.attempt);
   }
 
   async function putAway() {
-    const over = outbox.sent().filter(isOffScreen);
+    const over = outbox.inState('sent').filter(isOffScreen);
     // Proofs go first, since their routes need no write for it.
     await takeOver(over.filter((item) => item.proof));
     const events = over.filter((item) => item.event);
-    await routes.cache.absorbReplies(events);
+    if (events.length > 0) await routes.cache.absorbReplies();
     if (!signal.aborted) await takeOver(events);
   }
 
   // The receipts change last, so after a kill at any step the server refuses the next request and this runs again.
   async function recover() {
-    const [asked, sent] = [receipts.ids(), outbox.sent()];
+    const [asked, sent] = [receipts.ids(), outbox.inState('sent')];
     const acknowledged = new Map([...(await itemsUnder(prefix)), ...sent].sort(inOrder).map((item) => [item.id, item]));
     const ids = [...acknowledged.keys()];
     const missing = [];
@@ -103,9 +103,10 @@ export function createArchive(day, { outbox, routes, receipts, onRecovered }) {
       missing.push(...(await api.receipts(ids.slice(i, i + ASKED_AT_ONCE))).missing);
     }
     const lost = missing.map((id) => acknowledged.get(id)).filter(({ restores = 0 }) => restores < MOST_RESTORES);
-    await Promise.all([routes.cache.rewind(), outbox.sendAgain(lost)].map(inBackground));
+    await Promise.all([routes.cache.rewind(), outbox.sendAgain(lost), tracking.sendAgain()].map(inBackground));
     missing.forEach((id) => acknowledged.delete(id));
-    await onRecovered(() => receipts.renew(asked, [...acknowledged.keys()]));
+    receipts.renew(asked, [...acknowledged.keys()]);
+    onRecovered();
   }
 
   rows.whenFull(async () => {

@@ -25,7 +25,6 @@ export function createDoor(day, { outbox, routes }) {
   });
 
   const routeOf = ({ routeId }) => routes.byId(routeId);
-  const policyOf = (visit) => visit.policy ?? stores.routes.getState().org.proofPolicy;
   const proofsHere = (visit) => visit.proofs.flatMap(({ id }) => outbox.get(id) ?? []);
   const othersAt = (found) => othersAtDoor(routeOf(found), found.stop, stores.routes.getState().leavingIds);
   const handingOver = (found) => handoverAt(found, othersAt(found), unfinished.get().draft);
@@ -71,7 +70,7 @@ export function createDoor(day, { outbox, routes }) {
       const scans = theirScans.filter(({ stopId }) => stopId === stop.id);
       return [
         { stop: stops[before], event: { type: 'checkout' } },
-        { stop, event: { type: 'checkin' }, policy: policyOf(visit) },
+        { stop, event: { type: 'checkin' }, policy: visit.policy },
         ...scans.map(({ code }) => ({ stop, event: { type: 'scan', code } })),
         ...proofs,
         delivered(stop, proofs),
@@ -133,7 +132,7 @@ export function createDoor(day, { outbox, routes }) {
     /** Where scans don't match, it asks first. `missing` answers with the `{ stop, code }` that were not handed over. */
     complete: (stopId, { confirmed = false, missing = [] } = {}) =>
       atStep(stopId, ['outcome'], async (found) => {
-        const kinds = missingProof(policyOf(found.visit), found.visit.proofs);
+        const kinds = missingProof(found.visit.policy, found.visit.proofs);
         if (kinds.length > 0) throw new Failure('proof_missing', { details: { kinds } });
         const { stops, codes, theirScans, handover } = handingOver(found);
         const { unexpected, missing: unscanned } = matchParcels(stops, codes);
@@ -147,7 +146,7 @@ export function createDoor(day, { outbox, routes }) {
         if (served[0] !== found.stop) throw new Failure('nothing_handed_over');
         // The other orders get copies, and only this phone's proof can be copied.
         const copied = proofsHere(found.visit).map(({ proof }) => proof);
-        const absent = missingProof(policyOf(found.visit), copied);
+        const absent = missingProof(found.visit.policy, copied);
         if (served.length > 1 && absent.length > 0)
           throw new Failure('proof_elsewhere', { details: { kinds: absent } });
         const delivered = (stop, proofs) =>

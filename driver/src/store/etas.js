@@ -53,7 +53,7 @@ export function createEtas({ device, clock, stores, publish, signal }, { routes,
     },
     /** Call it before a request, and give the reply to the function that it returns: the server knew only what it had then. */
     expect() {
-      const counter = outbox.waiting('events').next().done ? outbox.counter() : null;
+      const counter = outbox.inState('waiting').some(({ event }) => event) ? null : outbox.counter();
       return (routeId, { version, etas }) => received.set(routeId, { version, etas, at: clock.now(), counter });
     },
   };

@@ -45,6 +45,8 @@ export const useDoor = (select) => useStore(stores.door, select);
 export const useOutbox = (select) => useStore(stores.outbox, select);
 export const useTracking = (select) => useStore(stores.tracking, select);
 
+/** Everything that has not reached the server: waiting, or refused. */
+export const useUnsentCount = () => useOutbox(({ pending, refused }) => pending + refused.length);
 export const useStop = (stopId) => useRoutes(({ places }) => places.get(stopId)?.stop);
 export const useRouteOf = (stopId) =>
   useRoutes(({ route, otherRoutes, places }) =>

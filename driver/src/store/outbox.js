@@ -1,8 +1,9 @@
 // One driver's stop events, route events and proofs, a row each. An item is `waiting`, `refused` or `sent`. A sent event
 // keeps the server's reply until the cached route holds it too, so every step is one write and a kill between any two is
 // safe. Items that are added together share one row at first, so that all of them are saved or none.
+import { failingAs } from '../services/failure.js';
 import { createQueue } from './queue.js';
-import { saving, UNREADABLE } from './rows.js';
+import { UNREADABLE } from './rows.js';
 
 const EXTENSIONS = { 'image/jpeg': 'jpg', 'image/svg+xml': 'svg', 'audio/mp4': 'm4a', 'audio/webm': 'webm' };
 const NO_ITEMS = [];
@@ -11,7 +12,6 @@ export const inOrder = (a, b) => a.counter - b.counter || (a.id < b.id ? -1 : 1)
 /** The items in a row of the outbox or of the copies. */
 export const itemsIn = (row) => (!row || row === UNREADABLE ? [] : (row.together ?? [row]));
 
-const laneOf = (item) => (item.event ? 'events' : 'proofs');
 const subjectOf = (item) => item.stopId ?? item.routeId;
 const aboutStop = (stop) => ({ stopId: stop.id, stopName: stop.order.customerName, attempt: stop.attempt });
 
@@ -20,20 +20,20 @@ export function createOutbox({ device, rows, clock, owner, sessionId, signal, in
   const items = new Map();
   const bySubject = new Map();
   const sharedRows = new Map();
-  const waiting = { events: new Map(), proofs: new Map() };
-  const refused = new Map();
-  const sent = new Map();
   const unreadable = new Set();
   // Rows are dropped once they are sent, so the highest counter is kept apart from them.
   const highest = rows.record(`counter/${owner}`, { defaults: { counter: 0 }, signal });
   const enqueue = createQueue();
   let newest = 0;
-  let counter = 0;
 
-  const groupOf = (item) => ({ waiting: waiting[laneOf(item)], refused, sent })[item.state];
+  /** The counter of the newest item that is saved. */
+  const counter = () => Math.max(newest, highest.get().counter);
+  const inState = (wanted) => [...items.values()].filter(({ state }) => state === wanted).sort(inOrder);
+  const ifRefused = (id) => items.get(id)?.state === 'refused' && items.get(id);
 
   function index(id, item) {
     if (item === UNREADABLE) return void unreadable.add(id);
+    unreadable.delete(id);
     if (item?.together) {
       sharedRows.set(id, item.together);
       return item.together.forEach(indexShared);
@@ -42,9 +42,7 @@ export function createOutbox({ device, rows, clock, owner, sessionId, signal, in
     if (!item && !former) return void sharedRows.delete(id);
     const subject = subjectOf(item ?? former);
     const others = (bySubject.get(subject) ?? NO_ITEMS).filter((other) => other !== former);
-    if (former) groupOf(former).delete(id);
     if (item) {
-      groupOf(item).set(id, item);
       items.set(id, item);
       newest = Math.max(newest, item.counter);
     } else items.delete(id);
@@ -56,15 +54,15 @@ export function createOutbox({ device, rows, clock, owner, sessionId, signal, in
   // An item's own row is newer than the one that it shared.
   const indexShared = (item) => items.has(item.id) || index(item.id, item);
 
-  /** Each of `changed` goes to the end of its group, in the order given. */
   function show(changed) {
     changed.forEach((item) => index(item.id, item));
     onChange();
   }
 
-  /** `again`, in the order that they were made among the events that are waiting. */
-  const amongWaiting = (again) =>
-    [...new Map([...again, ...waiting.events.values()].map((item) => [item.id, item])).values()].sort(inOrder);
+  function take(key, row) {
+    index(key.slice(prefix.length), row);
+    onChange();
+  }
 
   /** Leaves the shared rows that hold any of `leaving` with only their other items. */
   async function unshare(leaving) {
@@ -91,11 +89,10 @@ export function createOutbox({ device, rows, clock, owner, sessionId, signal, in
 
   async function save(works) {
     const stamp = clock.stamp();
-    counter = Math.max(counter, newest, highest.get().counter);
-    const added = works.map((work) => ({
+    const added = works.map((work, i) => ({
       id: device.newId(),
       phoneId: sessionId,
-      counter: (counter += 1),
+      counter: counter() + 1 + i,
       ...stamp,
       ...work,
       state: 'waiting',
@@ -108,8 +105,7 @@ export function createOutbox({ device, rows, clock, owner, sessionId, signal, in
       await inBackground(rows.remove([prefix + rowId]));
       throw error;
     }
-    index(rowId, row);
-    onChange();
+    take(prefix + rowId, row);
     if (added.some(({ event }) => event)) onAdded();
   }
 
@@ -130,37 +126,17 @@ export function createOutbox({ device, rows, clock, owner, sessionId, signal, in
 
   return {
     async load() {
-      rows.watch(
-        prefix,
-        (key, item) => {
-          index(key.slice(prefix.length), item);
-          onChange();
-        },
-        signal,
-      );
+      rows.watch(prefix, take, signal);
       const [found] = await Promise.all([rows.readAll(prefix), highest.load()]);
-      const stored = new Map();
-      for (const [key, row] of found) {
-        const id = key.slice(prefix.length);
-        if (row === UNREADABLE) unreadable.add(id);
-        else if (row?.together) sharedRows.set(id, row.together);
-        else if (row) stored.set(id, row);
-      }
-      for (const item of [...sharedRows.values()].flat()) if (!stored.has(item.id)) stored.set(item.id, item);
-      for (const item of [...stored.values()].sort(inOrder)) index(item.id, item);
+      for (const [key, row] of found) take(key, row);
     },
 
     get: (id) => items.get(id),
     all: () => [...items.values()],
-    /** The counter of the newest item that is saved. */
-    counter: () => Math.max(newest, highest.get().counter),
-    /** The same array until one of the stop's items changes. */
-    ofStop: (stopId) => bySubject.get(stopId) ?? NO_ITEMS,
-    ofRoute: (routeId) => bySubject.get(routeId) ?? NO_ITEMS,
-    waiting: (lane) => waiting[lane].values(),
-    pendingCount: () => waiting.events.size + waiting.proofs.size,
-    refused: () => [...refused.values()],
-    sent: () => [...sent.values()].sort(inOrder),
+    counter,
+    /** The items of a stop, or a route's own. It is the same array until one of them changes. */
+    about: (id) => bySubject.get(id) ?? NO_ITEMS,
+    inState,
     unreadable: () => [...unreadable],
 
     /** `work` is `{ event }` or `{ proof }`, and `capture` is the proof's file as `{ uri | text, type }`. */
@@ -191,22 +167,17 @@ export function createOutbox({ device, rows, clock, owner, sessionId, signal, in
      * It needs no write: the rows stay refused until the server gives another answer.
      */
     retry(id) {
-      if (!refused.has(id)) return;
-      const again = bySubject.get(subjectOf(refused.get(id))).filter(({ state }) => state === 'refused');
-      show(amongWaiting(again.map((item) => ({ ...item, state: 'waiting', refusal: undefined }))));
+      const again = ifRefused(id) ? bySubject.get(subjectOf(items.get(id))).filter((item) => ifRefused(item.id)) : [];
+      show(again.map((item) => ({ ...item, state: 'waiting', refusal: undefined })));
     },
 
-    /** Lets the rest of its lane go first. */
-    stepAside: (id) => items.has(id) && index(id, items.get(id)),
-
-    /** For a server that has gone back: `lost` waits again, each item in its old place, and no earlier reply counts. */
+    /** For a server that has gone back: `lost` waits again, and no earlier reply counts. */
     async sendAgain(lost) {
-      const again = amongWaiting(lost).map((item) => ({
-        ...item,
-        state: 'waiting',
-        restores: (item.restores ?? 0) + 1,
-      }));
-      const changed = [...[...sent.values()].filter(({ reply }) => reply), ...again];
+      const again = [...lost, ...inState('waiting').filter(({ event }) => event)];
+      const changed = [
+        ...inState('sent').filter(({ reply }) => reply),
+        ...again.map((item) => ({ ...item, state: 'waiting', restores: (item.restores ?? 0) + 1 })),
+      ];
       show(changed.map((item) => ({ ...item, reply: undefined })));
       await Promise.all(changed.map(({ id }) => persist(id)));
     },
@@ -215,7 +186,8 @@ export function createOutbox({ device, rows, clock, owner, sessionId, signal, in
     async remove(unwanted) {
       await removeRows(unwanted);
       const isUsed = ({ name }) => [...items.values()].some(({ file }) => file?.name === name);
-      for (const { file } of unwanted) if (file && !isUsed(file)) await saving(() => device.files.remove(file.name));
+      for (const { file } of unwanted)
+        if (file && !isUsed(file)) await failingAs('not_saved', () => device.files.remove(file.name));
     },
 
     /** Leaves the items' files, which copies may name. */
@@ -227,11 +199,8 @@ export function createOutbox({ device, rows, clock, owner, sessionId, signal, in
 
     /** For an item that can never be sent. */
     async discard(id) {
-      if (refused.has(id)) return enqueue(() => refused.has(id) && giveUp(refused.get(id)));
-      if (!unreadable.has(id)) return;
-      await rows.remove([prefix + id]);
-      unreadable.delete(id);
-      onChange();
+      if (ifRefused(id)) await enqueue(() => ifRefused(id) && giveUp(items.get(id)));
+      else if (unreadable.has(id)) await removeRows([{ id }]);
     },
   };
 }

@@ -18,9 +18,9 @@ export function createReceipts({ rows, owner, signal, inBackground }, { request,
     /** Once the server has been asked about `asked`, names those that it `has` in their place. */
     renew: (asked, has) => save([...has, ...ids().filter((id) => !asked.includes(id))]),
 
-    async request({ checked, ...options }) {
+    async request({ unchecked, ...options }) {
       try {
-        return await request({ ...options, acknowledged: (checked && ids().join()) || undefined });
+        return await request({ ...options, acknowledged: (!unchecked && ids().join()) || undefined });
       } catch (error) {
         if (error.code !== 'server_went_back') throw error;
         await onWentBack();

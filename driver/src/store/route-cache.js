@@ -48,7 +48,7 @@ export function createRouteCache({ device, rows, clock, stores, owner, signal, i
   function isStillAtDoor({ route, held }) {
     const atDoor = checkedInStop(viewOf(route).route.stops);
     // With all its work discarded, a stop that the server no longer lists has no visit to finish.
-    const isKnown = ({ id }) => outbox.ofStop(id).length > 0 || held.stops.some((stop) => stop.id === id);
+    const isKnown = ({ id }) => outbox.about(id).length > 0 || held.stops.some((stop) => stop.id === id);
     if (!atDoor || !isKnown(atDoor)) return false;
     const cached = { ...route, stops: route.stops.filter(({ id }) => id === atDoor.id) };
     return isAtDoor(viewOf([held, ...routesBeside(route.id)].reduce(withWorkOf, cached)).route.stops[0]);
@@ -61,7 +61,7 @@ export function createRouteCache({ device, rows, clock, stores, owner, signal, i
     const shown = viewOf(route).route.stops;
     const served = route.stops
       .filter(({ id }) => !listed.has(id) && shown.some((stop) => stop.id === id && stop.driverId === owner))
-      .filter(({ id }) => outbox.ofStop(id).length > 0 && !isOnAnotherRoute(id, route.id));
+      .filter(({ id }) => outbox.about(id).length > 0 && !isOnAnotherRoute(id, route.id));
     const isMoved = (id) => stops.some((stop) => stop.id === id && stop.movedVersion > route.version);
     const putOff = said.putOff.filter((id) => held.said.putOff.includes(id) || !isMoved(id));
     return { ...held, said: { ...said, putOff }, stops: [...served, ...stops].sort((a, b) => a.seq - b.seq) };
@@ -86,7 +86,7 @@ export function createRouteCache({ device, rows, clock, stores, owner, signal, i
   }
 
   function withAllReplies(route) {
-    const stops = route.stops.map((stop) => withReplies(stop, outbox.ofStop(stop.id)));
+    const stops = route.stops.map((stop) => withReplies(stop, outbox.about(stop.id)));
     return { ...route, stops, said: newestSaid({ ...route, stops }, itemsOn(route, outbox)) };
   }
 
@@ -139,14 +139,10 @@ export function createRouteCache({ device, rows, clock, stores, owner, signal, i
       if (entry) await put({ ...entry, change: null });
     },
 
-    /** Copies the replies to `items` into their routes, and resolves once that is on disk. */
-    async absorbReplies(items) {
-      const ids = new Set(items.map(({ stopId, routeId }) => stopId ?? routeId));
-      const concerned = [...entries.values()].filter(({ route }) =>
-        [route, ...route.stops].some(({ id }) => ids.has(id)),
-      );
-      for (const entry of concerned) entries.set(entry.route.id, { ...entry, route: withAllReplies(entry.route) });
-      await Promise.all(concerned.map(({ route }) => persist(route.id)));
+    /** Copies the replies in the outbox into their routes, and resolves once that is on disk. */
+    async absorbReplies() {
+      for (const [id, entry] of entries) entries.set(id, { ...entry, route: withAllReplies(entry.route) });
+      await Promise.all([...entries.keys()].map(persist));
     },
   };
 }

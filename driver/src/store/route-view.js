@@ -18,8 +18,6 @@ import { inOrder } from './outbox.js';
 
 export const NO_VISIT = { scans: [], proofs: [], policy: null };
 
-export const sameItems = (a, b) => a.length === b.length && a.every((item, i) => item === b[i]);
-
 /**
  * The scans and proofs of the present visit, and the proof policy that was in force at its check-in. A visit that was begun
  * on another phone has what that phone sent, and the `usualPolicy`.
@@ -61,17 +59,14 @@ export function newestSaid(route, items) {
   return { ...said, putOff: [...[...shown].filter((id) => isUndone(stopOf(route, id))), ...said.putOff] };
 }
 
-export const itemsOn = (route, outbox) => [
-  ...outbox.ofRoute(route.id),
-  ...route.stops.flatMap(({ id }) => outbox.ofStop(id)),
-];
+export const itemsOn = (route, outbox) => [route, ...route.stops].flatMap(({ id }) => outbox.about(id));
 
 export function createViewer({ owner, clock }, { outbox, usualPolicy }) {
   const stopMemos = new WeakMap();
   const routeMemos = new WeakMap();
 
   function placeOf(cached, routeId) {
-    const items = outbox.ofStop(cached.id);
+    const items = outbox.about(cached.id);
     const skewMs = clock.skewMs();
     const policy = isAtDoor(cached) || items.length > 0 ? usualPolicy() : null;
     let memo = stopMemos.get(cached);
@@ -108,8 +103,9 @@ export function createViewer({ owner, clock }, { outbox, usualPolicy }) {
       return place.checkedOut;
     });
     const memo = routeMemos.get(cached);
-    const events = outbox.ofRoute(cached.id);
-    if (memo?.events === events && sameItems(memo.places, places)) return memo;
+    const events = outbox.about(cached.id);
+    const isSame = (former) => former.length === places.length && former.every((place, i) => place === places[i]);
+    if (memo?.events === events && isSame(memo.places)) return memo;
     const stops = places.map(({ stop }) => stop);
     const said = saidOf({ ...cached, stops }, memo?.route.said);
     const loaded = scannedCodes(events.map(({ event }) => event));

@@ -31,7 +31,7 @@ export function createRoutes(day, outbox) {
 
   function withdrawnIn(entry) {
     const stop = checkedInStop(viewOf(entry.route).route.stops);
-    const reason = stop && withdrawalOf(stop, outbox.ofStop(stop.id), entry);
+    const reason = stop && withdrawalOf(stop, outbox.about(stop.id), entry);
     return reason && { stopId: stop.id, name: stop.order.customerName, reason };
   }
 
@@ -43,9 +43,9 @@ export function createRoutes(day, outbox) {
   }
 
   // "No route dispatched yet" is the server's to say. Until it has, an empty cache proves nothing.
-  function loadState(route, isTakenAway) {
+  function loadState(route, today) {
     if (route) return 'ready';
-    if (isTakenAway) return 'takenAway';
+    if (all().some(({ date }) => date === today)) return 'takenAway';
     return answered === null ? 'loading' : answered ? 'ready' : 'unreachable';
   }
 
@@ -74,10 +74,7 @@ export function createRoutes(day, outbox) {
     const changeOf = (shown) => entries[cached.indexOf(shown)]?.change;
 
     publish('routes', {
-      load: loadState(
-        route,
-        cached.some(({ date }) => date === today),
-      ),
+      load: loadState(route, today),
       route,
       todayRouteId: worked?.id ?? null,
       otherRoutes: routes.filter((other) => other !== route && (!other.finished || other.date === today)),

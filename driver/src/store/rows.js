@@ -1,6 +1,6 @@
 // What the app keeps on disk: JSON rows, each marked with its format. A row in a format that this build doesn't know
 // is left as it is, so that no upgrade or downgrade drops work.
-import { Failure } from '../services/failure.js';
+import { failingAs } from '../services/failure.js';
 import { createQueue } from './queue.js';
 import { FORMAT, upgraded } from './migrations.js';
 
@@ -19,15 +19,6 @@ function decode(key, text) {
   }
 }
 
-/** Gives any failure of a write the one code that the screens show as "not saved". */
-export async function saving(write) {
-  try {
-    return await write();
-  } catch (cause) {
-    throw new Failure('not_saved', { cause });
-  }
-}
-
 export function createRows(storage) {
   let watchers = [];
   let room = null;
@@ -40,10 +31,10 @@ export function createRows(storage) {
   const keys = async (prefix) => (await storage.keys()).filter((key) => key.startsWith(prefix));
   const readMany = async (wanted) => (await storage.read(wanted)).map(([key, text]) => [key, decode(key, text)]);
 
-  /** Like `saving`, for a write that needs room: it is tried again while room can be made. */
+  /** For a write that needs room: it is tried again while room can be made. */
   async function growing(write, tries = MOST_TRIES) {
     try {
-      return await saving(write);
+      return await failingAs('not_saved', write);
     } catch (error) {
       const madeRoom = tries > 1 && room && isLive(room) && (await room.make().catch(() => false));
       if (madeRoom) return growing(write, tries - 1);
@@ -61,7 +52,7 @@ export function createRows(storage) {
     read: async (key) => (await readMany([key]))[0][1],
     readAll: async (prefix) => readMany(await keys(prefix)),
     write: (key, value) => growing(() => storage.write(key, JSON.stringify({ format: FORMAT, value }))),
-    remove: async (unwanted) => unwanted.length > 0 && saving(() => storage.remove(unwanted)),
+    remove: async (unwanted) => unwanted.length > 0 && failingAs('not_saved', () => storage.remove(unwanted)),
 
     /** Hears of rows that another browser tab wrote or removed, until `signal` aborts. */
     watch(prefix, listener, signal) {

@@ -12,12 +12,15 @@ const refused = (code, message = null) => ({ state: 'refused', refusal: { code, 
 export function createSender(day, { outbox, routes, receipts, onConflict }) {
   const { api, device, clock, settleClock, stores, inBackground } = day;
   const failures = new WeakMap();
+  // An upload that keeps failing goes behind the rest of its lane.
+  const setAside = new WeakMap();
+  let asides = 0;
 
   async function sendEvent({ id, stopId, routeId, attempt, phoneId, counter, restores, event }, at) {
     const body = { id, at, phoneId, counter, ...event };
     if (!stopId) return { state: 'sent', reply: { routeId, said: (await api.sendRouteEvent(routeId, body)).said } };
     // The server would acknowledge a check-out that has no outcome, and do nothing with it.
-    const outcome = outbox.refused().find((item) => item.stopId === stopId && item.event?.type === 'outcome');
+    const outcome = outbox.about(stopId).find((item) => item.state === 'refused' && item.event?.type === 'outcome');
     if (event.type === 'checkout' && outcome?.attempt === attempt)
       return { state: 'refused', refusal: outcome.refusal };
     const answer = await api.sendEvent(stopId, { ...body, attempt, afterRestore: restores && true });
@@ -44,7 +47,7 @@ export function createSender(day, { outbox, routes, receipts, onConflict }) {
     if (failures.get(item) < TRIES) throw error;
     // The refusal is of this item only if the server can be reached without it.
     if (isProxy) return api.receipts([]).then(() => refused('proxy_refused'));
-    outbox.stepAside(item.id);
+    setAside.set(item, (asides += 1));
     throw error;
   }
 
@@ -54,14 +57,14 @@ export function createSender(day, { outbox, routes, receipts, onConflict }) {
     return Boolean(stop) && isAtDoor(stop) && attempt >= stop.attempt;
   }
 
-  function firstDue(lane) {
-    for (const item of outbox.waiting(lane)) if (!isHeld(item)) return item;
-    return null;
+  function firstDue(kind) {
+    const due = outbox.inState('waiting').filter((item) => item[kind] && !isHeld(item));
+    return due.sort((a, b) => (setAside.get(a) ?? 0) - (setAside.get(b) ?? 0))[0];
   }
 
-  const laneFor = (lane, send) =>
+  const laneFor = (kind, send) =>
     createLane(day, async () => {
-      const item = firstDue(lane);
+      const item = firstDue(kind);
       if (!item) return false;
       await settleClock(item);
       const { conflict, ...answer } = await send(item, clock.forServer(item)).catch((error) => asRefusal(item, error));
@@ -71,5 +74,5 @@ export function createSender(day, { outbox, routes, receipts, onConflict }) {
       return true;
     });
 
-  return { events: laneFor('events', sendEvent), proofs: laneFor('proofs', sendProof) };
+  return { events: laneFor('event', sendEvent), proofs: laneFor('proof', sendProof) };
 }

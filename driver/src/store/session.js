@@ -2,19 +2,13 @@
 // sending but signs nobody out. Only the driver does that, or the server, when the session has ended or its user is no
 // longer a driver.
 import { driverCalls, signInCalls } from '../services/api.js';
-import { Failure } from '../services/failure.js';
+import { failingAs, Failure } from '../services/failure.js';
 import { UNREADABLE } from './rows.js';
 
 const KEY = 'session';
 const ENDINGS = { 401: 'expired', 403: 'roleChanged' };
 
-async function withKeychain(task) {
-  try {
-    return await task();
-  } catch (cause) {
-    throw new Failure('keychain', { cause });
-  }
-}
+const withKeychain = (task) => failingAs('keychain', task);
 
 /** `onChange(session | null, endedBy)` opens or closes the driver's day, and is awaited. */
 export function createSession({ device, rows, request, inBackground }, { onChange, beforeSignIn }) {
@@ -87,18 +81,10 @@ export function createSession({ device, rows, request, inBackground }, { onChang
     },
 
     actions: {
-      async signIn({ email, password }) {
-        const reply = await signIn.withPassword({ email: email.trim(), password }).catch((error) => {
-          throw error.code === 'wrong_sign_in' ? new Failure('wrong_password', { message: error.message }) : error;
-        });
-        await accept(reply);
-      },
+      signIn: async ({ email, password }) => accept(await signIn.withPassword({ email: email.trim(), password })),
       async signInWithPasskey() {
         const credential = await device.passkeys.get(await signIn.passkeyChallenge());
-        const reply = await signIn.withPasskey(credential).catch((error) => {
-          throw error.code === 'passkey_refused' ? new Failure('passkey_failed', { message: error.message }) : error;
-        });
-        await accept(reply);
+        await accept(await signIn.withPasskey(credential));
       },
       async addPasskey() {
         if (!current) throw new Failure('signed_out');

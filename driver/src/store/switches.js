@@ -36,7 +36,7 @@ export function createSwitches({ api, rows, owner, signal, clock, settleClock, s
     /** A point must not outlast, on disk, the switches before it. */
     saveAgain: () => unsaved && update({}),
 
-    add({ routeId, date }, mode, notice) {
+    add({ id: routeId, date }, mode, notice) {
       const made = { ...clock.stamp(), sessionId, sent: false };
       const kept = all().filter((each) => isUnsent(each) || Date.parse(made.at) - Date.parse(each.at) < KEPT_MS);
       const other = running() && running().routeId !== routeId ? [{ ...running(), ...made, mode: 'stopped' }] : [];

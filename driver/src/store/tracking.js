@@ -24,10 +24,7 @@ export function createTracking(day, { routes, outbox, onRouteVersion }) {
   let lastFixAt = null;
   let seenCounter = null;
 
-  function openRoute() {
-    const route = routes.worked();
-    return route && !route.finished ? { ...route, routeId: route.id } : null;
-  }
+  const openRoute = () => (routes.worked()?.finished ? null : routes.worked());
 
   function switchTo(mode, route, notice = null) {
     lastKept = null;
@@ -47,16 +44,17 @@ export function createTracking(day, { routes, outbox, onRouteVersion }) {
   }
 
   function stopIfOver(on) {
-    if (on.sessionId !== sessionId) return switchTo('off', on);
+    const tracked = { id: on.routeId, date: on.date };
+    if (on.sessionId !== sessionId) return switchTo('off', tracked);
     const now = clock.now();
     const route = routes.byId(on.routeId);
     const isLaterDay = route?.date > stores.routes.getState().today && !isWithinDay(route, toIso(now));
-    if (!route || route.finished || isLaterDay) return switchTo('stopped', on);
+    if (!route || route.finished || isLaterDay) return switchTo('stopped', tracked);
     const onAt = clock.corrected(on);
     // A stop that is still owed keeps the route open, but may never be reopened, and the driver goes home.
     const hasLeftLast = !hasWorkLeft(route) && route.stops.some(({ checkOutAt }) => checkOutAt >= onAt);
-    if (hasLeftLast) return switchTo('stopped', on);
-    if (isOffDuty(route, { now, switchedOnAt: Date.parse(onAt) })) return switchTo('off', on, 'idle');
+    if (hasLeftLast) return switchTo('stopped', tracked);
+    if (isOffDuty(route, { now, switchedOnAt: Date.parse(onAt) })) return switchTo('off', tracked, 'idle');
   }
 
   // A check-in starts tracking as it is made. One that is found on disk, or on the server, starts nothing.
@@ -65,7 +63,7 @@ export function createTracking(day, { routes, outbox, onRouteVersion }) {
     const last = route && switches.lastFor(route);
     const atDoor = route && checkedInStop(route.stops);
     const isNew = ({ event, counter }) => event?.type === 'checkin' && counter > seenCounter;
-    const hasCheckedIn = atDoor && outbox.ofStop(atDoor.id).some(isNew);
+    const hasCheckedIn = atDoor && outbox.about(atDoor.id).some(isNew);
     seenCounter = outbox.counter();
     // The server keeps a track for each route, so it is told that a Pause holds on this one too.
     const mode = last?.mode === 'paused' ? 'paused' : hasCheckedIn && 'on';
@@ -138,7 +136,7 @@ export function createTracking(day, { routes, outbox, onRouteVersion }) {
         if (on && !isAllowed(stores.tracking.getState())) await receiver.actions.askLocation();
         // Location may be allowed hours from now, and must not start tracking then.
         if (on && !isAllowed(stores.tracking.getState())) return;
-        const route = (!on && switches.running()) || openRoute();
+        const route = (!on && routes.byId(switches.running()?.routeId)) || openRoute();
         if (!route) throw new Failure('no_route');
         await Promise.all([switchTo(on ? 'on' : 'paused', route), review()]);
       },

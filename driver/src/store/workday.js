@@ -21,7 +21,7 @@ import { createTracking } from './tracking.js';
 const POLL_MS = 15 * SECOND;
 
 function refusalsOf(outbox) {
-  const refused = outbox.refused().map(({ id, event, proof, stopName, at, refusal }) => ({
+  const refused = outbox.inState('refused').map(({ id, event, proof, stopName, at, refusal }) => ({
     id,
     what: event?.status ?? event?.type ?? proof.kind,
     stopName,
@@ -52,18 +52,15 @@ export async function openWorkday(context, { id: sessionId, user, request, signa
   const etas = createEtas(day, { routes, outbox });
   const door = createDoor(day, { outbox, routes });
   const routeEvents = createRouteEvents(day, { outbox, routes });
-  const archive = createArchive(day, { outbox, routes, receipts, onRecovered });
-  const poll = createPoller(day, { routes, etas, archive, onPolled });
   const tracking = createTracking(day, { routes, outbox, onRouteVersion });
+  const archive = createArchive(day, { outbox, routes, receipts, tracking, onRecovered: () => sendAndFetch() });
+  const poll = createPoller(day, { routes, etas, archive, onPolled });
   const sender = createSender(day, { outbox, routes, receipts, onConflict: () => poll({ list: true }) });
   const push = createPushChannel({ api, later: device.later, report: device.crashReports.report });
 
   function show(options) {
     routes.show(options);
-    const refused = refusalsOf(outbox);
-    const shown = stores.outbox.getState().refused;
-    const isSame = JSON.stringify(refused) === JSON.stringify(shown);
-    publish('outbox', { pending: outbox.pendingCount(), refused: isSame ? shown : refused });
+    publish('outbox', { pending: outbox.inState('waiting').length, refused: refusalsOf(outbox) });
     inBackground(tracking.review());
   }
 
@@ -75,9 +72,13 @@ export async function openWorkday(context, { id: sessionId, user, request, signa
     sender.proofs.wakeIfIdle();
   }
 
-  function onPolled() {
-    show();
+  function showWithEtas(options) {
+    show(options);
     etas.show();
+  }
+
+  function onPolled() {
+    showWithEtas();
     sender.proofs.wakeIfIdle();
   }
 
@@ -89,18 +90,12 @@ export async function openWorkday(context, { id: sessionId, user, request, signa
 
   const send = () => Promise.all([sender.events.wake(), sender.proofs.wake(), tracking.lane.wake()]);
 
-  async function onRecovered(renewReceipts) {
-    await inBackground(tracking.sendAgain());
-    renewReceipts();
-    send();
-    poll({ list: true });
-  }
+  const sendAndFetch = () => Promise.all([poll({ list: true }), send()]);
 
   function tick() {
     cancelTick = device.later(POLL_MS, tick);
     // Time alone moves ETAs, the date and a forgotten check-out, even while a poll is waiting for its answer.
-    show();
-    etas.show();
+    showWithEtas();
     poll();
   }
 
@@ -112,8 +107,7 @@ export async function openWorkday(context, { id: sessionId, user, request, signa
   await Promise.all([outbox.load(), routes.load(), door.load(), tracking.load(), receipts.load()]);
   opened = true;
   inBackground(device.storage.persist?.());
-  show({ quietly: true });
-  etas.show();
+  showWithEtas({ quietly: true });
   push.onMessage(() => poll({ list: true }));
   signal.addEventListener('abort', rest);
 
@@ -123,9 +117,9 @@ export async function openWorkday(context, { id: sessionId, user, request, signa
 
     /** For a sign-out. Customers' addresses leave the phone, unless there is work to come back to. */
     async leave() {
-      const isAllSent = outbox.pendingCount() + outbox.refused().length === 0;
+      const isAllSent = outbox.all().every(({ state }) => state === 'sent');
       if (isAllSent && !routes.all().some(({ stops }) => stops.some(isAtDoor))) {
-        await inBackground(routes.cache.erase().then(() => outbox.remove(outbox.sent())));
+        await inBackground(routes.cache.erase().then(() => outbox.remove(outbox.inState('sent'))));
       }
       await inBackground(archive.erase());
     },
@@ -134,9 +128,8 @@ export async function openWorkday(context, { id: sessionId, user, request, signa
     resume() {
       rest();
       if (signal.aborted) return;
-      poll({ list: true });
+      sendAndFetch();
       tick();
-      send();
       push.register();
     },
 
@@ -162,14 +155,13 @@ export async function openWorkday(context, { id: sessionId, user, request, signa
         return stores.etas.getState().byStop[stopId] ?? null;
       },
       async discard(itemId) {
-        await outbox.discard(itemId);
+        await act(() => outbox.discard(itemId));
         poll({ list: true });
       },
       dismissChange: routes.dismissChange,
       async showRoute(routeId) {
         routes.choose(routeId);
-        show();
-        etas.show();
+        showWithEtas();
       },
       ...tracking.actions,
       async retry(itemId) {

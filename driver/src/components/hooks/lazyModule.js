@@ -18,3 +18,5 @@ export function lazyModule(load) {
     return state;
   };
 }
+
+export const useDrawings = lazyModule(() => import('../drawings'));

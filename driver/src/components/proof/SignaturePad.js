@@ -3,7 +3,7 @@ import { Keyboard, View } from 'react-native';
 import { words } from '../../i18n';
 import { styles } from '../../styles/SignaturePad.styles';
 import { colors } from '../../theme';
-import { useDrawings } from '../hooks/useDrawings';
+import { useDrawings } from '../hooks/lazyModule';
 import { ErrorNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import { words } from '../../i18n';
 import { openSystemSettings } from '../../services/links';
 import { actions, useTracking } from '../../store';
@@ -31,14 +30,7 @@ function limitOf({ permission, approximate, backgroundPossible }, askForAlways) 
 
 /** Says what will not work with the location permission as it stands, or why tracking stopped. */
 export function TrackingNotice() {
-  const { notice, ...grant } = useTracking(
-    useShallow(({ notice, permission, approximate, backgroundPossible }) => ({
-      notice,
-      permission,
-      approximate,
-      backgroundPossible,
-    })),
-  );
+  const { notice, ...grant } = useTracking();
   // The system shows its prompt for "always" only once; after that the choice is in its settings.
   const [asked, setAsked] = useState(false);
   const limit = limitOf(grant, asked ? null : () => actions.askBackgroundLocation().then(() => setAsked(true)));

@@ -1,3 +1,0 @@
-import { lazyModule } from './lazyModule';
-
-export const useDrawings = lazyModule(() => import('../drawings'));
