@@ -28,22 +28,22 @@ import { resendRoute, setStop, touchRoute, withFlags } from './writes.js';
 
 /**
  * What an event is judged by: its `stop`, `route` and `order`; whether that is the driver's `own` route; the `copy` that
- * their phone showed, if the stop has changed since, and the `shown` order; the `vehicleId` that they drove; and, for a
- * stop that has left them, when the day on which they had it ended.
+ * their phone showed, if the stop has changed since, with the `shown` order and the `shownRoute`; and, for a stop that has
+ * left them, when the day on which they had it ended.
  */
 async function factsOf(trx, stop, event) {
   const route = await findRoute(trx, stop.routeId);
   const order = await findOwned(trx, 'orders', stop.orgId, stop.orderId);
   const copy = await copyShown(trx, stop, route, event);
   const own = route.driverId === event.driverId;
-  const theirs = own || !copy ? route : await findRoute(trx, copy.routeId);
+  const shownRoute = copy && copy.routeId !== route.id ? await findRoute(trx, copy.routeId) : route;
   const hasLeft = !own || stop.removed || stop.formerWindow;
   const isRecorded = stop.removed || stop.driverId === event.driverId;
   const seen = copy?.stop.order ?? (isRecorded ? withOrder(stop, order).order : order);
   // A new gate code or phone number is still of use to a driver who has the stop.
   const shown = copy && !hasLeft ? { ...seen, notes: order.notes, customerPhone: order.customerPhone } : seen;
-  const dayEndsAt = hasLeft ? await endOfDay(trx, theirs) : Infinity;
-  return { stop, route, order, event, own, copy, shown, vehicleId: theirs.vehicleId, dayEndsAt };
+  const dayEndsAt = hasLeft ? await endOfDay(trx, shownRoute) : Infinity;
+  return { stop, route, order, event, own, copy, shown, shownRoute, dayEndsAt };
 }
 
 async function endOfDay(trx, { orgId, date, shiftEndAt }) {
@@ -108,14 +108,14 @@ async function requireNoOtherCheckIn(trx, { stop, event }, now) {
 const isSamePlace = (a, b) => a.address === b.address && a.lat === b.lat && a.lng === b.lng;
 
 async function applyVisit(trx, facts, changes, now) {
-  const { stop, route, order, event, own, shown, vehicleId } = facts;
+  const { stop, route, order, event, own, shown, shownRoute } = facts;
   // Another van's driver can only withdraw their check-in, and the stop is then its own van's to serve.
   if (!own && isMistake(changes)) return stop.status === 'CheckedIn' && reopen(trx, stop, { now });
   if (own && event.type === 'checkin') await requireNoOtherCheckIn(trx, facts, now);
   const isVisit = !isMistake(changes);
   const stops = await beginVisit(trx, stop, order, {
     ...changes,
-    vehicleId,
+    vehicleId: shownRoute.vehicleId,
     elsewhere: isElsewhere({ ...stop, ...changes }, route.driverId),
     shownOrder: isVisit || stop.removed || stop.formerWindow ? recordOf(shown) : null,
     removed: stop.removed ?? (stop.formerWindow && !isVisit ? 'postponed' : null),
@@ -126,20 +126,20 @@ async function applyVisit(trx, facts, changes, now) {
 }
 
 /** A real outcome that does not stand was still a visit, unless the stop has it already. */
-async function keepAsEarlier(trx, { stop, event, shown, vehicleId }) {
+async function keepAsEarlier(trx, { stop, event, shown, shownRoute: { vehicleId } }) {
   const visit = { ...visitFrom(event, event.checkInAt), attempt: attemptOf(stop, event), vehicleId, officeNote: null };
   const isSame = (other) => ['attempt', 'driverId', 'status'].every((field) => other[field] === visit[field]);
   if (!hasOutcome(visit) || [stop, ...stop.earlierVisits].some(isSame)) return;
   await setStop(trx, stop.id, { earlierVisits: withEarlierVisit(stop, visit, shown) });
 }
 
-/** Gives the route's `said`, or null when the route is not this driver's. */
-async function hear(trx, { stop, route, event, own }, changes, now) {
-  if (!own) return null;
+/** Gives the `said` of the route that the phone showed, or null when that is no longer this driver's. */
+async function hear(trx, { stop, shownRoute, event }, changes, now) {
+  if (shownRoute.driverId !== event.driverId) return null;
   // An outcome whose check-in has not arrived stands for both.
-  const arrived = changes?.status && (event.type === 'checkin' || stop.status === 'Pending');
+  const arrived = event.type === 'checkin' || (changes?.status && stop.status === 'Pending');
   const heard = arrived ? { event: { ...event, type: 'checkin', stopId: stop.id }, starts: true } : {};
-  return hearDriver(trx, route, { ...heard, now });
+  return hearDriver(trx, shownRoute, { ...heard, now });
 }
 
 async function apply(trx, facts, now) {
@@ -169,8 +169,8 @@ export const recordStopEvent = ({ record }, driver, stopId, input) =>
     const stop = await stopDispatchedTo(trx, driver.id, stopId);
     if (!stop) throw refusal.notFound('stop');
     const facts = await factsOf(trx, stop, event);
-    const { route, own, dayEndsAt } = facts;
-    const saidBefore = own ? route.said : null;
+    const { route, own, shownRoute, dayEndsAt } = facts;
+    const saidBefore = shownRoute.driverId === driver.id ? shownRoute.said : null;
     if (!(await storeEvent(trx, facts, now))) {
       return { stop: asDriverMayRead(stop, facts, now), said: saidBefore, own, collided: false };
     }
@@ -179,6 +179,9 @@ export const recordStopEvent = ({ record }, driver, stopId, input) =>
     const flags = isAfterDay ? ['after_day'] : collisions(facts);
     if (flags.length > 0) facts.stop = await setStop(trx, stop.id, { flags: withFlags(stop, ...flags) });
     const said = isAfterDay ? saidBefore : await apply(trx, facts, now);
+    // An outcome that comes too late to count still ends its own check-in.
+    const isAtDoor = stop.status === 'CheckedIn' && stop.driverId === driver.id;
+    if (isAfterDay && isAtDoor && event.type === 'outcome') await reopen(trx, facts.stop, { now });
     touchRoute(trx, route.id);
     return {
       stop: asDriverMayRead(await findOwned(trx, 'stops', driver.orgId, stopId), facts, now),

@@ -132,6 +132,16 @@ describe('a driver whom a stop has left', () => {
     });
   });
 
+  test("is not left checked in by an outcome from after that day, and a check-in still ends their own van's break", async () => {
+    const { t, route, stop, former, detail } = await handedOver();
+    const drive = driving(former, t.clock);
+    await drive.say(route, 'break', { minutes: 30 });
+    expect((await drive.checkIn(stop)).body.said.breaks).toMatchObject([{ endedAt: t.clock.iso() }]);
+    t.clock.advance(2 * DAY);
+    await drive.complete(stop);
+    expect((await detail(stop)).state).toBe('ahead');
+  });
+
   test('only withdraws their own check-in with a mistake', async () => {
     const { t, stop, former, detail } = await handedOver();
     const drive = driving(former, t.clock);

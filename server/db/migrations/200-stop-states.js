@@ -44,6 +44,7 @@ async function addTablesAndColumns(db) {
   await add('stops', 'recordedBy', 'text');
   await add('stops', 'officeNote', 'text');
   await add('stops', 'earlierVisits', json, defaulting('[]'));
+  await db.schema.alterTable('plans').dropColumn('grounds').execute();
   await db.schema
     .createIndex('stops_not_checked_out')
     .on('stops')
