@@ -30,7 +30,7 @@ test('wherever the app is killed, every flat has its whole visit with the proof,
     async function work() {
       await outbox.addTogether(['b', 'c'].map(flat).flatMap(visit));
       await outbox.remove([first]);
-      const [checkIn] = outbox.ofStop('b');
+      const [checkIn] = outbox.about('b');
       await outbox.settle(checkIn.id, { state: 'sent' });
       await outbox.forget([checkIn]);
     }
