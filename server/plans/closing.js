@@ -5,8 +5,7 @@ import { checkedInStop, isAhead, isOnRoute, stateOf } from '@route-manager/core/
 import { allOrgs } from '../accounts/orgs.js';
 import { findOwned } from '../db/owned.js';
 import { idsOf, unplannedOrders } from '../orders/plan-queries.js';
-import { setOrders } from '../orders/queries.js';
-import { endDay, lastDayEnd } from '../record/day-ends.js';
+import { endDay, lastDayEnd, setNeedsNewDate } from '../record/day-ends.js';
 import { livePlanOn, routesOfPlan } from '../record/plan-queries.js';
 import { findRoute } from '../record/queries.js';
 import { hasNewDate } from '../record/refusals.js';
@@ -32,7 +31,7 @@ export const closePlan = (services, orgId, planId) =>
       async write(trx) {
         const planned = vans.flatMap((van) => van.pending.map((stop) => stop.orderId));
         const unplanned = await idsOf(unplannedOrders(trx, orgId, day.hours));
-        await setOrders(trx, [...planned, ...unplanned], { needsNewDate: true });
+        await setNeedsNewDate(trx, [...planned, ...unplanned], true);
         await deleteRun(trx, planId);
         await saveSchedules(trx, day, schedules, { reasons: {}, status: 'closed' });
         for (const { route, stops } of day.vans) {
@@ -51,7 +50,7 @@ export async function giveUpOnUnassigned(trx, { orgId, planId }, now) {
   const ids = waiting
     .filter(({ id, windowEnd }) => plan.reasons[id] || Date.parse(windowEnd) < now)
     .map(({ id }) => id);
-  await setOrders(trx, ids, { needsNewDate: true });
+  await setNeedsNewDate(trx, ids, true);
 }
 
 /** A day ends at midnight, or with its last night shift. */

@@ -3,7 +3,7 @@ import { LIMITS } from '@route-manager/core/limits';
 import { lateMsOf } from '@route-manager/core/results';
 import { isOnRoute } from '@route-manager/core/stop-state';
 import { findOwned } from '../db/owned.js';
-import { setOrders } from '../orders/queries.js';
+import { setNeedsNewDate } from '../record/day-ends.js';
 import { currentStopOf } from '../record/queries.js';
 import { supersede } from '../record/writes.js';
 import { pick, sum } from '../util/collections.js';
@@ -68,7 +68,7 @@ export const insertOrder = (services, orgId, planId, request) =>
         return orderFacts(latest.order) === orderFacts(stop.order) && latest.takenOff?.id === takenOff?.id;
       },
       async write(trx) {
-        await setOrders(trx, [stop.orderId], { needsNewDate: false });
+        await setNeedsNewDate(trx, [stop.orderId], false);
         if (takenOff && takenOff.id !== stop.id) await supersede(trx, takenOff);
         await saveSchedules(trx, day, [schedule]);
       },

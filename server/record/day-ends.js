@@ -4,9 +4,10 @@ import { MISTAKE } from '@route-manager/core/stop-state';
 import { DAY, toIso } from '@route-manager/core/time';
 import { sql } from 'kysely';
 import { ownedBy } from '../db/owned.js';
+import { inChunks } from '../db/portable.js';
 import { idsOf, ordersOpening } from '../orders/plan-queries.js';
 import { setOrders } from '../orders/queries.js';
-import { takeOffRoute } from './writes.js';
+import { takeOffRoute, touchRoute } from './writes.js';
 
 // A stop can be reopened after its day has ended, so each day's end looks this far back.
 const LOOK_BACK_MS = 31 * DAY;
@@ -15,12 +16,21 @@ const isUnfinished = sql`(stops.id is null or (stops.status in ('Pending', 'Chec
 
 export const lastDayEnd = (db, orgId) => ownedBy(db, 'dayEnds', orgId).selectAll().executeTakeFirst();
 
+/** The link and the emails of each of an order's stops follow the order, so their routes are touched. */
+export async function setNeedsNewDate(trx, orderIds, needsNewDate) {
+  await setOrders(trx, orderIds, { needsNewDate });
+  for (const ids of inChunks(orderIds)) {
+    const routes = await trx.selectFrom('stops').select('routeId').distinct().where('orderId', 'in', ids).execute();
+    for (const { routeId } of routes) touchRoute(trx, routeId);
+  }
+}
+
 /** Takes back the end of a day that only a wrong clock had ended. */
 async function undoEnd(trx, { orgId, date, orderIds }, from) {
   const ended = new Set(orderIds);
   const unfinished = ordersOpening(trx, orgId, from, toIso(Date.parse(date) + 3 * DAY)).where(isUnfinished);
   const untouched = (await idsOf(unfinished)).filter((id) => ended.has(id));
-  await setOrders(trx, untouched, { needsNewDate: false });
+  await setNeedsNewDate(trx, untouched, false);
 }
 
 /** A check-in by mistake that nobody has reopened by now was no attempt. Its order needs a new date already. */
@@ -48,7 +58,7 @@ export async function endDay(trx, orgId, { date, to }, now) {
     .where(isUnfinished)
     .where((eb) => eb('routes.date', '<=', date).or(isUnplanned));
   const orderIds = await idsOf(left);
-  await setOrders(trx, orderIds, { needsNewDate: true });
+  await setNeedsNewDate(trx, orderIds, true);
   await takeOffOwedStops(trx, orgId, from, date);
   await trx
     .insertInto('dayEnds')
