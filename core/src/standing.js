@@ -5,7 +5,7 @@ import { distanceM } from './geo.js';
 import { pausesOf } from './pauses.js';
 import { FRESH_MS, OFF_DUTY_MS, SAME_SPOT_M } from './policy.js';
 import { dueAt, isWithinDay } from './said.js';
-import { checkedInStop, isOnRoute, isRouteFinished, isStillOwed, lastActionAt, UNTOUCHED } from './stop-state.js';
+import { checkedInStop, isOnRoute, isRouteFinished, lastActionAt, stateOf, UNTOUCHED } from './stop-state.js';
 import { HOUR, MINUTE, SECOND } from './time.js';
 import {
   followingStop,
@@ -20,9 +20,6 @@ import {
 export const PHASES = ['not_due', 'waiting', 'under_way', 'on_break', 'over'];
 
 const EARLY_START_MS = 15 * MINUTE;
-
-export { SAME_SPOT_M };
-export const isHeldOver = () => false;
 
 /** True once the shift's end, the last stop event and the driver's own Start are all two hours past. */
 export function isOffDuty(route, { now, switchedOnAt = 0 }) {
@@ -196,8 +193,7 @@ export function standingOf(route, { now, fix: given = null }) {
     heading,
     ...turnOf(route, isOut({ phase }) ? calls : [], heading),
     calls,
-    heldOver: [],
-    owed: route.stops.filter(isStillOwed),
+    owed: route.stops.filter((stop) => stateOf(stop) === 'owed'),
     ...breaks,
     lastCall,
     origin: enRoute ? { ...fix, isVan: true } : lastCall,

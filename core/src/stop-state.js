@@ -48,7 +48,7 @@ export const MISTAKE = 'checked_in_by_mistake';
 // Where two reports disagree, the higher one stands.
 const RANK = { Pending: 0, CheckedIn: 1, Rescheduled: 2, Completed: 3 };
 
-export const isClosed = (stop) => stop.status === 'Completed' || stop.status === 'Rescheduled';
+const isClosed = (stop) => stop.status === 'Completed' || stop.status === 'Rescheduled';
 export const isMistake = (stop) => stop.status === 'Rescheduled' && stop.rescheduleReason === MISTAKE;
 
 /**
@@ -102,9 +102,6 @@ export const isRouteFinished = (stops) => !stops.some((stop) => isOpen(stop) || 
 /** The stop, if it has an outcome, or else the miss that was reopened, if any. A delivery that was reopened never happened. */
 export const lastVisitOf = (stop) =>
   hasOutcome(stop) ? stop : (stop.earlierVisits.findLast(({ status }) => status === 'Rescheduled') ?? null);
-
-export const isStillOwed = (stop) => stateOf(stop) === 'owed';
-export const isWaiting = isAhead;
 
 /** The last thing that the driver did at a stop. */
 export const lastActionAt = (stop) => stop.checkOutAt ?? stop.outcomeAt ?? stop.checkInAt;

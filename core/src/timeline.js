@@ -8,7 +8,7 @@
 //   arriveAt          when the van gets there. Until `etaAt` it waits
 //   serviceSec
 //   from, to          the 80% range of `etaAt`
-//   slot, doubt       what its promise and its range come from: see ranges.js
+//   slot, uncertainty what its promise and its range come from: see ranges.js
 //   earliestAt        the soonest that the van could be driving
 //   stopsAway         the doors before its own, counting the one that the van is at
 import { walk } from './arrivals.js';
@@ -29,7 +29,7 @@ export function freeAt(standing, model = NO_HISTORY) {
   const { now, started, current, takingBreak, departAt } = standing;
   if (!current || !started) return { at: Math.max(departAt, takingBreak?.until ?? 0), currentServiceSec: 0 };
   const checkInAt = Math.min(now, Date.parse(current.checkInAt));
-  const currentServiceSec = learnedServiceSec(model, standing, checkInAt);
+  const currentServiceSec = learnedServiceSec(model, standing);
   return { at: Math.max(departAt, checkInAt + currentServiceSec * SECOND, takingBreak?.until ?? 0), currentServiceSec };
 }
 

@@ -27,23 +27,24 @@ import { beginVisit, reopen, withEarlierVisit } from './visits.js';
 import { resendRoute, setStop, touchRoute, withFlags } from './writes.js';
 
 /**
- * What an event is judged by: its `stop`, `route` and `order`; whether that is the driver's `own` route; the `copy` that
- * their phone showed, if the stop has changed since, with the `shown` order and the `shownRoute`; and, for a stop that has
- * left them, when the day on which they had it ended.
+ * What an event is judged by: its `stop`, `route` and `order`; whether that is the driver's `own` route, and whether the stop
+ * `hasLeft` them; the `copy` that their phone showed, if the stop has changed since; and the `shown` order, the `shownRoute`
+ * and when its day ends.
  */
-async function factsOf(trx, stop, event) {
+async function factsOf(trx, stop, event, now) {
   const route = await findRoute(trx, stop.routeId);
   const order = await findOwned(trx, 'orders', stop.orgId, stop.orderId);
   const copy = await copyShown(trx, stop, route, event);
   const own = route.driverId === event.driverId;
   const shownRoute = copy && copy.routeId !== route.id ? await findRoute(trx, copy.routeId) : route;
   const hasLeft = !own || stop.removed || stop.formerWindow;
+  const dayEndsAt = hasLeft || copy ? await endOfDay(trx, shownRoute) : Infinity;
   const isRecorded = stop.removed || stop.driverId === event.driverId;
   const seen = copy?.stop.order ?? (isRecorded ? withOrder(stop, order).order : order);
-  // A new gate code or phone number is still of use to a driver who has the stop.
-  const shown = copy && !hasLeft ? { ...seen, notes: order.notes, customerPhone: order.customerPhone } : seen;
-  const dayEndsAt = hasLeft ? await endOfDay(trx, shownRoute) : Infinity;
-  return { stop, route, order, event, own, copy, shown, shownRoute, dayEndsAt };
+  // A new gate code or phone number is of use to a driver who still has the stop, on its day.
+  const isOfUse = copy && !hasLeft && now < dayEndsAt;
+  const shown = isOfUse ? { ...seen, notes: order.notes, customerPhone: order.customerPhone } : seen;
+  return { stop, route, order, event, own, hasLeft, copy, shown, shownRoute, dayEndsAt };
 }
 
 async function endOfDay(trx, { orgId, date, shiftEndAt }) {
@@ -168,14 +169,14 @@ export const recordStopEvent = ({ record }, driver, stopId, input) =>
     const event = { ...input, driverId: driver.id };
     const stop = await stopDispatchedTo(trx, driver.id, stopId);
     if (!stop) throw refusal.notFound('stop');
-    const facts = await factsOf(trx, stop, event);
+    const facts = await factsOf(trx, stop, event, now);
     const { route, own, shownRoute, dayEndsAt } = facts;
     const saidBefore = shownRoute.driverId === driver.id ? shownRoute.said : null;
     if (!(await storeEvent(trx, facts, now))) {
       return { stop: asDriverMayRead(stop, facts, now), said: saidBefore, own, collided: false };
     }
 
-    const isAfterDay = Date.parse(event.at) > dayEndsAt;
+    const isAfterDay = facts.hasLeft && Date.parse(event.at) > dayEndsAt;
     const flags = isAfterDay ? ['after_day'] : collisions(facts);
     if (flags.length > 0) facts.stop = await setStop(trx, stop.id, { flags: withFlags(stop, ...flags) });
     const said = isAfterDay ? saidBefore : await apply(trx, facts, now);
