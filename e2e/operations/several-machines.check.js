@@ -22,6 +22,13 @@ async function newBucket() {
   return { S3_URL, S3_ACCESS_KEY_ID: accessKeyId, S3_SECRET_ACCESS_KEY: secretAccessKey };
 }
 
+async function connect({ DATABASE_URL }) {
+  const database = new pg.Client(DATABASE_URL);
+  await database.connect();
+  onTestFinished(() => database.end());
+  return database;
+}
+
 /** Two servers with folders of their own, sharing one database, bucket and mail server. */
 async function twoMachines(stops) {
   const smtp = await startSmtp();
@@ -86,9 +93,7 @@ test('when one process is killed mid-day, nothing that it acknowledged is lost o
 
 test("when one process is paused in the middle of an event, the other goes on with that org's work", async () => {
   const { one, two, env, stops } = await twoMachines(2);
-  const database = new pg.Client(env.DATABASE_URL);
-  await database.connect();
-  onTestFinished(() => database.end());
+  const database = await connect(env);
   // The event waits for the test's lock on the org, and is given it only once its process has been paused.
   await database.query('begin; select from orgs for no key update');
   const scan = { id: randomUUID() };
@@ -103,6 +108,29 @@ test("when one process is paused in the middle of an event, the other goes on wi
   expect((await interrupted).status).toBe(503);
   expect((await one.drive.scan(stops[0], 'X', scan)).status).toBe(200);
   expect((await two.admin.get(`/stops/${stops[0].id}`)).scans).toHaveLength(1);
+});
+
+test('two processes store the same forecasts at once, each in its own order', async () => {
+  const env = await emptyInstallation();
+  const { server, drivers, date } = await operatedDay(env, { vans: 2, stops: 4 });
+  await server.stop();
+  const database = await connect(env);
+  // Slow inserts make the two processes overlap.
+  await database.query(`delete from forecasts;
+    create function slowly() returns trigger language plpgsql as 'begin perform pg_sleep(1); return new; end';
+    create trigger slowly before insert on forecasts for each row execute function slowly()`);
+
+  const servers = await Promise.all([serve(env), serve(env)]);
+  const sequences = [drivers, drivers.toReversed()];
+  await Promise.all(
+    servers.map(async ({ url }, n) => {
+      for (const { token } of sequences[n]) await httpClient(url, token).get(`/routes?date=${date}`);
+    }),
+  );
+  const stored = async () => (await database.query('select from forecasts')).rowCount;
+  await expect.poll(stored).toBe(2);
+  await Promise.all(servers.map(({ stop }) => stop()));
+  expect(servers.map(({ output }) => output).join()).not.toMatch('deadlock');
 });
 
 test('after the database restarts, both processes recover by themselves', async () => {
