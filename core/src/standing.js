@@ -5,7 +5,7 @@ import { distanceM } from './geo.js';
 import { pausesOf } from './pauses.js';
 import { FRESH_MS, OFF_DUTY_MS, SAME_SPOT_M } from './policy.js';
 import { dueAt, isWithinDay } from './said.js';
-import { checkedInStop, isOnRoute, isRouteFinished, lastActionAt, stateOf, UNTOUCHED } from './stop-state.js';
+import { checkedInStop, isOnRoute, isRouteFinished, lastActionAt, UNTOUCHED } from './stop-state.js';
 import { HOUR, MINUTE, SECOND } from './time.js';
 import {
   followingStop,
@@ -154,7 +154,6 @@ function phaseOf(route, now, { started, takingBreak }) {
  * next         the one Pending stop that is at most one stop away
  * soon         the stops that are due their second email
  * calls        where the van has yet to go, in order
- * owed         stops that were checked in by mistake, and wait for the planner to reopen them
  * lastCall     the last stop visited or collection made, or the depot
  * origin       where the van will drive from, and `enRoute` when that is a fix away from `lastCall`
  * departAt     the earliest that it can, the current stop and any break aside
@@ -193,7 +192,6 @@ export function standingOf(route, { now, fix: given = null }) {
     heading,
     ...turnOf(route, isOut({ phase }) ? calls : [], heading),
     calls,
-    owed: route.stops.filter((stop) => stateOf(stop) === 'owed'),
     ...breaks,
     lastCall,
     origin: enRoute ? { ...fix, isVan: true } : lastCall,

@@ -35,9 +35,12 @@ export function createChanges({ db, bus, now }) {
     for (const routeId of notes.touched) {
       const found = await settleRoute(trx, routeId, notes);
       if (found) for (const follow of followers.route) await follow(trx, routeId, found);
+      // These may touch more routes, which this loop then reaches.
+      for (const planId of notes.closed) {
+        notes.closed.delete(planId);
+        for (const follow of followers.closed) await follow(trx, { orgId, planId }, notes.now);
+      }
     }
-    for (const planId of notes.closed)
-      for (const follow of followers.closed) await follow(trx, { orgId, planId }, notes.now);
     return value;
   }
 
