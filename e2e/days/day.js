@@ -5,7 +5,8 @@ import { readViews } from './views.js';
 import { createWorld, dateOf, housesIn } from './world.js';
 
 const POLL_MS = 15 * SECOND;
-const HOURLY_JOBS = /^(delete|expire)/;
+// A phone works a forgotten check-out out at once, so the server is not left a minute behind it.
+const JOB_MINUTES = { 'forgotten-check-outs': 0, learning: Infinity };
 
 const outlineOf = (listed) =>
   JSON.stringify(listed && [listed.status, listed.checkOutAt, listed.order, listed.route.id, listed.route.driver]);
@@ -53,7 +54,7 @@ export async function createDay(stage, invariants) {
   async function runJobs() {
     const { jobs } = server.services;
     const minutes = Math.floor(clock.now() / MINUTE) - Math.floor(jobsRanAt / MINUTE);
-    const isDue = (name) => name !== 'learning' && minutes >= (HOURLY_JOBS.test(name) ? 60 : 1);
+    const isDue = (name) => minutes >= (JOB_MINUTES[name] ?? (/^(delete|expire)/.test(name) ? 60 : 1));
     for (const name of jobs.names().filter(isDue)) await jobs.run(name);
     jobsRanAt = clock.now();
   }

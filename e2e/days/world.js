@@ -48,12 +48,15 @@ export function noteArrival(action, at) {
   const { stop, by } = action;
   const hasLeft = Boolean(stop) && by !== OFFICE && (stop.driver !== by || stop.isWithdrawn);
   action.isAfterDay ??= hasLeft && dateOf(action.at) > stop.date;
+  action.hadLeft ??= hasLeft;
   action.addressOnArrival ??= stop?.order.fields.address;
 }
 
 function isTakenBack(world, delivery) {
   const later = arrivedAt(world, delivery.stop, 'reopen', 'outcome').filter(({ at }) => at > delivery.at);
-  const replaces = ({ type, by, isAfterDay }) => type === 'outcome' && by !== OFFICE && !isAfterDay;
+  // A mistake by a driver who no longer has the stop only withdraws their own check-in.
+  const replaces = ({ type, by, isAfterDay, hadLeft, reason }) =>
+    type === 'outcome' && by !== OFFICE && !isAfterDay && !(hadLeft && reason === MISTAKE);
   return later.some((action) => action.from === 'Completed' || (delivery.by === OFFICE && replaces(action)));
 }
 

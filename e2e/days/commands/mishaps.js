@@ -2,7 +2,7 @@
 import { DAY, HOUR, MINUTE } from '@route-manager/core/time';
 import { createHandset } from '../handset.js';
 import { choose, dateAfter, DEPOT } from '../world.js';
-import { driverFor, onPhone } from './driver.js';
+import { DRIVER, driverFor, onPhone } from './driver.js';
 import { dispatch, optimize } from './planner.js';
 
 export async function revive(day, handset) {
@@ -16,6 +16,18 @@ async function takeOtherPhone(day, handset) {
   driver.inHand = driver.phones.find((other) => other !== handset) ?? (await createHandset(day, driver));
   day.say(`${driver.name} goes on with ${driver.inHand.name}`);
   await driver.inHand.open();
+}
+
+function loseSignal(day, handset) {
+  if (handset.phone.online) day.say(`${handset.name} loses its signal`);
+  handset.phone.online = false;
+}
+
+function die(day, handset) {
+  day.say(`${handset.name} dies`);
+  handset.phone.kill();
+  handset.phone.hardware.gpsRunning = false;
+  return takeOtherPhone(day, handset);
 }
 
 const onAnyPhone =
@@ -42,23 +54,19 @@ export async function sleep(day, nights) {
 }
 
 export const MISHAPS = {
-  loseSignal: [
-    6,
-    onPhone((day, handset) => {
-      if (handset.phone.online) day.say(`${handset.name} loses its signal`);
-      handset.phone.online = false;
-    }),
-  ],
+  loseSignal: [5, onPhone(loseSignal)],
   revivePhone: [5, onAnyPhone(revive)],
   takeOtherPhone: [2, onPhone(takeOtherPhone)],
-  phoneDies: [
-    2,
-    onPhone((day, handset) => {
-      day.say(`${handset.name} dies`);
-      handset.phone.kill();
-      handset.phone.hardware.gpsRunning = false;
-      return takeOtherPhone(day, handset);
-    }),
+  phoneDies: [1, onPhone(die)],
+  phoneDiesWithWorkUnsent: [
+    3,
+    async (day, numbers) => {
+      const work = (name) => day.step(() => DRIVER[name][1](day, numbers));
+      await day.step(() => onPhone(loseSignal)(day, numbers));
+      await work(choose(['takeBreak', 'takeBreak', 'serve', 'arrive', 'later', 'switchTracking'], numbers.pick));
+      await day.step(() => onPhone(die)(day, numbers));
+      await work(choose(['serve', 'arrive', 'navigate'], numbers.pick >> 3));
+    },
   ],
   restartApp: [
     1,

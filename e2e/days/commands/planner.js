@@ -105,15 +105,22 @@ async function move(day, listed, route, seq) {
   if (await call(day, words, request, stop.order)) record(day, { type: 'move', stop });
 }
 
+/** Half the time, one of the orders or stops that a phone has unsent work on, if there is one. */
+function chooseBusy({ world }, items, which) {
+  const unsent = world.actions.filter(({ stop, arrivedAt }) => stop && !arrivedAt).map(({ stop }) => stop);
+  const busy = items.filter((item) => unsent.some(({ id, order }) => id === item.id || order === item));
+  return choose(which % 2 === 0 && busy.length > 0 ? busy : items, which >> 1);
+}
+
 /** `run(day, order, pick)` on any order, or `run(day, listed, pick)` on one of the stops that `among` gives. */
 const onOrder =
   (run) =>
   (day, { which, pick }) =>
-    run(day, choose(day.world.orders, which), pick);
+    run(day, chooseBusy(day, day.world.orders, which), pick);
 const onStop =
   (among, run) =>
   (day, { which, pick }) =>
-    among(day).length && run(day, choose(among(day), which), pick);
+    among(day).length && run(day, chooseBusy(day, among(day), which), pick);
 const anyStop = (day) => stopsThat(day, () => true);
 const routesBeside = (day, { date }) => day.views.routes.filter((route) => route.date === date);
 

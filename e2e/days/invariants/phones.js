@@ -76,7 +76,9 @@ function checkRoutes(day, handset) {
 const glanceAt = ({ routes, route, nextStopId, stops, today }) => ({
   today,
   routeIds: routes.filter(({ date }) => date === today).map(({ id }) => id),
+  openIds: routes.filter(({ date, finished }) => date === today && !finished).map(({ id }) => id),
   inFront: route?.id,
+  isUnderWay: route?.stops.some(({ checkInAt }) => checkInAt),
   nextStopId,
   stops: new Map(stops.map((stop) => [stop.id, stop])),
   pending: pendingIn(route?.stops ?? []),
@@ -84,7 +86,7 @@ const glanceAt = ({ routes, route, nextStopId, stops, today }) => ({
 
 /** What has changed on the screen since the last step, and was not the driver's own doing. */
 function newsOn({ world, before }, handset, was, is) {
-  if (was.routeIds.length > 0 && is.routeIds.some((id) => !was.routeIds.includes(id))) return 'a second route';
+  if (was.routeIds.length > 0 && is.openIds.some((id) => !was.routeIds.includes(id))) return 'a second route';
   if (was.inFront !== is.inFront) return null;
   if (was.pending.some(({ id }) => !is.stops.has(id))) return 'a stop has gone';
   if (is.pending.some(({ id }) => !was.stops.has(id))) return 'a new stop';
@@ -107,6 +109,8 @@ async function checkBanner(day, handset) {
   const is = { ...glanceAt(screen), upToDateAt: handset.upToDateAt, user: handset.phone.state('session').user };
   const news = was?.today === is.today && was.user === is.user && newsOn(day, handset, was, is);
   expectThat(!news || screen.change, "a planner's change raises a banner", { phone: handset.name, news });
+  const isDisplaced = news === 'a second route' && was.isUnderWay && is.openIds.includes(was.inFront);
+  expectThat(!isDisplaced || is.inFront === was.inFront, 'a second route follows the one under way', handset.name);
   while (handset.screen().change) await handset.phone.actions.dismissChange();
   glances.set(handset, is);
 }
@@ -123,7 +127,7 @@ function checkTracking({ world, views }, handset) {
   const switched = own.findLast(({ type }) => /^(start|pause)$/.test(type));
   const isPaused = switched?.type === 'pause' && dateOf(switched.at) === views.today;
   expectThat(!isPaused, 'a check-in never overrides Pause', handset.name);
-  const { stops, checkOutStopId, routes } = handset.screen();
+  const { stops, checkOutStopId, routes, todayRouteId } = handset.screen();
   const hasWork =
     checkOutStopId ||
     stops.some((stop) => isToDo(stop) || !stop.checkOutAt) ||
@@ -132,7 +136,7 @@ function checkTracking({ world, views }, handset) {
   expectThat(dateOf(begun.at) === views.today, 'nobody is tracked overnight', handset.name);
 
   const fix = own.findLast(({ type, at }) => type === 'fix' && at > (switched?.at ?? ''));
-  const route = views.routes.find(({ position }) => position && position.at === fix?.at);
+  const route = views.routes.find(({ id, position }) => id === todayRouteId && position && position.at === fix?.at);
   const isPausedSince = world.actions.some(
     ({ type, by, at }) => type === 'pause' && by === driver && at > (switched?.at ?? ''),
   );
