@@ -17,9 +17,9 @@ export const replyFrom = ({ stop, said }) => ({ ...workOn(stop), routeId: stop.r
 /** `stop` with the work of `other`, a copy of it, if that is the newer. */
 export function withNewerWork(stop, other) {
   if (!other || other.revision <= stop.revision) return stop;
-  // A reopen that is first heard of this way still needs its banner.
-  const announcedAttempt = stop.announcedAttempt ?? stop.attempt;
-  return { ...stop, ...workOn(other), announcedAttempt };
+  // A reopen or an old address that is first heard of this way gets its banner with the next copy of the route.
+  const announced = stop.announced ?? { attempt: stop.attempt, oldAddress: stop.oldAddress };
+  return { ...stop, ...workOn(other), announced };
 }
 
 export const withReplies = (stop, items) => items.reduce((newest, { reply }) => withNewerWork(newest, reply), stop);

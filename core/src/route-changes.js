@@ -5,15 +5,16 @@ import { upcomingStops } from './upcoming.js';
 
 const PLACE = ['address', 'lat', 'lng'];
 const DETAILS = ['customerName', 'customerPhone', 'windowStart', 'windowEnd', 'notes', 'barcodes', 'urgent'];
-const LISTS = ['added', 'removed', 'edited', 'reopened', 'recorded'];
+const LISTS = ['added', 'removed', 'edited', 'reopened', 'oldAddress', 'recorded'];
 
 const named = ({ id, order }) => ({ stopId: id, name: order.customerName, address: order.address });
+const announced = (stop) => stop.announced ?? stop;
 const byId = ({ stops }) => new Map(stops.map((stop) => [stop.id, stop]));
 
 /**
- * Compares two versions of a route. Gives `{ added, removed, edited, reopened, recorded, reordered }`, or null when nothing
- * that is left to do has changed. `recorded` stops were closed by the office, and `reordered` is about the order of
- * driving, so it allows for what the driver has put off.
+ * Compares two versions of a route. Gives `{ added, removed, edited, reopened, oldAddress, recorded, reordered }`,
+ * or null for no news. `oldAddress` stops were visited at an address that had been changed, and `recorded` ones were closed
+ * by the office. `reordered` is about the order of driving, so it allows for what the driver has put off.
  */
 export function summarizeChange(before, after) {
   const [was, is] = [before, after].map(byId);
@@ -21,7 +22,7 @@ export function summarizeChange(before, after) {
   const known = ahead.filter(({ id }) => was.has(id));
   const differs = ({ id, order }, fields) =>
     JSON.stringify(order, fields) !== JSON.stringify(was.get(id).order, fields);
-  const isReopened = ({ id, attempt }) => attempt > (was.get(id).announcedAttempt ?? was.get(id).attempt);
+  const rose = (field) => (stop) => announced(stop)[field] > announced(was.get(stop.id) ?? stop)[field];
 
   const lists = {
     added: ahead.filter(({ id }) => !was.has(id)).map(named),
@@ -29,7 +30,8 @@ export function summarizeChange(before, after) {
     edited: known
       .filter((stop) => differs(stop, [...PLACE, ...DETAILS]))
       .map((stop) => ({ ...named(stop), addressChanged: differs(stop, PLACE) })),
-    reopened: known.filter(isReopened).map(named),
+    reopened: known.filter(rose('attempt')).map(named),
+    oldAddress: after.stops.filter(rose('oldAddress')).map(named),
     recorded: before.stops.filter((stop) => isOpen(stop) && is.get(stop.id)?.recordedBy).map(named),
   };
   const inBoth = ({ id }) => [was.get(id), is.get(id)].every((stop) => stop && isAhead(stop));

@@ -55,3 +55,18 @@ test("a driver whose route is given away at noon keeps the morning's stops, on a
     expect(each.hardware.gpsRunning).toBe(false);
   }
 });
+
+test('a second route that its former driver worked more recently still follows the first', async () => {
+  const { phone, admin, routes, drivers, addPhone } = await startPhoneDay({ stops: 4, vans: 2 });
+  await phone.deliver(routes[0].stops[0]);
+  await phone.wait(MINUTE);
+  const other = await addPhone(drivers[1]);
+  await other.deliver(routes[1].stops[0]);
+  await other.settle();
+  await giveRoute({ admin, route: routes[1] }, drivers[0]);
+  await phone.actions.refresh();
+  expect(phone.state('routes')).toMatchObject({
+    todayRouteId: routes[0].id,
+    change: { newVehicle: expect.any(String) },
+  });
+});

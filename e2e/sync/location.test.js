@@ -12,7 +12,7 @@ async function startTracked(options) {
   return day;
 }
 
-test('GPS runs from the first check-in to the last check-out, and the server hears of both', async () => {
+test('GPS runs from the first check-in to the last check-out, and only a tap is a pause', async () => {
   const { phone, stops, rowsOf } = await startPhoneDay({ stops: 2 });
   await phone.fixes(DEPOT);
   expect(phone.hardware.gpsRunning).toBe(false);
@@ -27,7 +27,7 @@ test('GPS runs from the first check-in to the last check-out, and the server hea
   await phone.settle();
   expect(phone.state('tracking')).toMatchObject({ on: false, available: false });
   expect(phone.hardware.gpsRunning).toBe(false);
-  expect(await rowsOf('tracks')).toMatchObject([{ paused: true }]);
+  expect(await rowsOf('tracks')).toMatchObject([{ paused: false }]);
 });
 
 test('a check-in never overrides Pause, even after a restart', async () => {

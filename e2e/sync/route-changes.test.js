@@ -238,6 +238,10 @@ test('a delivery made offline at an address that had been changed keeps that add
   await phone.wait(POLL);
   await phone.launch();
   expect(phone.place(stops[0]).stop).toMatchObject({ status: 'Completed', oldAddress: true, order: { address } });
+  expect(phone.state('routes').change.oldAddress).toMatchObject([{ address }]);
+  await phone.actions.dismissChange();
+  await phone.actions.refresh();
+  expect(phone.state('routes').change).toBeNull();
 });
 
 test('an outcome that the office records comes with a banner', async () => {

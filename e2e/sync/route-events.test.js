@@ -33,18 +33,18 @@ test('heading, Later and a break work with no signal, through a restart, and the
 const numbersOn = (phone) => upcomingStops(phone.state('routes').route).map(({ number }) => number);
 
 test.each([
-  ['offline', 4, [1, 4, 3, 2]],
-  ['checked in', 4, [4, 3, 2]],
-  ['offline', 2, [1, 3, 2, 4]],
-  ['checked in', 2, [3, 2, 4]],
+  ['offline', 4, 2, [1, 4, 3, 2]],
+  ['checked in', 4, 2, [4, 3, 2]],
+  ['offline', 2, 3, [1, 3, 2, 4]],
+  ['checked in', 2, 3, [3, 2, 4]],
 ])(
-  'stop 2 is put off while %s, unaware that stop %i is now third, and a banner brings the order %j',
-  async (how, moved, order) => {
+  'stop 2 is put off while %s, unaware that stop %i is now at %i, and a banner brings the order %j',
+  async (how, moved, seq, order) => {
     const { phone, stops, route, move, driver } = await startPhoneDay({ stops: 4 });
     if (how === 'offline') phone.online = false;
     else await phone.actions.checkIn(stops[0].id);
     await phone.settle();
-    await move(stops[moved - 1], route.id, 3);
+    await move(stops[moved - 1], route.id, seq);
     await phone.actions.putOff(stops[1].id);
     await phone.wait(15 * SECOND);
     await phone.launch();

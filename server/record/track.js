@@ -59,12 +59,11 @@ export function withPoints(track, points, breaks) {
   };
 }
 
-/** The believed ones of a driver's `points`, which are in time order, as lines that break at each pause and each jump. */
+/** The believed ones of a driver's `points`, which are in time order, as lines that break at each switch and each jump. */
 export function linesOf(points, switches) {
-  const cuts = switches.filter((each, i) => each.paused || isResume(each, i, switches));
   const isCut = (before, point) =>
     !isReachable(before, point) ||
-    cuts.some(({ paused, at }) => (paused ? before.at <= at && at < point.at : before.at < at && at <= point.at));
+    switches.some(({ paused, at }) => (paused ? before.at <= at && at < point.at : before.at < at && at <= point.at));
   const lines = [];
   weighPoints(points).believed.forEach((point, i, believed) => {
     if (i === 0 || isCut(believed[i - 1], point)) lines.push([]);

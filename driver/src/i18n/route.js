@@ -104,6 +104,7 @@ export const offline = {
 
 const changeLists = (change) =>
   [
+    { title: 'You went to an old address for', stops: change.oldAddress, withAddress: true },
     { title: change.newVehicle ? `New route in ${change.newVehicle} for` : 'Added', stops: change.added },
     { title: 'Removed', stops: change.removed },
     { title: 'Reopened', stops: change.reopened },

@@ -54,14 +54,16 @@ const routeFrom2 = ({ gone, ...route }) => ({
   stops: route.stops.map((stop) => stopFrom2(stop, route)),
 });
 
+const switchFrom2 = ({ told, mode, ...rest }) => ({ ...rest, mode: mode === 'stopped' ? 'off' : mode, sent: told });
+
 const FROM_2 = {
   routes: ({ route, held, change }) => ({
     route: routeFrom2(route),
     held: held && routeFrom2(held),
-    change: change && { ...change, recorded: [] },
+    change: change && { ...change, recorded: [], oldAddress: [] },
   }),
   outbox: (item) => ({ ...item, reply: item.reply && { ...NO_OFFICE_WORK, ...item.reply } }),
-  tracking: ({ turns, notice }) => ({ switches: turns.map(({ told, ...each }) => ({ ...each, sent: told })), notice }),
+  tracking: ({ turns, notice }) => ({ switches: turns.map(switchFrom2), notice }),
 };
 
 const STEPS = [FROM_1, FROM_2];

@@ -8,7 +8,6 @@ import {
   awaitsCheckOut,
   forgottenCheckOuts,
   isAhead,
-  isDriven,
   isOnRoute,
   isRouteFinished,
   lastActionAt,
@@ -119,8 +118,8 @@ export function createViewer({ owner, clock }, { outbox, usualPolicy }) {
 
 export const dateAt = (org, now) => toIso(now + offsetAt(org.utcOffsets, now) * MINUTE).slice(0, 10);
 
-const lastWorkedAt = ({ stops }) =>
-  Math.max(0, ...stops.filter(isDriven).map((stop) => Date.parse(lastActionAt(stop))));
+const lastWorkedAt = ({ stops, driverId }) =>
+  Math.max(0, ...stops.filter((stop) => stop.driverId === driverId).map((stop) => Date.parse(lastActionAt(stop))));
 
 /**
  * A night route while its shift runs, then today's or one that starts just after midnight, then an earlier one that is only

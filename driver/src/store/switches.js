@@ -2,8 +2,7 @@
 //
 //   on       by the driver's tap or check-in
 //   paused   by the driver's tap. It holds for that date's other routes too
-//   stopped  by the app, at the route's end
-//   off      by the app, at a sign-in, a sign-out or the end of the day
+//   off      by the app, at the route's end, off duty, or once the sign-in that started it is over
 //
 // The server hears of all but `off`, which is about this phone alone: the driver may be tracking on another.
 import { DAY } from '@route-manager/core/time';
@@ -39,8 +38,7 @@ export function createSwitches({ api, rows, owner, signal, clock, settleClock, s
     add({ id: routeId, date }, mode, notice) {
       const made = { ...clock.stamp(), sessionId, sent: false };
       const kept = all().filter((each) => isUnsent(each) || Date.parse(made.at) - Date.parse(each.at) < KEPT_MS);
-      const other = running() && running().routeId !== routeId ? [{ ...running(), ...made, mode: 'stopped' }] : [];
-      return update({ switches: [...kept, ...other, { ...made, routeId, date, mode }], notice });
+      return update({ switches: [...kept, { ...made, routeId, date, mode }], notice });
     },
 
     /** Resolves to false if the server has them all. */

@@ -44,17 +44,15 @@ export function createTracking(day, { routes, outbox, onRouteVersion }) {
   }
 
   function stopIfOver(on) {
-    const tracked = { id: on.routeId, date: on.date };
-    if (on.sessionId !== sessionId) return switchTo('off', tracked);
+    const stop = (notice) => switchTo('off', { id: on.routeId, date: on.date }, notice);
     const now = clock.now();
     const route = routes.byId(on.routeId);
     const isLaterDay = route?.date > stores.routes.getState().today && !isWithinDay(route, toIso(now));
-    if (!route || route.finished || isLaterDay) return switchTo('stopped', tracked);
+    if (!route || route.finished || isLaterDay || on.sessionId !== sessionId) return stop();
     const onAt = clock.corrected(on);
     // A stop that is still owed keeps the route open, but may never be reopened, and the driver goes home.
-    const hasLeftLast = !hasWorkLeft(route) && route.stops.some(({ checkOutAt }) => checkOutAt >= onAt);
-    if (hasLeftLast) return switchTo('stopped', tracked);
-    if (isOffDuty(route, { now, switchedOnAt: Date.parse(onAt) })) return switchTo('off', tracked, 'idle');
+    if (!hasWorkLeft(route) && route.stops.some(({ checkOutAt }) => checkOutAt >= onAt)) return stop();
+    if (isOffDuty(route, { now, switchedOnAt: Date.parse(onAt) })) return stop('idle');
   }
 
   // A check-in starts tracking as it is made. One that is found on disk, or on the server, starts nothing.
