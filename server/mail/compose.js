@@ -1,5 +1,6 @@
-// What a queued email says. It is written at the moment that it is sent, so a retry carries the newest news.
-import { DAY, toIso } from '@route-manager/core/time';
+// What an email says. A queued one is written at the moment that it is sent, so a retry carries the newest news.
+import { DAY, MINUTE, toIso } from '@route-manager/core/time';
+import { DateTime } from 'luxon';
 import addressparser from 'nodemailer/lib/addressparser';
 import { lastSent, newsBetween } from './news.js';
 import { emailsOfOrders, recipientOf } from './queries.js';
@@ -43,4 +44,26 @@ export async function compose(services, { id, stopId, orderId, kind, told: queue
   const told = { ...summary, routeId, etaAt: view.etaAt, after: queuedWith?.after };
   const watchUntil = view.newWindow && toIso(Date.parse(view.newWindow.end) + DAY);
   return { message, record: { told, watchUntil } };
+}
+
+/** An email as the org's customers would get it, about a made-up delivery tomorrow morning. */
+export function previewEmail(services, org, { kind, ...template }) {
+  const morning = DateTime.fromMillis(services.now(), { zone: org.timezone }).plus({ days: 1 }).set({ hour: 9 });
+  const after = (minutes) => toIso(morning.startOf('hour').toMillis() + minutes * MINUTE);
+  const [from, to] = kind === 'next' ? [90, 100] : [80, 110];
+  const view = {
+    orgName: org.name,
+    timezone: org.timezone,
+    state: kind === 'next' ? 'next' : 'scheduled',
+    heading: true,
+    contact: org.contact,
+    reference: 'A-1042',
+    promise: { start: after(60), end: after(120) },
+    etaAt: after(95),
+    window: { start: after(0), end: after(180) },
+    etaRange: { from: after(from), to: after(to) },
+    destination: { address: '12 Example Street' },
+  };
+  const link = org.trackingLinks ? `${services.publicUrl()}/t/example` : null;
+  return renderEmail({ template, news: kind, customerName: 'Sam Example', view, link });
 }

@@ -5,7 +5,7 @@ import { findOwned } from '../db/owned.js';
 import { routeOptions } from '../http/guard.js';
 import { byId, done } from '../http/shapes.js';
 import { Refusal } from '../util/errors.js';
-import { previewEmail } from './preview.js';
+import { previewEmail } from './compose.js';
 import { NO_MAIL_SERVER } from './sender.js';
 
 const route = routeOptions('email');
