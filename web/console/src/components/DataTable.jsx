@@ -1,5 +1,5 @@
 // A table that draws only the rows in view, so that ten thousand open as quickly as ten.
-import { VisuallyHidden } from '@mantine/core';
+import { Group, VisuallyHidden } from '@mantine/core';
 import { useVirtualizer } from '@tanstack/react-virtual';
 import { useRef } from 'react';
 import classes from './DataTable.module.css';
@@ -60,3 +60,13 @@ export const Clipped = ({ children, muted }) => (
     {children}
   </div>
 );
+
+/** A table's last column, with each row's buttons. */
+export function actionsColumn(width, buttons) {
+  const cell = (row) => (
+    <Group gap={0} justify="end" wrap="nowrap">
+      {buttons(row)}
+    </Group>
+  );
+  return { title: 'Actions', unlabelled: true, width, cell };
+}

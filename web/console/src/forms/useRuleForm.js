@@ -2,6 +2,7 @@
 import { useForm } from '@mantine/form';
 import { useState } from 'react';
 import { refreshAll } from '../api/queries.js';
+import { toast } from '../components/Toast.jsx';
 import { capitalize } from '../utils/format.js';
 import { useUnsaved } from './unsaved.js';
 
@@ -10,6 +11,7 @@ import { useUnsaved } from './unsaved.js';
  *   `before` is the values that the user began with.
  * - `check(values)` gives `{ field: message }` for problems that the rule can't see.
  * - `fieldOf` names the form's field for a path in the body, or for a refusal's code.
+ * - `done` is the message for a save that worked.
  * - `guarded: false` lets the form be left with no question.
  */
 export function useRuleForm(options) {
@@ -62,6 +64,7 @@ export function useRuleForm(options) {
       const reply = await save(rule.parse(toBody(values)), values, form.getInitialValues());
       await refreshAll();
       form.resetDirty(values);
+      if (options.done) toast('success', options.done);
       onSaved?.(reply);
     } catch (error) {
       showRefusal(error);

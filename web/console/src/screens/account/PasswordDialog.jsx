@@ -2,7 +2,6 @@ import { PasswordInput } from '@mantine/core';
 import { password } from '@route-manager/core/schemas/user';
 import { z } from 'zod';
 import { api } from '../../api/http.js';
-import { toast } from '../../components/Toast.jsx';
 import { FormDialog } from '../../forms/Form.jsx';
 import { useRuleForm } from '../../forms/useRuleForm.js';
 
@@ -14,10 +13,8 @@ export function PasswordDialog({ onClose }) {
     rule: passwordChange,
     fieldOf: { wrong_password: 'currentPassword' },
     save: (body) => api.post('/auth/password', body),
-    onSaved() {
-      toast('success', 'Password changed.');
-      onClose();
-    },
+    done: 'Password changed.',
+    onSaved: onClose,
   });
   return (
     <FormDialog form={form} title="Change password" onClose={onClose}>

@@ -13,7 +13,7 @@ import { api } from '../../api/http.js';
 import { useAction, useIsAdmin, useOrg, useUsers, useVehicles } from '../../api/queries.js';
 import { DialogButton } from '../../components/Actions.jsx';
 import { IconPress, Press } from '../../components/Buttons.jsx';
-import { Clipped, DataTable } from '../../components/DataTable.jsx';
+import { actionsColumn, Clipped, DataTable } from '../../components/DataTable.jsx';
 import { ask } from '../../components/Questions.jsx';
 import { Heading, Screen } from '../../components/Screen.jsx';
 import { Empty, Loaded } from '../../components/States.jsx';
@@ -92,16 +92,16 @@ function Vehicles({ vehicles, users = [], onEdit }) {
     );
   }
   const buttons = (vehicle) => (
-    <Group gap={0} justify="end" wrap="nowrap">
+    <>
       <IconPress icon={createOutline} label={`Edit ${vehicle.name}`} onClick={() => onEdit(vehicle)} />
       <IconPress icon={trashOutline} label={`Remove ${vehicle.name}`} onClick={() => askToRetire(vehicle)} />
-    </Group>
+    </>
   );
   const columns = [
     ...vehicleColumns(depot),
     { title: 'Break', width: 176, cell: usualBreak },
     { title: 'Usual driver', cell: driver },
-    { title: 'Actions', unlabelled: true, width: 88, cell: buttons },
+    actionsColumn(88, buttons),
   ];
   return <DataTable label="Vehicles" columns={columns} rows={vehicles} />;
 }

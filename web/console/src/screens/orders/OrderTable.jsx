@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { api } from '../../api/http.js';
 import { useAction, useClock } from '../../api/queries.js';
 import { IconPress, Press } from '../../components/Buttons.jsx';
-import { Clipped, DataTable } from '../../components/DataTable.jsx';
+import { actionsColumn, Clipped, DataTable } from '../../components/DataTable.jsx';
 import { ask } from '../../components/Questions.jsx';
 import { StateTag, UrgentTag } from '../../components/Tag.jsx';
 import { StopPanel } from '../stop/StopPanel.jsx';
@@ -54,7 +54,7 @@ export function OrderTable({ orders, date, onEdit }) {
   );
 
   const buttons = (order) => (
-    <Group gap={0} justify="end" wrap="nowrap">
+    <>
       {needsDate(order) && (
         <Press size="xs" mr={4} aria-label={`New date for ${order.customerName}`} onClick={() => onEdit(order)}>
           New date
@@ -73,7 +73,7 @@ export function OrderTable({ orders, date, onEdit }) {
       {isUndelivered(order) && (
         <IconPress icon={trashOutline} label={`Delete ${order.customerName}`} onClick={() => askToRemove(order)} />
       )}
-    </Group>
+    </>
   );
 
   const columns = [
@@ -83,12 +83,7 @@ export function OrderTable({ orders, date, onEdit }) {
     { title: 'Service', width: 84, end: true, cell: (order) => `${order.serviceMin} min` },
     { title: 'Van', width: 110, cell: (order) => <Clipped>{order.vehicleName}</Clipped> },
     { title: 'Status', width: 170, cell: status },
-    {
-      title: 'Actions',
-      unlabelled: true,
-      width: orders.some(needsDate) ? 184 : 120,
-      cell: buttons,
-    },
+    actionsColumn(orders.some(needsDate) ? 184 : 120, buttons),
   ];
   return (
     <>

@@ -2,7 +2,6 @@ import { NativeSelect, PasswordInput, Text, TextInput } from '@mantine/core';
 import { LIMITS } from '@route-manager/core/limits';
 import { ROLES, userChanges, userInput } from '@route-manager/core/schemas/user';
 import { api } from '../../api/http.js';
-import { toast } from '../../components/Toast.jsx';
 import { FormDialog } from '../../forms/Form.jsx';
 import { useRuleForm } from '../../forms/useRuleForm.js';
 import { changedFields } from '../../forms/values.js';
@@ -50,13 +49,8 @@ export function ResetPasswordDialog({ user, onClose }) {
     initialValues: { password: '' },
     rule: userChanges,
     save: (body) => api.patch(`/users/${user.id}`, body),
-    onSaved() {
-      toast(
-        'success',
-        `Password reset. ${user.displayName} ${user.active ? 'must sign in again' : 'can sign in once activated'}.`,
-      );
-      onClose();
-    },
+    done: `Password reset. ${user.displayName} ${user.active ? 'must sign in again' : 'can sign in once activated'}.`,
+    onSaved: onClose,
   });
   return (
     <FormDialog form={form} title={`Reset the password of ${user.displayName}`} onClose={onClose}>

@@ -1,11 +1,10 @@
-import { Group } from '@mantine/core';
 import { add, banOutline, checkmarkCircle, createOutline, keyOutline } from 'ionicons/icons';
 import { useState } from 'react';
 import { api } from '../../api/http.js';
 import { useAction, useIsAdmin, useUsers } from '../../api/queries.js';
 import { DialogButton } from '../../components/Actions.jsx';
 import { IconPress, Press } from '../../components/Buttons.jsx';
-import { Clipped, DataTable } from '../../components/DataTable.jsx';
+import { actionsColumn, Clipped, DataTable } from '../../components/DataTable.jsx';
 import { ask } from '../../components/Questions.jsx';
 import { Heading } from '../../components/Screen.jsx';
 import { Loaded } from '../../components/States.jsx';
@@ -34,7 +33,7 @@ export function UserTable({ label, users, detail }) {
   }
 
   const buttons = (user) => (
-    <Group gap={0} justify="end" wrap="nowrap">
+    <>
       <IconPress icon={createOutline} label={`Edit ${user.displayName}`} onClick={() => setEditing(user)} />
       <IconPress
         icon={keyOutline}
@@ -44,7 +43,7 @@ export function UserTable({ label, users, detail }) {
       <Press size="xs" variant="subtle" w={104} onClick={() => askToToggle(user)}>
         {user.active ? 'Deactivate' : 'Activate'}
       </Press>
-    </Group>
+    </>
   );
 
   const columns = [
@@ -52,7 +51,7 @@ export function UserTable({ label, users, detail }) {
     { title: 'Email', cell: (user) => <Clipped>{user.email}</Clipped> },
     detail,
     { title: 'Status', width: 150, cell: (user) => <Tag {...(user.active ? ACTIVE : INACTIVE)} /> },
-    isAdmin && { title: 'Actions', unlabelled: true, width: 200, cell: buttons },
+    isAdmin && actionsColumn(200, buttons),
   ];
   return (
     <>

@@ -1,11 +1,10 @@
 // A simulation's vehicles and orders. Hypothetical ones are listed first.
-import { Group } from '@mantine/core';
 import { add, flaskOutline, removeCircleOutline } from 'ionicons/icons';
 import { api } from '../../api/http.js';
 import { useAction, useClock, useOrg } from '../../api/queries.js';
 import { DialogButton } from '../../components/Actions.jsx';
 import { IconPress } from '../../components/Buttons.jsx';
-import { DataTable } from '../../components/DataTable.jsx';
+import { actionsColumn, DataTable } from '../../components/DataTable.jsx';
 import { Heading } from '../../components/Screen.jsx';
 import { Tag } from '../../components/Tag.jsx';
 import { formatNumber, sortedBy } from '../../utils/format.js';
@@ -16,17 +15,12 @@ import { OrderDialog } from '../orders/OrderDialog.jsx';
 import classes from './WhatIf.module.css';
 
 function Items({ title, noun, items, columns, nameOf, dialog, onRemove }) {
-  const last = {
-    title: 'Actions',
-    unlabelled: true,
-    width: 180,
-    cell: (item) => (
-      <Group gap={4} justify="end" wrap="nowrap">
-        {item.hypothetical && <Tag tone="active" icon={flaskOutline} label="Hypothetical" />}
-        <IconPress icon={removeCircleOutline} label={`Leave out ${nameOf(item)}`} onClick={() => onRemove(item.id)} />
-      </Group>
-    ),
-  };
+  const buttons = (item) => (
+    <>
+      {item.hypothetical && <Tag tone="active" icon={flaskOutline} label="Hypothetical" />}
+      <IconPress icon={removeCircleOutline} label={`Leave out ${nameOf(item)}`} onClick={() => onRemove(item.id)} />
+    </>
+  );
   return (
     <>
       <Heading title={`${title} (${formatNumber(items.length)})`}>
@@ -37,7 +31,7 @@ function Items({ title, noun, items, columns, nameOf, dialog, onRemove }) {
       {items.length > 0 && (
         <DataTable
           label={title}
-          columns={[...columns, last]}
+          columns={[...columns, actionsColumn(180, buttons)]}
           rows={items.toSorted((a, b) => b.hypothetical - a.hypothetical)}
         />
       )}
