@@ -15,6 +15,7 @@ export const DEPOT = { lat: 43.73, lng: 7.41 };
 
 export const dateOf = (instant) => instant.slice(0, 10);
 export const dateAfter = (date, days) => dateOf(toIso(Date.parse(date) + days * DAY));
+export const isWithin = (ms, a, b) => Math.abs(Date.parse(a) - Date.parse(b)) <= ms;
 export const choose = (list, pick) => list[pick % list.length];
 
 export const createWorld = (drivers) => ({

@@ -1,6 +1,7 @@
 // 4, for the planner: Live, Plan and the results agree with each other, and with what the drivers did.
+import { MINUTE } from '@route-manager/core/time';
 import { expectSame, expectThat } from '../fault.js';
-import { arrived, arrivedAt, dateOf, endOf, isToDo, OFFICE } from '../world.js';
+import { arrived, arrivedAt, dateOf, endOf, isToDo, isWithin, OFFICE } from '../world.js';
 
 const nameOf = (world, { id }) => world.stops.get(id).order.name;
 
@@ -89,15 +90,19 @@ function checkBreak({ world }, route) {
 const courseOf = ({ stops, upcoming, finishedAt }) => ({
   upcoming,
   finishedAt,
-  stops: stops.map(({ id, number, status, etaAt, late, order }) => [
-    id,
-    number,
-    status,
-    status === 'Pending' && etaAt,
-    late,
-    order.address,
-  ]),
+  stops: stops.map(({ id, number, status, order }) => [id, number, status, order.address]),
 });
+
+function checkPlan(route, planned) {
+  const about = route.vehicle.name;
+  expectSame(planned && courseOf(planned), courseOf(route), 'Plan and Live list the same stops', about);
+  for (const [i, { status, etaAt, late }] of route.stops.entries()) {
+    const inPlan = planned.stops[i];
+    // ETAs are worked out again each minute, and that may fall between the two calls.
+    const isSame = inPlan.etaAt === etaAt ? inPlan.late === late : isWithin(MINUTE, inPlan.etaAt, etaAt);
+    expectThat(status !== 'Pending' || isSame, 'Plan and Live give the same ETAs', { about, etaAt, inPlan });
+  }
+}
 
 async function checkResults({ world, views, touched }) {
   for (const order of touched) {
@@ -129,8 +134,7 @@ export async function boardsAgree(day) {
   const plan = await views.plan(views.today);
   for (const route of todays) {
     const planned = plan.routes.find(({ id }) => id === route.id);
-    if (planned || route.stops.length > 0)
-      expectSame(planned && courseOf(planned), courseOf(route), 'Plan and Live agree', route.vehicle.name);
+    if (planned || route.stops.length > 0) checkPlan(route, planned);
     checkMistakes(day, route, plan);
   }
   const isOpen = todays.some((route) => open.get(route).length > 0);

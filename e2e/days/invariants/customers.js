@@ -3,7 +3,7 @@
 import { distanceM } from '@route-manager/core/geo';
 import { MINUTE, toIso } from '@route-manager/core/time';
 import { expectSame, expectThat } from '../fault.js';
-import { arrived, choose, deliveriesOf, endOf, isToDo, MISTAKE, OFFICE } from '../world.js';
+import { arrived, choose, deliveriesOf, endOf, isToDo, isWithin, MISTAKE, OFFICE } from '../world.js';
 
 /** The most that steadying, and never showing a time within the present minute, can move a customer's time. */
 const STEADYING_MS = 3 * MINUTE;
@@ -52,7 +52,7 @@ function checkComing(day, order, page, listed) {
     about,
   );
   if (!page.etaAt || !listed.etaAt) return;
-  const isClose = Math.abs(Date.parse(page.etaAt) - Date.parse(listed.etaAt)) <= STEADYING_MS;
+  const isClose = isWithin(STEADYING_MS, page.etaAt, listed.etaAt);
   expectThat(isClose && page.etaAt >= day.views.at, "the page's ETA is Live's", { ...about, live: listed.etaAt });
   const times = [page.etaRange.from, page.etaAt, page.etaRange.to];
   expectSame(times, times.toSorted(), 'an ETA lies within its range', about);
@@ -77,7 +77,9 @@ async function checkPage(day, order, stop, page) {
     expectThat(isTrue, 'the page says where the parcel was really left', { ...about, page: page.destination.address });
   }
   if (end || listed?.rescheduleReason === MISTAKE) return;
-  if (listed && isToDo(listed) && listed.route.date === views.today) return checkComing(day, order, page, listed);
+  // A driver who checks in at a stop that was taken away is told so, and its customer is promised nothing by it.
+  if (listed && isToDo(listed) && !stop.isWithdrawn && listed.route.date === views.today)
+    return checkComing(day, order, page, listed);
   if (!day.touched.has(order) || listed?.status === 'CheckedIn') return;
   const needsDate = (await views.needingDate()).some(({ id }) => id === order.id);
   const saysNoDate = page.state === 'rescheduled' && !page.newWindow;

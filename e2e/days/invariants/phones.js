@@ -2,7 +2,7 @@
 // when it should, and learns nothing of orders that have left it.
 import { MINUTE } from '@route-manager/core/time';
 import { expectSame, expectThat } from '../fault.js';
-import { arrived, dateOf, housesIn, isToDo } from '../world.js';
+import { arrived, dateOf, housesIn, isToDo, isWithin } from '../world.js';
 
 const pendingIn = (stops) => stops.filter(({ status }) => status === 'Pending');
 const hasSentAll = (handset) => handset.isConnected() && handset.phone.state('outbox').pending === 0;
@@ -23,7 +23,13 @@ function checkRoute({ world }, handset, route) {
     'a phone lists the stops that Live does',
     about,
   );
-  expectSame(shown.finished, Boolean(route.finishedAt), 'a phone and Live agree on whether a route is finished', about);
+  const isLeaving = shown.stops.some((stop) => !isHere(stop) && !stop.checkOutAt);
+  expectSame(
+    shown.finished,
+    Boolean(route.finishedAt) && !isLeaving,
+    'a phone and Live agree on whether a route is finished',
+    about,
+  );
   const waiting = pendingIn(shown.stops).filter(({ id }) => id !== shown.said.heading?.stopId);
   const putOff = shown.said.putOff.filter((id) => waiting.some((stop) => stop.id === id));
   expectSame(putOff.map(nameOf), route.putOff.map(nameOf), 'a phone and Live agree on what is put off', about);
@@ -40,7 +46,7 @@ function checkRoute({ world }, handset, route) {
   );
   for (const { id, etaAt } of pendingIn(route.stops).filter((stop) => stop.etaAt)) {
     const onPhone = handset.phone.state('etas').byStop[id];
-    const isClose = Math.abs(Date.parse(onPhone) - Date.parse(etaAt)) <= MINUTE;
+    const isClose = isWithin(MINUTE, onPhone, etaAt);
     expectThat(isClose, 'a phone and Live agree on each ETA', { about, order: nameOf(id), onPhone, etaAt });
   }
 }
@@ -109,7 +115,10 @@ async function checkBanner(day, handset) {
   const is = { ...glanceAt(screen), upToDateAt: handset.upToDateAt, user: handset.phone.state('session').user };
   const news = was?.today === is.today && was.user === is.user && newsOn(day, handset, was, is);
   expectThat(!news || screen.change, "a planner's change raises a banner", { phone: handset.name, news });
-  const isDisplaced = news === 'a second route' && was.isUnderWay && is.openIds.includes(was.inFront);
+  const isDisplaced =
+    news === 'a second route' &&
+    was.isUnderWay &&
+    was.pending.some(({ id }) => is.stops.get(id)?.status === 'Pending' && screen.routeOf({ id }) === was.inFront);
   expectThat(!isDisplaced || is.inFront === was.inFront, 'a second route follows the one under way', handset.name);
   while (handset.screen().change) await handset.phone.actions.dismissChange();
   glances.set(handset, is);
