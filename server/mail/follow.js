@@ -89,12 +89,14 @@ export function emailsDue({ route, standing }, routeEmails) {
   return due;
 }
 
+/** Gives true when it has queued an email. */
 export async function followRoute(trx, { route, track }, now) {
-  if (!route.stops.some(({ order }) => order.customerEmail)) return;
+  if (!route.stops.some(({ order }) => order.customerEmail)) return false;
   const standing = standingOf(route, { now, fix: track.fix });
   const emails = await emailsOfRoute(trx, route);
   const { queue, overtaken, spent } = emailsDue({ route, standing }, emails);
   await deleteWaiting(trx, overtaken);
   await markSpent(trx, spent);
   await insertEmails(trx, queue, { now, lastNumber: emails.at(-1)?.number ?? 0 });
+  return queue.length > 0;
 }

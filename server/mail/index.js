@@ -1,5 +1,6 @@
 // Customer emails. A change queues them in its own transaction, and they are sent after it commits.
 import { SECOND } from '@route-manager/core/time';
+import { notesOf } from '../record/change.js';
 import { compose, senderFor } from './compose.js';
 import { followRoute } from './follow.js';
 import { deleteOfOrder, notificationsOfStops } from './queries.js';
@@ -14,7 +15,9 @@ export function createMail(services) {
   const mailer = services.mailer ?? smtp;
   const sender = createSender(services, { mailer, compose: (notification) => compose(services, notification) });
 
-  record.follow('route', (trx, _routeId, found) => followRoute(trx, found, now()));
+  record.follow('route', async (trx, _routeId, found) => {
+    if (await followRoute(trx, found, now())) notesOf(trx).afterwards.push(sender.start);
+  });
   // What went to a mistyped address never reached the customer, so it is queued again.
   record.follow('readdressed', deleteOfOrder);
   jobs.every('review-forecasts', 30 * SECOND, (shutdown) => reviewRoutes(services, shutdown));

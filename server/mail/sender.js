@@ -14,7 +14,7 @@ const POLL_MS = 5 * SECOND;
 const LONGEST_WAIT_MS = Math.max(LEASE_MS, ...RETRY_AFTER_MS);
 
 /** With no `mailer` nothing is sent, and the queue only expires. */
-export function createSender({ bus, db, jobs, log, now }, { mailer, compose }) {
+export function createSender({ db, jobs, log, now }, { mailer, compose }) {
   const throttle = createThrottle();
   const closing = new AbortController();
   const inFlight = new Map();
@@ -77,6 +77,8 @@ export function createSender({ bus, db, jobs, log, now }, { mailer, compose }) {
     await (running ??= work());
   }
 
+  const start = () => void drain().catch((error) => log.error({ err: error }, 'The email queue could not be read'));
+
   async function stop() {
     closing.abort();
     lookAgain();
@@ -84,7 +86,6 @@ export function createSender({ bus, db, jobs, log, now }, { mailer, compose }) {
     await Promise.all(inFlight.values());
   }
 
-  const unsubscribe = bus.subscribe('route', drain);
   // Picks up retries, and what a restart or a dead peer left behind.
   jobs.every('send-mail', POLL_MS, async (shutdown) => {
     // A shutdown waits for its jobs, and must not wait for the whole queue.
@@ -102,15 +103,13 @@ export function createSender({ bus, db, jobs, log, now }, { mailer, compose }) {
 
   return {
     drain,
+    start,
     /** A repeat, or an email that has not failed, changes nothing. */
     async sendAgain(id) {
       if (!mailer) throw new Refusal(409, 'no_mail_server', NO_MAIL_SERVER);
       await requeueFailed(db, id, toIso(now()));
-      drain().catch((error) => log.error({ err: error }, 'The email queue could not be read'));
+      start();
     },
-    close() {
-      unsubscribe();
-      return stop();
-    },
+    close: stop,
   };
 }
