@@ -13,7 +13,7 @@ const outlineOf = (listed) =>
 
 /** Optimize and Insert choose the van, so the world learns from Live which driver has been given which stop. */
 function noteDispatches({ world, views, before, touched }) {
-  for (const { id, order, route, removed } of views.listed.values()) {
+  for (const { id, status, order, route, removed } of views.listed.values()) {
     const stop = world.stops.get(id) ?? { id, order: world.orders.find((each) => each.id === order.id), drivers: [] };
     const driver = world.drivers.find((each) => each.id === route.driver?.id);
     if (stop.routeId !== route.id || stop.driver !== driver) stop.givenAt = views.at;
@@ -21,6 +21,7 @@ function noteDispatches({ world, views, before, touched }) {
       id,
       Object.assign(stop, { routeId: route.id, date: route.date, driver, isWithdrawn: Boolean(removed) }),
     );
+    if (status === 'Pending') stop.window = { windowStart: order.windowStart, windowEnd: order.windowEnd };
     if (!stop.drivers.includes(driver)) stop.drivers.push(driver);
     for (const house of housesIn(order.address)) driver.mayKnow.add(house);
   }

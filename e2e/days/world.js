@@ -45,12 +45,15 @@ export const arrivedAt = (world, stop, ...types) =>
 
 /** Notes that the server has taken an action. Work on a stop that has left its driver counts only on the route's day. */
 export function noteArrival(action, at) {
-  action.arrivedAt ??= at;
+  if (action.arrivedAt) return;
+  action.arrivedAt = at;
   const { stop, by } = action;
   const hasLeft = Boolean(stop) && by !== OFFICE && (stop.driver !== by || stop.isWithdrawn);
-  action.isAfterDay ??= hasLeft && dateOf(action.at) > stop.date;
-  action.hadLeft ??= hasLeft;
-  action.addressOnArrival ??= stop?.order.fields.address;
+  action.isAfterDay = hasLeft && dateOf(action.at) > stop.date;
+  action.hadLeft = hasLeft;
+  action.addressOnArrival = stop?.order.fields.address;
+  // A delivery takes back a new date that the planner gave in the meantime.
+  if (action.status === 'Completed' && !action.isAfterDay) Object.assign(stop.order.fields, stop.window);
 }
 
 function isTakenBack(world, delivery) {
