@@ -7,7 +7,7 @@ import { atOneDoor } from '@route-manager/core/upcoming';
 import { dayAfter } from '../tracking/customer-view.js';
 import { summaryOf } from '../tracking/summary.js';
 import { lastSent, newsBetween } from './news.js';
-import { deleteWaiting, emailsOfRoute, insertEmails, markSpent } from './queries.js';
+import { deleteWaiting, emailsAbout, insertEmails, markSpent } from './queries.js';
 
 const REST_OF_OUTBOX_MS = 10 * SECOND;
 
@@ -93,7 +93,7 @@ export function emailsDue({ route, standing }, routeEmails) {
 export async function followRoute(trx, { route, track }, now) {
   if (!route.stops.some(({ order }) => order.customerEmail)) return false;
   const standing = standingOf(route, { now, fix: track.fix });
-  const emails = await emailsOfRoute(trx, route);
+  const emails = await emailsAbout(trx, route.stops);
   const { queue, overtaken, spent } = emailsDue({ route, standing }, emails);
   await deleteWaiting(trx, overtaken);
   await markSpent(trx, spent);

@@ -8,15 +8,11 @@ const JUDGED = ['id', 'stopId', 'orderId', 'number', 'kind', 'status', 'sending'
 
 const idsOf = (emails) => inChunks(emails.map(({ id }) => id));
 
-/** The emails about these orders, whichever of their stops each was for. An order's come oldest first. */
-export const emailsOfOrders = (db, orderIds) =>
-  db.selectFrom('notifications').select(JUDGED).where('orderId', 'in', orderIds).orderBy('number').execute();
-
-export const emailsOfRoute = (db, { stops }) =>
-  emailsOfOrders(
-    db,
-    stops.map(({ orderId }) => orderId),
-  );
+/** The emails about these stops' orders, whichever of an order's stops each was for. An order's come oldest first. */
+export function emailsAbout(db, stops) {
+  const orderIds = stops.map(({ orderId }) => orderId);
+  return db.selectFrom('notifications').select(JUDGED).where('orderId', 'in', orderIds).orderBy('number').execute();
+}
 
 export async function insertEmails(trx, emails, { now, lastNumber }) {
   const rows = emails.map(({ waitMs, told = null, ...email }, i) => ({

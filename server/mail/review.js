@@ -6,7 +6,7 @@ import { routesWithUnvisitedStops } from '../record/customer-queries.js';
 import { touchRoute } from '../record/writes.js';
 import { doingOf, isCatchingUp, isNext, isWatched } from '../tracking/driver.js';
 import { emailsDue } from './follow.js';
-import { emailsOfRoute, markSpent, routesAwaitingNewDates } from './queries.js';
+import { emailsAbout, markSpent, routesAwaitingNewDates } from './queries.js';
 
 const WRONG_MS = 30 * MINUTE;
 
@@ -26,7 +26,7 @@ function outdatedSeconds(snapshot, emails) {
 async function reviewRoute({ db, record, timelines, tracking }, routeId) {
   await tracking.reviewPromises(routeId);
   const snapshot = await timelines.snapshotOf(routeId);
-  const emails = await emailsOfRoute(db, snapshot.route);
+  const emails = await emailsAbout(db, snapshot.route.stops);
   const outdated = outdatedSeconds(snapshot, emails);
   const { queue } = emailsDue({ route: snapshot.route, standing: snapshot.timeline }, emails);
   if (outdated.length === 0 && queue.length === 0) return;
