@@ -7,7 +7,9 @@ import { newsIn } from './customers.js';
 async function factsOf({ world, views }, order) {
   const end = endOf(world, order);
   const needsDate = (await views.needingDate()).some(({ id }) => id === order.id);
-  return { ...order.fields, ending: end ?? (needsDate ? 'missed' : null) };
+  // A mistaken check-in is not shown to the customer as a miss.
+  const isOwed = [...views.listed.values()].some((stop) => stop.order.id === order.id && stop.state === 'owed');
+  return { ...order.fields, ending: end ?? (needsDate && !isOwed ? 'missed' : null) };
 }
 
 function isTrueOf(email, { ending, address, customerEmail }) {
