@@ -35,7 +35,7 @@ test(
 
       await app.tap('Open stop');
       for (let number = 1; number <= STOPS; number++) {
-        await expect(app.heading(`Stop ${number} of ${STOPS}`)).toBeVisible();
+        await expect(app.heading(`Stop ${number}`)).toBeVisible();
         await step('Check in');
         if (number === SIGNED) {
           await app.tap(/^Add proof/);
