@@ -56,6 +56,14 @@ test("a driver whose route is given away at noon keeps the morning's stops, on a
   }
 });
 
+test('two drivers who swap routes get a banner for the new one', async () => {
+  const { phone, admin, routes, drivers } = await startPhoneDay({ stops: 2, vans: 2 });
+  await giveRoute({ admin, route: routes[0] }, drivers[1]);
+  await giveRoute({ admin, route: routes[1] }, drivers[0]);
+  await phone.actions.refresh();
+  expect(phone.state('routes').change.newVehicle).toBe(routes[1].vehicle.name);
+});
+
 test('a second route that its former driver worked more recently still follows the first', async () => {
   const { phone, admin, routes, drivers, addPhone } = await startPhoneDay({ stops: 4, vans: 2 });
   await phone.deliver(routes[0].stops[0]);

@@ -121,7 +121,8 @@ export function createRouteCache({ device, rows, clock, stores, owner, signal, i
     /** Takes the whole list. A cached route that is not on it is no longer this driver's. */
     receiveAll(routes) {
       const missing = [...entries.values()].filter(({ route }) => !routes.some(({ id }) => id === route.id));
-      const hadOthers = routes.some(({ id }) => entries.has(id));
+      const { today } = stores.routes.getState();
+      const hadOthers = missing.length < entries.size || missing.some(({ route }) => route.date === today);
       routes.forEach((route) => receive(route, hadOthers));
       missing.forEach(({ route }) => receive({ ...route, stops: [], driverId: null }));
     },
