@@ -56,12 +56,15 @@ export function noteArrival(action, at) {
   if (action.status === 'Completed' && !action.isAfterDay) Object.assign(stop.order.fields, stop.window);
 }
 
+/** A Reopen takes back a delivery that the planner had heard of, and a driver's later outcome replaces the office's. */
 function isTakenBack(world, delivery) {
-  const later = arrivedAt(world, delivery.stop, 'reopen', 'outcome').filter(({ at }) => at > delivery.at);
+  const { stop, by } = delivery;
+  if (arrivedAt(world, stop, 'reopen').some(({ at }) => at > delivery.arrivedAt)) return true;
+  const later = arrivedAt(world, stop, 'outcome').filter((each) => each.by !== OFFICE && each.at > delivery.at);
   // A mistake by a driver who no longer has the stop only withdraws their own check-in.
-  const replaces = ({ type, by, isAfterDay, hadLeft, reason }) =>
-    type === 'outcome' && by !== OFFICE && !isAfterDay && !(hadLeft && reason === MISTAKE);
-  return later.some((action) => action.from === 'Completed' || (delivery.by === OFFICE && replaces(action)));
+  return (
+    by === OFFICE && later.some(({ isAfterDay, hadLeft, reason }) => !isAfterDay && !(hadLeft && reason === MISTAKE))
+  );
 }
 
 /** The order's deliveries that the server has heard of, and that nobody has taken back. */

@@ -2,7 +2,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { DAY, HOUR, MINUTE, toIso } from '@route-manager/core/time';
 import { expectThat } from '../fault.js';
-import { choose, dateAfter, dateOf, newAddress, noteArrival, OFFICE } from '../world.js';
+import { choose, dateAfter, dateOf, deliveriesOf, newAddress, noteArrival, OFFICE } from '../world.js';
 
 const stopsThat = ({ views }, test) => [...views.listed.values()].filter(test);
 const pendingStops = (day) => stopsThat(day, ({ status, route }) => status === 'Pending' && route.date >= day.today());
@@ -236,10 +236,10 @@ export const PLANNER = {
       async (day, listed) => {
         const stop = stopOf(day, listed);
         if (!(await call(day, `reopens ${stop.order.name}`, ['POST', `/stops/${stop.id}/reopen`], stop.order))) return;
-        record(day, { type: 'reopen', stop, from: listed.status });
-        // A delivery is reopened because it did not take place.
-        if (listed.status === 'Completed' && stop.order.parcel === 'customer')
+        // A driver's delivery is reopened because it did not take place.
+        if (deliveriesOf(day.world, stop.order).some((each) => each.stop === stop && each.by !== OFFICE))
           stop.order.parcel = vanOf(day, listed.route);
+        record(day, { type: 'reopen', stop });
       },
     ),
   ],
