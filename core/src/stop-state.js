@@ -166,12 +166,14 @@ const CHANGES = {
   },
 
   outcome(stop, event) {
-    if (RANK[event.status] <= RANK[stop.status] && !stop.recordedBy) return null;
+    const replacesMistake = isMistake(stop) && event.reason !== MISTAKE;
+    if (RANK[event.status] <= RANK[stop.status] && !replacesMistake && !stop.recordedBy) return null;
     // A mistake only withdraws its own check-in.
     const isGone = (stop.reopenedAt && stop.status === 'Pending') || predatesReopen(stop, event);
     if (event.reason === MISTAKE && (isGone || byAnotherDriver(stop, event))) return null;
-    // A reopen stands against what the planner had seen, but not against news such as a delivery made offline.
-    if (predatesReopen(stop, event) && RANK[event.status] <= RANK[stop.reopenedFrom]) return null;
+    // A reopen stands against what the planner had seen, but not against news: a better outcome, or a later one.
+    const wasSeen = RANK[event.status] <= RANK[stop.reopenedFrom] && event.at <= stop.reopenedAt;
+    if (predatesReopen(stop, event) && wasSeen) return null;
     const sameVisit = stop.status === 'CheckedIn' && !byAnotherDriver(stop, event);
     return visitFrom(event, sameVisit ? stop.checkInAt : (event.checkInAt ?? event.at));
   },

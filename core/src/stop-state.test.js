@@ -40,6 +40,12 @@ describe('a stop', () => {
     }
   });
 
+  test('takes a real miss over a mistake, and a visit that was made after a reopen by a phone that had not heard of it', () => {
+    const mistaken = after(pending, outcome('Rescheduled', '10:30', { reason: 'checked_in_by_mistake' }));
+    expect(after(mistaken, outcome('Rescheduled', '10:04')).rescheduleReason).toBe('refused');
+    expect(after(reopened('Completed'), outcome('Completed', '12:00', { attempt: 1 })).status).toBe('Completed');
+  });
+
   test('stays reopened against events from before the reopen, unless they are news', () => {
     const old = { attempt: 1 };
     expect(after(reopened('Completed'), checkin('10:00', old), outcome('Completed', '10:04', old)).status).toBe(

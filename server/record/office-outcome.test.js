@@ -46,6 +46,13 @@ test.each([
   },
 );
 
+test("a driver's delivery counts after the office's own was reopened", async () => {
+  const { admin, drive, stops, record, ago } = await deadPhone();
+  await record(stops[0], { status: 'Completed' });
+  await admin.post(`/stops/${stops[0].id}/reopen`);
+  expect((await drive.complete(stops[0], { at: ago(90), attempt: 1 })).body.stop.status).toBe('Completed');
+});
+
 test('the office is refused an outcome that would be false, with the cause', async () => {
   const { admin, drive, stops, record, ago } = await deadPhone();
   const codeOf = async (...request) => (await record(...request)).body.error.code;

@@ -10,6 +10,7 @@ import {
   isMistake,
   isOvertaken,
   predatesReopen,
+  UNTOUCHED,
   visitFrom,
 } from '@route-manager/core/stop-state';
 import { toIso } from '@route-manager/core/time';
@@ -25,6 +26,8 @@ import { hearDriver } from './route-events.js';
 import { storeOnce } from './store-once.js';
 import { beginVisit, reopen, withEarlierVisit } from './visits.js';
 import { resendRoute, setStop, touchRoute, withFlags } from './writes.js';
+
+const isSamePlace = (a, b) => a.address === b.address && a.lat === b.lat && a.lng === b.lng;
 
 /**
  * What an event is judged by: its `stop`, `route` and `order`; whether that is the driver's `own` route, and whether the stop
@@ -42,7 +45,7 @@ async function factsOf(trx, stop, event, now) {
   const isRecorded = stop.removed || stop.driverId === event.driverId;
   const seen = copy?.stop.order ?? (isRecorded ? withOrder(stop, order).order : order);
   // A new gate code or phone number is of use to a driver who still has the stop, on its day.
-  const isOfUse = copy && !hasLeft && now < dayEndsAt;
+  const isOfUse = copy && !hasLeft && now < dayEndsAt && isSamePlace(seen, order);
   const shown = isOfUse ? { ...seen, notes: order.notes, customerPhone: order.customerPhone } : seen;
   return { stop, route, order, event, own, hasLeft, copy, shown, shownRoute, dayEndsAt };
 }
@@ -106,8 +109,6 @@ async function requireNoOtherCheckIn(trx, { stop, event }, now) {
   if (current) await takeBackCheckIn(trx, current, now);
 }
 
-const isSamePlace = (a, b) => a.address === b.address && a.lat === b.lat && a.lng === b.lng;
-
 async function applyVisit(trx, facts, changes, now) {
   const { stop, route, order, event, own, shown, shownRoute } = facts;
   // Another van's driver can only withdraw their check-in, and the stop is then its own van's to serve.
@@ -130,7 +131,7 @@ async function applyVisit(trx, facts, changes, now) {
 async function keepAsEarlier(trx, { stop, event, shown, shownRoute: { vehicleId } }) {
   const visit = { ...visitFrom(event, event.checkInAt), attempt: attemptOf(stop, event), vehicleId, officeNote: null };
   const isSame = (other) => ['attempt', 'driverId', 'status'].every((field) => other[field] === visit[field]);
-  if (!hasOutcome(visit) || [stop, ...stop.earlierVisits].some(isSame)) return;
+  if (!hasOutcome(visit) || [stop, ...stop.earlierVisits].filter(hasOutcome).some(isSame)) return;
   await setStop(trx, stop.id, { earlierVisits: withEarlierVisit(stop, visit, shown) });
 }
 
@@ -160,7 +161,9 @@ async function apply(trx, facts, now) {
 function asDriverMayRead(stop, { order, event, own, copy, dayEndsAt }, now) {
   const present = withOrder(stop, order);
   if (own || !copy || (stop.driverId === event.driverId && stop.shownOrder)) return present;
-  return now > dayEndsAt ? copy.stop : { ...present, order: copy.stop.order, promise: copy.stop.promise };
+  if (now <= dayEndsAt) return { ...present, order: copy.stop.order, promise: copy.stop.promise };
+  // Their check-in was taken back, and their phone must not be left at that door.
+  return { ...copy.stop, ...(copy.stop.status === 'CheckedIn' && UNTOUCHED), revision: stop.revision };
 }
 
 /** Gives the `stop` as it now is, its route's `said`, and whether the stop had changed since the driver last saw it. */

@@ -71,7 +71,8 @@ export async function reopen(trx, stop, { now, by, flag }) {
     shownOrder: removed ? stop.shownOrder : null,
     flags: withFlag(blank.flags, flag),
     reopenedAt: toIso(now),
-    reopenedFrom: stop.status,
+    // The office's own word was no delivery, so a driver's is still news.
+    reopenedFrom: stop.recordedBy ? 'Rescheduled' : stop.status,
   });
   await movedByPlanner(trx, stop.id);
   if (by) await addPlannerEvent(trx, { stopId: stop.id, userId: by.id, type: 'reopen', attempt }, now);

@@ -21,7 +21,8 @@ describe('an edit', () => {
     const { t, admin, drive, stops, detail } = day;
     await admin.patch(`/orders/${stops[0].orderId}`, ELSEWHERE);
     t.clock.advance(MINUTE);
-    expect((await drive.checkIn(stops[0], stampOf(day))).body.stop.oldAddress).toBe(true);
+    const { stop } = (await drive.checkIn(stops[0], stampOf(day))).body;
+    expect([stop.oldAddress, stop.order.notes]).toEqual([true, null]);
     await drive.complete(stops[0], stampOf(day));
     const { address, lat } = stops[0].order;
     expect(await detail(stops[0])).toMatchObject({ flags: ['old_address'], order: { address, lat } });
@@ -140,6 +141,14 @@ describe('a driver whom a stop has left', () => {
     t.clock.advance(2 * DAY);
     await drive.complete(stop);
     expect((await detail(stop)).state).toBe('ahead');
+  });
+
+  test('is not answered with their old check-in once the route has gone to another driver and its day is over', async () => {
+    const { t, admin, drive, route, stops } = await startDay();
+    const { revision } = (await drive.checkIn(stops[0])).body.stop;
+    t.clock.advance(2 * DAY);
+    await admin.patch(`/routes/${route.id}`, { driverId: (await addUser(admin, 'driver')).user.id });
+    expect((await drive.complete(stops[0])).body.stop).toMatchObject({ status: 'Pending', revision: revision + 1 });
   });
 
   test('only withdraws their own check-in with a mistake', async () => {
