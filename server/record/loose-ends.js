@@ -36,6 +36,15 @@ export async function tieLooseEnds({ db, record, now }) {
     await record.change(orgId, async (trx, at) => recordForgottenCheckOuts(trx, await stopRows(trx, routeId), at));
   }
 
+  // No later check-in on this route shows that another van's driver has left.
+  const byAnotherVan = stops.where('checkOutAt', 'is', null).where('outcomeAt', '<=', before).where('elsewhere', '=', true);
+  for (const { id, routeId, orgId } of await byAnotherVan.execute()) {
+    await record.change(orgId, async (trx) => {
+      const stop = (await stopRows(trx, routeId)).find((each) => each.id === id && each.outcomeAt && !each.checkOutAt);
+      if (stop) await assumeCheckOut(trx, stop);
+    });
+  }
+
   const abandoned = stops
     .where('elsewhere', 'in', [true, false])
     .where('status', '=', 'CheckedIn')
