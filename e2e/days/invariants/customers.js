@@ -7,6 +7,7 @@ import { arrived, choose, deliveriesOf, endOf, isToDo, isWithin, MISTAKE, OFFICE
 
 /** The most that steadying, and never showing a time within the present minute, can move a customer's time. */
 const STEADYING_MS = 3 * MINUTE;
+const DAY_AND_MONTH = new Intl.DateTimeFormat('en-GB', { day: 'numeric', month: 'long', timeZone: 'UTC' });
 const COMING = ['scheduled', 'on_the_way', 'next'];
 
 export const newsIn = (email) => email.headers['X-Delivery-News'];
@@ -88,7 +89,7 @@ async function checkPage(day, order, stop, page) {
 }
 
 /** Changes within two minutes make one email, so it is looked at once the order has been left alone for longer. */
-async function checkNewestEmail(day, order, email) {
+async function checkNewestEmail(day, order, stop, email) {
   const { world, views, memory } = day;
   const changedAt = arrived(world, ({ stop }) => stop?.order === order).map(({ arrivedAt }) => arrivedAt);
   if (
@@ -105,8 +106,14 @@ async function checkNewestEmail(day, order, email) {
     (stop) => stop.order.id === order.id && stop.route.phase === 'over' && isToDo(stop),
   );
   expectThat((isTrue ?? end !== 'cancelled') || isOver, "a customer's newest email is still true", about);
-  if (end || needsDate || isOver) return;
-  expectThat(email.text.includes(order.fields.address), "a customer's newest email has their address", about);
+  if (end || isOver) return;
+  const isMissed =
+    needsDate && views.listed.get(stop.id)?.state === 'missed' && order.changedAt < views.listed.get(stop.id).outcomeAt;
+  expectThat(!isMissed || news === 'missed', 'a customer is emailed of a miss', about);
+  if (needsDate) return;
+  const date = DAY_AND_MONTH.format(Date.parse(order.fields.windowStart));
+  const isComing = [order.fields.address, date].every((words) => email.text.includes(words));
+  expectThat(isComing, "a customer's newest email has their address and date", about);
 }
 
 /** To save time, pages that the step is unlikely to have changed are looked at in rotation. */
@@ -137,6 +144,6 @@ export async function customersAgree(day) {
     }
     await checkPage(day, order, stop, body);
     const email = emailsOf(day, order).at(-1);
-    if (email) await checkNewestEmail(day, order, email);
+    if (email) await checkNewestEmail(day, order, stop, email);
   }
 }

@@ -82,9 +82,9 @@ function checkRoutes(day, handset) {
 const glanceAt = ({ routes, route, nextStopId, stops, today }) => ({
   today,
   routeIds: routes.filter(({ date }) => date === today).map(({ id }) => id),
-  openIds: routes.filter(({ date, finished }) => date === today && !finished).map(({ id }) => id),
+  openIds: routes.filter((each) => each.date === today && pendingIn(each.stops).length > 0).map(({ id }) => id),
   inFront: route?.id,
-  isUnderWay: route?.stops.some(({ checkInAt }) => checkInAt),
+  isUnderWay: route?.stops.some(({ driverId }) => driverId === route.driverId),
   nextStopId,
   stops: new Map(stops.map((stop) => [stop.id, stop])),
   pending: pendingIn(route?.stops ?? []),
