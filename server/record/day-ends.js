@@ -35,10 +35,11 @@ async function undoEnd(trx, { orgId, date, orderIds }, from) {
 
 /** A check-in by mistake that nobody has reopened by now was no attempt. Its order needs a new date already. */
 async function takeOffOwedStops(trx, orgId, from, date) {
-  const owed = await ownedBy(trx, 'routes', orgId)
+  const owed = await ownedBy(trx, 'plans', orgId)
+    .innerJoin('routes', 'routes.planId', 'plans.id')
     .innerJoin('stops', 'stops.routeId', 'routes.id')
     .select(['stops.id', 'dispatchedAt'])
-    .where((eb) => eb.between('date', from.slice(0, 10), date))
+    .where((eb) => eb.between('plans.date', from.slice(0, 10), date))
     .where('rescheduleReason', '=', MISTAKE)
     .where('removed', 'is', null)
     .execute();

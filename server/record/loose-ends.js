@@ -18,42 +18,36 @@ export async function recordForgottenCheckOuts(trx, stops, now) {
 /** Offers a checked-in stop to its route's driver again. The outcome of the driver who left it is still accepted. */
 export const takeBackCheckIn = (trx, stop, now) => reopen(trx, stop, { now, flag: 'left_checked_in' });
 
+async function tieLooseEnd(trx, { id, routeId, revision }, now) {
+  const stops = await stopRows(trx, routeId);
+  const stop = stops.find((each) => each.id === id);
+  if (stop?.revision !== revision) return;
+  if (stop.status === 'CheckedIn') await takeBackCheckIn(trx, stop, now);
+  // No later check-in on this route would show that another van's driver has left.
+  else if (stop.elsewhere) await assumeCheckOut(trx, stop);
+  else await recordForgottenCheckOuts(trx, stops, now);
+}
+
 /** No later event shows these, so the clock finds them. It finds only what it will then settle, so none is found twice. */
 export async function tieLooseEnds({ db, record, now }) {
   const before = toIso(now() - STOPPED_MS);
-  const stops = db.selectFrom('stops').select(['stops.id', 'stops.routeId', 'stops.orgId']);
+  const stops = db.selectFrom('stops').select(['stops.id', 'stops.routeId', 'stops.orgId', 'stops.revision']);
   const left = db
     .selectFrom('stops as other')
     .select('other.id')
     .whereRef('other.routeId', '=', 'stops.routeId')
     .where('other.status', '=', 'Pending')
     .where('other.removed', 'is', null);
-  const lastOfRoute = stops
+  const notCheckedOut = stops
     .where('checkOutAt', 'is', null)
     .where('outcomeAt', '<=', before)
-    .where((eb) => eb.and([eb.not(eb.ref('elsewhere')), eb.not(eb.exists(left))]));
-  for (const { routeId, orgId } of await lastOfRoute.execute()) {
-    await record.change(orgId, async (trx, at) => recordForgottenCheckOuts(trx, await stopRows(trx, routeId), at));
-  }
-
-  // No later check-in on this route shows that another van's driver has left.
-  const byAnotherVan = stops.where('checkOutAt', 'is', null).where('outcomeAt', '<=', before).where('elsewhere', '=', true);
-  for (const { id, routeId, orgId } of await byAnotherVan.execute()) {
-    await record.change(orgId, async (trx) => {
-      const stop = (await stopRows(trx, routeId)).find((each) => each.id === id && each.outcomeAt && !each.checkOutAt);
-      if (stop) await assumeCheckOut(trx, stop);
-    });
-  }
-
+    .where((eb) => eb.or([eb.ref('elsewhere'), eb.not(eb.exists(left))]));
   const abandoned = stops
     .where('elsewhere', 'in', [true, false])
     .where('status', '=', 'CheckedIn')
     .where('checkInAt', '<=', before)
     .where((eb) => eb('elsewhere', '=', true).or('formerWindow', 'is not', null));
-  for (const { id, routeId, orgId } of await abandoned.execute()) {
-    await record.change(orgId, async (trx, at) => {
-      const stop = (await stopRows(trx, routeId)).find((each) => each.id === id && each.status === 'CheckedIn');
-      if (stop) await takeBackCheckIn(trx, stop, at);
-    });
+  for (const stop of [...(await notCheckedOut.execute()), ...(await abandoned.execute())]) {
+    await record.change(stop.orgId, (trx, at) => tieLooseEnd(trx, stop, at));
   }
 }

@@ -151,6 +151,14 @@ describe('a driver whom a stop has left', () => {
     expect((await drive.complete(stops[0])).body.stop).toMatchObject({ status: 'Pending', revision: revision + 1 });
   });
 
+  test('has a forgotten check-out assumed, though the route that the stop is on has stops left', async () => {
+    const { t, stop, former, detail } = await handedOver();
+    const { outcomeAt } = (await driving(former, t.clock).complete(stop)).body.stop;
+    t.clock.advance(15 * MINUTE);
+    await t.services.jobs.run('forgotten-check-outs');
+    expect((await detail(stop)).checkOutAt).toBe(outcomeAt);
+  });
+
   test('only withdraws their own check-in with a mistake', async () => {
     const { t, stop, former, detail } = await handedOver();
     const drive = driving(former, t.clock);
