@@ -167,10 +167,6 @@ export default [
     files: ['driver/src/{navigation,screens,components}/**'],
     ignores: TESTS,
     rules: {
-      'no-restricted-properties': [
-        'error',
-        { object: 'StyleSheet', property: 'create', message: 'Styles go in styles/, in a file of the same name.' },
-      ],
       'no-restricted-imports': [
         'error',
         {

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from './src/components/CrashBoundary';
@@ -10,7 +10,7 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import { loadFonts } from './src/services/fonts';
 import { finishLaunch } from './src/services/launch';
 import { actions, startApp, useSession } from './src/store';
-import { styles } from './src/styles/App.styles';
+import { maxWidth } from './src/theme';
 import { paperTheme } from './src/theme/paperTheme';
 
 export function App() {
@@ -40,3 +40,5 @@ export function App() {
     </SafeAreaProvider>
   );
 }
+
+const styles = StyleSheet.create({ frame: { flex: 1, width: '100%', maxWidth, alignSelf: 'center' } });

@@ -1,12 +1,11 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { words } from '../i18n';
 import { useRoutes, useUnsentCount } from '../store';
-import { styles } from '../styles/TabBar.styles';
-import { colors, tones } from '../theme';
+import { bottomBarHeight, colors, radii, shadows, tones } from '../theme';
 
 const MAX_BADGE = 99;
 const TABS = {
@@ -58,3 +57,20 @@ export function TabBar({ state, navigation, insets }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', backgroundColor: colors.surface },
+  raised: { boxShadow: shadows.upward },
+  tab: { flex: 1, height: bottomBarHeight, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  badge: {
+    position: 'absolute',
+    top: 4,
+    left: '54%',
+    minWidth: 20,
+    paddingHorizontal: 5,
+    textAlign: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.small,
+    backgroundColor: tones.urgent.ground,
+  },
+});

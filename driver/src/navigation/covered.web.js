@@ -2,8 +2,7 @@
 // going back lay it all out again; and it leaves the other tabs open to the keyboard. Here both keep their layout and
 // are neither drawn nor reachable.
 import { useIsFocused } from '@react-navigation/native';
-import { View } from 'react-native';
-import { styles } from '../styles/covered.styles';
+import { StyleSheet, View } from 'react-native';
 
 function HiddenWhenCovered({ children }) {
   return <View style={useIsFocused() ? styles.screen : [styles.screen, styles.covered]}>{children}</View>;
@@ -11,3 +10,8 @@ function HiddenWhenCovered({ children }) {
 
 export const pushedScreenOptions = { presentation: 'transparentModal' };
 export const screenLayout = ({ children }) => <HiddenWhenCovered>{children}</HiddenWhenCovered>;
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, contain: 'strict' },
+  covered: { contentVisibility: 'hidden' },
+});

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAction } from '../components/hooks/useAction';
 import { Button } from '../components/ui/Button';
 import { Dock } from '../components/ui/Dock';
@@ -12,8 +12,7 @@ import { showError } from '../components/ui/Toast';
 import { Welcome } from '../components/ui/Welcome';
 import { words } from '../i18n';
 import { actions, useTracking } from '../store';
-import { styles } from '../styles/BatteryWarningScreen.styles';
-import { colors } from '../theme';
+import { colors, radii, veils } from '../theme';
 
 const finish = () => actions.seeBatteryWarning().catch(showError);
 
@@ -86,3 +85,9 @@ export function BatteryWarningScreen() {
     </Welcome>
   );
 }
+
+const styles = StyleSheet.create({
+  ring: { marginBottom: 10, padding: 10, borderRadius: radii.round, borderWidth: 2, borderColor: veils.light },
+  disc: { padding: 20, borderRadius: radii.round, backgroundColor: veils.light },
+  later: { flex: 1 },
+});

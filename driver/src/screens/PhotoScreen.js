@@ -11,8 +11,7 @@ import { ErrorNotice } from '../components/ui/Notice';
 import { Touchable } from '../components/ui/Touchable';
 import { words } from '../i18n';
 import { actions, useVisit } from '../store';
-import { styles } from '../styles/PhotoScreen.styles';
-import { colors } from '../theme';
+import { colors, gap, gutter, radii, veils } from '../theme';
 
 const Shutter = ({ busy, disabled, onPress }) => (
   <Touchable
@@ -101,3 +100,16 @@ export function PhotoScreen({ navigation, stop }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.cameraGround },
+  camera: { flex: 1 },
+  preview: { backgroundColor: colors.cameraGround },
+  foot: { padding: gutter, gap },
+  controls: { minHeight: 80, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap },
+  ring: { width: 80, height: 80, padding: 5, borderRadius: radii.round, borderWidth: 4, borderColor: colors.onBrand },
+  shutter: { flex: 1, justifyContent: 'center', borderRadius: radii.round, backgroundColor: colors.onBrand },
+  unavailable: { opacity: 0.3 },
+  choice: { flex: 1, minHeight: 58, borderRadius: radii.medium },
+  retake: { backgroundColor: veils.light },
+});

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAction } from '../components/hooks/useAction';
 import { TrackingNotice } from '../components/route/TrackingNotice';
 import { TrackingSwitch } from '../components/route/TrackingSwitch';
@@ -13,7 +14,6 @@ import { Text } from '../components/ui/Text';
 import { showError, showToast } from '../components/ui/Toast';
 import { words } from '../i18n';
 import { actions, useSession, useSettings, useUnsentCount } from '../store';
-import { styles } from '../styles/SettingsScreen.styles';
 import { colors } from '../theme';
 
 const { settings } = words;
@@ -84,3 +84,7 @@ export function SettingsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  account: { marginTop: 8, textAlign: 'center' },
+});

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { Image, Platform } from 'react-native';
+import { Image, Platform, StyleSheet } from 'react-native';
 import { useAction } from '../components/hooks/useAction';
 import { Button } from '../components/ui/Button';
 import { Field } from '../components/ui/Field';
@@ -9,7 +9,6 @@ import { ErrorNotice, Notice } from '../components/ui/Notice';
 import { Welcome } from '../components/ui/Welcome';
 import { describeError, words } from '../i18n';
 import { actions, useSession, useSettings } from '../store';
-import { styles } from '../styles/SignInScreen.styles';
 import { colors } from '../theme';
 
 const SERVER_ERRORS = ['no_server', 'bad_server_url'];
@@ -107,3 +106,8 @@ export function SignInScreen() {
     </Welcome>
   );
 }
+
+const styles = StyleSheet.create({
+  mark: { width: 76, height: 76, marginBottom: 10 },
+  serverLink: { marginTop: 'auto' },
+});

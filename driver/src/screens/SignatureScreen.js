@@ -1,5 +1,6 @@
 import { LIMITS } from '@route-manager/core/limits';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAction } from '../components/hooks/useAction';
 import { useLeaveQuestion } from '../components/hooks/useLeaveQuestion';
 import { SignaturePad } from '../components/proof/SignaturePad';
@@ -13,7 +14,6 @@ import { Screen, Scroll } from '../components/ui/Screen';
 import { describeError, words } from '../i18n';
 import { Failure } from '../services/failure';
 import { actions } from '../store';
-import { styles } from '../styles/SignatureScreen.styles';
 import { hasRealStroke, signatureSvg } from '../utils/signature';
 
 export function SignatureScreen({ navigation, stop }) {
@@ -85,3 +85,7 @@ export function SignatureScreen({ navigation, stop }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  clear: { flex: 1 },
+});

@@ -2,7 +2,7 @@ import { isByAnotherDriver, nextStep } from '@route-manager/core/driver-stop';
 import { missingProof } from '@route-manager/core/proof-policy';
 import { isAhead, stateOf } from '@route-manager/core/stop-state';
 import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAction } from '../components/hooks/useAction';
 import { useHandover } from '../components/hooks/useHandover';
 import { useWallClock } from '../components/hooks/useOrgTime';
@@ -25,7 +25,7 @@ import { Screen, Scroll } from '../components/ui/Screen';
 import { showError, showToast } from '../components/ui/Toast';
 import { words } from '../i18n';
 import { actions, inOneDraw, useRoutes, useVisit } from '../store';
-import { styles } from '../styles/StopDetailScreen.styles';
+import { gap } from '../theme';
 import { useStopNavigation } from './useStopNavigation';
 
 const PROGRESS = { checkIn: [0, 0, 0], outcome: [1, 0, 0], checkOut: [1, 1, 0] };
@@ -180,3 +180,11 @@ export function StopDetailScreen({ navigation, stop }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tasks: { gap },
+  handOffs: { flexDirection: 'row', flexWrap: 'wrap', gap },
+  handOff: { flexGrow: 1, minHeight: 56 },
+  status: { flex: 1, paddingHorizontal: 4 },
+  second: { minWidth: '50%', paddingHorizontal: 4 },
+});

@@ -1,8 +1,8 @@
 import { LIMITS } from '@route-manager/core/limits';
-import { Image, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { useProofUri } from '../../store';
-import { styles } from '../../styles/PhotoTask.styles';
+import { colors, radii } from '../../theme';
 import { Row } from '../ui/Row';
 import { RemoveProof } from './RemoveProof';
 
@@ -39,3 +39,15 @@ export function PhotoTask({ row, saved, onOpen }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  thumbnails: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  thumbnail: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.medium,
+    overflow: 'hidden',
+    backgroundColor: colors.tint,
+  },
+  image: { width: 84, height: 72, backgroundColor: colors.hairline },
+});

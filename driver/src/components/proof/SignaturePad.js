@@ -1,8 +1,7 @@
 import { useRef } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
-import { styles } from '../../styles/SignaturePad.styles';
-import { colors } from '../../theme';
+import { colors, radii, tones } from '../../theme';
 import { useDrawings } from '../hooks/lazyModule';
 import { ErrorNotice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -59,3 +58,21 @@ export function SignaturePad({ strokes, onChange, onDrawing, invalid }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  pad: {
+    flexGrow: 1,
+    minHeight: 180,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    borderRadius: radii.large,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    backgroundColor: colors.tint,
+    touchAction: 'none',
+    userSelect: 'none',
+  },
+  invalid: { borderColor: tones.error.text },
+  line: { margin: 20, paddingTop: 6, borderTopWidth: 1, borderTopColor: colors.inputBorder, pointerEvents: 'none' },
+  ink: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

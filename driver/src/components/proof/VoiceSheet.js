@@ -1,10 +1,9 @@
 import { LIMITS } from '@route-manager/core/limits';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { actions } from '../../store';
-import { styles } from '../../styles/VoiceSheet.styles';
-import { colors, tones } from '../../theme';
+import { colors, radii, tones } from '../../theme';
 import { formatSeconds } from '../../utils/format';
 import { lazyModule } from '../hooks/lazyModule';
 import { useAction } from '../hooks/useAction';
@@ -87,3 +86,9 @@ export function VoiceSheet(props) {
   }
   return audio ? <Recording useRecording={audio.useRecording} {...props} /> : null;
 }
+
+const styles = StyleSheet.create({
+  meter: { alignItems: 'center', gap: 6 },
+  disc: { width: 80, height: 80, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
+  digits: { fontVariant: ['tabular-nums'] },
+});

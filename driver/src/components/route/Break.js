@@ -2,10 +2,9 @@
 import { BREAK_MINUTES } from '@route-manager/core/said';
 import { MINUTE } from '@route-manager/core/time';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { actions, useTimeline } from '../../store';
-import { styles } from '../../styles/Break.styles';
 import { colors } from '../../theme';
 import { useAction } from '../hooks/useAction';
 import { useTimeText, useWallClock } from '../hooks/useOrgTime';
@@ -79,3 +78,8 @@ export function BreakRow({ route }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  lengths: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  length: { flexGrow: 1, flexBasis: '40%', minHeight: 64 },
+});

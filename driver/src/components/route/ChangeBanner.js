@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { actions } from '../../store';
-import { styles } from '../../styles/ChangeBanner.styles';
 import { colors } from '../../theme';
 import { MainButton } from '../ui/MainButton';
 import { Notice } from '../ui/Notice';
@@ -52,3 +51,5 @@ export function ChangeBanner({ change }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ list: { gap: 8 } });

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { words } from '../../i18n';
 import { actions, inOneDraw, useRoutes, useStop } from '../../store';
-import { styles } from '../../styles/CheckOutDock.styles';
 import { colors } from '../../theme';
 import { useAction } from '../hooks/useAction';
 import { FarFromDoor } from '../stop/FarFromDoor';
@@ -30,3 +30,5 @@ export function CheckOutDock({ onCheckedOut }) {
   const stop = useStop(useRoutes((routes) => routes.checkOutStopId));
   return useIsFocused() && stop ? <CheckOut key={stop.id} stop={stop} onCheckedOut={onCheckedOut} /> : null;
 }
+
+const styles = StyleSheet.create({ stop: { textAlign: 'center', marginVertical: -3 } });

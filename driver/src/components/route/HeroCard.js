@@ -1,6 +1,5 @@
-import { View } from 'react-native';
-import { styles } from '../../styles/HeroCard.styles';
-import { colors } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, shadows } from '../../theme';
 import { Button } from '../ui/Button';
 import { Discs } from '../ui/Discs';
 import { Text } from '../ui/Text';
@@ -29,3 +28,16 @@ export const HeroCard = ({ heading, title, subtitle, facts, main, other }) => (
     </View>
   </View>
 );
+
+const styles = StyleSheet.create({
+  card: {
+    padding: 24,
+    gap: 4,
+    borderRadius: radii.large,
+    overflow: 'hidden',
+    backgroundColor: colors.brand,
+    boxShadow: shadows.brand,
+  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: 14 },
+  button: { flexGrow: 1 },
+});

@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { actions, useDoor, useOutbox, useRoutes, useStop } from '../../store';
-import { styles } from '../../styles/RouteBanners.styles';
+import { gutter } from '../../theme';
 import { Notice } from '../ui/Notice';
 import { showError } from '../ui/Toast';
 import { BreakBanner, openBreakOf } from './Break';
@@ -41,4 +41,8 @@ export const RouteBanners = memo(function RouteBanners() {
       {change && <ChangeBanner change={change} />}
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  banners: { paddingHorizontal: gutter, paddingTop: 16, paddingBottom: 4, gap: 8 },
 });

@@ -1,10 +1,9 @@
 import { metresInWords } from '@route-manager/core/distance-words';
 import { distanceM } from '@route-manager/core/geo';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Polyline, Rect, Text } from 'react-native-svg';
 import { words } from '../../i18n';
-import { styles } from '../../styles/RouteSketch.styles';
 import { colors, fonts, tones } from '../../theme';
 import { fitInBox, inFrame, keptInBox, labelSpot } from '../../utils/mapFit';
 
@@ -92,3 +91,5 @@ export function RouteSketch(props) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ sketch: { flex: 1, backgroundColor: colors.tint } });

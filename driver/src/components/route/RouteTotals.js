@@ -1,8 +1,7 @@
 import { kmInWords } from '@route-manager/core/distance-words';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
-import { styles } from '../../styles/RouteTotals.styles';
-import { colors } from '../../theme';
+import { colors, radii } from '../../theme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -30,3 +29,11 @@ export const RouteTotals = ({ route, units }) => (
     </View>
   </View>
 );
+
+const styles = StyleSheet.create({
+  card: { padding: 16, gap: 8, borderRadius: radii.large, backgroundColor: colors.tint },
+  vehicle: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  name: { flex: 1 },
+  totals: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 16, rowGap: 8 },
+  total: { flexGrow: 1 },
+});

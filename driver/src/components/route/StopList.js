@@ -1,8 +1,7 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { FlatList, RefreshControl } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import { actions, useRoutes } from '../../store';
-import { styles } from '../../styles/StopList.styles';
-import { colors } from '../../theme';
+import { colors, gap, gutter } from '../../theme';
 import { NoRoute } from './NoRoute';
 import { StopRow } from './StopRow';
 
@@ -53,3 +52,8 @@ export function StopList({ rows, nextStopId, header, onOpen }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  content: { padding: gutter, paddingTop: 16, flexGrow: 1 },
+  header: { gap },
+});

@@ -1,10 +1,9 @@
 import { isAhead, isOpen } from '@route-manager/core/stop-state';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { useEta } from '../../store';
-import { styles } from '../../styles/StopRow.styles';
-import { colors, tones } from '../../theme';
+import { colors, gap, radii, tones } from '../../theme';
 import { useTimeText, useWindowText } from '../hooks/useOrgTime';
 import { statusLook } from '../stop/statusLook';
 import { Chip } from '../ui/Chip';
@@ -93,4 +92,37 @@ export const StopRow = memo(function StopRow({ atDoor, ...row }) {
       <Card {...row} />
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap,
+    padding: gap,
+    borderRadius: radii.large,
+    borderWidth: 2,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
+  apart: { paddingTop: gap },
+  joined: { marginTop: 4, marginLeft: 16 },
+  door: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 4, paddingBottom: 6 },
+  closed: { borderColor: 'transparent', backgroundColor: colors.tint },
+  next: { borderColor: colors.accent },
+  tile: {
+    minWidth: 48,
+    minHeight: 48,
+    alignSelf: 'flex-start',
+    padding: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.small,
+    backgroundColor: colors.tint,
+  },
+  closedTile: { backgroundColor: colors.surface },
+  nextTile: { backgroundColor: colors.brand },
+  texts: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10, rowGap: 2 },
+  eta: { flexGrow: 1 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
 });

@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { words } from '../../i18n';
-import { styles } from '../../styles/StreetMap.styles';
 import { colors, tones } from '../../theme';
 import { boundsOf, inFrame } from '../../utils/mapFit';
 
@@ -60,3 +60,5 @@ export function StreetMap({ mapbox, depot, line, marks, fix, onFail }) {
     </MapView>
   );
 }
+
+const styles = StyleSheet.create({ map: { flex: 1 } });

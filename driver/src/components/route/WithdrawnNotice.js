@@ -1,8 +1,8 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { useRoutes } from '../../store';
-import { styles } from '../../styles/WithdrawnNotice.styles';
+import { gutter } from '../../theme';
 import { Notice } from '../ui/Notice';
 
 function Withdrawn({ stopId, name, reason }) {
@@ -28,3 +28,5 @@ export function WithdrawnNotice() {
   const withdrawn = useRoutes((routes) => routes.withdrawn);
   return withdrawn && <Withdrawn {...withdrawn} />;
 }
+
+const styles = StyleSheet.create({ pinned: { paddingHorizontal: gutter, paddingTop: 16 } });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { describeError, words } from '../../i18n';
 import { actions, useOutbox, useRoutes } from '../../store';
 import { useTimeText } from '../hooks/useOrgTime';
@@ -9,7 +9,6 @@ import { Notice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { SectionTitle } from '../ui/SectionTitle';
 import { showError } from '../ui/Toast';
-import { styles } from '../../styles/UnsentWork.styles';
 
 function RefusedItem({ item }) {
   const time = useTimeText(item.at);
@@ -79,3 +78,5 @@ export function UnsentWork() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ refused: { gap: 8 } });

@@ -1,7 +1,7 @@
 import { LIMITS } from '@route-manager/core/limits';
 import { HANDOVERS } from '@route-manager/core/stop-state';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { actions } from '../../store';
 import { useAction } from '../hooks/useAction';
@@ -11,7 +11,6 @@ import { Field } from '../ui/Field';
 import { MainButton } from '../ui/MainButton';
 import { ErrorNotice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
-import { styles } from '../../styles/HandoverSheet.styles';
 
 const ICONS = {
   customer: 'person-outline',
@@ -70,3 +69,8 @@ export function HandoverSheet({ stopId, saved, onClose }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  usual: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  detail: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,8 +1,7 @@
 import { asPrinted } from '@route-manager/core/scans';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
-import { styles } from '../../styles/ScanResults.styles';
-import { colors } from '../../theme';
+import { colors, gutter } from '../../theme';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
@@ -63,3 +62,18 @@ export function ScanResults({ matches, labels, ownerOf, onTakeBack, empty, heade
     />
   );
 }
+
+const styles = StyleSheet.create({
+  list: { padding: gutter },
+  item: { gap: 6, paddingVertical: 10, borderTopWidth: 1, borderTopColor: colors.hairline },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+    rowGap: 2,
+  },
+  code: { maxWidth: '100%' },
+  owner: { width: '100%' },
+});

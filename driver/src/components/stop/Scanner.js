@@ -1,6 +1,6 @@
 import { asPrinted } from '@route-manager/core/scans';
 import { useRef, useState } from 'react';
-import { Vibration, View } from 'react-native';
+import { StyleSheet, Vibration, View } from 'react-native';
 import { useAction } from '../hooks/useAction';
 import { RESULT_LOOKS, ScanResults } from './ScanResults';
 import { Viewfinder } from './Viewfinder';
@@ -12,7 +12,7 @@ import { ErrorNotice, Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
 import { describeError, words } from '../../i18n';
-import { styles } from '../../styles/Scanner.styles';
+import { colors, radii } from '../../theme';
 
 // For a driver whose eyes are on the parcel.
 const BUZZ_MS = 40;
@@ -121,3 +121,29 @@ export function Scanner({ title, summary, onScan, onDone, headlineOf, ...results
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The picture gives way when the keyboard takes the bottom of the screen.
+  camera: { flex: 1, paddingBottom: 16 + radii.sheet },
+  aim: {
+    position: 'absolute',
+    top: '16%',
+    bottom: '16%',
+    left: '10%',
+    right: '10%',
+    borderRadius: radii.medium,
+    borderWidth: 2,
+    borderColor: colors.onBrand,
+  },
+  latest: { margin: 8, marginTop: 'auto', gap: 6 },
+  headline: {
+    alignSelf: 'center',
+    paddingVertical: 4,
+    paddingHorizontal: 18,
+    overflow: 'hidden',
+    borderRadius: radii.medium,
+    backgroundColor: colors.surface,
+  },
+  summary: { textAlign: 'center' },
+  typing: { marginBottom: 14 },
+});

@@ -1,11 +1,10 @@
 import { RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { useTimeText } from '../hooks/useOrgTime';
 import { Chip } from '../ui/Chip';
 import { Fact } from '../ui/Fact';
 import { Sheet } from '../ui/Sheet';
-import { styles } from '../../styles/StatusSheet.styles';
 import { statusLook } from './statusLook';
 
 const TimeFact = ({ at, ...rest }) => <Fact value={useTimeText(at) ?? words.status.notYet} {...rest} />;
@@ -38,3 +37,5 @@ export function StatusSheet({ stop, onClose }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ chip: { alignItems: 'flex-start' } });

@@ -1,10 +1,9 @@
 import { callUrl } from '@route-manager/core/call-url';
 import { isAhead } from '@route-manager/core/stop-state';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { useEta } from '../../store';
-import { styles } from '../../styles/StopCard.styles';
-import { colors, tones } from '../../theme';
+import { colors, gap, radii, shadows, tones } from '../../theme';
 import { usePromiseText, useTimeText, useWindowText } from '../hooks/useOrgTime';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
@@ -87,3 +86,32 @@ export function StopCard({ stop }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    padding: 16,
+    gap: 10,
+    borderRadius: radii.medium,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.raised,
+  },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    paddingBottom: 10,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.hairline,
+  },
+  window: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
+  shrink: { flexShrink: 1 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, flexShrink: 1 },
+  who: { gap: 2 },
+  customer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  notes: { padding: gap, gap: 2, borderRadius: radii.small, backgroundColor: tones.warning.ground },
+});

@@ -1,10 +1,9 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { describeError, words } from '../../i18n';
 import { prepareDecoder } from '../../services/cameraDecoder';
-import { styles } from '../../styles/Viewfinder.styles';
-import { colors, tones } from '../../theme';
+import { colors, gap, gutter, radii, tones, veils } from '../../theme';
 import { lazyModule } from '../hooks/lazyModule';
 import { usePermission } from '../hooks/usePermission';
 import { Button } from '../ui/Button';
@@ -88,3 +87,24 @@ export function Viewfinder({ cameraRef, title, advice, onBack, onCode, onReady, 
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { gap, paddingHorizontal: gutter, backgroundColor: colors.cameraGround },
+  controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  pill: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingVertical: 8,
+    paddingHorizontal: 14,
+    borderRadius: radii.round,
+    backgroundColor: veils.light,
+  },
+  title: { flexShrink: 1 },
+  lit: { backgroundColor: tones.urgent.ground },
+  unavailable: { opacity: 0.4 },
+  picture: { flex: 1, borderRadius: 24, overflow: 'hidden', backgroundColor: veils.faint },
+  noPicture: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap, padding: gap },
+  centred: { textAlign: 'center' },
+});

@@ -1,8 +1,7 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { words } from '../../i18n';
-import { styles } from '../../styles/Band.styles';
-import { colors } from '../../theme';
+import { colors, gap, gutter, radii, veils } from '../../theme';
 import { Discs } from './Discs';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -39,3 +38,12 @@ export function Band({ title, subtitle, onBack, actions, progress }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  band: { backgroundColor: colors.brand, paddingHorizontal: gutter, paddingBottom: 14 + radii.sheet, gap },
+  row: { flexDirection: 'row', alignItems: 'center', gap, minHeight: 48 },
+  titles: { flex: 1, gap: 2 },
+  progress: { flexDirection: 'row', gap: 8 },
+  segment: { flex: 1, height: 4, borderRadius: 2, backgroundColor: veils.track, overflow: 'hidden' },
+  fill: { height: 4, borderRadius: 2, backgroundColor: colors.onBrand },
+});

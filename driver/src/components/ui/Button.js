@@ -1,5 +1,5 @@
-import { styles } from '../../styles/Button.styles';
-import { colors, tones, veils } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { colors, radii, tones, veils } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -29,3 +29,18 @@ export function Button({ label, icon, look = 'tinted', lines, align = 'center', 
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 14,
+    paddingVertical: 4,
+    borderRadius: radii.small,
+  },
+  left: { justifyContent: 'flex-start' },
+  label: { flexShrink: 1 },
+  centred: { textAlign: 'center' },
+});

@@ -1,7 +1,6 @@
 import { memo } from 'react';
-import { View } from 'react-native';
-import { styles } from '../../styles/Chip.styles';
-import { tones } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { radii, tones } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -16,4 +15,15 @@ export const Chip = memo(function Chip({ label, icon, tone }) {
       </Text>
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingVertical: 4,
+    paddingHorizontal: 9,
+    borderRadius: radii.round,
+  },
 });

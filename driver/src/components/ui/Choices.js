@@ -1,5 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
-import { styles } from '../../styles/Choices.styles';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from './Button';
 
 // Two columns fit on a 360 dp phone, which keeps the last choice and what follows it on screen.
@@ -26,3 +25,8 @@ export function Choices({ label, labels, icons, chosen, onChoose }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  choice: { flexGrow: 1, minHeight: 52 },
+});

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styles } from '../../styles/Dock.styles';
+import { bottomBarHeight, colors, gutter, shadows } from '../../theme';
 
 /** Pins the main button to the bottom, with a `bar` of lesser actions under it where a tab screen has its tabs. */
 export function Dock({ bar, aboveTabs = false, children }) {
@@ -13,3 +13,9 @@ export function Dock({ bar, aboveTabs = false, children }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  dock: { backgroundColor: colors.surface, boxShadow: shadows.upward, paddingHorizontal: gutter },
+  main: { paddingTop: 12, gap: 10 },
+  bar: { height: bottomBarHeight, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
+});

@@ -1,11 +1,11 @@
 // A second tap never lands on what the first one uncovered. Two things see to that: a shield lies over the spot that
 // was tapped, and a control that records something waits, wherever it is, until the driver can have seen it.
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
-import { SHIELD_SIZE, styles } from '../../styles/DoubleTap.styles';
 
 const SETTLE_MS = 500;
+const SHIELD_SIZE = 64;
 
 const useTaps = create(() => ({ spot: null, uncoverings: 0 }));
 
@@ -42,3 +42,8 @@ export function useSettled(meaning) {
   }, [moment]);
   return settledOn === moment;
 }
+
+const styles = StyleSheet.create({
+  window: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+  shield: { position: 'absolute', width: SHIELD_SIZE, height: SHIELD_SIZE },
+});

@@ -1,6 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
-import { styles } from '../../styles/Fact.styles';
+import { StyleSheet, View } from 'react-native';
 import { colors } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -19,4 +18,10 @@ export const Fact = memo(function Fact({ icon, label, value, color }) {
       </View>
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  fact: { flexDirection: 'row', gap: 10 },
+  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12, rowGap: 2 },
+  value: { maxWidth: '100%' },
 });

@@ -1,7 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { styles } from '../../styles/Field.styles';
-import { colors, tones, typography } from '../../theme';
+import { colors, radii, tones, typography } from '../../theme';
 import { Text } from './Text';
 
 /** A labelled input with its error or hint under it. `accessory` is a control inside its right end. */
@@ -39,3 +38,12 @@ export function Field({ label, error, hint, accessory, ...rest }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  input: { fontSize: typography.button.style.fontSize, backgroundColor: colors.inputFill },
+  outline: { borderRadius: radii.medium },
+  tall: { minHeight: 96, paddingTop: 14, paddingBottom: 14 },
+  besideAccessory: { paddingRight: 56 },
+  accessory: { position: 'absolute', top: 0, bottom: 0, right: 4, justifyContent: 'center' },
+});

@@ -1,5 +1,5 @@
-import { styles } from '../../styles/IconButton.styles';
-import { colors } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { colors, radii, veils } from '../../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -11,3 +11,8 @@ export function IconButton({ icon, label, color, style, ...rest }) {
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.small },
+  tile: { backgroundColor: veils.light },
+});

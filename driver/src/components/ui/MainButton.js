@@ -1,6 +1,5 @@
-import { ActivityIndicator } from 'react-native';
-import { styles } from '../../styles/MainButton.styles';
-import { colors } from '../../theme';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, radii, shadows, tones } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,3 +21,19 @@ export function MainButton({ label, icon, onPress, busy = false, danger = false 
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 58,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 10,
+    paddingHorizontal: 16,
+    borderRadius: radii.medium,
+    backgroundColor: colors.brand,
+    boxShadow: shadows.brand,
+  },
+  danger: { backgroundColor: tones.error.text, boxShadow: shadows.raised },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

@@ -1,6 +1,5 @@
-import { ActivityIndicator, View } from 'react-native';
-import { styles } from '../../styles/Message.styles';
-import { colors } from '../../theme';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, gap, radii } from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -24,3 +23,23 @@ export function Message({ icon, title, body, action }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  message: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap,
+    paddingVertical: 32,
+    paddingHorizontal: gap,
+  },
+  disc: {
+    width: 96,
+    height: 96,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.tint,
+  },
+  centred: { textAlign: 'center' },
+});

@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { describeError, words } from '../../i18n';
-import { styles } from '../../styles/Notice.styles';
-import { tones } from '../../theme';
+import { radii, tones } from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -59,3 +58,13 @@ export function Notice({ tone = 'warning', icon = 'alert-circle', title, text, p
 
 /** Shows nothing for no error. */
 export const ErrorNotice = ({ error }) => (error ? <Notice tone="error" text={describeError(error)} pinned /> : null);
+
+const styles = StyleSheet.create({
+  notice: { borderRadius: radii.medium },
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  message: { flex: 1, flexDirection: 'row', gap: 10, padding: 12, alignSelf: 'center' },
+  texts: { flex: 1, gap: 2, alignSelf: 'center' },
+  link: { textDecorationLine: 'underline' },
+  aside: { alignSelf: 'center', maxWidth: '42%', margin: 5, marginLeft: 0 },
+  action: { marginHorizontal: 12, marginBottom: 12 },
+});

@@ -1,6 +1,5 @@
-import { View } from 'react-native';
-import { styles } from '../../styles/Row.styles';
-import { colors, tones, veils } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { colors, gap, radii, shadows, tones, veils } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -47,3 +46,19 @@ export function Row({ look = 'raised', icon, title, detail, trailing, aside, onP
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radii.large,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  raised: { borderRadius: radii.medium, borderWidth: 1, borderColor: colors.hairline, boxShadow: shadows.raised },
+  missing: { borderColor: tones.error.text },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap, padding: gap },
+  tile: { width: 46, height: 46, borderRadius: radii.small, alignItems: 'center', justifyContent: 'center' },
+  disc: { borderRadius: radii.round },
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { styles } from '../../styles/Screen.styles';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { colors, gap, gutter, radii } from '../../theme';
 
 /** What every screen shows above its own content. */
 export const ScreenNotice = createContext(null);
@@ -23,3 +23,10 @@ export function Screen({ head, footer, children }) {
 export function Scroll({ contentStyle = styles.content, ...rest }) {
   return <ScrollView contentContainerStyle={contentStyle} keyboardShouldPersistTaps="handled" tabIndex={0} {...rest} />;
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.surface },
+  sheet: { flex: 1, backgroundColor: colors.surface, overflow: 'hidden' },
+  riding: { marginTop: -radii.sheet, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  content: { padding: gutter, gap, flexGrow: 1 },
+});

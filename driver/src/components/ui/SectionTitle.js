@@ -1,4 +1,4 @@
-import { styles } from '../../styles/SectionTitle.styles';
+import { StyleSheet } from 'react-native';
 import { colors } from '../../theme';
 import { Text } from './Text';
 
@@ -7,3 +7,5 @@ export const SectionTitle = ({ children }) => (
     {children}
   </Text>
 );
+
+const styles = StyleSheet.create({ title: { marginTop: 8, textTransform: 'uppercase', letterSpacing: 0.5 } });

@@ -2,8 +2,7 @@ import { useEffect, useState } from 'react';
 import { Animated, Easing, KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { words } from '../../i18n';
-import { styles } from '../../styles/Sheet.styles';
-import { colors, gutter } from '../../theme';
+import { colors, gap, gutter, maxWidth, radii, veils } from '../../theme';
 import { Button } from './Button';
 import { noteUncovering, TapShield } from './DoubleTap';
 import { IconButton } from './IconButton';
@@ -62,3 +61,19 @@ export function Sheet({ title, onClose, unsaved = false, footer, children }) {
     </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: veils.dark },
+  sheet: {
+    width: '100%',
+    maxWidth,
+    flexShrink: 1,
+    backgroundColor: colors.surface,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  head: { flexDirection: 'row', alignItems: 'center', paddingTop: 14, paddingLeft: gutter, paddingRight: 8 },
+  title: { flex: 1 },
+  body: { paddingHorizontal: gutter, paddingTop: 4, paddingBottom: gap, gap },
+  footer: { paddingHorizontal: gutter, paddingTop: 4, gap: 8 },
+});

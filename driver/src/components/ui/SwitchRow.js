@@ -1,6 +1,5 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { styles } from '../../styles/SwitchRow.styles';
 import { colors } from '../../theme';
 import { Row } from './Row';
 
@@ -29,3 +28,5 @@ export function SwitchRow({ value, onChange, ...rest }) {
     />
   );
 }
+
+const styles = StyleSheet.create({ picture: { pointerEvents: 'none' } });

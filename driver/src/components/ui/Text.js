@@ -1,7 +1,6 @@
 import { memo } from 'react';
-import { Text as NativeText } from 'react-native';
-import { variants } from '../../styles/Text.styles';
-import { typography } from '../../theme';
+import { StyleSheet, Text as NativeText } from 'react-native';
+import { colors, typography } from '../../theme';
 
 /** `heading` is a level, for screen readers. */
 export const Text = memo(function Text({ variant = 'body', color, heading, style, ...rest }) {
@@ -15,3 +14,9 @@ export const Text = memo(function Text({ variant = 'body', color, heading, style
     />
   );
 });
+
+const variants = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(typography).map(([name, { style }]) => [name, { ...style, color: colors.text, minWidth: 0 }]),
+  ),
+);

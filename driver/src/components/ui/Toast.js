@@ -1,9 +1,9 @@
 // A brief message for things that leave no other trace on the screen.
+import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { create } from 'zustand';
 import { describeError } from '../../i18n';
-import { styles } from '../../styles/Toast.styles';
-import { colors } from '../../theme';
+import { bottomBarHeight, colors, radii } from '../../theme';
 import { Text } from './Text';
 
 const useToast = create(() => ({ text: '', visible: false }));
@@ -30,3 +30,9 @@ export function Toast() {
     </Snackbar>
   );
 }
+
+const styles = StyleSheet.create({
+  // Clear of the main button.
+  place: { bottom: bottomBarHeight + 72, paddingHorizontal: 12 },
+  toast: { borderRadius: radii.small },
+});

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { Pressable } from 'react-native';
-import { styles } from '../../styles/Touchable.styles';
+import { Pressable, StyleSheet } from 'react-native';
+import { touchTarget } from '../../theme';
 import { shieldSpotOf, useSettled } from './DoubleTap';
 
 function Plain({ style, onPress, ...rest }) {
@@ -34,3 +34,8 @@ function Guarded({ guard, disabled, onPress, ...rest }) {
  * does different things in turn, its `guard` is the name of what it does now.
  */
 export const Touchable = ({ guard, ...rest }) => (guard ? <Guarded guard={guard} {...rest} /> : <Plain {...rest} />);
+
+const styles = StyleSheet.create({
+  target: { minWidth: touchTarget, minHeight: touchTarget },
+  pressed: { opacity: 0.7 },
+});

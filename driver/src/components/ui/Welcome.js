@@ -1,7 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styles } from '../../styles/Welcome.styles';
-import { colors } from '../../theme';
+import { colors, gap, gutter, radii } from '../../theme';
 import { Discs } from './Discs';
 import { Screen, Scroll } from './Screen';
 import { Text } from './Text';
@@ -30,3 +29,27 @@ export function Welcome({ picture, title, subtitle, footer, children }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  statusBar: { backgroundColor: colors.brand },
+  page: { flexGrow: 1 },
+  band: {
+    alignItems: 'center',
+    gap: 6,
+    paddingTop: 40,
+    paddingHorizontal: gutter,
+    paddingBottom: 28 + radii.sheet,
+    backgroundColor: colors.brand,
+  },
+  centred: { textAlign: 'center' },
+  sheet: {
+    flexGrow: 1,
+    gap: gap + 4,
+    marginTop: -radii.sheet,
+    padding: gutter,
+    paddingTop: 28,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+});
