@@ -118,6 +118,8 @@ export default [
       eqeqeq: ['error', 'always', { null: 'ignore' }],
       'no-restricted-syntax': ['error', ...NO_EMPTY_CATCH],
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      // Styles sit at the foot of their file, where only a function may reach them.
+      'no-use-before-define': ['error', { functions: false, classes: false, variables: false }],
       'no-var': 'error',
       'prefer-const': 'error',
       'import-x/default': 'error',

@@ -4,20 +4,6 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const tinted = ({ text, ground }) => ({ ground, tile: colors.surface, icon: text, title: text, detail: text });
-const PLAIN = { icon: colors.brand, title: colors.text, detail: colors.muted };
-const RAISED = { frame: styles.raised, shape: styles.disc };
-
-const LOOKS = {
-  raised: { ...PLAIN, ...RAISED, ground: colors.surface, tile: colors.tint },
-  on: { ...tinted(tones.active), ...RAISED, tile: veils.light },
-  task: { ...PLAIN, ground: colors.tint, tile: colors.surface },
-  done: tinted(tones.success),
-  warning: tinted(tones.warning),
-  danger: tinted(tones.error),
-  missing: { ...tinted(tones.error), frame: styles.missing },
-};
-
 /**
  * An icon and two lines. `trailing` is drawn inside the pressable part, and `aside` is a control of its own beside it.
  */
@@ -62,3 +48,17 @@ const styles = StyleSheet.create({
   disc: { borderRadius: radii.round },
   texts: { flex: 1, gap: 2 },
 });
+
+const tinted = ({ text, ground }) => ({ ground, tile: colors.surface, icon: text, title: text, detail: text });
+const PLAIN = { icon: colors.brand, title: colors.text, detail: colors.muted };
+const RAISED = { frame: styles.raised, shape: styles.disc };
+
+const LOOKS = {
+  raised: { ...PLAIN, ...RAISED, ground: colors.surface, tile: colors.tint },
+  on: { ...tinted(tones.active), ...RAISED, tile: veils.light },
+  task: { ...PLAIN, ground: colors.tint, tile: colors.surface },
+  done: tinted(tones.success),
+  warning: tinted(tones.warning),
+  danger: tinted(tones.error),
+  missing: { ...tinted(tones.error), frame: styles.missing },
+};
