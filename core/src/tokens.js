@@ -1,28 +1,30 @@
 // The design tokens of the phone app, the customer's page, the emails and the console.
 export const colors = {
-  brand: '#21665F',
-  /** Icons, selected borders and map lines. Too light for text. */
-  accent: '#429690',
+  /** Buttons, links and the active tab. */
+  brand: '#213EA7',
+  /** Icons, selected borders and map lines. */
+  accent: '#2F58EE',
+  page: '#F3F3F6',
   surface: '#FFFFFF',
-  tint: '#F0F7F6',
-  inputFill: '#F2F6F6',
-  hairline: '#E8EEEE',
-  inputBorder: '#7C8C8B',
-  text: '#222222',
-  muted: '#5A6665',
+  hairline: '#E2E6EF',
+  tint: '#EAEEFF',
+  tintBorder: '#CBD7FB',
+  inputBorder: '#7C859C',
+  text: '#171C30',
+  muted: '#555E74',
   onBrand: '#FFFFFF',
-  onBrandMuted: '#E3F1F0',
-  cameraGround: '#101817',
+  onBrandMuted: '#CBD6FF',
 };
 
 /** Text and ground pairs. Each has a contrast of at least 4.5. */
 export const tones = {
-  neutral: { text: '#4A5756', ground: '#EEF3F3' },
+  neutral: { text: colors.muted, ground: colors.page },
+  info: { text: colors.brand, ground: colors.tint },
   active: { text: colors.onBrand, ground: colors.brand },
-  success: { text: '#17693A', ground: '#E3F6EA' },
-  warning: { text: '#8A4B00', ground: '#FFF1DC' },
-  error: { text: '#B3261E', ground: '#FDECEA' },
-  urgent: { text: colors.text, ground: '#FFAB7B' },
+  success: { text: '#17652E', ground: '#E7F4EA' },
+  warning: { text: '#725000', ground: '#FDF6E5' },
+  error: { text: '#AB2533', ground: '#FBE9EB' },
+  urgent: { text: '#FFFFFF', ground: '#AB2533' },
 };
 
 /** A status always shows with an icon (an Ionicons name) and a word. */
@@ -33,6 +35,8 @@ export const statusLooks = {
   Rescheduled: { label: 'Rescheduled', icon: 'calendar-outline', tone: 'warning' },
 };
 
-export const radii = { small: 12, medium: 16, large: 20, sheet: 30, round: 999 };
-export const fontSizes = { caption: 13, body: 15, lead: 17, title: 20, headline: 24, display: 30 };
+export const radii = { small: 10, medium: 16, card: 18, large: 20, sheet: 28, round: 999 };
+export const fontSizes = { caption: 13, body: 15, lead: 17, title: 18, headline: 22, figure: 26, display: 30 };
+/** Headings are in DM Sans, and all else in Inter. Letter spacing is a share of the font's size. */
+export const headings = { fontFamily: 'DM Sans', fontWeight: 800, letterSpacing: -0.02 };
 export const touchTarget = 48;

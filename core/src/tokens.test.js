@@ -10,7 +10,7 @@ function luminance(hex) {
 }
 
 const onLight = [colors.text, colors.muted, colors.brand].flatMap((text) =>
-  [colors.surface, colors.tint, colors.inputFill].map((ground) => ({ text, ground })),
+  [colors.surface, colors.tint, colors.page].map((ground) => ({ text, ground })),
 );
 
 test.each([...Object.values(tones), ...onLight, { text: colors.onBrandMuted, ground: colors.brand }])(

@@ -102,9 +102,9 @@ export function PhotoScreen({ navigation, stop }) {
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.cameraGround },
+  screen: { flex: 1, backgroundColor: colors.text },
   camera: { flex: 1 },
-  preview: { backgroundColor: colors.cameraGround },
+  preview: { backgroundColor: colors.text },
   foot: { padding: gutter, gap },
   controls: { minHeight: 80, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap },
   ring: { width: 80, height: 80, padding: 5, borderRadius: radii.round, borderWidth: 4, borderColor: colors.onBrand },

@@ -69,7 +69,7 @@ body {
 }
 
 .mantine-Input-input {
-  background-color: var(--input-fill);
+  background-color: var(--page);
   text-overflow: ellipsis;
 }
 

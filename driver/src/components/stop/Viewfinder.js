@@ -89,7 +89,7 @@ export function Viewfinder({ cameraRef, title, advice, onBack, onCode, onReady, 
 }
 
 const styles = StyleSheet.create({
-  panel: { gap, paddingHorizontal: gutter, backgroundColor: colors.cameraGround },
+  panel: { gap, paddingHorizontal: gutter, backgroundColor: colors.text },
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
   pill: {
     flexShrink: 1,

@@ -41,7 +41,7 @@ export function Field({ label, error, hint, accessory, ...rest }) {
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  input: { fontSize: typography.button.style.fontSize, backgroundColor: colors.inputFill },
+  input: { fontSize: typography.button.style.fontSize, backgroundColor: colors.page },
   outline: { borderRadius: radii.medium },
   tall: { minHeight: 96, paddingTop: 14, paddingBottom: 14 },
   besideAccessory: { paddingRight: 56 },

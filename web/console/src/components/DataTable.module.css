@@ -35,7 +35,7 @@
   }
 
   tr:hover td {
-    background: var(--input-fill);
+    background: var(--page);
   }
 
   [data-end] {
