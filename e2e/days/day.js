@@ -45,6 +45,7 @@ export async function createDay(stage, invariants) {
   const { server } = stage;
   const { clock } = server;
   const world = createWorld(stage.drivers);
+  let linesChecked = 0;
   let jobsRanAt = clock.now();
 
   async function settle() {
@@ -97,10 +98,10 @@ export async function createDay(stage, invariants) {
 
     /** Does something, lets the phones poll, and checks every invariant. */
     async step(act) {
-      const lines = day.story.length;
       await act();
-      // A command that found nothing to act on.
-      if (day.story.length === lines) return;
+      // The command found nothing to act on, or its parts were steps of their own.
+      if (day.story.length === linesChecked) return;
+      linesChecked = day.story.length;
       await day.wait(POLL_MS);
       day.before = day.views;
       day.views = await readViews(day);
