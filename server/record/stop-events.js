@@ -139,7 +139,8 @@ async function keepAsEarlier(trx, { stop, event, shown, shownRoute: { vehicleId 
 async function hear(trx, { stop, shownRoute, event }, changes, now) {
   if (shownRoute.driverId !== event.driverId) return null;
   // An outcome whose check-in has not arrived stands for both.
-  const arrived = event.type === 'checkin' || (changes?.status && stop.status === 'Pending');
+  const isAlone = changes?.status && stop.status === 'Pending' && event.checkInAt === event.at;
+  const arrived = event.type === 'checkin' || isAlone;
   const heard = arrived ? { event: { ...event, type: 'checkin', stopId: stop.id }, starts: true } : {};
   return hearDriver(trx, shownRoute, { ...heard, now });
 }

@@ -187,3 +187,13 @@ test('the search for forgotten check-outs leaves a route with stops left alone',
   await t.services.jobs.run('forgotten-check-outs');
   expect(change).not.toHaveBeenCalled();
 });
+
+test('an outcome whose check-in was reopened meanwhile does not end a break', async () => {
+  const { t, admin, drive, route, stops } = await startDay();
+  await drive.checkIn(stops[0]);
+  await drive.say(route, 'break', { minutes: 30 });
+  t.clock.advance(MINUTE);
+  await admin.post(`/stops/${stops[0].id}/reopen`);
+  const { stop, said } = (await drive.reschedule(stops[0], { attempt: stops[0].attempt })).body;
+  expect([stop.status, said.breaks[0].endedAt]).toEqual(['Rescheduled', null]);
+});
