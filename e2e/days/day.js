@@ -32,12 +32,13 @@ function noteDispatches({ world, views, before, touched }) {
 }
 
 /** A push nudge, sent by hand so that it comes at the same point in every replay. */
-async function nudge({ views, before }, handset) {
+async function nudge({ world, views, before }, handset) {
   const { driver } = handset;
   const versionsIn = (seen) =>
     String(seen?.routes.filter((route) => route.driver?.id === driver.id).map(({ id, version }) => id + version));
   // Work on a driver's other phone is promised only with the next whole list.
-  if (versionsIn(views) !== versionsIn(before) || driver.phones.length > 1) await handset.phone.actions.refresh();
+  const isNews = (tap) => tap.by === driver && tap.handset !== handset && tap.arrivedAt > before?.at;
+  if (versionsIn(views) !== versionsIn(before) || world.actions.some(isNews)) await handset.phone.actions.refresh();
 }
 
 export async function createDay(stage, invariants) {
