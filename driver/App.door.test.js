@@ -18,9 +18,12 @@ describe('At the door', () => {
     await openApp();
     await tap('Open stop');
     await tap('Navigate');
-    const label = '1%20Harbour%20Road%20%28rear%29';
+    const label = '1%20Harbour%20Road%20(rear)';
     expect(links.opened).toEqual([
-      Platform.select({ ios: `maps://?ll=43.01,7.5&q=${label}`, android: `geo:43.01,7.5?q=43.01,7.5(${label})` }),
+      Platform.select({
+        ios: `https://maps.apple.com/?daddr=43.01,7.5&dirflg=d&q=${label}`,
+        android: `google.navigation:q=43.01,7.5&mode=d&title=${label}`,
+      }),
     ]);
 
     links.noApp = true;

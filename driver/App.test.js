@@ -139,7 +139,7 @@ describe('The rest of the day', () => {
     expect(button(/Customer 1/)).toBeOnTheScreen();
   });
 
-  test('with a token the map is Mapbox without telemetry, and the drawing takes over when its tiles fail', async () => {
+  test('with a token the map is Mapbox without telemetry, which takes over from the drawing once it has loaded', async () => {
     process.env.EXPO_PUBLIC_MAPBOX_TOKEN = 'pk.test';
     await openApp();
     await showTab('Stops');
@@ -150,7 +150,8 @@ describe('The rest of the day', () => {
       [7.5, 43.01],
     ]);
 
-    fireEvent(screen.getByTestId('street-map'), 'mapLoadingError');
     expect(screen.getByLabelText('Map of the depot and 6 stops')).toBeOnTheScreen();
+    fireEvent(screen.getByTestId('street-map'), 'didFinishLoadingMap');
+    expect(screen.queryByLabelText('Map of the depot and 6 stops')).toBeNull();
   });
 });

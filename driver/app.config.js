@@ -5,6 +5,9 @@ const { version } = require('./package.json');
 const { APP_ID = 'org.routemanager.driver', EXPO_PUBLIC_API_URL, IOS_SCENES, WEB_BASE_URL } = process.env;
 const serverUrl = EXPO_PUBLIC_API_URL ? new URL(EXPO_PUBLIC_API_URL) : null;
 
+// The stores refuse a build whose number is not above the last one's. Minutes since 2025 rise with nothing to remember.
+const buildNumber = Math.floor((Date.now() - Date.UTC(2025, 0)) / 60_000);
+
 const LOCATION = 'While your route is under way, your position gives customers and your dispatcher a live ETA.';
 const MICROPHONE = 'The microphone records voice notes as proof of delivery.';
 
@@ -16,6 +19,7 @@ module.exports = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
+    buildNumber: String(buildNumber),
     userInterfaceStyle: 'light',
     // A passkey belongs to one domain, which the app must name when it is built.
     associatedDomains: serverUrl?.protocol === 'https:' ? [`webcredentials:${serverUrl.hostname}`] : undefined,
@@ -23,6 +27,7 @@ module.exports = {
   },
   android: {
     package: APP_ID,
+    versionCode: buildNumber,
     // A restored backup would bring back work that has since been sent, and customers' addresses with it.
     allowBackup: false,
     adaptiveIcon: {

@@ -1,5 +1,6 @@
-// Builds the pages that the server serves into dist/: the console, the customer's page and the phone app's web build.
-// A page whose sources have not changed is skipped. `node scripts/build.js console` builds one.
+// Builds the pages that the server serves into dist/: the console, the customer's page, and the phone app's web build
+// with its street map. A page whose sources have not changed is skipped.
+// `node scripts/build.js console` builds one.
 import { execFileSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
@@ -14,6 +15,7 @@ const vite = (page) => ({
 const PAGES = {
   tracking: vite('tracking'),
   console: vite('console'),
+  'route-map': vite('route-map'),
   driver: { sources: ['driver'], args: (out) => ['driver/scripts/export-web.mjs', out] },
 };
 const NOT_SOURCE = /^(\.|node_modules$|testing$|ios$|android$)|\.test\.jsx?$/;

@@ -8,6 +8,8 @@
     />
     <meta name="color-scheme" content="only light" />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/driver/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/driver/icon-192.png" />
     <style>
       html,
       body,

@@ -111,6 +111,12 @@ describe('The generated native projects', () => {
     ]);
   });
 
+  test('Both have the same build number, which is the minute that they were generated in', () => {
+    const number = Number(read('android/app/build.gradle').match(/versionCode (\d+)/)[1]);
+    assert.equal(readPlist('Info.plist').CFBundleVersion, String(number));
+    assert.ok(Math.abs(Date.UTC(2025, 0) + number * 60_000 - Date.now()) < 10 * 60_000);
+  });
+
   test('Android has room for a large outbox, and keeps it out of backups', () => {
     assert.match(read('android/gradle.properties'), /^AsyncStorage_db_size_in_MB=200$/m);
     assert.match(read('android/app/src/main/AndroidManifest.xml'), /android:allowBackup="false"/);

@@ -3,7 +3,9 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import { expo } from './expo.mjs';
+import { generateImageAsync } from '@expo/image-utils';
+import config from '../app.config.js';
+import { appDir, expo } from './expo.mjs';
 
 const WORKER = 'service-worker.js';
 
@@ -16,6 +18,21 @@ const env = { WEB_BASE_URL: '/driver', EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL:
 expo(['export', '--platform', 'web', '--output-dir', out], { env: { ...env, EXPO_UNSTABLE_LIVE_BINDINGS: '0' } });
 fs.rmSync(path.join(out, 'metadata.json'));
 
+// What a browser needs to put the app on a home screen.
+const icons = [192, 512].map((px) => ({ src: `icon-${px}.png`, sizes: `${px}x${px}`, purpose: 'any maskable' }));
+for (const { src, sizes } of icons) {
+  const [width, height] = sizes.split('x').map(Number);
+  const { source } = await generateImageAsync(
+    { projectRoot: appDir },
+    { src: path.join(appDir, config.icon), width, height, resizeMode: 'cover' },
+  );
+  fs.writeFileSync(path.join(out, src), source);
+}
+const { themeColor } = config.web;
+const look = { display: 'standalone', theme_color: themeColor, background_color: themeColor };
+const manifest = { name: config.name, start_url: './', ...look, icons };
+fs.writeFileSync(path.join(out, 'manifest.webmanifest'), JSON.stringify(manifest));
+
 const files = fs
   .readdirSync(out, { recursive: true })
   .filter((file) => file !== WORKER && fs.statSync(path.join(out, file)).isFile())
@@ -26,7 +43,7 @@ const files = fs
 const page = path.join(out, 'index.html');
 const html = fs.readFileSync(page, 'utf8');
 const preloads = files
-  .filter((file) => /inter-latin-\d|Ionicons/.test(file))
+  .filter((file) => /(inter|dm-sans)-latin-\d|Ionicons/.test(file))
   .map((file) => `<link rel="preload" as="font" crossorigin href="${env.WEB_BASE_URL}/${file}">`);
 fs.writeFileSync(page, html.replace('</head>', `${preloads.join('')}</head>`));
 

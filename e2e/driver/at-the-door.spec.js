@@ -98,7 +98,9 @@ test("The planner's changes reach an open stop: a new address, a removal, and a 
 
   await page.evaluate(() => void (window.open = (url) => (window.opened = url)));
   await app.tap('Navigate');
-  expect(await page.evaluate(() => window.opened)).toBe('geo:43.741,7.42?q=43.741,7.42(9%20Quay%20%28rear%29)');
+  expect(await page.evaluate(() => window.opened)).toBe(
+    'google.navigation:q=43.741,7.42&mode=d&title=9%20Quay%20(rear)',
+  );
   await app.tap('Copy address');
   await expect(page.getByText('Address copied')).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('9 Quay (rear)');

@@ -13,11 +13,17 @@ const response = {
     emailTemplate: z.looseObject({}).nullable().describe('Null for the default template'),
     notificationChannel: z.literal('email'),
     mailConfigured: z.boolean().describe('False while the server has no SMTP_URL'),
+    driverAppUrl: z.string().describe("The driver app's browser build"),
   }),
 };
 
 export default async function orgRoutes(app, services) {
-  const describe = (org) => ({ ...org, notificationChannel: 'email', mailConfigured: services.mailConfigured });
+  const describe = (org) => ({
+    ...org,
+    notificationChannel: 'email',
+    mailConfigured: services.mailConfigured,
+    driverAppUrl: `${services.publicUrl()}/driver/`,
+  });
 
   app.get('/org', route('planner', "The org's settings", { response }), async ({ user }) =>
     describe(await findOrg(services.db, user.orgId)),

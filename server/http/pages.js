@@ -1,4 +1,4 @@
-// The three built pages. A file with a content hash in its name is cached for good; any other is checked each time.
+// The built pages. A file with a content hash in its name is cached for good; any other is checked each time.
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { refusal } from '../util/errors.js';
@@ -24,12 +24,15 @@ export default async function pageRoutes(app) {
 
   app.get('/', PAGE, (_request, reply) => reply.redirect('/console/'));
 
-  for (const page of ['console', 'driver']) {
+  for (const page of ['console', 'driver', 'route-map']) {
     app.get(`/${page}`, PAGE, (_request, reply) => reply.redirect(`/${page}/`));
     app.get(`/${page}/*`, PAGE, ({ params }, reply) =>
       send(reply, page, path.extname(params['*']) ? params['*'] : 'index.html'),
     );
   }
+
+  // Outside /driver/, so that an app on a home screen opens it in a browser view that can be closed.
+  app.get('/privacy', PAGE, (_request, reply) => send(reply, 'driver', 'privacy.html'));
 
   app.get('/t/assets/*', PAGE, ({ params }, reply) => send(reply, 'tracking', `assets/${params['*']}`));
   app.get('/t/*', PAGE, (_request, reply) => reply.sendFile('tracking/index.html'));

@@ -1,6 +1,6 @@
-// The camera, for barcodes and for photos. Load this module only where it is used.
+// The phone's camera, for barcodes and for photos. Load this module only where it is used.
 import { Camera, CameraView } from 'expo-camera';
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { shrinkPhoto } from './photo';
 
@@ -37,14 +37,8 @@ const codeOf = ({ raw, data }) => (raw && raw !== 'null' ? raw : data);
 export function CameraPreview({ ref, torch, onCode, onReady, onError }) {
   const camera = useRef(null);
 
-  // In a browser, the camera keeps calling the first handler that it was given.
-  const latestOnCode = useRef(onCode);
-  useEffect(() => {
-    latestOnCode.current = onCode;
-  });
-
   useImperativeHandle(ref, () => ({
-    takePhoto: async () => shrinkPhoto(await camera.current.takePictureAsync({ quality: 0.9, imageType: 'jpg' })),
+    takePhoto: async () => shrinkPhoto(await camera.current.takePictureAsync({ quality: 0.9 })),
   }));
 
   return (
@@ -53,7 +47,7 @@ export function CameraPreview({ ref, torch, onCode, onReady, onError }) {
       style={StyleSheet.absoluteFill}
       enableTorch={torch}
       barcodeScannerSettings={onCode && SCANNER}
-      onBarcodeScanned={onCode && ((result) => latestOnCode.current(codeOf(result)))}
+      onBarcodeScanned={onCode && ((result) => onCode(codeOf(result)))}
       onCameraReady={onReady && (() => setTimeout(onReady, WARM_UP_MS))}
       onMountError={onError}
     />

@@ -13,11 +13,11 @@ export const isRefusal = (error) =>
 /** For `catch`, where what the server refuses is of no more use. */
 export const unlessRefused = (error) => (isRefusal(error) ? null : Promise.reject(error));
 
-/** Runs `task`, and gives whatever goes wrong in it the one `code`. */
+/** Runs `task`, and gives `code` to whatever goes wrong in it, unless that is a Failure already. */
 export async function failingAs(code, task) {
   try {
     return await task();
   } catch (cause) {
-    throw new Failure(code, { cause });
+    throw cause instanceof Failure ? cause : new Failure(code, { cause });
   }
 }

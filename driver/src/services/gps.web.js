@@ -9,6 +9,7 @@ const PERMISSIONS = { granted: 'whileUsing', denied: 'blocked', prompt: 'unasked
 let deliver;
 let watch = null;
 let timer;
+let screenLock = null;
 // Safari and Firefox go on saying "prompt" after an answer that holds for this page only.
 let answer = 'unasked';
 
@@ -41,6 +42,13 @@ function start() {
   );
 }
 
+// A locked screen would end tracking. A hidden page loses this hold, and the receiver is started again on each return.
+async function keepScreenOn(on) {
+  await screenLock?.release();
+  // It is refused in a phone's low power mode.
+  screenLock = on ? await navigator.wakeLock?.request('screen').catch(() => null) : null;
+}
+
 async function ask() {
   answer = await new Promise((resolve) => {
     const refused = (error) => resolve(error.code === error.PERMISSION_DENIED ? 'denied' : 'whileUsing');
@@ -59,6 +67,6 @@ export const gps = {
   },
   ask,
   askBackground: ask,
-  start: async () => start(),
-  stop: async () => stop(),
+  start: () => Promise.all([start(), keepScreenOn(true)]),
+  stop: () => Promise.all([stop(), keepScreenOn(false)]),
 };

@@ -1,8 +1,9 @@
 // A browser has no keychain, so the session's secret is kept in the origin's own storage.
-import { createStore, del, get, set } from 'idb-keyval';
+import { del, get, set } from 'idb-keyval';
+import { reconnectingStore } from './database.web';
 
 const KEY = 'session';
-const secrets = createStore('route-manager-secrets', 'secrets');
+const secrets = reconnectingStore('route-manager-secrets', 'secrets');
 
 export const keychain = {
   read: async () => (await get(KEY, secrets)) ?? null,

@@ -1,7 +1,8 @@
 // Proof files in IndexedDB. They are kept as bytes, since Safari's private windows refuse to store a Blob.
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { del, get, keys, set } from 'idb-keyval';
+import { reconnectingStore } from './database.web';
 
-const files = createStore('route-manager-proofs', 'files');
+const files = reconnectingStore('route-manager-proofs', 'files');
 const objectUrls = new Map();
 
 async function blobNamed(name) {

@@ -1,8 +1,9 @@
 // Rows in IndexedDB. The browser writes localStorage to disk some time after it reports success, so a delivery kept
 // there could be shown as saved and still be lost. Other tabs of the app hear of each change.
-import { createStore, delMany, getMany, keys, set } from 'idb-keyval';
+import { delMany, getMany, keys, set } from 'idb-keyval';
+import { reconnectingStore } from './database.web';
 
-const rows = createStore('route-manager', 'rows');
+const rows = reconnectingStore('route-manager', 'rows');
 const otherTabs = new BroadcastChannel('route-manager');
 
 export const storage = {

@@ -2,6 +2,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { device } from '../services/device';
+import { offers, reload } from '../services/offers';
 import { createEngine } from './engine.js';
 import { NO_VISIT } from './route-view.js';
 
@@ -56,6 +57,19 @@ export const useVisit = (stopId) => useRoutes(({ places }) => places.get(stopId)
 export const useEta = (stopId) => useStore(stores.etas, ({ byStop }) => byStop[stopId] ?? null);
 /** Core's timeline of the route on screen, or null once it is finished. It follows a tap by a moment. */
 export const useTimeline = (select) => useStore(stores.etas, ({ timeline }) => select(timeline));
+
+export const checkedInStopId = () => stores.routes.getState().checkedInStopId;
+export const chosenDirectionsApp = () => stores.settings.getState().directionsApp;
+export const usePrivacyUrl = () => useSettings(({ serverUrl }) => (serverUrl ? `${serverUrl}/privacy` : null));
+export const useInstallOffer = () => useStore(offers, ({ install }) => install);
+
+/** `{ reason, reload }` when the browser build should load again, or null. A new version waits until the stop is over. */
+export function useReloadOffer() {
+  const { hasNewVersion, isStorageLost } = useStore(offers);
+  const canUpdate = useRoutes((routes) => hasNewVersion && !routes.checkedInStopId && !routes.checkOutStopId);
+  if (isStorageLost) return { reason: 'storage', reload };
+  return canUpdate ? { reason: 'update', reload } : null;
+}
 
 /** An address for a photo or a recording; null until it is ready. */
 export function useProofUri(proof) {

@@ -36,7 +36,8 @@ export function createRows(storage) {
     try {
       return await failingAs('not_saved', write);
     } catch (error) {
-      const madeRoom = tries > 1 && room && isLive(room) && (await room.make().catch(() => false));
+      const madeRoom =
+        error.code === 'not_saved' && tries > 1 && room && isLive(room) && (await room.make().catch(() => false));
       if (madeRoom) return growing(write, tries - 1);
       throw error;
     }

@@ -22,6 +22,7 @@ export function createSettings({ device, rows, stores }) {
     prepareFor: ({ id }) => saved.save({ batteryWarningSeen: saved.get().warnedIds.includes(id) }),
     actions: {
       setSoundOn: (soundOn) => saved.save({ soundOn }),
+      setDirectionsApp: (directionsApp) => saved.save({ directionsApp }),
       seeBatteryWarning() {
         const warnedIds = [...new Set([...saved.get().warnedIds, stores.session.getState().user?.id])];
         return saved.save({ batteryWarningSeen: true, warnedIds });

@@ -32,7 +32,12 @@ export function createStores(device) {
   const { backgroundPossible } = device.gps;
   return {
     session: createStore(() => ({ status: 'opening', user: null, endedBy: null, hasUnsent: false })),
-    settings: createStore(() => ({ serverUrl: device.defaultServerUrl, soundOn: true, batteryWarningSeen: false })),
+    settings: createStore(() => ({
+      serverUrl: device.defaultServerUrl,
+      soundOn: true,
+      directionsApp: 'phone',
+      batteryWarningSeen: false,
+    })),
     routes: createStore(() => SIGNED_OUT.routes),
     door: createStore(() => SIGNED_OUT.door),
     etas: createStore(() => SIGNED_OUT.etas),

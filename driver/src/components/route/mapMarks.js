@@ -1,6 +1,9 @@
 import { hasOutcome } from '@route-manager/core/stop-state';
 import { atOneDoor } from '@route-manager/core/upcoming';
+import { words } from '../../i18n';
 import { colors, tones } from '../../theme';
+import { boundsOf, inFrame } from '../../utils/mapFit';
+import { stopRows } from '../../utils/stopRows';
 import { statusLook } from '../stop/statusLook';
 
 function paintOf(stop, isNext) {
@@ -11,11 +14,13 @@ function paintOf(stop, isNext) {
 }
 
 /**
- * What both maps draw: the `line` from the depot and back, and the stops as `marks`, the most important last.
- * Of two that are alike, that is the earlier stop. A mark that hides others at its door has a plus.
+ * What both maps draw: the `line` from the depot and back in the order of driving, and the stops as `marks`, the most
+ * important last. Of two that are alike, that is the earlier stop.
+ * A mark that hides others at its door has a plus.
  */
-export function mapMarks({ depot, stops }, nextStopId) {
-  const marks = stops.map((stop) => ({
+export function mapMarks(route, nextStopId) {
+  const { depot, stops } = route;
+  const marks = stopRows(route).map(({ stop }) => ({
     id: stop.id,
     label: `${stop.number}${stops.some((other) => other !== stop && atOneDoor(other.order, stop.order)) ? '+' : ''}`,
     lat: stop.order.lat,
@@ -23,4 +28,28 @@ export function mapMarks({ depot, stops }, nextStopId) {
     ...paintOf(stop, stop.id === nextStopId),
   }));
   return { depot, line: [depot, ...marks, depot], marks: [...marks].reverse().sort((a, b) => a.rank - b.rank) };
+}
+
+const position = ({ lng, lat }) => [lng, lat];
+const feature = (type, coordinates, properties = {}) => ({
+  type: 'Feature',
+  geometry: { type, coordinates },
+  properties,
+});
+const point = (place, { label, fill, ink, rank = 0 }) =>
+  feature('Point', position(place), { label, fill, ink, rank, radius: label.length > 2 ? 20 : 14 });
+
+/** The same as GeoJSON, for a street map, with the `bounds` that it opens on as `[southWest, northEast]`. */
+export function mapFeatures({ depot, line, marks, fix }) {
+  const { north, east, south, west } = boundsOf(inFrame(marks, [depot]));
+  const features = [
+    point(depot, { label: words.map.depot, fill: colors.text, ink: colors.surface }),
+    ...marks.map((mark) => point(mark, mark)),
+    ...(fix ? [point(fix, { label: words.map.you, fill: tones.urgent.ground, ink: tones.urgent.text })] : []),
+  ];
+  return {
+    bounds: [position({ lng: west, lat: south }), position({ lng: east, lat: north })],
+    line: feature('LineString', line.map(position)),
+    points: { type: 'FeatureCollection', features },
+  };
 }

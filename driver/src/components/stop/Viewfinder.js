@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { describeError, words } from '../../i18n';
-import { prepareDecoder } from '../../services/cameraDecoder';
 import { colors, gap, gutter, radii, tones, veils } from '../../theme';
 import { lazyModule } from '../hooks/lazyModule';
 import { usePermission } from '../hooks/usePermission';
@@ -12,10 +11,7 @@ import { IconButton } from '../ui/IconButton';
 import { Scroll } from '../ui/Screen';
 import { Text } from '../ui/Text';
 
-const useCameraModule = lazyModule(async () => {
-  const [camera] = await Promise.all([import('../../services/camera'), prepareDecoder()]);
-  return camera;
-});
+const useCameraModule = lazyModule(() => import('../../services/camera'));
 
 const NoPicture = ({ text, action }) => (
   <Scroll contentStyle={styles.noPicture}>

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { words } from '../../i18n';
 import { copyText } from '../../services/clipboard';
 import { openLink, openNavigation } from '../../services/links';
-import { actions } from '../../store';
+import { actions, chosenDirectionsApp } from '../../store';
 import { showError, showToast } from '../ui/Toast';
 
 const failAs = (code) => () => showError({ code });
@@ -14,7 +14,7 @@ function navigate(destination, stopId) {
   actions.headFor(stopId).catch(showError);
   // A browser is never told whether an app took the link.
   if (Platform.OS === 'web') showToast(words.stop.navigateInBrowser);
-  return openNavigation(destination).catch(failAs('no_navigation_app'));
+  return openNavigation(destination, chosenDirectionsApp()).catch(failAs('no_navigation_app'));
 }
 
 /** Also says that the driver is heading there. */

@@ -6,6 +6,7 @@ import {
   createOutline,
   personAddOutline,
   personOutline,
+  qrCodeOutline,
   trashOutline,
 } from 'ionicons/icons';
 import { useState } from 'react';
@@ -20,6 +21,7 @@ import { Empty, Loaded } from '../../components/States.jsx';
 import { Tag } from '../../components/Tag.jsx';
 import { UserDialog } from '../settings/UserDialogs.jsx';
 import { UserTable } from '../settings/UserTable.jsx';
+import { DriverAppDialog } from './DriverAppDialog.jsx';
 import { whyNotDriving } from './drivers.js';
 import { vehicleColumns } from './vehicle-columns.jsx';
 import { VehicleDialog } from './VehicleDialog.jsx';
@@ -33,6 +35,9 @@ export function Fleet() {
 
   const actions = (
     <>
+      <DialogButton icon={qrCodeOutline} dialog={(close) => <DriverAppDialog onClose={close} />}>
+        Driver app
+      </DialogButton>
       {isAdmin && (
         <DialogButton icon={personAddOutline} dialog={newDriver}>
           Add driver
