@@ -32,6 +32,10 @@ function dueTheirSecond({ soon, calls }) {
   return due;
 }
 
+/** The office records outcomes after the fact. Until the driver is heard from again, nobody knows who is next. */
+const isKnownOnlyToOffice = ({ stops, lastHeardAt }) =>
+  stops.some(({ recordedBy, outcomeAt }) => recordedBy && !(lastHeardAt >= outcomeAt));
+
 /** A second email is owed again when it was about another van, or followed a check-in that has been withdrawn. */
 const wasInVain = ({ told }, { route, standing }, isDue) =>
   Boolean(told) &&
@@ -82,7 +86,7 @@ export function emailsDue({ route, standing }, routeEmails) {
     const inVain = awaited && next?.status === 'sent' && wasInVain(next, { route, standing }, isDue);
     if (inVain) due.spent.push(next);
     if (!isDue && next && isUnsent(next)) due.overtaken.push(next);
-    if (isDue && (!next || inVain)) {
+    if (isDue && (!next || inVain) && !isKnownOnlyToOffice(route)) {
       queue({ kind: 'next', told: { after: standing.visited.at(-1)?.id }, waitMs: catchingUpMs(route, standing) });
     }
   }

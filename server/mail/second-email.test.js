@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { along } from '../tracking/testing/day.js';
 import { useEmailedDays } from './testing/emailed-day.js';
 
-const { iso, emailedDay } = useEmailedDays();
+const { t, iso, emailedDay } = useEmailedDays();
 
 describe('the second email', () => {
   it('says no more than "on its way" five hours ahead, shows no van, and goes again when the van is near', async () => {
@@ -30,6 +30,16 @@ describe('the second email', () => {
     expect(await secondsTo(stops[0])).toBe(1);
     await pass(2, along(0.5));
     expect(await secondsTo(stops[0])).toBe(2);
+  });
+
+  it("is not set off by the office's outcome, until the driver is heard from", async () => {
+    const { admin, van, stops, pass, secondsTo } = await emailedDay(2);
+    await van.moveTo(along(0));
+    t.server.clock.advance(HOUR);
+    await admin.post(`/stops/${stops[0].id}/outcome`, { status: 'Completed' });
+    expect(await secondsTo(stops[1])).toBe(0);
+    await pass(2, along(1.5));
+    expect(await secondsTo(stops[1])).toBe(1);
   });
 
   it('goes afresh at its turn on another van', async () => {
