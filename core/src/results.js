@@ -1,5 +1,5 @@
 // What came of a day's work, in the words that the console and the results file share.
-import { isAhead, lastActionAt, lastVisitOf, orderStateOf, stateOf } from './stop-state.js';
+import { isAhead, isMistake, lastActionAt, lastVisitOf, orderStateOf, stateOf } from './stop-state.js';
 import { MINUTE } from './time.js';
 
 /** The word for each result of a stop, and for the two that only an order can be in. */
@@ -39,8 +39,8 @@ export const statesOf = (stop) => ({ state: stateOf(stop), orderState: orderStat
 
 export const outcomeWords = (visit) => (visit.missing.length > 0 ? 'Completed in part' : STATE_WORDS[resultOf(visit)]);
 
-/** When the driver came to the door. The office's record does not say. */
-export const arrivalOf = (visit) => (visit.recordedBy || stateOf(visit) === 'owed' ? null : visit.checkInAt);
+/** When the driver came to the door. The office's record does not say, and a check-in by mistake was no visit. */
+export const arrivalOf = (visit) => (visit.recordedBy || isMistake(visit) ? null : visit.checkInAt);
 
 /** A stop is late when its service starts after its window ends. */
 export const lateMsOf = (startsAt, order) => Math.max(0, Date.parse(startsAt) - Date.parse(order.windowEnd));

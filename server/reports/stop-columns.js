@@ -6,7 +6,8 @@ import { asText } from './csv.js';
 const YES_OR_NO = { true: 'Yes', false: 'No' };
 
 function earlierVisits({ stop, visit, time }) {
-  const describe = (earlier) => `${outcomeWords(earlier)} ${time(earlier.outcomeAt)} at ${earlier.order.address}`;
+  const source = ({ recordedBy, order }) => (recordedBy ? 'recorded by the office' : `at ${order.address}`);
+  const describe = (earlier) => `${outcomeWords(earlier)} ${time(earlier.outcomeAt)} ${source(earlier)}`;
   return stop.earlierVisits.filter((earlier) => earlier !== visit).map(describe);
 }
 

@@ -107,6 +107,14 @@ test("the office's outcome names the planner, and claims no driver, arrival or l
     events: [{ type: 'outcome', byOffice: true }],
     recordable: stops.slice(1).map(({ id }) => ({ id })),
   });
+
+  await drive.complete(stops[0]);
+  await admin.delete(`/orders/${stops[2].orderId}`);
+  expect((await readAll(day)).rows).toMatchObject([
+    { 'Earlier visits': expect.stringContaining('recorded by the office') },
+    {},
+    { Outcome: 'Cancelled', 'Check-in time': '' },
+  ]);
 });
 
 test('a miss needs attention only until its order has a new date, even if it is missed again', async () => {
