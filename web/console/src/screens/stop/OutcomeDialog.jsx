@@ -23,7 +23,8 @@ export function OutcomeDialog({ stop, onClose }) {
       status: 'Completed',
       reason: 'other',
       note: '',
-      at: clock.toInput(toIso(Date.now())),
+      // An earlier day's delivery was not made now, so its time has to be typed.
+      at: clock.dateOf(stop.plannedArrival) < clock.today() ? '' : clock.toInput(toIso(Date.now())),
     },
     rule: officeOutcomeInput,
     // A time that wasn't touched is the server's own now, whatever this computer's clock says.
@@ -46,7 +47,8 @@ export function OutcomeDialog({ stop, onClose }) {
   return (
     <FormDialog form={form} title="Record an outcome" size="lg" submitLabel="Record" onClose={onClose}>
       <Text c="dimmed">
-        The record will say that you gave it. If the driver’s own outcome arrives, it replaces yours.
+        The record will say that you gave it. The driver’s own outcome replaces yours, unless it is a miss from before
+        your Completed.
       </Text>
       <StopChoice noun="open stop" stops={stop.recordable} {...form.getInputProps('stopIds')} />
       <FieldRow>
