@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { MINUTE } from '@route-manager/core/time';
 import Database from 'better-sqlite3';
-import { Kysely } from 'kysely';
+import { Kysely, sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { signIn } from '../testing/client.js';
 import { createTestDatabase } from '../testing/database.js';
@@ -33,6 +33,11 @@ async function copyToPostgres(stored, url) {
     if (rows.length > 0) await db.insertInto(table).values(rows).execute();
   }
   for (const { name } of await db.introspection.getTables()) await copy(name);
+  // Copied rows don't advance their sequence.
+  if (copied.has('orderTexts'))
+    await sql`select setval(pg_get_serial_sequence('"orderTexts"', 'serial'), max(serial)) from "orderTexts"`.execute(
+      db,
+    );
   await db.destroy();
 }
 
@@ -152,4 +157,11 @@ test("0.2.0's held-over stop leaves its route, its visits become records, and it
   await admin.post(`/stops/${owed.id}/reopen`);
   for (const stop of [handedOver, owed]) await present.deliver(stop);
   expect((await admin.get(`/plans/${plan.id}`)).status).toBe('closed');
+});
+
+test('a 0.2.0 visit keeps its van when its driver has swapped routes since', async () => {
+  const edit = `create temp table swapped as select a.id, b.driverId from routes a join routes b on a.id <> b.id;
+    update routes set driverId = (select driverId from swapped where swapped.id = routes.id);`;
+  const { stops } = await startOn('bad-day-0.2.0.sql', { at: '2027-03-18T08:16:00.000Z', edit });
+  expect(stops[0].earlierVisits).toMatchObject([{ driver: { displayName: 'Driver 1' }, vehicle: stops[0].vehicle }]);
 });

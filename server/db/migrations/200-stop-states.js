@@ -9,16 +9,18 @@ const RECORDED = 'reference customerName customerPhone address lat lng windowSta
 const orderOf = (db, { orderId }) => db.selectFrom('orders').selectAll().where('id', '=', orderId).executeTakeFirst();
 const setStop = (db, id, changes) => db.updateTable('stops').set(changes).where('id', '=', id).execute();
 const stopsOnRoutes = (db) => db.selectFrom('stops').innerJoin('routes', 'routes.id', 'stops.routeId');
+const has = async (stops) => Boolean(await stops.select('stops.id').limit(1).executeTakeFirst());
 
 function recordOf(order, window) {
   const record = Object.fromEntries(RECORDED.map((field) => [field, order[field]]));
   return window ? { ...record, windowStart: window.start, windowEnd: window.end } : record;
 }
 
-/** The route that a driver had on a stop's day, or else the stop's own. */
+/** The stop's own route if the driver has it or has worked it, as before a swap. Else their route of that day, if any. */
 async function routeOf(db, driverId, { routeId }) {
   const own = await db.selectFrom('routes').selectAll().where('id', '=', routeId).executeTakeFirst();
-  if (own.driverId === driverId) return own;
+  const visits = db.selectFrom('stops').where((eb) => eb.and({ routeId, driverId, elsewhere: false }));
+  if (own.driverId === driverId || (await has(visits))) return own;
   const theirs = db.selectFrom('routes').selectAll().where('planId', '=', own.planId).where('driverId', '=', driverId);
   return (await theirs.executeTakeFirst()) ?? own;
 }
@@ -126,7 +128,6 @@ async function settleMistakes(db) {
 
 const isOpen = sql`(stops.status = 'CheckedIn'
   or (removed is null and (stops.status = 'Pending' or "rescheduleReason" = ${MISTAKE})))`;
-const has = async (stops) => Boolean(await stops.select('stops.id').limit(1).executeTakeFirst());
 
 async function settleRoute(db, id) {
   const stops = stopsOnRoutes(db).where('routes.id', '=', id);
