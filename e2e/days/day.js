@@ -115,6 +115,7 @@ export async function createDay(stage, invariants) {
       expectSame([...failed, ...crashes, ...stage.errors], [], 'neither the server nor the app reports an error');
       for (const check of invariants) await check(day);
       Object.assign(day, { touched: new Set(), replies: [], edit: null, isReplanned: false });
+      day.pause();
     },
 
     async close() {

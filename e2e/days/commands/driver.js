@@ -33,17 +33,18 @@ function load(day, van) {
   van.isOut = true;
 }
 
-async function driveTo(day, { driver }, van, { lat, lng }) {
+/** The van stops there, unless it is given a speed. */
+async function driveTo(day, { driver }, van, { lat, lng }, speedMps = 0) {
   if (!van.isOut) load(day, van);
   day.pause(Math.ceil(distanceM(van.spot, { lat, lng }) / SPEED_MPS) * SECOND);
   van.spot = { lat, lng };
-  await sendFix(day, driver, van.spot);
+  await sendFix(day, driver, van.spot, speedMps);
 }
 
-async function sendFix(day, driver, spot) {
+async function sendFix(day, driver, spot, speedMps) {
   for (const handset of driver.phones.filter(({ phone }) => phone.app.state.alive && phone.hardware.gpsRunning)) {
     day.world.actions.push({ type: 'fix', at: day.now(), by: driver, handset, spot });
-    await handset.phone.fixes({ ...spot, speedMps: SPEED_MPS });
+    await handset.phone.fixes({ ...spot, speedMps });
   }
 }
 
@@ -181,8 +182,8 @@ export const DRIVER = {
       const listed = !handset.screen().atDoor && stopToVisit(handset, 1);
       if (!listed) return;
       const van = vanOf(day, routeOf(handset, listed));
-      const along = (axis) => van.spot[axis] + (listed.order[axis] - van.spot[axis]) * choose([0.1, 0.5, 1], pick);
-      await driveTo(day, handset, van, { lat: along('lat'), lng: along('lng') });
+      const along = (axis) => van.spot[axis] + (listed.order[axis] - van.spot[axis]) * choose([0.1, 0.5, 0.9], pick);
+      await driveTo(day, handset, van, { lat: along('lat'), lng: along('lng') }, SPEED_MPS);
       day.say(`${handset.driver.name} drives towards ${orderOf(day, listed).name}`);
     }),
   ],

@@ -132,12 +132,7 @@ export async function customersAgree(day) {
     const key = `${stop.id} ${order.fields.customerEmail}`;
     if (!links.has(key)) links.set(key, (await views.detail(stop)).trackingUrl);
     const { status, body } = links.get(key) ? await views.page(links.get(key)) : { status: 410 };
-    const isWithinWindow = order.fields.windowEnd > views.at;
-    expectThat(
-      status === 200 || !isWithinWindow || order.changedAt > stop.givenAt,
-      'a link works until its window is over',
-      order.name,
-    );
+    expectThat(status === 200 || stop.window.windowEnd < views.at, 'a link works until its window is over', order.name);
     if (status !== 200) {
       links.delete(key);
       continue;
