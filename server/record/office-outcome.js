@@ -26,16 +26,17 @@ function requireRecordable(stop, route, order, { status, at }) {
 
 async function recordOne(trx, planner, stopId, input, now) {
   const { status, note } = input;
+  const reason = status === 'Rescheduled' ? (input.reason ?? 'other') : null;
   const stop = await findOwned(trx, 'stops', planner.orgId, stopId);
-  // A second tap, or a retry after a lost reply, changes nothing.
-  if (stop.recordedBy && stop.status === status) return;
+  // A second tap, or a retry after a lost reply, changes nothing. Any other account of it is refused, not dropped.
+  const isSame = stop.status === status && stop.rescheduleReason === reason && stop.officeNote === note;
+  if (stop.recordedBy === planner.id && isSame) return;
   const route = await findRoute(trx, stop.routeId);
   const order = await findOwned(trx, 'orders', planner.orgId, stop.orderId);
   const at = toIso(Math.min(now, input.at ? Date.parse(input.at) : now));
   requireRecordable(stop, route, order, { status, at });
 
   const isAtDoor = stop.status === 'CheckedIn';
-  const reason = status === 'Rescheduled' ? (input.reason ?? 'other') : null;
   const visit = visitFrom({ status, reason, note, at }, isAtDoor ? stop.checkInAt : at);
   await beginVisit(trx, stop, order, {
     ...visit,

@@ -58,6 +58,8 @@ test('the office is refused an outcome that would be false, with the cause', asy
   const codeOf = async (...request) => (await record(...request)).body.error.code;
   expect(await codeOf(stops[0], { status: 'Completed', at: ago(-10) })).toBe('invalid');
   expect(await codeOf(stops[0], { status: 'Completed', at: ago(24 * 60) })).toBe('invalid');
+  await record(stops[0], { status: 'Rescheduled', reason: 'refused' });
+  expect(await codeOf(stops[0], { status: 'Rescheduled', reason: 'damaged' })).toBe('has_outcome');
   await drive.deliver(stops[0]);
   expect(await codeOf(stops[0], { status: 'Rescheduled' })).toBe('has_outcome');
   await admin.delete(`/orders/${stops[1].orderId}`);

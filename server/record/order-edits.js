@@ -60,7 +60,9 @@ export async function applyEdits(trx, order, stop, edits, { leavesRoute = false 
   const [date, dateBefore] = [fields, order].map(({ windowStart }) => dateIn(timezone, Date.parse(windowStart)));
   const isNewWindow = !sameWindow(order, fields);
   const leaves = leavesRoute || (isNewWindow && (order.needsNewDate || (stop && !fitsRoute(stop, fields, date))));
-  if ((leaves || date !== dateBefore) && date < dateIn(timezone, notesOf(trx).now)) throw pastDate('windowStart');
+  // A night route's own date is past at midnight, while its van can still serve the stop.
+  const needsPlanning = leaves || (date !== dateBefore && !stop?.dispatched);
+  if (needsPlanning && date < dateIn(timezone, notesOf(trx).now)) throw pastDate('windowStart');
 
   if (stop) await keepCopies(trx, trx.selectFrom('stops').where('stops.id', '=', stop.id));
   const edited = await setOrder(trx, order.id, { ...fields, needsNewDate: order.needsNewDate && !isNewWindow });

@@ -180,7 +180,8 @@ export const recordStopEvent = ({ record }, driver, stopId, input) =>
       return { stop: asDriverMayRead(stop, facts, now), said: saidBefore, own, collided: false };
     }
 
-    const isAfterDay = facts.hasLeft && Date.parse(event.at) > dayEndsAt;
+    const endsOwnVisit = event.type === 'checkout' && stop.driverId === driver.id;
+    const isAfterDay = facts.hasLeft && Date.parse(event.at) > dayEndsAt && !endsOwnVisit;
     const flags = isAfterDay ? ['after_day'] : collisions(facts);
     if (flags.length > 0) facts.stop = await setStop(trx, stop.id, { flags: withFlags(stop, ...flags) });
     const said = isAfterDay ? saidBefore : await apply(trx, facts, now);

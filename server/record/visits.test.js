@@ -55,6 +55,16 @@ describe('an edit', () => {
     ]);
   });
 
+  test("after midnight on a night route can give a stop back the evening's window", async () => {
+    const night = { stops: 1, timezone: 'UTC', vehicle: { shiftStart: '22:00', shiftEnd: '06:00' } };
+    const { t, admin, stops, detail } = await startDay(night, { at: '2027-03-18T21:00:00.000Z' });
+    const [{ order }] = stops;
+    t.clock.advance(4 * HOUR);
+    for (const windowStart of [t.clock.iso(), order.windowStart])
+      await admin.patch(`/orders/${order.id}`, { windowStart });
+    expect(await detail(stops[0])).toMatchObject({ state: 'ahead', order: { windowStart: order.windowStart } });
+  });
+
   test('or a move into a past day is refused', async () => {
     const { t, admin, stops, detail } = await startDay({ stops: 1 });
     const [{ orderId }] = stops;
@@ -131,6 +141,8 @@ describe('a driver whom a stop has left', () => {
       driver: { id: former.user.id },
       vehicle: { id: route.vehicleId },
     });
+    await driving(former, t.clock).checkOut(stop);
+    expect((await detail(stop)).flags).toEqual(['moved']);
   });
 
   test("is not left checked in by an outcome from after that day, and a check-in still ends their own van's break", async () => {
