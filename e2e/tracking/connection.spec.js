@@ -1,6 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import { HOUR, MINUTE, SECOND } from '@route-manager/core/time';
 import { DEPOT } from '../../server/testing/day.js';
+import { openScreen, signInToConsole } from '../support/console.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
 import { A_RANGE, headline, PHONE, trackedDay, vanPin } from './customer.js';
 
@@ -19,7 +20,7 @@ const expectInTime = (page, check) =>
     await check();
   }).toPass({ intervals: [100], timeout: 20_000 });
 
-test('the page needs at most 30 KB gzipped to show the ETA, fonts aside', async ({ server, page }) => {
+test('the page needs at most 30 KB gzipped to show the ETA, and two font files', async ({ server, page }) => {
   const { links } = await trackedDay(server, { stops: 1 });
   const responses = [];
   page.on('response', (response) => responses.push(response));
@@ -30,6 +31,8 @@ test('the page needs at most 30 KB gzipped to show the ETA, fonts aside', async 
   const sizes = await Promise.all(needed.map(async (response) => gzipSync(await response.body()).length));
   expect(needed.map((response) => response.request().resourceType())).toContain('script');
   expect(sizes.reduce((sum, size) => sum + size)).toBeLessThanOrEqual(30_000);
+  await page.evaluate(() => document.fonts.ready);
+  expect(responses.filter((response) => response.request().resourceType() === 'font')).toHaveLength(2);
 });
 
 for (const [network, handle] of [
@@ -88,6 +91,31 @@ test('a tab that slept catches up as soon as it is shown', async ({ server, page
   await van.deliver(stops[0]);
   await setHidden(page, false);
   await expect(page).toHaveTitle(/^Delivered/);
+});
+
+test('a browser with no valid language tag or time zone gets the page and the console', async ({ server, page }) => {
+  const { admin, links } = await trackedDay(server, { stops: 1 });
+  await page.addInitScript(() => {
+    Object.defineProperties(navigator, { language: { value: 'en-US@posix' }, languages: { value: ['en-US@posix'] } });
+    const { resolvedOptions } = Intl.DateTimeFormat.prototype;
+    Intl.DateTimeFormat.prototype.resolvedOptions = function () {
+      return { ...resolvedOptions.call(this), timeZone: 'Etc/Unknown' };
+    };
+  });
+  await page.goto(links[0]);
+  await expect(headline(page)).toHaveText(A_RANGE);
+
+  await signInToConsole(page, admin);
+  await openScreen(page, 'Live');
+  await expect(page.getByText('Customer 1').first()).toBeVisible();
+});
+
+test('a page whose script never arrives says what to try', async ({ server, page }) => {
+  await page.route('**/assets/*.js', (route) => route.abort());
+  await page.goto(`${server.url}/t/example`);
+  await expect(page.getByText('Nothing yet? Reload')).toBeHidden();
+  await page.evaluate(() => document.getAnimations().forEach((animation) => animation.finish()));
+  await expect(page.getByText('Nothing yet? Reload')).toBeVisible();
 });
 
 test.describe('on a phone abroad whose clock is wrong', () => {

@@ -1,5 +1,5 @@
 // The HTML around the org's words. Mail programs understand only tables and inline styles, and fetch nothing for it.
-import { colors, fontSizes, radii } from '@route-manager/core/tokens';
+import { colors, fontSizes, headings, radii } from '@route-manager/core/tokens';
 import { LinkifyIt } from 'linkify-it';
 import { markup } from './markup.js';
 
@@ -9,8 +9,10 @@ const TABLE = markup`role="presentation" width="100%" cellpadding="0" cellspacin
 const type = (size, weight, color) =>
   `margin:0;font-family:${FONT};font-size:${size}px;font-weight:${weight};line-height:1.45;color:${color};word-break:break-word;`;
 
-const disc = (radius, place) =>
-  `radial-gradient(circle at ${place}, rgba(255,255,255,0.05) ${radius}px, transparent ${radius + 1}px)`;
+const HEADING = `font-family:'${headings.fontFamily}', ${FONT};letter-spacing:${headings.letterSpacing}em;line-height:1.2;`;
+const HAIRLINE = `1px solid ${colors.hairline}`;
+
+const heading = (size) => type(size, headings.fontWeight, colors.onBrand) + HEADING;
 
 const linkify = new LinkifyIt({ fuzzyLink: true });
 
@@ -37,16 +39,16 @@ const paragraphs = (lines) =>
     return markup`${i > 0 ? markup`<br>` : ''}${first.replace(/^ /, '\u00A0')}${rest}`;
   });
 
-const band = ({ orgName, heading, headline, caption }) => markup`
-<tr><td bgcolor="${colors.brand}" style="padding:24px 24px 28px;border-radius:${radii.large}px ${radii.large}px 0 0;background-image:${disc(130, '96% 0')},${disc(70, '100% 62%')};">
-  <p style="${type(fontSizes.body, 700, colors.onBrand)}">${orgName}</p>
-  <h1 style="${type(fontSizes.lead, 400, colors.onBrandMuted)}padding-top:28px;">${heading}</h1>
-  <p style="${type(fontSizes.display, 700, colors.onBrand)}">${headline}</p>
-  <p style="${type(fontSizes.body, 400, colors.onBrandMuted)}">${caption}</p>
+const band = (email) => markup`
+<tr><td bgcolor="${colors.brand}" style="padding:20px 20px 24px;border-radius:${radii.large}px ${radii.large}px 0 0;">
+  <p style="${heading(fontSizes.title)}">${email.orgName}</p>
+  <h1 style="${type(fontSizes.lead, 400, colors.onBrandMuted)}padding-top:20px;">${email.heading}</h1>
+  <p style="${heading(fontSizes.display)}">${email.headline}</p>
+  <p style="${type(fontSizes.body, 400, colors.onBrandMuted)}">${email.caption}</p>
 </td></tr>`;
 
 const fact = ([label, value], i) => markup`
-<tr><td style="padding:${i === 0 ? 16 : 0}px 18px 16px;">
+<tr><td style="padding:11px 16px;border-top:${i === 0 ? 0 : HAIRLINE};">
   <p style="${type(fontSizes.caption, 400, colors.muted)}">${label}</p>
   <p style="${type(fontSizes.body, 700, colors.text)}">${value}</p>
 </td></tr>`;
@@ -72,15 +74,15 @@ export const emailLayout = (email) => markup`<!doctype html>
 <meta name="format-detection" content="telephone=no, date=no, address=no">
 <title>${email.subject}</title>
 </head>
-<body style="margin:0;background:${colors.tint};">
+<body style="margin:0;background:${colors.page};">
 <div style="display:none;">${[email.headline, email.caption].filter(Boolean).join('. ')}.</div>
 <table ${TABLE}><tr><td align="center" style="padding:20px 12px;">
 <table ${TABLE} style="max-width:520px;text-align:left;">
 ${band(email)}
-<tr><td bgcolor="${colors.surface}" style="padding:28px 24px;border-radius:0 0 ${radii.large}px ${radii.large}px;">
+<tr><td bgcolor="${colors.surface}" style="padding:24px 20px;border:${HAIRLINE};border-top:0;border-radius:0 0 ${radii.large}px ${radii.large}px;">
   <p style="${type(fontSizes.body, 400, colors.text)}">${paragraphs(email.lines)}</p>
   ${email.link && button(email)}
-  <table ${TABLE} bgcolor="${colors.tint}" style="margin-top:24px;border-radius:${radii.medium}px;">${email.facts.map(fact)}</table>
+  <table ${TABLE} style="margin-top:24px;border:${HAIRLINE};border-radius:${radii.card}px;">${email.facts.map(fact)}</table>
   ${email.contacts.length > 0 ? help(email) : ''}
 </td></tr>
 </table>

@@ -3,21 +3,21 @@ import { colors } from '@route-manager/core/tokens';
 import { MAP_FONT } from './font-name.js';
 
 const ink = {
-  land: '#EBF2F1',
-  green: '#D0E8D3',
-  wood: '#C4DFC9',
-  water: '#B7DAE3',
-  waterText: '#2C6273',
+  land: '#E7EAF1',
+  green: '#D3E7D0',
+  wood: '#CDE3CA',
+  water: '#C5D8F7',
+  waterText: '#34508F',
   greenText: '#35633F',
-  building: '#DAE4E3',
-  buildingEdge: '#C8D5D4',
+  building: '#D9DDE8',
+  buildingEdge: '#CACFDD',
   road: colors.surface,
-  roadEdge: '#C5D3D2',
+  roadEdge: '#CBD0DE',
   mainRoad: '#FFF9EA',
   mainRoadEdge: '#DCCCA2',
   motorway: '#FCEBC6',
-  path: '#C2D1CD',
-  rail: '#B9C6C5',
+  path: '#C5CAD8',
+  rail: '#B8BECE',
 };
 
 /** Road classes from the least to the most important: fill, edge, and width in pixels at zooms 10, 14 and 18. */

@@ -15,35 +15,32 @@
     <main id="page" data-state="loading" aria-busy="true">
       <div class="band">
         <div class="masthead">
-          <p class="org" id="org"></p>
-          <p class="signal" id="signal" hidden></p>
+          <strong class="org" id="org"></strong>
+          <strong class="signal" id="signal" hidden></strong>
         </div>
-        <div class="hero">
-          <div class="emblem" id="emblem"></div>
-          <h1>
-            <span class="label" id="label">Finding your delivery…</span>
-            <span class="headline" id="headline"></span>
-          </h1>
-          <p class="caption" id="caption"></p>
-        </div>
+        <div class="emblem" id="emblem" hidden></div>
+        <h1>
+          <span class="label" id="label">Finding your delivery…</span>
+          <span class="headline" id="headline"></span>
+        </h1>
+        <p class="caption" id="caption"></p>
       </div>
 
       <div class="sheet">
-        <div class="notices" id="notices" hidden></div>
-        <section class="map" id="map" aria-label="Where your driver is" hidden>
-          <div class="map-canvas" id="map-canvas"></div>
-          <p class="map-note" id="map-note" hidden></p>
-          <button class="map-recentre" id="map-recentre" type="button" hidden>Recenter</button>
+        <div class="stack" id="notices" hidden></div>
+        <section class="map card" id="map" aria-label="Where your driver is" hidden>
+          <div id="map-canvas"></div>
+          <p class="map-note card" id="map-note" hidden></p>
+          <button class="map-recentre button" id="map-recentre" type="button" hidden>Recenter</button>
         </section>
-        <div class="details">
-          <ol class="progress" id="progress" aria-label="Progress" hidden></ol>
-          <div class="rows" id="rows"></div>
-          <dl class="record" id="record" hidden></dl>
-          <nav class="contacts" id="contacts" aria-label="Contact us" hidden></nav>
-          <button class="main-button" id="retry" type="button" hidden>Try again</button>
+        <div class="stack">
+          <div class="stack" id="rows"><div class="row card"></div></div>
+          <ol class="progress card" id="progress" aria-label="Progress" hidden></ol>
+          <dl class="record card" id="record" hidden></dl>
+          <nav class="stack" id="contacts" aria-label="Contact us" hidden></nav>
+          <button class="button" id="retry" type="button" hidden>Try again</button>
           <p class="footnote" id="map-failure" hidden></p>
-          <p class="footnote" id="footnote"></p>
-          <noscript><p class="footnote">Turn on JavaScript to see when your delivery will arrive.</p></noscript>
+          <p class="footnote" id="footnote">Nothing yet? Reload, or try another browser with JavaScript on.</p>
         </div>
       </div>
       <p class="unseen" id="announcer" role="status"></p>

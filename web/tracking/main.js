@@ -1,6 +1,6 @@
 // The customer's page, at /t/{token}.
+import '@fontsource/dm-sans/800.css';
 import '@fontsource/inter/400.css';
-import '@fontsource/inter/700.css';
 import './styles/base.css';
 import './styles/band.css';
 import './styles/sheet.css';
@@ -16,7 +16,11 @@ import { wordingOf } from './wording.js';
 
 const TICK_MS = 5 * SECOND;
 
-const habits = new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions();
+// `navigator.language` and the name of the device's time zone can be values that `Intl` refuses, so neither is used.
+const habits = {
+  hour12: new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12,
+  utcOffsetAt: (instant) => -new Date(instant).getTimezoneOffset(),
+};
 const announce = createAnnouncer();
 let feed;
 

@@ -1,14 +1,12 @@
 // Puts a wording on the page.
 import { draw, element, icon, part } from './dom.js';
 
-const tile = (name) => element('span', 'tile', icon(name));
+function row({ tone = '', title, text, ...words }) {
+  const lines = element('div', '', element('strong', '', title), text && element('p', '', text));
+  return element('div', `row card ${tone}`, icon(words.icon), lines);
+}
 
-const twoLines = ({ title, text }) =>
-  element('div', '', element('p', 'row-title', title), text && element('p', '', text));
-
-const notice = (words) => element('div', 'notice', icon(words.icon), twoLines(words));
-
-const row = (words) => element('div', `row ${words.tone ?? ''}`, tile(words.icon), twoLines(words));
+const notice = (words) => row({ ...words, tone: 'warning' });
 
 function step({ name, standing, ...words }) {
   const item = element('li', standing, element('span', 'node', icon(words.icon)), name);
@@ -18,10 +16,10 @@ function step({ name, standing, ...words }) {
 }
 
 const fact = ({ name, value, ...words }) =>
-  element('div', '', element('dt', '', tile(words.icon), name), element('dd', '', value));
+  element('div', '', element('dt', '', icon(words.icon), name), element('dd', '', value));
 
 const contact = ({ kind, text, href }) =>
-  Object.assign(element(href ? 'a' : 'p', 'contact', icon(kind), element('span', '', text)), href && { href });
+  Object.assign(element(href ? 'a' : 'p', 'button', icon(kind), element('span', '', text)), href && { href });
 
 /** Sets "am", "pm" and "min" smaller, so that the digits lead and a range fits a narrow phone. */
 const headline = (text) =>

@@ -1,16 +1,8 @@
-import { colors, fontSizes, radii, tones } from '@route-manager/core/tokens';
+import { colors } from '@route-manager/core/tokens';
 import { defineConfig } from 'vite';
+import { tokenVariables } from '../token-variables.js';
 
-const kebab = (name) => name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
-const variables = (prefix, values, write = String) =>
-  Object.entries(values).map(([name, value]) => `--${prefix}${kebab(name)}: ${write(value)};`);
-
-const TOKENS = [
-  ...variables('', colors),
-  ...variables('radius-', radii, (px) => `${px}px`),
-  ...variables('size-', fontSizes, (px) => `${px / 16}rem`),
-  ...Object.entries(tones).flatMap(([name, tone]) => variables(`${name}-`, tone)),
-];
+const TOKENS = Object.entries(tokenVariables).map(([name, value]) => `${name}: ${value};`);
 
 // The tokens become CSS variables in the build, so the page has its colours before any script runs.
 const designTokens = {

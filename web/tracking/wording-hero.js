@@ -14,9 +14,9 @@ export const dayAndTime = ({ clock, now }, instant) =>
   instant && `${clock.day(instant, now)} at ${clock.time(instant)}`;
 
 function stageOf({ view: { state, heading }, lost }) {
-  if (state === 'scheduled') return { icon: 'calendar', label: 'Scheduled' };
-  if (state === 'on_the_way') return { icon: 'van', label: 'On the way' };
-  return { icon: 'navigate', label: heading && !lost ? "You're next" : "You're planned next" };
+  if (state === 'scheduled') return 'Scheduled';
+  if (state === 'on_the_way') return 'On the way';
+  return heading && !lost ? "You're next" : "You're planned next";
 }
 
 function estimate(moment) {
@@ -80,5 +80,5 @@ export function heroOf(moment) {
     const caption = view.reason ? "We couldn't deliver this time." : 'This delivery needs a new date.';
     return { icon: 'calendar', headline: 'Rescheduled', caption, settled: true };
   }
-  return { ...stageOf(moment), ...estimate(moment) };
+  return { label: stageOf(moment), ...estimate(moment) };
 }

@@ -65,14 +65,14 @@ function recordOf(moment) {
 }
 
 function zoneNote(view, habits) {
-  const here = wallClock(habits.timeZone, habits);
+  const here = wallClock([{ minutes: habits.utcOffsetAt(view.window.start) }], habits);
   const there = wallClock(view.timezone, habits);
   if (here.time(view.window.start) === there.time(view.window.start)) return null;
   const parts = new Intl.DateTimeFormat('en', { timeZone: view.timezone, timeZoneName: 'long' });
   return `Times are in ${parts.formatToParts(new Date(view.window.start)).at(-1).value}.`;
 }
 
-/** `habits` is the browser's `{ hour12, timeZone }`. */
+/** `habits` is the browser's `{ hour12, utcOffsetAt(instant) }`, with the offset in minutes. */
 export function wordingOf({ view, heardAt, deadEnd, ...feed }, now, habits) {
   if (!view) return withoutDelivery(deadEnd ?? 'unreachable');
   const clock = wallClock(view.timezone, habits);

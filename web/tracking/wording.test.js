@@ -4,7 +4,7 @@ import { createAnnouncer } from './announcer.js';
 import { wordingOf } from './wording.js';
 
 const NOW = Date.parse('2027-03-09T09:00:00Z');
-const HABITS = { hour12: false, timeZone: 'Europe/Paris' };
+const HABITS = { hour12: false, utcOffsetAt: () => 60 };
 const inMinutes = (minutes) => toIso(NOW + minutes * MINUTE);
 const dueIn = (minutes) => ({
   etaAt: inMinutes(minutes),
@@ -82,7 +82,7 @@ test('a stop with no estimate says that its time is being confirmed', () => {
 });
 
 test("a reader in another zone is told whose time it is, in the reader's habit", () => {
-  const abroad = words({}, {}, { hour12: true, timeZone: 'America/New_York' });
+  const abroad = words({}, {}, { hour12: true, utcOffsetAt: () => -300 });
   expect(abroad.hero.headline).toBe('10:55 – 11:10 am');
   expect(abroad.footnote).toContain('Times are in Central European Standard Time.');
   expect(words().footnote).not.toContain('Times are in');

@@ -1,3 +1,4 @@
+import '@fontsource/dm-sans/800.css';
 import '@fontsource/inter/400.css';
 import '@fontsource/inter/600.css';
 import '@fontsource/inter/700.css';

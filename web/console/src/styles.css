@@ -1,9 +1,6 @@
 /* What every screen shares. Colours and radii are variables that theme.js makes from the design tokens. */
-:root {
-  --raised: 0 1px 2px rgb(16 24 23 / 6%), 0 2px 10px rgb(16 24 23 / 7%);
-}
-
 body {
+  background: var(--page);
   font-size: var(--mantine-font-size-sm);
   overflow-wrap: anywhere;
 }
@@ -12,17 +9,15 @@ body {
   outline-color: var(--brand);
 }
 
-.band {
-  color: var(--on-brand);
-  background:
-    radial-gradient(circle at calc(100% - 70px) 10px, rgb(255 255 255 / 7%) 80px, transparent 81px),
-    radial-gradient(circle at calc(100% - 110px) 30px, rgb(255 255 255 / 6%) 170px, transparent 171px), var(--brand);
+h1,
+h2 {
+  letter-spacing: var(--heading-letter-spacing);
 }
 
 .card {
-  border-radius: var(--radius-medium);
+  border: 1px solid var(--hairline);
+  border-radius: var(--radius-card);
   background: var(--surface);
-  box-shadow: var(--raised);
 }
 
 .icon {
@@ -49,6 +44,12 @@ body {
   flex-shrink: 0;
 }
 
+/* A pale ground needs an edge on the grey page. */
+.notice,
+.mantine-Button-root[data-variant='light'] {
+  border: 1px solid color-mix(in srgb, currentColor 16%, transparent);
+}
+
 .muted {
   color: var(--muted);
 }
@@ -64,12 +65,15 @@ body {
   white-space: pre-wrap;
 }
 
-.mantine-Input-input:not([data-error], :focus, :focus-within) {
+.mantine-Input-input:not([data-error], :focus, :focus-within),
+.mantine-Checkbox-input:not(:checked),
+.mantine-Radio-radio:not(:checked),
+.mantine-Popover-dropdown,
+.mantine-Menu-dropdown {
   border-color: var(--input-border);
 }
 
 .mantine-Input-input {
-  background-color: var(--page);
   text-overflow: ellipsis;
 }
 
@@ -115,11 +119,6 @@ fieldset:disabled :is(.mantine-Switch-label, .mantine-Radio-label) {
   color: var(--on-brand);
   opacity: 1;
   transform: none;
-}
-
-.mantine-Checkbox-input:not(:checked),
-.mantine-Radio-radio:not(:checked) {
-  border-color: var(--input-border);
 }
 
 .tab[aria-current='page'] {

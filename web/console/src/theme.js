@@ -1,6 +1,7 @@
 // Mantine's theme and the console's CSS variables, both from the shared design tokens.
-import { createTheme, darken, defaultVariantColorsResolver } from '@mantine/core';
-import { colors, fontSizes, radii, tones } from '@route-manager/core/tokens';
+import { createTheme, darken } from '@mantine/core';
+import { colors, fontSizes, headings, radii, tones } from '@route-manager/core/tokens';
+import { tokenVariables } from '../../token-variables.js';
 
 const px = (value) => `${value}px`;
 
@@ -26,34 +27,27 @@ export const theme = createTheme({
   fontFamily: 'Inter, system-ui, sans-serif',
   fontSizes: { xs: px(fontSizes.caption), sm: px(fontSizes.caption + 1), md: px(fontSizes.body) },
   fontWeights: { medium: '600' },
-  headings: { sizes: { h1: heading(fontSizes.headline), h2: heading(fontSizes.lead), h3: heading(fontSizes.body) } },
-  radius: { md: px(radii.small), lg: px(radii.medium), xl: px(radii.large) },
+  headings: {
+    fontFamily: `${headings.fontFamily}, Inter, system-ui, sans-serif`,
+    fontWeight: String(headings.fontWeight),
+    sizes: { h1: heading(fontSizes.figure), h2: heading(fontSizes.title), h3: heading(fontSizes.body) },
+  },
+  radius: { md: px(radii.small), lg: px(radii.card), xl: px(radii.large) },
+  shadows: { sm: 'none', md: 'none', xl: 'none' },
   defaultRadius: 'md',
   cursorType: 'pointer',
   respectReducedMotion: true,
-  variantColorResolver: (input) => {
-    const look = defaultVariantColorsResolver(input);
-    return input.variant === 'default' ? { ...look, color: colors.brand, hover: colors.tint } : look;
-  },
   components: {
     Checkbox: { defaultProps: { radius: 'sm' } },
     InputWrapper: { defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] } },
     PasswordInput: { defaultProps: { visibilityToggleButtonProps: { 'aria-label': 'Show what is typed' } } },
+    SegmentedControl: { defaultProps: { bg: colors.hairline } },
     Text: { defaultProps: { size: 'sm' } },
   },
 });
 
-const kebab = (name) => name.replace(/[A-Z]/g, (letter) => `-${letter.toLowerCase()}`);
-
 export const cssVariables = () => ({
-  variables: Object.fromEntries([
-    ...Object.entries(colors).map(([name, value]) => [`--${kebab(name)}`, value]),
-    ...Object.entries(radii).map(([name, value]) => [`--radius-${name}`, px(value)]),
-    ...Object.entries(tones).flatMap(([name, tone]) => [
-      [`--${name}-text`, tone.text],
-      [`--${name}-ground`, tone.ground],
-    ]),
-  ]),
+  variables: tokenVariables,
   light: {
     '--mantine-color-dimmed': colors.muted,
     '--mantine-color-placeholder': colors.muted,

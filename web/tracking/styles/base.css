@@ -1,55 +1,40 @@
 /* The build adds the design tokens to this file, as variables. */
-*,
-::before,
-::after {
+* {
   box-sizing: border-box;
+  margin: 0;
+  padding: 0;
 }
 
 [hidden] {
   display: none !important;
 }
 
-html {
-  -webkit-text-size-adjust: 100%;
-  text-size-adjust: 100%;
-}
-
 body {
-  margin: 0;
-  background: var(--surface);
+  background: var(--page);
   color: var(--text);
-  font:
-    400 var(--size-body) / 1.4 Inter,
-    system-ui,
-    sans-serif;
+  font-family: Inter, system-ui, sans-serif;
+  font-size: var(--size-body);
+  line-height: 1.4;
   overflow-wrap: anywhere;
   text-wrap: pretty;
-}
-
-h1,
-p,
-ol,
-dl,
-dd {
-  margin: 0;
-  padding: 0;
+  -webkit-text-size-adjust: 100%;
 }
 
 main {
-  --column: 35rem;
-  --gutter: 20px;
-  --soft-shadow: 0 4px 18px rgb(16 24 23 / 8%);
+  --column: 32rem;
+  --gutter: max(16px, (100% - var(--column)) / 2);
 }
 
-button {
-  border: 0;
-  font: inherit;
-  font-weight: 700;
-  cursor: pointer;
+/* Everything bold is in the heading font, so that the page needs two font files and not three. */
+h1,
+strong,
+.button {
+  font-family: var(--heading-font-family), system-ui, sans-serif;
+  font-weight: var(--heading-font-weight);
 }
 
-button:active {
-  opacity: 0.8;
+strong {
+  display: block;
 }
 
 :focus-visible {
@@ -57,12 +42,38 @@ button:active {
   outline-offset: 2px;
 }
 
+.card {
+  border: 1px solid var(--hairline);
+  border-radius: var(--radius-card);
+  background: var(--surface);
+}
+
+.button {
+  display: flex;
+  gap: 10px;
+  align-items: center;
+  justify-content: center;
+  min-height: 52px;
+  padding: 8px 16px;
+  border: 1px solid var(--tint-border);
+  border-radius: var(--radius-medium);
+  background: var(--tint);
+  color: var(--brand);
+  font-size: inherit;
+  text-decoration: none;
+}
+
+:is(a, button):is(:hover, :active) {
+  cursor: pointer;
+  filter: brightness(0.95);
+}
+
 .icon,
 .icon svg {
   display: block;
   flex: none;
-  width: 1em;
-  height: 1em;
+  width: var(--icon, 22px);
+  height: var(--icon, 22px);
   fill: currentColor;
 }
 
@@ -79,42 +90,4 @@ button:active {
   overflow: hidden;
   clip-path: inset(50%);
   white-space: nowrap;
-}
-
-@keyframes ripple {
-  from {
-    box-shadow: 0 0 0 0 var(--ripple);
-  }
-  to {
-    box-shadow: 0 0 0 var(--ripple-reach, 10px) transparent;
-  }
-}
-
-@keyframes appear {
-  from {
-    opacity: 0;
-    scale: 0.6;
-  }
-}
-
-@media (min-width: 48rem) {
-  body {
-    background: var(--tint);
-  }
-
-  main {
-    --gutter: 32px;
-  }
-
-  main.with-map {
-    --column: min(64rem, 100vw - 64px);
-  }
-}
-
-@media (prefers-reduced-motion: reduce) {
-  *,
-  ::before,
-  ::after {
-    animation: none !important;
-  }
 }

@@ -1,10 +1,9 @@
 .map {
   position: relative;
-  height: clamp(260px, 42svh, 420px);
+  display: grid;
+  min-height: clamp(260px, 44svh, 440px);
+  max-height: max(440px, 100svh - 260px);
   overflow: hidden;
-  border: 1px solid var(--hairline);
-  border-radius: var(--radius-large);
-  background: var(--tint);
   isolation: isolate;
 }
 
@@ -12,58 +11,27 @@
   outline: 3px solid var(--accent);
 }
 
-.map-canvas {
-  height: 100%;
-}
-
-.map-note,
-.map-recentre {
-  position: absolute;
-  border-radius: var(--radius-round);
-  background: var(--surface);
-  box-shadow: var(--soft-shadow);
-  color: var(--brand);
-  font-size: var(--size-caption);
-  font-weight: 700;
-}
-
 .map-note {
+  position: absolute;
   bottom: 10px;
   left: 10px;
-  padding: 6px 12px;
+  padding: 4px 12px;
+  font-size: var(--size-caption);
 }
 
 .map-recentre {
+  position: absolute;
   top: 10px;
   right: 10px;
-  min-height: 48px;
-  padding: 0 18px;
 }
 
 .pin > span {
-  display: grid;
-  place-items: center;
-  width: 44px;
-  height: 44px;
+  display: block;
+  padding: 8px;
   border: 3px solid var(--surface);
   border-radius: 50%;
-  box-shadow: 0 3px 10px rgb(16 24 23 / 30%);
-  color: var(--on-brand);
-}
-
-.pin.van > span {
-  background: var(--brand);
-  font-size: 24px;
-}
-
-.pin.van::before {
-  position: absolute;
-  z-index: -1;
-  inset: -10px;
-  border-radius: 50%;
   background: var(--accent);
-  opacity: 0.22;
-  content: '';
+  color: var(--on-brand);
 }
 
 .pin.westward .icon {
@@ -72,26 +40,16 @@
 
 /* A disc with one square corner, turned so that the corner points at the door. */
 .pin.door {
+  --icon: 18px;
   padding-bottom: 8px;
 }
 
 .pin.door > span {
-  width: 40px;
-  height: 40px;
   border-bottom-right-radius: 4px;
-  background: var(--urgent-ground);
-  color: var(--urgent-text);
-  font-size: 18px;
+  background: var(--text);
   rotate: 45deg;
 }
 
 .pin.door .icon {
   rotate: -45deg;
-}
-
-@media (min-width: 48rem) {
-  .map {
-    height: auto;
-    min-height: 440px;
-  }
 }

@@ -1,99 +1,67 @@
 .progress {
   display: flex;
-  margin: 4px -8px;
+  padding: 14px 4px 12px;
   color: var(--muted);
   font-size: var(--size-caption);
-  line-height: 1.25;
   list-style: none;
-  text-align: center;
 }
 
 .progress li {
   position: relative;
+  display: flex;
   flex: 1;
+  flex-direction: column;
+  gap: 6px;
+  align-items: center;
 }
 
-/* The line that leads from each step to the next. It is half filled while the delivery is at that step. */
-.progress li:not(:last-child)::after {
+/* The line that leads to each step from the one before. */
+.progress li + li::before {
   position: absolute;
-  top: 16px;
-  left: calc(50% + 23px);
-  width: calc(100% - 46px);
-  height: 4px;
-  border-radius: 2px;
-  background: linear-gradient(var(--brand) 0 0) 0 / var(--filled, 0) no-repeat var(--hairline);
+  top: 15px;
+  right: calc(50% + 20px);
+  width: calc(100% - 40px);
+  border-top: 2px solid var(--line, var(--hairline));
   content: '';
 }
 
-.progress .node {
-  display: grid;
-  place-items: center;
-  width: 36px;
-  height: 36px;
-  margin: 0 auto 8px;
+.node {
+  --icon: 16px;
+  padding: 8px;
   border-radius: 50%;
-  background: var(--neutral-ground);
-  color: var(--input-border);
-  font-size: 18px;
+  background: var(--page);
 }
 
-.progress .done {
-  --filled: 100%;
+.done,
+.current {
+  --line: var(--accent);
+  color: var(--text);
 }
 
-.progress .done .node {
-  background: var(--on-brand-muted);
+.done .node {
+  background: var(--tint);
   color: var(--brand);
 }
 
-.progress .current {
-  --filled: 50%;
-  color: var(--brand);
-  font-weight: 700;
-}
-
-.progress .current .node {
+.current .node {
   background: var(--brand);
   color: var(--on-brand);
-  animation: appear 0.4s ease-out;
 }
 
-[data-state='scheduled'] .progress .current {
-  --filled: 0;
-}
-
-@media (width < 22rem) {
-  .progress {
-    margin-inline: -14px;
-  }
-}
-
-/* With large text four labels don't fit side by side, so the line runs down the page. */
+/* With large text four labels don't fit side by side, so the steps run down the card. */
 @media (width < 20rem) {
   .progress {
     flex-direction: column;
-    gap: 22px;
-    margin-inline: 0;
-    text-align: start;
+    gap: 12px;
+    padding-inline: 12px;
   }
 
   .progress li {
-    display: flex;
-    align-items: center;
+    flex-direction: row;
     gap: 12px;
   }
 
-  .progress .node {
-    flex: none;
-    margin: 0;
-  }
-
-  .progress li:not(:last-child)::after {
-    top: calc(50% + 22px);
-    left: 16px;
-    width: 4px;
-    height: calc(100% - 22px);
-    background-position: top;
-    background-size: 100% var(--filled, 0);
+  .progress li + li::before {
+    content: none;
   }
 }

@@ -4,7 +4,8 @@
   overflow: auto;
   overflow-anchor: none;
   border: 1px solid var(--hairline);
-  border-radius: var(--radius-medium);
+  border-radius: var(--radius-card);
+  background: var(--surface);
 }
 
 .table {
@@ -18,7 +19,7 @@
     z-index: 1;
     height: 38px;
     color: var(--muted);
-    background: var(--tint);
+    background: var(--surface);
     font-size: var(--mantine-font-size-xs);
     font-weight: 600;
     text-align: start;
@@ -27,11 +28,11 @@
   th,
   td {
     padding: 3px 12px;
+    border-bottom: 1px solid var(--hairline);
   }
 
   td {
     height: 39px;
-    border-top: 1px solid var(--hairline);
   }
 
   tr:hover td {

@@ -32,7 +32,7 @@ export function Dialog({ title, side, size = 'md', onClose, children }) {
       <Kind.Overlay backgroundOpacity={0.35} />
       <Kind.Content>
         <Kind.Header role="none">
-          <Kind.Title fw={700} fz="lg" lh={1.3}>
+          <Kind.Title ff="heading" fw="var(--heading-font-weight)" fz="xl" lh={1.3}>
             {title}
           </Kind.Title>
           {onClose && <Kind.CloseButton aria-label="Close" size="lg" />}

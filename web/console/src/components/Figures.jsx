@@ -3,17 +3,7 @@ import { DataList, Group, Stack, Table, Text } from '@mantine/core';
 /** A row of headline figures, from `[label, value, tone]`, with any notices in `children` beside it. */
 export const Figures = ({ label, figures, children }) => (
   <Group gap="sm" align="stretch" flex="none">
-    <Group
-      component="dl"
-      aria-label={label}
-      m={0}
-      gap="4px 32px"
-      px="md"
-      py={8}
-      bg="var(--tint)"
-      bdrs="lg"
-      flex="1 1 auto"
-    >
+    <Group component="dl" aria-label={label} className="card" m={0} gap="4px 32px" px="md" py={8} flex="1 1 auto">
       {figures.map(([name, value, tone]) => (
         <div key={name}>
           <Text component="dt" size="xs" c="dimmed">

@@ -6,7 +6,7 @@ import { Icon } from './Icon.jsx';
 const ICONS = { neutral: informationCircle, success: checkmarkCircle, warning, error: alertCircle };
 
 /** A sentence or two on a tinted ground, with an optional button at its right. */
-export const Notice = ({ tone = 'neutral', action, className = '', children, ...props }) => (
+export const Notice = ({ tone = 'neutral', action, children, ...props }) => (
   <Group
     role={tone === 'error' ? 'alert' : 'status'}
     gap="xs"
@@ -14,9 +14,9 @@ export const Notice = ({ tone = 'neutral', action, className = '', children, ...
     px="sm"
     py={8}
     bdrs="md"
-    bg={tones[tone].ground}
+    bg={tone === 'neutral' ? 'white' : tones[tone].ground}
     c={tones[tone].text}
-    className={`notice ${className}`}
+    className="notice"
     {...props}
   >
     <Icon icon={ICONS[tone]} />

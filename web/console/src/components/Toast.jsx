@@ -21,12 +21,7 @@ export function Toast() {
   return (
     <Affix position={{ bottom: 24, left: '50%' }} zIndex={400} style={{ translate: '-50%' }} aria-live="polite">
       {message && (
-        <Notice
-          tone={message.tone}
-          className="card"
-          maw={560}
-          action={<CloseButton aria-label="Dismiss" onClick={dismissToast} />}
-        >
+        <Notice tone={message.tone} maw={560} action={<CloseButton aria-label="Dismiss" onClick={dismissToast} />}>
           {message.text}
         </Notice>
       )}

@@ -10,7 +10,7 @@ const STACKING = Object.keys(RADIUS);
 const get = (name) => ['get', name];
 const when = (name, yes, no) => ['case', ['to-boolean', get(name)], yes, no];
 const isKind = (...kinds) => ['in', get('kind'), ['literal', kinds]];
-const INK = when('faded', '#B4C2C0', get('color'));
+const INK = when('faded', '#B3BACC', get('color'));
 const collection = (features) => ({ type: 'FeatureCollection', features });
 
 const line = (id, filter, paint) => ({

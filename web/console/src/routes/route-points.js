@@ -1,7 +1,7 @@
 import { colors } from '@route-manager/core/tokens';
 
 // Far apart in hue, and each dark enough to carry a white number.
-const ROUTE_COLORS = [colors.brand, '#B4480B', '#3554B8', '#8E3B96', '#5E6E00', '#B02A5B', '#0B6E99', '#7A5230'];
+const ROUTE_COLORS = [colors.accent, '#B4480B', '#2B7A2B', '#8E3B96', '#6B6B00', '#B02A5B', '#1B2A6B', '#7A5230'];
 
 export const routeColor = (index) => ROUTE_COLORS[index % ROUTE_COLORS.length];
 

@@ -193,7 +193,6 @@
     border-radius: var(--radius-round);
     color: var(--on-brand);
     background: var(--brand);
-    box-shadow: var(--raised);
   }
 }
 

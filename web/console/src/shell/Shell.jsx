@@ -1,4 +1,4 @@
-// The band with its navigation, and the sheet that holds the current screen.
+// The header with its navigation, over the current screen.
 import { compassOutline } from 'ionicons/icons';
 import { useEffect } from 'react';
 import { Link, Route, Switch, useLocation } from 'wouter';
@@ -21,7 +21,7 @@ export function Shell() {
   useEffect(dismissToast, [path]);
   const notLoaded = [org, me].find((query) => !query.data);
   return (
-    <div className={`band ${classes.shell}`}>
+    <div className={classes.shell}>
       <header className={classes.header}>
         <div className={classes.org}>
           <img src={mark} alt="" width={32} height={32} />
@@ -30,7 +30,7 @@ export function Shell() {
         {!notLoaded && <Navigation path={path} />}
         {me.data && <AccountMenu user={me.data} className={classes.link} />}
       </header>
-      <main className={classes.sheet}>
+      <main className={classes.screen}>
         <CrashGuard key={path}>{notLoaded ? <Loaded query={notLoaded} what="the console" /> : <Screens />}</CrashGuard>
       </main>
     </div>

@@ -12,6 +12,8 @@
   justify-content: space-between;
   min-height: 64px;
   padding: 12px 24px;
+  border-bottom: 1px solid var(--hairline);
+  background: var(--surface);
 }
 
 .org {
@@ -19,8 +21,8 @@
   gap: 10px;
   align-items: center;
   max-width: 240px;
-  font-size: 17px;
-  font-weight: 700;
+  color: var(--brand);
+  font: var(--heading-font-weight) var(--size-title) var(--mantine-font-family-headings);
 }
 
 .navigation {
@@ -45,27 +47,23 @@
   height: 40px;
   padding: 0 14px;
   border-radius: var(--radius-small);
-  color: var(--on-brand);
+  color: var(--muted);
   font-size: var(--mantine-font-size-sm);
   font-weight: 600;
   text-decoration: none;
+  outline-offset: -2px;
 
   &:hover {
-    background: rgb(255 255 255 / 10%);
-  }
-
-  &:focus-visible {
-    outline: 2px solid currentColor;
-    outline-offset: -4px;
+    background: var(--page);
   }
 
   &[aria-current='page'] {
     color: var(--brand);
-    background: var(--surface);
+    background: var(--tint);
   }
 }
 
-.sheet {
+.screen {
   display: flex;
   flex: 1;
   flex-direction: column;
@@ -73,7 +71,4 @@
   min-height: 0;
   padding: 20px 24px;
   overflow: auto;
-  border-radius: var(--radius-sheet) var(--radius-sheet) 0 0;
-  color: var(--text);
-  background: var(--surface);
 }

@@ -1,4 +1,4 @@
-import { Paper, PasswordInput, Stack, Text, TextInput, Title } from '@mantine/core';
+import { Box, Image, PasswordInput, Stack, Text, TextInput, Title } from '@mantine/core';
 import { useDocumentTitle } from '@mantine/hooks';
 import { requiredText } from '@route-manager/core/schemas/fields';
 import { useMutation } from '@tanstack/react-query';
@@ -14,6 +14,8 @@ import { Notice } from '../../components/Notice.jsx';
 import { Form } from '../../forms/Form.jsx';
 import { useRuleForm } from '../../forms/useRuleForm.js';
 import mark from '../../mark.svg';
+
+const GUTTER = 'max(16px, 50% - 190px)';
 
 const credentials = z.object({ email: requiredText(254), password: z.string().min(1, 'is required') });
 
@@ -55,21 +57,23 @@ function SignInForm({ knownEmail = '' }) {
 export function SignIn() {
   useDocumentTitle('Sign in · Route Manager');
   return (
-    <Stack component="main" className="band" mih="100dvh" align="center" justify="center" gap={4} p="md">
-      <img src={mark} alt="" width={64} height={64} />
-      <Title order={1} mt="xs">
-        Route Manager
-      </Title>
-      <Text size="md" c="var(--on-brand-muted)">
-        Plan, dispatch and follow the day’s deliveries
-      </Text>
-      <Paper radius="var(--radius-sheet)" p={28} mt="lg" mb={64} w="100%" maw={420} c="var(--text)">
+    <main>
+      <Box bg="brand" c="white" px={GUTTER} pt="12dvh" pb={56}>
+        <Image src={mark} alt="" w={56} h={56} bd="2px solid" radius="lg" />
+        <Title order={1} fz="var(--size-display)" mt="xs">
+          Route Manager
+        </Title>
+        <Text size="md" c="var(--on-brand-muted)">
+          Plan, dispatch and follow the day’s deliveries
+        </Text>
+      </Box>
+      <Box bg="var(--page)" bdrs="var(--radius-sheet)" mt={-28} px={GUTTER} py={28}>
         <SignInForm />
         <Text size="xs" c="dimmed" ta="center" mt="md">
           Forgot your password? An admin can reset it.
         </Text>
-      </Paper>
-    </Stack>
+      </Box>
+    </main>
   );
 }
 
