@@ -133,6 +133,38 @@ test('GPS pauses with a notice two hours after both the shift and the last stop 
   expect(phone.state('tracking').on).toBe(true);
 });
 
+test('when iOS has run GPS all evening with no app, the next launch stops it and keeps none of its fixes', async () => {
+  const { phone, server, route, rowsOf } = await startTracked();
+  phone.kill();
+  const cutOff = Date.parse(route.shiftEndAt) + 2 * HOUR;
+  server.clock.advance(cutOff + 3 * HOUR - server.clock.now());
+  const evening = [1, 2, 3].map((hours) => north(hours * 1000, { timestamp: cutOff + hours * HOUR - MINUTE }));
+  phone.requests.length = 0;
+
+  await phone.launch({ screen: false });
+  await phone.fixes(...evening);
+  expect(phone.hardware.gpsRunning).toBe(false);
+  expect([...phone.hardware.rows.keys()].filter((key) => key.startsWith('points/'))).toEqual([]);
+  expect(phone.requests.filter(({ url }) => url === '/locations')).toEqual([]);
+
+  // Nor are they taken for new ones if they are handed over only after Start.
+  await phone.launch();
+  await phone.actions.showRoute(route.id);
+  await phone.actions.setTracking(true);
+  await phone.fixes(...evening, north(0));
+  expect(await rowsOf('locationPoints')).toMatchObject([DEPOT]);
+});
+
+test('the notice that GPS was paused does not greet the driver next morning', async () => {
+  const { phone, server, route } = await startTracked();
+  await phone.wait(Date.parse(route.shiftEndAt) + 2 * HOUR - server.clock.now());
+  expect(phone.state('tracking').notice).toBe('idle');
+  await phone.wait(7 * HOUR);
+  expect(phone.state('tracking').notice).toBeNull();
+  await phone.launch();
+  expect(phone.state('tracking').notice).toBeNull();
+});
+
 test('with location denied deliveries work, and tracking begins when it is allowed in Settings', async () => {
   const { phone, stops } = await startPhoneDay();
   phone.hardware.access = { permission: 'blocked', approximate: false };

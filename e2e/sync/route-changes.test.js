@@ -149,6 +149,16 @@ test('a route that is given to another driver leaves the phone with one banner, 
   expect(phone.state('routes')).toMatchObject({ load: 'takenAway', change: null });
 });
 
+test('the banner of a route that was taken away does not greet the driver next morning', async () => {
+  const { phone, route, admin } = await startPhoneDay();
+  await admin.patch(`/routes/${route.id}`, { driverId: (await addUser(admin, 'driver')).user.id });
+  await phone.wait(POLL);
+  expect(phone.state('routes').change).not.toBeNull();
+  phone.online = false;
+  await phone.wait(22 * HOUR);
+  expect(phone.state('routes').change).toBeNull();
+});
+
 test("a checked-in stop that is reopened and moved to the driver's other van does not block the next check-in", async () => {
   const { phone, stops, routes, driver, admin, move } = await twoVans();
   await admin.patch(`/routes/${routes[1].id}`, { driverId: driver.user.id });

@@ -37,10 +37,11 @@ let watch = null;
 // fix, and is shut down 2 s after each, so it asks for few. It may not name the foreground service from the background.
 const SPARSE_OPTIONS = { accuracy: OPTIONS.accuracy, timeInterval: 30_000, distanceInterval: 0 };
 
+// A task that Android has restored after ending the app runs every 2 s, whatever its options say (expo issue 46788). Only
+// then can JavaScript see the interval, so this asks once after each restore.
 async function thinOut() {
   const options = await TaskManager.getTaskOptionsAsync(TASK);
-  const isDense = options && options.timeInterval < SPARSE_OPTIONS.timeInterval;
-  if (isDense && !startedHere) await Location.startLocationUpdatesAsync(TASK, SPARSE_OPTIONS);
+  if (options?.timeInterval && !startedHere) await Location.startLocationUpdatesAsync(TASK, SPARSE_OPTIONS);
 }
 
 // An error, such as no signal in a tunnel, comes with no locations. Later fixes still arrive.

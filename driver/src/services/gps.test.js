@@ -2,7 +2,7 @@
 import { HOUR, MINUTE, SECOND } from '@route-manager/core/time';
 import { Platform } from 'react-native';
 import { system } from '../../testing/fakes/expo-location';
-import { QUOTA_MS, runInBackground } from '../../testing/fakes/expo-task-manager';
+import { endProcess, QUOTA_MS, runInBackground } from '../../testing/fakes/expo-task-manager';
 import { createScriptedServer, NOW } from '../../testing/scripted-server';
 import { createEngine } from '../store/engine';
 import { device } from './device';
@@ -19,10 +19,16 @@ beforeEach(() => {
   system.grant = 'always';
 });
 
-onAndroid('launched with no screen, the app asks for a fix each 30 s', async () => {
+onAndroid('each time that Android ends the app, it asks again for a fix each 30 s, and only once', async () => {
   device.gps.onFixes(jest.fn());
   system.task = { name: 'route-position', options: { timeInterval: 3 * SECOND } };
-  expect((await runInBackground(10 * MINUTE, { hadScreen: false })).jobs).toBeLessThan(25);
+  for (let ended = 0; ended < 2; ended++) {
+    endProcess();
+    await runInBackground(5 * SECOND, { hadScreen: false });
+    const asked = system.task;
+    expect((await runInBackground(10 * MINUTE, { hadScreen: false })).jobs).toBe(20);
+    expect(system.task).toBe(asked);
+  }
 });
 
 onAndroid("a 10-hour shift on a slow link uses under half of Android's quota, with a fix each 30 s", async () => {

@@ -1,5 +1,6 @@
 // Publishes the routes store from the cache and the outbox, and sounds the one alert for a change.
 import { isAtDoor, withdrawalOf } from '@route-manager/core/driver-stop';
+import { isOffDuty } from '@route-manager/core/standing';
 import { awaitsCheckOut, checkedInStop, isOpen } from '@route-manager/core/stop-state';
 import { upcomingStops } from '@route-manager/core/upcoming';
 import { createRouteCache } from './route-cache.js';
@@ -70,7 +71,8 @@ export function createRoutes(day, outbox) {
     const today = org && dateAt(org, now);
     const { route, worked } = pick(routes, { today, now });
     const stops = route?.stops ?? [];
-    const announced = [worked, route, ...cached.filter(({ date, gone }) => gone || date === today)];
+    const isNews = (each) => each.date === today || (each.gone && !isOffDuty(each, { now }));
+    const announced = [worked, route, ...cached.filter(isNews)];
     const changeOf = (shown) => entries[cached.indexOf(shown)]?.change;
 
     publish('routes', {

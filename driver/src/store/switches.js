@@ -29,6 +29,7 @@ export function createSwitches({ api, rows, owner, signal, clock, settleClock, s
   return {
     load: saved.load,
     running,
+    last: () => all().at(-1),
     lastFor: (route) => all().findLast(({ routeId, date }) => routeId === route.id || date === route.date),
     notice: () => saved.get().notice,
     forgetNotice: () => update({ notice: null }),

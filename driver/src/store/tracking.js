@@ -5,7 +5,7 @@ import { FRESH_MS } from '@route-manager/core/policy';
 import { isWithinDay } from '@route-manager/core/said';
 import { isOffDuty } from '@route-manager/core/standing';
 import { checkedInStop } from '@route-manager/core/stop-state';
-import { MINUTE, toIso } from '@route-manager/core/time';
+import { HOUR, MINUTE, toIso } from '@route-manager/core/time';
 import { Failure } from '../services/failure.js';
 import { createLane } from './lane.js';
 import { createPointBuffer } from './point-buffer.js';
@@ -14,6 +14,7 @@ import { hasWorkLeft } from './route-view.js';
 import { createSwitches } from './switches.js';
 
 const SILENT_MS = 2 * MINUTE;
+const NIGHT_NOTICE_MS = 4 * HOUR;
 
 export function createTracking(day, { routes, outbox, onRouteVersion }) {
   const { api, device, signal, sessionId, clock, settleClock, stores, publish, receiver, inBackground } = day;
@@ -82,12 +83,21 @@ export function createTracking(day, { routes, outbox, onRouteVersion }) {
     lastFixAt = clock.now();
   }
 
+  // A notice ends with its route's date, or some hours after work that ran into the night.
+  function expireNotice() {
+    const last = switches.last();
+    if (switches.running() || !(last?.date < stores.routes.getState().today)) return;
+    const route = routes.byId(last.routeId);
+    if (!route || isOffDuty(route, { now: clock.now() - NIGHT_NOTICE_MS })) publish('tracking', { notice: null });
+  }
+
   /** Brings the switch and the receiver in line with the routes. */
   async function review() {
     if (signal.aborted) return;
     seenCounter ??= outbox.counter();
     if (switches.running()) inBackground(stopIfOver(switches.running()));
     inBackground(followDriver());
+    expireNotice();
     publish('tracking', { available: Boolean(switches.running() || openRoute()) });
     await receiver.want(Boolean(switches.running()));
     noteSilence();
