@@ -1,4 +1,5 @@
-# Sourced by .ci/run. Installs what is missing of PostgreSQL, Firefox, nginx, Caddy and their tools (Debian), and SeaweedFS (conda-forge).
+# Sourced by .ci/run. Installs what is missing of PostgreSQL, Firefox, WebKit, nginx, Caddy and their tools (Debian), and
+# SeaweedFS (conda-forge).
 # Starts PostgreSQL and SeaweedFS on loopback in a temporary folder, and stops them when the shell exits.
 POSTGRES_PORT=${POSTGRES_PORT:-15432}
 S3_PORT=${S3_PORT:-18333}
@@ -15,6 +16,8 @@ PATH=$PATH:/usr/sbin
 missing=()
 compgen -G '/usr/lib/postgresql/*/bin/initdb' >/dev/null || missing+=(postgresql)
 for program in nginx caddy firefox-esr openssl; do command -v "$program" >/dev/null || missing+=("$program"); done
+command -v WebKitWebDriver >/dev/null || missing+=(webkit2gtk-driver)
+command -v xvfb-run >/dev/null || missing+=(xvfb xauth)
 command -v systemd-analyze >/dev/null || missing+=(systemd)
 if [ ${#missing[@]} -gt 0 ]; then
   "${as_root[@]}" apt-get update -qq

@@ -5,7 +5,10 @@ import { startServer } from '../testing/server.js';
 
 // Written out by hand, so that a route can't be opened up by changing only its own file. Any other is for planners.
 const OPEN_TO = [
-  [/^GET \/(health|openapi\.json|\.well-known\/.*|map(\/.*)?|track\/.*|(console|driver)(\/\*)?|t\/.*)?$/, 'anyone'],
+  [
+    /^GET \/(health|openapi\.json|\.well-known\/.*|map(\/.*)?|track\/.*|privacy|(console|driver|route-map)(\/\*)?|t\/.*)?$/,
+    'anyone',
+  ],
   [/^POST \/auth\/(login|passkey-login(\/options)?)$/, 'anyone'],
   [/^\w+ \/auth\/|^GET \/proofs\/:id\/file$/, ['driver', 'planner', 'admin']],
   [
