@@ -30,7 +30,7 @@ export function App() {
   return (
     <SafeAreaProvider>
       <PaperProvider theme={paperTheme}>
-        <StatusBar style="light" />
+        <StatusBar style="dark" />
         <View role="main" style={styles.frame}>
           <CrashBoundary>{ready && <RootNavigator />}</CrashBoundary>
           <Toast />

@@ -9,28 +9,27 @@ import { appDir } from './expo.mjs';
 const asset = (name) => path.join(appDir, 'assets', name);
 
 // A road that winds from the depot to a pin with a tick cut out of it, in a 100 by 100 box.
-const MARK = `
+const mark = (ink, road) => `
   <mask id="tick">
     <rect width="100" height="100" fill="white"/>
-    <path d="M59 26l6.5 6.5 12-13" fill="none" stroke="black" stroke-width="6" stroke-linecap="round" stroke-linejoin="round"/>
+    <path d="M59 26l6.5 6.5 12-13" fill="none" stroke="black" stroke-width="7" stroke-linecap="round" stroke-linejoin="round"/>
   </mask>
-  <path d="M68 3a23 23 0 0 1 23 23c0 14-14 26-20.5 31.5a4 4 0 0 1-5 0C59 52 45 40 45 26A23 23 0 0 1 68 3z" fill="white" mask="url(#tick)"/>
-  <path d="M36 44H24a11 11 0 0 0 0 22h50a11 11 0 0 1 0 22H34" fill="none" stroke="white" stroke-width="7" stroke-linecap="round"/>
-  <circle cx="17" cy="88" r="8" fill="white"/>`;
+  <path d="M68 3a23 23 0 0 1 23 23c0 14-14 26-20.5 31.5a4 4 0 0 1-5 0C59 52 45 40 45 26A23 23 0 0 1 68 3z" fill="${ink}" mask="url(#tick)"/>
+  <path d="M36 46H24a11 11 0 0 0 0 22h50a11 11 0 0 1 0 22H34" fill="none" stroke="${road}" stroke-width="9" stroke-linecap="round"/>
+  <circle cx="16" cy="90" r="9" fill="${ink}"/>`;
 
-const GROUND = `
-  <rect width="100" height="100" fill="${colors.brand}"/>
-  <circle cx="92" cy="10" r="44" fill="white" opacity=".08"/>
-  <circle cx="96" cy="6" r="26" fill="white" opacity=".08"/>`;
+const ON_BLUE = mark(colors.onBrand, colors.onBrandMuted);
+const ground = (fill) => `<rect width="100" height="100" fill="${fill}"/>`;
 
-const centred = (size) =>
-  `<svg x="${50 - size / 2}" y="${50 - size / 2}" width="${size}" height="${size}" viewBox="0 0 100 100">${MARK}</svg>`;
+const centred = (size, shapes = ON_BLUE) =>
+  `<svg x="${50 - size / 2}" y="${50 - size / 2}" width="${size}" height="${size}" viewBox="0 0 100 100">${shapes}</svg>`;
 
 const PICTURES = [
-  { name: 'icon.png', px: 1024, shapes: GROUND + centred(62) },
+  { name: 'icon.png', px: 1024, shapes: ground(colors.brand) + centred(56) },
   // Android may crop an adaptive icon to a circle of 61% of its width.
   { name: 'adaptive-icon.png', px: 1024, shapes: centred(44) },
-  { name: 'mark.png', px: 480, shapes: MARK },
+  { name: 'mark.png', px: 480, shapes: ON_BLUE },
+  { name: 'badge.png', px: 144, shapes: ground(colors.surface) + centred(62, mark(colors.brand, colors.accent)) },
 ];
 
 async function drawPictures() {

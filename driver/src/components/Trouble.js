@@ -1,11 +1,11 @@
 import { words } from '../i18n';
-import { Band } from './ui/Band';
+import { Header } from './ui/Header';
 import { Message } from './ui/Message';
 import { Screen, Scroll } from './ui/Screen';
 
 /** Takes the place of the whole app when it can't go on. */
 export const Trouble = ({ body, onRetry }) => (
-  <Screen head={<Band title={words.signIn.title} />}>
+  <Screen head={<Header title={words.signIn.title} />}>
     <Scroll>
       <Message
         icon="warning-outline"

@@ -24,25 +24,65 @@ export const trackingNotification = {
   body: 'Customers can see when you will arrive.',
 };
 
-export const battery = {
-  title: 'GPS uses more battery',
-  body: 'Tracking your route in the background can drain the battery fast, so keep the phone on charge in the van. It runs only while you work a route, and you can pause it.',
-  whileUsing: 'Location while using',
-  whileUsingWhy: 'Gives customers a live ETA',
-  always: 'Location always',
-  alwaysWhy: 'Keeps it live while you navigate',
-  allowed: 'Allowed',
+export const location = {
+  title: 'Location',
+  on: 'Location is on',
+  off: 'Location is off',
+  heading: 'Share your location on a route',
+  why: 'Route Manager collects your location to give customers a live ETA, even when the app is closed or not in use.',
+  whyOnScreen: 'Your location gives customers a live ETA. In a browser, it tracks only while this app is on screen.',
+  who: 'Your office sees where you are. A customer sees the van only when you are at most one stop away.',
+  when: 'It runs only while you work a route, and you can pause it.',
+  battery: 'GPS uses more battery. Keep the phone on charge in the van.',
+  steps: [
+    ['Allow location while using the app', 'Gives customers a live ETA'],
+    ['Then allow it all the time', 'Keeps the ETA live while you navigate'],
+  ],
+  guideHeading: 'How to allow location',
+  guide: {
+    android: [
+      ["Open this app's settings"],
+      ['Tap Permissions, then Location'],
+      ['Choose Allow all the time', 'Leave Use precise location on, then come back here.'],
+    ],
+    ios: [
+      ["Open this app's settings"],
+      ['Tap Location'],
+      ['Choose Always', 'Leave Precise Location on, then come back here.'],
+    ],
+    web: [
+      ["Open the browser's settings for this site", 'Tap the icon beside the address.'],
+      ['Set Location to Allow'],
+      ['Come back here', 'The app checks again by itself.'],
+    ],
+  },
   next: 'Continue',
-  allowAlways: 'Allow always',
+  without: 'Continue without it',
   later: 'Not now',
+};
+
+export const install = {
+  title: 'Add to home screen',
+  prompt: 'Opens like any other app',
+  share: 'Tap Share, then Add to Home Screen.',
+  menu: "Open the browser's menu, then tap Add to Home screen.",
+};
+
+export const reload = {
+  update: ['A new version is ready.', 'Update'],
+  storage: ['The browser lost its storage. Your saved work is safe.', 'Reload'],
 };
 
 export const settings = {
   title: 'Settings',
   tabLabel: (unsent) => `Settings, ${unsent} not sent`,
+  onTheRoad: 'On the road',
+  account: 'Account',
+  directions: 'Directions',
+  directionsApps: { phone: "This phone's map app", google: 'Google Maps', waze: 'Waze' },
   sound: 'Alert sound',
   soundOn: 'One chime when your route changes',
-  soundOff: 'Muted. The banner still shows.',
+  soundOff: 'Muted. The notice still shows.',
   pending: (n) => `Waiting to send: ${n}`,
   allSent: 'Everything has been sent',
   someRefused: 'See what was not accepted, below',

@@ -14,6 +14,7 @@ const SENTENCES = {
   passkey_unsupported: "This phone can't use passkeys with this server.",
   passkey_exists: 'This phone already has a passkey for your account.',
   not_saved: "Not saved: this phone's storage may be full. Free some space and try again.",
+  storage_lost: 'Not saved: the browser lost its storage. Reload the app and try again.',
   stop_changed: 'This stop has just changed, so nothing was recorded.',
   signed_out: 'You have been signed out.',
   no_route: 'There is no route to track.',

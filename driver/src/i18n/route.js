@@ -2,7 +2,6 @@ import { count, minutes, someOf, stopsNumbered } from './grammar';
 
 export const today = {
   title: 'Today',
-  greeting: (name) => `Hello, ${name}`,
   refresh: 'Refresh',
   stops: 'Stops',
   distance: 'Distance',
@@ -11,6 +10,8 @@ export const today = {
   headingTo: (number) => `Heading for stop ${number}`,
   promised: (slot) => `Promised ${slot}`,
   currentStop: (number) => `Checked in at stop ${number}`,
+  leaveAt: (time) => `Leave at ${time}`,
+  leaveNow: 'Time to leave',
   openStop: 'Open stop',
   allStops: 'All stops',
   finished: 'Route finished',
@@ -20,6 +21,8 @@ export const today = {
     `You checked in at ${stopsNumbered(numbers)} by mistake. Ask your dispatcher to reopen ${numbers.length === 1 ? 'it' : 'them'}.`,
   givenAway: 'No longer your route',
   givenAwayBody: 'Your dispatcher has taken this route off you. What you recorded is kept.',
+  offRoad: (vehicle) => `${vehicle} is off the road`,
+  offRoadBody: 'Your office has taken it off the road. What you recorded is kept.',
   otherRoutes: 'Other routes',
   otherRoute: (vehicle, stops) => `${vehicle} · ${count(stops, 'stop')}`,
   notToday: (date) => `This route is for ${date}.`,
@@ -36,12 +39,11 @@ export const today = {
 export const stops = {
   title: 'Stops',
   progress: (done, total) => `${done} of ${total} done`,
-  next: 'Next',
-  here: 'Here',
   urgent: 'Urgent',
   eta: (time) => `ETA ${time}`,
   lateEta: (time) => `ETA ${time}, late`,
-  earlier: (n) => `Show ${count(n, 'earlier stop')}`,
+  earlier: (n) => `${n} earlier`,
+  showEarlier: (n) => `Show ${count(n, 'earlier stop')}`,
   named: ({ number, order }) => `Stop ${number} · ${order.customerName}`,
   atDoor: (n) => `${n} orders at this door`,
   owed: 'Still owed',
@@ -72,6 +74,12 @@ export const collect = {
   heading: 'Collect parcels',
   from: (vehicle) => `From ${vehicle}`,
   stops: (numbers) => `For ${stopsNumbered(numbers)}`,
+  named: (vehicle) => `Collect from ${vehicle}`,
+  coming: (n) => `Coming to collect ${count(n, 'order')} from you`,
+  noTime: 'No time yet',
+  parcel: ({ number, customerName, reference, barcodes }) =>
+    [number && `Stop ${number}`, customerName, someOf(barcodes, 3) ?? reference].filter(Boolean).join(' · '),
+  call: 'Call driver',
   done: 'Collected',
   chip: 'To collect',
 };
@@ -123,19 +131,22 @@ export const change = {
   reordered: 'The order of stops changed.',
   lists: changeLists,
   summary: (what) => [...changeLists(what).map(sentenceOf), ...(what.reordered ? [change.reordered] : [])].join(' '),
-  seen: 'Got it',
 };
 
 export const tracking = {
   title: 'Tracking',
   on: 'On. Tap to pause.',
+  onScreen: 'On. Tracks only while this app is on screen.',
   off: 'Off. Tap to start.',
   unavailable: 'Off until you have a route to drive',
   needsLocation: 'Off until location is allowed',
   allow: 'Allow location',
-  denied: 'Location is not allowed, so tracking and ETA are off.',
-  whileUsing: 'Tracking may stop while this app is in the background. Allow location "always" to keep ETAs live.',
-  approximate: 'Only your approximate location is allowed, which is too rough for tracking. Turn on precise location.',
+  limits: {
+    denied: 'Location is not allowed, so tracking and ETA are off.',
+    whileUsing: 'Tracking may stop while this app is in the background. Allow location "always" to keep ETAs live.',
+    approximate:
+      'Only your approximate location is allowed, which is too rough for tracking. Turn on precise location.',
+  },
   notices: {
     idle: 'Tracking paused itself, because your shift ended over 2 hours ago.',
     failed: "GPS wouldn't start. Check that location is on, then start tracking again.",

@@ -3,14 +3,14 @@ import { count, someOf } from './grammar';
 
 export const stop = {
   title: (number) => `Stop ${number}`,
-  eta: 'ETA',
-  late: (time) => `${time}, late`,
+  customer: 'Customer',
+  phone: 'Phone',
+  address: 'Address',
   reference: 'Reference',
   promised: 'Promised',
   call: 'Call',
   items: 'Items',
   itemList: (barcodes) => (barcodes.length > 0 ? someOf(barcodes, 6) : 'No barcodes listed'),
-  notes: 'Notes',
   navigate: 'Navigate',
   navigateInBrowser: 'If no navigation app opens, use Copy address.',
   copy: 'Copy address',
@@ -61,7 +61,7 @@ export const mismatch = {
 
 export const handover = {
   title: 'Handover',
-  idle: 'Who took it, or where it is',
+  idle: 'Who or where',
   summary: ({ to, detail }) => [HANDOVERS[to], detail].filter(Boolean).join(' · '),
   detail: 'Detail for the customer to read (optional)',
   usualDetails: {
@@ -105,7 +105,7 @@ export const reschedule = {
 
 export const scanner = {
   task: 'Scan',
-  taskIdle: (n) => (n > 0 ? `${count(n, 'item')} expected` : 'No barcodes listed'),
+  taskIdle: (n) => (n > 0 ? count(n, 'item') : 'None listed'),
   count: (matched, expected, unexpected = 0) =>
     `${matched} of ${expected} matched${unexpected > 0 ? `, ${unexpected} unexpected` : ''}`,
   torch: 'Torch',
@@ -136,7 +136,6 @@ export const camera = {
 export const proof = {
   title: 'Proof',
   task: 'Add proof',
-  taskIdle: 'Signature, photos, note or voice',
   taskDone: (n) => `${count(n, 'item')} saved`,
   kinds: { signature: 'Signature', photo: 'Photos', note: 'Note', voice: 'Voice note' },
   required: 'Required',

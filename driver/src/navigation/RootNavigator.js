@@ -1,7 +1,7 @@
 // The session decides which screens exist. Tabs are the base, and a stop's tasks are pushed over them.
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { WithdrawnNotice } from '../components/route/WithdrawnNotice';
+import { NoticeLine } from '../components/route/NoticeLine';
 import { Trouble } from '../components/Trouble';
 import { noteUncovering } from '../components/ui/DoubleTap';
 import { ScreenNotice } from '../components/ui/Screen';
@@ -19,9 +19,8 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator();
 
-const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.surface } };
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 const TITLE = { formatter: () => words.signIn.title };
-const NOTICE = <WithdrawnNotice />;
 const PUSHED = { headerShown: false, ...pushedScreenOptions };
 
 export function RootNavigator() {
@@ -32,7 +31,7 @@ export function RootNavigator() {
   const signedIn = status === 'signedIn';
   return (
     <NavigationContainer theme={THEME} linking={linking} documentTitle={TITLE} onStateChange={noteUncovering}>
-      <ScreenNotice value={NOTICE}>
+      <ScreenNotice value={signedIn && warned ? NoticeLine : null}>
         <Stack.Navigator screenOptions={PUSHED} screenLayout={screenLayout}>
           {!signedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
           {signedIn && !warned && <Stack.Screen name="BatteryWarning" component={BatteryWarningScreen} />}

@@ -1,16 +1,18 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CheckOutDock } from '../components/route/CheckOutDock';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
 import { words } from '../i18n';
-import { useRoutes, useUnsentCount } from '../store';
-import { bottomBarHeight, colors, radii, shadows, tones } from '../theme';
+import { useStopNavigation } from '../screens/useStopNavigation';
+import { useRoutes, useStop, useUnsentCount } from '../store';
+import { bottomBarHeight, colors, radii, tabOverlap, tones } from '../theme';
 
 const MAX_BADGE = 99;
 const TABS = {
-  Today: { icon: 'today', label: words.today.title },
-  Stops: { icon: 'list-circle', label: words.stops.title },
+  Today: { icon: 'home', label: words.today.title },
+  Stops: { icon: 'list', label: words.stops.title },
   Settings: { icon: 'settings', label: words.settings.title },
 };
 
@@ -25,12 +27,12 @@ const Tab = memo(function Tab({ name, badge, selected, navigation }) {
       onPress={() => navigation.navigate(name)}
       style={styles.tab}
     >
-      <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />
+      <Icon name={selected ? icon : `${icon}-outline`} color={color} />
       <Text variant="bar" color={color}>
         {label}
       </Text>
       {badge > 0 && (
-        <Text variant="bar" color={tones.urgent.text} style={styles.badge}>
+        <Text variant="bar" color={colors.surface} style={styles.badge}>
           {badge > MAX_BADGE ? `${MAX_BADGE}+` : badge}
         </Text>
       )}
@@ -38,39 +40,58 @@ const Tab = memo(function Tab({ name, badge, selected, navigation }) {
   );
 });
 
+function CheckOut() {
+  const stop = useStop(useRoutes((routes) => routes.checkOutStopId));
+  const { goOn } = useStopNavigation();
+  return stop ? <CheckOutDock key={stop.id} stop={stop} onCheckedOut={goOn} /> : null;
+}
+
 export function TabBar({ state, navigation, insets }) {
   const unsent = useUnsentCount();
   const shown = state.routes[state.index].name;
-  // The lists' Check out button sits on this bar, and then casts the shadow for both.
-  const underDock = useRoutes((routes) => Boolean(routes.checkOutStopId)) && shown !== 'Settings';
+  const underDock = useRoutes((routes) => Boolean(routes.checkOutStopId));
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }, !underDock && styles.raised]}>
-      {state.routes.map(({ name }) => (
-        <Tab
-          key={name}
-          name={name}
-          badge={name === 'Settings' ? unsent : 0}
-          selected={name === shown}
-          navigation={navigation}
-        />
-      ))}
+    <View style={[styles.foot, underDock && styles.docked, insets.bottom > 0 && { paddingBottom: insets.bottom }]}>
+      <CheckOut />
+      <View role="tablist" style={styles.bar}>
+        {state.routes.map(({ name }) => (
+          <Tab
+            key={name}
+            name={name}
+            badge={name === 'Settings' ? unsent : 0}
+            selected={name === shown}
+            navigation={navigation}
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
+const MARGIN = 7;
+
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', backgroundColor: colors.surface },
-  raised: { boxShadow: shadows.upward },
-  tab: { flex: 1, height: bottomBarHeight, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  foot: { marginTop: -tabOverlap - MARGIN, pointerEvents: 'box-none' },
+  docked: { backgroundColor: colors.page, pointerEvents: 'auto' },
+  bar: {
+    height: bottomBarHeight - 2 * MARGIN,
+    flexDirection: 'row',
+    marginVertical: MARGIN,
+    marginHorizontal: 14,
+    borderRadius: 24,
+    backgroundColor: colors.surface,
+    boxShadow: '0 3px 12px rgba(23, 39, 88, 0.16)',
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1 },
   badge: {
     position: 'absolute',
-    top: 4,
-    left: '54%',
+    top: 3,
+    left: '56%',
     minWidth: 20,
     paddingHorizontal: 5,
     textAlign: 'center',
     overflow: 'hidden',
     borderRadius: radii.small,
-    backgroundColor: tones.urgent.ground,
+    backgroundColor: tones.warning.text,
   },
 });

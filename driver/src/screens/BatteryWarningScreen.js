@@ -1,93 +1,105 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
+import { PrivacyLink } from '../components/AppLinks';
 import { useAction } from '../components/hooks/useAction';
-import { Button } from '../components/ui/Button';
+import { limitOf, LocationGuide } from '../components/route/Location';
+import { Button, MainButton } from '../components/ui/Button';
 import { Dock } from '../components/ui/Dock';
+import { Header } from '../components/ui/Header';
 import { Icon } from '../components/ui/Icon';
-import { MainButton } from '../components/ui/MainButton';
-import { ErrorNotice } from '../components/ui/Notice';
-import { Row } from '../components/ui/Row';
+import { ErrorNotice, Notice } from '../components/ui/Notice';
+import { Screen, Scroll } from '../components/ui/Screen';
+import { Steps } from '../components/ui/Steps';
 import { Text } from '../components/ui/Text';
 import { showError } from '../components/ui/Toast';
-import { Welcome } from '../components/ui/Welcome';
 import { words } from '../i18n';
+import { openSystemSettings } from '../services/links';
 import { actions, useTracking } from '../store';
-import { colors, radii, veils } from '../theme';
+import { colors, gap } from '../theme';
 
+const { location } = words;
 const finish = () => actions.seeBatteryWarning().catch(showError);
+// Apple wants this screen to lead always to the system's question, and Google wants a way to decline.
+const CAN_DECLINE = Platform.OS !== 'ios';
 
-const Step = ({ allowed, icon, title, why }) =>
-  allowed ? (
-    <Row look="done" icon="checkmark-circle" title={title} detail={words.battery.allowed} />
-  ) : (
-    <Row look="task" icon={icon} title={title} detail={why} />
-  );
+const Point = ({ icon, text }) => (
+  <View style={styles.point}>
+    <Icon name={icon} />
+    <Text style={styles.text}>{text}</Text>
+  </View>
+);
 
-/** Shown once. It asks for location "while using", and only after that for "always", as the systems require. */
+const Reasons = ({ inBackground, step }) => (
+  <>
+    <Text variant="figure" heading={2}>
+      {location.heading}
+    </Text>
+    <Text color={colors.muted}>{inBackground ? location.why : location.whyOnScreen}</Text>
+    <Point icon="battery-half" text={location.battery} />
+    <Point icon="eye-outline" text={location.who} />
+    <Point icon="pause-circle-outline" text={location.when} />
+    {inBackground && <Steps steps={location.steps} present={step} />}
+  </>
+);
+
+const Guide = ({ limit }) => (
+  <>
+    <Notice icon="location-outline" text={words.tracking.limits[limit]} />
+    <Text variant="figure" heading={2}>
+      {location.guideHeading}
+    </Text>
+    <LocationGuide asked />
+  </>
+);
+
+/**
+ * Shown once. It asks for location "while using", and only after that for "always", as the systems require. After a
+ * refusal it gives the way to the system's settings. A browser has none, and goes on to Today, whose notice has the steps.
+ */
 export function BatteryWarningScreen() {
   const permission = useTracking((tracking) => tracking.permission);
-  const backgroundPossible = useTracking((tracking) => tracking.backgroundPossible);
-  const [asked, setAsked] = useState(false);
+  const inBackground = useTracking((tracking) => tracking.backgroundPossible);
+  const limit = useTracking(limitOf);
+  const [step, setStep] = useState(0);
   const { run, busy, error } = useAction({ slow: true });
-  const { battery } = words;
 
-  const secondStep = asked && backgroundPossible && permission === 'whileUsing';
+  const isAsking = step === 0 || (step === 1 && inBackground && permission === 'whileUsing');
+  const isGuiding = !isAsking && Boolean(limit && openSystemSettings);
   useEffect(() => {
-    if (asked && !secondStep) finish();
-  }, [asked, secondStep]);
+    if (!isAsking && !isGuiding) finish();
+  }, [isAsking, isGuiding]);
 
-  async function askWhileUsing() {
-    await actions.askLocation();
-    setAsked(true);
+  async function ask() {
+    await (step === 0 ? actions.askLocation() : actions.askBackgroundLocation());
+    setStep(step + 1);
   }
 
-  async function askAlways() {
-    await actions.askBackgroundLocation();
-    await actions.seeBatteryWarning();
-  }
-
-  const picture = (
-    <View style={styles.ring}>
-      <View style={styles.disc}>
-        <Icon name="battery-half" size={40} color={colors.onBrand} />
-      </View>
+  const bar = (
+    <View style={styles.links}>
+      <PrivacyLink />
+      {CAN_DECLINE && !isGuiding && <Button look="plain" label={location.later} onPress={finish} />}
     </View>
   );
   const footer = (
-    <Dock bar={<Button look="plain" label={battery.later} onPress={finish} style={styles.later} />}>
+    <Dock bar={bar}>
       <ErrorNotice error={error} />
-      <MainButton
-        label={secondStep ? battery.allowAlways : battery.next}
-        icon="arrow-forward"
-        busy={busy}
-        onPress={() => run(secondStep ? askAlways : askWhileUsing)}
-      />
+      {isGuiding ? (
+        <MainButton label={location.without} onPress={finish} />
+      ) : (
+        <MainButton label={location.next} busy={busy} onPress={() => run(ask)} />
+      )}
     </Dock>
   );
 
   return (
-    <Welcome picture={picture} title={battery.title} footer={footer}>
-      <Text color={colors.muted}>{battery.body}</Text>
-      <Step
-        allowed={permission === 'whileUsing' || permission === 'always'}
-        icon="location-outline"
-        title={battery.whileUsing}
-        why={battery.whileUsingWhy}
-      />
-      {backgroundPossible && (
-        <Step
-          allowed={permission === 'always'}
-          icon="navigate-outline"
-          title={battery.always}
-          why={battery.alwaysWhy}
-        />
-      )}
-    </Welcome>
+    <Screen head={<Header title={words.signIn.title} />} footer={footer}>
+      <Scroll>{isGuiding ? <Guide limit={limit} /> : <Reasons inBackground={inBackground} step={step} />}</Scroll>
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  ring: { marginBottom: 10, padding: 10, borderRadius: radii.round, borderWidth: 2, borderColor: veils.light },
-  disc: { padding: 20, borderRadius: radii.round, backgroundColor: veils.light },
-  later: { flex: 1 },
+  point: { flexDirection: 'row', alignItems: 'center', gap },
+  text: { flex: 1 },
+  links: { flex: 1, flexDirection: 'row', justifyContent: 'space-evenly' },
 });

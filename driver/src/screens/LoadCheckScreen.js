@@ -2,7 +2,7 @@ import { matchParcels } from '@route-manager/core/scans';
 import { useMemo } from 'react';
 import { NoRoute } from '../components/route/NoRoute';
 import { Scanner } from '../components/stop/Scanner';
-import { Band } from '../components/ui/Band';
+import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
 import { showError } from '../components/ui/Toast';
 import { words } from '../i18n';
@@ -34,7 +34,7 @@ export function LoadCheckScreen({ navigation }) {
   const route = useRoutes((routes) => routes.route);
   if (route) return <LoadCheck route={route} onDone={navigation.goBack} />;
   return (
-    <Screen head={<Band title={load.title} onBack={navigation.goBack} />}>
+    <Screen head={<Header title={load.title} onBack={navigation.goBack} />}>
       <NoRoute />
     </Screen>
   );

@@ -4,14 +4,14 @@ import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAction } from '../components/hooks/useAction';
 import { useLeaveQuestion } from '../components/hooks/useLeaveQuestion';
-import { WithdrawnNotice } from '../components/route/WithdrawnNotice';
+import { NoticeLine } from '../components/route/NoticeLine';
 import { Viewfinder } from '../components/stop/Viewfinder';
 import { Button } from '../components/ui/Button';
 import { ErrorNotice } from '../components/ui/Notice';
 import { Touchable } from '../components/ui/Touchable';
 import { words } from '../i18n';
 import { actions, useVisit } from '../store';
-import { colors, gap, gutter, radii, veils } from '../theme';
+import { colors, gap, gutter, radii } from '../theme';
 
 const Shutter = ({ busy, disabled, onPress }) => (
   <Touchable
@@ -68,7 +68,7 @@ export function PhotoScreen({ navigation, stop }) {
           />
         )}
       </Viewfinder>
-      <WithdrawnNotice />
+      <NoticeLine />
       <View style={styles.foot}>
         <ErrorNotice error={photo ? error : error && { code: 'photo_failed' }} />
         <View style={styles.controls}>
@@ -80,7 +80,7 @@ export function PhotoScreen({ navigation, stop }) {
                 label={words.camera.retake}
                 guard
                 onPress={retake}
-                style={[styles.choice, styles.retake]}
+                style={styles.choice}
               />
               <Button
                 look="white"
@@ -110,6 +110,5 @@ const styles = StyleSheet.create({
   ring: { width: 80, height: 80, padding: 5, borderRadius: radii.round, borderWidth: 4, borderColor: colors.onBrand },
   shutter: { flex: 1, justifyContent: 'center', borderRadius: radii.round, backgroundColor: colors.onBrand },
   unavailable: { opacity: 0.3 },
-  choice: { flex: 1, minHeight: 58, borderRadius: radii.medium },
-  retake: { backgroundColor: veils.light },
+  choice: { flex: 1, minHeight: 56, borderRadius: radii.medium },
 });

@@ -1,8 +1,9 @@
 import { PROOF_KINDS } from '@route-manager/core/proof-policy';
 import { ProofTask } from '../components/proof/ProofTask';
-import { Band } from '../components/ui/Band';
+import { Header } from '../components/ui/Header';
 import { Dock } from '../components/ui/Dock';
-import { MainButton } from '../components/ui/MainButton';
+import { MainButton } from '../components/ui/Button';
+import { Group } from '../components/ui/Row';
 import { Screen, Scroll } from '../components/ui/Screen';
 import { words } from '../i18n';
 import { useVisit } from '../store';
@@ -21,18 +22,20 @@ export function ProofScreen({ navigation, stop }) {
 
   return (
     <Screen
-      head={<Band title={words.proof.title} subtitle={stop.order.customerName} onBack={navigation.goBack} />}
+      head={<Header title={words.proof.title} subtitle={stop.order.customerName} onBack={navigation.goBack} />}
       footer={footer}
     >
       <Scroll>
-        {requiredFirst.map((kind) => (
-          <ProofTask
-            key={kind}
-            stopId={stop.id}
-            kind={kind}
-            onOpen={(screen) => navigation.navigate(screen, { stopId: stop.id })}
-          />
-        ))}
+        <Group>
+          {requiredFirst.map((kind) => (
+            <ProofTask
+              key={kind}
+              stopId={stop.id}
+              kind={kind}
+              onOpen={(screen) => navigation.navigate(screen, { stopId: stop.id })}
+            />
+          ))}
+        </Group>
       </Scroll>
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { NoRoute } from '../components/route/NoRoute';
 import { RouteMap } from '../components/route/RouteMap';
-import { Band } from '../components/ui/Band';
+import { Header } from '../components/ui/Header';
 import { Screen } from '../components/ui/Screen';
 import { words } from '../i18n';
 import { useRoutes } from '../store';
@@ -8,7 +8,7 @@ import { useRoutes } from '../store';
 export function RouteMapScreen({ navigation }) {
   const route = useRoutes((routes) => routes.route);
   return (
-    <Screen head={<Band title={words.map.title} subtitle={words.map.subtitle} onBack={navigation.goBack} />}>
+    <Screen head={<Header title={words.map.title} subtitle={words.map.subtitle} onBack={navigation.goBack} />}>
       {route ? <RouteMap route={route} /> : <NoRoute />}
     </Screen>
   );

@@ -1,20 +1,20 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { InstallOffer, PrivacyLink } from '../components/AppLinks';
 import { useAction } from '../components/hooks/useAction';
-import { TrackingNotice } from '../components/route/TrackingNotice';
-import { TrackingSwitch } from '../components/route/TrackingSwitch';
+import { TrackingSwitch } from '../components/route/Location';
 import { UnsentWork } from '../components/settings/UnsentWork';
-import { Band } from '../components/ui/Band';
+import { Choices } from '../components/ui/Choices';
 import { ConfirmSheet } from '../components/ui/ConfirmSheet';
 import { ErrorNotice } from '../components/ui/Notice';
-import { Row } from '../components/ui/Row';
-import { Screen, Scroll } from '../components/ui/Screen';
-import { SwitchRow } from '../components/ui/SwitchRow';
-import { Text } from '../components/ui/Text';
+import { Group, Row, SwitchRow } from '../components/ui/Row';
+import { Scroll } from '../components/ui/Screen';
+import { Sheet } from '../components/ui/Sheet';
+import { SectionTitle, Text } from '../components/ui/Text';
 import { showError, showToast } from '../components/ui/Toast';
 import { words } from '../i18n';
 import { actions, useSession, useSettings, useUnsentCount } from '../store';
-import { colors } from '../theme';
+import { tabOverlap } from '../theme';
 
 const { settings } = words;
 
@@ -40,7 +40,7 @@ function SignOut() {
 
   return (
     <>
-      <Row look="danger" icon="log-out-outline" title={settings.signOut} onPress={() => setAsking(true)} />
+      <Row tone="error" icon="log-out-outline" title={settings.signOut} onPress={() => setAsking(true)} />
       {asking && (
         <ConfirmSheet
           title={settings.signOutQuestion}
@@ -57,17 +57,43 @@ function SignOut() {
   );
 }
 
+function Directions() {
+  const chosen = useSettings((state) => state.directionsApp);
+  const [choosing, setChoosing] = useState(false);
+  const { directions: title, directionsApps } = settings;
+
+  function choose(app) {
+    setChoosing(false);
+    actions.setDirectionsApp(app).catch(showError);
+  }
+
+  return (
+    <>
+      <Row icon="map-outline" title={title} detail={directionsApps[chosen]} onPress={() => setChoosing(true)} />
+      {choosing && (
+        <Sheet title={title} onClose={() => setChoosing(false)}>
+          <Choices label={title} labels={directionsApps} chosen={chosen} onChoose={choose} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
 export function SettingsScreen() {
   const user = useSession((session) => session.user);
   const soundOn = useSettings((state) => state.soundOn);
   const serverUrl = useSettings((state) => state.serverUrl);
 
   return (
-    <Screen head={<Band title={settings.title} subtitle={user?.displayName} />}>
-      <Scroll>
-        <UnsentWork />
+    <Scroll contentStyle={styles.content}>
+      <Text variant="figure" heading={2}>
+        {settings.title}
+      </Text>
+      <UnsentWork />
+      <SectionTitle>{settings.onTheRoad}</SectionTitle>
+      <Group>
         <TrackingSwitch />
-        <TrackingNotice />
+        <Directions />
         <SwitchRow
           icon={soundOn ? 'volume-high' : 'volume-mute-outline'}
           title={settings.sound}
@@ -75,16 +101,17 @@ export function SettingsScreen() {
           value={soundOn}
           onChange={(wanted) => actions.setSoundOn(wanted).catch(showError)}
         />
+      </Group>
+      <InstallOffer />
+      <SectionTitle>{settings.account}</SectionTitle>
+      <Group>
+        <Row icon="person-outline" title={user?.displayName} detail={`${user?.email}\n${serverUrl}`} />
         {actions.passkeysSupported() && <AddPasskey />}
         <SignOut />
-        <Text variant="caption" color={colors.muted} style={styles.account}>
-          {`${user?.email}\n${serverUrl}`}
-        </Text>
-      </Scroll>
-    </Screen>
+      </Group>
+      <PrivacyLink />
+    </Scroll>
   );
 }
 
-const styles = StyleSheet.create({
-  account: { marginTop: 8, textAlign: 'center' },
-});
+const styles = StyleSheet.create({ content: { paddingBottom: tabOverlap } });

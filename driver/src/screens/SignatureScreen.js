@@ -4,11 +4,10 @@ import { StyleSheet } from 'react-native';
 import { useAction } from '../components/hooks/useAction';
 import { useLeaveQuestion } from '../components/hooks/useLeaveQuestion';
 import { SignaturePad } from '../components/proof/SignaturePad';
-import { Band } from '../components/ui/Band';
-import { Button } from '../components/ui/Button';
+import { Header } from '../components/ui/Header';
+import { Button, MainButton } from '../components/ui/Button';
 import { Dock } from '../components/ui/Dock';
 import { Field } from '../components/ui/Field';
-import { MainButton } from '../components/ui/MainButton';
 import { ErrorNotice } from '../components/ui/Notice';
 import { Screen, Scroll } from '../components/ui/Screen';
 import { describeError, words } from '../i18n';
@@ -57,7 +56,7 @@ export function SignatureScreen({ navigation, stop }) {
 
   return (
     <Screen
-      head={<Band title={words.proof.kinds.signature} subtitle={customerName} onBack={navigation.goBack} />}
+      head={<Header title={words.proof.kinds.signature} subtitle={customerName} onBack={navigation.goBack} />}
       footer={footer}
     >
       <Scroll scrollEnabled={!drawing} alwaysBounceVertical={false}>

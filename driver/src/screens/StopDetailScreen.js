@@ -7,28 +7,23 @@ import { useAction } from '../components/hooks/useAction';
 import { useHandover } from '../components/hooks/useHandover';
 import { useWallClock } from '../components/hooks/useOrgTime';
 import { CallOffice, StillOwed } from '../components/route/CallOffice';
-import { RouteBanners } from '../components/route/RouteBanners';
-import { FarFromDoor } from '../components/stop/FarFromDoor';
 import { copyAddress, navigateToStop, openCustomLink } from '../components/stop/handOff';
 import { RescheduleSheet } from '../components/stop/RescheduleSheet';
 import { SameDoor } from '../components/stop/SameDoor';
 import { StatusSheet } from '../components/stop/StatusSheet';
 import { StepRefusal } from '../components/stop/StepRefusal';
-import { StopCard } from '../components/stop/StopCard';
+import { StopCard, StopFacts } from '../components/stop/StopCard';
 import { StopTasks } from '../components/stop/StopTasks';
-import { Band } from '../components/ui/Band';
-import { Button } from '../components/ui/Button';
+import { Header } from '../components/ui/Header';
+import { Button, MainButton } from '../components/ui/Button';
 import { Dock } from '../components/ui/Dock';
-import { MainButton } from '../components/ui/MainButton';
 import { Notice } from '../components/ui/Notice';
+import { Group } from '../components/ui/Row';
 import { Screen, Scroll } from '../components/ui/Screen';
 import { showError, showToast } from '../components/ui/Toast';
 import { words } from '../i18n';
 import { actions, inOneDraw, useRoutes, useVisit } from '../store';
-import { gap } from '../theme';
 import { useStopNavigation } from './useStopNavigation';
-
-const PROGRESS = { checkIn: [0, 0, 0], outcome: [1, 0, 0], checkOut: [1, 1, 0] };
 
 /** Puts the stop off to the end of the route, and says so, with a word if that misses its window. */
 function LaterButton({ stop, onPutOff }) {
@@ -88,7 +83,7 @@ export function StopDetailScreen({ navigation, stop }) {
   const scroll = useRef(null);
   const tasksTop = useRef(0);
   useEffect(() => {
-    if (error?.code === 'proof_missing') scroll.current.scrollTo({ y: tasksTop.current - 12 });
+    if (error?.code === 'proof_missing') scroll.current.scrollTo({ y: tasksTop.current - GAP });
   }, [error]);
 
   // The sheet is a window of its own on a phone, and has to be gone before the screen under it goes.
@@ -128,34 +123,29 @@ export function StopDetailScreen({ navigation, stop }) {
       )}
     </Dock>
   );
-  const band = (
-    <Band
-      title={words.stop.title(stop.number)}
-      subtitle={stop.order.customerName}
-      onBack={navigation.goBack}
-      actions={<CallOffice />}
-      progress={PROGRESS[step] ?? [1, 1, 1]}
-    />
+  const header = (
+    <Header title={words.stop.title(stop.number)} subtitle={stop.order.customerName} onBack={navigation.goBack}>
+      <CallOffice />
+    </Header>
   );
 
   return (
-    <Screen head={band} footer={footer}>
-      <RouteBanners />
-      <Scroll ref={scroll}>
+    <Screen head={header} footer={footer}>
+      <Scroll ref={scroll} contentStyle={styles.content}>
         {isByAnotherDriver(stop) && <Notice text={words.stop.byAnotherDriver} />}
         {stop.recordedBy && <Notice text={words.stop.byOffice} />}
         {stateOf(stop) === 'owed' && <StillOwed text={words.stop.owed} />}
-        <FarFromDoor stop={stop} />
-        {(step === 'checkIn' || step === 'outcome') && <SameDoor stop={stop} canJoin={step === 'outcome'} />}
         <StopCard stop={stop} />
+        {step === 'checkIn' && <SameDoor stop={stop} />}
         {(step === 'outcome' || step === 'checkOut') && (
-          <View style={styles.tasks} onLayout={({ nativeEvent }) => (tasksTop.current = nativeEvent.layout.y)}>
+          <Group onLayout={({ nativeEvent }) => (tasksTop.current = nativeEvent.layout.y)}>
+            {step === 'outcome' && <SameDoor stop={stop} canJoin />}
             <StopTasks
               stop={stop}
               highlightMissing={lacking.length > 0}
               onOpen={(screen) => navigation.navigate(screen, { stopId })}
             />
-          </View>
+          </Group>
         )}
         <View style={styles.handOffs}>
           <Button
@@ -172,6 +162,7 @@ export function StopDetailScreen({ navigation, stop }) {
             style={styles.handOff}
           />
         </View>
+        <StopFacts stop={stop} />
       </Scroll>
       {sheet === 'status' && <StatusSheet stop={stop} onClose={() => setSheet(null)} />}
       {sheet === 'reschedule' && (
@@ -181,10 +172,12 @@ export function StopDetailScreen({ navigation, stop }) {
   );
 }
 
+const GAP = 8;
+
 const styles = StyleSheet.create({
-  tasks: { gap },
-  handOffs: { flexDirection: 'row', flexWrap: 'wrap', gap },
-  handOff: { flexGrow: 1, minHeight: 56 },
+  content: { paddingVertical: GAP, gap: GAP },
+  handOffs: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+  handOff: { flexGrow: 1 },
   status: { flex: 1, paddingHorizontal: 4 },
   second: { minWidth: '50%', paddingHorizontal: 4 },
 });

@@ -1,28 +1,21 @@
-import { openCollections } from '@route-manager/core/standing';
+import { matchParcels } from '@route-manager/core/scans';
 import { isAhead } from '@route-manager/core/stop-state';
+import { visitedStops } from '@route-manager/core/upcoming';
 import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useShownRoute } from '../components/hooks/useShownRoute';
 import { BreakRow } from '../components/route/Break';
-import { CallOffice } from '../components/route/CallOffice';
-import { CheckOutDock } from '../components/route/CheckOutDock';
-import { Collections } from '../components/route/Collections';
-import { LoadCheckRow } from '../components/route/LoadCheckRow';
-import { NextStopCard } from '../components/route/NextStopCard';
-import { PreviewNotice } from '../components/route/PreviewNotice';
-import { RouteBanners } from '../components/route/RouteBanners';
-import { RouteEnd } from '../components/route/RouteEnd';
+import { TrackingSwitch } from '../components/route/Location';
 import { RouteTotals } from '../components/route/RouteTotals';
 import { StopList } from '../components/route/StopList';
-import { TrackingNotice } from '../components/route/TrackingNotice';
-import { TrackingSwitch } from '../components/route/TrackingSwitch';
-import { Band } from '../components/ui/Band';
-import { IconButton } from '../components/ui/IconButton';
-import { Row } from '../components/ui/Row';
-import { Screen } from '../components/ui/Screen';
-import { SectionTitle } from '../components/ui/SectionTitle';
+import { WhereToGo } from '../components/route/WhereToGo';
+import { IconButton } from '../components/ui/Button';
+import { Group, Row } from '../components/ui/Row';
+import { SectionTitle, Text } from '../components/ui/Text';
 import { showError } from '../components/ui/Toast';
 import { words } from '../i18n';
-import { actions, useRoutes, useSession } from '../store';
+import { actions, useRoutes } from '../store';
+import { colors } from '../theme';
 import { formatDate } from '../utils/format';
 import { stopRows } from '../utils/stopRows';
 import { useStopNavigation } from './useStopNavigation';
@@ -33,86 +26,88 @@ function OtherRoutes() {
   return (
     <>
       <SectionTitle>{words.today.otherRoutes}</SectionTitle>
-      {routes.map(({ id, date, vehicle, stops }) => (
-        <Row
-          key={id}
-          icon="calendar-outline"
-          title={formatDate(date)}
-          detail={words.today.otherRoute(vehicle.name, stops.length)}
-          onPress={() => actions.showRoute(id).catch(showError)}
-        />
-      ))}
+      <Group>
+        {routes.map(({ id, date, vehicle, stops }) => (
+          <Row
+            key={id}
+            icon="calendar-outline"
+            title={formatDate(date)}
+            detail={words.today.otherRoute(vehicle.name, stops.length)}
+            onPress={() => actions.showRoute(id).catch(showError)}
+          />
+        ))}
+      </Group>
     </>
   );
 }
 
-/** Parcels to collect take the next stop's place, unless the driver is at that stop or on the way to it. */
-function WhereToGo({ route, next, onOpen }) {
-  const isHeading = Boolean(next) && route.said.heading?.stopId === next.stop.id;
-  const isFirst = isHeading || (next && !isAhead(next.stop)) || openCollections(route).length === 0;
-  return (
-    <>
-      {next && isFirst && <NextStopCard {...next} isHeading={isHeading} onOpen={onOpen} />}
-      <Collections route={route} />
-    </>
-  );
+/** A row's look and detail, until the first stop is begun, on a route that lists barcodes. */
+function loadCheckOf(route) {
+  if (visitedStops(route).length > 0) return null;
+  const { matched, missing, unexpected } = matchParcels(route.stops, route.loaded);
+  if (matched.length + missing.length === 0) return null;
+  if (route.loaded.length === 0) return { detail: words.load.idle(missing.length) };
+  const tone = missing.length + unexpected.length > 0 ? 'warning' : 'success';
+  return { tone, detail: words.load.summary(missing.length, unexpected.length) };
 }
 
-function Overview({ route, next }) {
-  const isWorked = useRoutes((routes) => routes.todayRouteId === route.id);
-  const units = useRoutes(({ org }) => org?.units);
-  const { openStop, showLoadCheck } = useStopNavigation();
-  return (
-    <>
-      <PreviewNotice route={route} />
-      <RouteEnd route={route} />
-      {!route.gone && <RouteTotals route={route} units={units} />}
-      {isWorked && <TrackingSwitch />}
-      {isWorked && <TrackingNotice />}
-      <WhereToGo route={route} next={next} onOpen={openStop} />
-      <LoadCheckRow route={route} onPress={showLoadCheck} />
-      {isWorked && next && isAhead(next.stop) && <BreakRow route={route} />}
-      <OtherRoutes />
-      <SectionTitle>{words.today.allStops}</SectionTitle>
-    </>
-  );
-}
-
-const Today = memo(function Today({ route, nextStopId }) {
-  const name = useSession((session) => session.user?.displayName ?? '');
-  const today = useRoutes((routes) => routes.today);
+function RouteName({ vehicle, date }) {
   const refreshing = useRoutes((routes) => routes.refreshing);
-  const { openStop, goOn } = useStopNavigation();
-  const rows = useMemo(() => route && stopRows(route), [route]);
-  const next = rows?.find(({ stop }) => stop.id === nextStopId);
-
-  const buttons = (
-    <>
-      <CallOffice />
+  return (
+    <View style={styles.named}>
+      <View style={styles.names}>
+        <Text variant="label" color={colors.muted}>
+          {formatDate(date)}
+        </Text>
+        <Text variant="title" heading={2} numberOfLines={2}>
+          {vehicle.name}
+        </Text>
+      </View>
       <IconButton
+        look="plain"
         icon={refreshing ? 'hourglass-outline' : 'refresh'}
         label={words.today.refresh}
         aria-busy={refreshing}
         onPress={() => actions.refresh()}
       />
+    </View>
+  );
+}
+
+function Overview({ route, next }) {
+  const isWorked = useRoutes((routes) => routes.todayRouteId === route.id);
+  const { openStop, showLoadCheck } = useStopNavigation();
+  const { stops, distanceKm, durationMin } = route;
+  const loadCheck = loadCheckOf(route);
+  return (
+    <>
+      <WhereToGo route={route} next={next} onOpen={openStop} />
+      {(isWorked || loadCheck) && (
+        <Group>
+          {isWorked && <TrackingSwitch />}
+          {loadCheck && <Row icon="barcode-outline" title={words.load.title} {...loadCheck} onPress={showLoadCheck} />}
+          {isWorked && next && (next.collection || isAhead(next.stop)) && <BreakRow route={route} />}
+        </Group>
+      )}
+      <RouteName vehicle={route.vehicle} date={route.date} />
+      {!route.gone && <RouteTotals stops={stops.length} distanceKm={distanceKm} durationMin={durationMin} />}
+      <OtherRoutes />
+      {stops.length > 0 && <SectionTitle>{words.today.allStops}</SectionTitle>}
     </>
   );
-  const band = (
-    <Band title={words.today.greeting(name.split(' ')[0])} subtitle={today && formatDate(today)} actions={buttons} />
-  );
+}
 
-  return (
-    <Screen head={band} footer={<CheckOutDock onCheckedOut={goOn} />}>
-      <RouteBanners />
-      <StopList
-        key={route?.id}
-        rows={rows}
-        nextStopId={nextStopId}
-        header={route ? <Overview route={route} next={next} /> : <OtherRoutes />}
-        onOpen={openStop}
-      />
-    </Screen>
-  );
+const Today = memo(function Today({ route }) {
+  const { openStop } = useStopNavigation();
+  const rows = useMemo(() => route && stopRows(route), [route]);
+  const next = rows?.find(({ isNext }) => isNext);
+  const header = route ? <Overview route={route} next={next} /> : <OtherRoutes />;
+  return <StopList key={route?.id} rows={rows} nextId={next?.id} inSight={2} header={header} onOpen={openStop} />;
 });
 
-export const TodayScreen = () => <Today {...useShownRoute()} />;
+export const TodayScreen = () => <Today route={useShownRoute()} />;
+
+const styles = StyleSheet.create({
+  named: { flexDirection: 'row', alignItems: 'center', marginBottom: -6 },
+  names: { flex: 1 },
+});

@@ -8,8 +8,9 @@ export function useStopNavigation() {
     const openStop = (stopId) => navigation.navigate('StopDetail', { stopId });
     function showTab(screen) {
       // Naming a tab costs a second pass over the navigators, and mid-route it is nearly always the one underneath.
-      const tabs = navigation.getState().routes[0].state;
-      if (tabs?.routes[tabs.index].name === screen) navigation.popToTop();
+      const { index, routes } = navigation.getState();
+      const tabs = routes[0].state;
+      if (index > 0 && tabs?.routes[tabs.index].name === screen) navigation.popToTop();
       else navigation.navigate('Tabs', { screen }, { pop: true });
     }
     return {

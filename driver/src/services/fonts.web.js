@@ -1,10 +1,11 @@
 // In a browser Inter comes in one file for each alphabet. The app waits for the Latin ones, in which its own words are
-// written, and the browser loads another when a name or an address needs it.
+// written, and the browser loads another when a name or an address needs it. DM Sans is Latin only, so in a heading
+// the other alphabets are bold Inter.
 import Ionicons from '@expo/vector-icons/Ionicons';
 import ranges from '@fontsource/inter/unicode.json';
 import { fonts } from '../theme';
 
-const FAMILIES = [fonts.regular, fonts.medium, fonts.bold];
+const FAMILIES = [fonts.regular, fonts.medium, fonts.heading];
 
 // Where two have the same letter, the later one gives it.
 const ALPHABETS = {
@@ -31,12 +32,12 @@ const ALPHABETS = {
   'latin-ext': [
     require('@fontsource/inter/files/inter-latin-ext-400-normal.woff2'),
     require('@fontsource/inter/files/inter-latin-ext-600-normal.woff2'),
-    require('@fontsource/inter/files/inter-latin-ext-700-normal.woff2'),
+    require('@fontsource/dm-sans/files/dm-sans-latin-ext-800-normal.woff2'),
   ],
   latin: [
     require('@fontsource/inter/files/inter-latin-400-normal.woff2'),
     require('@fontsource/inter/files/inter-latin-600-normal.woff2'),
-    require('@fontsource/inter/files/inter-latin-700-normal.woff2'),
+    require('@fontsource/dm-sans/files/dm-sans-latin-800-normal.woff2'),
   ],
 };
 

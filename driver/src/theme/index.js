@@ -1,25 +1,27 @@
-// The shared design tokens, and what the phone adds to them: type, spacing and shadows.
-import { colors, fontSizes, radii, statusLooks, tones as sharedTones, touchTarget } from '@route-manager/core/tokens';
+// The shared design tokens, and what the phone adds to them: type, spacing and ready-made styles.
+import { colors, fontSizes, headings, radii, statusLooks, tones, touchTarget } from '@route-manager/core/tokens';
+import { StyleSheet } from 'react-native';
 import { scaledSize } from './textScale';
 
-export { colors, radii, statusLooks, touchTarget };
+export { colors, radii, statusLooks, tones, touchTarget };
 
-export const tones = { ...sharedTones, quiet: { text: colors.brand, ground: colors.onBrandMuted } };
+export const fonts = { regular: 'Inter-Regular', medium: 'Inter-SemiBold', heading: 'DMSans-ExtraBold' };
 
-export const fonts = { regular: 'Inter-Regular', medium: 'Inter-SemiBold', bold: 'Inter-Bold' };
-
-const typeStyle = (size, fontFamily, maxScale = 2) => ({
-  maxScale,
-  style: { fontFamily, fontSize: scaledSize(size, maxScale), lineHeight: scaledSize(Math.round(size * 1.3), maxScale) },
-});
+function typeStyle(size, fontFamily, maxScale = 2) {
+  const isHeading = fontFamily === fonts.heading;
+  const fontSize = scaledSize(size, maxScale);
+  const lineHeight = Math.round(fontSize * (isHeading ? 1.2 : 1.3));
+  const letterSpacing = isHeading ? fontSize * headings.letterSpacing : 0;
+  return { maxScale, style: { fontFamily, fontSize, lineHeight, letterSpacing } };
+}
 
 /** Text doubles at the largest setting. Headings, and bars that stay on screen, grow less, to leave room for the rest. */
 export const typography = {
-  display: typeStyle(fontSizes.display, fonts.bold, 1.2),
-  headline: typeStyle(fontSizes.headline, fonts.bold, 1.3),
-  title: typeStyle(fontSizes.title, fonts.bold, 1.4),
-  button: typeStyle(fontSizes.lead, fonts.bold, 1.4),
-  lead: typeStyle(fontSizes.lead, fonts.medium, 1.8),
+  display: typeStyle(fontSizes.display, fonts.heading, 1.2),
+  figure: typeStyle(fontSizes.figure, fonts.heading, 1.2),
+  headline: typeStyle(fontSizes.headline, fonts.heading, 1.3),
+  title: typeStyle(fontSizes.title, fonts.heading, 1.4),
+  button: typeStyle(fontSizes.lead, fonts.medium, 1.4),
   body: typeStyle(fontSizes.body, fonts.regular),
   strong: typeStyle(fontSizes.body, fonts.medium),
   caption: typeStyle(fontSizes.caption, fonts.regular),
@@ -28,23 +30,28 @@ export const typography = {
   bar: typeStyle(fontSizes.caption, fonts.medium, 1.3),
 };
 
-export const gutter = 20;
+export const gutter = 16;
 export const gap = 12;
 /** The tab bar and the bar under a main button are equally high, which keeps that button in one spot. */
-export const bottomBarHeight = 64;
+export const bottomBarHeight = 70;
+/** How far a tab's content runs on under the floating tab bar. */
+export const tabOverlap = 24;
 /** On a tablet or in a desktop browser the app keeps a phone's width. */
 export const maxWidth = 520;
 
-export const veils = {
-  faint: 'rgba(255, 255, 255, 0.07)',
-  light: 'rgba(255, 255, 255, 0.16)',
-  track: 'rgba(255, 255, 255, 0.3)',
-  shade: 'rgba(16, 24, 23, 0.28)',
-  dark: 'rgba(16, 24, 23, 0.6)',
+export const veils = { light: 'rgba(255, 255, 255, 0.16)', dark: 'rgba(23, 28, 48, 0.6)' };
+
+export const card = {
+  borderRadius: radii.card,
+  borderWidth: 1,
+  borderColor: colors.hairline,
+  backgroundColor: colors.surface,
 };
 
-export const shadows = {
-  raised: '0 3px 12px rgba(16, 24, 23, 0.07)',
-  brand: '0 6px 16px rgba(33, 102, 95, 0.28)',
-  upward: '0 -6px 18px rgba(16, 24, 23, 0.06)',
-};
+const palette = [colors, veils, ...Object.values(tones)].flatMap(Object.values);
+const byColor = (property) =>
+  StyleSheet.create(Object.fromEntries(palette.map((color) => [color, { [property]: color }])));
+
+/** A style for each colour, as text and as a background. A browser draws these faster than styles made on the spot. */
+export const inks = byColor('color');
+export const fills = byColor('backgroundColor');

@@ -10,7 +10,7 @@ export const paperTheme = {
     ...DefaultTheme.colors,
     primary: colors.brand,
     onPrimary: colors.onBrand,
-    background: colors.page,
+    background: colors.surface,
     surface: colors.surface,
     onSurface: colors.text,
     onSurfaceVariant: colors.muted,

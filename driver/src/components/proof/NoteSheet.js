@@ -4,7 +4,7 @@ import { describeError, words } from '../../i18n';
 import { actions } from '../../store';
 import { useAction } from '../hooks/useAction';
 import { Field } from '../ui/Field';
-import { MainButton } from '../ui/MainButton';
+import { MainButton } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 
 export function NoteSheet({ stopId, savedText, onClose }) {

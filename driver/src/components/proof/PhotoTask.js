@@ -41,13 +41,13 @@ export function PhotoTask({ row, saved, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  thumbnails: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  thumbnails: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, padding: 8 },
   thumbnail: {
     flexDirection: 'row',
     alignItems: 'center',
-    borderRadius: radii.medium,
+    borderRadius: radii.small,
     overflow: 'hidden',
     backgroundColor: colors.tint,
   },
-  image: { width: 84, height: 72, backgroundColor: colors.hairline },
+  image: { width: 48, height: 48, backgroundColor: colors.hairline },
 });

@@ -39,9 +39,9 @@ function NoteTask({ row, saved, stopId }) {
 const TASKS = { signature: SignatureTask, photo: PhotoTask, note: NoteTask, voice: VoiceTask };
 
 function stateOf({ done, required, highlightMissing }) {
-  if (done) return { look: 'done', icon: 'checkmark-circle' };
-  if (required && highlightMissing) return { look: 'missing', icon: 'alert-circle', detail: words.proof.missing };
-  return { look: 'task', detail: required ? words.proof.required : words.proof.optional };
+  if (done) return { tone: 'success', icon: 'checkmark-circle' };
+  if (required && highlightMissing) return { tone: 'error', icon: 'alert-circle', detail: words.proof.missing };
+  return { detail: required ? words.proof.required : words.proof.optional };
 }
 
 /** The row for one kind of proof: green once saved, and red when Complete was refused for lack of it. */

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { words } from '../../i18n';
 import { actions } from '../../store';
-import { colors } from '../../theme';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { IconButton } from '../ui/IconButton';
+import { IconButton } from '../ui/Button';
 import { showError } from '../ui/Toast';
 
 export function RemoveProof({ proof, name }) {
@@ -16,12 +15,7 @@ export function RemoveProof({ proof, name }) {
 
   return (
     <>
-      <IconButton
-        icon="trash-outline"
-        label={words.proof.removeNamed(name)}
-        color={colors.muted}
-        onPress={() => setAsking(true)}
-      />
+      <IconButton icon="trash-outline" label={words.proof.removeNamed(name)} onPress={() => setAsking(true)} />
       {asking && (
         <ConfirmSheet
           title={`${words.proof.removeNamed(name)}?`}

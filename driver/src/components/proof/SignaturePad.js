@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.large,
     borderWidth: 2,
     borderColor: colors.accent,
-    backgroundColor: colors.tint,
+    backgroundColor: colors.surface,
     touchAction: 'none',
     userSelect: 'none',
   },

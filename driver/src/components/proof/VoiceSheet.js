@@ -8,7 +8,7 @@ import { formatSeconds } from '../../utils/format';
 import { lazyModule } from '../hooks/lazyModule';
 import { useAction } from '../hooks/useAction';
 import { Icon } from '../ui/Icon';
-import { MainButton } from '../ui/MainButton';
+import { MainButton } from '../ui/Button';
 import { ErrorNotice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
@@ -58,7 +58,7 @@ function Recording({ useRecording, stopId, onClose }) {
     <Sheet title={proof.kinds.voice} onClose={live ? stop : onClose} unsaved={Boolean(error)} footer={footer}>
       <View style={styles.meter}>
         <View style={[styles.disc, { backgroundColor: tone.ground }]}>
-          <Icon name="mic" size={36} color={tone.text} />
+          <Icon name="mic" size="large" color={tone.text} />
         </View>
         <Text variant="label" role="status" color={tone.text}>
           {take ? proof.recorded : live ? proof.recording : proof.starting}

@@ -1,40 +1,18 @@
-// Taking a break, and the banner that shows while it lasts.
 import { BREAK_MINUTES } from '@route-manager/core/said';
-import { MINUTE } from '@route-manager/core/time';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { actions, useTimeline } from '../../store';
 import { colors } from '../../theme';
 import { useAction } from '../hooks/useAction';
-import { useTimeText, useWallClock } from '../hooks/useOrgTime';
+import { useWallClock } from '../hooks/useOrgTime';
 import { Button } from '../ui/Button';
-import { ErrorNotice, Notice } from '../ui/Notice';
+import { ErrorNotice } from '../ui/Notice';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { showError } from '../ui/Toast';
 
 export const openBreakOf = ({ said, finished }) => !finished && said.breaks.find(({ endedAt }) => !endedAt);
-
-export function BreakBanner({ from, minutes }) {
-  const dueAt = Date.parse(from) + minutes * MINUTE;
-  const time = useTimeText(dueAt);
-  const overdue = useTimeline((timeline) => timeline?.now > dueAt + MINUTE);
-  return (
-    <Notice
-      tone={overdue ? 'warning' : 'quiet'}
-      icon="cafe"
-      text={overdue ? words.rest.overdue(time) : words.rest.until(time)}
-      aside={{
-        label: words.rest.end,
-        'aria-label': words.rest.endNamed,
-        onPress: () => actions.endBreak().catch(showError),
-      }}
-      pinned
-    />
-  );
-}
 
 function BreakSheet({ onClose }) {
   const { run, error } = useAction();

@@ -3,18 +3,18 @@ import { callUrl } from '@route-manager/core/call-url';
 import { words } from '../../i18n';
 import { useRoutes } from '../../store';
 import { dial } from '../stop/handOff';
-import { IconButton } from '../ui/IconButton';
+import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
 function useOfficeCall() {
   const url = callUrl(useRoutes(({ org }) => org?.contact?.phone));
-  return url && { icon: 'headset-outline', label: words.callOffice, onPress: () => dial(url) };
+  return url && { icon: 'call', label: words.callOffice, onPress: () => dial(url) };
 }
 
-/** For the band. */
+/** For a header. */
 export function CallOffice() {
   const call = useOfficeCall();
-  return call && <IconButton guard {...call} />;
+  return call && <Button guard {...call} icon="headset-outline" label={words.office} aria-label={call.label} />;
 }
 
 /** Only a planner can reopen a stop that was checked in by mistake. `text` says which stops wait for that. */

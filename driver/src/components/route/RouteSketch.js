@@ -8,7 +8,7 @@ import { colors, fonts, tones } from '../../theme';
 import { fitInBox, inFrame, keptInBox, labelSpot } from '../../utils/mapFit';
 
 const Label = ({ x, y, size, fill, children }) => (
-  <Text x={x} y={y + size * 0.36} fontSize={size} fontFamily={fonts.bold} fill={fill} textAnchor="middle">
+  <Text x={x} y={y + size * 0.36} fontSize={size} fontFamily={fonts.medium} fill={fill} textAnchor="middle">
     {children}
   </Text>
 );

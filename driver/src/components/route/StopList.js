@@ -1,28 +1,38 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { actions, useRoutes } from '../../store';
-import { colors, gap, gutter } from '../../theme';
+import { colors, gap, gutter, radii, tabOverlap } from '../../theme';
 import { NoRoute } from './NoRoute';
 import { StopRow } from './StopRow';
+import { CollectionRow } from './WhereToGo';
 
-const keyOf = (row) => row.stop.id;
+const keyOf = (row) => row.id;
 
 /**
- * The `rows` of `stopRows`, or null for no route, with pull to refresh. Only rows near the screen are drawn.
- * It returns to the top when the next stop changes, since that is where both of its screens show that stop.
+ * The `rows` of `stopRows` as one card, or null for no route, with pull to refresh. Only rows near the screen are drawn,
+ * `inSight` of them at once. It returns to the top when `nextId` changes, since both of its screens show that stop there.
  */
-export function StopList({ rows, nextStopId, header, onOpen }) {
+export function StopList({ rows, nextId, inSight, header, onOpen }) {
   const refreshing = useRoutes((routes) => routes.refreshing);
   const list = useRef(null);
   const scrolled = useRef(false);
 
   useEffect(() => {
     if (scrolled.current) list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [nextStopId]);
+  }, [nextId]);
 
+  const lastId = rows?.at(-1)?.id;
   const renderRow = useCallback(
-    ({ item }) => <StopRow {...item} isNext={item.stop.id === nextStopId} onOpen={onOpen} />,
-    [nextStopId, onOpen],
+    ({ item, index }) => {
+      const frame = FRAMES[Number(index === 0)][Number(item.id === lastId)];
+      if (item.stop) return <StopRow {...item} frame={frame} onOpen={onOpen} />;
+      return (
+        <View style={[frame, styles.clipped]}>
+          <CollectionRow collection={item.collection} />
+        </View>
+      );
+    },
+    [lastId, onOpen],
   );
 
   return (
@@ -32,13 +42,13 @@ export function StopList({ rows, nextStopId, header, onOpen }) {
       keyExtractor={keyOf}
       renderItem={renderRow}
       strictMode
-      initialNumToRender={4}
+      initialNumToRender={inSight}
       maxToRenderPerBatch={4}
-      windowSize={3}
+      windowSize={2}
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
       ListHeaderComponent={header}
       ListEmptyComponent={rows ? null : NoRoute}
-      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponentStyle={header && styles.header}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       refreshControl={
@@ -54,6 +64,13 @@ export function StopList({ rows, nextStopId, header, onOpen }) {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: gutter, paddingTop: 16, flexGrow: 1 },
-  header: { gap },
+  content: { paddingHorizontal: gutter, paddingBottom: gap + tabOverlap, flexGrow: 1 },
+  header: { gap, paddingVertical: gap },
+  row: { borderWidth: 1, borderBottomWidth: 0, borderColor: colors.hairline, backgroundColor: colors.surface },
+  first: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  last: { borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  clipped: { overflow: 'hidden' },
 });
+
+// By whether a row is the first, and then the last.
+const FRAMES = [[], [styles.first]].map((top) => [[], [styles.last]].map((foot) => [styles.row, ...top, ...foot]));

@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { describeError, words } from '../../i18n';
 import { actions, useOutbox, useRoutes } from '../../store';
 import { useTimeText } from '../hooks/useOrgTime';
 import { Button } from '../ui/Button';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Notice } from '../ui/Notice';
-import { Row } from '../ui/Row';
-import { SectionTitle } from '../ui/SectionTitle';
+import { Group, Row } from '../ui/Row';
+import { SectionTitle } from '../ui/Text';
 import { showError } from '../ui/Toast';
 
 function RefusedItem({ item }) {
@@ -58,7 +58,7 @@ export function UnsentWork() {
     pending === 0
       ? { icon: 'cloud-done-outline', detail: refused.length > 0 ? settings.someRefused : settings.allSent }
       : {
-          look: 'warning',
+          tone: 'warning',
           icon: offline ? 'cloud-offline-outline' : 'cloud-upload-outline',
           detail: offline ? settings.sendsLater : atDoor ? settings.sendsAfterOutcome : settings.sending,
           onPress: () => actions.refresh(),
@@ -66,17 +66,13 @@ export function UnsentWork() {
 
   return (
     <>
-      <Row title={settings.pending(pending)} {...state} />
-      {refused.length > 0 && (
-        <View style={styles.refused}>
-          <SectionTitle>{settings.refused}</SectionTitle>
-          {refused.map((item) => (
-            <RefusedItem key={item.id} item={item} />
-          ))}
-        </View>
-      )}
+      <Group>
+        <Row title={settings.pending(pending)} {...state} />
+      </Group>
+      {refused.length > 0 && <SectionTitle>{settings.refused}</SectionTitle>}
+      {refused.map((item) => (
+        <RefusedItem key={item.id} item={item} />
+      ))}
     </>
   );
 }
-
-const styles = StyleSheet.create({ refused: { gap: 8 } });

@@ -5,10 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { actions } from '../../store';
 import { useAction } from '../hooks/useAction';
-import { Button } from '../ui/Button';
+import { Button, MainButton } from '../ui/Button';
 import { Choices } from '../ui/Choices';
 import { Field } from '../ui/Field';
-import { MainButton } from '../ui/MainButton';
 import { ErrorNotice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 

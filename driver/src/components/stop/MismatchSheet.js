@@ -2,9 +2,8 @@ import { asPrinted } from '@route-manager/core/scans';
 import { useState } from 'react';
 import { words } from '../../i18n';
 import { colors } from '../../theme';
-import { Button } from '../ui/Button';
-import { CheckRow } from '../ui/CheckRow';
-import { MainButton } from '../ui/MainButton';
+import { Button, MainButton } from '../ui/Button';
+import { CheckRow, Group } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
@@ -34,16 +33,19 @@ export function MismatchSheet({ unscanned, unexpected, onConfirm, onClose }) {
   return (
     <Sheet title={mismatch.title} onClose={onClose} footer={footer}>
       {unscanned.length > 0 && <Text>{mismatch.question(unscanned.map(({ code }) => code))}</Text>}
-      {unscanned.length > 1 &&
-        unscanned.map((parcel, index) => (
-          <CheckRow
-            key={index}
-            title={parcel.code}
-            detail={parcel.stop.order.customerName}
-            checked={came.includes(parcel)}
-            onChange={(checked) => setCame(checked ? [...came, parcel] : came.filter((other) => other !== parcel))}
-          />
-        ))}
+      {unscanned.length > 1 && (
+        <Group>
+          {unscanned.map((parcel, index) => (
+            <CheckRow
+              key={index}
+              title={parcel.code}
+              detail={parcel.stop.order.customerName}
+              checked={came.includes(parcel)}
+              onChange={(checked) => setCame(checked ? [...came, parcel] : came.filter((other) => other !== parcel))}
+            />
+          ))}
+        </Group>
+      )}
       {unexpected.length > 0 && <Text>{mismatch.unexpected(unexpected.map(asPrinted))}</Text>}
       <Text variant="caption" color={colors.muted}>
         {unscanned.length > 0 ? mismatch.effectOfMissing : mismatch.effect}

@@ -6,7 +6,7 @@ import { actions } from '../../store';
 import { useAction } from '../hooks/useAction';
 import { Choices } from '../ui/Choices';
 import { Field } from '../ui/Field';
-import { MainButton } from '../ui/MainButton';
+import { MainButton } from '../ui/Button';
 import { ErrorNotice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 

@@ -4,13 +4,13 @@ import { useState } from 'react';
 import { words } from '../../i18n';
 import { actions, useTimeline } from '../../store';
 import { colors } from '../../theme';
+import { shortAddress } from '../../utils/format';
 import { useAction } from '../hooks/useAction';
 import { useHandover } from '../hooks/useHandover';
 import { useWindowText } from '../hooks/useOrgTime';
-import { CheckRow } from '../ui/CheckRow';
-import { MainButton } from '../ui/MainButton';
+import { MainButton } from '../ui/Button';
 import { ErrorNotice } from '../ui/Notice';
-import { Row } from '../ui/Row';
+import { CheckRow, Group, Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
@@ -26,11 +26,13 @@ function OtherOrder({ stop, ...rest }) {
   ];
   return (
     <>
-      <CheckRow
-        title={words.stops.named(stop)}
-        detail={`${order.address}\n${facts.filter(Boolean).join(' · ')}`}
-        {...rest}
-      />
+      <Group>
+        <CheckRow
+          title={words.stops.named(stop)}
+          detail={`${shortAddress(order.address)}\n${facts.filter(Boolean).join(' · ')}`}
+          {...rest}
+        />
+      </Group>
       {Boolean(order.notes) && <Text variant="caption">{together.notes(order.notes)}</Text>}
     </>
   );
@@ -71,11 +73,21 @@ export function SameDoor({ stop, canJoin }) {
   const joined = stops.slice(1);
   if (others.length === 0) return null;
 
-  const more = { look: 'task', icon: 'layers-outline', title: together.more(others.length) };
-  if (!canJoin) return <Row {...more} detail={together.names(namesOf(others))} />;
+  const more = { icon: 'layers-outline', title: together.more(others.length) };
+  if (!canJoin)
+    return (
+      <Group>
+        <Row {...more} detail={together.names(namesOf(others))} />
+      </Group>
+    );
   const row =
     joined.length > 0
-      ? { look: 'done', icon: 'layers', title: together.chosen(stops.length), detail: together.names(namesOf(stops)) }
+      ? {
+          tone: 'success',
+          icon: 'layers',
+          title: together.chosen(stops.length),
+          detail: together.names(namesOf(stops)),
+        }
       : { ...more, detail: together.offer };
   return (
     <>

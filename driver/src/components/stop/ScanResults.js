@@ -55,6 +55,7 @@ export function ScanResults({ matches, labels, ownerOf, onTakeBack, empty, heade
       data={items}
       renderItem={renderItem}
       windowSize={5}
+      style={styles.half}
       ListHeaderComponent={header}
       ListEmptyComponent={<Text color={colors.muted}>{empty}</Text>}
       contentContainerStyle={styles.list}
@@ -64,7 +65,8 @@ export function ScanResults({ matches, labels, ownerOf, onTakeBack, empty, heade
 }
 
 const styles = StyleSheet.create({
-  list: { padding: gutter },
+  half: { flex: 1, backgroundColor: colors.surface },
+  list: { paddingVertical: 12, paddingHorizontal: gutter },
   item: { gap: 6, paddingVertical: 10, borderTopWidth: 1, borderTopColor: colors.hairline },
   facts: {
     flexDirection: 'row',

@@ -4,10 +4,9 @@ import { StyleSheet, Vibration, View } from 'react-native';
 import { useAction } from '../hooks/useAction';
 import { RESULT_LOOKS, ScanResults } from './ScanResults';
 import { Viewfinder } from './Viewfinder';
-import { Button } from '../ui/Button';
+import { Button, MainButton } from '../ui/Button';
 import { Dock } from '../ui/Dock';
 import { Field } from '../ui/Field';
-import { MainButton } from '../ui/MainButton';
 import { ErrorNotice, Notice } from '../ui/Notice';
 import { Screen } from '../ui/Screen';
 import { Text } from '../ui/Text';
@@ -124,7 +123,7 @@ export function Scanner({ title, summary, onScan, onDone, headlineOf, ...results
 
 const styles = StyleSheet.create({
   // The picture gives way when the keyboard takes the bottom of the screen.
-  camera: { flex: 1, paddingBottom: 16 + radii.sheet },
+  camera: { flex: 1, paddingBottom: 12 },
   aim: {
     position: 'absolute',
     top: '16%',

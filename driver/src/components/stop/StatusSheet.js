@@ -17,23 +17,15 @@ export function StatusSheet({ stop, onClose }) {
       <View style={styles.chip}>
         <Chip {...look} />
       </View>
-      <TimeFact icon="map-outline" label={status.plannedArrival} at={stop.plannedArrival} />
-      <TimeFact icon="location-outline" label={status.checkInAt} at={stop.checkInAt} />
-      {stop.outcomeAt && <TimeFact icon={look.icon} label={look.label} at={stop.outcomeAt} />}
-      <TimeFact icon="exit-outline" label={status.checkOutAt} at={stop.checkOutAt} />
-      <Fact
-        icon="people-outline"
-        label={words.handover.title}
-        value={stop.handover && words.handover.summary(stop.handover)}
-      />
-      <Fact icon="cube-outline" label={status.missing} value={stop.missing.join(', ')} />
-      <Fact icon="help-circle-outline" label={status.reason} value={RESCHEDULE_REASONS[stop.rescheduleReason]} />
-      <Fact icon="create-outline" label={status.note} value={stop.rescheduleNote} />
-      <Fact
-        icon="shield-checkmark-outline"
-        label={status.proof}
-        value={stop.proofIds?.length > 0 && status.proofCount(stop.proofIds.length)}
-      />
+      <TimeFact label={status.plannedArrival} at={stop.plannedArrival} />
+      <TimeFact label={status.checkInAt} at={stop.checkInAt} />
+      {stop.outcomeAt && <TimeFact label={look.label} at={stop.outcomeAt} />}
+      <TimeFact label={status.checkOutAt} at={stop.checkOutAt} />
+      <Fact label={words.handover.title} value={stop.handover && words.handover.summary(stop.handover)} />
+      <Fact label={status.missing} value={stop.missing.join(', ')} />
+      <Fact label={status.reason} value={RESCHEDULE_REASONS[stop.rescheduleReason]} />
+      <Fact label={status.note} value={stop.rescheduleNote} />
+      <Fact label={status.proof} value={stop.proofIds?.length > 0 && status.proofCount(stop.proofIds.length)} />
     </Sheet>
   );
 }

@@ -2,33 +2,56 @@ import { isAtDoor } from '@route-manager/core/driver-stop';
 import { PROOF_KINDS } from '@route-manager/core/proof-policy';
 import { matchParcels } from '@route-manager/core/scans';
 import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { words } from '../../i18n';
 import { useVisit } from '../../store';
+import { colors, fills, tones } from '../../theme';
+import { scaledSize } from '../../theme/textScale';
 import { useHandover } from '../hooks/useHandover';
 import { ProofTask } from '../proof/ProofTask';
-import { Row } from '../ui/Row';
+import { Icon } from '../ui/Icon';
+import { ruled } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { HandoverSheet } from './HandoverSheet';
 
-const DONE = { look: 'done', icon: 'checkmark-circle' };
+const DONE = { tone: 'success', icon: 'checkmark-circle' };
+
+/** An optional task. Three stand abreast, to keep every task in sight on a small phone, unless the text is large. */
+function Tile({ tone, icon, title, detail, onPress }) {
+  const { fontScale } = useWindowDimensions();
+  const { text, ground } = tones[tone] ?? {};
+  return (
+    <Touchable onPress={onPress} style={[styles.tile, fills[ground], fontScale > 1.3 && styles.wide]}>
+      <Icon name={icon} color={text} />
+      <Text variant="action" color={text}>
+        {title}
+      </Text>
+      <Text variant="caption" color={text ?? colors.muted} numberOfLines={2} style={styles.detail}>
+        {detail}
+      </Text>
+    </Touchable>
+  );
+}
 
 function ScanTask({ stops, codes, onPress }) {
   const { scanner } = words;
   const { matched, missing, unexpected } = matchParcels(stops, codes);
   const task = { icon: 'barcode-outline', title: scanner.task, onPress };
-  if (codes.length === 0) return <Row {...task} look="task" detail={scanner.taskIdle(missing.length)} />;
+  if (codes.length === 0) return <Tile {...task} detail={scanner.taskIdle(missing.length)} />;
 
   const detail = scanner.count(matched.length, matched.length + missing.length, unexpected.length);
-  return <Row {...task} {...(missing.length + unexpected.length > 0 ? { look: 'warning' } : DONE)} detail={detail} />;
+  return <Tile {...task} {...(missing.length + unexpected.length > 0 ? { tone: 'warning' } : DONE)} detail={detail} />;
 }
 
 function HandoverTask({ stopId, handover }) {
   const [choosing, setChoosing] = useState(false);
   const state = handover
     ? { ...DONE, detail: words.handover.summary(handover) }
-    : { look: 'task', icon: 'people-outline', detail: words.handover.idle };
+    : { icon: 'people-outline', detail: words.handover.idle };
   return (
     <>
-      <Row title={words.handover.title} {...state} onPress={() => setChoosing(true)} />
+      <Tile title={words.handover.title} {...state} onPress={() => setChoosing(true)} />
       {choosing && <HandoverSheet stopId={stopId} saved={handover} onClose={() => setChoosing(false)} />}
     </>
   );
@@ -49,18 +72,32 @@ export function StopTasks({ stop, highlightMissing, onOpen }) {
       {required.map((kind) => (
         <ProofTask key={kind} stopId={stop.id} kind={kind} highlightMissing={highlightMissing} onOpen={onOpen} />
       ))}
-      {isAtDoor(stop) && (
-        <>
-          <ScanTask stops={stops} codes={codes} onPress={() => onOpen('Scanner')} />
-          <HandoverTask stopId={stop.id} handover={handover} />
-        </>
-      )}
-      <Row
-        {...(extras > 0 ? DONE : { look: 'task', icon: 'add-circle-outline' })}
-        title={words.proof.task}
-        detail={extras > 0 ? words.proof.taskDone(extras) : words.proof.taskIdle}
-        onPress={() => onOpen('Proof')}
-      />
+      <View style={styles.tiles}>
+        {isAtDoor(stop) && <ScanTask stops={stops} codes={codes} onPress={() => onOpen('Scanner')} />}
+        {isAtDoor(stop) && <HandoverTask stopId={stop.id} handover={handover} />}
+        <Tile
+          {...(extras > 0 ? DONE : { icon: 'camera-outline' })}
+          title={words.proof.task}
+          detail={extras > 0 ? words.proof.taskDone(extras) : words.proof.optional}
+          onPress={() => onOpen('Proof')}
+        />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -1 },
+  tile: {
+    ...ruled,
+    flexGrow: 1,
+    flexBasis: scaledSize(90, 2),
+    alignItems: 'center',
+    paddingVertical: 5,
+    paddingHorizontal: 4,
+    borderLeftWidth: 1,
+    borderLeftColor: colors.hairline,
+  },
+  wide: { flexBasis: '100%' },
+  detail: { maxWidth: '100%', textAlign: 'center' },
+});

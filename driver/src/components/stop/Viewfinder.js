@@ -1,13 +1,13 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { describeError, words } from '../../i18n';
-import { colors, gap, gutter, radii, tones, veils } from '../../theme';
+import { colors, gap, gutter, radii, veils } from '../../theme';
 import { lazyModule } from '../hooks/lazyModule';
 import { usePermission } from '../hooks/usePermission';
-import { Button } from '../ui/Button';
+import { Button, IconButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
 import { Scroll } from '../ui/Screen';
 import { Text } from '../ui/Text';
 
@@ -47,11 +47,12 @@ export function Viewfinder({ cameraRef, title, advice, onBack, onCode, onReady, 
       });
 
   return (
-    <View style={[styles.panel, { paddingTop: insets.top + 14 }, style]}>
+    <View style={[styles.panel, { paddingTop: insets.top + 6 }, style]}>
+      <StatusBar style="light" />
       <View style={styles.controls}>
-        <IconButton icon="arrow-back" label={words.back} onPress={onBack} />
+        <IconButton look="veiled" icon="chevron-back" label={words.back} onPress={onBack} />
         <View style={styles.pill}>
-          <Icon name={onCode ? 'barcode-outline' : 'camera-outline'} size={18} color={colors.onBrand} />
+          <Icon name={onCode ? 'barcode-outline' : 'camera-outline'} color={colors.onBrand} />
           <Text variant="action" heading={1} color={colors.onBrand} numberOfLines={2} style={styles.title}>
             {title}
           </Text>
@@ -62,8 +63,8 @@ export function Viewfinder({ cameraRef, title, advice, onBack, onCode, onReady, 
           role="switch"
           aria-checked={torch}
           disabled={!live}
-          color={torch ? tones.urgent.text : undefined}
-          style={[torch && styles.lit, !live && styles.unavailable]}
+          look={torch ? 'white' : 'veiled'}
+          style={!live && styles.unavailable}
           onPress={() => setTorch(!torch)}
         />
       </View>
@@ -85,7 +86,7 @@ export function Viewfinder({ cameraRef, title, advice, onBack, onCode, onReady, 
 }
 
 const styles = StyleSheet.create({
-  panel: { gap, paddingHorizontal: gutter, backgroundColor: colors.text },
+  panel: { gap: 6, paddingHorizontal: gutter, backgroundColor: colors.text },
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
   pill: {
     flexShrink: 1,
@@ -98,9 +99,8 @@ const styles = StyleSheet.create({
     backgroundColor: veils.light,
   },
   title: { flexShrink: 1 },
-  lit: { backgroundColor: tones.urgent.ground },
   unavailable: { opacity: 0.4 },
-  picture: { flex: 1, borderRadius: 24, overflow: 'hidden', backgroundColor: veils.faint },
+  picture: { flex: 1, borderRadius: radii.large, overflow: 'hidden', backgroundColor: veils.light },
   noPicture: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap, padding: gap },
   centred: { textAlign: 'center' },
 });

@@ -3,7 +3,7 @@ import { words } from '../../i18n';
 import { statusLooks } from '../../theme';
 
 const OWED = { label: words.stops.owed, icon: 'arrow-undo-outline', tone: 'warning' };
-const TAKEN_OFF = { label: words.stops.takenOff, icon: 'close-circle', tone: 'quiet' };
+const TAKEN_OFF = { label: words.stops.takenOff, icon: 'close-circle', tone: 'neutral' };
 const LOOKS = { owed: OWED, not_attempted: TAKEN_OFF, moved: TAKEN_OFF, cancelled: TAKEN_OFF };
 const IN_PART = { label: words.stops.inPart, icon: 'remove-circle', tone: 'warning' };
 

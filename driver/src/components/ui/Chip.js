@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, tones } from '../../theme';
+import { fills, radii, tones } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -8,8 +8,8 @@ import { Text } from './Text';
 export const Chip = memo(function Chip({ label, icon, tone }) {
   const { text, ground } = tones[tone];
   return (
-    <View style={[styles.chip, { backgroundColor: ground }]}>
-      <Icon name={icon} size={15} color={text} />
+    <View style={[styles.chip, fills[ground]]}>
+      <Icon name={icon} size="small" color={text} />
       <Text variant="bar" color={text}>
         {label}
       </Text>
@@ -22,8 +22,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
-    paddingVertical: 4,
-    paddingHorizontal: 9,
+    paddingVertical: 1,
+    paddingHorizontal: 7,
     borderRadius: radii.round,
   },
 });

@@ -15,10 +15,9 @@ export function Choices({ label, labels, icons, chosen, onChoose }) {
           role="radio"
           aria-checked={key === chosen}
           label={labels[key]}
-          icon={key === chosen ? 'checkmark-circle' : icons[key]}
+          icon={key === chosen ? 'checkmark-circle' : (icons?.[key] ?? 'ellipse-outline')}
           look={key === chosen ? 'filled' : 'tinted'}
           onPress={() => onChoose(key)}
-          align="left"
           style={[styles.choice, { flexBasis: CHOICE_WIDTH * fontScale }]}
         />
       ))}
@@ -28,5 +27,5 @@ export function Choices({ label, labels, icons, chosen, onChoose }) {
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  choice: { flexGrow: 1, minHeight: 52 },
+  choice: { flexGrow: 1, justifyContent: 'flex-start', paddingHorizontal: 10 },
 });

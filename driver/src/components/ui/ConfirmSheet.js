@@ -1,6 +1,5 @@
 import { words } from '../../i18n';
-import { Button } from './Button';
-import { MainButton } from './MainButton';
+import { Button, MainButton } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 

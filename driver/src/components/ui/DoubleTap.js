@@ -7,10 +7,11 @@ import { create } from 'zustand';
 const SETTLE_MS = 500;
 const SHIELD_SIZE = 64;
 
-const useTaps = create(() => ({ spot: null, uncoverings: 0 }));
+const useTaps = create(() => ({ spot: null }));
+const waitingControls = new Set();
 
 /** Another screen has come to the front, or a sheet has closed. */
-export const noteUncovering = () => useTaps.setState(({ uncoverings }) => ({ uncoverings: uncoverings + 1 }));
+export const noteUncovering = () => waitingControls.forEach((waitAgain) => waitAgain());
 
 /** A press made with a keyboard or a screen reader has no spot. */
 export function shieldSpotOf(press) {
@@ -34,13 +35,22 @@ export function TapShield() {
 
 /** True once half a second has passed since `meaning` changed and since anything was uncovered. */
 export function useSettled(meaning) {
-  const moment = `${useTaps((taps) => taps.uncoverings)} ${meaning}`;
   const [settledOn, setSettledOn] = useState(null);
   useEffect(() => {
-    const timer = setTimeout(() => setSettledOn(moment), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [moment]);
-  return settledOn === moment;
+    const wait = () => setTimeout(() => setSettledOn(meaning), SETTLE_MS);
+    let timer = wait();
+    function waitAgain() {
+      setSettledOn(null);
+      clearTimeout(timer);
+      timer = wait();
+    }
+    waitingControls.add(waitAgain);
+    return () => {
+      clearTimeout(timer);
+      waitingControls.delete(waitAgain);
+    };
+  }, [meaning]);
+  return settledOn === meaning;
 }
 
 const styles = StyleSheet.create({

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
-import { colors, radii, tones, typography } from '../../theme';
+import { colors, tones, typography } from '../../theme';
 import { Text } from './Text';
 
 /** A labelled input with its error or hint under it. `accessory` is a control inside its right end. */
 export function Field({ label, error, hint, accessory, ...rest }) {
   return (
     <View style={styles.field}>
-      <Text variant="label" color={colors.muted} aria-hidden>
+      <Text variant="label" aria-hidden>
         {label}
       </Text>
       <View>
@@ -41,8 +41,8 @@ export function Field({ label, error, hint, accessory, ...rest }) {
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  input: { fontSize: typography.button.style.fontSize, backgroundColor: colors.page },
-  outline: { borderRadius: radii.medium },
+  input: { fontSize: typography.button.style.fontSize, backgroundColor: colors.surface },
+  outline: { borderRadius: 14 },
   tall: { minHeight: 96, paddingTop: 14, paddingBottom: 14 },
   besideAccessory: { paddingRight: 56 },
   accessory: { position: 'absolute', top: 0, bottom: 0, right: 4, justifyContent: 'center' },

@@ -1,17 +1,23 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import { Text } from 'react-native';
-import { colors } from '../../theme';
+import { StyleSheet, Text } from 'react-native';
+import { colors, inks } from '../../theme';
 
 /**
  * Always beside a word or inside a labelled control, so screen readers skip it. It is a plain letter of the icon font,
  * which the app has loaded before any screen: the library's own component would check that again for every icon.
  */
-export const Icon = memo(function Icon({ name, size = 22, color = colors.brand }) {
-  const style = { fontFamily: Ionicons.getFontFamily(), fontSize: size, color };
+export const Icon = memo(function Icon({ name, size = 'medium', color = colors.accent }) {
   return (
-    <Text selectable={false} allowFontScaling={false} style={style} aria-hidden>
+    <Text allowFontScaling={false} style={[styles.icon, styles[size], inks[color]]} aria-hidden>
       {name in Ionicons.glyphMap ? String.fromCodePoint(Ionicons.glyphMap[name]) : '?'}
     </Text>
   );
+});
+
+const styles = StyleSheet.create({
+  icon: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
+  small: { fontSize: 15 },
+  medium: { fontSize: 21 },
+  large: { fontSize: 36 },
 });

@@ -4,14 +4,14 @@ import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-/** What fills a sheet that has no content to show: it is loading (no `icon`), empty or has failed. */
+/** What fills a screen that has no content to show: it is loading (no `icon`), empty or has failed. */
 export function Message({ icon, title, body, action }) {
   return (
     <View style={styles.message}>
       <View style={styles.disc}>
-        {icon ? <Icon name={icon} size={40} /> : <ActivityIndicator size="large" color={colors.brand} aria-hidden />}
+        {icon ? <Icon name={icon} size="large" /> : <ActivityIndicator size="large" color={colors.brand} aria-hidden />}
       </View>
-      <Text variant="title" heading={2} style={styles.centred}>
+      <Text variant="headline" heading={2} style={styles.centred}>
         {title}
       </Text>
       {body && (
@@ -30,15 +30,15 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap,
-    paddingVertical: 32,
+    paddingVertical: 24,
     paddingHorizontal: gap,
   },
   disc: {
-    width: 96,
-    height: 96,
+    width: 72,
+    height: 72,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.round,
+    borderRadius: radii.large,
     backgroundColor: colors.tint,
   },
   centred: { textAlign: 'center' },

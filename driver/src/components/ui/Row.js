@@ -1,64 +1,84 @@
+// A grouped list: one white card of rows, with hairlines between them.
 import { StyleSheet, View } from 'react-native';
-import { colors, gap, radii, shadows, tones, veils } from '../../theme';
+import { Switch } from 'react-native-paper';
+import { card, colors, fills, gap, tones } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+export const Group = (props) => <View style={styles.group} {...props} />;
+
+/** For anything in a group. The card's edge hides the first one's line. */
+export const ruled = { marginTop: -1, borderTopWidth: 1, borderTopColor: colors.hairline };
+
 /**
- * An icon and two lines. `trailing` is drawn inside the pressable part, and `aside` is a control of its own beside it.
+ * An icon and two lines, in the colours of its `tone` if it has one. `trailing` is drawn inside the pressable part, and
+ * `aside` is a control of its own beside it.
  */
-export function Row({ look = 'raised', icon, title, detail, trailing, aside, onPress, ...rest }) {
-  const paint = LOOKS[look];
+export function Row({ tone, icon, title, detail, trailing, aside, onPress, ...rest }) {
+  const { text, ground } = tones[tone] ?? {};
+  const muted = text ?? colors.muted;
+  const frame = [styles.ruled, fills[ground]];
   const Body = onPress ? Touchable : View;
-  return (
-    <View style={[styles.row, paint.frame, { backgroundColor: paint.ground }]}>
-      <Body style={styles.body} {...(onPress && { onPress })} {...rest}>
-        <View style={[styles.tile, paint.shape, { backgroundColor: paint.tile }]}>
-          <Icon name={icon} size={24} color={paint.icon} />
-        </View>
-        <View style={styles.texts}>
-          <Text variant="lead" color={paint.title}>
-            {title}
+  const body = (
+    <Body style={[styles.row, aside ? styles.texts : frame]} {...(onPress && { onPress })} {...rest}>
+      <Icon name={icon} color={text} />
+      <View style={styles.texts}>
+        <Text variant="strong" color={text}>
+          {title}
+        </Text>
+        {Boolean(detail) && (
+          <Text variant="caption" color={muted} numberOfLines={4}>
+            {detail}
           </Text>
-          {Boolean(detail) && (
-            <Text variant="caption" color={paint.detail} numberOfLines={4}>
-              {detail}
-            </Text>
-          )}
-        </View>
-        {trailing ?? (onPress && !aside && <Icon name="chevron-forward" size={20} color={paint.detail} />)}
-      </Body>
+        )}
+      </View>
+      {trailing ?? (onPress && !aside && <Icon name="chevron-forward" size="small" color={muted} />)}
+    </Body>
+  );
+  if (!aside) return body;
+  return (
+    <View style={[styles.pair, frame]}>
+      {body}
       {aside}
     </View>
   );
 }
 
+/** One line of a list to tick. */
+export const CheckRow = ({ checked, onChange, ...rest }) => (
+  <Row
+    tone={checked ? 'info' : undefined}
+    icon={checked ? 'checkbox' : 'square-outline'}
+    role="checkbox"
+    aria-checked={checked}
+    onPress={() => onChange(!checked)}
+    trailing={false}
+    {...rest}
+  />
+);
+
+/** The whole row is the switch. The small one at its end is only its picture. */
+export function SwitchRow({ value, onChange, ...rest }) {
+  const picture = (
+    <View style={styles.picture} aria-hidden inert>
+      <Switch
+        value={value}
+        thumbColor={colors.surface}
+        activeThumbColor={colors.surface}
+        activeTrackColor={colors.accent}
+        trackColor={{ false: colors.inputBorder, true: colors.accent }}
+      />
+    </View>
+  );
+  return <Row guard role="switch" aria-checked={value} onPress={() => onChange(!value)} trailing={picture} {...rest} />;
+}
+
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderRadius: radii.large,
-    borderWidth: 2,
-    borderColor: 'transparent',
-  },
-  raised: { borderRadius: radii.medium, borderWidth: 1, borderColor: colors.hairline, boxShadow: shadows.raised },
-  missing: { borderColor: tones.error.text },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap, padding: gap },
-  tile: { width: 46, height: 46, borderRadius: radii.small, alignItems: 'center', justifyContent: 'center' },
-  disc: { borderRadius: radii.round },
-  texts: { flex: 1, gap: 2 },
+  group: { ...card, overflow: 'hidden' },
+  ruled,
+  row: { minHeight: 54, flexDirection: 'row', alignItems: 'center', gap, paddingVertical: 8, paddingHorizontal: 14 },
+  pair: { flexDirection: 'row', alignItems: 'center' },
+  texts: { flex: 1 },
+  picture: { pointerEvents: 'none' },
 });
-
-const tinted = ({ text, ground }) => ({ ground, tile: colors.surface, icon: text, title: text, detail: text });
-const PLAIN = { icon: colors.brand, title: colors.text, detail: colors.muted };
-const RAISED = { frame: styles.raised, shape: styles.disc };
-
-const LOOKS = {
-  raised: { ...PLAIN, ...RAISED, ground: colors.surface, tile: colors.tint },
-  on: { ...tinted(tones.active), ...RAISED, tile: veils.light },
-  task: { ...PLAIN, ground: colors.tint, tile: colors.surface },
-  done: tinted(tones.success),
-  warning: tinted(tones.warning),
-  danger: tinted(tones.error),
-  missing: { ...tinted(tones.error), frame: styles.missing },
-};

@@ -1,32 +1,34 @@
 import { createContext, use } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { colors, gap, gutter, radii } from '../../theme';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { colors, gap, gutter } from '../../theme';
 
-/** What every screen shows above its own content. */
+/** The component that every screen shows under its head. */
 export const ScreenNotice = createContext(null);
 
-/** The shell of every screen: a `head`, a white sheet riding over it, and a `footer` that stays above the keyboard. */
+/** The shell of every screen: a `head`, the grey page, and a `footer` that stays above the keyboard. */
 export function Screen({ head, footer, children }) {
+  const Notices = use(ScreenNotice);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {head}
-      <View style={[styles.sheet, head && styles.riding]}>
-        {use(ScreenNotice)}
-        {children}
-      </View>
+      {Notices && <Notices />}
+      {children}
       {footer}
     </KeyboardAvoidingView>
   );
 }
 
-/** The padded, scrolling content of a sheet. */
-export function Scroll({ contentStyle = styles.content, ...rest }) {
-  return <ScrollView contentContainerStyle={contentStyle} keyboardShouldPersistTaps="handled" tabIndex={0} {...rest} />;
-}
+/** The padded, scrolling content of a screen or a sheet. */
+export const Scroll = ({ contentStyle, ...rest }) => (
+  <ScrollView
+    contentContainerStyle={[styles.content, contentStyle]}
+    keyboardShouldPersistTaps="handled"
+    tabIndex={0}
+    {...rest}
+  />
+);
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.surface },
-  sheet: { flex: 1, backgroundColor: colors.surface, overflow: 'hidden' },
-  riding: { marginTop: -radii.sheet, borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
-  content: { padding: gutter, gap, flexGrow: 1 },
+  screen: { flex: 1, backgroundColor: colors.page },
+  content: { paddingVertical: gap, paddingHorizontal: gutter, gap, flexGrow: 1 },
 });

@@ -2,11 +2,9 @@ import { useEffect, useState } from 'react';
 import { Animated, Easing, KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { words } from '../../i18n';
-import { colors, gap, gutter, maxWidth, radii, veils } from '../../theme';
-import { Button } from './Button';
+import { colors, gutter, maxWidth, radii, veils } from '../../theme';
+import { Button, IconButton, MainButton } from './Button';
 import { noteUncovering, TapShield } from './DoubleTap';
-import { IconButton } from './IconButton';
-import { MainButton } from './MainButton';
 import { Scroll } from './Screen';
 import { Text } from './Text';
 
@@ -36,10 +34,10 @@ export function Sheet({ title, onClose, unsaved = false, footer, children }) {
           onAccessibilityEscape={close}
         >
           <View style={styles.head}>
-            <Text variant="title" heading={2} style={styles.title}>
+            <Text variant="headline" heading={2} style={styles.title}>
               {title}
             </Text>
-            <IconButton icon="close" label={words.close} color={colors.muted} guard onPress={close} />
+            <IconButton icon="close" label={words.close} guard onPress={close} />
           </View>
           <Scroll contentStyle={styles.body}>{children}</Scroll>
           <View style={styles.footer}>
@@ -74,6 +72,6 @@ const styles = StyleSheet.create({
   },
   head: { flexDirection: 'row', alignItems: 'center', paddingTop: 14, paddingLeft: gutter, paddingRight: 8 },
   title: { flex: 1 },
-  body: { paddingHorizontal: gutter, paddingTop: 4, paddingBottom: gap, gap },
+  body: { paddingTop: 4 },
   footer: { paddingHorizontal: gutter, paddingTop: 4, gap: 8 },
 });

@@ -34,5 +34,5 @@ export function Toast() {
 const styles = StyleSheet.create({
   // Clear of the main button.
   place: { bottom: bottomBarHeight + 72, paddingHorizontal: 12 },
-  toast: { borderRadius: radii.small },
+  toast: { borderRadius: radii.medium },
 });
