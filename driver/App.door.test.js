@@ -245,7 +245,7 @@ describe('A real round', () => {
     route.stops.splice(1);
     route.version += 1;
     await tap('Refresh');
-    await tap(/Read all/);
+    await tap(/^Route updated/);
     for (const n of [2, 3, 4, 5, 6]) shows(`Customer ${n}`);
     for (const name of ['Got it', 'Open stop', 'Check in', 'Back']) await tap(name);
 

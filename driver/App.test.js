@@ -4,6 +4,8 @@ import { mapbox } from '@rnmapbox/maps';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { audio } from 'expo-audio';
 import { links } from 'expo-linking';
+import { Platform } from 'react-native';
+import { actions } from './src/store';
 import { atTheDoor, button, flip, launchApp, openApp, shows, showTab, tap, wait } from './testing/app';
 import { served } from './testing/scripted-server';
 import { device, phone } from './testing/test-device';
@@ -29,15 +31,37 @@ describe('Getting started', () => {
     fireEvent.changeText(screen.getByLabelText('Server address'), 'https://vans.example.com');
     await tap('Sign in');
 
-    shows('GPS uses more battery');
+    shows(/^GPS uses more battery/);
+    shows(/collects your location .* even when the app is closed or not in use/);
+    expect(screen.queryAllByText('Not now')).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
     await tap('Continue');
     expect(device.gps.askBackground).not.toHaveBeenCalled();
-    await tap('Allow always');
-    shows('Hello, Sam');
+    await tap('Continue');
+    expect(button('Location is off')).toBeOnTheScreen();
     expect(phone.hardware.gpsRunning).toBe(false);
     await flip(/Tracking/);
     expect(phone.hardware.gpsRunning).toBe(true);
+    expect(button('Location is on')).toBeOnTheScreen();
   });
+
+  test.each(['allowing it', 'going on without it'])(
+    'a refusal of location gives steps, and ends by %s',
+    async (how) => {
+      phone.hardware.access = { permission: 'blocked', approximate: false };
+      await launchApp();
+      await act(() => actions.signIn({ email: 'sam@example.com', password: 'correct horse battery' }));
+      await tap('Continue');
+      shows(Platform.select({ ios: 'Choose Always', android: 'Choose Allow all the time' }));
+      await tap('Open settings');
+      expect(links.opened).toEqual(['app-settings:']);
+
+      if (how === 'allowing it') phone.hardware.access = { permission: 'always', approximate: false };
+      else await tap('Continue without it');
+      await act(() => phone.emit('front'));
+      await wait();
+      shows('Next: stop 1');
+    },
+  );
 
   test('with no signal and no saved route, it never claims that none was dispatched', async () => {
     const server = await openApp((script) => Object.assign(script, { online: false, routes: [] }));
@@ -59,6 +83,7 @@ describe('Getting started', () => {
       await wait();
       shows(text);
     }
+    await tap(/^Location is not allowed/);
     await tap('Open settings');
     expect(links.opened).toEqual(['app-settings:']);
   });
@@ -73,7 +98,7 @@ describe('The rest of the day', () => {
       await tap('Refresh');
     }
     await removeLastStop();
-    shows('Removed Customer 6.');
+    shows('Route updated. Removed Customer 6.');
     expect(audio.players).toMatchObject([{ playing: true, mode: { interruptionMode: 'mixWithOthers' } }]);
     await tap('Dismiss');
 
@@ -81,7 +106,7 @@ describe('The rest of the day', () => {
     await flip(/Alert sound/);
     await showTab('Today');
     await removeLastStop();
-    shows('Removed Customer 5.');
+    shows('Route updated. Removed Customer 5.');
     expect(audio.players).toHaveLength(1);
   });
 

@@ -56,7 +56,7 @@ const SCENES = {
   Today: [open],
   'Today, with parcels to collect': [() => openApp(({ route }) => handedOver(route.stops[0]))],
   'Today, on a break, with a banner': [open, /Take a break/, '15 min', changeRoute, 'Refresh'],
-  'The banner, opened': [open, changeRoute, 'Refresh', /Read all/],
+  'The banner, opened': [open, /Take a break/, '15 min', changeRoute, 'Refresh', /^Route updated/],
   'Break lengths': [open, /Take a break/],
   Preview: [open, /Friday 19 March/],
   'Check-in on a later day': [open, /Friday 19 March/, 'Open stop', 'Check in'],
@@ -83,7 +83,9 @@ const SCENES = {
   Camera: [...PROOF, /Photos/],
   'Photo preview': PHOTO,
   'Photo, leaving': [...PHOTO, 'Back'],
+  Location: [open, 'Location is off'],
   Settings: [open, tab('Settings')],
+  Directions: [open, tab('Settings'), /^Directions/],
   'Signing out': [open, tab('Settings'), 'Sign out'],
 };
 

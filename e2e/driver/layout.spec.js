@@ -73,7 +73,7 @@ test(
     await check('Sign-in', app.notice('That email and password do not match.'));
     await expect(page.getByText('Sign in to get your route')).toHaveCSS('font-size', '30px');
     await app.submitSignIn(driver);
-    await check('Battery warning', app.heading('GPS uses more battery'));
+    await check('Battery warning', app.heading('Share your location on a route'));
     await app.tap('Continue');
     await check('Today', app.button('Open stop'));
     await app.tap(/^Load check/);
@@ -145,12 +145,66 @@ test(
     await expect(app.notice('Offline')).toBeVisible();
     await check('Stops', app.notice('Route updated'));
     await expect(app.button('Check out')).toBeInViewport({ ratio: 1 });
-    await app.tap(/Read all/);
-    await check('Route updated', app.sheet('Route updated'));
+    await app.tap(/Route updated/);
+    await check('Route updated', app.sheet('Notices'));
     await app.tap('Got it');
     await app.tab('Settings').click();
     await check('Settings', app.heading('Settings'));
+    await app.tap(/^Directions/);
+    await check('Directions', app.sheet('Directions'));
+    await page.getByRole('radio', { name: 'Waze' }).click();
+    await app.tap(/^Location is/);
+    await check('Location', app.sheet('Location'));
+    await app.tap('Close');
     await app.tap('Sign out');
     await check('Sign-out warning', app.sheet('Sign out?').getByText(/\d+ items have not been sent/));
   },
 );
+
+test.describe('On a small phone', () => {
+  test.use({ viewport: { width: 360, height: 560 } });
+
+  /** All of it is on screen with no scrolling, and nothing lies over its foot. */
+  async function expectInSight(...locators) {
+    for (const locator of locators) {
+      await expect(locator).toBeInViewport({ ratio: 0.98 });
+      const isUncovered = await locator.evaluate((node) => {
+        const { left, width, bottom } = node.getBoundingClientRect();
+        return node.contains(document.elementFromPoint(left + width / 2, bottom - 3));
+      });
+      expect(isUncovered).toBe(true);
+    }
+  }
+
+  test("Today's buttons, five stops, and a door's address, note and tasks need no scrolling", async ({
+    app,
+    page,
+    context,
+    startDay,
+  }) => {
+    const notes = 'Gate code 4412. Ring twice, and mind the dog in the yard.';
+    const address = '115-24 201st Street, Apt 4B, St. Albans, NY, 11412, United States';
+    const { admin, orders } = await startDay({
+      stops: Array(7).fill({ address, notes, customerPhone: '+1 718 555 0101' }),
+      settings: { proofPolicy: { signature: true, photo: true }, contact: { phone: '020 7946 0018', email: null } },
+    });
+    await admin.delete(`/orders/${orders[6].id}`);
+    await expect(app.notice('Route updated')).toBeVisible();
+    await context.setOffline(true);
+    await expect(app.notice(/Route updated.*Offline/)).toBeVisible();
+    await expectInSight(app.button('Open stop'), app.button('Navigate'));
+    await app.tab('Stops').click();
+    await expectInSight(app.rows().first(), app.rows().nth(4));
+
+    await app.tap('Dismiss');
+    await app.rows().first().click();
+    const door = [
+      page.getByText('115-24 201st Street, Apt 4B, St. Albans', { exact: true }).last(),
+      page.getByText(notes),
+    ];
+    await expectInSight(...door, app.button('Navigate'));
+    await context.setGeolocation({ latitude: orders[0].lat, longitude: orders[0].lng });
+    await app.checkIn();
+    await expectInSight(...door, ...[/^Signature/, /^Photos/, /^Scan/, /^Handover/, /^Add proof/].map(app.button));
+  });
+});

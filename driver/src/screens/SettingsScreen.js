@@ -4,10 +4,9 @@ import { InstallOffer, PrivacyLink } from '../components/AppLinks';
 import { useAction } from '../components/hooks/useAction';
 import { TrackingSwitch } from '../components/route/Location';
 import { UnsentWork } from '../components/settings/UnsentWork';
-import { Choices } from '../components/ui/Choices';
 import { ConfirmSheet } from '../components/ui/ConfirmSheet';
 import { ErrorNotice } from '../components/ui/Notice';
-import { Group, Row, SwitchRow } from '../components/ui/Row';
+import { CheckRow, Group, Row, SwitchRow } from '../components/ui/Row';
 import { Scroll } from '../components/ui/Screen';
 import { Sheet } from '../components/ui/Sheet';
 import { SectionTitle, Text } from '../components/ui/Text';
@@ -72,7 +71,11 @@ function Directions() {
       <Row icon="map-outline" title={title} detail={directionsApps[chosen]} onPress={() => setChoosing(true)} />
       {choosing && (
         <Sheet title={title} onClose={() => setChoosing(false)}>
-          <Choices label={title} labels={directionsApps} chosen={chosen} onChoose={choose} />
+          <Group role="radiogroup" aria-label={title}>
+            {Object.entries(directionsApps).map(([app, name]) => (
+              <CheckRow key={app} role="radio" title={name} checked={app === chosen} onChange={() => choose(app)} />
+            ))}
+          </Group>
         </Sheet>
       )}
     </>

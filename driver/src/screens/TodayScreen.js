@@ -102,7 +102,7 @@ const Today = memo(function Today({ route }) {
   const rows = useMemo(() => route && stopRows(route), [route]);
   const next = rows?.find(({ isNext }) => isNext);
   const header = route ? <Overview route={route} next={next} /> : <OtherRoutes />;
-  return <StopList key={route?.id} rows={rows} nextId={next?.id} inSight={2} header={header} onOpen={openStop} />;
+  return <StopList key={route?.id} rows={rows} nextId={next?.id} inSight={4} header={header} onOpen={openStop} />;
 });
 
 export const TodayScreen = () => <Today route={useShownRoute()} />;

@@ -1,9 +1,9 @@
 // The shared design tokens, and what the phone adds to them: type, spacing and ready-made styles.
 import { colors, fontSizes, headings, radii, statusLooks, tones, touchTarget } from '@route-manager/core/tokens';
 import { StyleSheet } from 'react-native';
-import { scaledSize } from './textScale';
+import { scaledSize, textScale } from './textScale';
 
-export { colors, radii, statusLooks, tones, touchTarget };
+export { colors, radii, statusLooks, textScale, tones, touchTarget };
 
 export const fonts = { regular: 'Inter-Regular', medium: 'Inter-SemiBold', heading: 'DMSans-ExtraBold' };
 

@@ -1,4 +1,4 @@
-const browserScale = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
+export const textScale = parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
 
 /** Applies the browser's text size setting, which sizes in pixels would otherwise ignore. */
-export const scaledSize = (size, maxScale) => Math.round(size * Math.min(browserScale, maxScale));
+export const scaledSize = (size, maxScale) => Math.round(size * Math.min(textScale, maxScale));

@@ -1,5 +1,6 @@
 import { callUrl } from '@route-manager/core/call-url';
 import { words } from '../i18n';
+import { shortAddress } from './format';
 import { fitInBox, inFrame, keptInBox, labelSpot } from './mapFit';
 import { hasRealStroke, signatureSvg } from './signature';
 
@@ -23,6 +24,15 @@ test('A map frames the stops without a far depot, whose tag goes to the edge tha
   expect(inFrame(stops, [near, far])).toEqual([...stops, near]);
   expect(inFrame([stops[0]], [far])).toEqual([stops[0], far]);
   expect(keptInBox({ x: 150, y: 4250 }, { width: 300, height: 500 }, { x: 60, y: 20 })).toEqual({ x: 150, y: 480 });
+});
+
+test.each([
+  ['115-24 201st St, Apt 4B, St. Albans, NY, 11412, United States', '115-24 201st St, Apt 4B, St. Albans'],
+  ['9 Main St, PH, Albany, NY 12207-1000, USA, side door', '9 Main St, PH, Albany, side door'],
+  ['Flat 2, 12 High Street, London, SW1A 1AA, United Kingdom', 'Flat 2, 12 High Street, London, SW1A 1AA'],
+  ['4 Quay Road, Block C, 1204', '4 Quay Road, Block C, 1204'],
+])('%j is shown as %j', (address, short) => {
+  expect(shortAddress(address)).toBe(short);
 });
 
 test('A duration never shows 60 minutes', () => {

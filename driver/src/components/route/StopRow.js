@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { useEta } from '../../store';
-import { colors, fills, tones } from '../../theme';
+import { colors, fills, textScale, tones } from '../../theme';
 import { shortAddress } from '../../utils/format';
 import { useTimeText, useWindowText } from '../hooks/useOrgTime';
 import { statusLook } from '../stop/statusLook';
@@ -40,7 +40,7 @@ export const StopRow = memo(function StopRow({ stop, isNext, atDoor, joined, put
     >
       <Numeral tone={isNext ? 'active' : open ? 'info' : 'neutral'}>{number}</Numeral>
       <View style={styles.texts}>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={textScale > 1.1 ? 3 : 1}>
           {shortAddress(order.address)}
         </Text>
         <View style={styles.line}>
@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   joined: { borderTopWidth: 0 },
   texts: { flex: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  name: { flexGrow: 1, flexBasis: 64 },
+  name: { flexGrow: 1, flexBasis: 64 * textScale },
 });

@@ -8,7 +8,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { words } from '../../i18n';
 import { actions, useDoor, useOutbox, useReloadOffer, useRoutes, useStop, useTimeline, useTracking } from '../../store';
-import { formatDate } from '../../utils/format';
+import { formatDate, shortAddress } from '../../utils/format';
 import { useTimeText } from '../hooks/useOrgTime';
 import { Fact } from '../ui/Fact';
 import { SectionTitle } from '../ui/Text';
@@ -52,7 +52,7 @@ function changeNotice(change) {
     <Fragment key={title}>
       <SectionTitle>{title}</SectionTitle>
       {stops.map(({ stopId, name, address }) => (
-        <Fact key={stopId} label={name} value={address} />
+        <Fact key={stopId} label={name} value={shortAddress(address)} />
       ))}
     </Fragment>
   ));

@@ -2,11 +2,10 @@ import { isAtDoor } from '@route-manager/core/driver-stop';
 import { PROOF_KINDS } from '@route-manager/core/proof-policy';
 import { matchParcels } from '@route-manager/core/scans';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { useVisit } from '../../store';
-import { colors, fills, tones } from '../../theme';
-import { scaledSize } from '../../theme/textScale';
+import { colors, fills, textScale, tones } from '../../theme';
 import { useHandover } from '../hooks/useHandover';
 import { ProofTask } from '../proof/ProofTask';
 import { Icon } from '../ui/Icon';
@@ -19,10 +18,9 @@ const DONE = { tone: 'success', icon: 'checkmark-circle' };
 
 /** An optional task. Three stand abreast, to keep every task in sight on a small phone, unless the text is large. */
 function Tile({ tone, icon, title, detail, onPress }) {
-  const { fontScale } = useWindowDimensions();
   const { text, ground } = tones[tone] ?? {};
   return (
-    <Touchable onPress={onPress} style={[styles.tile, fills[ground], fontScale > 1.3 && styles.wide]}>
+    <Touchable onPress={onPress} style={[styles.tile, fills[ground]]}>
       <Icon name={icon} color={text} />
       <Text variant="action" color={text}>
         {title}
@@ -91,13 +89,12 @@ const styles = StyleSheet.create({
   tile: {
     ...ruled,
     flexGrow: 1,
-    flexBasis: scaledSize(90, 2),
+    flexBasis: 90 * textScale,
     alignItems: 'center',
     paddingVertical: 5,
     paddingHorizontal: 4,
     borderLeftWidth: 1,
     borderLeftColor: colors.hairline,
   },
-  wide: { flexBasis: '100%' },
   detail: { maxWidth: '100%', textAlign: 'center' },
 });

@@ -19,7 +19,7 @@ export function Button({ label, icon, look = 'tinted', variant = 'action', lines
   return (
     <Touchable style={[styles.button, fills[ground], style]} disabled={busy} aria-busy={busy} {...rest}>
       {busy ? <ActivityIndicator color={text} aria-hidden /> : icon && <Icon name={icon} color={text} />}
-      <Text variant={variant} color={text} numberOfLines={lines} style={styles.label}>
+      <Text variant={variant} color={text} numberOfLines={lines} style={[styles.label, !icon && styles.centred]}>
         {label}
       </Text>
     </Touchable>
@@ -52,5 +52,6 @@ const styles = StyleSheet.create({
   },
   main: { minHeight: 56, borderRadius: radii.medium },
   square: { alignItems: 'center', justifyContent: 'center', borderRadius: 14 },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1 },
+  centred: { textAlign: 'center' },
 });

@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { textScale } from '../../theme';
 import { Button } from './Button';
 
 // Two columns fit on a 360 dp phone, which keeps the last choice and what follows it on screen.
@@ -6,7 +7,6 @@ const CHOICE_WIDTH = 150;
 
 /** One of a few. `labels` and `icons` are by key. */
 export function Choices({ label, labels, icons, chosen, onChoose }) {
-  const { fontScale } = useWindowDimensions();
   return (
     <View role="radiogroup" aria-label={label} style={styles.choices}>
       {Object.keys(labels).map((key) => (
@@ -15,10 +15,10 @@ export function Choices({ label, labels, icons, chosen, onChoose }) {
           role="radio"
           aria-checked={key === chosen}
           label={labels[key]}
-          icon={key === chosen ? 'checkmark-circle' : (icons?.[key] ?? 'ellipse-outline')}
+          icon={key === chosen ? 'checkmark-circle' : icons[key]}
           look={key === chosen ? 'filled' : 'tinted'}
           onPress={() => onChoose(key)}
-          style={[styles.choice, { flexBasis: CHOICE_WIDTH * fontScale }]}
+          style={styles.choice}
         />
       ))}
     </View>
@@ -27,5 +27,5 @@ export function Choices({ label, labels, icons, chosen, onChoose }) {
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  choice: { flexGrow: 1, justifyContent: 'flex-start', paddingHorizontal: 10 },
+  choice: { flexGrow: 1, flexBasis: CHOICE_WIDTH * textScale, justifyContent: 'flex-start', paddingHorizontal: 10 },
 });

@@ -45,12 +45,14 @@ export function Row({ tone, icon, title, detail, trailing, aside, onPress, ...re
   );
 }
 
+const TICKS = { checkbox: ['square-outline', 'checkbox'], radio: ['radio-button-off', 'radio-button-on'] };
+
 /** One line of a list to tick. */
-export const CheckRow = ({ checked, onChange, ...rest }) => (
+export const CheckRow = ({ role = 'checkbox', checked, onChange, ...rest }) => (
   <Row
     tone={checked ? 'info' : undefined}
-    icon={checked ? 'checkbox' : 'square-outline'}
-    role="checkbox"
+    icon={TICKS[role][Number(checked)]}
+    role={role}
     aria-checked={checked}
     onPress={() => onChange(!checked)}
     trailing={false}
