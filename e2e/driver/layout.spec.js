@@ -168,11 +168,12 @@ test.describe('On a small phone', () => {
   async function expectInSight(...locators) {
     for (const locator of locators) {
       await expect(locator).toBeInViewport({ ratio: 0.98 });
-      const isUncovered = await locator.evaluate((node) => {
-        const { left, width, bottom } = node.getBoundingClientRect();
-        return node.contains(document.elementFromPoint(left + width / 2, bottom - 3));
-      });
-      expect(isUncovered).toBe(true);
+      const isUncovered = () =>
+        locator.evaluate((node) => {
+          const { left, width, bottom } = node.getBoundingClientRect();
+          return node.contains(document.elementFromPoint(left + width / 2, bottom - 3));
+        });
+      await expect.poll(isUncovered).toBe(true);
     }
   }
 
