@@ -23,6 +23,8 @@ export function newsBetween(before, after) {
   if (after.ending) return after.ending === before.ending ? null : after.ending;
   // No van is coming for a stop that is reopened or edited once its route is over.
   if (after.overdue) return null;
+  // The driver is at the wrong door, and what happens there decides what is still true.
+  if (after.atEarlierAddress) return null;
   if (after.stalled && !before.stalled) return 'late';
   if (isNewWindow) return 'moved';
   const isNewAddress = !before.ending && before.address && before.address !== after.address;

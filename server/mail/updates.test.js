@@ -81,6 +81,8 @@ describe('an update', () => {
       driver: null,
       driverPos: null,
     });
+    await pass(2);
+    expect(await updatesTo(stops[0])).toEqual([]);
     await van.complete(stops[0], { routeVersion, handover: { to: 'customer' } });
     await van.reschedule(stops[1], { routeVersion, reason: 'wrong_address' });
     await pass(2);
@@ -93,7 +95,7 @@ describe('an update', () => {
     await pass(2);
     expect(await view(stops[1])).toMatchObject({ destination: { address: '9 Quay Lane' }, earlierAddress: second });
     expect(lastEmailTo(stops[1]).text).toContain('Delivery address: 9 Quay Lane');
-    expect(await Promise.all(stops.map(updatesTo))).toEqual([['delivered'], ['missed', 'moved']]);
+    expect(await Promise.all(stops.map(updatesTo))).toEqual([['delivered'], ['address', 'missed', 'moved']]);
   });
 
   it("gives the office's outcome with its time, and names no driver", async () => {

@@ -32,6 +32,7 @@ export function summaryOf(stop, { now, phase }) {
     expectedAt: promiseBasis?.etaAt,
     stalled: isStalled(promiseBasis) || hasRunOut(stop, now),
     overdue: phase === 'over',
+    atEarlierAddress: stateOf(stop) === 'at_door' && order.address !== address,
     // Only a delivery that the customer may not know all about is emailed.
     unusual: wasLeftUnusually || missing.length > 0 || order.address !== address,
   };

@@ -111,6 +111,15 @@ async function checkNewestEmail(day, order, stop, email) {
     needsDate && views.listed.get(stop.id)?.state === 'missed' && order.changedAt < views.listed.get(stop.id).outcomeAt;
   expectThat(!isMissed || news === 'missed', 'a customer is emailed of a miss', about);
   if (needsDate) return;
+  // While a driver is at an earlier address, the next email waits for their outcome.
+  const door = views.listed.get(stop.id)?.status === 'CheckedIn' && views.listed.get(stop.id).order.address;
+  if (door && door !== order.fields.address) {
+    const isOfDoor = news === 'address' && email.text.includes(door);
+    const wasNewOnce = emailsOf(day, order)
+      .slice(0, -1)
+      .every(({ text }) => !text.includes(door));
+    return expectThat(!isOfDoor || wasNewOnce, 'no email gives an earlier address as the new one', about);
+  }
   const date = DAY_AND_MONTH.format(Date.parse(order.fields.windowStart));
   const isComing = [order.fields.address, date].every((words) => email.text.includes(words));
   expectThat(isComing, "a customer's newest email has their address and date", about);
