@@ -1,10 +1,13 @@
 // Where a stop's parcel is, for planning. Once its route is dispatched, a parcel belongs to that van, also after a miss.
-import { callsOf } from './standing.js';
-import { stateOf } from './stop-state.js';
+import { openCollections } from './standing.js';
+import { isDriven, stateOf, UNTOUCHED } from './stop-state.js';
 
 function awaitsCollection(stop, route) {
-  const stops = [...route.stops.filter(({ id }) => id !== stop.id), stop];
-  return callsOf({ ...route, stops }).some(({ id }) => id === stop.collectFrom.id);
+  // A stop that has left its route, or that nobody took the parcel to, is asked about as if it were still ahead.
+  const wasTaken = isDriven(stop) && stop.rescheduleReason !== 'missing_parcel';
+  const asked = wasTaken ? stop : { ...stop, ...UNTOUCHED, removed: null };
+  const stops = [...route.stops.filter(({ id }) => id !== stop.id), asked];
+  return openCollections({ ...route, stops }).some(({ id }) => id === stop.collectFrom.id);
 }
 
 /**
@@ -12,15 +15,15 @@ function awaitsCollection(stop, route) {
  *
  *   depot       it has not been dispatched that day
  *   van         in the van `vehicleId`
- *   collection  still in `vehicleId`, at the stop's `collectFrom`, until the route's van fetches it
+ *   collection  still at the stop's `collectFrom`, in `vehicleId` or else at the depot, until the route's van fetches it
  *   delivered
  */
 export function parcelPlace(stop, route) {
   if (stateOf(stop) === 'delivered') return { at: 'delivered', vehicleId: null };
   if (!route?.dispatchedAt) return { at: 'depot', vehicleId: null };
-  if (stop.vehicleId) return { at: 'van', vehicleId: stop.vehicleId };
+  if (stop.elsewhere) return { at: 'van', vehicleId: stop.vehicleId };
   if (stop.collectFrom && awaitsCollection(stop, route)) {
     return { at: 'collection', vehicleId: stop.collectFrom.vehicleId };
   }
-  return { at: 'van', vehicleId: route.vehicleId };
+  return { at: 'van', vehicleId: stop.vehicleId ?? route.vehicleId };
 }

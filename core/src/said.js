@@ -4,7 +4,7 @@
 //   heading    { stopId, at }, or null: the stop that they are driving to
 //   putOff     the ids of the stops left for later, in the order that they were put off
 //   breaks     [{ from, minutes, endedAt }]
-//   collected  [{ id, at }]: the collections from other vans that they have made
+//   collected  [{ id, at }]: the collections from the depot or other vans that they have made
 //   latest     the { at, phoneId, counter } of the newest heading, break or check-in
 //   revision   rises with each change, so that a phone can tell the newer of two copies
 import { OFF_DUTY_MS } from './policy.js';

@@ -3,7 +3,7 @@
 // GPS point, or null.
 import { distanceM } from './geo.js';
 import { pausesOf } from './pauses.js';
-import { FRESH_MS, OFF_DUTY_MS, SAME_SPOT_M } from './policy.js';
+import { AT_DOOR_M, FRESH_MS, OFF_DUTY_MS, SAME_SPOT_M } from './policy.js';
 import { dueAt, isWithinDay } from './said.js';
 import { checkedInStop, isOnRoute, isRouteFinished, lastActionAt, UNTOUCHED } from './stop-state.js';
 import { HOUR, MINUTE, SECOND } from './time.js';
@@ -31,12 +31,14 @@ export function isOffDuty(route, { now, switchedOnAt = 0 }) {
   );
 }
 
-/** The collections still to make, as `{ id, lat, lng, vehicleName, stops }`. Beginning one of its stops proves one made. */
+/**
+ * The collections still to make, as `{ id, lat, lng, vehicleId, vehicleName, stops }`. One at the depot has no `vehicleId`.
+ * Beginning one of its stops proves one made, unless the parcel turns out to be missing.
+ */
 export function openCollections({ stops, said }) {
   const handedOver = stops.filter((stop) => stop.collectFrom && isOnRoute(stop));
-  const made = [...said.collected, ...visitedStops({ stops: handedOver }).map((stop) => stop.collectFrom)].map(
-    ({ id }) => id,
-  );
+  const begun = visitedStops({ stops: handedOver }).filter((stop) => stop.rescheduleReason !== 'missing_parcel');
+  const made = [...said.collected, ...begun.map((stop) => stop.collectFrom)].map(({ id }) => id);
   const open = new Map();
   for (const stop of handedOver.filter(({ status }) => status === 'Pending')) {
     const { id } = stop.collectFrom;
@@ -45,7 +47,7 @@ export function openCollections({ stops, said }) {
   return [...open.values()];
 }
 
-/** Where the van last called, as `{ spot, at }`: at the `last` stop visited, or at another van if it has collected since. */
+/** Where the van last called, as `{ spot, at }`: at the `last` stop visited, or where it has collected since. */
 function lastCalled({ stops, said }, last, counts) {
   const made = said.collected.findLast(({ at }) => counts(at));
   const spot = made && stops.find(({ collectFrom }) => collectFrom?.id === made.id)?.collectFrom;
@@ -64,8 +66,8 @@ export const callAt = (stop) => ({
   opensAt: Math.ceil(Date.parse(stop.order.windowStart) / SECOND) * SECOND,
 });
 
-/** Moving parcels between vans takes five minutes, and ten seconds for each stop. */
-const callToCollect = (collection) => ({
+/** Loading parcels takes five minutes, and ten seconds for each stop. */
+export const callToCollect = (collection) => ({
   kind: 'collection',
   id: collection.id,
   collection,
@@ -76,8 +78,8 @@ const callToCollect = (collection) => ({
 });
 
 /**
- * The van fetches parcels before anything but the stop that it is driving to. A driver who heads for one of the stops
- * that were handed over has their parcels.
+ * The van calls on another van before anything but the stop that it is driving to. It calls at the depot before the stop
+ * that was planned to follow, and in any case before a door that needs it. A driver who heads for such a door has its parcels.
  */
 export function callsOf(route) {
   const heading = headingStop(route);
@@ -85,7 +87,11 @@ export function callsOf(route) {
   const calls = upcomingStops(route).flatMap((stop) => (stop.status === 'Pending' ? callAt(stop) : []));
   const passedOver = passedOverStops(route);
   for (const call of calls) call.isPassedOver = passedOver.includes(call.stop);
-  calls.splice(heading ? 1 : 0, 0, ...fetches.map(callToCollect));
+  for (const fetch of fetches.reverse()) {
+    const follows = ({ id, stop }) => id === fetch.beforeStopId || fetch.stops.includes(stop);
+    const at = fetch.vehicleId ? 0 : calls.findIndex(follows);
+    calls.splice(Math.max(at, heading ? 1 : 0), 0, callToCollect(fetch));
+  }
   return calls;
 }
 
@@ -124,10 +130,11 @@ function breaksOf({ said, plannedBreak }, now, seen) {
   const owedMs = plannedBreak ? plannedBreak.minutes * MINUTE - restedMs : 0;
   // A break that was ended a few minutes early is not taken up again.
   const isOwed = owedMs > (restedMs > 0 ? 10 * MINUTE : 0);
+  const firstStopAt = seen.visited.length > 0 ? Date.parse(seen.visited[0].checkInAt) : null;
   return {
     takingBreak: open ? { from: Date.parse(open.from), until: endOf(open) } : null,
     owedBreak: isOwed
-      ? { ms: owedMs, from: Date.parse(plannedBreak.from), until: Date.parse(plannedBreak.until) }
+      ? { ms: owedMs, from: Date.parse(plannedBreak.from), until: Date.parse(plannedBreak.until), firstStopAt }
       : null,
     breakAllowanceMs: restedMs + Math.max(0, owedMs),
   };
@@ -145,7 +152,8 @@ function phaseOf(route, now, { started, takingBreak }) {
 
 /**
  * phase        one of PHASES
- * started      the van has left the depot within its day, so its parcels are aboard
+ * started      the driver has been heard from within the route's day
+ * hasLeft      they have navigated, checked in or collected, or the van is away from the depot. Until then it leaves as planned
  * fix          the fix, unless it is from before the day
  * freshUntil   the last moment at which the route is not stale. It goes by when the fix was captured, not uploaded
  * current      the checked-in stop
@@ -177,7 +185,10 @@ export function standingOf(route, { now, fix: given = null }) {
   const actedSinceFix = fix && called && called.at >= fix.at && Date.parse(called.at) <= now + MINUTE;
   const enRoute =
     Boolean(fix) && !(current && last === current) && !actedSinceFix && distanceM(fix, lastCall) > SAME_SPOT_M;
-  // Tracking that is switched on at home, or while loading, does not bring the whole day forward.
+  const { said } = route;
+  const hasSetOff = counts(said.heading?.at) || (said.breaks.length === 0 && counts(said.latest?.at));
+  const hasLeft = Boolean(called) || hasSetOff || (Boolean(fix) && distanceM(fix, route.depot) > AT_DOOR_M);
+  // Tracking that is switched on at home does not bring the whole day forward.
   const readyAt = called || heading ? now : Date.parse(route.shiftStartAt) - EARLY_START_MS;
   const heardAt = started && !route.finishedAt && (fix?.at ?? route.startedAt);
   return {
@@ -185,18 +196,19 @@ export function standingOf(route, { now, fix: given = null }) {
     driverId: route.driverId,
     phase,
     started,
+    hasLeft,
     fix,
     freshUntil: heardAt ? Date.parse(heardAt) + FRESH_MS : Infinity,
     current,
     visited,
     heading,
-    ...turnOf(route, isOut({ phase }) ? calls : [], heading),
+    ...turnOf(route, isOut({ phase }) && !route.offRoad ? calls : [], heading),
     calls,
     ...breaks,
     lastCall,
     origin: enRoute ? { ...fix, isVan: true } : lastCall,
     enRoute,
-    departAt: Math.max(now, started ? readyAt : Date.parse(route.departAt)),
+    departAt: Math.max(now, hasLeft ? readyAt : Date.parse(route.departAt)),
   };
 }
 

@@ -38,7 +38,7 @@ export function freeAt(standing, model = NO_HISTORY) {
  * `model` is what the org has learned, and `pace` is above 1 on a day that is going slowly.
  */
 export function timeStanding(standing, { roadSecs, model = NO_HISTORY, pace = 1 }) {
-  const { calls, current, owedBreak, takingBreak } = standing;
+  const { calls, current, owedBreak } = standing;
   const { at: startAt, currentServiceSec } = freeAt(standing, model);
   const start = { startAt, owedBreak };
   let stopsAway = 0;
@@ -50,13 +50,17 @@ export function timeStanding(standing, { roadSecs, model = NO_HISTORY, pace = 1 
     return Object.assign(times, calls[i], { isNewDoor, stopsAway, legFrom: pointOf(calls[i - 1] ?? standing.origin) });
   });
   addRanges(timed, standing, { start, model, pace });
+  return { ...standing, freeAt: startAt, currentServiceSec, items: withBreaks(timed, standing) };
+}
 
+/** Timed calls as a timeline's items, with the break that is being taken and the one that is planned. */
+export function withBreaks(timed, { takingBreak, owedBreak }) {
   const items = takingBreak ? [{ kind: 'break', etaAt: takingBreak.from, leaveAt: takingBreak.until }] : [];
   for (const item of timed) {
     if (item.breakAt !== null) items.push({ kind: 'break', etaAt: item.breakAt, leaveAt: item.breakAt + owedBreak.ms });
     items.push(item);
   }
-  return { ...standing, freeAt: startAt, currentServiceSec, items };
+  return items;
 }
 
 /** `legs(from, to)` gives the router's seconds. */

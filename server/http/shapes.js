@@ -69,9 +69,16 @@ export const stopShape = z.object({
   distanceM: z.number().nullable().describe('How far from the door the phone was at the outcome'),
   promise: timeWindow.nullable().describe('The slot that the customer was given'),
   collectFrom: point
-    .extend({ id: z.string(), vehicleId: z.string(), vehicleName: z.string() })
+    .extend({
+      id: z.string(),
+      vehicleId: z.string().nullable().describe('Null for the depot'),
+      vehicleName: z.string(),
+      beforeStopId: z.string().nullish().describe('The stop that a call at the depot is planned to come before'),
+      number: z.number().nullish().describe("The stop's number on that van"),
+      sinceVersion: z.number().optional().describe("The route's version when this stop joined the collection"),
+    })
     .nullable()
-    .describe('Where its parcels wait in another van'),
+    .describe('Where its parcels wait: in another van, or at the depot'),
   driverId: z.string().nullable().describe('The driver who gave it its status'),
   recordedBy: z.string().nullable().describe('The planner who gave it its status, where the office did'),
   attempt: z.number().describe('Rises with each reopen'),

@@ -8,13 +8,14 @@ import { refusal } from '../util/errors.js';
 import { errorBody } from '../http/error-reply.js';
 import { bearerToken, routeOptions } from '../http/guard.js';
 import { byId, errorShape } from '../http/shapes.js';
+import { followVan } from '../record/collections.js';
 import { recordLocations } from '../record/locations.js';
 import { stopChanged } from '../record/refusals.js';
 import { recordRouteEvent } from '../record/route-events.js';
 import { recordStopEvent } from '../record/stop-events.js';
 import { locationsInput, receiptsInput, routeEventInput, stopEventInput } from './inputs.js';
 import { missingWork } from './receipts.js';
-import { etasShape, phoneOrg, phoneRoute, phoneStop, saidShape } from './shapes.js';
+import { etasShape, phoneOrg, phoneRoute, phoneStop, pickupsShape, saidShape } from './shapes.js';
 import { driverStop, etasOf, listRoutes, routeUpdates } from './views.js';
 
 const said = saidShape.nullable().describe("Null when the route is no longer this driver's");
@@ -59,6 +60,7 @@ export default async function driverRoutes(app, services) {
           version: z.number(),
           said: saidShape,
           etas: etasShape,
+          pickups: pickupsShape,
           route: phoneRoute.nullable(),
           org: phoneOrg,
         }),
@@ -81,6 +83,7 @@ export default async function driverRoutes(app, services) {
         request.params.id,
         eventOf(request),
       );
+      if (own && request.body.type === 'checkin') await followVan(services, request.user.orgId, stop.routeId);
       const etas = own && isAhead(stop) ? await etasOf(services, stop.routeId) : [];
       reply.code(collided ? 409 : 200);
       return { stop: driverStop(stop, etas), ...rest, ...(collided && errorBody(stopChanged())) };

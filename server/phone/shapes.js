@@ -66,6 +66,24 @@ export const etasShape = z
   )
   .describe('In upcoming order, with the times that keep them moving offline');
 
+export const pickupsShape = z
+  .array(
+    z.object({
+      id: z.string(),
+      vehicleName: z.string(),
+      driverName: z.string(),
+      driverPhone: z.string().nullable(),
+      etaAt: isoTime.nullable(),
+      stops: z.array(
+        fieldsOf(orderShape, ['customerName', 'reference', 'barcodes']).extend({
+          id: z.string(),
+          number: z.number().nullable().describe('The number that it was loaded by'),
+        }),
+      ),
+    }),
+  )
+  .describe('The vans that are coming for parcels in this one');
+
 export const phoneRoute = z.strictObject({
   id: z.string(),
   planId: z.string(),
@@ -84,6 +102,8 @@ export const phoneRoute = z.strictObject({
   dispatchedAt: isoTime,
   startedAt: isoTime.nullable(),
   finishedAt: isoTime.nullable(),
+  offRoad: z.boolean().describe('The office has taken its van off the road'),
+  pickups: pickupsShape,
   said: saidShape,
   etas: etasShape,
   stops: z.array(phoneStop),

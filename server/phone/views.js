@@ -4,11 +4,13 @@ import { checkedInStop, hasOutcome, lastActionAt } from '@route-manager/core/sto
 import { DAY, toIso } from '@route-manager/core/time';
 import { etasByStop } from '@route-manager/core/timeline';
 import { findOrg } from '../accounts/orgs.js';
+import { findOwned } from '../db/owned.js';
 import { refusal } from '../util/errors.js';
 import { dateIn, utcOffsetsAround } from '../util/org-time.js';
 import { pick } from '../util/collections.js';
+import { collectionsFrom } from '../record/collections.js';
 import { notePhoneVersion } from '../record/phone-version.js';
-import { routesOfDriver, routesWithVans, stopsOfRoutes } from '../record/queries.js';
+import { isOffRoad, routesOfDriver, routesWithVans, stopsOfRoutes } from '../record/queries.js';
 import { phoneOrder, phoneOrg, phoneRoute, phoneStop } from './shapes.js';
 
 const UNFINISHED_DAYS = 7;
@@ -26,6 +28,26 @@ export async function etasOf({ timelines, now }, routeId) {
   if (!current) return ahead;
   const from = pick(current.order, ['lat', 'lng']);
   return [{ stopId: current.id, etaAt: toIso(now()), serviceSec: currentServiceSec, legSec: 0, from }, ...ahead];
+}
+
+async function pickupsOf({ db, timelines }, routeId) {
+  const describe = async ({ id, route, stops }) => {
+    const driver = await findOwned(db, 'users', route.orgId, route.driverId);
+    const call = (await timelines.snapshotOf(route.id)).arrivals.get(id);
+    return {
+      id,
+      vehicleName: (await findOwned(db, 'vehicles', route.orgId, route.vehicleId)).name,
+      driverName: driver.displayName,
+      driverPhone: driver.phone ?? null,
+      etaAt: call ? toIso(call.etaAt) : null,
+      stops: stops.map(({ id: stopId, collectFrom, order }) => ({
+        id: stopId,
+        number: collectFrom.number ?? null,
+        ...pick(order, ['customerName', 'reference', 'barcodes']),
+      })),
+    };
+  };
+  return Promise.all((await collectionsFrom(db, routeId)).filter(({ route }) => route.dispatchedAt).map(describe));
 }
 
 export const driverStop = (stop, etas) => ({
@@ -50,10 +72,12 @@ async function visitOf(db, { id, attempt, driverId }) {
   return { attempt, scans: await scans.orderBy('counter').execute(), proofs: await proofs.execute() };
 }
 
-const withStops = (route, stops, etas) => ({
+const withStops = (route, stops, etas, pickups = []) => ({
   ...pick(route, ROUTE),
   vehicle: { id: route.vehicleId, name: route.vehicleName },
   depot: { lat: route.depotLat, lng: route.depotLng },
+  offRoad: isOffRoad(route),
+  pickups,
   etas,
   stops: stops.map((stop) => driverStop(stop, etas)),
 });
@@ -63,7 +87,7 @@ async function ownRoute(services, route) {
   const stops = await stopsOfRoutes(services.db, [route.id]);
   const atDoor = checkedInStop(stops);
   if (atDoor) atDoor.visit = await visitOf(services.db, atDoor);
-  return withStops(route, stops, await etasOf(services, route.id));
+  return withStops(route, stops, await etasOf(services, route.id), await pickupsOf(services, route.id));
 }
 
 /** A route that has gone to another driver is, to its former one, the visits that they made. Null if they made none. */
@@ -114,11 +138,13 @@ export async function routeUpdates(services, driver, id, sinceVersion) {
       version: row.version,
       said: route.said,
       etas: [],
+      pickups: [],
       route: row.version === sinceVersion ? null : route,
       org,
     };
   }
   await notePhoneVersion(services, row, sinceVersion);
   const route = row.version === sinceVersion ? null : await ownRoute(services, row);
-  return { version: row.version, said: row.said, etas: route?.etas ?? (await etasOf(services, id)), route, org };
+  const { etas, pickups } = route ?? { etas: await etasOf(services, id), pickups: await pickupsOf(services, id) };
+  return { version: row.version, said: row.said, etas, pickups, route, org };
 }

@@ -6,7 +6,6 @@ import { setImmediate } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { isDriven, stateOf } from '@route-manager/core/stop-state';
 import { routesOfPlan } from '../record/plan-queries.js';
-import { findRoute } from '../record/queries.js';
 import {
   addRoute,
   deleteDraftRoutes,
@@ -21,12 +20,11 @@ import {
 } from '../record/writes.js';
 import { readDay } from './day.js';
 import { planRefusal } from './refusals.js';
-import { scheduleAll, seqsFor, totalsOfRoutes } from './schedule.js';
-import { asItStands, isNamed, locateVans } from './vans.js';
+import { seqsFor, totalsOfRoutes } from './schedule.js';
 
 const ATTEMPTS = 10;
 
-const ORDER_FACTS = ['id', 'lat', 'lng', 'windowStart', 'windowEnd', 'serviceMin', 'load', 'urgent', 'cancelledAt'];
+const ORDER_FACTS = ['id', 'lat', 'lng', 'windowStart', 'windowEnd', 'serviceMin', 'load', 'urgent', 'needs', 'cancelledAt'];
 
 /** What planning reads of an order, as text to compare. */
 export const orderFacts = (order) => JSON.stringify(order, ORDER_FACTS);
@@ -93,7 +91,7 @@ async function saveSchedule(trx, day, schedule, { placed, replanned }) {
   const { orgId, date, id: planId } = day.plan;
   const routeId = route?.id ?? randomUUID();
   const resequenced = stops.length !== pending.length || stops.some((stop, i) => stop !== pending[i]);
-  const keepsSeqs = !resequenced && !replanned && route?.dispatchedAt;
+  const keepsSeqs = !resequenced && route?.dispatchedAt;
   const seqs = keepsSeqs ? pending.map((stop) => stop.seq) : seqsFor(van.stops, stops.length);
   const { rows, movedIds } = changedStops(schedule, seqs, { orgId, routeId });
   const droppedIds = pending.map(({ id }) => id).filter((id) => !placed.has(id));
@@ -116,7 +114,7 @@ async function saveSchedule(trx, day, schedule, { placed, replanned }) {
 
 /**
  * Writes schedules to a live plan. A stop keeps its id wherever it goes, and one of these vans' that no schedule holds
- * comes off its route. With `replanned`, each dispatched route gets a new version even if the search left it as it was.
+ * comes off its route. With `replanned`, each dispatched route gets a new version even if it is as it was.
  * `changes` are more fields of the plan to set.
  */
 export async function saveSchedules(trx, day, schedules, { replanned = false, ...changes } = {}) {
@@ -132,16 +130,4 @@ export async function saveSchedules(trx, day, schedules, { replanned = false, ..
   const totals = totalsOfRoutes(routes);
   const open = day.dispatched ? 'dispatched' : 'draft';
   await revisePlan(trx, day.plan.id, { ...totals, status: placed.size > 0 ? open : undefined, ...changes });
-}
-
-/** Brings a route's planned arrivals and totals up to date with its orders. The order of its stops stays. */
-export async function retime(services, orgId, routeId) {
-  const route = await findRoute(services.db, routeId);
-  const propose = async (day) => {
-    const vans = await locateVans(services, day);
-    const schedules = await scheduleAll(services.maps, vans.map(asItStands));
-    return { vans, write: (trx) => saveSchedules(trx, day, schedules) };
-  };
-  // A draft's route is gone once its last stop is.
-  if (route) await changePlan(services, orgId, route.planId, propose, (van) => isNamed(van, { routeId }));
 }

@@ -1,23 +1,17 @@
-// Ending a day's plan, by hand, with its last stop or at the day's end, and opening a stop of it again. Each way leaves
-// every undelivered order on one list: its plan's, or "Needs new date".
-import { isLatestAttempt } from '@route-manager/core/results';
-import { checkedInStop, isAhead, isOnRoute, stateOf } from '@route-manager/core/stop-state';
+// Ending a day's plan, by hand, with its last stop or at the day's end. Each way leaves every undelivered
+// order on one list: its plan's, or "Needs new date".
+import { checkedInStop, stateOf } from '@route-manager/core/stop-state';
 import { allOrgs } from '../accounts/orgs.js';
-import { findOwned } from '../db/owned.js';
 import { idsOf, unplannedOrders } from '../orders/plan-queries.js';
 import { endDay, lastDayEnd, setNeedsNewDate } from '../record/day-ends.js';
 import { livePlanOn, routesOfPlan } from '../record/plan-queries.js';
-import { findRoute } from '../record/queries.js';
-import { hasNewDate } from '../record/refusals.js';
-import { reopen } from '../record/visits.js';
 import { takeOffRoute, touchRoute } from '../record/writes.js';
 import { dateIn, dayBounds } from '../util/org-time.js';
 import { changePlan, saveSchedules } from './change.js';
 import { fleetOf, hoursOf, readDay, requireLive } from './day.js';
-import { planRefusal } from './refusals.js';
 import { deleteRun } from './runs.js';
 import { scheduleAll } from './schedule.js';
-import { isNamed, isOverloaded, locateVans } from './vans.js';
+import { locateVans } from './vans.js';
 
 /** Stops that are ahead or owed come off their routes. Their orders, and the unassigned ones, need a new date. */
 export const closePlan = (services, orgId, planId) =>
@@ -44,11 +38,11 @@ export const closePlan = (services, orgId, planId) =>
     };
   });
 
-/** When a plan's last stop closes, no van is left for what could not be placed. Later orders can still be planned. */
+/** When a plan's last stop closes, what it left out is given up on only if it is too late for a second load. */
 export async function giveUpOnUnassigned(trx, { orgId, planId }, now) {
-  const { plan, waiting } = await readDay(trx, orgId, planId, () => false);
+  const { plan, hours, waiting } = await readDay(trx, orgId, planId, () => false);
   const ids = waiting
-    .filter(({ id, windowEnd }) => plan.reasons[id] || Date.parse(windowEnd) < now)
+    .filter(({ id, windowEnd }) => (plan.reasons[id] && hours.lastShiftEnd <= now) || Date.parse(windowEnd) < now)
     .map(({ id }) => id);
   await setNeedsNewDate(trx, ids, true);
 }
@@ -64,19 +58,3 @@ export async function endDays({ db, now, record }) {
     await record.change(id, (trx, at) => endDay(trx, id, { date, to }, at));
   }
 }
-
-/** A stop that was taken off its route may have lost its room in the van to another order. */
-async function requireRoom(trx, routeId) {
-  const { orgId, planId } = await findRoute(trx, routeId);
-  const [van] = (await readDay(trx, orgId, planId, (each) => isNamed(each, { routeId }))).vans;
-  if (isOverloaded(van, van.stops.filter(isAhead))) throw planRefusal.van('capacity', van);
-}
-
-export const reopenStop = ({ record }, planner, id) =>
-  record.change(planner.orgId, async (trx, now) => {
-    const stop = await findOwned(trx, 'stops', planner.orgId, id);
-    if (!isLatestAttempt(stop)) throw hasNewDate();
-    if (['ahead', 'cancelled'].includes(stateOf(stop))) return;
-    await reopen(trx, stop, { now, by: planner });
-    if (!isOnRoute(stop)) await requireRoom(trx, stop.routeId);
-  });

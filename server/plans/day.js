@@ -1,11 +1,12 @@
 // Reads everything that planning a date depends on, in one shape for live plans and simulations.
 //
-//   vans     [{ vehicle, route, stops, driver, shift }]  one for each vehicle; route and driver may be null
+//   vans     [{ vehicle, route, stops, everyStop, driver, shift }]  one for each vehicle; route and driver may be null, and
+//            `everyStop` includes those that have been taken off the route
 //   waiting  the date's orders that have no stop, oldest first
 //   unlisted how many more of those there are, on a date that has more than a plan can hold
 import { LIMITS } from '@route-manager/core/limits';
 import { NOTHING_SAID } from '@route-manager/core/said';
-import { UNTOUCHED } from '@route-manager/core/stop-state';
+import { isOnRoute, UNTOUCHED } from '@route-manager/core/stop-state';
 import { DAY, toIso } from '@route-manager/core/time';
 import { findOrg } from '../accounts/orgs.js';
 import { listUsers } from '../accounts/users.js';
@@ -13,7 +14,7 @@ import { findOwned } from '../db/owned.js';
 import { everyVehicle } from '../fleet/vehicles.js';
 import { countOf, unplannedOrders } from '../orders/plan-queries.js';
 import { routesOfPlan } from '../record/plan-queries.js';
-import { stopsOfRoutes } from '../record/queries.js';
+import { everyStopOf } from '../record/queries.js';
 import { dayBounds, shiftOn } from '../util/org-time.js';
 import { planRefusal } from './refusals.js';
 
@@ -66,11 +67,12 @@ async function readLive(db, plan, timezone, only) {
       const route = routes.find(({ vehicleId }) => vehicleId === vehicle.id) ?? null;
       // A route names a driver only once one is chosen for it or it is dispatched.
       const driver = drivers.find(({ id }) => id === (route?.driverId ?? vehicle.driverId)) ?? null;
-      return { vehicle, route, driver, stops: [], shift: hours.shiftOf(vehicle) };
+      return { vehicle, route, driver, everyStop: [], shift: hours.shiftOf(vehicle) };
     })
     .filter(only);
   const byRoute = new Map(vans.filter((van) => van.route).map((van) => [van.route.id, van]));
-  for (const stop of await stopsOfRoutes(db, [...byRoute.keys()])) byRoute.get(stop.routeId).stops.push(stop);
+  for (const stop of await everyStopOf(db, [...byRoute.keys()])) byRoute.get(stop.routeId).everyStop.push(stop);
+  for (const van of vans) van.stops = van.everyStop.filter(isOnRoute);
 
   const dispatched = routes.some((route) => route.dispatchedAt);
   return { plan, timezone, hours, vans, dispatched, ...(await readWaiting(db, plan.orgId, hours)), simulation: null };
@@ -123,3 +125,6 @@ export function requireLive({ plan }) {
 export function requireVersion({ plan }, planVersion = plan.version) {
   if (planVersion !== plan.version) throw planRefusal.stalePlan();
 }
+
+export const routeOfStop = async (db, orgId, stopId) =>
+  findOwned(db, 'routes', orgId, (await findOwned(db, 'stops', orgId, stopId)).routeId);

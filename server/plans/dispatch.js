@@ -6,13 +6,14 @@ import { isOpen, orderStateOf } from '@route-manager/core/stop-state';
 import { sendToDriver } from '../record/writes.js';
 import { changePlan, saveSchedules } from './change.js';
 import { requireLive, requireVersion } from './day.js';
+import { meetsNeeds } from './parcels.js';
 import { planRefusal, vanProblem } from './refusals.js';
 import { requireIdle } from './runs.js';
 import { overrunMs, scheduleAll, vehicleFields } from './schedule.js';
 import { asItStands, isOverloaded, locateVans } from './vans.js';
 
 /** How much later than planned a van can leave at the earliest. */
-const overdueMs = (van) => (van.started ? 0 : Math.max(0, van.from - Date.parse(van.route.departAt)));
+const overdueMs = (van) => (van.hasLeft ? 0 : Math.max(0, van.from - Date.parse(van.route.departAt)));
 
 // A draft that fills its shift would stop fitting while the planner looks it over, so its times stand for a while.
 const hasStaleTimes = (van) => overdueMs(van) > FRESH_MS;
@@ -37,6 +38,7 @@ export function problemsOf(day, van, { times = van.route, isPastShift = overrunM
     off_road: van.barred === 'off_road',
     unreachable: times.unreachable,
     capacity: isOverloaded(van, van.pending),
+    needs: van.pending.some(({ order }) => !meetsNeeds(van, order)),
     shift: van.barred === 'shift' || isPastShift,
     driver_busy: van.driver && day.vans.some((other) => sharesDriver(van, other)),
     shift_over: van.shiftOver && !van.barred,
@@ -44,6 +46,20 @@ export function problemsOf(day, van, { times = van.route, isPastShift = overrunM
   };
   const codes = tests.day_over ? ['day_over'] : Object.keys(tests).filter((code) => tests[code]);
   return codes.map((code) => ({ ...vanProblem(code, van), blocking: !NOTICES.includes(code) }));
+}
+
+/** What a planner should know before Dispatch, beyond each route's problems. */
+export function dispatchWarnings({ mailConfigured, now }, vans) {
+  const unsent = vans.filter(({ route }) => route && !route.dispatchedAt);
+  const overdue = unsent.filter((van) => van.shiftOver).flatMap((van) => van.pending);
+  const closed = overdue.filter(({ order }) => Date.parse(order.windowEnd) < now());
+  const messages = {
+    shift_over:
+      overdue.length > 0 &&
+      `The shift is over for ${overdue.length} of these stops, so they will be hours later than the times shown. The window has closed for ${closed.length}.`,
+    no_mail: unsent.length > 0 && !mailConfigured && 'This server has no mail server, so customers will get no email.',
+  };
+  return Object.entries(messages).flatMap(([code, message]) => (message ? { code, message } : []));
 }
 
 const vehicleHasChanged = (van) => !isDeepStrictEqual({ ...van.route }, { ...van.route, ...vehicleFields(van) });

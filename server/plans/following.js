@@ -17,7 +17,7 @@ export function timesOf(stop, etas) {
 }
 
 /** The breaks and collections ahead, each with the stop that follows it. */
-const interludesOf = ({ items }) =>
+export const interludesOf = ({ items }) =>
   items.flatMap(({ kind, etaAt, leaveAt, collection }, i) => {
     if (kind === 'stop') return [];
     return {
@@ -26,7 +26,7 @@ const interludesOf = ({ items }) =>
       until: toIso(leaveAt),
       beforeStopId: items.slice(i).find(({ stop }) => stop)?.id ?? null,
       collection: collection
-        ? { ...pick(collection, ['vehicleName', 'lat', 'lng']), stops: collection.stops.length }
+        ? { ...pick(collection, ['vehicleId', 'vehicleName', 'lat', 'lng']), stops: collection.stops.length }
         : null,
     };
   });
@@ -42,6 +42,7 @@ export function follow({ route, timeline }, now) {
     putOff: route.said.putOff.filter((id) => waiting.includes(id) && id !== timeline.heading?.id),
     breakUntil: timeline.takingBreak && toIso(timeline.takingBreak.until),
     interludes: interludesOf(timeline),
+    noBreakDue: Boolean(route.plannedBreak && timeline.owedBreak && waiting.length > 0) && !timeline.items.some(({ kind }) => kind === 'break'),
   };
   return { etas, course };
 }

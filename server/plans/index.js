@@ -2,8 +2,8 @@
 // each day's end.
 import { MINUTE } from '@route-manager/core/time';
 import { createOptimizer } from '../optimizer/pool.js';
-import { retime } from './change.js';
 import { endDays, giveUpOnUnassigned } from './closing.js';
+import { retime } from './retime.js';
 import { createRuns } from './runs.js';
 
 export function createPlans(services) {
@@ -11,8 +11,8 @@ export function createPlans(services) {
   const optimizer = createOptimizer();
   const runs = createRuns(services);
   // The edit has been saved, whatever becomes of the planned times.
-  record.follow('mistimed', (orgId, routeId) =>
-    retime(services, orgId, routeId).catch((error) => log.error({ err: error, routeId }, 'Retiming failed')),
+  record.follow('mistimed', (orgId, routeId, [editedId]) =>
+    retime(services, orgId, routeId, { editedId }).catch((error) => log.error({ err: error, routeId }, 'Retiming failed')),
   );
   record.follow('closed', giveUpOnUnassigned);
   jobs.every('end-days', MINUTE, () => endDays(services));

@@ -29,13 +29,13 @@ async function findUnplanned(db, day, orderId) {
   return { order, takenOff };
 }
 
-async function gatherOffers(services, day, { orderId, ...target }) {
+async function gatherOffers(services, day, { orderId, aboard, ...target }) {
   requireLive(day);
   const { order, takenOff } = await findUnplanned(services.db, day, orderId);
   if (sum(day.vans, (van) => van.stops.length) >= LIMITS.planOrders) throw planRefusal.tooManyOrders();
   // A stop that was taken off this plan returns with its id and link. Another day's stays there, as an earlier attempt.
   const returns = takenOff?.date === day.plan.date;
-  const stop = { ...newStop(order), ...(returns && pick(takenOff, ['id', 'routeId', 'number', 'collectFrom'])) };
+  const stop = { ...newStop(order), aboard, ...(returns && pick(takenOff, ['id', 'routeId', 'number'])) };
   const vans = await locateVans(services, day);
   const chosen = target.routeId || target.vehicleId ? findVan(vans, target) : null;
   return { stop, takenOff, ...(await askVans(services, day, { vans, chosen, stops: [stop] })) };
@@ -48,8 +48,9 @@ function numberOn(route, stop, seq) {
 
 export async function proposeInsertion(services, orgId, planId, request) {
   const day = await readDay(services.db, orgId, planId);
-  return describeOffers(await gatherOffers(services, day, request), ({ van, schedule, taken: [stop] }) => {
-    const index = schedule.stops.indexOf(stop);
+  const { stop, ...found } = await gatherOffers(services, day, request);
+  return describeOffers(found, ({ van, schedule }) => {
+    const index = schedule.stops.findIndex(({ id }) => id === stop.id);
     const seq = seqsFor(van.stops, schedule.stops.length)[index];
     const plannedArrival = schedule.arrivals[index];
     const late = lateMsOf(plannedArrival, stop.order) > 0;

@@ -5,8 +5,8 @@ import { findOwned } from '../db/owned.js';
 import { movedByPlanner } from '../record/writes.js';
 import { changePlan, saveSchedules } from './change.js';
 import { requireVersion } from './day.js';
-import { obstacle } from './offers.js';
 import { takeOn } from './parcels.js';
+import { obstacle } from './placing.js';
 import { planRefusal } from './refusals.js';
 import { requireIdle } from './runs.js';
 import { overrunMs, scheduleAll } from './schedule.js';
@@ -27,11 +27,10 @@ function asIfNotPutOff(day, stopId) {
   return { ...day, vans };
 }
 
-function moveBetween(source, target, stop, seq) {
-  const reason = obstacle(target, [stop], source.route.dispatchedAt);
+function moveBetween(vans, source, target, stop, seq) {
+  const reason = obstacle(target, [stop], { needsDriver: source.route.dispatchedAt });
   if (reason) throw planRefusal.van(reason, target);
-  const { van, stops } = takeOn([source], target, [stop]);
-  return [withStopAt(van, stops[0], seq), without(source, [stop])];
+  return [withStopAt(target, takeOn(vans, target, [stop])[0], seq), without(source, [stop])];
 }
 
 /** A route that already runs past its shift, or has a stop with no road, may still be rearranged if that makes it no worse. */
@@ -42,10 +41,9 @@ async function requireNoWorse(maps, { van, stops, times }) {
   if (overrunMs(van, times) > overrunMs(van, before)) throw planRefusal.van('shift', van);
 }
 
-/** Returns the id of the stop's plan. */
 export async function moveStop(services, orgId, stopId, { seq, planVersion, ...destination }) {
   const { db, maps, now } = services;
-  const { routeId } = await findOwned(db, 'stops', orgId, stopId);
+  const { routeId, collectFrom } = await findOwned(db, 'stops', orgId, stopId);
   const { planId } = await findOwned(db, 'routes', orgId, routeId);
   const propose = async (day) => {
     requireVersion(day, planVersion);
@@ -53,7 +51,7 @@ export async function moveStop(services, orgId, stopId, { seq, planVersion, ...d
     const [source, target] = [findVan(vans, { routeId }), findVan(vans, destination)];
     const stop = source.pending.find(({ id }) => id === stopId);
     if (!stop) throw planRefusal.stopBegun();
-    const sequences = source === target ? [withStopAt(target, stop, seq)] : moveBetween(source, target, stop, seq);
+    const sequences = source === target ? [withStopAt(target, stop, seq)] : moveBetween(vans, source, target, stop, seq);
     const schedules = await scheduleAll(maps, sequences);
     for (const schedule of schedules) await requireNoWorse(maps, schedule);
     return {
@@ -66,6 +64,6 @@ export async function moveStop(services, orgId, stopId, { seq, planVersion, ...d
       },
     };
   };
-  await changePlan(services, orgId, planId, propose, (van) => isNamed(van, { routeId }) || isNamed(van, destination));
-  return planId;
+  const names = [{ routeId }, destination, { vehicleId: collectFrom?.vehicleId }];
+  await changePlan(services, orgId, planId, propose, (van) => names.some((name) => isNamed(van, name)));
 }

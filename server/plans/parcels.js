@@ -1,55 +1,51 @@
-// Which vans may be given a stop, and what a van must fetch first. Both follow from where the stop's parcel is.
+// Which vans may be given a stop, and what a van must fetch first.
 import { randomUUID } from 'node:crypto';
 import { distanceM } from '@route-manager/core/geo';
 import { parcelPlace } from '@route-manager/core/parcels';
-import { SAME_SPOT_M } from '@route-manager/core/policy';
+import { AT_DOOR_M } from '@route-manager/core/policy';
 import { UNTOUCHED } from '@route-manager/core/stop-state';
 import { pick } from '../util/collections.js';
-import { callsFor } from './schedule.js';
 
 /** The stop that an order on no route will have once a schedule with it is saved. */
 export const newStop = (order) => ({ ...UNTOUCHED, id: randomUUID(), orderId: order.id, order, collectFrom: null });
 
-/** The van whose route has, or last had, the stop. */
-const homeOf = (vans, stop) => vans.find(({ route }) => route && route.id === stop.routeId);
+export const meetsNeeds = ({ vehicle: { features = [] } }, { needs = [] }) =>
+  needs.every((need) => features.some((feature) => feature.toLowerCase() === need.toLowerCase()));
 
-/**
- * For each of a day's vans, whether a search of the whole plan may give it this stop. A dispatched parcel changes van
- * only while both are at their depots. Otherwise it takes a hand-over or a move, which fetch it.
- */
-export function carriersOf(vans, stop) {
-  const home = homeOf(vans, stop);
-  if (parcelPlace(stop, home?.facts).at === 'depot') return vans.map((van) => !van.barred);
-  if (home.started || stop.collectFrom) return vans.map((van) => van === home);
-  const canStay = !home.barred || home.barred === 'no_driver';
-  return vans.map((van) => (van === home ? canStay : !van.barred && !van.started && Boolean(van.driver)));
+/** For each of a day's vans, whether it may be given this order. */
+export const carriersOf = (vans, order) => vans.map((van) => !van.barred && meetsNeeds(van, order));
+
+/** The van that has the order's parcel, or null for the depot. An earlier stop of the day, such as a miss, says so too. */
+function holderOf(vans, { orderId }) {
+  const stops = vans.flatMap((van) => van.everyStop.filter((stop) => stop.orderId === orderId));
+  const [stop] = stops.sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+  const home = stop && vans.find(({ route }) => route?.id === stop.routeId);
+  const { at, vehicleId } = parcelPlace(stop ?? UNTOUCHED, home?.facts);
+  // A delivery is reopened because it did not take place.
+  const van = at === 'delivered' ? home : vans.find(({ vehicle }) => vehicle.id === vehicleId);
+  return van ? { van, number: van === home ? stop.number : (stop.collectFrom?.number ?? null) } : null;
 }
 
-/** Where another van has the stop's parcel, or null when `target` has it or can load it like any other. */
-function whereToFetch(vans, target, stop) {
-  const home = homeOf(vans, stop);
-  const { at, vehicleId } = parcelPlace(stop, home?.facts);
-  if (at === 'depot' || vehicleId === target.vehicle.id) return null;
-  if (at === 'collection') return stop.collectFrom;
-  if (!home.started && !target.started) return null;
-  return { ...pick(home.origin, ['lat', 'lng']), vehicleId, vehicleName: home.vehicle.name };
+/** Null when `target` has the parcel, or can load it before it leaves. */
+function whereToFetch(holder, target) {
+  if (!holder) return target.hasLeft ? { ...target.depot, vehicleId: null, vehicleName: 'the depot' } : null;
+  const { vehicle, origin, hasLeft } = holder.van;
+  const isAlongside = !hasLeft && !target.hasLeft && distanceM(origin, target.depot) <= AT_DOOR_M;
+  if (vehicle.id === target.vehicle.id || isAlongside) return null;
+  return { ...pick(origin, ['lat', 'lng']), vehicleId: vehicle.id, vehicleName: vehicle.name };
 }
 
-/**
- * Gives `{ van, stops }`: the `target` with the drives to fetch these stops' parcels among its calls, and the stops, each
- * with its `collectFrom`. Parcels that wait at one spot are one collection. `vans` are all that they may be in.
- */
+/** These stops as `target` would have them, each with its `collectFrom`. A van makes one call for all that a place has. */
 export function takeOn(vans, target, wanted) {
   const collections = target.standing.calls.flatMap(({ collection }) => collection ?? []);
-  function collectionAt(spot) {
-    const isThere = (other) => other.vehicleId === spot.vehicleId && distanceM(other, spot) <= SAME_SPOT_M;
+  return wanted.map((stop) => {
+    const holder = holderOf(vans, stop);
+    const spot = !stop.aboard && whereToFetch(holder, target);
+    if (!spot) return { ...stop, collectFrom: null };
+    const isThere = ({ vehicleId }) => vehicleId === spot.vehicleId;
     if (!collections.some(isThere)) collections.push({ ...spot, id: randomUUID() });
-    return pick(collections.find(isThere), ['id', 'lat', 'lng', 'vehicleId', 'vehicleName']);
-  }
-  const stops = wanted.map((stop) => {
-    const spot = whereToFetch(vans, target, stop);
-    return { ...stop, collectFrom: spot && collectionAt(spot) };
+    const { stops, ...collection } = collections.find(isThere);
+    const sinceVersion = (target.route?.version ?? 0) + 1;
+    return { ...stop, collectFrom: { ...collection, number: holder?.number ?? null, sinceVersion } };
   });
-  const calls = callsFor({ van: target, stops: [...target.pending, ...stops] });
-  return { van: { ...target, standing: { ...target.standing, calls } }, stops };
 }

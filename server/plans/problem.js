@@ -1,4 +1,4 @@
-// Turns vans and stops into the optimizer's numbers, and answers its questions about the routes that it has so far.
+// Turns a draft's vans and stops into the optimizer's numbers, and answers its questions about the routes so far.
 import { setImmediate } from 'node:timers/promises';
 import { walk } from '@route-manager/core/arrivals';
 import { learnedTimes } from '@route-manager/core/learned';
@@ -6,8 +6,9 @@ import { callAt } from '@route-manager/core/standing';
 import { SECOND } from '@route-manager/core/time';
 import { legsAhead } from '@route-manager/core/timeline';
 import { sum } from '../util/collections.js';
+import { carriersOf } from './parcels.js';
 import { callsFor, deadlineOf, marginMsOf, timeAhead } from './schedule.js';
-import { asItStands, roomAfter, toUnits } from './vans.js';
+import { asItStands, toUnits } from './vans.js';
 
 /** The leg and the number of stops that a van's factors are first fitted on. */
 const TRIAL = { roadSec: 120, stops: 20 };
@@ -38,39 +39,20 @@ function fitFactors(van, calls, roadSecs, staySec) {
   };
 }
 
-/** The search has a say only after the stop that the driver is heading for and any parcels to fetch. */
-function searchStartOf(van, roads) {
-  const { calls, heading, owedBreak } = van.standing;
-  const settled = calls.filter(({ stop }) => !stop || stop.id === heading?.id);
-  if (settled.length === 0) return { spot: van.origin, from: van.from, owedBreak };
-  const { items } = timeAhead(van, settled, roads.secondsOf);
-  const hasRested = items.some(({ kind }) => kind === 'break' && !van.standing.takingBreak);
-  return { spot: settled.at(-1), from: items.at(-1).leaveAt, owedBreak: hasRested ? null : owedBreak };
-}
-
-// These take up a van's room whatever the search does with them.
-const stopsAboard = (van) => (van.started ? van.pending : []);
-
-function vehicleOf(van, roads) {
-  const { spot, from, owedBreak: owed } = searchStartOf(van, roads);
+function vehicleOf({ depot, from, shift, vehicle, standing: { owedBreak: owed } }, roads) {
   const inSeconds = (ms) => Math.ceil(ms / SECOND);
   return {
-    start: roads.rowOf(spot),
-    end: roads.rowOf(van.depot),
+    start: roads.rowOf(depot),
+    end: roads.rowOf(depot),
     from: inSeconds(from),
-    until: van.shift.end / SECOND,
-    capacity: Math.max(0, roomAfter(van, stopsAboard(van))),
+    until: shift.end / SECOND,
+    capacity: toUnits(vehicle.capacity),
     rest: owed && { seconds: inSeconds(owed.ms), from: inSeconds(owed.from), until: inSeconds(owed.until) },
-    underWay: van.started || spot !== van.origin,
-    worked: van.started ? Math.max(0, inSeconds(from - Date.parse(van.route.departAt))) : 0,
   };
 }
 
-/**
- * `carriersOf(stop)` gives a boolean for each van. The search improves on the vans' own routes, and on `start` if that is
- * given: sequences from an earlier search.
- */
-export function buildProblem({ vans, stops, roads, carriersOf, priorityOf, start }) {
+/** The search improves on the vans' own routes, and on `start` if that is given: sequences from an earlier search. */
+export function buildProblem({ vans, stops, roads, start }) {
   const jobOf = new Map(stops.map(({ orderId }, job) => [orderId, job]));
   const toJobs = (sequences) =>
     vans.map(({ vehicle }) => {
@@ -80,7 +62,7 @@ export function buildProblem({ vans, stops, roads, carriersOf, priorityOf, start
   // Stops that may go on the same vans share one list.
   const lists = new Map();
   function allowedFor(stop) {
-    const list = carriersOf(stop);
+    const list = carriersOf(vans, stop.order);
     const key = list.map(Number).join('');
     if (!lists.has(key)) lists.set(key, list.every(Boolean) ? null : list);
     return lists.get(key);
@@ -90,24 +72,16 @@ export function buildProblem({ vans, stops, roads, carriersOf, priorityOf, start
   const isLearned = Boolean(anyVan?.model.legs);
   const marginMs = anyVan ? marginMsOf(anyVan) : 0;
   const vehicles = vans.map((van) => vehicleOf(van, roads));
-  const aboard = new Set(vans.flatMap(stopsAboard));
-  const headedFor = new Map(vans.map(({ standing }, i) => [standing.heading, vehicles[i]]));
-  const putOff = new Map(vans.flatMap(({ facts, shift }) => facts.said.putOff.map((id) => [id, shift.end])));
   const stays = stops.map((stop) => (isLearned ? staySecOf(anyVan, stop) : Math.round(stop.order.serviceMin * 60)));
 
   function visitOf(stop, job) {
-    // The stop that a driver is heading for is already in the van's start, and takes no time there.
-    const { start: row, from } = headedFor.get(stop) ?? {};
-    if (from) return { row, opens: from, closes: from, service: 0 };
-    // One that its driver has put off is served last whatever its window, so that must not bend the order of the rest.
-    const shiftEnd = putOff.get(stop.id);
-    const { closes, aims } = shiftEnd ? { closes: shiftEnd, aims: shiftEnd } : deadlineOf(stop, marginMs);
+    const { closes, aims } = deadlineOf(stop, marginMs);
     const window = { opens: callAt(stop).opensAt / SECOND, closes: closes / SECOND, margin: (closes - aims) / SECOND };
     return { row: roads.rowOf(stop.order), service: stays[job], ...window };
   }
 
   function factorsOn(van, calls, roadSecs) {
-    const stayOf = ({ stop, serviceMin }) => stays[jobOf.get(stop?.orderId)] ?? serviceMin * 60;
+    const stayOf = ({ stop }) => stays[jobOf.get(stop.orderId)];
     return isLearned ? fitFactors(van, calls, roadSecs, sum(calls, stayOf)) : {};
   }
 
@@ -139,8 +113,8 @@ export function buildProblem({ vans, stops, roads, carriersOf, priorityOf, start
     vehicles: vans.map((van, i) => ({ ...vehicles[i], ...factorsOn(van, trial, trialSecs) })),
     jobs: stops.map((stop, job) => ({
       ...visitOf(stop, job),
-      load: aboard.has(stop) ? 0 : toUnits(stop.order.load),
-      priority: priorityOf(stop),
+      load: toUnits(stop.order.load),
+      priority: Number(stop.order.urgent),
       allowed: allowedFor(stop),
     })),
     starts: [vans.map(asItStands), start].filter(Boolean).map(toJobs),

@@ -5,6 +5,7 @@ const NO_ROUTE = {
   capacity: 'No vehicle has room for its load.',
   shift: 'No vehicle can serve it and be back by the end of its shift.',
   unreachable: "It can't be reached by road. Check its pin.",
+  needs: 'No vehicle on duty has all that it needs.',
   no_vehicle: 'No vehicle is available for it.',
 };
 
@@ -20,6 +21,7 @@ const WRONG_WITH_VAN = {
   capacity: (name) => `${name} would be over its capacity.`,
   shift: (name) => `${name} would not be back by the end of its shift.`,
   unreachable: (name) => `${name} can't reach every stop by road. Check the pins.`,
+  needs: (name) => `${name} lacks something that an order needs.`,
   retired: (name) => `${name} has been removed from the fleet.`,
   off_road: (name) => `${name} is off the road on this date.`,
   no_driver: (name) => `${name} has no active driver.`,
@@ -33,6 +35,7 @@ const NO_TAKER = {
   capacity: 'No other vehicle has room for all of these stops.',
   shift: 'No other vehicle can serve all of these stops and be back by the end of its shift.',
   unreachable: 'No other vehicle can reach all of these stops by road.',
+  needs: 'No other vehicle has all that these orders need.',
   no_vehicle: 'No other vehicle with a driver is on duty.',
 };
 
@@ -43,6 +46,12 @@ const impossible = (code, message, details) => new Refusal(422, code, message, d
 
 export const planRefusal = {
   van: (code, van) => impossible(code, vanProblem(code, van).message, { vehicleId: van.vehicle.id }),
+  chooseVan: (code, van) =>
+    impossible(code, `${vanProblem(code, van).message} Choose another van for this stop.`, { vehicleId: van.vehicle.id }),
+  endsEarlier: ({ name, shiftEnd }) =>
+    impossible('invalid_shift', `${name} usually works until ${shiftEnd}. Its shift can end later, but not earlier.`),
+  endsBeforeStart: ({ shiftStart, shiftEnd }) =>
+    impossible('invalid_shift', `A shift that starts at ${shiftStart} can't end at ${shiftEnd}, which is no later.`),
   unfit(problems) {
     const [{ code }] = problems;
     const mend = code === 'day_over' ? [] : ['Change the plan, or optimize it again.'];

@@ -8,7 +8,9 @@ const pointKey = ({ lat, lng, isVan = false }) => `${lat},${lng},${isVan}`;
 async function gatherRoads(maps, points, { depots, ...options }) {
   const distinct = new Map(points.map((point) => [pointKey(point), spotOf(point)]));
   const rows = new Map([...distinct.keys()].map((key, row) => [key, row]));
-  const rowOf = (point) => rows.get(pointKey(point));
+  // A search asks for the same few points millions of times.
+  const asked = new WeakMap();
+  const rowOf = (point) => asked.get(point) ?? asked.set(point, rows.get(pointKey(point))).get(point);
   const matrix = await maps.matrix([...distinct.values()], {
     depots: [...new Set(depots.map(rowOf))],
     isUrgent: !options.orgId,
@@ -53,8 +55,8 @@ async function gatherRoads(maps, points, { depots, ...options }) {
 }
 
 export const pointsOf = (vans, stops) => [
-  ...vans.flatMap((van) => [van.depot, van.origin, ...van.standing.calls.filter(({ collection }) => collection)]),
-  ...stops.map((stop) => stop.order),
+  ...vans.flatMap((van) => [van.depot, van.origin]),
+  ...stops.flatMap(({ order, collectFrom }) => (collectFrom ? [order, collectFrom] : order)),
 ];
 
 /** The roads for a search. A van whose fix is off the map's roads got there somehow, so it must not lose its stops. */

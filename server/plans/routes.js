@@ -2,17 +2,20 @@ import { LIMITS } from '@route-manager/core/limits';
 import { date, id, number, requiredText, timeOfDay } from '@route-manager/core/schemas/fields';
 import { simulationChanges } from '@route-manager/core/schemas/simulation';
 import { z } from 'zod';
+import { findOwned } from '../db/owned.js';
 import { routeOptions } from '../http/guard.js';
 import { byId } from '../http/shapes.js';
 import { ensureLivePlan } from '../record/writes.js';
 import { closePlan } from './closing.js';
+import { routeOfStop } from './day.js';
 import { dispatchPlan } from './dispatch.js';
-import { handOver, proposeHandOver } from './hand-over.js';
+import { handOver, proposeHandOver, proposeReopen } from './hand-over.js';
 import { insertOrder, proposeInsertion } from './insert.js';
 import { moveStop } from './move.js';
 import { startOptimizing } from './replan.js';
 import * as shapes from './shapes.js';
 import { copyPlan, deleteSimulation, editSimulation, listSimulations } from './simulations.js';
+import { summarize } from './summary.js';
 import { changeVehicleDay, setDriver } from './vehicle-day.js';
 import { viewPath, viewPlan, viewProgress } from './view.js';
 
@@ -22,6 +25,9 @@ const route = (summary, schema) =>
 const optionalBody = (fields) => z.object(fields).partial().nullish();
 const counted = number(1, 2 ** 31 - 1).int('must be a whole number');
 const van = { routeId: id.nullish(), vehicleId: id.nullish().describe('For a vehicle that has no route yet') };
+
+const aboard = z.boolean('must be true or false').nullish().describe('Its parcel is in the van already');
+const changed = { 200: shapes.withChanges(shapes.planShape) };
 
 const handedOver = z.object({
   vehicleId: id,
@@ -43,6 +49,16 @@ export default async function planRoutes(app, services) {
       const planId = (await calling(action)(request)) ?? request.params.id;
       reply.code(status);
       return viewPlan(services, request.user.orgId, planId);
+    };
+
+  /** The same, with what the action changed. `planIdOf` finds the plan of an action on a stop. */
+  const thenSummarize =
+    (action, planIdOf = async (orgId, planId) => (await findOwned(services.db, 'plans', orgId, planId)).id) =>
+    async (request) => {
+      const { orgId } = request.user;
+      const planId = await planIdOf(orgId, request.params.id);
+      const { changes } = await summarize(services, { planId }, () => calling(action)(request));
+      return { ...(await viewPlan(services, orgId, planId)), changes };
     };
 
   app.post(
@@ -70,7 +86,7 @@ export default async function planRoutes(app, services) {
 
   app.post(
     '/plans/:id/optimize',
-    route('Start optimizing. After dispatch, this replans the Pending stops', {
+    route('Start optimizing. After dispatch, this changes as little as will do', {
       body: optionalBody({ timeLimitSec: number(0.1, LIMITS.optimizeSec), goal: shapes.goalShape }),
       response: { 202: shapes.progressShape },
     }),
@@ -84,7 +100,7 @@ export default async function planRoutes(app, services) {
   app.post(
     '/plans/:id/proposals',
     route('What adding an order would cost each vehicle. Changes nothing', {
-      body: z.object({ orderId: id }),
+      body: z.object({ orderId: id, aboard }),
       response: { 200: shapes.proposalsShape },
     }),
     calling(proposeInsertion),
@@ -107,10 +123,11 @@ export default async function planRoutes(app, services) {
 
   app.post(
     '/plans/:id/insert',
-    route("Add an order and replan its route's Pending stops. With no route named, the cheapest takes it", {
-      body: z.object({ orderId: id, ...van }),
+    route('Add an order where it does least harm. With no route named, the cheapest takes it', {
+      body: z.object({ orderId: id, aboard, ...van }),
+      response: changed,
     }),
-    thenView(insertOrder),
+    thenSummarize(insertOrder),
   );
 
   app.post(
@@ -119,15 +136,16 @@ export default async function planRoutes(app, services) {
       body: handedOver.extend({
         offRoad: z.boolean().optional().describe('Take the vehicle off the road. By default, when no stops are named'),
       }),
+      response: changed,
     }),
-    thenView(handOver),
+    thenSummarize(handOver),
   );
 
   app.patch(
     '/plans/:id/vehicles/:vehicleId',
     route("Change a vehicle for the plan's date alone. Null goes back to the usual", {
       params: byId.extend({ vehicleId: z.string() }),
-      body: z.object({ offRoad: z.boolean(), shiftEnd: timeOfDay.nullable(), driverId: id.nullable() }).partial(),
+      body: z.object({ offRoad: z.boolean(), shiftStart: timeOfDay.nullable(), shiftEnd: timeOfDay.nullable(), driverId: id.nullable() }).partial(),
     }),
     thenView(changeVehicleDay),
   );
@@ -140,8 +158,15 @@ export default async function planRoutes(app, services) {
       body: z
         .object({ ...van, seq: counted, planVersion: counted })
         .refine((move) => move.routeId || move.vehicleId, { path: ['routeId'], error: 'or vehicleId is required' }),
+      response: changed,
     }),
-    thenView(moveStop),
+    thenSummarize(moveStop, async (orgId, stopId) => (await routeOfStop(services.db, orgId, stopId)).planId),
+  );
+
+  app.post(
+    '/stops/:id/reopen/proposals',
+    route('What reopening a stop on each other vehicle would cost. Changes nothing', { response: { 200: shapes.takersShape } }),
+    calling(proposeReopen),
   );
 
   app.patch('/routes/:id', route("Set a route's driver", { body: z.object({ driverId: id }) }), thenView(setDriver));

@@ -33,10 +33,9 @@ export async function requireIdle(db, planId, now) {
 }
 
 /** For the transaction that saves a run's result. It throws if another run has taken this one's place. */
-export async function finishRun(trx, run) {
+export async function requireCurrent(trx, run) {
   if (!(await updateRun(trx, run, { percent: 100 }))) run.controller.abort();
   run.signal.throwIfAborted();
-  await deleteRun(trx, run.planId);
 }
 
 export function createRuns({ db, now, log }) {
@@ -53,6 +52,7 @@ export function createRuns({ db, now, log }) {
     const timer = setInterval(() => report(run).catch(logFailure), REPORT_MS);
     try {
       await work(run);
+      await db.deleteFrom('planRuns').where('planId', '=', run.planId).where('id', '=', run.id).execute();
     } catch (error) {
       const expected = run.signal.aborted ? INTERRUPTED : error instanceof Refusal && error.message;
       if (!expected) logFailure(error);

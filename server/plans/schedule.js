@@ -2,16 +2,19 @@
 // is a schedule:
 //
 //   { van, stops, arrivals, lateMs, times }   times holds the route's fields, and covers the stops already made too
+import { walk } from '@route-manager/core/arrivals';
+import { learnedTimes } from '@route-manager/core/learned';
 import { lateMsOf } from '@route-manager/core/results';
 import { NOTHING_SAID } from '@route-manager/core/said';
 import { callsOf } from '@route-manager/core/standing';
 import { isAhead, lastActionAt } from '@route-manager/core/stop-state';
 import { MINUTE, SECOND, toIso } from '@route-manager/core/time';
-import { legsAhead, timeStanding } from '@route-manager/core/timeline';
+import { freeAt, legsAhead, withBreaks } from '@route-manager/core/timeline';
 import { upcomingStops } from '@route-manager/core/upcoming';
 import { GOALS } from '../optimizer/cost.js';
 import { LATER_TRIES } from '../optimizer/timing.js';
 import { pick, sum } from '../util/collections.js';
+import { interludesOf } from './following.js';
 import { gatherLegs, isAnyCutOff } from './roads.js';
 
 /** A learned time is a usual one, so about half of all arrivals come after it, and few more than this much. */
@@ -26,14 +29,14 @@ export function marginMsOf({ model, goal }) {
   return GOALS[goal].waitWeight > 0 ? LEAVING_LATER_MARGIN_MS : 0;
 }
 
-/**
- * When a stop's service must have begun (`closes`) and when it should have (`aims`), on whole seconds. A promise takes the
- * window's place, unless the window has since moved away from it.
- */
-export function deadlineOf({ order, promise }, marginMs) {
-  const [opens, ends] = [order.windowStart, order.windowEnd].map(Date.parse);
-  const [from, until] = [promise?.start, promise?.end].map(Date.parse);
-  const [start, end] = until > opens && until <= ends ? [from, until] : [opens, ends];
+// Placing a stop times the same route many times over, and parsing dates would be most of that.
+const windows = new WeakMap();
+
+/** When a stop's service must have begun (`closes`) and when it should have (`aims`), on whole seconds. A promise is its window. */
+export function deadlineOf(stop, marginMs) {
+  const { order, promise } = stop;
+  const parsed = () => [promise?.start ?? order.windowStart, promise?.end ?? order.windowEnd].map(Date.parse);
+  const [start, end] = windows.get(stop) ?? windows.set(stop, parsed()).get(stop);
   const closes = Math.floor(end / SECOND) * SECOND;
   return { closes, aims: closes - Math.floor(Math.min(marginMs, MOST_OF_WINDOW * (end - start)) / SECOND) * SECOND };
 }
@@ -64,26 +67,32 @@ export function callsFor({ van, stops }) {
   return callsOf({ ...van.facts, stops: all.sort((a, b) => a.seq - b.seq) });
 }
 
+/** `timed` has the times of each of `calls`. */
 function leavingAt(departAt, { standing, model, pace }, calls, { roadSecs, homeSec }) {
-  const { items, freeAt } = timeStanding({ ...standing, calls, departAt }, { roadSecs, model, pace });
-  let [clock, waitMs] = [freeAt, 0];
-  const timed = [];
-  // A break that the driver is on now is behind `freeAt`.
-  for (const item of items.slice(standing.takingBreak ? 1 : 0)) {
-    waitMs += item.etaAt - clock - (item.legSec ?? 0) * SECOND;
-    clock = item.leaveAt;
-    if (item.kind !== 'break') timed.push(Object.assign(item, { waitedMs: waitMs }));
+  const { owedBreak } = standing;
+  const ahead = { ...standing, calls, departAt };
+  let [clock, waitMs] = [freeAt(ahead, model).at, 0];
+  const timed = walk(calls, { startAt: clock, owedBreak }, learnedTimes(model, ahead, { roadSecs, pace }));
+  for (const times of timed) {
+    waitMs += times.etaAt - clock - times.legSec * SECOND - (times.breakAt === null ? 0 : owedBreak.ms);
+    clock = times.leaveAt;
+    times.waitedMs = waitMs;
   }
-  return { departAt, items, timed, waitMs, returns: clock + homeSec * SECOND };
+  return { departAt, timed, waitMs, homeSec, returns: clock + homeSec * SECOND };
 }
 
+/** `valueOf(times, deadline)` for each stop among the calls. */
+function ofStops(van, calls) {
+  const deadlines = calls.map(({ stop }) => stop && deadlineOf(stop, marginMsOf(van)));
+  return ({ timed }, valueOf) => timed.flatMap((times, i) => (deadlines[i] ? valueOf(times, deadlines[i]) : []));
+}
+
+const lateBy = ({ etaAt }, { closes }) => Math.max(0, etaAt - closes);
+
 /** Turns as much of the waiting as puts no stop at risk into a later start, by the optimizer's rule in its timing.js. */
-function leavingLater(van, soonest, timeFrom) {
-  const marginMs = marginMsOf(van);
-  const ofStops = ({ timed }, valueOf) =>
-    timed.filter(({ stop }) => stop).map((item) => valueOf(item, deadlineOf(item.stop, marginMs)));
-  const lateMs = (times) => sum(ofStops(times, ({ etaAt }, { closes }) => Math.max(0, etaAt - closes)));
-  const slacks = ofStops(soonest, ({ etaAt, waitedMs }, { aims }) => waitedMs + Math.max(0, aims - etaAt));
+function leavingLater(van, each, soonest, timeFrom) {
+  const lateMs = (times) => sum(each(times, lateBy));
+  const slacks = each(soonest, ({ etaAt, waitedMs }, { aims }) => waitedMs + Math.max(0, aims - etaAt));
   let delaySec = Math.min(soonest.waitMs, ...slacks) / SECOND;
   for (let tries = 0; delaySec > 0 && tries < LATER_TRIES; tries++, delaySec = Math.floor(delaySec / 2)) {
     const later = timeFrom(soonest.departAt + delaySec * SECOND);
@@ -92,26 +101,35 @@ function leavingLater(van, soonest, timeFrom) {
   return soonest;
 }
 
+/** A driver who has been given a time to leave keeps it, unless leaving sooner makes a stop or the van less late. */
+function leavingAsDispatched(van, each, soonest, timeFrom) {
+  const kept = timeFrom(Math.max(soonest.departAt, Date.parse(van.route.departAt)));
+  const lateness = (times) => [...each(times, lateBy), Math.max(0, times.returns - van.shift.end)];
+  const sooner = timeFrom(Math.max(soonest.departAt, kept.departAt - Math.max(...lateness(kept))));
+  return sum(lateness(sooner)) < sum(lateness(kept)) ? sooner : kept;
+}
+
 const lastWorkedAt = ({ visited, route }) =>
   Math.max(Date.parse(route.departAt), ...visited.map(lastActionAt).map(Date.parse));
 
 /** The timeline of these calls, with when the van leaves and `returns`. `secondsOf(from, to)` is the router's time. */
 export function timeAhead(van, calls, secondsOf) {
-  const roadSecs = legsAhead({ origin: van.origin, calls }).map((pair) => secondsOf(...pair));
+  const roadSecs = calls.map((call, i) => secondsOf(calls[i - 1] ?? van.origin, call));
   const roads = { roadSecs, homeSec: secondsOf(calls.at(-1) ?? van.origin, van.depot) };
   const timeFrom = (departAt) => leavingAt(departAt, van, calls, roads);
   // Stops that are cleared away after the shift, or the next morning, did not keep the van out until then.
-  if (calls.length === 0 && van.shiftOver && van.started) {
+  if (calls.length === 0 && van.shiftOver && van.hasLeft) {
     return { ...timeFrom(van.from), returns: lastWorkedAt(van) + roads.homeSec * SECOND };
   }
   const { departAt } = van.standing;
-  if (van.started || calls.length === 0) return timeFrom(departAt);
+  if (van.hasLeft || calls.length === 0) return timeFrom(departAt);
 
   // A van that has not left waits at the depot rather than at its first door.
   const [{ opensAt: opens }] = calls;
   const firstLeg = () => timeFrom(Math.max(departAt, opens - roadSecs[0] * SECOND)).timed[0].legSec;
   const soonest = timeFrom(Math.max(departAt, opens - (van.model.legs ? firstLeg() : roadSecs[0]) * SECOND));
-  return GOALS[van.goal].waitWeight > 0 ? leavingLater(van, soonest, timeFrom) : soonest;
+  if (van.keepsDeparture) return leavingAsDispatched(van, ofStops(van, calls), soonest, timeFrom);
+  return GOALS[van.goal].waitWeight > 0 ? leavingLater(van, ofStops(van, calls), soonest, timeFrom) : soonest;
 }
 
 /** The fields that a route takes from its vehicle. */
@@ -123,9 +141,9 @@ export const vehicleFields = ({ depot, facts }) => ({
 
 function schedule({ van, stops }, calls, leg) {
   const { departAt, timed, waitMs, returns } = timeAhead(van, calls, (from, to) => leg(from, to).seconds);
-  const etas = new Map(timed.map(({ id, etaAt }) => [id, etaAt]));
+  const etas = new Map(timed.map(({ etaAt }, i) => [calls[i].id, etaAt]));
   const arrivals = stops.map(({ id }) => toIso(etas.get(id)));
-  const departs = van.started ? Date.parse(van.route.departAt) : departAt;
+  const departs = van.hasLeft ? Date.parse(van.route.departAt) : departAt;
   const legs = legsOfDay(van, calls).map((pair) => leg(...pair));
   const roadSecsAhead = legsAhead({ origin: van.origin, calls }).map((pair) => leg(...pair).seconds);
   const learnedSec = sum(timed, ({ legSec }) => legSec) - sum(roadSecsAhead);
@@ -142,6 +160,7 @@ function schedule({ van, stops }, calls, leg) {
     durationMin: rounded(Math.max(busyMin, (returns - departs) / MINUTE)),
     waitMin: rounded(waitMs / MINUTE),
     estimated: legs.some(({ estimated }) => estimated),
+    interludes: interludesOf({ items: withBreaks(timed.map((each, i) => ({ ...each, ...calls[i] })), van.standing) }),
   };
   return { van, stops, arrivals, times, lateMs: sum(stops.map(({ order }, i) => lateMsOf(arrivals[i], order))) };
 }

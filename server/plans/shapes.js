@@ -8,7 +8,7 @@ import { REASONS } from './refusals.js';
 const number = z.number();
 const text = z.string();
 const vehicle = z.object({ id: text, name: text, capacity: number });
-const onDate = vehicle.extend({ shiftEnd: text, offRoad: z.boolean() });
+const onDate = vehicle.extend({ shiftStart: text, shiftEnd: text, offRoad: z.boolean() });
 const driver = { driverId: text.nullable(), driverName: text.nullable() };
 const hypothetical = { hypothetical: z.boolean() };
 
@@ -50,10 +50,11 @@ export const courseShape = z.object({
         from: isoTime,
         until: isoTime,
         beforeStopId: z.string().nullable(),
-        collection: point.extend({ vehicleName: z.string(), stops: z.number() }).nullable(),
+        collection: point.extend({ vehicleId: text.nullable(), vehicleName: z.string(), stops: z.number() }).nullable(),
       }),
     )
-    .describe('The breaks and the collections from other vans that lie ahead'),
+    .describe('The breaks and the collections from the depot or other vans that lie ahead'),
+  noBreakDue: z.boolean().describe('Its van has a break, but none falls within the route'),
 });
 
 const route = courseShape.partial().extend({
@@ -86,12 +87,38 @@ export const progressShape = z.object({
   optimizeError: text.nullable(),
 });
 
+const changed = fieldsOf(stopShape, ['orderId', 'number', 'routeId', 'collectFrom', 'promise']).extend({
+  stopId: text,
+  customerName: text,
+  vehicleName: text,
+  fromVehicleName: text.nullable(),
+  etaAt: isoTime,
+  late: z.boolean(),
+  emailed: z.boolean().describe('Its customer will be emailed about this'),
+});
+
+const changes = z
+  .object({
+    added: z.array(changed),
+    moved: z.array(changed).describe('To another van, or another place on the route, or with a new window or address'),
+    removed: z.array(changed).describe('Edited to another day, or cancelled'),
+    toFetch: z.array(changed).describe('Their parcels are now to be collected from the depot or another van'),
+    affected: z.array(changed).describe('Other stops that are now late, outside their promise, or due an email'),
+  })
+  .nullable()
+  .describe('What this changed on dispatched routes, if it bore on any');
+
+export const withChanges = (shape) => shape.extend({ changes });
+
 export const planShape = progressShape.extend({
   id: text,
   date: text,
   kind: z.enum(['live', 'simulation']),
   status: z.enum(['draft', 'dispatched', 'closed']),
   goal: goalShape,
+  lastGoal: goalShape.describe('The goal that the org last chose for an Optimize'),
+  lastOptimize: changes,
+  dispatchWarnings: z.array(z.object({ code: z.enum(['shift_over', 'no_mail']), message: text })),
   totalsKm: number,
   totalsMin: number,
   totals,
@@ -105,8 +132,9 @@ export const planShape = progressShape.extend({
   simulation: z
     .object({
       name: text,
+      live: totals.describe("The live plan's totals now"),
       baseline: totals.describe(
-        "The live plan's totals or, once this is optimized, those of its real vehicles and orders planned alike",
+        "The live plan's totals when it was copied or, once this is optimized, those of its real vehicles and orders planned alike",
       ),
       vehicles: z.array(vehicle.extend(hypothetical)),
       orders: z.array(orderShape.extend(hypothetical)),
@@ -120,7 +148,8 @@ const offer = van.extend({
   addedMin: number,
   addedKm: number,
   addedLateMin: number,
-  collects: z.boolean().describe('It first drives to the parcels'),
+  affected: number.describe('How many of its own stops become late, or fall outside their promise'),
+  collects: z.boolean().describe('It has to fetch the parcels, from the depot or another van'),
 });
 const offers = (fields) =>
   z.object({

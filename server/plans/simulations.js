@@ -25,7 +25,7 @@ const savedRoute = (vehicle, times, visits) => ({
   visits: visits.map(({ orderId, plannedArrival }) => ({ orderId, plannedArrival })),
 });
 
-const timesOnly = ({ id, planId, driverId, said, lastHeardAt, ...times }) => times;
+const timesOnly = ({ id, planId, driverId, said, lastHeardAt, interludes, ...times }) => times;
 
 // Planning needs none of these, and a copy would outlive the order's deletion.
 const UNNEEDED = { customerEmail: null, notes: null, barcodes: [] };
@@ -56,7 +56,7 @@ export const copyPlan = (services, orgId, planId, { name = 'Simulation' }) =>
     const day = await readDay(trx, orgId, planId);
     requireLive(day);
     requireWithinLimits(day);
-    const plan = { ...day.plan, id: randomUUID(), kind: 'simulation', status: 'draft', version: 1 };
+    const plan = { ...day.plan, id: randomUUID(), kind: 'simulation', status: 'draft', version: 1, lastOptimize: null, goalChosenAt: null };
     const contents = snapshotOf(day);
     await addPlan(trx, { ...plan, reasons: contents.routes.length > 0 ? plan.reasons : {} });
     const row = { ...contents, planId: plan.id, name, createdAt: toIso(services.now()) };
@@ -119,7 +119,10 @@ const savedRoutes = (schedules) =>
     .filter(({ stops }) => stops.length > 0)
     .map(({ van, stops, arrivals, times }) => {
       const visits = stops.map(({ orderId }, i) => ({ orderId, plannedArrival: arrivals[i] }));
-      return savedRoute(van.vehicle, times, visits);
+      // A simulated stop is known by its order's id.
+      const orderIdOf = (stopId) => stops.find(({ id }) => id === stopId).orderId;
+      const interludes = times.interludes.map((each) => ({ ...each, beforeStopId: orderIdOf(each.beforeStopId) }));
+      return savedRoute(van.vehicle, { ...times, interludes }, visits);
     });
 
 /**

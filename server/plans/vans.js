@@ -4,7 +4,7 @@ import { NO_HISTORY } from '@route-manager/core/learned';
 import { parcelPlace } from '@route-manager/core/parcels';
 import { NOTHING_SAID } from '@route-manager/core/said';
 import { standingOf } from '@route-manager/core/standing';
-import { isAhead } from '@route-manager/core/stop-state';
+import { hasOutcome, isAhead } from '@route-manager/core/stop-state';
 import { MINUTE, SECOND, toIso } from '@route-manager/core/time';
 import { freeAt } from '@route-manager/core/timeline';
 import { upcomingStops } from '@route-manager/core/upcoming';
@@ -52,7 +52,7 @@ export function vansAt(day, time, { fixes = new Map(), leadMs = 0, model = NO_HI
     const now = day.simulation || (shiftOver && !day.dispatched) ? 0 : roundUp(time, SECOND);
     const facts = routeOf(van, Math.max(shift.start, roundUp(now + leadMs, MINUTE)));
     const standing = standingOf(facts, { now, fix: fixes.get(route?.id) });
-    const { visited, started, origin } = standing;
+    const { visited, origin } = standing;
     return {
       ...van,
       facts,
@@ -61,7 +61,9 @@ export function vansAt(day, time, { fixes = new Map(), leadMs = 0, model = NO_HI
       goal: day.plan.goal,
       standing,
       visited,
-      started,
+      // With a dead phone, the office's outcomes are the only sign that a van is out.
+      hasLeft: standing.hasLeft || (van.stops.some(hasOutcome) && Date.parse(route.departAt) <= time),
+      keepsDeparture: Boolean(route?.dispatchedAt) && van.stops.some(isAhead),
       shiftOver,
       depot: facts.depot,
       pending: upcomingStops(facts).filter(isAhead),
@@ -107,12 +109,6 @@ export const without = (van, gone) => ({
   stops: van.pending.filter((stop) => !gone.some(({ id }) => id === stop.id)),
 });
 
-/** These stops with the one that the driver is heading for first, and those that they have put off last. */
-export function inDriversOrder(van, stops) {
-  const rankOf = (stop) => (stop === van.standing.heading ? -1 : van.facts.said.putOff.indexOf(stop.id) + 1);
-  return { van, stops: stops.toSorted((a, b) => rankOf(a) - rankOf(b)) };
-}
-
 // Loads are added in millionths, so that 0.1 and 0.2 fit a capacity of 0.3.
 const UNITS = 1_000_000;
 export const toUnits = (load) => Math.round(load * UNITS);
@@ -120,7 +116,8 @@ export const toUnits = (load) => Math.round(load * UNITS);
 /** The load of `ahead`, and of what the van still carries for stops that it has begun. */
 function unitsWith({ vehicle, route, stops }, ahead) {
   const isStillAboard = (stop) => !isAhead(stop) && parcelPlace(stop, { ...route, stops }).vehicleId === vehicle.id;
-  return sum([...stops.filter(isStillAboard), ...ahead], ({ order }) => toUnits(order.load));
+  const loads = new Map([...stops.filter(isStillAboard), ...ahead].map(({ order }) => [order.id, order.load]));
+  return sum([...loads.values()], toUnits);
 }
 
 export const loadOf = (van) => unitsWith(van, van.pending) / UNITS;

@@ -6,18 +6,20 @@ import { isAhead } from '@route-manager/core/stop-state';
 import { visitedStops } from '@route-manager/core/upcoming';
 import { findOwned } from '../db/owned.js';
 import { stopShape } from '../http/shapes.js';
+import { lastGoalOf, livePlanOn } from '../record/plan-queries.js';
 import { stopsOfRoutes } from '../record/queries.js';
 import { pick, sum } from '../util/collections.js';
 import { readDay } from './day.js';
-import { problemsOf } from './dispatch.js';
+import { dispatchWarnings, problemsOf } from './dispatch.js';
 import { follow, lateMinAt, stopsPastShift, timesOf } from './following.js';
+import { carriersOf } from './parcels.js';
 import { REASONS } from './refusals.js';
 import { progressOf } from './runs.js';
 import { rounded } from './schedule.js';
 import { cannotGoOn, findVan, loadOf, roomAfter, toUnits, vansAt } from './vans.js';
 
 const STOP_FIELDS = Object.keys(stopShape.shape);
-const PLAN_FIELDS = ['id', 'orgId', 'date', 'kind', 'status', 'version', 'goal', 'totalsKm', 'totalsMin'];
+const PLAN_FIELDS = ['id', 'orgId', 'date', 'kind', 'status', 'version', 'goal', 'lastOptimize', 'totalsKm', 'totalsMin'];
 
 const plannedLateMin = (stop) => lateMinAt(stop.plannedArrival, stop.order);
 
@@ -38,7 +40,7 @@ export function totalsOfDay({ vans, waiting, unlisted }, lateMinOf = plannedLate
   };
 }
 
-const vehicleView = ({ id, name, capacity, shiftEnd, offRoad = false }) => ({ id, name, capacity, shiftEnd, offRoad });
+const vehicleView = (vehicle) => ({ ...pick(vehicle, ['id', 'name', 'capacity', 'shiftStart', 'shiftEnd']), offRoad: Boolean(vehicle.offRoad) });
 const driverView = ({ driver }) => ({ driverId: driver?.id ?? null, driverName: driver?.displayName ?? null });
 
 /** A dispatched route's stops have the times and the lateness that Live shows. */
@@ -60,10 +62,11 @@ async function followVan({ maps, now, timelines }, { route, shift }) {
 }
 
 async function routeView(services, day, van) {
-  const { depotLat, depotLng, phoneVersion, ...route } = van.route;
+  const { depotLat, depotLng, phoneVersion, interludes, ...route } = van.route;
   const followed = await followVan(services, van);
   return {
     ...route,
+    ...(interludes && { interludes, noBreakDue: Boolean(route.plannedBreak) && !interludes.some(({ kind }) => kind === 'break') }),
     ...followed?.course,
     ...driverView(van),
     vehicle: vehicleView(van.vehicle),
@@ -75,16 +78,26 @@ async function routeView(services, day, van) {
   };
 }
 
-/** The reasons are the last Optimize's. `no_vehicle` and `capacity` are checked against the vans as they are now. */
+/** The reasons are the last Optimize's. `needs`, `no_vehicle` and `capacity` are checked against the vans as they are now. */
 function unassignedView({ plan, waiting }, vans) {
-  const rooms = vans.filter((van) => !van.barred).map((van) => roomAfter(van, van.pending));
-  const isOutdated = (reason, { load }) =>
-    (reason === 'no_vehicle' && rooms.length > 0) || (reason === 'capacity' && toUnits(load) <= Math.max(...rooms));
-  return waiting.map((order) => {
+  const rooms = vans.map((van) => roomAfter(van, van.pending));
+  function reasonFor(order) {
     const found = plan.reasons[order.id];
-    const reason = !found || isOutdated(found, order) ? 'not_planned' : found;
+    const carriers = carriersOf(vans, order);
+    const room = Math.max(...rooms.filter((_, i) => carriers[i]));
+    if (room === -Infinity) return vans.some((van) => !van.barred) ? 'needs' : (found ?? 'not_planned');
+    const isOutdated = ['no_vehicle', 'needs'].includes(found) || (found === 'capacity' && toUnits(order.load) <= room);
+    return !found || isOutdated ? 'not_planned' : found;
+  }
+  return waiting.map((order) => {
+    const reason = reasonFor(order);
     return { orderId: order.id, reason, message: REASONS[reason], order };
   });
+}
+
+async function simulationView(services, { plan: { orgId, date }, simulation }) {
+  const { totals } = await viewPlan(services, orgId, (await livePlanOn(services.db, orgId, date)).id);
+  return { ...pick(simulation, ['name', 'baseline', 'vehicles', 'orders']), live: totals };
 }
 
 export async function viewPlan(services, orgId, planId) {
@@ -104,10 +117,12 @@ export async function viewPlan(services, orgId, planId) {
     totals: totalsOfDay(day, ({ id }) => lateMins.get(id)),
     estimated: routes.some((route) => route.estimated),
     shiftsOver: day.dispatched && day.hours.lastShiftEnd <= now(),
+    lastGoal: await lastGoalOf(db, orgId),
+    dispatchWarnings: day.simulation ? [] : dispatchWarnings(services, vans),
     routes,
     unassigned: unassignedView(day, vans),
     idleVehicles: vans.filter((van) => !van.route).map((van) => ({ ...vehicleView(van.vehicle), ...driverView(van) })),
-    simulation: day.simulation && pick(day.simulation, ['name', 'baseline', 'vehicles', 'orders']),
+    simulation: day.simulation && (await simulationView(services, day)),
   };
 }
 

@@ -14,7 +14,7 @@ const notesByTransaction = new WeakMap();
  *   resent       ids of routes that their phones must fetch again
  *   revised      by route id, the ids of the stops that the planner changed
  *   moved        by route id, the ids of the stops that the planner put in their place
- *   mistimed     ids of routes whose planned times no longer fit their orders
+ *   mistimed     by the id of a route whose planned times no longer fit, the ids of its stops with a new window or place
  *   closed       ids of plans whose last stop has closed
  *   readdressed  ids of orders with a new email address
  *   afterwards   what its followers want done once it has committed, before its caller gets a reply
@@ -47,12 +47,12 @@ export function createChanges({ db, bus, now }) {
   return {
     /** Runs `work(trx, now)`. No mail, file or routing work belongs in it. */
     async change(orgId, work) {
-      const [touched, resent, mistimed, closed, readdressed] = Array.from({ length: 5 }, () => new Set());
-      const [revised, moved] = [new Map(), new Map()];
+      const [touched, resent, closed, readdressed] = Array.from({ length: 4 }, () => new Set());
+      const [revised, moved, mistimed] = Array.from({ length: 3 }, () => new Map());
       const notes = { touched, resent, revised, moved, mistimed, closed, readdressed, afterwards: [] };
       const value = await inTurn(orgId, () => db.transaction().execute((trx) => transact(trx, orgId, notes, work)));
       for (const routeId of touched) bus.publish('route', { orgId, routeId });
-      for (const routeId of mistimed) for (const follow of followers.mistimed) await follow(orgId, routeId);
+      for (const route of mistimed) for (const follow of followers.mistimed) await follow(orgId, ...route);
       await Promise.all(notes.afterwards.map((task) => task()));
       return value;
     },
@@ -60,7 +60,7 @@ export function createChanges({ db, bus, now }) {
     /**
      * How the floors above keep in step. Inside the transaction: 'readdressed' gets `(trx, orderId)`, and then 'route'
      * gets `(trx, routeId, { org, route, track })` for each dispatched route that changed, and 'closed' gets
-     * `(trx, { orgId, planId }, now)`. After it, 'mistimed' gets `(orgId, routeId)`.
+     * `(trx, { orgId, planId }, now)`. After it, 'mistimed' gets `(orgId, routeId, stopIds)`.
      */
     follow: (topic, follower) => void followers[topic].push(follower),
   };

@@ -5,6 +5,7 @@ import { isWithinDay } from '@route-manager/core/said';
 import { DAY, MINUTE, toIso } from '@route-manager/core/time';
 import { findOwned } from '../db/owned.js';
 import { refusal } from '../util/errors.js';
+import { followVan } from './collections.js';
 import * as queries from './location-queries.js';
 import { findRoute, routesOfDriver } from './queries.js';
 import { isNewest, linesOf, NO_POINTS, withPoints, withSwitch } from './track.js';
@@ -87,6 +88,7 @@ export async function recordLocations(services, driver, { routeId, points: given
       if (!startedAt) await setRoute(trx, routeId, { startedAt: first.at > dispatchedAt ? first.at : dispatchedAt });
     });
   }
+  await followVan(services, driver.orgId, routeId);
   return { stored, routeVersion: route.version };
 }
 

@@ -68,8 +68,9 @@ export async function applyEdits(trx, order, stop, edits, { leavesRoute = false 
   const edited = await setOrder(trx, order.id, { ...fields, needsNewDate: order.needsNewDate && !isNewWindow });
   await touchAttempts(trx, order.id);
   const isFirstNewWindow = isNewWindow && stop?.dispatched && !stop.firstWindow;
+  const isDisplaced = stop?.dispatched && (isNewWindow || order.lat !== fields.lat || order.lng !== fields.lng);
   if (stop && leaves) await releaseStop(trx, stop, order);
-  else if (stop) await reviseStop(trx, stop.id, isFirstNewWindow ? { firstWindow: windowOf(order) } : {});
+  else if (stop) await reviseStop(trx, stop.id, isFirstNewWindow ? { firstWindow: windowOf(order) } : {}, isDisplaced);
   return edited;
 }
 

@@ -41,13 +41,16 @@ export const stopDispatchedTo = (db, driverId, stopId) =>
     .where('stopDrivers.driverId', '=', driverId)
     .executeTakeFirst();
 
-/** A query for dispatched routes, each with its vehicle's name. */
+export const isOffRoad = ({ vehicleDays, vehicleId }) => Boolean(vehicleDays[vehicleId]?.offRoad);
+
+/** A query for dispatched routes, each with its vehicle's name and its plan's `vehicleDays`. */
 export const routesWithVans = (db) =>
   db
     .selectFrom('routes')
     .innerJoin('vehicles', 'vehicles.id', 'routes.vehicleId')
+    .innerJoin('plans', 'plans.id', 'routes.planId')
     .selectAll('routes')
-    .select('vehicles.name as vehicleName')
+    .select(['vehicles.name as vehicleName', 'plans.vehicleDays'])
     .where('routes.dispatchedAt', 'is not', null);
 
 /** Those that the driver has or once had. */
@@ -77,15 +80,17 @@ export const eventsOfStop = (db, stopId) =>
 export async function routeWithTrack(db, routeId, stopsOf = ({ id }) => everyStopOf(db, [id])) {
   const row = await routesWithTracks(db)
     .innerJoin('orgs', 'orgs.id', 'routes.orgId')
+    .innerJoin('plans', 'plans.id', 'routes.planId')
     .selectAll('routes')
     .select(['orgs.name', 'orgs.timezone', 'orgs.trackingLinks', 'orgs.contact'])
     .select(['tracks.fix', 'tracks.movedTo', 'tracks.privateSpots', 'tracks.paused', 'tracks.resumedAt'])
-    .select('tracks.backlogAt')
+    .select(['tracks.backlogAt', 'plans.vehicleDays'])
     .where('routes.id', '=', routeId)
     .executeTakeFirst();
   if (!row) return null;
-  const { name, timezone, trackingLinks, contact, ...rest } = row;
+  const { name, timezone, trackingLinks, contact, vehicleDays, ...rest } = row;
   const { fix, movedTo, privateSpots, paused, resumedAt, backlogAt, depotLat, depotLng, ...route } = rest;
+  route.offRoad = isOffRoad(row);
   return {
     org: { name, timezone, trackingLinks, contact },
     route: { ...route, depot: { lat: depotLat, lng: depotLng }, stops: await stopsOf(route) },

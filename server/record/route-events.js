@@ -3,6 +3,7 @@
 import { isOverruled, isWithinDay, saidAfter } from '@route-manager/core/said';
 import { toIso } from '@route-manager/core/time';
 import { refusal } from '../util/errors.js';
+import { keepUnseenToCollect } from './collections.js';
 import { retrace, routeOnceHad } from './locations.js';
 import { stopDispatchedTo } from './queries.js';
 import { storeOnce } from './store-once.js';
@@ -43,6 +44,7 @@ export const recordRouteEvent = ({ record }, driver, routeId, event) =>
     const isNew = await storeEvent(trx, routeId, driver.id, event, now);
     if (route.driverId !== driver.id) return { said: null, version: route.version };
     if (!isNew) return { said: route.said, version: route.version };
+    if (event.type === 'collected') await keepUnseenToCollect(trx, routeId, event);
     const starts = ['heading', 'collected'].includes(event.type);
     const heard = isOverruled(route, stop, event) ? {} : { event, starts };
     return { said: await hearDriver(trx, route, { ...heard, now }), version: route.version };

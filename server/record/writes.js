@@ -50,6 +50,10 @@ export async function setRoute(trx, id, changes) {
   await trx.updateTable('routes').set(changes).where('id', '=', id).execute();
 }
 
+/** For a stop that the driver was heading for, and that is no longer to be their next. */
+export const dropHeading = (trx, { id, said }) =>
+  setRoute(trx, id, { said: { ...said, heading: null, revision: said.revision + 1 } });
+
 export const retimeRoute = (trx, id, times) => setRoute(trx, id, times);
 
 export const addRoute = (trx, row) => trx.insertInto('routes').values(row).execute();
@@ -96,11 +100,11 @@ export const setPromise = (trx, id, { promise, promiseBasis }) => setStop(trx, i
 export const setLinkGeneration = (trx, id, linkGeneration) => setStop(trx, id, { linkGeneration });
 export const setSeen = (trx, id, seen) => setStop(trx, id, { seen });
 
-/** A planner's change to one stop or its order, after which its route is timed again. */
-export async function reviseStop(trx, id, changes = {}) {
+/** A planner's change to one stop or its order, after which its route is timed again. One that `isDisplaced` gets a new place on it. */
+export async function reviseStop(trx, id, changes = {}, isDisplaced = false) {
   const stop = await setStop(trx, id, changes);
   reviseRoute(trx, stop.routeId, [id]);
-  notesOf(trx).mistimed.add(stop.routeId);
+  noteIn(notesOf(trx).mistimed, stop.routeId, isDisplaced ? [id] : []);
   return stop;
 }
 
@@ -163,7 +167,7 @@ export async function dropDraftStop(trx, { id, routeId, seq }) {
     .where('seq', '>', seq)
     .execute();
   reviseRoute(trx, routeId);
-  notesOf(trx).mistimed.add(routeId);
+  noteIn(notesOf(trx).mistimed, routeId, []);
 }
 
 export const withFlags = (stop, ...flags) => [...new Set([...stop.flags, ...flags])];
@@ -192,5 +196,8 @@ export const revisePlan = (trx, planId, fields = {}) =>
     .set({ ...fields, version: sql`version + 1` })
     .where('id', '=', planId)
     .execute();
+
+export const setLastOptimize = (trx, planId, lastOptimize) =>
+  trx.updateTable('plans').set({ lastOptimize }).where('id', '=', planId).execute();
 
 export const deletePlan = (trx, planId) => trx.deleteFrom('plans').where('id', '=', planId).execute();

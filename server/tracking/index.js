@@ -22,6 +22,7 @@ export function createTracking(services) {
     read: views.read,
     watch: views.watch,
     reviewPromises: promises.review,
+    isDueUpdate: promises.isDueUpdate,
 
     /** What an email needs, which is worth waiting for its promise and for road times. `review` may renew the promise. */
     async latestFor(stopId, { review } = {}) {

@@ -72,17 +72,21 @@ export function createPromises({ log, mailConfigured, record, timelines }) {
     );
 
   // A promise changes only with an email, so a customer who can't be sent one keeps theirs.
-  const isRenewable = (item, snapshot) =>
+  const isDueUpdate = (item, snapshot) =>
     mailConfigured &&
-    item.stop.order.customerEmail &&
+    Boolean(item.stop.order.customerEmail && item.stop.promiseBasis) &&
     snapshot.timeline.phase !== 'over' &&
     !isStale(snapshot.timeline, snapshot.asOf) &&
+    isLeftBehind(item, snapshot);
+
+  const isRenewable = (item, snapshot) =>
     !isCatchingUp(snapshot) &&
     Math.abs(snapshot.asOf - Date.parse(item.stop.updatedAt)) >= SETTLING_MS &&
-    isLeftBehind(item, snapshot);
+    isDueUpdate(item, snapshot);
 
   return {
     give,
+    isDueUpdate,
     review: (routeId) =>
       promiseWhere(routeId, (item, snapshot) => !item.stop.promiseBasis || isRenewable(item, snapshot)),
 

@@ -1,0 +1,15 @@
+import { sql } from 'kysely';
+import { columnTypes } from '../portable.js';
+
+export async function up(db) {
+  const { json } = columnTypes(db);
+  // What its last Optimize after dispatch changed.
+  await db.schema.alterTable('plans').addColumn('lastOptimize', json).execute();
+  // When a planner last chose its goal.
+  await db.schema.alterTable('plans').addColumn('goalChosenAt', 'text').execute();
+  // The break and the collections in its planned times.
+  await db.schema.alterTable('routes').addColumn('interludes', json).execute();
+
+  const index = db.schema.createIndex('stops_collected').on('stops').column('routeId');
+  await index.where(sql.ref('collectFrom'), 'is not', null).execute();
+}
