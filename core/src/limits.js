@@ -9,6 +9,8 @@ export const LIMITS = {
   addressChars: 500,
   barcodeChars: 500,
   barcodesPerOrder: 500,
+  /** An order's needs, or a vehicle's features. */
+  features: 20,
   /** The most that a QR code can hold, so that any scan can be reported. */
   scannedChars: 7089,
   proofFileBytes: 25 * 1024 * 1024,

@@ -4,7 +4,7 @@ import { DAY, toIso } from '@route-manager/core/time';
 
 const LIFETIME_MS = 30 * DAY;
 
-export const USER_COLUMNS = ['id', 'orgId', 'role', 'displayName', 'email', 'authSubject', 'active'];
+export const USER_COLUMNS = ['id', 'orgId', 'role', 'displayName', 'email', 'phone', 'authSubject', 'active'];
 
 const hashOf = (token) => createHash('sha256').update(token).digest('base64url');
 

@@ -58,7 +58,11 @@ function openSqlite(file) {
   database.pragma(`journal_size_limit = ${16 * 1024 * 1024}`);
   const statements = new LRUCache({ max: 500, memoMethod: (text) => prepareDecoding(database, text) });
   return {
-    prepare: (text) => statements.memo(text),
+    prepare(text) {
+      // A cached `select *` would go on without a column that a migration adds.
+      if (text.startsWith('alter table')) statements.clear();
+      return statements.memo(text);
+    },
     inTransaction: () => database.inTransaction,
     close: () => database.close(),
   };

@@ -22,6 +22,7 @@ export const userShape = z.object({
   role: z.enum(ROLES),
   displayName: z.string(),
   email: z.string(),
+  phone: z.string().nullable(),
   authSubject: z.string(),
   active: z.boolean(),
 });
@@ -39,6 +40,7 @@ export const orderShape = z.object({
   serviceMin: z.number(),
   load: z.number(),
   barcodes: z.array(z.string()),
+  needs: z.array(z.string()).describe('It goes only on a vehicle that has all of these features'),
   urgent: z.boolean(),
   notes: z.string().nullable(),
   needsNewDate: z.boolean(),

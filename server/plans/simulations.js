@@ -79,7 +79,8 @@ async function hypotheticalItems(services, orgId, { addVehicles = [], addOrders 
   addVehicles.forEach(checkBreak);
   const made = (fields) => ({ ...fields, id: randomUUID(), hypothetical: true });
   const fresh = { needsNewDate: false, cancelledAt: null, createdAt: toIso(services.now()) };
-  const vehicle = async (fields) => made({ ...fields, ...(await depotOf(services.db, orgId, fields)), driverId: null });
+  const vehicle = async (fields) =>
+    made({ features: [], ...fields, ...(await depotOf(services.db, orgId, fields)), driverId: null });
   const order = async (fields) =>
     made({ ...ORDER_DEFAULTS, ...(await withPlace(services, orgId, fields)), ...UNNEEDED, ...fresh });
   return { vehicles: await Promise.all(addVehicles.map(vehicle)), orders: await Promise.all(addOrders.map(order)) };

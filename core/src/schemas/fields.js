@@ -13,6 +13,11 @@ export const optionalText = (max) =>
     .transform((value) => value || null)
     .nullable();
 
+/** What an order needs or a vehicle has, such as "fridge". They are kept as typed, and match whatever the letter case. */
+export const features = z
+  .array(requiredText(), 'must be a list of words')
+  .max(LIMITS.features, `must be at most ${LIMITS.features} words`);
+
 export const number = (min, max) =>
   z.number(orRequired('must be a number')).min(min, `must be ${min} or more`).max(max, `must be ${max} or less`);
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { email, instant, latitude, longitude, number, optionalText, requiredText } from './fields.js';
+import { email, features, instant, latitude, longitude, number, optionalText, requiredText } from './fields.js';
 
 export const ORDER_DEFAULTS = {
   reference: null,
@@ -9,6 +9,7 @@ export const ORDER_DEFAULTS = {
   serviceMin: 5,
   load: 1,
   barcodes: [],
+  needs: [],
   urgent: false,
   notes: null,
 };
@@ -37,6 +38,7 @@ export const orderFields = z
     barcodes: z
       .array(requiredText(LIMITS.barcodeChars))
       .max(LIMITS.barcodesPerOrder, `must be at most ${LIMITS.barcodesPerOrder} codes`),
+    needs: features,
     urgent: z.boolean(),
     notes: optionalText(LIMITS.noteChars),
   })

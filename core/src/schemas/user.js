@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { email, requiredText } from './fields.js';
+import { email, optionalText, requiredText } from './fields.js';
 
 export const ROLES = ['driver', 'planner', 'admin'];
 
@@ -13,6 +13,7 @@ export const userInput = z.object({
   email,
   password,
   displayName: requiredText(),
+  phone: optionalText(LIMITS.nameChars).optional(),
   role: z.enum(ROLES, 'must be driver, planner or admin'),
 });
 

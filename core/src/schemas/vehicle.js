@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
-import { id, latitude, longitude, number, optionalText, requiredText, timeOfDay } from './fields.js';
+import { features, id, latitude, longitude, number, optionalText, requiredText, timeOfDay } from './fields.js';
 
 const minuteOf = (time) => 60 * Number(time.slice(0, 2)) + Number(time.slice(3, 5));
 const minutesBetween = (from, until) => (minuteOf(until) - minuteOf(from) + 1440) % 1440;
@@ -31,5 +31,6 @@ export const vehicleInput = z.object({
   depotLng: longitude.optional(),
   depotAddress: optionalText(LIMITS.addressChars).optional(),
   break: vehicleBreak.nullable().optional(),
+  features: features.optional(),
   driverId: id.nullable().optional(),
 });
