@@ -12,10 +12,20 @@ test.each([
   ['in a draft', {}, { dispatchedAt: null }, ['depot', null]],
   ['once dispatched', {}, {}, ['van', 'own']],
   ['after a miss', missed, {}, ['van', 'own']],
-  ['after a miss by the van that had it before', { ...missed, vehicleId: 'former', elsewhere: true }, {}, ['van', 'former']],
+  [
+    'after a miss by the van that had it before',
+    { ...missed, vehicleId: 'former', elsewhere: true },
+    {},
+    ['van', 'former'],
+  ],
   ['after a hand-over', { collectFrom }, {}, ['collection', 'broken']],
   ['once collected', { collectFrom }, said({ collected: [{ id: 'meeting' }] }), ['van', 'own']],
-  ['after a miss for want of it', { ...missed, rescheduleReason: 'missing_parcel', collectFrom }, {}, ['collection', 'broken']],
+  [
+    'after a miss for want of it',
+    { ...missed, rescheduleReason: 'missing_parcel', collectFrom },
+    {},
+    ['collection', 'broken'],
+  ],
   ['once delivered', { status: 'Completed' }, {}, ['delivered', null]],
 ])('a parcel has one place %s', (_, stopFields, routeFields, [at, vehicleId]) => {
   const stop = { ...UNTOUCHED, id: 'stop', seq: 1, order, ...stopFields };

@@ -1,14 +1,17 @@
 import { LIMITS } from '@route-manager/core/limits';
-import { date } from '@route-manager/core/schemas/fields';
+import { date, id } from '@route-manager/core/schemas/fields';
 import { officeOutcomeInput } from '@route-manager/core/schemas/outcome';
 import { z } from 'zod';
 import { findOwned } from '../db/owned.js';
 import { routeOptions } from '../http/guard.js';
 import { byId } from '../http/shapes.js';
-import { reopenStop } from '../plans/closing.js';
+import { routeOfStop } from '../plans/day.js';
+import { reopenStop } from '../plans/hand-over.js';
+import { batchShape } from '../plans/order-routes.js';
+import { withChanges } from '../plans/shapes.js';
+import { summarize } from '../plans/summary.js';
 import { trailsOf } from '../record/locations.js';
 import { recordOfficeOutcome, recordOfficeOutcomes } from '../record/office-outcome.js';
-import { batchShape } from '../record/order-routes.js';
 import { liveBoard } from './board.js';
 import { FLAGS } from './flags.js';
 import { detailShape, liveShape, trailsShape } from './shapes.js';
@@ -16,6 +19,7 @@ import { markSeen, stopDetail } from './stop-detail.js';
 
 const route = (summary, schema) => routeOptions('live')('planner', summary, schema);
 const stopIds = z.array(z.string()).max(LIMITS.ordersAtOnce, `must be at most ${LIMITS.ordersAtOnce} stops`);
+const reopening = z.object({ vehicleId: id.nullish().describe('By default, the van that has it') }).nullish();
 const oneStop = { tags: ['stops'], params: byId, response: { 200: detailShape } };
 
 export default async function liveRoutes(app, services) {
@@ -43,17 +47,19 @@ export default async function liveRoutes(app, services) {
     ({ user, params }) => stopDetail(services, user.orgId, params.id),
   );
 
-  /** A planner's change to one stop, which answers with the stop as it then is. */
+  /** A planner's change to one stop, which answers with the stop as it then is, and what that did to the others. */
   function changeStop(action, summary, schema, change) {
-    app.post(`/stops/:id/${action}`, route(summary, { ...oneStop, ...schema }), async ({ user, params, body }) => {
-      await change(services, user, params.id, body);
-      return stopDetail(services, user.orgId, params.id);
+    const options = route(summary, { ...oneStop, response: { 200: withChanges(detailShape) }, ...schema });
+    app.post(`/stops/:id/${action}`, options, async ({ user, params, body }) => {
+      const { planId } = await routeOfStop(services.db, user.orgId, params.id);
+      const { changes } = await summarize(services, { planId }, () => change(services, user, params.id, body));
+      return { ...(await stopDetail(services, user.orgId, params.id)), changes };
     });
   }
 
   const flags = z.object({ flags: z.array(z.enum(FLAGS)).optional() }).nullish();
   changeStop('seen', "Mark a stop's flags as seen: those named, or all of them", { body: flags }, markSeen);
-  changeStop('reopen', 'Put a stop back to Pending', {}, reopenStop);
+  changeStop('reopen', 'Put a stop back to Pending', { body: reopening }, reopenStop);
   changeStop('outcome', "Record a stop's outcome for its driver", { body: officeOutcomeInput }, recordOfficeOutcome);
 
   app.post(

@@ -24,7 +24,18 @@ import { seqsFor, totalsOfRoutes } from './schedule.js';
 
 const ATTEMPTS = 10;
 
-const ORDER_FACTS = ['id', 'lat', 'lng', 'windowStart', 'windowEnd', 'serviceMin', 'load', 'urgent', 'needs', 'cancelledAt'];
+const ORDER_FACTS = [
+  'id',
+  'lat',
+  'lng',
+  'windowStart',
+  'windowEnd',
+  'serviceMin',
+  'load',
+  'urgent',
+  'needs',
+  'cancelledAt',
+];
 
 /** What planning reads of an order, as text to compare. */
 export const orderFacts = (order) => JSON.stringify(order, ORDER_FACTS);

@@ -42,7 +42,9 @@ export function follow({ route, timeline }, now) {
     putOff: route.said.putOff.filter((id) => waiting.includes(id) && id !== timeline.heading?.id),
     breakUntil: timeline.takingBreak && toIso(timeline.takingBreak.until),
     interludes: interludesOf(timeline),
-    noBreakDue: Boolean(route.plannedBreak && timeline.owedBreak && waiting.length > 0) && !timeline.items.some(({ kind }) => kind === 'break'),
+    noBreakDue:
+      Boolean(route.plannedBreak && timeline.owedBreak && waiting.length > 0) &&
+      !timeline.items.some(({ kind }) => kind === 'break'),
   };
   return { etas, course };
 }

@@ -12,7 +12,9 @@ export function createPlans(services) {
   const runs = createRuns(services);
   // The edit has been saved, whatever becomes of the planned times.
   record.follow('mistimed', (orgId, routeId, [editedId]) =>
-    retime(services, orgId, routeId, { editedId }).catch((error) => log.error({ err: error, routeId }, 'Retiming failed')),
+    retime(services, orgId, routeId, { editedId }).catch((error) =>
+      log.error({ err: error, routeId }, 'Retiming failed'),
+    ),
   );
   record.follow('closed', giveUpOnUnassigned);
   jobs.every('end-days', MINUTE, () => endDays(services));

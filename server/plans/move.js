@@ -51,7 +51,8 @@ export async function moveStop(services, orgId, stopId, { seq, planVersion, ...d
     const [source, target] = [findVan(vans, { routeId }), findVan(vans, destination)];
     const stop = source.pending.find(({ id }) => id === stopId);
     if (!stop) throw planRefusal.stopBegun();
-    const sequences = source === target ? [withStopAt(target, stop, seq)] : moveBetween(vans, source, target, stop, seq);
+    const sequences =
+      source === target ? [withStopAt(target, stop, seq)] : moveBetween(vans, source, target, stop, seq);
     const schedules = await scheduleAll(maps, sequences);
     for (const schedule of schedules) await requireNoWorse(maps, schedule);
     return {

@@ -188,7 +188,7 @@ export const withEdited = async (route, freed, id) => ifWorthIt(await relocate({
 /** Moves single calls and reverses stretches for as long as that helps. */
 export async function improved(route, isOutOfTime) {
   let best = route;
-  for (let before; best !== before; ) {
+  for (let before; best !== before;) {
     before = best;
     for (let i = 0; i < best.calls.length && !isOutOfTime(); i++) {
       const { calls } = best;

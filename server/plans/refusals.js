@@ -47,7 +47,9 @@ const impossible = (code, message, details) => new Refusal(422, code, message, d
 export const planRefusal = {
   van: (code, van) => impossible(code, vanProblem(code, van).message, { vehicleId: van.vehicle.id }),
   chooseVan: (code, van) =>
-    impossible(code, `${vanProblem(code, van).message} Choose another van for this stop.`, { vehicleId: van.vehicle.id }),
+    impossible(code, `${vanProblem(code, van).message} Choose another van for this stop.`, {
+      vehicleId: van.vehicle.id,
+    }),
   endsEarlier: ({ name, shiftEnd }) =>
     impossible('invalid_shift', `${name} usually works until ${shiftEnd}. Its shift can end later, but not earlier.`),
   endsBeforeStart: ({ shiftStart, shiftEnd }) =>

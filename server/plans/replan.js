@@ -128,7 +128,9 @@ export async function startOptimizing(services, orgId, planId, { timeLimitSec = 
   if (day.dispatched && day.hours.lastShiftEnd <= now()) return;
   const timeLimitMs = Math.min(timeLimitSec * SECOND, searchMsFor(orderCount));
   await plans.runs.start(planId, async (run) => {
-    const { changes } = await summarize(services, { planId }, () => replan(services, day.plan, { timeLimitMs, goal }, run));
+    const { changes } = await summarize(services, { planId }, () =>
+      replan(services, day.plan, { timeLimitMs, goal }, run),
+    );
     await setLastOptimize(db, planId, changes);
   });
 }

@@ -145,7 +145,14 @@ export default async function planRoutes(app, services) {
     '/plans/:id/vehicles/:vehicleId',
     route("Change a vehicle for the plan's date alone. Null goes back to the usual", {
       params: byId.extend({ vehicleId: z.string() }),
-      body: z.object({ offRoad: z.boolean(), shiftStart: timeOfDay.nullable(), shiftEnd: timeOfDay.nullable(), driverId: id.nullable() }).partial(),
+      body: z
+        .object({
+          offRoad: z.boolean(),
+          shiftStart: timeOfDay.nullable(),
+          shiftEnd: timeOfDay.nullable(),
+          driverId: id.nullable(),
+        })
+        .partial(),
     }),
     thenView(changeVehicleDay),
   );
@@ -165,7 +172,9 @@ export default async function planRoutes(app, services) {
 
   app.post(
     '/stops/:id/reopen/proposals',
-    route('What reopening a stop on each other vehicle would cost. Changes nothing', { response: { 200: shapes.takersShape } }),
+    route('What reopening a stop on each other vehicle would cost. Changes nothing', {
+      response: { 200: shapes.takersShape },
+    }),
     calling(proposeReopen),
   );
 

@@ -160,7 +160,12 @@ function schedule({ van, stops }, calls, leg) {
     durationMin: rounded(Math.max(busyMin, (returns - departs) / MINUTE)),
     waitMin: rounded(waitMs / MINUTE),
     estimated: legs.some(({ estimated }) => estimated),
-    interludes: interludesOf({ items: withBreaks(timed.map((each, i) => ({ ...each, ...calls[i] })), van.standing) }),
+    interludes: interludesOf({
+      items: withBreaks(
+        timed.map((each, i) => ({ ...each, ...calls[i] })),
+        van.standing,
+      ),
+    }),
   };
   return { van, stops, arrivals, times, lateMs: sum(stops.map(({ order }, i) => lateMsOf(arrivals[i], order))) };
 }

@@ -56,7 +56,15 @@ export const copyPlan = (services, orgId, planId, { name = 'Simulation' }) =>
     const day = await readDay(trx, orgId, planId);
     requireLive(day);
     requireWithinLimits(day);
-    const plan = { ...day.plan, id: randomUUID(), kind: 'simulation', status: 'draft', version: 1, lastOptimize: null, goalChosenAt: null };
+    const plan = {
+      ...day.plan,
+      id: randomUUID(),
+      kind: 'simulation',
+      status: 'draft',
+      version: 1,
+      lastOptimize: null,
+      goalChosenAt: null,
+    };
     const contents = snapshotOf(day);
     await addPlan(trx, { ...plan, reasons: contents.routes.length > 0 ? plan.reasons : {} });
     const row = { ...contents, planId: plan.id, name, createdAt: toIso(services.now()) };

@@ -12,7 +12,8 @@ async function stopsAhead({ timelines }, routes) {
   for (const { id: routeId, vehicleName } of dispatched) {
     const snapshot = await timelines.snapshotOf(routeId);
     for (const item of snapshot.arrivals.values()) {
-      if (item.stop) ahead.set(item.id, { stop: item.stop, etaAt: toIso(item.etaAt), routeId, vehicleName, item, snapshot });
+      if (item.stop)
+        ahead.set(item.id, { stop: item.stop, etaAt: toIso(item.etaAt), routeId, vehicleName, item, snapshot });
     }
   }
   return dispatched.length > 0 ? ahead : null;

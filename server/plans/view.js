@@ -19,7 +19,18 @@ import { rounded } from './schedule.js';
 import { cannotGoOn, findVan, loadOf, roomAfter, toUnits, vansAt } from './vans.js';
 
 const STOP_FIELDS = Object.keys(stopShape.shape);
-const PLAN_FIELDS = ['id', 'orgId', 'date', 'kind', 'status', 'version', 'goal', 'lastOptimize', 'totalsKm', 'totalsMin'];
+const PLAN_FIELDS = [
+  'id',
+  'orgId',
+  'date',
+  'kind',
+  'status',
+  'version',
+  'goal',
+  'lastOptimize',
+  'totalsKm',
+  'totalsMin',
+];
 
 const plannedLateMin = (stop) => lateMinAt(stop.plannedArrival, stop.order);
 
@@ -40,7 +51,10 @@ export function totalsOfDay({ vans, waiting, unlisted }, lateMinOf = plannedLate
   };
 }
 
-const vehicleView = (vehicle) => ({ ...pick(vehicle, ['id', 'name', 'capacity', 'shiftStart', 'shiftEnd']), offRoad: Boolean(vehicle.offRoad) });
+const vehicleView = (vehicle) => ({
+  ...pick(vehicle, ['id', 'name', 'capacity', 'shiftStart', 'shiftEnd']),
+  offRoad: Boolean(vehicle.offRoad),
+});
 const driverView = ({ driver }) => ({ driverId: driver?.id ?? null, driverName: driver?.displayName ?? null });
 
 /** A dispatched route's stops have the times and the lateness that Live shows. */
@@ -66,7 +80,10 @@ async function routeView(services, day, van) {
   const followed = await followVan(services, van);
   return {
     ...route,
-    ...(interludes && { interludes, noBreakDue: Boolean(route.plannedBreak) && !interludes.some(({ kind }) => kind === 'break') }),
+    ...(interludes && {
+      interludes,
+      noBreakDue: Boolean(route.plannedBreak) && !interludes.some(({ kind }) => kind === 'break'),
+    }),
     ...followed?.course,
     ...driverView(van),
     vehicle: vehicleView(van.vehicle),

@@ -10,7 +10,10 @@ export const routesOfPlan = (db, planId) => db.selectFrom('routes').selectAll().
 
 /** The dispatched routes that have a stop for any of these orders. */
 export function routesOfOrders(db, orgId, orderIds) {
-  const stops = db.selectFrom('stops').select('routeId').where('orderId', 'in', ['', ...orderIds]);
+  const stops = db
+    .selectFrom('stops')
+    .select('routeId')
+    .where('orderId', 'in', ['', ...orderIds]);
   return routesWithVans(db).where('routes.orgId', '=', orgId).where('routes.id', 'in', stops).execute();
 }
 
