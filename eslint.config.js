@@ -13,10 +13,9 @@ const SERVER_FLOORS = [
   { cli: [] },
   { demo: [] },
   { live: [], reports: [] },
-  { mail: ['notifications'], learning: ['forecasts', 'rounds'], push: [] },
+  { mail: ['notifications'], learning: ['forecasts', 'rounds'], push: [], plans: ['planRuns', 'simulations'] },
   {
     tracking: ['trackingTokens', 'shownTimes'],
-    plans: ['planRuns', 'simulations'],
     'order-import': ['importedRows', 'importMappings'],
     phone: [],
   },

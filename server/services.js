@@ -22,7 +22,7 @@ const PARTS = {
   record: [createRecord],
   timelines: [createTimelines, 'maps'],
   tracking: [createTracking, 'record', 'timelines'],
-  plans: [createPlans, 'maps', 'record', 'timelines'],
+  plans: [createPlans, 'maps', 'record', 'timelines', 'tracking'],
   learning: [createLearning, 'maps', 'timelines'],
   mail: [createMail, 'mailer', 'record', 'timelines', 'tracking'],
 };

@@ -150,7 +150,9 @@ describe('what the driver says', () => {
   });
 
   it('fetches handed-over parcels first, until the driver has them', () => {
-    const route = routeWith({ b: { collectFrom: { id: 'van', ...place(-1), vehicleName: 'Van 2' } } });
+    const route = routeWith({
+      b: { collectFrom: { id: 'van', ...place(-1), vehicleId: 'two', vehicleName: 'Van 2' } },
+    });
     const ids = (given) => timelineAt(given, 0).items.map(({ id }) => id);
     expect(timelineAt(route, 0).next).toBeNull();
     expect(ids(route)).toEqual(['van', 'a', 'b', 'c']);
@@ -159,7 +161,7 @@ describe('what the driver says', () => {
   });
 
   it('drives on from the other van after a collection, until a newer fix or stop says otherwise', () => {
-    const collectFrom = { id: 'van', ...place(-9), vehicleName: 'Van 2' };
+    const collectFrom = { id: 'van', ...place(-9), vehicleId: 'two', vehicleName: 'Van 2' };
     const originOf = (a, fix) => {
       const route = saying(routeWith({ a, b: { collectFrom } }), [30, 'collected', { collectionId: 'van' }]);
       return standingOf(route, { now: ms(50), fix }).origin;

@@ -10,7 +10,7 @@ import { dateIn, utcOffsetsAround } from '../util/org-time.js';
 import { pick } from '../util/collections.js';
 import { collectionsFrom } from '../record/collections.js';
 import { notePhoneVersion } from '../record/phone-version.js';
-import { isOffRoad, routesOfDriver, routesWithVans, stopsOfRoutes } from '../record/queries.js';
+import { isOffRoad, routesOfDriver, routesWithVans, stopsOfRoutes, withVehicleDays } from '../record/queries.js';
 import { phoneOrder, phoneOrg, phoneRoute, phoneStop } from './shapes.js';
 
 const UNFINISHED_DAYS = 7;
@@ -104,19 +104,19 @@ function current(driver, timezone, now) {
   const day = (offset) => dateIn(timezone, now + offset * DAY);
   return (query) =>
     query
-      .where('date', '>=', day(-UNFINISHED_DAYS))
-      .where('date', '<=', day(1))
+      .where('routes.date', '>=', day(-UNFINISHED_DAYS))
+      .where('routes.date', '<=', day(1))
       .where((eb) => {
         const isUnfinished = eb('finishedAt', 'is', null).and('routes.driverId', '=', driver.id);
-        return eb.or([eb('date', '>=', day(0)), isUnfinished, eb('shiftEndAt', '>', toIso(now))]);
+        return eb.or([eb('routes.date', '>=', day(0)), isUnfinished, eb('shiftEndAt', '>', toIso(now))]);
       });
 }
 
 export async function listRoutes(services, driver, date) {
   const { db, now } = services;
   const org = await findOrg(db, driver.orgId);
-  const routes = await routesOfDriver(db, driver.id)
-    .$call(date ? (query) => query.where('date', '=', date) : current(driver, org.timezone, now()))
+  const routes = await withVehicleDays(routesOfDriver(db, driver.id))
+    .$call(date ? (query) => query.where('routes.date', '=', date) : current(driver, org.timezone, now()))
     .orderBy('departAt')
     .execute();
   const isOwn = (route) => route.driverId === driver.id;
@@ -130,7 +130,7 @@ export async function listRoutes(services, driver, date) {
 export async function routeUpdates(services, driver, id, sinceVersion) {
   const { db, now } = services;
   const org = driverOrg(await findOrg(db, driver.orgId), now());
-  const row = await routesWithVans(db).where('routes.id', '=', id).executeTakeFirst();
+  const row = await withVehicleDays(routesWithVans(db)).where('routes.id', '=', id).executeTakeFirst();
   if (row?.driverId !== driver.id) {
     const route = row && (await formerRoute(services, row, driver));
     if (!route) throw refusal.notFound('route');

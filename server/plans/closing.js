@@ -8,7 +8,7 @@ import { livePlanOn, routesOfPlan } from '../record/plan-queries.js';
 import { takeOffRoute, touchRoute } from '../record/writes.js';
 import { dateIn, dayBounds } from '../util/org-time.js';
 import { changePlan, saveSchedules } from './change.js';
-import { fleetOf, hoursOf, readDay, requireLive } from './day.js';
+import { fleetOf, hoursOf, isOnDuty, readDay, requireLive } from './day.js';
 import { deleteRun } from './runs.js';
 import { scheduleAll } from './schedule.js';
 import { locateVans } from './vans.js';
@@ -38,11 +38,14 @@ export const closePlan = (services, orgId, planId) =>
     };
   });
 
-/** When a plan's last stop closes, what it left out is given up on only if it is too late for a second load. */
+/** When a plan's last stop closes, what it left out needs a new date, unless a second load can take it. */
 export async function giveUpOnUnassigned(trx, { orgId, planId }, now) {
-  const { plan, hours, waiting } = await readDay(trx, orgId, planId, () => false);
+  const { plan, vans, waiting } = await readDay(trx, orgId, planId);
+  const working = vans.filter(({ vehicle, shift }) => isOnDuty(vehicle) && shift.end > now);
+  const fitsSecondLoad = ({ id, load }) =>
+    ['capacity', 'shift'].includes(plan.reasons[id]) && working.some(({ vehicle }) => vehicle.capacity >= load);
   const ids = waiting
-    .filter(({ id, windowEnd }) => (plan.reasons[id] && hours.lastShiftEnd <= now) || Date.parse(windowEnd) < now)
+    .filter((order) => (plan.reasons[order.id] && !fitsSecondLoad(order)) || Date.parse(order.windowEnd) < now)
     .map(({ id }) => id);
   await setNeedsNewDate(trx, ids, true);
 }

@@ -41,16 +41,19 @@ export const stopDispatchedTo = (db, driverId, stopId) =>
     .where('stopDrivers.driverId', '=', driverId)
     .executeTakeFirst();
 
+/** Adds what `isOffRoad` reads to a query for routes. */
+export const withVehicleDays = (query) =>
+  query.innerJoin('plans', 'plans.id', 'routes.planId').select('plans.vehicleDays');
+
 export const isOffRoad = ({ vehicleDays, vehicleId }) => Boolean(vehicleDays[vehicleId]?.offRoad);
 
-/** A query for dispatched routes, each with its vehicle's name and its plan's `vehicleDays`. */
+/** A query for dispatched routes, each with its vehicle's name. */
 export const routesWithVans = (db) =>
   db
     .selectFrom('routes')
     .innerJoin('vehicles', 'vehicles.id', 'routes.vehicleId')
-    .innerJoin('plans', 'plans.id', 'routes.planId')
     .selectAll('routes')
-    .select(['vehicles.name as vehicleName', 'plans.vehicleDays'])
+    .select('vehicles.name as vehicleName')
     .where('routes.dispatchedAt', 'is not', null);
 
 /** Those that the driver has or once had. */
@@ -80,11 +83,11 @@ export const eventsOfStop = (db, stopId) =>
 export async function routeWithTrack(db, routeId, stopsOf = ({ id }) => everyStopOf(db, [id])) {
   const row = await routesWithTracks(db)
     .innerJoin('orgs', 'orgs.id', 'routes.orgId')
-    .innerJoin('plans', 'plans.id', 'routes.planId')
+    .$call(withVehicleDays)
     .selectAll('routes')
     .select(['orgs.name', 'orgs.timezone', 'orgs.trackingLinks', 'orgs.contact'])
     .select(['tracks.fix', 'tracks.movedTo', 'tracks.privateSpots', 'tracks.paused', 'tracks.resumedAt'])
-    .select(['tracks.backlogAt', 'plans.vehicleDays'])
+    .select('tracks.backlogAt')
     .where('routes.id', '=', routeId)
     .executeTakeFirst();
   if (!row) return null;

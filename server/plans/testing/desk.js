@@ -94,6 +94,7 @@ export function interrupt(owner, method, meanwhile) {
   };
 }
 
+export const duringPlacing = ({ t }, meanwhile) => interrupt(t.services.maps, 'matrix', meanwhile);
 export const duringSearch = ({ t }, meanwhile) => interrupt(t.services.plans.optimizer, 'solve', meanwhile);
 
 export const linkOf = async ({ admin }, stop) => (await admin.get(`/stops/${stop.id}`)).trackingUrl;
