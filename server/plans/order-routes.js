@@ -24,7 +24,7 @@ export default async function orderEditRoutes(app, services) {
   const summarizing =
     (edit) =>
     async ({ user: { orgId }, params: { id }, body }) => {
-      const scope = { orgId, orderIds: id ? [id] : body.orderIds };
+      const scope = { orgId, orderIds: id === undefined ? body.orderIds : [id] };
       const { result, changes } = await summarize(services, scope, () => edit(orgId, id, body));
       return { ...result, changes };
     };

@@ -26,11 +26,14 @@ function holderOf(vans, { orderId }) {
   return van ? { van, number: van === home ? stop.number : (stop.collectFrom?.number ?? null) } : null;
 }
 
+const isBeingLoaded = ({ hasLeft, standing }) => !hasLeft && !standing.started;
+
 /** Null when `target` has the parcel, or can load it before it leaves. */
 function whereToFetch(holder, target) {
-  if (!holder) return target.hasLeft ? { ...target.depot, vehicleId: null, vehicleName: 'the depot' } : null;
-  const { vehicle, origin, hasLeft } = holder.van;
-  const isAlongside = !hasLeft && !target.hasLeft && distanceM(origin, target.depot) <= AT_DOOR_M;
+  const isAway = target.hasLeft || target.standing.enRoute;
+  if (!holder) return isAway ? { ...target.depot, vehicleId: null, vehicleName: 'the depot' } : null;
+  const { vehicle, origin } = holder.van;
+  const isAlongside = [holder.van, target].every(isBeingLoaded) && distanceM(origin, target.depot) <= AT_DOOR_M;
   if (vehicle.id === target.vehicle.id || isAlongside) return null;
   return { ...pick(origin, ['lat', 'lng']), vehicleId: vehicle.id, vehicleName: vehicle.name };
 }

@@ -7,6 +7,7 @@ export async function up(db) {
   await db.schema.alterTable('plans').addColumn('lastOptimize', json).execute();
   // When a planner last chose its goal.
   await db.schema.alterTable('plans').addColumn('goalChosenAt', 'text').execute();
+  await db.schema.createIndex('plans_goal').on('plans').columns(['orgId', 'goalChosenAt']).execute();
   // The break and the collections in its planned times.
   await db.schema.alterTable('routes').addColumn('interludes', json).execute();
 
