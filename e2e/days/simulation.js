@@ -18,7 +18,7 @@ async function addVan(day, driver, fields) {
   const name = `Van ${day.world.vans.length + 1}`;
   const vehicle = sampleVehicle({ name, driverId: driver.id, shiftEnd: '18:00', ...fields });
   const { id } = await day.planner.demand('POST', '/vehicles', vehicle);
-  day.world.vans.push({ name, id, spot: DEPOT, isOut: false });
+  day.world.vans.push({ name, id, spot: DEPOT, isOut: false, hasFridge: Boolean(fields.features) });
 }
 
 /** Two vans share the orders. A third, with a later shift, is there for Ana's second route or for the spare driver. */
@@ -29,7 +29,9 @@ async function morning(day, picks) {
   await optimize(day);
   await dispatch(day);
   for (const { id } of day.world.vans) await day.planner.demand('PATCH', `/vehicles/${id}`, { capacity: 6 });
-  await addVan(day, picks[0] % 3 > 0 ? ana : spare, { shiftStart: '10:00', shiftEnd: '20:00' });
+  await day.planner.demand('PATCH', `/vehicles/${day.world.vans[0].id}`, { features: ['fridge'] });
+  day.world.vans[0].hasFridge = true;
+  await addVan(day, picks[0] % 3 > 0 ? ana : spare, { shiftStart: '10:00', shiftEnd: '20:00', features: ['Fridge'] });
   for (const driver of [ana, ben]) await phoneInHand(day, driver);
 }
 

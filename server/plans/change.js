@@ -87,8 +87,8 @@ function changedStops({ van, stops, arrivals }, seqs, { orgId, routeId }) {
   const own = new Set(van.pending);
   const [rows, movedIds] = [[], []];
   for (const [i, stop] of stops.entries()) {
-    const { id, orderId, collectFrom } = stop;
-    const row = { id, orgId, orderId, collectFrom, routeId, seq: seqs[i], plannedArrival: arrivals[i] };
+    const { id, orderId, collectFrom, unlessLoaded = null } = stop;
+    const row = { id, orgId, orderId, collectFrom, unlessLoaded, routeId, seq: seqs[i], plannedArrival: arrivals[i] };
     const isMoved = !own.has(stop) || stop.seq !== row.seq;
     if (isMoved) movedIds.push(id);
     if (isMoved || stop.plannedArrival !== row.plannedArrival) rows.push(row);

@@ -154,6 +154,22 @@ describe('a parcel at the depot', () => {
     expect((await desk.plan()).routes[0].interludes).toMatchObject([{ collection: { stops: 1 } }]);
   });
 
+  test('a van that left with no signal is sent back for it, once that is known or it is overdue', async () => {
+    const desk = await openDesk({ orders: 2, vans: [{ capacity: 1 }, { capacity: 1 }] });
+    const { routes } = await desk.dispatched();
+    const insertOn = async ({ id: routeId, vehicleId }) => {
+      await desk.admin.patch(`/vehicles/${vehicleId}`, { capacity: 2 });
+      const { body } = await desk.insert({ orderId: (await desk.addOrder()).id, routeId });
+      return stopOf(body, desk.orders.length).collectFrom;
+    };
+    desk.setClock('08:03');
+    expect(await insertOn(routes[0])).toBeNull();
+    await desk.vans[0].drive.checkIn(routes[0].stops[0], { at: at('08:02') });
+    expect(stopOf(await desk.plan(), 3).collectFrom).toMatchObject({ vehicleName: 'the depot' });
+    desk.setClock('08:10');
+    expect(await insertOn(routes[1])).toMatchObject({ vehicleName: 'the depot' });
+  });
+
   test('a missed one is not there, but in the van that missed it', async () => {
     const desk = await openDesk({ orders: 2 });
     const missed = stopOf(await desk.dispatched(), 1);

@@ -4,6 +4,7 @@ import { distanceM } from '@route-manager/core/geo';
 import { parcelPlace } from '@route-manager/core/parcels';
 import { AT_DOOR_M } from '@route-manager/core/policy';
 import { UNTOUCHED } from '@route-manager/core/stop-state';
+import { SECOND, toIso } from '@route-manager/core/time';
 import { pick } from '../util/collections.js';
 
 /** The stop that an order on no route will have once a schedule with it is saved. */
@@ -15,7 +16,7 @@ export const meetsNeeds = ({ vehicle: { features = [] } }, { needs = [] }) =>
 /** For each of a day's vans, whether it may be given this order. */
 export const carriersOf = (vans, order) => vans.map((van) => !van.barred && meetsNeeds(van, order));
 
-/** The van that has the order's parcel, or null for the depot. An earlier stop of the day, such as a miss, says so too. */
+/** The van that has the order's parcel, if any, and its number there. An earlier stop of the day, such as a miss, says so too. */
 function holderOf(vans, { orderId }) {
   const stops = vans.flatMap((van) => van.everyStop.filter((stop) => stop.orderId === orderId));
   const [stop] = stops.sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
@@ -23,32 +24,36 @@ function holderOf(vans, { orderId }) {
   const { at, vehicleId } = parcelPlace(stop ?? UNTOUCHED, home?.facts);
   // A delivery is reopened because it did not take place.
   const van = at === 'delivered' ? home : vans.find(({ vehicle }) => vehicle.id === vehicleId);
-  return van ? { van, number: van === home ? stop.number : (stop.collectFrom?.number ?? null) } : null;
+  return van ? { van, number: van === home ? stop.number : stop.collectFrom?.number } : {};
 }
 
 const isBeingLoaded = ({ hasLeft, standing }) => !hasLeft && !standing.started;
 
-/** Null when `target` has the parcel, or can load it before it leaves. */
-function whereToFetch(holder, target) {
-  const isAway = target.hasLeft || target.standing.enRoute;
-  if (!holder) return isAway ? { ...target.depot, vehicleId: null, vehicleName: 'the depot' } : null;
-  const { vehicle, origin } = holder.van;
-  const isAlongside = [holder.van, target].every(isBeingLoaded) && distanceM(origin, target.depot) <= AT_DOOR_M;
-  if (vehicle.id === target.vehicle.id || isAlongside) return null;
-  return { ...pick(origin, ['lat', 'lng']), vehicleId: vehicle.id, vehicleName: vehicle.name };
+function canLoadFirst(target, source) {
+  if (!source) return !target.hasLeft && !target.standing.enRoute;
+  return [source, target].every(isBeingLoaded) && distanceM(source.depot, target.depot) <= AT_DOOR_M;
 }
 
-/** These stops as `target` would have them, each with its `collectFrom`. A van makes one call for all that a place has. */
+/**
+ * These stops as `target` would have them, each with its `collectFrom`. A van makes one call for all that a place has. One
+ * that can load a parcel before it leaves keeps that call as `unlessLoaded`, since it may have left with no signal.
+ */
 export function takeOn(vans, target, wanted) {
   const collections = target.standing.calls.flatMap(({ collection }) => collection ?? []);
   return wanted.map((stop) => {
-    const holder = holderOf(vans, stop);
-    const spot = !stop.aboard && whereToFetch(holder, target);
-    if (!spot) return { ...stop, collectFrom: null };
-    const isThere = ({ vehicleId }) => vehicleId === spot.vehicleId;
-    if (!collections.some(isThere)) collections.push({ ...spot, id: randomUUID() });
+    const { van: source, number = null } = holderOf(vans, stop);
+    const taken = { ...stop, collectFrom: null, unlessLoaded: null };
+    const { id: vehicleId = null, name: vehicleName = 'the depot' } = source?.vehicle ?? {};
+    if (stop.aboard || vehicleId === target.vehicle.id) return taken;
+
+    const isThere = (collection) => collection.vehicleId === vehicleId;
+    const spot = pick(source?.origin ?? target.depot, ['lat', 'lng']);
+    if (!collections.some(isThere)) collections.push({ ...spot, id: randomUUID(), vehicleId, vehicleName });
     const { stops, ...collection } = collections.find(isThere);
-    const sinceVersion = (target.route?.version ?? 0) + 1;
-    return { ...stop, collectFrom: { ...collection, number: holder?.number ?? null, sinceVersion } };
+    const collectFrom = { ...collection, number, sinceVersion: (target.route?.version ?? 0) + 1 };
+    if (!canLoadFirst(target, source)) return { ...taken, collectFrom };
+    // A van's `now` is rounded up to a second.
+    const isSent = source || target.route?.dispatchedAt;
+    return isSent ? { ...taken, unlessLoaded: { ...collectFrom, at: toIso(target.standing.now - SECOND) } } : taken;
   });
 }

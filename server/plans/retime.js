@@ -27,7 +27,7 @@ export async function retime(services, orgId, routeId, { editedId, leavesAfresh 
   const propose = async (day) => {
     const vans = await locateVans(services, day);
     if (vans.length === 0) return null;
-    const van = leavesAfresh ? { ...vans[0], keepsDeparture: false } : vans[0];
+    const van = leavesAfresh ? { ...vans[0], keepsDeparture: false, hasLeft: vans[0].standing.hasLeft } : vans[0];
     const moved = van.pending.some(({ id }) => id === editedId) && (await withStopMoved(services.maps, van, editedId));
     const schedules = await scheduleAll(services.maps, [moved || asItStands(van)]);
     return {

@@ -2,9 +2,10 @@
 // and where it can go on from.
 import { NO_HISTORY } from '@route-manager/core/learned';
 import { parcelPlace } from '@route-manager/core/parcels';
+import { FRESH_MS } from '@route-manager/core/policy';
 import { NOTHING_SAID } from '@route-manager/core/said';
-import { standingOf } from '@route-manager/core/standing';
-import { hasOutcome, isAhead } from '@route-manager/core/stop-state';
+import { isStale, standingOf } from '@route-manager/core/standing';
+import { isAhead } from '@route-manager/core/stop-state';
 import { MINUTE, SECOND, toIso } from '@route-manager/core/time';
 import { freeAt } from '@route-manager/core/timeline';
 import { upcomingStops } from '@route-manager/core/upcoming';
@@ -39,6 +40,10 @@ function routeOf({ vehicle, route, driver, stops, shift }, earliest) {
   };
 }
 
+/** A van that was due to leave and sends nothing may have a dead phone, so nothing is assumed to be loaded into it. */
+const mayHaveLeft = ({ route }, standing) =>
+  standing.now > Date.parse(route.departAt) + FRESH_MS && (!standing.fix || isStale(standing, standing.now));
+
 /**
  * `fixes` holds the newest fix by route id. `leadMs` is how long the planning itself may take. Only timing needs what
  * `learnedOf` gives.
@@ -53,6 +58,7 @@ export function vansAt(day, time, { fixes = new Map(), leadMs = 0, model = NO_HI
     const facts = routeOf(van, Math.max(shift.start, roundUp(now + leadMs, MINUTE)));
     const standing = standingOf(facts, { now, fix: fixes.get(route?.id) });
     const { visited, origin } = standing;
+    const keepsDeparture = Boolean(route?.dispatchedAt) && van.stops.length > 0;
     return {
       ...van,
       facts,
@@ -61,9 +67,8 @@ export function vansAt(day, time, { fixes = new Map(), leadMs = 0, model = NO_HI
       goal: day.plan.goal,
       standing,
       visited,
-      // With a dead phone, the office's outcomes are the only sign that a van is out.
-      hasLeft: standing.hasLeft || (van.stops.some(hasOutcome) && Date.parse(route.departAt) <= time),
-      keepsDeparture: Boolean(route?.dispatchedAt) && van.stops.some(isAhead),
+      hasLeft: standing.hasLeft || (keepsDeparture && mayHaveLeft(van, standing)),
+      keepsDeparture,
       shiftOver,
       depot: facts.depot,
       pending: upcomingStops(facts).filter(isAhead),

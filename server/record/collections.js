@@ -1,5 +1,5 @@
-// Keeps collections true as the day goes on: a call on a van goes to where that van is now, and a driver has collected
-// only the parcels that their phone listed.
+// Keeps collections true as the day goes on: a call on a van goes to where that van is now, a driver has collected only
+// the parcels that their phone listed, and a van that left with no signal has none that was added afterwards.
 import { randomUUID } from 'node:crypto';
 import { distanceM } from '@route-manager/core/geo';
 import { AT_DOOR_M } from '@route-manager/core/policy';
@@ -51,4 +51,16 @@ export async function followVan({ db, now, record }, orgId, routeId) {
 export async function keepUnseenToCollect(trx, routeId, { collectionId, routeVersion }) {
   const isUnseen = ({ collectFrom }) => collectFrom?.id === collectionId && collectFrom.sinceVersion > routeVersion;
   await amend(trx, (await stopRows(trx, routeId)).filter(isUnseen), { id: randomUUID() });
+}
+
+/** For news that a route's van was on its way by `at`. Nothing was loaded into it, or out of it, after that. */
+export async function collectLeftBehind(trx, { id: routeId, planId, vehicleId }, at) {
+  const ofPlan = trx.selectFrom('stops').innerJoin('routes', 'routes.id', 'stops.routeId').where('planId', '=', planId);
+  for (const stop of await ofPlan.selectAll('stops').where('unlessLoaded', 'is not', null).execute()) {
+    const { at: addedAt, ...collectFrom } = stop.unlessLoaded;
+    const isAboutIt = stop.routeId === routeId || collectFrom.vehicleId === vehicleId;
+    if (!isAboutIt || at >= addedAt) continue;
+    await setStop(trx, stop.id, { collectFrom, unlessLoaded: null });
+    resendRoute(trx, stop.routeId);
+  }
 }

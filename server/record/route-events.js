@@ -3,7 +3,7 @@
 import { isOverruled, isWithinDay, saidAfter } from '@route-manager/core/said';
 import { toIso } from '@route-manager/core/time';
 import { refusal } from '../util/errors.js';
-import { keepUnseenToCollect } from './collections.js';
+import { collectLeftBehind, keepUnseenToCollect } from './collections.js';
 import { retrace, routeOnceHad } from './locations.js';
 import { stopDispatchedTo } from './queries.js';
 import { storeOnce } from './store-once.js';
@@ -18,6 +18,7 @@ export async function hearDriver(trx, route, { event, starts, now }) {
   const said = after === route.said ? after : { ...after, revision: after.revision + 1 };
   const startedAt = route.startedAt ?? (starts && isWithinDay(route, event.at) ? event.at : null);
   await setRoute(trx, route.id, { said, startedAt, lastHeardAt: toIso(now) });
+  if (starts) await collectLeftBehind(trx, route, event.at);
   // Points travel apart from events, so those from a break may be here already, and must now be kept private.
   const hadBreak = route.said.breaks.some(({ endedAt }) => !endedAt);
   if (said !== route.said && hadBreak) await retrace(trx, { ...route, said }, now);

@@ -125,7 +125,7 @@ async function joinRoutes(trx, placed) {
 
 /** Adds stops, or gives existing ones their route, seq and time. It never writes a field that a driver's event sets. */
 export async function placeStops(trx, stops) {
-  const placed = ['routeId', 'seq', 'plannedArrival', 'collectFrom', 'updatedAt'];
+  const placed = ['routeId', 'seq', 'plannedArrival', 'collectFrom', 'unlessLoaded', 'updatedAt'];
   const asPlaced = ({ ref }) => Object.fromEntries(placed.map((column) => [column, ref(`excluded.${column}`)]));
   for (const chunk of inChunks(stops)) {
     await joinRoutes(trx, chunk);

@@ -105,6 +105,13 @@ async function move(day, listed, route, seq) {
   if (await call(day, words, request, stop.order)) record(day, { type: 'move', stop });
 }
 
+async function changeVan(day, which, words, fields) {
+  const van = choose(day.world.vans, which);
+  const { id } = await todaysPlan(day);
+  await call(day, `says that ${van.name} ${words}`, ['PATCH', `/plans/${id}/vehicles/${van.id}`, fields]);
+  day.touchAll();
+}
+
 /** Half the time, one of the orders or stops that a phone has unsent work on, if there is one. */
 function chooseBusy({ world }, items, which) {
   const unsent = world.actions.filter(({ stop, arrivedAt }) => stop && !arrivedAt).map(({ stop }) => stop);
@@ -183,6 +190,19 @@ export const PLANNER = {
       await insert(day, await addOrder(day, pick, { urgent: true }), van, Boolean(van) && pick % 3 > 0);
     },
   ],
+  insertChilled: [
+    2,
+    async (day, { which, pick }) =>
+      insert(day, await addOrder(day, pick, { needs: ['fridge'] }), [null, ...day.world.vans][which % 4], false),
+  ],
+  // More than the vans have room for, at times, so that some wait for a second load.
+  moreOrders: [
+    2,
+    async (day, { pick }) => {
+      for (const n of [1, 2]) await addOrder(day, pick * n, { load: 1 + (pick % 4) });
+      await optimize(day);
+    },
+  ],
   insertAgain: [1, onOrder((day, order, pick) => insert(day, order, choose([null, ...day.world.vans], pick), false))],
 
   move: [
@@ -214,6 +234,22 @@ export const PLANNER = {
       const plan = await call(day, words, request);
       if (plan?.routes.some(({ dispatchedAt }) => !dispatchedAt)) await dispatch(day);
     }),
+  ],
+
+  offRoad: [
+    2,
+    async (day, { which, pick }) => {
+      const offRoad = pick % 3 > 0;
+      await changeVan(day, which, `is ${offRoad ? 'off' : 'on'} the road`, { offRoad });
+      if (offRoad && pick % 2 > 0) await optimize(day);
+    },
+  ],
+  changeStart: [
+    1,
+    (day, { which, pick }) => {
+      const shiftStart = choose(['07:00', '09:30', '11:00', null], pick);
+      return changeVan(day, which, `starts at ${shiftStart ?? 'its usual time'}`, { shiftStart });
+    },
   ],
 
   changeDriver: [

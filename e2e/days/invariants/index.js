@@ -20,5 +20,5 @@ export const INVARIANTS = {
   7: [savedWorkIsKept],
 };
 
-/** Those that the product is held to. `bench:sync -- simulation --invariants 1,5,6` tries the others. */
-export const SWITCHED_ON = [2, 3, 4, 7];
+/** Those that the product is held to. `bench:sync -- simulation --invariants 6` tries the other. */
+export const SWITCHED_ON = [1, 2, 3, 4, 5, 7];

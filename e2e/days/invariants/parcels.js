@@ -1,14 +1,19 @@
 // 1. No van is sent to a door without that parcel, or a call to fetch it first.
 import { expectThat } from '../fault.js';
 
+const REPORTS = ['heading', 'checkin', 'outcome', 'collected'];
+
 export async function vansHaveTheirParcels({ world, views }) {
   // The planner can't be blamed for what a phone has yet to report.
-  if (world.actions.some(({ type, arrivedAt }) => ['outcome', 'collected'].includes(type) && !arrivedAt)) return;
+  if (world.actions.some(({ type, arrivedAt }) => REPORTS.includes(type) && !arrivedAt)) return;
   for (const { id, status, route } of views.listed.values()) {
     const stop = world.stops.get(id);
     const { name, parcel } = stop.order;
     const van = world.vans.find((each) => each.id === route.vehicle.id);
-    if (status !== 'Pending' || route.date !== views.today || parcel === van) continue;
+    if (status !== 'Pending' || route.date !== views.today) continue;
+    const { needs = [] } = stop.order.fields;
+    expectThat(needs.length === 0 || van.hasFridge, 'a chilled order is on a van with a fridge', name);
+    if (parcel === van) continue;
     if (parcel === 'depot' && !van.isOut) continue;
 
     const { collectFrom } = await views.detail(stop);
