@@ -21,7 +21,8 @@ const WRONG_WITH_VAN = {
   capacity: (name) => `${name} would be over its capacity.`,
   shift: (name) => `${name} would not be back by the end of its shift.`,
   unreachable: (name) => `${name} can't reach every stop by road. Check the pins.`,
-  needs: (name) => `${name} lacks something that an order needs.`,
+  needs: (name, features) =>
+    `${name} lacks something that an order needs. Its features: ${features.join(', ') || 'none'}.`,
   retired: (name) => `${name} has been removed from the fleet.`,
   off_road: (name) => `${name} is off the road on this date.`,
   no_driver: (name) => `${name} has no active driver.`,
@@ -39,7 +40,10 @@ const NO_TAKER = {
   no_vehicle: 'No other vehicle with a driver is on duty.',
 };
 
-export const vanProblem = (code, { vehicle }) => ({ code, message: WRONG_WITH_VAN[code](vehicle.name) });
+export const vanProblem = (code, { vehicle }) => ({
+  code,
+  message: WRONG_WITH_VAN[code](vehicle.name, vehicle.features ?? []),
+});
 
 const conflict = (code, message) => new Refusal(409, code, message);
 const impossible = (code, message, details) => new Refusal(422, code, message, details);

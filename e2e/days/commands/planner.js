@@ -269,9 +269,12 @@ export const PLANNER = {
     4,
     onStop(
       (day) => stopsThat(day, ({ status }) => status !== 'Pending'),
-      async (day, listed) => {
+      async (day, listed, pick) => {
         const stop = stopOf(day, listed);
-        if (!(await call(day, `reopens ${stop.order.name}`, ['POST', `/stops/${stop.id}/reopen`], stop.order))) return;
+        const van = listed.route.offRoad || pick % 5 === 0 ? choose(day.world.vans, pick) : null;
+        const request = ['POST', `/stops/${stop.id}/reopen`, { vehicleId: van?.id }];
+        if (!(await call(day, `reopens ${stop.order.name}${van ? ` on ${van.name}` : ''}`, request, stop.order)))
+          return;
         // A driver's delivery is reopened because it did not take place.
         if (deliveriesOf(day.world, stop.order).some((each) => each.stop === stop && each.by !== OFFICE))
           stop.order.parcel = vanOf(day, listed.route);
