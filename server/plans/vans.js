@@ -40,9 +40,11 @@ function routeOf({ vehicle, route, driver, stops, shift }, earliest) {
   };
 }
 
-/** A van that was due to leave and sends nothing may have a dead phone, so nothing is assumed to be loaded into it. */
-const mayHaveLeft = ({ route }, standing) =>
-  standing.now > Date.parse(route.departAt) + FRESH_MS && (!standing.fix || isStale(standing, standing.now));
+/** A van that sends no position may be out with a dead phone, once it has been worked from or is overdue to leave. */
+function mayHaveLeft({ departAt }, standing) {
+  const isOverdue = standing.now > Date.parse(departAt) + FRESH_MS;
+  return standing.fix ? isOverdue && isStale(standing, standing.now) : isOverdue || standing.started;
+}
 
 /**
  * `fixes` holds the newest fix by route id. `leadMs` is how long the planning itself may take. Only timing needs what
@@ -67,7 +69,7 @@ export function vansAt(day, time, { fixes = new Map(), leadMs = 0, model = NO_HI
       goal: day.plan.goal,
       standing,
       visited,
-      hasLeft: standing.hasLeft || (keepsDeparture && mayHaveLeft(van, standing)),
+      hasLeft: standing.hasLeft || (keepsDeparture && mayHaveLeft(route, standing)),
       keepsDeparture,
       shiftOver,
       depot: facts.depot,

@@ -8,10 +8,14 @@ const total = (values) => values.reduce((sum, value) => sum + value, 0);
 // A van that has been quick today is expected to go on so.
 const QUICKEST_SHARE = 0.5;
 
-function checkDrivable(route) {
+function checkDrivable(route, was) {
   const about = route.vehicle.name;
-  const load = total(route.stops.filter(isToDo).map(({ order }) => order.load));
-  expectThat(load <= route.vehicle.capacity, 'no van is given more than it holds', about);
+  const toDo = route.stops.filter(isToDo);
+  const load = total(toDo.map(({ order }) => order.load));
+  const hadAll = toDo.every(({ id }) => was?.stops.some((stop) => stop.id === id));
+  // A delivery that is reopened takes its room back, whatever the van has been given meanwhile.
+  const isTold = route.problems.some(({ code }) => code === 'capacity') && hadAll;
+  expectThat(load <= route.vehicle.capacity || isTold, 'no van is given more than it holds', about);
 
   const ahead = (route.upcoming ?? []).map((id) => route.stops.find((stop) => stop.id === id));
   let last;
@@ -30,8 +34,10 @@ function checkDrivable(route) {
 export async function replansCanBeDriven({ world, views, before, isReplanned }) {
   if (!isReplanned) return;
   const plan = await views.plan(views.today);
-  const versionOf = (route) => before?.routes.find(({ id }) => id === route.id)?.version;
-  plan.routes.filter((route) => route.version !== versionOf(route)).forEach(checkDrivable);
+  for (const route of plan.routes) {
+    const was = before?.routes.find(({ id }) => id === route.id);
+    if (route.version !== was?.version) checkDrivable(route, was);
+  }
   const km = total(plan.routes.map(({ distanceKm }) => distanceKm));
   expectThat(Math.abs(plan.totals.km - km) < 0.01, "a plan's totals are those of its routes", plan.totals);
 
@@ -40,8 +46,8 @@ export async function replansCanBeDriven({ world, views, before, isReplanned }) 
     const { name } = world.stops.get(was.id).order;
     if (was.route.date !== views.today) continue;
     expectThat(is, 'a replan takes no dispatched stop off its route', name);
-    const staysOnVan =
-      was.status !== 'Pending' || (was.route.startedAt && !was.route.offRoad && was.route.phase !== 'over');
-    if (staysOnVan) expectSame(is.route.id, was.route.id, 'a replan takes no stop from a van that is out', name);
+    const { vehicle, shiftEndAt } = plan.routes.find(({ id }) => id === was.route.id);
+    const staysOnVan = was.status !== 'Pending' || (!vehicle.offRoad && shiftEndAt > views.at);
+    if (staysOnVan) expectSame(is.route.id, was.route.id, 'a replan takes no stop from a van that can go on', name);
   }
 }
