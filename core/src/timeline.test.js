@@ -134,12 +134,20 @@ describe('what the driver says', () => {
   });
 
   it('counts a planned and a declared break once, and lets a break fill a wait', () => {
-    const plannedBreak = { minutes: 30, from: at(12), until: at(90) };
-    const planned = routeWith({}, { plannedBreak });
-    expect(minutesOf(planned, 0)).toEqual({ a: 10, b: 55, c: 70 });
-    expect(minutesOf(saying(planned, [0, 'break', { minutes: 30 }]), 0)).toEqual({ a: 40, b: 55, c: 70 });
-    expect(minutesOf(routeWith({ a: { order: { windowStart: at(100) } } }, { plannedBreak }), 0).b).toBe(115);
-    expect(minutesOf(planned, 95)).toEqual({ a: 105, b: 120, c: 135 });
+    const plannedBreak = { minutes: 30, from: at(72), until: at(150) };
+    const planned = routeWith({ b: { order: { windowStart: at(70) } } }, { plannedBreak });
+    expect(minutesOf(planned, 0)).toEqual({ a: 10, b: 70, c: 115 });
+    expect(minutesOf(saying(planned, [0, 'break', { minutes: 30 }]), 0)).toEqual({ a: 40, b: 70, c: 85 });
+    expect(minutesOf(routeWith({ b: { order: { windowStart: at(160) } } }, { plannedBreak }), 0).c).toBe(175);
+  });
+
+  it('plans no break until an hour after the first stop, and none on a route that begins after its hours', () => {
+    const plannedBreak = { minutes: 30, from: at(0), until: at(45) };
+    const route = (a) => routeWith({ a, b: { order: { windowStart: at(70) } } }, { plannedBreak });
+    const breakOf = (given, minute) => timelineAt(given, minute).items.find(({ kind }) => kind === 'break')?.etaAt;
+    expect(breakOf(route({}), 0)).toBe(ms(75));
+    expect(breakOf(route(done(10)), 20)).toBe(ms(75));
+    expect(breakOf(route({}), 40)).toBeUndefined();
   });
 
   it('does not owe a planned break that was taken without a word, though a hold-up before its hours is no break', () => {

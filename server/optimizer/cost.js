@@ -12,11 +12,11 @@ const WAIT_WEIGHT = 0.9;
 // Work beyond a van's share costs more the further beyond it is. Too little work costs nothing, so a detour never pays.
 const EVEN_WEIGHT = 6;
 
-/** A goal that counts waiting also lets a van leave later. */
+/** A goal that counts waiting also lets a van leave later. `hot` is the search's first temperature: evening out takes larger steps. */
 export const GOALS = {
-  driving: { waitWeight: 0, evenWeight: 0 },
-  hours: { waitWeight: WAIT_WEIGHT, evenWeight: 0 },
-  even: { waitWeight: WAIT_WEIGHT, evenWeight: EVEN_WEIGHT },
+  driving: { waitWeight: 0, evenWeight: 0, hot: 1.25 },
+  hours: { waitWeight: WAIT_WEIGHT, evenWeight: 0, hot: 1.25 },
+  even: { waitWeight: WAIT_WEIGHT, evenWeight: EVEN_WEIGHT, hot: 12 },
 };
 
 /** `busy` is the day's driving and service, `rest` is its break, and `share` is what the two would be if every van had the same. */

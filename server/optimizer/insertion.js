@@ -1,14 +1,16 @@
 // Greedy insertion: each job in turn goes to the position where it adds least. What a position adds is worked out from
-// the times stored at its two ends. With a break or margins that is only the least that it could add, and a position that
-// still looks the best is then timed in full.
+// the times stored at its two ends. With a break or margins that is only an estimate, and the least that it could add.
+// Where the estimate turns out wrong, each position that still looks the best is timed in full.
 import { costOf, LATE_WEIGHT } from './cost.js';
 import { pick } from './random.js';
 import { LEFT_OUT } from './solution.js';
 import { scaled, newTotals } from './timing.js';
 
-const NEAR = 50;
+const NEAR = 30;
 // Overlooking a position now and then keeps the search from rebuilding the routes that it just took apart.
 const BLINK = 0.01;
+// A position whose estimate was out by no more than this many seconds of driving is kept.
+const CLOSE_ENOUGH = 30;
 
 // The order in which jobs are inserted changes from round to round, and the more important always go first.
 const byChance = (_network, _job, random) => random();
@@ -38,7 +40,7 @@ export const inSomeOrder = (network, jobs, random) => sortBy(pick(random, MIX), 
 export class Insertion {
   #cost = Infinity;
   #after = 0;
-  #late = false;
+  #timesInFull = false;
   #blink = 0;
   #totals = newTotals();
   #isByDriveAlone;
@@ -66,27 +68,28 @@ export class Insertion {
   anywhere(job) {
     this.#cost = Infinity;
     this.#blink = 0;
+    this.#timesInFull = !this.#isExact;
     this.#tryAllRoutes(job);
     this.#takeBest(job);
   }
 
-  /** Tries the positions beside the job's neighbours, and the rest only when none of those is on time. */
   nearby(job) {
-    const { neighbours, opens, closes, service } = this.network;
-    const { vehicleOf, previous, next, leaves, safeArrival } = this.solution;
-    const near = neighbours[job];
-    const doneBy = opens[job] + service[job] * this.#quickestStay;
-    const due = closes[job];
+    const { solution } = this;
     this.#cost = Infinity;
     this.#blink = BLINK;
-    for (let i = 1, count = Math.min(NEAR, near.length); i < count; i++) {
-      const other = near[i];
-      if (vehicleOf[other] === LEFT_OUT || !this.#hasRoom(vehicleOf[other], job)) continue;
-      // The windows alone rule most positions out, which spares a look at the matrix.
-      if (leaves[other] <= due && doneBy <= safeArrival[next[other]]) this.#tryAfter(other, job);
-      if (doneBy <= safeArrival[other] && leaves[previous[other]] <= due) this.#tryAfter(previous[other], job);
-    }
-    if (this.#cost === Infinity || this.#late) this.#tryAllRoutes(job);
+    this.#timesInFull = false;
+    this.#tryNearby(job);
+    if (this.#isExact || this.#cost === Infinity) return this.#takeBest(job);
+
+    const vehicle = solution.vehicleOf[this.#after];
+    const [route, costBefore] = [solution.routes[vehicle], this.#costNow(vehicle)];
+    this.#takeBest(job);
+    const added = solution.costs[vehicle] - costBefore;
+    if (added <= this.#cost + CLOSE_ENOUGH) return;
+    solution.setRoute(vehicle, route);
+    this.#cost = added;
+    this.#timesInFull = true;
+    this.#tryNearby(job);
     this.#takeBest(job);
   }
 
@@ -97,6 +100,7 @@ export class Insertion {
       if (route.length === 0 && this.#hasRoom(vehicle, job)) idle.push(vehicle);
     });
     this.#cost = Infinity;
+    this.#timesInFull = !this.#isExact;
     if (idle.length > 0) this.#tryAfter(this.network.startOf(pick(this.random, idle)), job);
     if (this.#cost === Infinity) this.nearby(job);
     else this.#takeBest(job);
@@ -104,6 +108,28 @@ export class Insertion {
 
   #hasRoom(vehicle, job) {
     return this.network.load[job] <= this.solution.room[vehicle] && this.network.mayCarry(vehicle, job);
+  }
+
+  /** Tries the positions beside the job's neighbours, and the rest only when none of those is on time and near. */
+  #tryNearby(job) {
+    const { neighbours, nearness, opens, closes, service, goal } = this.network;
+    const { vehicleOf, previous, next, onward, leaves, safeArrival, wait } = this.solution;
+    const near = neighbours[job];
+    const apart = nearness[job];
+    const mostSaved = goal.waitWeight * wait;
+    const doneBy = opens[job] + service[job] * this.#quickestStay;
+    const due = closes[job];
+    for (let i = 1, count = Math.min(NEAR, near.length); i < count; i++) {
+      const other = near[i];
+      // A detour is at least twice the drive to its nearer end, less the leg that it replaces. That rules out short legs.
+      const tooShort = 2 * apart[i] * this.#quickestLeg - this.#cost - mostSaved;
+      if (onward[other] <= tooShort && onward[previous[other]] <= tooShort) continue;
+      if (vehicleOf[other] === LEFT_OUT || !this.#hasRoom(vehicleOf[other], job)) continue;
+      // The windows alone rule most positions out, which spares a look at the matrix.
+      if (leaves[other] <= due && doneBy <= safeArrival[next[other]]) this.#tryAfter(other, job);
+      if (doneBy <= safeArrival[other] && leaves[previous[other]] <= due) this.#tryAfter(previous[other], job);
+    }
+    if (this.#cost >= LATE_WEIGHT) this.#tryAllRoutes(job);
   }
 
   #tryAllRoutes(job) {
@@ -126,10 +152,10 @@ export class Insertion {
 
   /** Most positions are ruled out by their drives alone. The one from the job lies in a row that is at hand, so it goes first. */
   #tryAfter(node, job) {
-    const { drive } = this.network;
-    const { next, onward } = this.solution;
+    const { drive, goal } = this.network;
+    const { vehicleOf, next, onward, totals } = this.solution;
     const back = drive(job, next[node]);
-    const toBeat = this.#isByDriveAlone ? this.#cost + onward[node] : Infinity;
+    const toBeat = this.#cost + onward[node] + goal.waitWeight * totals[vehicleOf[node]].wait;
     if (back * this.#quickestLeg >= toBeat) return;
     const there = drive(node, job);
     if ((there + back) * this.#quickestLeg < toBeat) this.#timeAfter(node, job, there, back);
@@ -159,11 +185,10 @@ export class Insertion {
     if (!this.#isByDriveAlone || !this.#isExact)
       cost = this.#leastAdded(node, job, { there, stay, back, begins, late });
     if (cost >= this.#cost || this.random() < this.#blink) return;
-    if (!this.#isExact) cost = this.solution.price(vehicle, this.#routeWith(job, node)) - this.#costNow(vehicle);
+    if (this.#timesInFull) cost = this.solution.price(vehicle, this.#routeWith(job, node)) - this.#costNow(vehicle);
     if (cost >= this.#cost) return;
     this.#cost = cost;
     this.#after = node;
-    this.#late = late > 0;
   }
 
   /** A route that has lost a stop may need a missing road for now, and has a finite cost here all the same. */
@@ -172,10 +197,9 @@ export class Insertion {
   }
 
   #leastAdded(node, job, { there, stay, back, begins, late }) {
-    const { goal, aims, closes, vehicles } = this.network;
+    const { goal, aims, closes } = this.network;
     const { vehicleOf, next, onward, busyFrom, safeArrival, totals, share } = this.solution;
     const vehicle = vehicleOf[node];
-    const { from, worked, leavesLater } = vehicles[vehicle];
     const now = totals[vehicle];
     const following = next[node];
     const detour = there + back - onward[node];
@@ -187,12 +211,12 @@ export class Insertion {
     then.busy = now.busy + detour + stay;
     if (!this.#isByDriveAlone) {
       const arrives = begins + stay + back;
-      const toFollowing = then.busy - worked - busyFrom[following];
+      const toFollowing = then.busy - busyFrom[following];
       const forJob = Math.max(aims[job], begins) - (toFollowing - back - stay);
       const forRest = Math.max(safeArrival[following], arrives) - toFollowing;
-      const departs = leavesLater ? Math.min(now.latest, forJob, forRest) : from;
+      const departs = Math.min(now.latest, forJob, forRest);
       const ends = Math.max(now.ends, arrives + busyFrom[following]);
-      then.wait = Math.max(0, ends - departs - (then.busy - worked) - now.rest);
+      then.wait = Math.max(0, ends - departs - then.busy - now.rest);
     }
     return costOf(goal, then, share) - this.#costNow(vehicle);
   }

@@ -26,6 +26,15 @@ function findNeighbours({ jobs, drive }) {
   });
 }
 
+/** For each job and neighbour, the drive between them the quicker way, or that between the job and a depot if it is less. */
+function findNearness({ neighbours, drive, depots }) {
+  const between = (a, b) => Math.min(drive(a, b), drive(b, a));
+  return neighbours.map((near, job) => {
+    const toDepot = Math.min(...depots.map((depot) => between(job, depot)));
+    return near.map((other) => Math.min(toDepot, between(job, other)));
+  });
+}
+
 /** Vehicles of one kind are interchangeable. A kind is named by its first vehicle. */
 export function findKinds({ jobs, vehicles }) {
   const limits = [...new Set(jobs.map((job) => job.allowed))].filter(Boolean);
@@ -34,15 +43,13 @@ export function findKinds({ jobs, vehicles }) {
 }
 
 /** Every vehicle has every field, in one order. */
-function inFull({ start, end, from, until, capacity, ...given }, goal) {
-  const { legFactor = 1, serviceFactor = 1, worked = 0, rest = null, underWay = false } = given;
-  const leavesLater = goal.waitWeight > 0 && !underWay;
-  return { start, end, from, until, capacity, legFactor, serviceFactor, worked, rest, underWay, leavesLater };
+function inFull({ start, end, from, until, capacity, ...given }) {
+  const { legFactor = 1, serviceFactor = 1, rest = null } = given;
+  return { start, end, from, until, capacity, legFactor, serviceFactor, rest };
 }
 
-export function buildNetwork({ travel, jobs, vehicles: given, goal: goalName = 'driving' }) {
-  const goal = GOALS[goalName];
-  const vehicles = given.map((vehicle) => inFull(vehicle, goal));
+export function buildNetwork({ travel, jobs, vehicles: given, goal = 'driving' }) {
+  const vehicles = given.map(inFull);
   const { size } = travel;
   const seconds = new Int32Array(travel.seconds);
   for (let cell = seconds.indexOf(-1); cell >= 0; cell = seconds.indexOf(-1, cell)) seconds[cell] = NO_ROAD;
@@ -55,8 +62,9 @@ export function buildNetwork({ travel, jobs, vehicles: given, goal: goalName = '
   const row = Int32Array.from(nodes, (node) => node.row);
   const allowed = jobs.map((job) => job.allowed ?? null);
   const drive = (from, to) => seconds[row[from] * size + row[to]];
+  const neighbours = findNeighbours({ jobs, drive });
   return {
-    goal,
+    goal: GOALS[goal],
     jobs,
     vehicles,
     seconds,
@@ -73,7 +81,8 @@ export function buildNetwork({ travel, jobs, vehicles: given, goal: goalName = '
     mayCarry: (vehicle, job) => allowed[job] === null || allowed[job][vehicle],
     // One job of a higher priority outweighs all those below it.
     worth: Float64Array.from(jobs, (job) => (jobs.length + 1) ** (job.priority ?? 0)),
-    neighbours: findNeighbours({ jobs, drive }),
+    neighbours,
+    nearness: findNearness({ neighbours, drive, depots: [...nodes.keys()].slice(jobs.length) }),
     kinds: findKinds({ jobs, vehicles }),
   };
 }

@@ -7,9 +7,8 @@
 //   vehicles  [{ start, end, from, until, capacity }]  start and end are rows of the matrix. Optional:
 //               rest                  { seconds, from, until }, the break that is owed
 //               legFactor, serviceFactor  what its driver takes, as multiples of the times given
-//               underWay, worked      that it has left already, and the seconds of work behind it
 //   jobs      [{ row, opens, closes, service, load, margin?, priority?, allowed? }]
-//             Service should start `margin` before `closes`. A higher priority (0 to 2) is placed first. `allowed`
+//             Service should start `margin` before `closes`. A higher priority is placed first. `allowed`
 //             holds a boolean for each vehicle.
 //   starts    plans to improve on, the one in use first; each is a list of jobs for every vehicle
 import { isBetter, snapshot, startAnnealing } from './annealing.js';
@@ -55,9 +54,8 @@ const bestOf = (plans) => plans.reduce((best, plan) => (isBetter(plan, best) ? p
 function improve(solution, { vehicles, starts = [] }, search) {
   const { network } = solution;
   const { review } = search;
-  const mend = () => complete(solution, solution.routes, search);
-  const startWithBestOf = (plans) =>
-    solution.setRoutes(bestOf(plans.map((routes) => complete(solution, routes, search))).routes);
+  const mend = (routes) => complete(solution, routes, search);
+  const startWithBestOf = (plans) => solution.setRoutes(bestOf(plans.map(mend)).routes);
   const isCorrected = (answer) => [correctLegs(network, answer), correctFactors(network, answer)].includes(true);
   function settle(isWrong) {
     // No 2-opt here: it would only go looking for more guesses to like.
@@ -68,15 +66,12 @@ function improve(solution, { vehicles, starts = [] }, search) {
 
   for (const routes of starts) isCorrected(review(routes));
   startWithBestOf([...starts, vehicles.map(() => [])]);
-  if (shareOutWork(solution)) mend();
+  if (shareOutWork(solution)) mend(solution.routes);
   const annealing = startAnnealing(solution, search);
   for (const stage of STAGES) {
     annealing.runTo(stage);
     const isReviewed = stage >= COOL && search.isLong && isCorrected(review(solution.routes));
-    if (shareOutWork(solution) || isReviewed) {
-      mend();
-      annealing.forgetBest();
-    }
+    if (shareOutWork(solution) || isReviewed) annealing.revise(mend);
   }
 
   // The search ends on true times.
@@ -85,8 +80,7 @@ function improve(solution, { vehicles, starts = [] }, search) {
     solution.setRoutes(annealing.bestRoutes());
     settle((answer) => correctLegs(network, answer));
     penalizeGuesses(network, true);
-    mend();
-    annealing.forgetBest();
+    annealing.revise(mend);
   }
   annealing.runTo(1);
   startWithBestOf([...starts.slice(0, 1).filter((routes) => routes.flat().length > 0), annealing.bestRoutes()]);

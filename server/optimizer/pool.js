@@ -7,9 +7,9 @@ import { createTurns } from '../util/turns.js';
 
 const THREADS_EACH = Math.max(1, os.availableParallelism() - 1);
 const ORGS_AT_ONCE = 4;
-const PLAN_NICENESS = 5;
+const NICENESS = 5;
 
-async function openPool(options) {
+async function openPool() {
   const { Piscina } = await import('piscina');
   return new Piscina({
     filename: new URL('./worker.js', import.meta.url).href,
@@ -18,31 +18,31 @@ async function openPool(options) {
     minThreads: 0,
     maxThreads: ORGS_AT_ONCE * THREADS_EACH,
     idleTimeout: 60 * SECOND,
-    ...options,
+    niceIncrement: NICENESS,
   });
 }
 
 const sharedInteger = () => new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT));
 export const createProgress = sharedInteger;
 
-/** Answers the worker's questions with each problem's own `review`. One that fails ends the search. */
-async function run(pool, problems, { signal, ...settings }) {
+/** Answers the worker's questions with the problem's own `review`. One that fails ends the search. */
+async function run(pool, problem, { signal, ...settings }) {
   const { port1, port2: port } = new MessageChannel();
   const answered = sharedInteger();
   const failure = new AbortController();
-  port1.on('message', async ({ problem, routes }) => {
+  port1.on('message', async (routes) => {
     try {
-      port1.postMessage(await problems[problem].review(routes));
+      port1.postMessage(await problem.review(routes));
       Atomics.store(answered, 0, 1);
       Atomics.notify(answered, 0);
     } catch (error) {
       failure.abort(error);
     }
   });
-  const cloneable = problems.map((problem) => ({ ...problem, review: Boolean(problem.review) }));
+  const cloneable = { ...problem, review: Boolean(problem.review) };
   const options = { signal: AbortSignal.any([failure.signal, signal].filter(Boolean)), transferList: [port] };
   try {
-    return await pool.run({ problems: cloneable, line: { port, answered }, ...settings }, options);
+    return await pool.run({ problem: cloneable, line: { port, answered }, ...settings }, options);
   } catch (error) {
     throw failure.signal.reason ?? error;
   } finally {
@@ -51,19 +51,14 @@ async function run(pool, problems, { signal, ...settings }) {
 }
 
 export function createOptimizer() {
-  const pools = {};
+  let opening;
   const inTurn = createTurns(THREADS_EACH);
   return {
-    /**
-     * Gives one result for each problem. Meanwhile `progress[0]` rises from 0 to 100. A search for a whole plan names
-     * its `orgId`. One that doesn't is urgent, and has threads of its own that go ahead of the others.
-     */
-    async solve(problems, { timeLimitMs, signal, orgId, progress = createProgress() }) {
-      const pool = await (orgId
-        ? (pools.plans ??= openPool({ niceIncrement: PLAN_NICENESS }))
-        : (pools.urgent ??= openPool()));
-      return inTurn(orgId, () => run(pool, problems, { timeLimitMs, signal, progress }));
+    /** Gives what `optimize` does. Meanwhile `progress[0]` rises from 0 to 100. */
+    async solve(problem, { timeLimitMs, seed, signal, orgId, progress = createProgress() }) {
+      const pool = await (opening ??= openPool());
+      return inTurn(orgId, () => run(pool, problem, { timeLimitMs, seed, signal, progress }));
     },
-    close: () => Promise.all(Object.values(pools).map(async (pool) => (await pool).destroy())),
+    close: async () => (await opening)?.destroy(),
   };
 }

@@ -6,8 +6,9 @@ import { newTotals, Timing } from './timing.js';
 export const LEFT_OUT = -1;
 
 export class Solution {
-  /** The routes changed since `keep`, as they were then. */
-  #before = new Map();
+  /** The sum of the finite `costs`, which are whole numbers so that it never drifts, and how many are not finite. */
+  #sum = 0;
+  #broken = 0;
   #timing;
   #trial = newTotals();
 
@@ -18,6 +19,8 @@ export class Solution {
     /** Each vehicle's jobs in order. A list is replaced and never edited, so holding one is enough to go back to it. */
     this.routes = vehicles.map(() => []);
     this.inUse = 0;
+    /** The waiting on all routes. */
+    this.wait = 0;
     this.costs = new Float64Array(vehicles.length);
     this.totals = vehicles.map(newTotals);
     /** The work that each van would have if all had the same. */
@@ -37,28 +40,20 @@ export class Solution {
     this.lastArrival = new Float64Array(nodeCount);
     /** The worth of the jobs left out. Less of it beats any saving in cost. */
     this.missing = jobs.reduce((sum, _, job) => sum + network.worth[job], 0);
-    vehicles.forEach((_, vehicle) => this.#lay(vehicle, []));
+    vehicles.forEach((_, vehicle) => this.setRoute(vehicle, []));
   }
 
   /** The routes' costs together, or Infinity when a route breaks a hard constraint. */
   get cost() {
-    let sum = 0;
-    for (let vehicle = 0; vehicle < this.costs.length; vehicle++) sum += this.costs[vehicle];
-    return sum;
+    return this.#broken > 0 ? Infinity : this.#sum;
   }
 
   leftOut() {
     return this.network.jobs.map((_, job) => job).filter((job) => this.vehicleOf[job] === LEFT_OUT);
   }
 
-  setRoute(vehicle, route) {
-    if (!this.#before.has(vehicle)) this.#before.set(vehicle, this.routes[vehicle]);
-    this.#lay(vehicle, route);
-  }
-
   /** As `setRoute`, but quicker, for a route that only has one more job, which was left out. */
   add(job, vehicle, route) {
-    if (!this.#before.has(vehicle)) this.#before.set(vehicle, this.routes[vehicle]);
     this.vehicleOf[job] = vehicle;
     this.missing -= this.network.worth[job];
     this.#time(vehicle, route);
@@ -75,16 +70,14 @@ export class Solution {
     return route.length > 0 && totals.ends > vehicles[vehicle].until ? Infinity : costOf(goal, totals, this.share);
   }
 
-  keep() {
-    this.#before.clear();
+  /** As `setRoutes`, but quicker, for when no cost has been revised since the routes were last laid. */
+  restore(routes) {
+    for (let vehicle = 0; vehicle < routes.length; vehicle++) {
+      if (routes[vehicle] !== this.routes[vehicle]) this.setRoute(vehicle, routes[vehicle]);
+    }
   }
 
-  undo() {
-    for (const [vehicle, route] of this.#before) this.#lay(vehicle, route);
-    this.#before.clear();
-  }
-
-  #lay(vehicle, route) {
+  setRoute(vehicle, route) {
     const { worth } = this.network;
     const { vehicleOf } = this;
     let { missing } = this;
@@ -103,11 +96,20 @@ export class Solution {
   }
 
   #time(vehicle, route) {
-    this.inUse += Math.sign(route.length) - Math.sign(this.routes[vehicle].length);
+    this.#tally(vehicle, -1);
     this.routes[vehicle] = route;
     const cost = this.price(vehicle, route, this.totals[vehicle]);
     this.#link(vehicle, route);
-    this.costs[vehicle] = route.length > 0 && this.room[vehicle] < 0 ? Infinity : cost;
+    this.costs[vehicle] = route.length > 0 && this.room[vehicle] < 0 ? Infinity : Math.round(cost);
+    this.#tally(vehicle, 1);
+  }
+
+  /** Adds a route to the plan's totals, or with a `sign` of -1 takes it off. */
+  #tally(vehicle, sign) {
+    if (this.routes[vehicle].length > 0) this.inUse += sign;
+    this.wait += sign * this.totals[vehicle].wait;
+    if (this.costs[vehicle] === Infinity) this.#broken += sign;
+    else this.#sum += sign * this.costs[vehicle];
   }
 
   /** Goes back along the route that has just been timed, and notes at each node what lies ahead of it. */

@@ -1,5 +1,7 @@
 // Drives one route on paper, in whole seconds. This is the optimizer's own copy of the arrival sum in core's
 // arrivals.js, kept free of objects for speed, and a property test holds the two together.
+import { WORK_BEFORE_BREAK_MS } from '@route-manager/core/arrivals';
+import { SECOND } from '@route-manager/core/time';
 
 /** Rounds as Math.round does for what is not negative, in a fraction of its time. */
 export const scaled = (seconds, factor) => (factor === 1 ? seconds : (seconds * factor + 0.5) | 0);
@@ -39,15 +41,13 @@ export class Timing {
 
   /** Fills in `totals`. A van that may leave later does, by as much of its waiting as puts no stop at risk. */
   time(vehicle, route, totals) {
-    const { drive, opens, startOf, vehicles } = this.network;
-    const { from, until, underWay, leavesLater, legFactor, rest } = vehicles[vehicle];
-    // A van that has not left waits at the depot rather than at its first door.
-    const isOff = underWay || route.length === 0;
-    const departs = isOff
-      ? from
-      : Math.max(from, opens[route[0]] - scaled(drive(startOf(vehicle), route[0]), legFactor));
+    const { drive, opens, startOf, vehicles, goal } = this.network;
+    const { from, until, legFactor, rest } = vehicles[vehicle];
+    // A van waits at the depot rather than at its first door.
+    const inTime = route.length > 0 ? opens[route[0]] - scaled(drive(startOf(vehicle), route[0]), legFactor) : from;
+    const departs = Math.max(from, inTime);
     this.#drive(vehicle, route, departs, totals, this.soonest);
-    let delay = leavesLater ? Math.min(totals.wait, totals.latest - departs) : 0;
+    let delay = goal.waitWeight > 0 ? Math.min(totals.wait, totals.latest - departs) : 0;
     if (!rest) {
       totals.departs += delay;
       totals.wait -= delay;
@@ -63,11 +63,13 @@ export class Timing {
   }
 
   #drive(vehicle, route, departs, totals, { legs, begins, leaves }) {
-    const { drive, opens, aims, closes, service, startOf, endOf, vehicles } = this.network;
-    const { legFactor, serviceFactor, worked, rest, leavesLater } = vehicles[vehicle];
+    const { drive, opens, aims, closes, service, startOf, endOf, vehicles, goal } = this.network;
+    const { legFactor, serviceFactor, rest } = vehicles[vehicle];
+    const leavesLater = goal.waitWeight > 0;
     let at = startOf(vehicle);
     let clock = departs;
-    let owed = rest !== null;
+    let restFrom = 0;
+    let restUntil = -Infinity;
     let driven = 0;
     let busy = 0;
     let rested = 0;
@@ -81,14 +83,14 @@ export class Timing {
       const stay = scaled(service[node], serviceFactor);
       let begin = clock + leg;
       if (begin < opens[node]) begin = opens[node];
-      if (owed && !isHome && clock < rest.until) {
-        const rests = Math.max(clock, rest.from) + rest.seconds;
-        const isDue = clock >= rest.from || begin + stay + rest.seconds > rest.until;
-        if (isDue && (i > 0 || rests + leg <= begin)) {
-          begin = Math.max(rests + leg, begin);
-          rested = rest.seconds;
-          owed = false;
-        }
+      const isOwed = rested === 0 && clock < restUntil && !isHome;
+      if (isOwed && (clock >= restFrom || begin + stay + rest.seconds > restUntil)) {
+        rested = rest.seconds;
+        begin = Math.max(Math.max(clock, restFrom) + rested + leg, begin);
+      }
+      if (i === 0 && rest && begin < rest.until) {
+        restFrom = Math.max(rest.from, begin + WORK_BEFORE_BREAK_MS / SECOND);
+        restUntil = rest.until + restFrom - rest.from;
       }
       driven += leg;
       busy += leg;
@@ -110,7 +112,7 @@ export class Timing {
     totals.late = late;
     totals.tight = tight;
     totals.wait = clock - departs - busy - rested;
-    totals.busy = worked + busy;
+    totals.busy = busy;
     totals.rest = rested;
     totals.departs = departs;
     totals.latest = departs + slack;

@@ -11,13 +11,12 @@ function ask({ port, answered }, question) {
   return receiveMessageOnPort(port).message;
 }
 
-/** Solves each problem in turn, with an equal share of the time. `progress` is shared memory, and holds a percentage. */
-export default function solveAll({ problems, timeLimitMs, progress, line }) {
-  return problems.map((problem, done) =>
-    optimize(problem, {
-      timeLimitMs: timeLimitMs / problems.length,
-      onProgress: (share) => Atomics.store(progress, 0, (100 * (done + share)) / problems.length),
-      review: problem.review ? (routes) => ask(line, { problem: done, routes }) : undefined,
-    }),
-  );
+/** `progress` is shared memory, and holds a percentage. */
+export default function solve({ problem, timeLimitMs, seed, progress, line }) {
+  return optimize(problem, {
+    timeLimitMs,
+    seed,
+    onProgress: (share) => Atomics.store(progress, 0, 100 * share),
+    review: problem.review ? (routes) => ask(line, routes) : undefined,
+  });
 }

@@ -38,11 +38,11 @@ test('even workloads gives every van about the same day, with no waiting and no 
 
 test("a vehicle's break is planned around the windows, and counts against its shift", async () => {
   const rest = { minutes: 45, from: '08:10', until: '10:00' };
-  const orders = [anyTime, anyTime, anyTime, windowOf('08:00', '08:40')];
-  const desk = await openDesk({ orders, vans: [{ break: rest, shiftEnd: '09:14' }] });
+  const orders = [anyTime, anyTime, anyTime, windowOf('08:00', '08:40')].map((order) => ({ ...order, serviceMin: 35 }));
+  const desk = await openDesk({ orders, vans: [{ break: rest, shiftEnd: '10:55' }] });
   const { totals } = await desk.optimize();
   expect(totals).toMatchObject({ lateStops: 0, unassigned: 1, waitMin: 0 });
-  expect(totals.minutes).toBeCloseTo(totals.driveMin + 3 * 5 + 45, 1);
+  expect(totals.minutes).toBeCloseTo(totals.driveMin + 3 * 35 + 45, 1);
 });
 
 test("a replan takes a promise's end for the window's, and the planner's late is still the window's", async () => {

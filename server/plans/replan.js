@@ -38,7 +38,7 @@ async function search(services, day, { run, timeLimitMs, earlier }) {
   run.phase = 'search';
   const problem = buildProblem({ vans, stops, roads, start: earlier?.sequences });
   const options = { orgId, signal, timeLimitMs, progress: earlier ? undefined : progress.fill(0) };
-  const [{ routes, unassigned }] = await plans.optimizer.solve([problem], options);
+  const { routes, unassigned } = await plans.optimizer.solve(problem, options);
   const sequences = vans.map((van, i) => ({ van, stops: routes[i].map((job) => stops[job]) }));
   const reasons = Object.fromEntries(unassigned.map(({ job, reason }) => [stops[job].orderId, reason]));
   return { roads, sequences, reasons, schedules: await scheduleAll(maps, inUse(sequences), roads) };
