@@ -1,50 +1,37 @@
-// An org's score: how the forecasts that customers were given compared with what happened. A score is a list of totals,
-// one for each band of stops ahead.
+// An org's score: how the promises and forecasts that customers were given compared with what happened.
 import { MINUTE } from '@route-manager/core/time';
+import { wasTimedAtTheDoor } from '../timelines/rounds.js';
 import { sum } from '../util/collections.js';
 
 export const ACCURACY_DAYS = 28;
 
-const BANDS = [
-  { stopsAhead: '1', most: 1 },
-  { stopsAhead: '2-5', most: 5 },
-  { stopsAhead: '6-15', most: 15 },
-  { stopsAhead: '16+', most: Infinity },
-];
+export const noScore = () => ({ routes: 0, promises: 0, kept: 0, forecasts: 0, errorMs: 0, inRange: 0 });
 
-const noTotals = () => ({ forecasts: 0, errorMs: 0, formulaErrorMs: 0, inRange: 0, rangeMs: 0 });
-
-export const noScore = () => ({ routes: 0, bands: BANDS.map(noTotals) });
-
-export function addToScore(score, outcomes) {
+/** `outcomes` are those of the round's forecasts. */
+export function addToScore(score, round, outcomes) {
   if (outcomes.length === 0) return;
+  const promised = round.stops.filter((stop, index) => stop.promise && wasTimedAtTheDoor(round, index));
+  const isKept = ({ promise, arrivedAt }) =>
+    Date.parse(promise.start) <= arrivedAt && arrivedAt <= Date.parse(promise.end);
   score.routes += 1;
-  outcomes.forEach(({ stopsAhead, etaAt, formulaAt, from, to, arrivedAt }) => {
-    const totals = score.bands[BANDS.findIndex(({ most }) => stopsAhead <= most)];
-    totals.forecasts += 1;
-    totals.errorMs += Math.abs(arrivedAt - etaAt);
-    totals.formulaErrorMs += Math.abs(arrivedAt - formulaAt);
-    totals.inRange += Number(from <= arrivedAt && arrivedAt <= to);
-    totals.rangeMs += to - from;
-  });
+  score.promises += promised.length;
+  score.kept += promised.filter(isKept).length;
+  score.forecasts += outcomes.length;
+  score.errorMs += sum(outcomes, ({ etaAt, arrivedAt }) => Math.abs(arrivedAt - etaAt));
+  score.inRange += outcomes.filter(({ from, to, arrivedAt }) => from <= arrivedAt && arrivedAt <= to).length;
 }
 
-function averagesOf(allTotals) {
-  const totalOf = (name) => sum(allTotals, (totals) => totals[name]);
+/** Several days' scores as counts and averages. */
+export function summarize(scores) {
+  const totalOf = (name) => sum(scores, (score) => score[name]);
   const forecasts = totalOf('forecasts');
   const mean = (name, unit, digits) => (forecasts ? Number((totalOf(name) / unit / forecasts).toFixed(digits)) : null);
   return {
+    routes: totalOf('routes'),
+    promises: totalOf('promises'),
+    promisesKept: totalOf('kept'),
     forecasts,
     errorMin: mean('errorMs', MINUTE, 1),
-    formulaErrorMin: mean('formulaErrorMs', MINUTE, 1),
     coverage: mean('inRange', 1, 3),
-    rangeMin: mean('rangeMs', MINUTE, 1),
   };
 }
-
-/** Several days' scores as averages, overall and by band. */
-export const summarize = (scores) => ({
-  routes: sum(scores, (score) => score.routes),
-  ...averagesOf(scores.flatMap((score) => score.bands)),
-  bands: BANDS.map(({ stopsAhead }, i) => ({ stopsAhead, ...averagesOf(scores.map((score) => score.bands[i])) })),
-});

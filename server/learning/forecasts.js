@@ -2,7 +2,6 @@
 // first forecast is kept, and then its first in each quarter of an hour.
 import { missesAt } from '@route-manager/core/learned-spread';
 import { MINUTE } from '@route-manager/core/time';
-import { timeStanding } from '@route-manager/core/timeline';
 import { pick } from '../util/collections.js';
 import { wasTimedAtTheDoor } from '../timelines/rounds.js';
 
@@ -14,18 +13,16 @@ export function periodOf({ phase, started, calls, now }) {
   return started ? Math.floor(now / PERIOD_MS) : 0;
 }
 
-const stopsOf = ({ items }) => items.filter(({ stop }) => stop);
-
 /**
  * `middle` is the median miss that the model had allowed for, or null for the plain formula. Before the van sets off, a
  * forecast is what slots are cut from, and keeps each `window`.
  */
-export function forecastOf({ timeline, model, roadSecs }) {
-  const byFormula = stopsOf(model.legs ? timeStanding(timeline, { roadSecs }) : timeline);
-  const stops = stopsOf(timeline).map(({ id, stop, earliestAt, etaAt, from, to, uncertainty }, i) => {
+export function forecastOf({ timeline, model }) {
+  const items = timeline.items.filter(({ stop }) => stop);
+  const stops = items.map(({ id, stop, earliestAt, etaAt, from, to, uncertainty }) => {
     const middle = model.legs ? missesAt(model, uncertainty.horizon).middle : null;
     const forSlot = !timeline.started && { earliestAt, window: pick(stop.order, ['windowStart', 'windowEnd']) };
-    return { id, etaAt, from, to, uncertainty, middle, ...forSlot, formulaAt: byFormula[i].etaAt };
+    return { id, etaAt, from, to, uncertainty, middle, ...forSlot };
   });
   return { at: timeline.now, stops };
 }

@@ -65,7 +65,7 @@ export function learn(before, rounds, offsetMin) {
 
   for (const round of recent.filter(({ forecasts, date }) => forecasts && isWithin(ACCURACY_DAYS, date))) {
     const outcomes = outcomesOf(round);
-    addToScore((scores[round.date] ??= noScore()), outcomes);
+    addToScore((scores[round.date] ??= noScore()), round, outcomes);
     addMisses(misses, outcomes);
     trials = withTrial(trials, outcomes);
   }

@@ -4,8 +4,9 @@ import { HOUR, MINUTE } from '@route-manager/core/time';
 import { expect, test } from 'vitest';
 import { summarize } from './accuracy.js';
 import { learn, NOTHING_LEARNED } from './learn.js';
+import { byBand, replayedOutcomes } from './testing/bands.js';
 import { learnNightly, madeUpRound, randomNumbers } from './testing/made-up-rounds.js';
-import { replay } from './testing/replay.js';
+import { replay, replayDays } from './testing/replay.js';
 
 const random = randomNumbers(1);
 const daysOf = (count, drivers) =>
@@ -131,11 +132,15 @@ test("a slow day moves that day's later ETAs", () => {
 });
 
 test('the range holds about 80% of arrivals at each distance and narrows as the van nears', () => {
-  const { scores } = learnNightly(daysOf(12, Array(6).fill({}))).at(-1);
-  const { bands, errorMin, formulaErrorMin } = summarize(Object.values(scores).slice(4));
+  const days = daysOf(12, Array(6).fill({}));
+  const outcomes = [...replayDays(days)].map(({ forecasts }, day) =>
+    days[day].flatMap((round, i) => replayedOutcomes(round, forecasts[i])),
+  );
+  const { all, ...byName } = byBand(outcomes.slice(4).flat());
+  const bands = Object.values(byName);
   expect(bands.map((band) => band.coverage)).toEqual(Array(4).fill(near(0.8, 0.14)));
   expect(bands.map((band) => band.rangeMin)).toEqual(bands.map((band) => band.rangeMin).sort((a, b) => a - b));
-  expect(errorMin).toBeLessThan(formulaErrorMin);
+  expect(all.errorMin).toBeLessThan(all.formulaErrorMin);
 });
 
 test('changing the future changes no earlier prediction', () => {

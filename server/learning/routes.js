@@ -7,18 +7,15 @@ import { dateIn } from '../util/org-time.js';
 import { ACCURACY_DAYS, summarize } from './accuracy.js';
 
 const average = (meaning) => z.number().nullable().describe(`${meaning}. Null with no forecasts.`);
-const averages = z.object({
-  forecasts: z.number().describe('One for each stop still to come, at dispatch and in each quarter of an hour'),
-  errorMin: average('The average miss, in minutes'),
-  formulaErrorMin: average('The same for the formula with nothing learned'),
-  coverage: average('The share of arrivals inside the 80% range'),
-  rangeMin: average("The range's average width, in minutes"),
-});
-const accuracyShape = averages.extend({
+const accuracyShape = z.object({
   days: z.number(),
   learnedAt: isoTime.nullable(),
   routes: z.number(),
-  bands: z.array(averages.extend({ stopsAhead: z.string() })),
+  promises: z.number().describe('Visits whose customer was promised a slot at dispatch'),
+  promisesKept: z.number().describe('Those that began inside it, whatever a later update said'),
+  forecasts: z.number().describe('One for each stop still to come, at dispatch and in each quarter of an hour'),
+  errorMin: average('The average miss, in minutes'),
+  coverage: average('The share of arrivals inside the 80% range'),
 });
 
 export default async function learningRoutes(app, { db, now }) {

@@ -1,12 +1,12 @@
 // A round is what one van really did on one route, and is all that learning reads:
 //
 //   { date, offsetMin, driverId, count, start: { lat, lng, at }, breaks: [{ from, to }],
-//     stops: [{ id, driverId, lat, lng, roadSec, serviceMin, windowStart, arrivedAt, leftAt, fetched }] }
+//     stops: [{ id, driverId, lat, lng, roadSec, serviceMin, windowStart, promise, arrivedAt, leftAt, fetched }] }
 //
 // Stops are in the order driven, out of the `count` that the route held. `at`, `arrivedAt` and `leftAt` are epoch
 // milliseconds as the phone recorded them, so a late sync changes nothing. `breaks` are those declared, and `fetched`
 // marks a stop that was reached by way of another van. A stop with no `driverId` was made by the round's driver.
-// This file decides which of the times to believe.
+// `promise` is the one given at dispatch. This file decides which of the times to believe.
 import { doorShares, hourOf } from '@route-manager/core/learned';
 import { hasOutcome, isAhead, isDriven } from '@route-manager/core/stop-state';
 import { MINUTE, SECOND } from '@route-manager/core/time';
@@ -80,6 +80,7 @@ export async function readRound(maps, route, offsetMin) {
       roadSec: roadSecs[i],
       serviceMin: stop.order.serviceMin,
       windowStart: stop.order.windowStart,
+      promise: stop.promiseBasis?.renewed ? stop.promiseBasis.first : stop.promise,
       arrivedAt: Date.parse(stop.checkInAt),
       leftAt: leftAt(stop, served[i + 1], roadSecs[i + 1]),
       ...(fetched.includes(stop) && { fetched: true }),
