@@ -71,6 +71,7 @@ const DEFINED = [
   ),
   define('load', 'Load', 'load 1, weight, quantity, qty, boxes, totes, poids, peso, gewicht'),
   define('barcodes', 'Barcodes', 'barcode, item barcodes, tracking number, code barres, codes barres'),
+  define('needs', 'Needs', 'skills, required skills, vehicle features, requirements, requires'),
   define('urgent', 'Urgent', 'priority, priorite, prioridad, prioritat'),
   define('type', 'Order type', 'stop type, type of stop, task type'),
   define(

@@ -1,6 +1,7 @@
 // What makes two rows the same order: a reference on one date, or with no reference, the customer, address, window and
 // barcodes. Rows alike in all of those are as many orders as the file lists.
 import { createHash } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import { foldText } from '../util/fold-text.js';
 
 const hash = (parts) => createHash('sha256').update(JSON.stringify(parts));
@@ -21,10 +22,10 @@ export function marksOf({ customerName, address, windowStart, windowEnd, barcode
   };
 }
 
-const COMPARED = ['customerEmail', 'customerPhone', 'serviceMin', 'load', 'urgent', 'notes'];
+const COMPARED = ['customerEmail', 'customerPhone', 'serviceMin', 'load', 'needs', 'urgent', 'notes'];
 
 export const sameDetails = (a, b) =>
-  likenessOf(a) === likenessOf(b) && COMPARED.every((field) => a[field] === b[field]);
+  likenessOf(a) === likenessOf(b) && COMPARED.every((field) => isDeepStrictEqual(a[field], b[field]));
 
 /** Gives a function that makes each row's key, to be called in the file's order. With no `date`, any date will do. */
 export function createKeys() {

@@ -1,6 +1,6 @@
 // One row's cells as an order, with everything that is wrong with them. The order's own rules are core's `orderInput`.
 import { LIMITS } from '@route-manager/core/limits';
-import { ORDER_DEFAULTS, orderFields, orderInput } from '@route-manager/core/schemas/order';
+import { ORDER_DEFAULTS, orderFields, orderInput, splitCodes } from '@route-manager/core/schemas/order';
 import { isDelivery, isNothing, isUrgent, plainValue, readBarcodes, readCode, unguarded } from './cells.js';
 import { FIELDS } from './columns.js';
 import { readCoordinate, readMinutes, readNumber } from './numbers.js';
@@ -18,6 +18,7 @@ const READERS = {
   serviceMin: readMinutes,
   load: readNumber,
   barcodes: readBarcodes,
+  needs: (text) => [...new Set(splitCodes(text))],
   notes: (text) => text,
 };
 

@@ -19,7 +19,9 @@ export function withBilling(texts, billed) {
  * are the texts of all its rows.
  */
 export function mergeItems(rows, columns) {
-  const ofOrder = Object.keys(columns).filter((field) => field !== 'barcodes' && !isItemHeader(columns[field]));
+  const ofOrder = Object.keys(columns).filter(
+    (field) => !['barcodes', 'needs'].includes(field) && !isItemHeader(columns[field]),
+  );
   const firsts = new Map();
   return rows.filter((row) => {
     const { texts } = row;
@@ -33,12 +35,12 @@ export function mergeItems(rows, columns) {
   });
 }
 
-/** The texts of an order with all its items' barcodes and, when the load is an item's column, the sum of those. */
+/** The texts of an order with all its items' barcodes and needs and, when the load is an item's column, the sum of those. */
 export function withTotals({ texts, items = [] }, { columns, decimalMark }) {
   if (items.length < 2) return texts;
   const all = (field) => items.map((item) => item[field]).filter(Boolean);
   const barcodes = isItemHeader(columns.barcodes) ? all('barcodes') : [...new Set(all('barcodes'))];
-  const totals = { ...texts, barcodes: barcodes.join(';') };
+  const totals = { ...texts, barcodes: barcodes.join(';'), needs: all('needs').join(';') };
   if (!texts.load || !isItemHeader(columns.load)) return totals;
   let load = 0;
   for (const text of all('load')) {

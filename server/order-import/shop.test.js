@@ -26,6 +26,12 @@ test.each([ROW_PER_ITEM, ROW_PER_ORDER])('a WooCommerce export is read as it is 
   ]);
 });
 
+test('an order needs whatever any of its items does', async () => {
+  const rows = ['#1,Ada,1 Quay,Tea,', '#1,,,Milk,fridge', '#1,,,Sofa,tail lift; fridge', '#2,Bo,2 Quay,Tea,'];
+  const file = ['Name,Shipping Name,Shipping Address1,Lineitem name,Needs', ...rows].join('\n');
+  expect((await orders(file)).map(({ needs }) => needs)).toEqual([['fridge', 'tail lift'], []]);
+});
+
 test('an order that the shop has sent already is skipped, unless the planner leaves that column out', async () => {
   const statuses = async (...file) => (await orders(...file)).map(({ status }) => status);
   expect(await statuses(ROW_PER_ORDER.replace('processing', 'wc-completed'))).toEqual(['skipped', 'skipped', 'ready']);

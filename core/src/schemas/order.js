@@ -14,7 +14,7 @@ export const ORDER_DEFAULTS = {
   notes: null,
 };
 
-/** The barcodes in a list such as "A1, A2", typed or in a file's cell. */
+/** The barcodes or words in a list such as "A1, A2", typed or in a file's cell. */
 export const splitCodes = (text) =>
   text
     .split(/[;,|\n]/)
