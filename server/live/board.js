@@ -1,7 +1,9 @@
 // The planner's live board: every dispatched route of a date, with exact positions and whatever needs attention.
+import { FRESH_MS, NEAR_MS } from '@route-manager/core/policy';
 import { resultsOf, statesOf } from '@route-manager/core/results';
 import { isStale } from '@route-manager/core/standing';
-import { isOnRoute } from '@route-manager/core/stop-state';
+import { isOnRoute, isOpen } from '@route-manager/core/stop-state';
+import { MINUTE } from '@route-manager/core/time';
 import { findOrg } from '../accounts/orgs.js';
 import { crewsOf } from '../fleet/crews.js';
 import { dateIn } from '../util/org-time.js';
@@ -9,7 +11,7 @@ import { pick } from '../util/collections.js';
 import { isOnDuty, readDay } from '../plans/day.js';
 import { follow, timesOf } from '../plans/following.js';
 import { livePlanOn } from '../record/plan-queries.js';
-import { namedRoutesOf, proofsOf } from '../record/planner-queries.js';
+import { namedRoutesOf, proofsOf, stopsWorkedAfterDay } from '../record/planner-queries.js';
 import { attentionOf, evidenceOf } from './flags.js';
 import { LIVE_ORDER_FIELDS, LIVE_STOP_FIELDS } from './shapes.js';
 
@@ -22,6 +24,15 @@ const liveStop = (stop, etas, { evidence, proofIds }) =>
     proofUploading: stop.proofIds.some((id) => !proofIds.has(id)),
     order: pick(stop.order, LIVE_ORDER_FIELDS),
   });
+
+/** How long a van that should be at work has sent nothing, or null. With tracking paused, only the driver's taps arrive. */
+function silentMinOf({ route, track, timeline }, now) {
+  const instants = [route.lastHeardAt, route.dispatchedAt, !timeline.hasLeft && route.departAt].filter(Boolean);
+  const silentMs = now - Math.max(...instants.map(Date.parse));
+  return route.stops.some(isOpen) && silentMs > (track.paused ? NEAR_MS : FRESH_MS)
+    ? Math.floor(silentMs / MINUTE)
+    : null;
+}
 
 function liveRoute(row, snapshot, work, now) {
   const { route, track, timeline, arrivals } = snapshot;
@@ -36,6 +47,7 @@ function liveRoute(row, snapshot, work, now) {
     phoneBehind: row.phoneVersion !== row.version,
     paused: track.paused,
     stale: isStale(timeline, now),
+    silentMin: silentMinOf(snapshot, now),
     estimated: [...arrivals.values()].some((arrival) => arrival.estimated),
     position: timeline.fix,
     results: resultsOf(route),
@@ -56,7 +68,8 @@ export async function liveBoard({ db, now, timelines }, orgId, date) {
   date ??= dateIn((await findOrg(db, orgId)).timezone, now());
   const plan = await livePlanOn(db, orgId, date);
   const rows = plan ? (await namedRoutesOf(db, plan.id)).filter((row) => row.dispatchedAt) : [];
-  if (rows.length === 0) return { date, planId: plan?.id ?? null, routes: [] };
+  const workedAfterDay = (await stopsWorkedAfterDay(db, orgId)).map((stop) => pick(stop, ['id', 'order']));
+  if (rows.length === 0) return { date, planId: plan?.id ?? null, routes: [], workedAfterDay };
 
   rows.sort((a, b) => byVehicleName.compare(a.vehicleName, b.vehicleName));
   const routeIds = rows.map(({ id }) => id);
@@ -68,6 +81,7 @@ export async function liveBoard({ db, now, timelines }, orgId, date) {
     date,
     planId: plan.id,
     unassigned: await unassignedOf(db, orgId, plan.id),
+    workedAfterDay,
     routes: rows.map((row, i) => liveRoute(row, snapshots[i], work, now())),
   };
 }

@@ -26,7 +26,18 @@ describe('GET /live', () => {
       { status: 'CheckedIn', etaAt: current.etaAt, late: false },
       { status: 'Pending', etaAt: next.etaAt, late: true },
     ]);
-    expect(await admin.get('/live?date=2020-01-01')).toEqual({ date: '2020-01-01', planId: null, routes: [] });
+    expect(await admin.get('/live?date=2020-01-01')).toMatchObject({ date: '2020-01-01', planId: null, routes: [] });
+  });
+
+  it('says when a van will be back, which slides as it falls behind', async () => {
+    const { admin, van, stops } = await trackedDay(t, 2);
+    const route = async () => (await admin.get('/live')).routes[0];
+    const before = await route();
+    t.server.clock.advance(HOUR);
+    await van.checkIn(stops[0]);
+    const after = await route();
+    expect([before.hasLeft, after.hasLeft]).toEqual([false, true]);
+    expect(Date.parse(after.backAt) - Date.parse(before.backAt)).toBeGreaterThan(55 * MINUTE);
   });
 
   it('calls a removed van off the road only where it had not finished', async () => {
@@ -88,6 +99,40 @@ describe('what needs attention', () => {
     t.server.clock.advance(MINUTE);
     await van.reschedule(stops[0]);
     expect((await unseen())[0]).toEqual(['missed']);
+  });
+
+  it('is marked as seen on many stops at once', async () => {
+    const { admin, van, stops } = await trackedDay(t, 3);
+    for (const stop of stops) await van.complete(stop, { missing: stop.order.barcodes, distanceM: 301 });
+    await admin.post('/stops/seen', { stopIds: [stops[0].id, stops[2].id], flags: ['far_from_door'] });
+    const seen = (await admin.get('/live')).routes[0].stops.map(({ attention }) => attention.map(({ seen }) => seen));
+    expect(seen.flat()).toEqual([false, true, false, false, false, true]);
+  });
+
+  it('is a van at work that has sent nothing, whether or not it has left', async () => {
+    const { admin, van, stops } = await trackedDay(t, 1, 1);
+    const silences = async () => (await admin.get('/live')).routes.map(({ silentMin }) => silentMin);
+    expect(await silences()).toEqual([null, null]);
+    t.server.clock.advance(10 * MINUTE);
+    await van.moveTo(along(1));
+    expect(await silences()).toEqual([null, 10]);
+    t.server.clock.advance(2 * HOUR);
+    expect(await silences()).toEqual([120, 130]);
+    await van.deliver(stops[0]);
+    t.server.clock.advance(HOUR);
+    expect(await silences()).toEqual([null, 190]);
+  });
+
+  it('is work dated after its day, on a stop that is on no route', async () => {
+    const { admin, date, van, stops } = await trackedDay(t, 2);
+    await admin.delete(`/orders/${stops[1].orderId}`);
+    t.server.clock.advance(48 * HOUR);
+    await van.complete(stops[1]);
+    const board = () => admin.get(`/live?date=${date}`);
+    expect(await board()).toMatchObject({ routes: [{ stops: [{}] }], workedAfterDay: [{ id: stops[1].id }] });
+    expect(await admin.get('/live')).toMatchObject({ routes: [], workedAfterDay: [{ id: stops[1].id }] });
+    await admin.post('/stops/seen', { stopIds: [stops[1].id] });
+    expect((await board()).workedAfterDay).toEqual([]);
   });
 
   it('is an order on no route, and a phone that lacks the latest change', async () => {

@@ -4,7 +4,7 @@ import { officeOutcomeInput } from '@route-manager/core/schemas/outcome';
 import { z } from 'zod';
 import { findOwned } from '../db/owned.js';
 import { routeOptions } from '../http/guard.js';
-import { byId } from '../http/shapes.js';
+import { byId, done } from '../http/shapes.js';
 import { routeOfStop } from '../plans/day.js';
 import { reopenStop } from '../plans/hand-over.js';
 import { batchShape } from '../plans/order-routes.js';
@@ -57,10 +57,21 @@ export default async function liveRoutes(app, services) {
     });
   }
 
-  const flags = z.object({ flags: z.array(z.enum(FLAGS)).optional() }).nullish();
-  changeStop('seen', "Mark a stop's flags as seen: those named, or all of them", { body: flags }, markSeen);
+  const flags = z.object({ flags: z.array(z.enum(FLAGS)).optional().describe('By default, all of them') });
+  const markOne = (_, user, stopId, body) => markSeen(services, user, { ...body, stopIds: [stopId] });
+  changeStop('seen', "Mark a stop's flags as seen", { body: flags.nullish() }, markOne);
   changeStop('reopen', 'Put a stop back to Pending', { body: reopening }, reopenStop);
   changeStop('outcome', "Record a stop's outcome for its driver", { body: officeOutcomeInput }, recordOfficeOutcome);
+
+  app.post(
+    '/stops/seen',
+    route('Mark the same flags as seen on many stops', {
+      tags: ['stops'],
+      body: flags.extend({ stopIds: stopIds.min(1) }),
+      response: { 200: done },
+    }),
+    ({ user, body }) => markSeen(services, user, body),
+  );
 
   app.post(
     '/stops/outcomes',

@@ -66,6 +66,7 @@ const liveRoute = courseShape.extend({
   phoneBehind: z.boolean().describe("The driver's phone is not known to have this version"),
   paused: z.boolean(),
   stale: z.boolean(),
+  silentMin: z.number().nullable().describe('How long it has sent nothing, once that is too long for a van at work'),
   estimated: z.boolean(),
   position: point.extend({ accuracyM: z.number().nullable(), speedMps: z.number().nullable(), at: isoTime }).nullable(),
   results: z
@@ -78,6 +79,9 @@ export const liveShape = z.object({
   date: z.iso.date(),
   planId: z.string().nullable(),
   routes: z.array(liveRoute),
+  workedAfterDay: z
+    .array(fieldsOf(stopShape, ['id', 'order']))
+    .describe('The stops of any date, on a route or not, whose `after_day` flag has not been seen'),
   unassigned: z
     .object({ count: z.number(), orders: z.array(orderShape).describe('The first 100, urgent ones first') })
     .optional()

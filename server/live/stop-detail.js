@@ -49,23 +49,27 @@ async function readStop({ db, timelines }, orgId, id) {
   const snapshot = await timelines.snapshotOf(row.routeId);
   // A draft's route can be gone between the two reads.
   if (!snapshot) throw refusal.notFound('stop');
-  return { stop: withOrder(row, order), snapshot, evidence: await evidenceOf(db, [snapshot]) };
+  return { stop: withOrder(row, order), snapshot };
 }
 
 /** With no `flags` named, every flag that the stop has. */
-export async function markSeen(services, { orgId }, id, input) {
-  const names = input?.flags;
-  const { stop, evidence } = await readStop(services, orgId, id);
-  const marks = flagsOf(stop, evidence).flatMap(({ name, mark }) => (!names || names.includes(name) ? mark : []));
+export async function markSeen(services, { orgId }, { stopIds, flags: names }) {
+  const found = await Promise.all(stopIds.map((id) => readStop(services, orgId, id)));
+  const snapshots = new Map(found.map(({ snapshot }) => [snapshot.route.id, snapshot]));
+  const evidence = await evidenceOf(services.db, [...snapshots.values()]);
   await services.record.change(orgId, async (trx) => {
-    const { seen } = await findOwned(trx, 'stops', orgId, id);
-    await setSeen(trx, id, [...new Set([...seen, ...marks])]);
+    for (const { stop } of found) {
+      const marks = flagsOf(stop, evidence).flatMap(({ name, mark }) => (!names || names.includes(name) ? mark : []));
+      const { seen } = await findOwned(trx, 'stops', orgId, stop.id);
+      await setSeen(trx, stop.id, [...new Set([...seen, ...marks])]);
+    }
   });
+  return { ok: true };
 }
 
 export async function stopDetail(services, orgId, id) {
   const { db, now, tracking, mail } = services;
-  const { stop, snapshot, evidence } = await readStop(services, orgId, id);
+  const { stop, snapshot } = await readStop(services, orgId, id);
   const crewOf = await crewsOf(db, orgId);
   const events = await eventsOfStop(db, id);
   const proofs = await proofsOfStop(db, id);
@@ -82,7 +86,7 @@ export async function stopDetail(services, orgId, id) {
     latest: isLatestAttempt(stop),
     earlierVisits: stop.earlierVisits.map(named),
     recordable: recordableOn(snapshot.route, id),
-    attention: attentionOf(stop, evidence),
+    attention: attentionOf(stop, await evidenceOf(db, [snapshot])),
     etaAt: timesOf(stop, etasByStop(snapshot.timeline, now())).etaAt,
     events: events
       .filter(({ type }) => type !== 'scan')

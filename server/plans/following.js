@@ -35,8 +35,11 @@ export const interludesOf = ({ items }) =>
 export function follow({ route, timeline }, now) {
   const etas = etasByStop(timeline, now);
   const waiting = route.stops.filter(isAhead).map(({ id }) => id);
+  const last = timeline.items.findLast(({ stop }) => stop);
   const course = {
     phase: timeline.phase,
+    hasLeft: timeline.hasLeft,
+    backAt: last ? toIso(last.leaveAt + straightLineLeg(last, route.depot).seconds * SECOND) : null,
     upcoming: [...etas.keys()],
     headingStopId: timeline.heading?.id ?? null,
     putOff: route.said.putOff.filter((id) => waiting.includes(id) && id !== timeline.heading?.id),

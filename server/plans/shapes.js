@@ -39,6 +39,8 @@ const stop = stopShape.partial().extend({
 /** How a dispatched route is going, in the replies of both Plan and Live. */
 export const courseShape = z.object({
   phase: z.enum(PHASES),
+  hasLeft: z.boolean().describe('It has set off. Tracking at the depot does not count'),
+  backAt: isoTime.nullable().describe('About when it will be back, going by its ETAs. Null with no stop ahead'),
   upcoming: z.array(z.string()).describe('The ids of the open stops, in the order that they will be served'),
   headingStopId: z.string().nullable().describe('The stop that the driver says they are driving to'),
   putOff: z.array(z.string()).describe('The ids of the stops that the driver has left for later'),

@@ -1,6 +1,8 @@
 // The reads behind Live, a stop's panel and the results file. Each starts from one plan, route or order, so none grows
 // with other days.
+import { sql } from 'kysely';
 import { ownedBy } from '../db/owned.js';
+import { stopsWithOrders } from './queries.js';
 
 export const livePlansBetween = (db, orgId, { from, to }) =>
   ownedBy(db, 'plans', orgId)
@@ -22,6 +24,14 @@ export const namedRoutesOf = (db, planId) =>
     .orderBy('vehicles.name')
     .orderBy('routes.id')
     .execute();
+
+/** The stops of any date with work dated after their day that no planner has seen. An index has just this condition. */
+export const stopsWorkedAfterDay = (db, orgId) =>
+  stopsWithOrders(
+    ownedBy(db, 'stops', orgId).where(
+      sql`cast(flags as text) like '%after_day%' and cast(seen as text) not like '%after_day%'`,
+    ),
+  );
 
 export const attemptsOf = (db, orderId) =>
   db.selectFrom('stops').selectAll().where('orderId', '=', orderId).orderBy('plannedArrival').execute();

@@ -54,6 +54,7 @@ function inputs({ t, date, plan, route, stops, orders, driver }) {
     'PATCH /plans/:id/vehicles/:vehicleId': { body: { offRoad: false, shiftEnd: '23:00', driverId: driver.user.id } },
     'POST /stops/:id/outcome': { body: outcome },
     'POST /stops/outcomes': { body: { ...outcome, stopIds: [stops.at(-1).id] } },
+    'POST /stops/seen': { body: { stopIds: [stops[0].id], flags: ['missed'] } },
     'POST /stops/:id/seen': { body: { flags: ['missed'] } },
     'PATCH /simulations/:id': { body: { addVehicles: [vehicle], addOrders: [order], removeOrderIds: [orders[0].id] } },
     'PATCH /routes/:id': { body: { driverId: driver.user.id } },
