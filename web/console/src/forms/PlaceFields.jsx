@@ -116,7 +116,7 @@ export function PlaceFields({ form, label = 'Address', mapHeight = 260, disabled
         openOnFocus={false}
         errorProps={{ mb: 4 }}
         data={[...suggestions.byAddress.keys()]}
-        comboboxProps={{ shadow: 'md', offset: 2 }}
+        comboboxProps={{ offset: 2 }}
         filter={({ options }) => options}
         onChange={type}
         onOptionSubmit={(chosen) => choose(suggestions.byAddress.get(chosen), chosen)}

@@ -34,7 +34,7 @@ export function AccountMenu({ user, className }) {
   const { rows } = useWaitingRows();
   return (
     <>
-      <Menu position="bottom-end" shadow="md" withinPortal={false} withInitialFocusPlaceholder={false}>
+      <Menu position="bottom-end" withinPortal={false} withInitialFocusPlaceholder={false}>
         <Menu.Target>
           <UnstyledButton className={className} aria-label={`Account: ${user.displayName}`}>
             <Icon icon={personCircleOutline} size={22} />

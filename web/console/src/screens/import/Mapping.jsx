@@ -12,7 +12,7 @@ export function Mapping({
   const shown = fields.filter(({ field, required }) => showsAll || required || field in columns || field in chosen);
   const options = [{ value: '', label: 'None' }, ...headers.map((header) => ({ value: header, label: header }))];
   return (
-    <Stack component="section" aria-label="Columns" gap="xs" p="sm" bg="var(--tint)" bdrs="lg" flex="none">
+    <Stack component="section" aria-label="Columns" gap="xs" p="sm" className="card" flex="none">
       <SimpleGrid minColWidth={150} spacing="xs" verticalSpacing={6}>
         {shown.map(({ field, label }) => (
           <NativeSelect

@@ -50,7 +50,7 @@ export function useSettingsForm({ valuesOf, toBody = (values) => values, togethe
 export function SettingsForm({ form, width = 680, children }) {
   const isAdmin = useIsAdmin();
   const buttons = isAdmin && (
-    <Group gap="sm" pos="sticky" bottom={-20} mx={-12} px={12} py={10} bg="white" style={{ zIndex: 1 }}>
+    <Group gap="sm" pos="sticky" bottom={-20} mx={-12} px={12} py={10} bg="var(--page)" style={{ zIndex: 1 }}>
       <Press main type="submit" icon={checkmark} loading={form.submitting}>
         Save
       </Press>

@@ -56,8 +56,8 @@ function FirstSteps() {
 }
 
 const Step = ({ icon, title, text, screen, done }) => (
-  <Group component="li" p="md" bdrs="xl" bg={done ? 'var(--success-ground)' : 'var(--tint)'} wrap="nowrap">
-    <ThemeIcon variant="white" color={done ? 'success' : 'brand'} size={46}>
+  <Group component="li" className="card" p="md" bg={done ? 'var(--success-ground)' : undefined} wrap="nowrap">
+    <ThemeIcon variant="light" color={done ? 'success' : 'brand'} size={46}>
       <Icon icon={done ? checkmark : icon} size={22} />
     </ThemeIcon>
     <Stack gap={0} flex={1}>
@@ -71,9 +71,7 @@ const Step = ({ icon, title, text, screen, done }) => (
         Done
       </Text>
     ) : (
-      <LinkButton to={`/${screen.toLowerCase()}`} variant="white">
-        Open {screen}
-      </LinkButton>
+      <LinkButton to={`/${screen.toLowerCase()}`}>Open {screen}</LinkButton>
     )}
   </Group>
 );
