@@ -85,7 +85,8 @@ test(
       const change = dialog(desk, 'Van 1 on');
       await expect(change.getByRole('radio', { name: 'Van 2' })).toBeChecked();
       await press(change, 'Hand over');
-      await expect(routeCard(desk, 'Van 1')).toContainText('Off the road');
+      await expect(desk.getByText('3 stops moved to Van 2. The parcels of 3 stops will be fetched')).toBeVisible();
+      await expect(routeCard(desk, 'Van 1')).toContainText(/Off the road.*Van 2 comes for parcels/s);
       await expect(routeCard(desk, 'Van 2')).toContainText('Collects the parcels of 3 stops from Van 1');
       await openScreen(desk, 'Live');
       await expect(routeCard(desk, 'Van 2')).toContainText('The latest change is not on the phone yet');
@@ -112,3 +113,26 @@ test(
     });
   },
 );
+
+test('a miss on a van that is off the road is reopened on another, whose route prints', async ({ page, server }) => {
+  const { admin, plan, driver, stops, van, names } = await withSpareVan(server, {
+    stops: [{}, { notes: 'Gate 4471' }],
+  });
+  await admin.patch(`/users/${driver.user.id}`, { phone: '+1 718 555 0101' });
+  await van.reschedule(stops[1]);
+  await admin.patch(`/plans/${plan.id}/vehicles/${plan.routes[0].vehicleId}`, { offRoad: true });
+  await signInToConsole(page, admin);
+  await openScreen(page, 'Live');
+  await expect(routeCard(page, 'Van 1').getByRole('link')).toHaveAttribute('href', 'tel:+17185550101');
+  await press(routeCard(page, 'Not delivered'), 'Reopen');
+  await expect(page.getByRole('radio', { name: 'Van 2' })).toBeChecked();
+  await press(dialog(page, 'Choose a van'), 'Reopen');
+  await expect(page.getByText(`${names[1]} is stop 1 on Van 2, at about`)).toBeVisible();
+
+  await openScreen(page, 'Plan');
+  await expect(routeCard(page, 'Van 2')).toContainText(/\d\d:\d\d · meets Van 1 .* back \d\d:\d\d/);
+  await page.evaluate(() => void (globalThis.print = () => {}));
+  await press(page, 'Print Van 2');
+  await page.emulateMedia({ media: 'print' });
+  await expect(page.getByRole('listitem')).toHaveText([/Collects the parcels/, /Harbour Road.*P2.*Gate 4471.*Sign/s]);
+});

@@ -112,7 +112,7 @@ test("a finished day shows its results, and the fullest stop's proof prints on o
   await expect(routeCard(page, 'Van 1')).toContainText(/min worked · 100% on time/);
   await press(page, 'Results');
   const saving = page.waitForEvent('download');
-  await press(dialog(page, 'Download results'), 'Download');
+  await press(dialog(page, 'Results'), 'Download');
   expect((await saving).suggestedFilename()).toBe(`stops-${date}-to-${date}.csv`);
   expect(await text(await (await saving).createReadStream())).toContain('Completed in part');
 

@@ -120,8 +120,8 @@ test('a simulation with one more van places every order, and leaves the fleet al
   await press(page, 'Optimize');
 
   const total = (name) => page.getByRole('table', { name: 'Totals' }).getByRole('row', { name }).getByRole('cell');
-  await expect(total('Unassigned')).toHaveText(['1', '0', '−1']);
-  await expect(total('Stops routed')).toHaveText(['2', '4', '+2']);
+  await expect(total('Unassigned')).toHaveText(['1', '1', '0', '−1']);
+  await expect(total('Stops routed')).toHaveText(['2', '2', '4', '+2']);
   await expect(page.getByRole('button', { name: 'Dispatch' })).toHaveCount(0);
   expect((await admin.get('/vehicles')).vehicles).toHaveLength(1);
 

@@ -105,7 +105,7 @@ test('a screen that failed to load never looks empty, and can be tried again', a
   }
 
   await openScreen(page, 'Live');
-  await press(page, 'ETA accuracy');
-  await expect(page.getByText('Nothing to measure yet')).toBeVisible();
+  await press(page, 'Results');
+  await expect(page.getByText('How well promises were kept shows here')).toBeVisible();
   await expectAccessible(page);
 });

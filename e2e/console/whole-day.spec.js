@@ -88,7 +88,7 @@ test('a dispatcher runs a whole day in the console, from an empty org to the pro
     await app.tap('Complete');
     await app.tap('Check out');
     await expect(van.getByRole('listitem').first()).toContainText('Completed');
-    await expect(van).toContainText('1 of 3 done · last heard just now');
+    await expect(van).toContainText('1 of 3 done · heard just now');
   });
 
   await test.step('an urgent order joins the route', async () => {

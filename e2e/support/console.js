@@ -91,6 +91,7 @@ export async function insertUrgentOrder(page, { customerName, address, lat, lng 
 export async function openStop(page, customerName) {
   await openScreen(page, 'Live');
   await page
+    .getByRole('group', { name: 'Routes' })
     .getByRole('listitem')
     .getByRole('button')
     .filter({ has: page.getByText(customerName, { exact: true }) })

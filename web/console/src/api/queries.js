@@ -2,6 +2,7 @@
 import { QueryClient, useMutation, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { toast } from '../components/Toast.jsx';
+import { changeWords } from '../utils/change-words.js';
 import { showDistancesIn, sortedBy } from '../utils/format.js';
 import { createOrgClock } from '../utils/org-clock.js';
 import { api } from './http.js';
@@ -22,12 +23,22 @@ export const getQuery = (path, query) => ({
 });
 export const useGet = (path, query, options) => useQuery({ ...getQuery(path, query), ...options });
 
+/** Says what a write did to dispatched routes, which stays until it is dismissed. With none involved, it says any `done`. */
+export function report(reply, done) {
+  if (!reply?.changes) return done && toast('success', done);
+  const clock = createOrgClock(queryClient.getQueryData(getQuery('/org').queryKey).timezone);
+  toast(
+    reply.changes.affected.length > 0 ? 'warning' : 'neutral',
+    `${done ?? 'Saved.'} ${changeWords(reply.changes, clock)}`,
+  );
+}
+
 /** A write made by one press. It stays pending until the screen is refreshed, and a refusal is shown with its reason. */
 export const useAction = (mutationFn, { done, onSuccess } = {}) =>
   useMutation({
     mutationFn,
     onSuccess(...result) {
-      if (done) toast('success', done);
+      report(result[0], done);
       onSuccess?.(...result);
     },
     onError: (error) => toast('error', error.message),

@@ -1,8 +1,7 @@
 // A form checked by the same zod rule as the server's route, with each problem shown at its field, whichever found it.
 import { useForm } from '@mantine/form';
 import { useState } from 'react';
-import { refreshAll } from '../api/queries.js';
-import { toast } from '../components/Toast.jsx';
+import { refreshAll, report } from '../api/queries.js';
 import { capitalize } from '../utils/format.js';
 import { useUnsaved } from './unsaved.js';
 
@@ -64,8 +63,8 @@ export function useRuleForm(options) {
       const reply = await save(rule.parse(toBody(values)), values, form.getInitialValues());
       await refreshAll();
       form.resetDirty(values);
-      if (options.done) toast('success', options.done);
       onSaved?.(reply);
+      report(reply, options.done);
     } catch (error) {
       showRefusal(error);
     }

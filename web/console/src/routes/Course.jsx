@@ -1,22 +1,50 @@
 // How a route is going, as Plan and Live both show it: its stops in running order, and what lies between them.
+import { Anchor } from '@mantine/core';
+import { callUrl } from '@route-manager/core/call-url';
 import { cafeOutline, navigate, personOutline, returnDownForward, swapHorizontal } from 'ionicons/icons';
 import { Fragment } from 'react';
 import { useUsers } from '../api/queries.js';
 import { Icon } from '../components/Icon.jsx';
 import { Tag } from '../components/Tag.jsx';
-import { countOf, formatMinutes } from '../utils/format.js';
+import { countOf, formatMinutes, joined } from '../utils/format.js';
 import { LateTag, StopLine } from './RouteParts.jsx';
 import classes from './routes.module.css';
 
 export const inState = (stops, ...states) => stops.filter((stop) => states.includes(stop.state));
 
 /** The route with its stops in the order that they were and will be served, which a driver can change. */
-export function inRunningOrder(route) {
+function inRunningOrder(route) {
   if (!route.upcoming) return route;
   const places = new Map(route.upcoming.map((id, place) => [id, place]));
   const placeOf = (stop) => places.get(stop.id) ?? (['ahead', 'owed'].includes(stop.state) ? Infinity : -1);
   const byPlace = (a, b) => placeOf(a) - placeOf(b) || Date.parse(a.checkInAt) - Date.parse(b.checkInAt) || 0;
   return { ...route, stops: route.stops.toSorted(byPlace) };
+}
+
+/** A plan or a live board with its routes in running order, each with the `pickups` that other vans will make from it. */
+export function asRunning(day) {
+  const calls = day.routes.flatMap(({ vehicle, interludes = [] }) => interludes.map((call) => ({ ...call, vehicle })));
+  const pickupsFrom = ({ vehicle }) => calls.filter(({ collection }) => collection?.vehicleId === vehicle.id);
+  return { ...day, routes: day.routes.map((route) => ({ ...inRunningOrder(route), pickups: pickupsFrom(route) })) };
+}
+
+function callWords({ collection }) {
+  if (!collection) return 'break';
+  return collection.vehicleId ? `meets ${collection.vehicleName}` : 'loads at the depot';
+}
+
+/** "leaves 07:15 · break 12:10 · back 15:02", with any calls for parcels. */
+export function hoursOf(route, time) {
+  const { hasLeft, departAt, backAt = route.returnAt, interludes = [], pickups } = route;
+  const own = [
+    !hasLeft &&
+      `${route.dispatchedAt !== null && Date.parse(departAt) < Date.now() ? 'due out' : 'leaves'} ${time(departAt)}`,
+    ...interludes.map((call) => `${callWords(call)} ${time(call.from)}`),
+    route.noBreakDue && 'no break due',
+    `back ${time(backAt)}`,
+  ];
+  const others = pickups.map(({ vehicle, from }) => `${vehicle.name} comes for parcels ${time(from)}`);
+  return joined([...(backAt && route.stops.length > 0 ? own : []), ...others]);
 }
 
 function stopTime(stop, time) {
@@ -25,7 +53,19 @@ function stopTime(stop, time) {
   return stop.etaAt ? `ETA ${time(stop.etaAt)}` : time(stop.plannedArrival);
 }
 
-export const useUserName = (id) => useUsers().data?.find((user) => user.id === id)?.displayName ?? 'another driver';
+const useUser = (id) => useUsers().data?.find((user) => user.id === id);
+export const useUserName = (id) => useUser(id)?.displayName ?? 'another driver';
+
+/** A driver's name, as a link that dials them where they have a number. */
+export function CallDriver({ id }) {
+  const { phone, displayName } = useUser(id) ?? {};
+  if (!callUrl(phone)) return joined([displayName, phone]);
+  return (
+    <Anchor href={callUrl(phone)} size="xs" underline="always" className="clip">
+      {displayName}, {phone}
+    </Anchor>
+  );
+}
 
 const OtherDriver = ({ id }) => <Tag tone="neutral" icon={personOutline} label={`By ${useUserName(id)}`} />;
 

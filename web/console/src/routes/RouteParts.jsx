@@ -1,5 +1,5 @@
 // The parts that Plan and Live both list routes with.
-import { Checkbox, Stack, Title } from '@mantine/core';
+import { Checkbox, Group, Stack, Title } from '@mantine/core';
 import { alarmOutline, buildOutline, chevronDown, chevronForward } from 'ionicons/icons';
 import { useCallback, useMemo, useState } from 'react';
 import { Press } from '../components/Buttons.jsx';
@@ -8,8 +8,12 @@ import { Tag, UrgentTag } from '../components/Tag.jsx';
 import { countOf, formatNumber } from '../utils/format.js';
 import classes from './routes.module.css';
 
-export const ListAndMap = ({ label, map, children }) => (
+/** `attention` comes first, in a column of its own so that it never pushes the list away. */
+export const ListAndMap = ({ label, attention, map, children }) => (
   <div className={classes.split}>
+    <div className={`${classes.list} ${classes.attention}`} role="group" aria-label="Needs attention" tabIndex={0}>
+      {attention}
+    </div>
     <div className={classes.list} role="group" aria-label={label} tabIndex={0}>
       {children}
     </div>
@@ -108,19 +112,22 @@ export function StopChoice({ noun, stops, value, onChange, error }) {
 const MORE = 100;
 
 /** A counted list above the routes, which starts short so that they stay in view. `children` draws one item. */
-export function ShortList({ title, items, count = items.length, tone = 'warning', atFirst = 4, children }) {
+export function ShortList({ title, items, count = items.length, tone = 'warning', atFirst = 4, action, children }) {
   const [extra, setExtra] = useState(0);
   const shown = atFirst + extra;
   if (items.length === 0) return null;
   return (
     <RouteCard name={title}>
-      <Title order={2} fz="md" px="sm" py={10} bg={`var(--${tone}-ground)`} c={tone}>
-        {title} ({formatNumber(count)})
-      </Title>
+      <Group justify="space-between" wrap="nowrap" px="sm" mih={42} bg={`var(--${tone}-ground)`}>
+        <Title order={2} fz="md" c={tone}>
+          {title} ({formatNumber(count)})
+        </Title>
+        {action}
+      </Group>
       <ol>{items.slice(0, shown).map(children)}</ol>
       {items.length > shown && (
         <Press variant="subtle" fullWidth radius={0} onClick={() => setExtra(extra + MORE)}>
-          Show {Math.min(MORE, items.length - shown)} more
+          Show {Math.min(MORE, items.length - shown)} {shown > 0 && 'more'}
         </Press>
       )}
     </RouteCard>

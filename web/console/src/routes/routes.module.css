@@ -5,6 +5,19 @@
   gap: 12px;
   min-height: 320px;
 
+  @media (width >= 1100px) {
+    &:has(> .attention > *) {
+      grid-template-columns: 350px minmax(0, 560px) minmax(300px, 1fr);
+    }
+  }
+
+  @media (width < 1100px) {
+    &:has(> .attention > *) {
+      flex: none;
+      grid-template: fit-content(32dvh) auto 360px / minmax(0, 1fr);
+    }
+  }
+
   @media (width < 860px) {
     flex: none;
     grid-template: auto 360px / minmax(0, 1fr);
@@ -21,6 +34,15 @@
   overflow-y: auto;
 }
 
+.attention {
+  margin-bottom: 0;
+  padding-bottom: 4px;
+
+  &:empty {
+    display: none;
+  }
+}
+
 .route {
   flex: none;
   overflow: hidden;
@@ -33,13 +55,15 @@
 }
 
 .header {
-  padding: 8px 12px;
+  padding: 4px 12px 6px;
 }
 
 .headline {
   display: flex;
+  flex-wrap: wrap;
   gap: 6px;
   align-items: center;
+  justify-content: end;
 
   h2 {
     flex: 1;
@@ -86,6 +110,7 @@
 
 .summary {
   padding-left: 36px;
+  white-space: pre-line;
   color: var(--muted);
   font-size: var(--mantine-font-size-xs);
 }

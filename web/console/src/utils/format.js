@@ -4,6 +4,7 @@ const decimal = new Intl.NumberFormat('en', { maximumFractionDigits: 2 });
 
 export const formatNumber = (value) => decimal.format(value);
 export const countOf = (count, noun) => `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+export const joined = (parts, separator = ' · ') => parts.filter(Boolean).join(separator);
 export const capitalize = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 export function formatMinutes(minutes) {

@@ -1,4 +1,5 @@
 import { NativeSelect, SimpleGrid, Stack, Switch, TextInput } from '@mantine/core';
+import { splitCodes } from '@route-manager/core/schemas/order';
 import { fitsInShift, vehicleInput } from '@route-manager/core/schemas/vehicle';
 import { useOrg, useUsers } from '../../api/queries.js';
 import { FieldRow, FormDialog, NumberField } from '../../forms/Form.jsx';
@@ -19,6 +20,7 @@ function valuesOf(vehicle, depot) {
     capacity,
     shiftStart,
     shiftEnd,
+    features: vehicle.features?.join(', ') ?? '',
     hasBreak: Boolean(vehicle.break),
     break: vehicle.break ?? LUNCH,
     driverId: driverId ?? '',
@@ -31,6 +33,7 @@ function toBody(values) {
   return {
     ...values,
     capacity: typedNumber(values.capacity),
+    features: splitCodes(values.features),
     break: values.hasBreak ? { ...values.break, minutes: typedNumber(values.break.minutes) } : null,
     driverId: values.driverId || null,
     depotAddress: values.address,
@@ -75,7 +78,10 @@ export function VehicleDialog({ title, vehicle = {}, withDriver = true, save, on
       <SimpleGrid cols={{ base: 1, sm: 2 }} spacing="lg">
         <Stack gap="sm">
           <TextInput {...form.field('name', 'Name')} data-autofocus />
-          <NumberField {...form.field('capacity', 'Capacity')} description="In the same unit as an order’s load." />
+          <FieldRow>
+            <NumberField {...form.field('capacity', 'Capacity')} description="In the unit of an order’s load." />
+            <TextInput {...form.field('features', 'Features')} description="Such as fridge, tail lift." />
+          </FieldRow>
           <FieldRow>
             <TextInput {...form.field('shiftStart', 'Shift start')} type="time" />
             <TextInput

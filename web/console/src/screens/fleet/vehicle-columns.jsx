@@ -21,4 +21,5 @@ export const vehicleColumns = (depot) => [
     cell: (vehicle) => `${vehicle.shiftStart}–${vehicle.shiftEnd}${endsNextDay(vehicle) ? ' next day' : ''}`,
   },
   { title: 'Capacity', width: 96, cell: (vehicle) => formatNumber(vehicle.capacity) },
+  { title: 'Features', width: 110, cell: (vehicle) => <Clipped>{vehicle.features.join(', ')}</Clipped> },
 ];

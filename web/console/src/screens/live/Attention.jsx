@@ -1,43 +1,72 @@
+// What needs a planner on Live: vans first, then the flags that nobody has seen, a few lines for each kind.
+import { Anchor } from '@mantine/core';
 import { RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
-import { Press } from '../../components/Buttons.jsx';
-import { Tag } from '../../components/Tag.jsx';
+import { CallDriver, inState } from '../../routes/Course.jsx';
 import classes from '../../routes/routes.module.css';
 import { ShortList, Who } from '../../routes/RouteParts.jsx';
-import { flagsOf } from '../stop/flags.js';
+import { countOf, formatMinutes, joined } from '../../utils/format.js';
+import { FLAGS } from '../stop/flags.js';
 import { ReopenButton, SeenButton } from '../stop/StopButtons.jsx';
 
-const labelOf = (flag, stop) => (flag.name === 'missed' ? RESCHEDULE_REASONS[stop.rescheduleReason] : flag.label);
+// A customer is waiting on each of these, so they are listed. Other kinds start as a count.
+const TO_REOPEN = ['mistake', 'missed'];
 
-/** Every stop of the day with a flag that is not yet seen. Mistaken check-ins come first, since a customer waits on each. */
-export function Attention({ routes, onSelect }) {
-  const flagged = routes
-    .flatMap((route) => route.stops.map((stop) => ({ route, stop, flags: flagsOf(stop).filter(({ seen }) => !seen) })))
-    .filter(({ flags }) => flags.length > 0)
-    .sort((a, b) => (b.stop.state === 'owed') - (a.stop.state === 'owed'));
+function troubleOf({ offRoad, silentMin, hasLeft, stops }) {
+  const left = inState(stops, 'ahead', 'at_door', 'owed').length;
+  if (offRoad) return left > 0 && `off the road. Hand over its ${countOf(left, 'stop')} on Plan`;
+  return silentMin !== null && `no news for ${formatMinutes(silentMin)}${hasLeft ? '' : ', and it is due out'}`;
+}
+
+const vanRow = (route) => (
+  <li key={route.id} className={classes.row}>
+    <span className={classes.who}>
+      <strong>{`${route.vehicle.name}: ${troubleOf(route)}`}</strong>
+      <CallDriver id={route.driverId} />
+    </span>
+  </li>
+);
+
+function Flagged({ name, stops, onSelect }) {
+  const { label, tone } = FLAGS[name];
+  const canReopen = TO_REOPEN.includes(name);
+  const row = (stop) => (
+    <li key={stop.id} className={classes.row}>
+      <Anchor component="button" inherit flex={1} miw={0} ta="start" onClick={() => onSelect(stop.id)}>
+        <Who name={stop.order.customerName} detail={stop.detail} />
+      </Anchor>
+      {canReopen && <ReopenButton stop={stop} />}
+      <SeenButton flag={name} stops={[stop]} />
+    </li>
+  );
+  const seeAll = stops.length > 1 && <SeenButton flag={name} stops={stops} variant="white" />;
   return (
-    <ShortList title="Needs attention" items={flagged}>
-      {({ route, stop, flags }) => (
-        <li key={stop.id}>
-          <div className={classes.row}>
-            <Who name={stop.order.customerName} detail={route.vehicle.name} />
-            {flags.some(({ name }) => name === 'mistake' || name === 'missed') && <ReopenButton stop={stop} />}
-            <Press
-              size="xs"
-              flex="none"
-              aria-label={`Review ${stop.order.customerName}`}
-              onClick={() => onSelect(stop.id)}
-            >
-              Review
-            </Press>
-            <SeenButton stop={stop} flags={flags} />
-          </div>
-          <div className={classes.below}>
-            {flags.map((flag) => (
-              <Tag key={flag.name} {...flag} label={labelOf(flag, stop)} />
-            ))}
-          </div>
-        </li>
-      )}
+    <ShortList title={label} tone={tone} items={stops} atFirst={canReopen || !seeAll ? 2 : 0} action={seeAll}>
+      {row}
     </ShortList>
+  );
+}
+
+/** `children` follow the vans. */
+export function Attention({ routes, workedAfterDay, onSelect, children }) {
+  const stops = routes.flatMap(({ stops, vehicle }) =>
+    stops.map((stop) => {
+      const reason = stop.state === 'missed' && RESCHEDULE_REASONS[stop.rescheduleReason];
+      return { ...stop, detail: joined([vehicle.name, reason]) };
+    }),
+  );
+  const flagged = (name) =>
+    name === 'after_day'
+      ? workedAfterDay.map((stop) => ({ ...stop, detail: stop.order.address }))
+      : stops.filter(({ attention }) => attention.some((flag) => flag.name === name && !flag.seen));
+  return (
+    <>
+      <ShortList title="Vans to check" tone="error" items={routes.filter(troubleOf)}>
+        {vanRow}
+      </ShortList>
+      {children}
+      {Object.keys(FLAGS).map((name) => (
+        <Flagged key={name} name={name} stops={flagged(name)} onSelect={onSelect} />
+      ))}
+    </>
   );
 }

@@ -1,16 +1,15 @@
 import { STATE_WORDS } from '@route-manager/core/results';
 import { isOut } from '@route-manager/core/standing';
 import { HOUR, MINUTE, toIso } from '@route-manager/core/time';
-import { downloadOutline, flash, radioOutline, statsChartOutline } from 'ionicons/icons';
+import { downloadOutline, flash, radioOutline } from 'ionicons/icons';
 import { useState } from 'react';
 import { useClock, useGet } from '../../api/queries.js';
 import { DialogButton, LinkButton } from '../../components/Actions.jsx';
 import { DateChooser } from '../../components/DateChooser.jsx';
 import { Figures } from '../../components/Figures.jsx';
-import { Notice } from '../../components/Notice.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Empty, Loaded } from '../../components/States.jsx';
-import { inRunningOrder, inState } from '../../routes/Course.jsx';
+import { asRunning, inState } from '../../routes/Course.jsx';
 import { routeColor } from '../../routes/route-points.js';
 import { ListAndMap, runningLate, useOpenRoutes } from '../../routes/RouteParts.jsx';
 import { useChosenDate } from '../../utils/chosen-date.js';
@@ -20,7 +19,6 @@ import { InsertDialog } from '../plan/InsertDialog.jsx';
 import { Unassigned } from '../plan/Unassigned.jsx';
 import { NoMailNotice } from '../settings/NoMailNotice.jsx';
 import { StopPanel } from '../stop/StopPanel.jsx';
-import { AccuracyPanel } from './AccuracyPanel.jsx';
 import { Attention } from './Attention.jsx';
 import { LiveMap } from './LiveMap.jsx';
 import { LiveRoute } from './LiveRoute.jsx';
@@ -35,8 +33,6 @@ function urgentOrder(clock, date) {
   const soon = { windowStart: toIso(from), windowEnd: toIso(from + URGENT_WINDOW_MS) };
   return { urgent: true, ...(date === clock.today() && soon) };
 }
-
-const asRunning = (live) => ({ ...live, routes: live.routes.map(inRunningOrder) });
 
 export function Live() {
   const clock = useClock();
@@ -58,9 +54,6 @@ export function Live() {
       <DialogButton icon={downloadOutline} dialog={(close) => <ResultsDialog onClose={close} />}>
         Results
       </DialogButton>
-      <DialogButton icon={statsChartOutline} dialog={(close) => <AccuracyPanel onClose={close} />}>
-        ETA accuracy
-      </DialogButton>
       <DialogButton main icon={flash} disabled={!query.data?.routes.length} dialog={urgentDialog}>
         Urgent order
       </DialogButton>
@@ -69,9 +62,9 @@ export function Live() {
   return (
     <Screen title="Live" beside={<DateChooser />} actions={actions}>
       <Loaded query={query} what="the routes">
-        {({ routes, unassigned }) =>
-          routes.length > 0 ? (
-            <Board key={date} date={date} routes={routes} unassigned={unassigned} now={query.dataUpdatedAt} />
+        {(live) =>
+          live.routes.length + live.workedAfterDay.length > 0 ? (
+            <Board key={date} {...live} now={query.dataUpdatedAt} />
           ) : (
             <Empty
               icon={radioOutline}
@@ -93,7 +86,7 @@ function figuresOf(routes, unassigned) {
   const having = (...states) => inState(stops, ...states).length;
   const counted = (label, count, tone) => [label, formatNumber(count), count > 0 ? tone : undefined];
   return [
-    ['Vans out', `${routes.filter(isOut).length} of ${routes.length}`],
+    ['Vans out', `${routes.filter((route) => isOut(route) && route.hasLeft).length} of ${routes.length}`],
     counted('Stops left', having('ahead', 'at_door', 'owed')),
     counted(STATE_WORDS.delivered, having('delivered')),
     counted(STATE_WORDS.missed, having('missed'), 'warning'),
@@ -103,27 +96,21 @@ function figuresOf(routes, unassigned) {
   ];
 }
 
-function LateNotice() {
-  const openPlan = (
-    <LinkButton to="/plan" size="xs" variant="white">
-      Open Plan
-    </LinkButton>
-  );
-  return <Notice action={openPlan}>Optimizing again may bring late stops back into their windows.</Notice>;
-}
-
-function Board({ date, routes, unassigned, now }) {
+function Board({ date, routes, unassigned = { count: 0, orders: [] }, workedAfterDay, now }) {
   const [openIds, setOpen] = useOpenRoutes(routes);
   const [stopId, setStopId] = useState(null);
+  const map = <LiveMap date={date} routes={routes} openIds={openIds} onSelect={setStopId} />;
+  const attention = (
+    <Attention routes={routes} workedAfterDay={workedAfterDay} onSelect={setStopId}>
+      <Unassigned date={date} items={unassigned.orders.map((order) => ({ order }))} count={unassigned.count} />
+    </Attention>
+  );
   return (
     <>
       <Figures label="Progress" figures={figuresOf(routes, unassigned)}>
         <NoMailNotice />
-        {routes.some((route) => runningLate(route.stops) > 0) && <LateNotice />}
       </Figures>
-      <ListAndMap label="Routes" map={<LiveMap date={date} routes={routes} openIds={openIds} onSelect={setStopId} />}>
-        <Attention routes={routes} onSelect={setStopId} />
-        <Unassigned date={date} items={unassigned.orders.map((order) => ({ order }))} count={unassigned.count} />
+      <ListAndMap label="Routes" attention={attention} map={map}>
         {routes.map((route, index) => (
           <LiveRoute
             key={route.id}

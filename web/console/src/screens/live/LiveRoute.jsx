@@ -11,10 +11,10 @@ import {
 } from 'ionicons/icons';
 import { useClock } from '../../api/queries.js';
 import { StateTag, Tag } from '../../components/Tag.jsx';
-import { CourseList, CourseStop, inState, useUserName } from '../../routes/Course.jsx';
+import { CallDriver, CourseList, CourseStop, hoursOf, inState, useUserName } from '../../routes/Course.jsx';
 import { OFF_ROAD, RouteCard, RouteHeader } from '../../routes/RouteParts.jsx';
 import classes from '../../routes/routes.module.css';
-import { formatMinutes } from '../../utils/format.js';
+import { formatMinutes, joined } from '../../utils/format.js';
 import { flagsOf, PROOF_UPLOADING } from '../stop/flags.js';
 
 function routeTag(route, time) {
@@ -23,16 +23,16 @@ function routeTag(route, time) {
   if (route.phase === 'over') return { tone: 'warning', icon: timeOutline, label: 'Unfinished' };
   if (route.phase === 'on_break')
     return { tone: 'neutral', icon: cafeOutline, label: `Break until ${time(route.breakUntil)}` };
-  if (!isOut(route)) return { tone: 'neutral', icon: timeOutline, label: 'Not started' };
+  if (!isOut(route) || !route.hasLeft) return { tone: 'neutral', icon: timeOutline, label: 'Not started' };
   if (route.paused) return { tone: 'warning', icon: pause, label: 'Tracking paused' };
   if (route.stale) return { tone: 'warning', icon: cloudOfflineOutline, label: 'Position stale' };
   return { tone: 'active', icon: navigate, label: 'On the road' };
 }
 
 function lastHeard({ lastHeardAt }, now) {
-  if (!lastHeardAt) return 'phone not heard from yet';
+  if (!lastHeardAt) return 'not heard from yet';
   const minutes = Math.floor((now - Date.parse(lastHeardAt)) / MINUTE);
-  return minutes < 1 ? 'last heard just now' : `last heard ${formatMinutes(minutes)} ago`;
+  return minutes < 1 ? 'heard just now' : `heard ${formatMinutes(minutes)} ago`;
 }
 
 /** "6 h 12 min worked · 95% on time" */
@@ -48,17 +48,17 @@ const FormerDriver = ({ result }) => (
   </div>
 );
 
-function Summary({ route, now }) {
-  const { stops, driver, results } = route;
+function Summary({ route, time, now }) {
+  const { stops, results } = route;
   const own = results.find(({ driverId }) => driverId === route.driverId);
   const parts = [
-    driver?.displayName,
     `${inState(stops, 'delivered', 'missed').length} of ${stops.length} done`,
     own && (route.finishedAt || route.phase === 'over') ? resultWords(own) : lastHeard(route, now),
+    hoursOf(route, time),
   ];
   return (
     <>
-      {parts.filter(Boolean).join(' · ')}
+      {joined(parts)}
       {results.map((result) => result !== own && <FormerDriver key={result.driverId} result={result} />)}
     </>
   );
@@ -69,6 +69,7 @@ const isBesideState = ({ name }) => name !== 'missed' && name !== 'mistake';
 
 export function LiveRoute({ route, color, date, now, isOpen, setOpen, onSelect }) {
   const clock = useClock();
+  const time = (at) => clock.time(at, date);
   const row = (stop) => (
     <li>
       <button type="button" className={classes.row} onClick={() => onSelect(stop.id)}>
@@ -82,8 +83,14 @@ export function LiveRoute({ route, color, date, now, isOpen, setOpen, onSelect }
   );
   return (
     <RouteCard name={route.vehicle.name} color={color}>
-      <RouteHeader route={route} isOpen={isOpen} setOpen={setOpen} summary={<Summary route={route} now={now} />}>
-        <Tag {...routeTag(route, (at) => clock.time(at, date))} />
+      <RouteHeader
+        route={route}
+        isOpen={isOpen}
+        setOpen={setOpen}
+        summary={<Summary route={route} time={time} now={now} />}
+      >
+        <CallDriver id={route.driverId} />
+        <Tag {...routeTag(route, time)} />
       </RouteHeader>
       {route.phoneBehind && (route.phase !== 'over' || date === clock.today()) && (
         <div className={classes.below}>

@@ -52,6 +52,7 @@ export function OrderDialog({ title, order: given = {}, submitLabel, save, onSav
           <FieldRow>
             <NumberField {...form.field('serviceMin', 'Service minutes')} />
             <NumberField {...form.field('load', 'Load')} />
+            <TextInput {...form.field('needs', 'Needs')} placeholder="Such as fridge" />
           </FieldRow>
           <FieldRow>
             <Textarea {...form.field('barcodes', 'Barcodes')} rows={4} placeholder="Separated by commas or lines" />

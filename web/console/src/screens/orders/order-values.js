@@ -24,6 +24,7 @@ export function orderValues(clock, date, order) {
     serviceMin: whole.serviceMin,
     load: whole.load,
     barcodes: whole.barcodes.join('\n'),
+    needs: whole.needs.join(', '),
     urgent: whole.urgent,
     notes: whole.notes ?? '',
   };
@@ -42,6 +43,7 @@ export function orderBody(clock, values, order) {
     windowEnd: instant('windowEnd'),
     serviceMin: typedNumber(values.serviceMin),
     load: typedNumber(values.load),
+    needs: splitCodes(values.needs),
     // A code that the order came with stays whole, even with a comma in it.
     barcodes: values.barcodes.split('\n').flatMap((line) => (order.barcodes?.includes(line) ? line : splitCodes(line))),
   };

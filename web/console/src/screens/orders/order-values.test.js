@@ -16,6 +16,7 @@ const ORDER = {
   windowEnd: '2027-03-27T22:59:59.000Z',
   serviceMin: 5,
   load: 1.5,
+  needs: ['fridge', 'tail lift'],
   barcodes: ['012345678905', 'B,7', 'B,7'],
   urgent: false,
   notes: null,

@@ -1,42 +1,49 @@
 import { Group, Radio, Stack } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useAction } from '../../api/queries.js';
+import { DialogFooter } from '../../components/Dialog.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { Loaded } from '../../components/States.jsx';
 import { LateTag } from '../../routes/RouteParts.jsx';
-import { formatKm, formatMinutes } from '../../utils/format.js';
+import { countOf, formatKm, formatMinutes } from '../../utils/format.js';
 
 const CHOICES_SHOWN = 5;
 
-const costOf = ({ addedMin, addedKm, collects }) =>
+const costOf = ({ addedMin, addedKm, collects, affected }) =>
   `Adds ${formatMinutes(Math.max(0, addedMin))} of driving and ${formatKm(Math.max(0, addedKm))}` +
-  (collects ? ', with the drive to the parcels.' : '.');
+  (collects ? ', with the drive to the parcels.' : '.') +
+  (affected > 0 ? ` ${countOf(affected, 'other customer')} would miss their promised time.` : '');
 
 /**
- * Asks `propose()` once for the vans that can take some work, and gives the chosen one, at first the cheapest. The `list`
- * of them leads each with `describe(proposal)`. With none, it says `none` and why each cannot.
+ * Asks `propose()` once for the vans that can take some work, and lists them, each led by `describe(proposal)`, or says
+ * `none`. The main button, named `label`, calls `accept(chosen, reply)`, where the cheapest is chosen at first.
  */
-export function useOffers(queryKey, propose, { describe, none }) {
+export function Offers({ queryKey, propose, accept, label, cancel, onClose, onDone = onClose, ...words }) {
   const query = useQuery({ queryKey, queryFn: propose, staleTime: 'static', gcTime: 0 });
   const [vehicleId, choose] = useState(null);
   const proposals = query.data?.proposals ?? [];
   const chosen = proposals.find((proposal) => proposal.vehicleId === vehicleId) ?? proposals[0];
-  const list = (
-    <Loaded query={query} what="the vans that fit">
-      {(found) => <Offers {...found} chosen={chosen} onChoose={choose} describe={describe} none={none} />}
-    </Loaded>
+  const { mutate, isPending } = useAction(() => accept(chosen, query.data), { onSuccess: onDone });
+  return (
+    <>
+      <Loaded query={query} what="the vans that fit">
+        {(found) => <Choice {...found} {...words} chosen={chosen} onChoose={choose} />}
+      </Loaded>
+      <DialogFooter cancel={cancel} onCancel={onClose} disabled={!chosen} loading={isPending} onClick={() => mutate()}>
+        {label}
+      </DialogFooter>
+    </>
   );
-  return { chosen, list, planId: query.data?.planId };
 }
 
-function Offers({ proposals, refused, chosen, onChoose, describe, none }) {
+function Choice({ proposals, refused, chosen, onChoose, describe = () => '', none }) {
+  const reasons = refused.map(({ vehicleId, message }) => <div key={vehicleId}>{message}</div>).slice(0, CHOICES_SHOWN);
   if (proposals.length === 0) {
     return (
       <Notice tone="warning">
         {none}
-        {refused.slice(0, CHOICES_SHOWN).map(({ vehicleId, message }) => (
-          <div key={vehicleId}>{message}</div>
-        ))}
+        {reasons}
       </Notice>
     );
   }
@@ -53,6 +60,7 @@ function Offers({ proposals, refused, chosen, onChoose, describe, none }) {
             {proposal.addedLateMin >= 1 && <LateTag label={`Adds ${formatMinutes(proposal.addedLateMin)} late`} />}
           </Group>
         ))}
+        <div className="muted">{reasons}</div>
       </Stack>
     </Radio.Group>
   );

@@ -17,10 +17,13 @@ const GOALS = [
   { value: 'even', label: 'Even workloads' },
 ];
 
-/** Optimize, beside its goal, which is at first the plan's last. `confirm` is asked first, when given. */
+/** Optimize, beside its goal, which is at first the plan's last or, on a new date, the org's. `confirm` is asked first, when given. */
 export function OptimizeButton({ plan, confirm, ...props }) {
   const [chosen, setChosen] = useState({});
-  const goal = chosen[plan?.id] ?? plan?.goal ?? GOALS[0].value;
+  const goal =
+    chosen[plan?.id] ??
+    (plan?.kind === 'live' && plan.routes.length === 0 ? plan.lastGoal : plan?.goal) ??
+    GOALS[0].value;
   const optimize = useAction(() => api.post(`/plans/${plan.id}/optimize`, { goal }), { onSuccess: dismissToast });
   const isBusy = optimize.isPending || Boolean(plan?.optimizing);
   async function start() {

@@ -1,14 +1,12 @@
-import { Anchor } from '@mantine/core';
 import { LIMITS } from '@route-manager/core/limits';
 import { createOutline, cubeOutline, lockClosed, paperPlane } from 'ionicons/icons';
-import { Link } from 'wouter';
 import { LinkButton } from '../../components/Actions.jsx';
 import { DateChooser } from '../../components/DateChooser.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Empty, Loaded } from '../../components/States.jsx';
 import { Tag } from '../../components/Tag.jsx';
-import { useChosenDate, useLinkTo } from '../../utils/chosen-date.js';
+import { useChosenDate } from '../../utils/chosen-date.js';
 import { countOf, formatNumber } from '../../utils/format.js';
 import { OptimizeStatus } from './Optimizing.jsx';
 import { hasOrders, useLivePlan } from './plan-data.js';
@@ -57,14 +55,8 @@ export function Plan() {
 }
 
 function NextStep({ plan }) {
-  const linkTo = useLinkTo();
-  const fleet = (
-    <Anchor component={Link} href={linkTo('/fleet')} inherit underline="always">
-      Fleet
-    </Anchor>
-  );
-  if (plan.idleVehicles.length === 0)
-    return <Notice tone="warning">There are no vehicles yet. Add one in {fleet}.</Notice>;
+  const openFleet = <LinkButton to="/fleet">Open Fleet</LinkButton>;
+  if (plan.idleVehicles.length === 0) return <Notice action={openFleet}>There are no vehicles yet. Add one.</Notice>;
   if (plan.totals.unassigned > LIMITS.planOrders) {
     return (
       <Notice tone="warning">

@@ -11,8 +11,10 @@ const stopsOf = (routes) => routes.flatMap((route) => route.stops);
 
 function dispatchQuestion(plan, routes) {
   const late = stopsOf(routes).filter((stop) => stop.late).length;
+  const sendsMail = !plan.dispatchWarnings.some(({ code }) => code === 'no_mail');
   const lines = [
-    `${countOf(stopsOf(routes).length, 'stop')} will go to the drivers’ phones, and customers with an email address will be told.`,
+    `${countOf(stopsOf(routes).length, 'stop')} will go to the drivers’ phones${sendsMail ? ', and customers with an email address will be told' : ''}.`,
+    ...plan.dispatchWarnings.map(({ message }) => message),
     late > 0 && `${countOf(late, 'stop')} will be late.`,
     plan.unassigned.length > 0 && `${countOf(plan.unassigned.length, 'order')} will stay unassigned.`,
   ];
@@ -42,7 +44,7 @@ const closedMessage = ({ status }) =>
 function optimizeQuestion(plan) {
   const stopped = plan.routes.filter((route) => route.cannotGoOn).map((route) => route.vehicle.name);
   const replanned = [
-    'Pending stops may change places, and drivers will be told. None is taken off: you will see any that no longer fit a shift, and choose what to do with them.',
+    'Stops stay on their vans. A route changes only to place an order, to cut lateness or to save ten minutes.',
     stopped.length > 0 && `The stops of ${stopped.join(' and ')} will go to other vans, as far as they fit.`,
   ];
   return {

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
+import { flushSync } from 'react-dom';
 import { api } from '../../api/http.js';
 import { useClock } from '../../api/queries.js';
 import { routeColor } from '../../routes/route-points.js';
@@ -9,6 +10,7 @@ import { moveRequest, withMove } from './moves.js';
 import { usePlanChange } from './plan-data.js';
 import { PlanMap } from './PlanMap.jsx';
 import { IdleVehicle, PlannedRoute } from './PlannedRoute.jsx';
+import { RouteSheet } from './RouteSheet.jsx';
 import { Unassigned } from './Unassigned.jsx';
 import { VanDialog } from './VanDialog.jsx';
 
@@ -23,6 +25,13 @@ export function PlanBoard({ plan }) {
     .find(({ id, state }) => id === pressedId && state === 'ahead');
   const move = usePlanChange(({ stopId, request }) => api.post(`/stops/${stopId}/move`, request));
   const routes = move.isPending ? withMove(plan.routes, move.variables.stopId, move.variables.to) : plan.routes;
+
+  const [printedId, setPrintedId] = useState(null);
+  const printed = routes.find(({ id }) => id === printedId);
+  const printRoute = useCallback((routeId) => {
+    flushSync(() => setPrintedId(routeId));
+    print();
+  }, []);
 
   // Focus follows a stop to wherever it ends up, and goes to one that is clicked on the map.
   const [followed, follow] = useState(null);
@@ -65,6 +74,7 @@ export function PlanBoard({ plan }) {
             setOpen={setOpen}
             onPress={setPressedId}
             onChange={setChangingId}
+            onPrint={printRoute}
             isLocked={move.isPending || Boolean(plan.optimizing)}
           />
         ))}
@@ -74,6 +84,7 @@ export function PlanBoard({ plan }) {
       </ListAndMap>
       {pressed && <MoveDialog plan={plan} stop={pressed} onMove={drop} onClose={() => setPressedId(null)} />}
       {changingId && <VanDialog plan={plan} vehicleId={changingId} onClose={() => setChangingId(null)} />}
+      {printed && <RouteSheet route={printed} date={plan.date} />}
     </DragArea>
   );
 }

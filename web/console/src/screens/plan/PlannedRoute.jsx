@@ -1,22 +1,16 @@
 import { Stack } from '@mantine/core';
-import { moonOutline, paperPlane } from 'ionicons/icons';
+import { moonOutline, paperPlane, printOutline } from 'ionicons/icons';
 import { memo } from 'react';
-import { Press } from '../../components/Buttons.jsx';
+import { IconPress, Press } from '../../components/Buttons.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { StateTag, Tag } from '../../components/Tag.jsx';
-import { CourseList, CourseStop } from '../../routes/Course.jsx';
+import { CourseList, CourseStop, hoursOf } from '../../routes/Course.jsx';
 import { OFF_ROAD, RouteCard, RouteHeader, Who } from '../../routes/RouteParts.jsx';
 import classes from '../../routes/routes.module.css';
-import { countOf, formatKm, formatMinutes, formatNumber } from '../../utils/format.js';
+import { capitalize, countOf, formatKm, formatMinutes, formatNumber } from '../../utils/format.js';
 import { DraggableStop, RouteEnd } from './Dragging.jsx';
 import { DriverChooser, IdleDriverChooser } from './DriverChooser.jsx';
 import { idleRoute } from './moves.js';
-
-// Once a route is being driven, its stops' ETAs say more than its planned start and end.
-function hoursOf({ departAt, returnAt, shiftEndAt, dispatchedAt }, time) {
-  const planned = dispatchedAt ? '' : `Leaves ${time(departAt)}, and is back at ${time(returnAt)}. `;
-  return `${planned}The shift ends at ${time(shiftEndAt)}.`;
-}
 
 const UnfoldedRoute = memo(function UnfoldedRoute({ route, date, clock, isLocked, onPress }) {
   const row = (stop, index) => {
@@ -46,7 +40,9 @@ const UnfoldedRoute = memo(function UnfoldedRoute({ route, date, clock, isLocked
     <>
       <CourseList route={route} clock={clock} date={date} row={row} />
       <RouteEnd route={route} look="before" className={`${classes.row} ${classes.depot}`}>
-        {route.stops.length === 0 ? 'No stops. Drag one here.' : hoursOf(route, (at) => clock.time(at, date))}
+        {route.stops.length === 0
+          ? 'No stops. Drag one here.'
+          : `The shift ends at ${clock.time(route.shiftEndAt, date)}.`}
       </RouteEnd>
     </>
   );
@@ -64,7 +60,8 @@ function wordsOf({ code, message }, { stops }) {
   return `${countOf(count, 'stop')} would keep it out past its shift. Press Change to choose a later shift end, a hand-over or a new date.`;
 }
 
-const Heading = memo(function Heading({ route, isOpen, setOpen, onChange }) {
+const Heading = memo(function Heading({ route, date, clock, isOpen, setOpen, onChange, onPrint }) {
+  const hours = capitalize(hoursOf(route, (at) => clock.time(at, date)));
   const problems = route.problems.filter((problem) => problem.blocking);
   const summary = [
     countOf(route.stops.length, 'stop'),
@@ -74,7 +71,7 @@ const Heading = memo(function Heading({ route, isOpen, setOpen, onChange }) {
   ];
   return (
     <RouteEnd route={route} look="into" disabled={isOpen}>
-      <RouteHeader route={route} isOpen={isOpen} setOpen={setOpen} summary={summary.join(' · ')}>
+      <RouteHeader route={route} isOpen={isOpen} setOpen={setOpen} summary={`${summary.join(' · ')}\n${hours}`}>
         {route.vehicle.offRoad ? (
           <Tag {...OFF_ROAD} />
         ) : (
@@ -82,6 +79,7 @@ const Heading = memo(function Heading({ route, isOpen, setOpen, onChange }) {
         )}
         <DriverChooser route={route} />
         <ChangeButton vehicle={route.vehicle} onChange={onChange} />
+        <IconPress icon={printOutline} label={`Print ${route.vehicle.name}`} onClick={() => onPrint(route.id)} />
       </RouteHeader>
       {problems.length > 0 && (
         <Stack gap={4} px="sm" pb={8}>
@@ -96,10 +94,10 @@ const Heading = memo(function Heading({ route, isOpen, setOpen, onChange }) {
   );
 });
 
-export const PlannedRoute = ({ color, isOpen, setOpen, onChange, ...props }) => (
+export const PlannedRoute = ({ color, isLocked, onPress, ...props }) => (
   <RouteCard name={props.route.vehicle.name} color={color}>
-    <Heading route={props.route} isOpen={isOpen} setOpen={setOpen} onChange={onChange} />
-    {isOpen && <UnfoldedRoute {...props} />}
+    <Heading {...props} />
+    {props.isOpen && <UnfoldedRoute {...props} isLocked={isLocked} onPress={onPress} />}
   </RouteCard>
 );
 

@@ -1,5 +1,7 @@
+import { useClock } from '../../api/queries.js';
 import { Figures } from '../../components/Figures.jsx';
 import { Notice } from '../../components/Notice.jsx';
+import { changeWords } from '../../utils/change-words.js';
 import { countOf, formatKm, formatMinutes, formatNumber } from '../../utils/format.js';
 
 /** A plan's totals, as Plan and Simulation both name them. One that is a `problem` should be zero. */
@@ -23,7 +25,8 @@ const sentences = (problems) =>
     others.length > 0 ? `${first.message} The same goes for ${countOf(others.length, 'other route')}.` : first.message,
   );
 
-export function Summary({ plan: { totals, routes, estimated, shiftsOver, status } }) {
+export function Summary({ plan: { totals, routes, estimated, shiftsOver, status, lastOptimize } }) {
+  const clock = useClock();
   const figures = TOTALS.map(({ key, label, format, problem }) => [
     label,
     format(totals[key]),
@@ -32,6 +35,7 @@ export function Summary({ plan: { totals, routes, estimated, shiftsOver, status 
   const problems = routes.flatMap((route) => route.problems);
   const faults = sentences(problems.filter((problem) => problem.blocking));
   const notes = [
+    lastOptimize && `Last Optimize: ${changeWords(lastOptimize, clock)}`,
     ...sentences(problems.filter((problem) => !problem.blocking)),
     shiftsOver && status === 'dispatched' && SHIFTS_OVER,
     estimated && ESTIMATED,

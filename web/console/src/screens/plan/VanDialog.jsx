@@ -1,24 +1,35 @@
 // Everything that a planner can change about one van for one date.
 import { Group, Switch, TextInput } from '@mantine/core';
 import { useState } from 'react';
+import { DialogButton } from '../../components/Actions.jsx';
 import { Press } from '../../components/Buttons.jsx';
 import { Dialog } from '../../components/Dialog.jsx';
+import { changedFields } from '../../forms/values.js';
 import { inState } from '../../routes/Course.jsx';
 import { formatDate } from '../../utils/org-clock.js';
+import { ReopenDialog } from '../stop/StopButtons.jsx';
 import { Section } from '../stop/StopSections.jsx';
 import { HandOver } from './HandOver.jsx';
 import { useVehicleDay } from './plan-data.js';
 
-function ShiftEnd({ plan, vehicle }) {
-  const [shiftEnd, setShiftEnd] = useState(vehicle.shiftEnd);
-  const save = useVehicleDay(plan.id, vehicle.id, () => `${vehicle.name} works until ${shiftEnd} on this date.`);
+function Shift({ plan, vehicle }) {
+  const saved = { shiftStart: vehicle.shiftStart, shiftEnd: vehicle.shiftEnd };
+  const [shift, setShift] = useState(saved);
+  const changes = changedFields(saved, shift);
+  const done = () => `${vehicle.name} works from ${shift.shiftStart} to ${shift.shiftEnd} on this date.`;
+  const save = useVehicleDay(plan.id, vehicle.id, done);
+  const field = (name) => ({
+    value: shift[name],
+    onChange: ({ target }) => setShift({ ...shift, [name]: target.value }),
+  });
   return (
     <Group gap="xs" align="end">
-      <TextInput type="time" label="Shift ends" value={shiftEnd} onChange={({ target }) => setShiftEnd(target.value)} />
+      <TextInput type="time" label="Shift starts" {...field('shiftStart')} />
+      <TextInput type="time" label="Shift ends" {...field('shiftEnd')} />
       <Press
-        disabled={!shiftEnd || shiftEnd === vehicle.shiftEnd}
+        disabled={!shift.shiftStart || !shift.shiftEnd || Object.keys(changes).length === 0}
         loading={save.isPending}
-        onClick={() => save.mutate({ shiftEnd })}
+        onClick={() => save.mutate(changes)}
       >
         Save
       </Press>
@@ -32,11 +43,18 @@ export function VanDialog({ plan, vehicleId, onClose }) {
   const change = useVehicleDay(plan.id, vehicleId);
   if (!vehicle) return null;
   const pending = route?.dispatchedAt ? inState(route.stops, 'ahead') : [];
+  const [atDoor] = inState(route?.stops ?? [], 'at_door');
   return (
     <Dialog title={`${vehicle.name} on ${formatDate(plan.date)}`} size="lg" onClose={onClose}>
+      {/* Hand over moves only Pending stops. One that is checked in goes to another van by being reopened there. */}
+      {atDoor && (
+        <DialogButton mr="auto" dialog={(close) => <ReopenDialog stop={atDoor} onClose={close} />}>
+          Hand over the checked-in stop
+        </DialogButton>
+      )}
       {pending.length > 0 && (
         <Section title="Hand over">
-          <HandOver plan={plan} route={route} pending={pending} onDone={onClose} />
+          <HandOver plan={plan} route={route} pending={pending} onDone={() => !atDoor && onClose()} onClose={onClose} />
         </Section>
       )}
       <Section title="On this date only">
@@ -46,7 +64,7 @@ export function VanDialog({ plan, vehicleId, onClose }) {
           checked={change.isPending ? change.variables.offRoad : vehicle.offRoad}
           onChange={({ target }) => change.mutate({ offRoad: target.checked })}
         />
-        <ShiftEnd plan={plan} vehicle={vehicle} />
+        <Shift plan={plan} vehicle={vehicle} />
       </Section>
     </Dialog>
   );

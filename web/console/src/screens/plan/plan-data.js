@@ -1,9 +1,9 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { api } from '../../api/http.js';
-import { queryClient, refreshAll, useGet } from '../../api/queries.js';
+import { queryClient, refreshAll, report, useGet } from '../../api/queries.js';
 import { dismissToast, toast } from '../../components/Toast.jsx';
-import { inRunningOrder } from '../../routes/Course.jsx';
+import { asRunning } from '../../routes/Course.jsx';
 import { sortedBy } from '../../utils/format.js';
 
 const BUSY_POLL_MS = 400;
@@ -11,10 +11,7 @@ const IDLE_POLL_MS = 5000;
 const POLL_MS_A_STOP = 10;
 
 const livePlanQuery = (date) => ({ queryKey: ['plan', date], queryFn: () => api.post('/plans', { date }) });
-const asListed = (plan) => ({
-  ...plan,
-  routes: sortedBy(plan.routes, (route) => route.vehicle.name).map(inRunningOrder),
-});
+const asListed = (plan) => asRunning({ ...plan, routes: sortedBy(plan.routes, (route) => route.vehicle.name) });
 // What drivers do raises no version, so a plan that they are working on is read again and again: a large one
 // less often, since reading it holds the server up.
 const whileDriven = ({ state: { data } }) =>
@@ -50,8 +47,8 @@ export const usePlanChange = (mutationFn, done) =>
       const { queryKey } = livePlanQuery(plan.date);
       await queryClient.cancelQueries({ queryKey });
       queryClient.setQueryData(queryKey, plan);
-      if (done) toast('success', done(plan));
-      else dismissToast();
+      dismissToast();
+      report(plan, done?.(plan));
     },
     onError(error) {
       toast('error', error.message);

@@ -1,8 +1,10 @@
 import { NativeSelect, SimpleGrid, Stack, TextInput } from '@mantine/core';
 import { useIsAdmin, useOrg } from '../../api/queries.js';
+import { ask } from '../../components/Questions.jsx';
 import { FieldRow } from '../../forms/Form.jsx';
 import { PlaceFields } from '../../forms/PlaceFields.jsx';
 import { placeValues, requirePin, typedPosition } from '../../forms/values.js';
+import { createOrgClock } from '../../utils/org-clock.js';
 import { Card, SettingsForm, useSettingsForm } from './SettingsForm.jsx';
 
 const UNITS = [
@@ -15,6 +17,16 @@ const zonesWith = (current) => [...new Set([current, 'UTC', ...Intl.supportedVal
 
 const DEPOT = ['address', 'lat', 'lng'];
 const hasDepot = (values) => DEPOT.some((field) => values[field] !== '');
+
+function zoneQuestion(from, to) {
+  const nine = createOrgClock(from).fromInput(`${createOrgClock(from).today()}T09:00`);
+  const moved = createOrgClock(to).time(nine, createOrgClock(from).today());
+  return {
+    title: `Change the time zone to ${to}?`,
+    text: `Orders keep their moment: one for 09:00 today will read ${moved}, and some may change date. Shifts and breaks keep their hours, so they move against those orders, today’s too. It is best done between working days.`,
+    yes: 'Change time zone',
+  };
+}
 
 export function CompanySettings() {
   const org = useOrg();
@@ -34,8 +46,13 @@ export function CompanySettings() {
     check: (values) => hasDepot(values) && requirePin(values),
     fieldOf: { 'depot.address': 'address', 'depot.lat': 'lat', 'depot.lng': 'lng' },
   });
+  async function onSubmit(event) {
+    event.preventDefault();
+    const { timezone } = form.values;
+    if (timezone === org.timezone || (await ask(zoneQuestion(org.timezone, timezone)))) form.onSubmit(event);
+  }
   return (
-    <SettingsForm form={form} width={1380}>
+    <SettingsForm form={{ ...form, onSubmit }} width={1380}>
       <SimpleGrid cols={{ base: 1, md: 2 }} style={{ alignItems: 'start' }}>
         <Stack gap="sm">
           <Card title="Company">
@@ -44,14 +61,7 @@ export function CompanySettings() {
               description="Customers see it in emails and on the tracking page."
             />
             <FieldRow>
-              <NativeSelect
-                {...form.field('timezone', 'Time zone')}
-                data={zonesWith(org.timezone)}
-                description={
-                  form.values.timezone !== org.timezone &&
-                  'Orders that you already have keep their moment, so their windows will read differently.'
-                }
-              />
+              <NativeSelect {...form.field('timezone', 'Time zone')} data={zonesWith(org.timezone)} />
               <NativeSelect {...form.field('units', 'Distances')} data={UNITS} />
             </FieldRow>
           </Card>

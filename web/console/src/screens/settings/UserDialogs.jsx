@@ -27,7 +27,7 @@ const NewPassword = ({ form, label, ...props }) => (
 export function UserDialog({ title, user, onClose }) {
   const { id, displayName = '', email = '', role } = user;
   const form = useRuleForm({
-    initialValues: { displayName, email, role, ...(!id && { password: '' }) },
+    initialValues: { displayName, email, phone: user.phone ?? '', role, ...(!id && { password: '' }) },
     rule: id ? userChanges : userInput,
     fieldOf: { last_admin: 'role' },
     save: (body, values, before) =>
@@ -38,6 +38,7 @@ export function UserDialog({ title, user, onClose }) {
     <FormDialog form={form} title={title} onClose={onClose}>
       <TextInput {...form.field('displayName', 'Name')} data-autofocus />
       <TextInput {...form.field('email', 'Email')} type="email" />
+      <TextInput {...form.field('phone', 'Phone')} type="tel" placeholder="Optional" />
       {!id && <NewPassword form={form} label="Password" />}
       <NativeSelect {...form.field('role', 'Role')} data={ROLE_OPTIONS} description={ROLE_HINTS[form.values.role]} />
     </FormDialog>

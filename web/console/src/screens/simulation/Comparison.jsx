@@ -6,7 +6,7 @@ import classes from '../../routes/routes.module.css';
 import { ShortList } from '../../routes/RouteParts.jsx';
 import { TOTALS } from '../plan/Summary.jsx';
 
-const TITLES = [<VisuallyHidden>Total</VisuallyHidden>, 'Plan', 'Simulation', 'Difference'];
+const TITLES = [<VisuallyHidden>Total</VisuallyHidden>, 'Plan', 'Replanned', 'Simulation', 'Difference'];
 
 function difference(amount, format) {
   const size = format(Math.abs(amount));
@@ -19,16 +19,17 @@ export function Comparison({ plan: { totals, simulation, routes, unassigned } })
   const isOptimized = routes.length > 0 || unassigned.some(({ reason }) => reason !== 'not_planned');
   const rows = TOTALS.map(({ key, label, format }) => {
     const before = simulation.baseline[key] ?? 0;
-    if (!isOptimized) return [label, format(before), '–', '–'];
-    return [label, format(before), <strong>{format(totals[key])}</strong>, difference(totals[key] - before, format)];
+    const plan = [label, format(simulation.live[key] ?? 0)];
+    if (!isOptimized) return [...plan, '–', '–', '–'];
+    return [...plan, format(before), <strong>{format(totals[key])}</strong>, difference(totals[key] - before, format)];
   });
   return (
-    <Stack gap="xs" className="card" p="md" pt="xs">
+    <Stack gap="xs" className="card" p="md" pt="xs" style={{ overflowX: 'auto' }}>
       <Heading title="Totals" />
       <FigureTable label="Totals" titles={TITLES} rows={rows} verticalSpacing={8} style={{ whiteSpace: 'nowrap' }} />
       {!isOptimized && <Notice>Press Optimize to see this simulation’s totals.</Notice>}
       <Text size="xs" c="dimmed">
-        Optimize plans both sides alike, from the start of the day. A simulation is never dispatched.
+        Replanned is the same day without your changes, planned alike from its start. The difference is from that.
       </Text>
       <ShortList title="Left out" items={isOptimized ? unassigned : []}>
         {({ order, message }) => (

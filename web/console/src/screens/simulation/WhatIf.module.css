@@ -1,7 +1,7 @@
 .sideBySide {
   display: grid;
   flex: 1;
-  grid-template: minmax(0, 1fr) / 440px minmax(0, 1fr);
+  grid-template: minmax(0, 1fr) / 520px minmax(0, 1fr);
   gap: 24px;
   align-items: start;
   min-height: 440px;

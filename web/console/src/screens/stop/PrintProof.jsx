@@ -4,9 +4,9 @@ import { printOutline } from 'ionicons/icons';
 import { createPortal, flushSync } from 'react-dom';
 import { useClock, useOrg } from '../../api/queries.js';
 import { Press } from '../../components/Buttons.jsx';
-import { capitalize, countOf } from '../../utils/format.js';
+import classes from '../../components/paper.module.css';
+import { capitalize, countOf, joined } from '../../utils/format.js';
 import { formatDate } from '../../utils/org-clock.js';
-import classes from './PrintProof.module.css';
 import { fileQuery, useSource } from './Proofs.jsx';
 import { captionOf, proofsOf, visitFacts } from './visits.js';
 
@@ -67,7 +67,7 @@ export function PrintProof({ stop, visit, isChosen, onChoose }) {
     <div hidden className={isChosen ? classes.page : undefined}>
       <header>
         <h1>{titleOf(stop, visit)}</h1>
-        <p>{[org.name, org.contact.phone, org.contact.email].filter(Boolean).join(' · ')}</p>
+        <p>{joined([org.name, org.contact.phone, org.contact.email])}</p>
       </header>
       <dl>
         {factsOf(stop, visit, proofs, clock).map(([label, value], i) => (

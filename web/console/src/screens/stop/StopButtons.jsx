@@ -1,7 +1,11 @@
 // What a planner can do to a stop in one press, from its panel or from Needs attention.
+import { useDisclosure } from '@mantine/hooks';
 import { arrowUndoOutline } from 'ionicons/icons';
 import { api } from '../../api/http.js';
 import { ActionButton } from '../../components/Actions.jsx';
+import { Dialog } from '../../components/Dialog.jsx';
+import { Offers } from '../plan/Offers.jsx';
+import { FLAGS } from './flags.js';
 
 const QUESTION = {
   title: 'Reopen this stop?',
@@ -9,29 +13,49 @@ const QUESTION = {
   yes: 'Reopen',
 };
 
-/** A miss or a mistaken check-in reopens with no question. */
-export const ReopenButton = ({ stop }) => (
-  <ActionButton
-    size="xs"
-    flex="none"
-    icon={arrowUndoOutline}
-    question={!['missed', 'owed'].includes(stop.state) && QUESTION}
-    action={() => api.post(`/stops/${stop.id}/reopen`)}
-    done="Stop reopened."
-  >
-    Reopen
-  </ActionButton>
+/** Reopens a stop on another van than its own. */
+export const ReopenDialog = ({ stop, onClose }) => (
+  <Dialog title={`Choose a van for ${stop.order.customerName}`} size="lg" onClose={onClose}>
+    <Offers
+      queryKey={['reopen', stop.id]}
+      propose={() => api.post(`/stops/${stop.id}/reopen/proposals`)}
+      none="No other vehicle can take this stop. Give its order a new date instead."
+      label="Reopen"
+      accept={({ vehicleId }) => api.post(`/stops/${stop.id}/reopen`, { vehicleId })}
+      onClose={onClose}
+    />
+  </Dialog>
 );
 
-/** Takes these flags of a stop out of Needs attention. */
-export const SeenButton = ({ stop, flags, ...props }) => (
+/** A miss or a mistaken check-in reopens with no question, unless its van is off the road. */
+export function ReopenButton({ stop }) {
+  const [isChoosing, { open, close }] = useDisclosure();
+  const onRefusal = (error) => (['off_road', 'retired'].includes(error.code) ? open() : Promise.reject(error));
+  return (
+    <>
+      <ActionButton
+        size="xs"
+        flex="none"
+        icon={arrowUndoOutline}
+        question={!['missed', 'owed'].includes(stop.state) && QUESTION}
+        action={() => api.post(`/stops/${stop.id}/reopen`).catch(onRefusal)}
+      >
+        Reopen
+      </ActionButton>
+      {isChoosing && <ReopenDialog stop={stop} onClose={close} />}
+    </>
+  );
+}
+
+/** Takes one kind of flag on these stops out of Needs attention. */
+export const SeenButton = ({ flag, stops, ...props }) => (
   <ActionButton
     size="xs"
     flex="none"
-    aria-label={`Mark as seen: ${flags.map(({ label }) => label).join(', ')}, ${stop.order.customerName}`}
-    action={() => api.post(`/stops/${stop.id}/seen`, { flags: flags.map(({ name }) => name) })}
+    aria-label={`${stops.length > 1 ? 'All seen' : `Seen, ${stops[0].order.customerName}`}: ${FLAGS[flag].label}`}
+    action={() => api.post('/stops/seen', { stopIds: stops.map(({ id }) => id), flags: [flag] })}
     {...props}
   >
-    Seen
+    {stops.length > 1 ? 'All seen' : 'Seen'}
   </ActionButton>
 );

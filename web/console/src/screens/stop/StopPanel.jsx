@@ -99,7 +99,7 @@ function StopDetails({ stop, onSelect }) {
         <Notice
           key={flag.name}
           tone={flag.seen ? 'neutral' : 'warning'}
-          action={!flag.seen && <SeenButton stop={stop} flags={[flag]} variant="white" />}
+          action={!flag.seen && <SeenButton flag={flag.name} stops={[stop]} variant="white" />}
         >
           {flag.text}
           {flag.name === 'old_address' && bothAddresses(stop)}
@@ -114,6 +114,7 @@ function StopDetails({ stop, onSelect }) {
           ['ETA', state === 'ahead' && stop.etaAt && time(stop.etaAt)],
           ['Phone', stop.currentOrder.customerPhone],
           ['Load', formatNumber(order.load)],
+          ['Needs', order.needs.join(', ')],
           ['Notes', order.notes],
         ]}
       />

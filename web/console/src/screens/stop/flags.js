@@ -15,7 +15,8 @@ const collision = (label, text) => flag(gitCompareOutline, label, text);
 const workedAfter = (change, news) =>
   collision(`Worked after ${change}`, `A driver worked on this stop before hearing that it ${news}.`);
 
-const FLAGS = {
+/** The most pressing come first. */
+export const FLAGS = {
   mistake: flag(
     alertCircle,
     'Checked in by mistake',
@@ -48,7 +49,7 @@ const FLAGS = {
   ),
   left_checked_in: collision(
     'Left checked in',
-    'A former driver checked in here and gave no outcome, so the stop was offered to its new driver.',
+    'A former driver was still checked in here, so the stop was offered to its new driver.',
   ),
 };
 

@@ -1,6 +1,33 @@
+/* What the console prints: a van's route as a `sheet`, and a visit's proof as a `page`. */
 @media print {
-  body:has(> .page) > :not(.page) {
+  body:has(> .page, > .sheet) > :not(.page, .sheet) {
     display: none !important;
+  }
+
+  .sheet {
+    display: block;
+    font-size: 8.5pt;
+    line-height: 1.3;
+
+    ol {
+      padding: 0;
+    }
+  }
+
+  .stop {
+    display: grid;
+    grid-template-columns: 42pt 3fr 104pt 3fr 100pt;
+    gap: 8pt;
+    padding: 4pt 0;
+    border-top: 1px solid var(--input-border);
+    white-space: pre-line;
+    break-inside: avoid;
+
+    p {
+      display: flex;
+      flex-direction: column;
+      margin: 0;
+    }
   }
 
   /* The page is as high as the paper, and the pictures shrink into the room that the text leaves. */
