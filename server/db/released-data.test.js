@@ -70,7 +70,9 @@ test('a worked day that 0.1.0 stored opens whole', async () => {
   ]);
   expect((await viewOf(stops[2])).state).toBe('next');
   expect(await trails()).toMatchObject([{ points: [[7.41, 43.731]] }]);
-  expect((await admin.get(`/plans/${plan.id}/simulations`)).simulations).toHaveLength(1);
+  const { simulations } = await admin.get(`/plans/${plan.id}/simulations`);
+  expect(simulations).toHaveLength(1);
+  expect((await admin.get(`/plans/${simulations[0].id}`)).simulation.orders[0].needs).toEqual([]);
   const { id, customerName } = stops[0].order;
   expect((await admin.get(`/orders?q=${customerName.slice(1)}`)).orders).toMatchObject([{ id }]);
 });
@@ -164,4 +166,13 @@ test('a 0.2.0 visit keeps its van when its driver has swapped routes since', asy
     update routes set driverId = (select driverId from swapped where swapped.id = routes.id);`;
   const { stops } = await startOn('bad-day-0.2.0.sql', { at: '2027-03-18T08:16:00.000Z', edit });
   expect(stops[0].earlierVisits).toMatchObject([{ driver: { displayName: 'Driver 1' }, vehicle: stops[0].vehicle }]);
+});
+
+test("0.2.0's ETA scores still count, with no promises", async () => {
+  const band = { forecasts: 2, errorMs: 6 * MINUTE, formulaErrorMs: 0, inRange: 1, rangeMs: 0 };
+  const scores = JSON.stringify({ '2027-03-17': { routes: 1, bands: [band, band] } });
+  const edit = `insert into "etaModels" ("orgId", generation, model, misses, trials, scores, through, "learnedAt")
+    select id, 1, '{"legs":null}', '[]', '[]', '${scores}', '2027-03-17', '2027-03-18T00:00:00.000Z' from orgs;`;
+  const { admin } = await startOn('mid-day-0.2.0.sql', { edit });
+  expect(await admin.get('/eta/accuracy')).toMatchObject({ promises: 0, forecasts: 4, errorMin: 3, coverage: 0.5 });
 });

@@ -20,11 +20,11 @@ function onLegs(standing, learned, legs) {
     estimated ||= legs[arrivals.size].estimated;
     arrivals.set(item.id, Object.assign(item, { estimated }));
   }
-  return { timeline, arrivals, ...learned, roadSecs };
+  return { timeline, arrivals, ...learned };
 }
 
 /**
- * `{ org, route, track, timeline, arrivals, model, pace, roadSecs, asOf, nextTickAt, validUntil, refined }`, or null for no such route.
+ * `{ org, route, track, timeline, arrivals, model, pace, asOf, nextTickAt, validUntil, refined }`, or null for no such route.
  * `arrivals` has the timeline's stops and collections by id, each `estimated` once the way to it has a straight line in it.
  * A snapshot is true until `validUntil`, unless the route changes. If the router was slow, `refined` is the promise of the
  * same snapshot on its road times. The stops of `knownRoute`, if given, are used unless its version has moved on.

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 import { columnTypes, defaulting } from '../portable.js';
 
-// A simulation holds its own copies of vehicles and orders.
+// A simulation holds its own copies of vehicles and orders. Those from 0.1.0 lack a phone too.
 const filled = ({ vehicles, orders }) => ({
   vehicles: vehicles.map((vehicle) => ({ ...vehicle, features: [] })),
-  orders: orders.map((order) => ({ ...order, needs: [] })),
+  orders: orders.map((order) => ({ customerPhone: null, ...order, needs: [] })),
 });
 
 /** A day's score was kept by how many stops ahead each forecast was, and counted no promises. */
