@@ -24,8 +24,10 @@ const ground = (fill) => `<rect width="100" height="100" fill="${fill}"/>`;
 const centred = (size, shapes = ON_BLUE) =>
   `<svg x="${50 - size / 2}" y="${50 - size / 2}" width="${size}" height="${size}" viewBox="0 0 100 100">${shapes}</svg>`;
 
+const ICON = ground(colors.brand) + centred(56);
 const PICTURES = [
-  { name: 'icon.png', px: 1024, shapes: ground(colors.brand) + centred(56) },
+  { name: 'icon.png', px: 1024, shapes: ICON },
+  ...[192, 512].map((px) => ({ name: `../public/icon-${px}.png`, px, shapes: ICON })),
   // Android may crop an adaptive icon to a circle of 61% of its width.
   { name: 'adaptive-icon.png', px: 1024, shapes: centred(44) },
   { name: 'mark.png', px: 480, shapes: ON_BLUE },

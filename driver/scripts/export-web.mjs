@@ -3,9 +3,7 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
-import { generateImageAsync } from '@expo/image-utils';
-import config from '../app.config.js';
-import { appDir, expo } from './expo.mjs';
+import { expo } from './expo.mjs';
 
 const WORKER = 'service-worker.js';
 
@@ -17,21 +15,6 @@ const env = { WEB_BASE_URL: '/driver', EXPO_NO_DOTENV: '1', EXPO_PUBLIC_API_URL:
 // With live bindings every export is a getter and a default import runs at once: an eighth more code, and a slower start.
 expo(['export', '--platform', 'web', '--output-dir', out], { env: { ...env, EXPO_UNSTABLE_LIVE_BINDINGS: '0' } });
 fs.rmSync(path.join(out, 'metadata.json'));
-
-// What a browser needs to put the app on a home screen.
-const icons = [192, 512].map((px) => ({ src: `icon-${px}.png`, sizes: `${px}x${px}`, purpose: 'any maskable' }));
-for (const { src, sizes } of icons) {
-  const [width, height] = sizes.split('x').map(Number);
-  const { source } = await generateImageAsync(
-    { projectRoot: appDir },
-    { src: path.join(appDir, config.icon), width, height, resizeMode: 'cover' },
-  );
-  fs.writeFileSync(path.join(out, src), source);
-}
-const { themeColor } = config.web;
-const look = { display: 'standalone', theme_color: themeColor, background_color: themeColor };
-const manifest = { name: config.name, start_url: './', ...look, icons };
-fs.writeFileSync(path.join(out, 'manifest.webmanifest'), JSON.stringify(manifest));
 
 const files = fs
   .readdirSync(out, { recursive: true })

@@ -1,19 +1,9 @@
-import path from 'node:path';
-import { writeTown } from '../../server/demo/town.js';
-import { importMap } from '../../server/maps/import.js';
 import { driverApp, PHONE as DRIVER_PHONE } from '../support/driver.js';
 import { expect, test } from '../support/fixtures.js';
+import { importTown } from '../support/town.js';
 import { between, headline, PHONE, trackedDay, vanPin } from './customer.js';
 
 test.use(DRIVER_PHONE);
-
-async function importTown(server) {
-  const file = path.join(server.dataDir, 'town.osm.pbf');
-  const town = await writeTown(file);
-  await importMap({ file, dataDir: server.dataDir });
-  await server.restart();
-  return town;
-}
 
 test("as the driver's app moves and delivers, the customer's page goes from scheduled to Delivered", async ({
   server,

@@ -11,7 +11,7 @@ export function MapView(props) {
   return <View testID="street-map" {...props} />;
 }
 
-export const ShapeSource = ({ id, ...props }) => <View testID={id} {...props} />;
+export const Style = ({ json }) =>
+  Object.entries(json.sources).map(([id, { data }]) => <View key={id} testID={id} shape={data} />);
 
-const Undrawn = () => null;
-export { Undrawn as Camera, Undrawn as CircleLayer, Undrawn as LineLayer, Undrawn as SymbolLayer };
+export const Camera = () => null;

@@ -2,14 +2,14 @@
 // no part of the app's download, and its memory is freed when the map is closed.
 import { useEffect, useEffectEvent, useState } from 'react';
 import { words } from '../../i18n';
-import { mapFeatures } from './mapMarks';
+import { routeStyle } from './mapMarks';
 
 export function StreetMap({ shapes, shown, onLoad }) {
   const [page, setPage] = useState(null);
   const loaded = useEffectEvent(onLoad);
   useEffect(() => {
     // With no WebGL, signal or imported map, the drawing stays.
-    page?.defaultView?.showRoute?.(mapFeatures(shapes)).then((hasStreets) => hasStreets && loaded());
+    page?.defaultView?.showRoute?.(routeStyle(shapes)).then((hasStreets) => hasStreets && loaded());
   }, [page, shapes]);
 
   return (

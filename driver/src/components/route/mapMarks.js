@@ -30,17 +30,29 @@ export function mapMarks(route, nextStopId) {
   return { depot, line: [depot, ...marks, depot], marks: [...marks].reverse().sort((a, b) => a.rank - b.rank) };
 }
 
+const DISC = {
+  'circle-radius': ['case', ['>', ['length', ['get', 'label']], 2], 20, 14],
+  'circle-color': ['get', 'fill'],
+  'circle-stroke-color': ['get', 'ink'],
+  'circle-stroke-width': 2,
+};
+const LABEL = { 'text-field': ['get', 'label'], 'text-size': 13, 'symbol-sort-key': ['*', -1, ['get', 'rank']] };
+const LAYERS = [
+  { id: 'route-line', type: 'line', source: 'route', paint: { 'line-color': colors.accent, 'line-width': 3 } },
+  { id: 'stop-discs', type: 'circle', source: 'stops', paint: DISC },
+  { id: 'stop-labels', type: 'symbol', source: 'stops', layout: LABEL, paint: { 'text-color': ['get', 'ink'] } },
+];
+
 const position = ({ lng, lat }) => [lng, lat];
 const feature = (type, coordinates, properties = {}) => ({
   type: 'Feature',
   geometry: { type, coordinates },
   properties,
 });
-const point = (place, { label, fill, ink, rank = 0 }) =>
-  feature('Point', position(place), { label, fill, ink, rank, radius: label.length > 2 ? 20 : 14 });
+const point = (place, { label, fill, ink, rank = 0 }) => feature('Point', position(place), { label, fill, ink, rank });
 
-/** The same as GeoJSON, for a street map, with the `bounds` that it opens on as `[southWest, northEast]`. */
-export function mapFeatures({ depot, line, marks, fix }) {
+/** The same as `sources` and `layers` for Mapbox or MapLibre, with the `bounds` to open on as `[southWest, northEast]`. */
+export function routeStyle({ depot, line, marks, fix }) {
   const { north, east, south, west } = boundsOf(inFrame(marks, [depot]));
   const features = [
     point(depot, { label: words.map.depot, fill: colors.text, ink: colors.surface }),
@@ -49,7 +61,10 @@ export function mapFeatures({ depot, line, marks, fix }) {
   ];
   return {
     bounds: [position({ lng: west, lat: south }), position({ lng: east, lat: north })],
-    line: feature('LineString', line.map(position)),
-    points: { type: 'FeatureCollection', features },
+    sources: {
+      route: { type: 'geojson', data: feature('LineString', line.map(position)) },
+      stops: { type: 'geojson', data: { type: 'FeatureCollection', features } },
+    },
+    layers: LAYERS,
   };
 }
