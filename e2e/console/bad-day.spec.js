@@ -96,7 +96,7 @@ test(
     const app = driverApp(await browser.newPage(PHONE));
     await test.step('the other driver fetches the parcels, while each customer still has a time', async () => {
       await app.signIn(server.url, spare);
-      await expect(app.page.getByText('Van 1')).toBeVisible();
+      await expect(app.page.getByText('From Van 1', { exact: true })).toBeVisible();
       await expect(routeCard(desk, 'Van 2')).not.toContainText('not on the phone yet');
       for (const customer of customers) await expect(customer.getByRole('main')).toContainText(/Estimated arrival/);
       await app.tap('Collected');

@@ -27,7 +27,7 @@ function placedWords(change, time) {
     handed.length > 0 && `${countOf(handed.length, 'stop')} moved to ${someOf(handed.map((one) => one.vehicleName))}`,
     moved.length > handed.length && `${countOf(moved.length - handed.length, 'stop')} moved on the same van`,
   ];
-  return `${list.format(parts.filter(Boolean))}.`;
+  return `${joined(parts, '; ')}.`;
 }
 
 export function changeWords(changes, clock) {

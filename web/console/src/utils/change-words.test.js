@@ -27,7 +27,7 @@ test.each([
   ],
   [
     { added: [stop('Ada')], moved: [handed('Bo', 'Van 1'), handed('Cy', 'Van 2'), stop('Di')] },
-    '1 stop added, 2 stops moved to Van 1 and Van 2, and 1 stop moved on the same van.',
+    '1 stop added; 2 stops moved to Van 1 and Van 2; 1 stop moved on the same van.',
   ],
 ])('changes are put in words (%#)', (changes, words) => {
   expect(changeWords({ ...NOTHING, ...changes }, clock)).toBe(words);

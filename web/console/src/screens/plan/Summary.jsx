@@ -35,15 +35,17 @@ export function Summary({ plan: { totals, routes, estimated, shiftsOver, status,
   const problems = routes.flatMap((route) => route.problems);
   const faults = sentences(problems.filter((problem) => problem.blocking));
   const notes = [
-    lastOptimize && `Last Optimize: ${changeWords(lastOptimize, clock)}`,
     ...sentences(problems.filter((problem) => !problem.blocking)),
     shiftsOver && status === 'dispatched' && SHIFTS_OVER,
     estimated && ESTIMATED,
   ].filter(Boolean);
   return (
-    <Figures label="Totals" figures={figures}>
-      {faults.length > 0 && <Notice tone="warning">{faults.join(' ')}</Notice>}
-      {notes.length > 0 && <Notice>{notes.join(' ')}</Notice>}
-    </Figures>
+    <>
+      <Figures label="Totals" figures={figures}>
+        {faults.length > 0 && <Notice tone="warning">{faults.join(' ')}</Notice>}
+        {notes.length > 0 && <Notice>{notes.join(' ')}</Notice>}
+      </Figures>
+      {lastOptimize && <Notice py={4}>Last Optimize: {changeWords(lastOptimize, clock)}</Notice>}
+    </>
   );
 }
