@@ -24,6 +24,35 @@
       #root {
         display: flex;
       }
+      /* For src/components/ui/elements.web.js. With :where, any style that a component gives wins. */
+      :where(.view, .text) {
+        position: relative;
+        box-sizing: border-box;
+        min-width: 0;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+        background: none;
+        text-align: start;
+      }
+      :where(.view) {
+        display: flex;
+        flex: 0 0 auto;
+        flex-direction: column;
+        align-items: stretch;
+        min-height: 0;
+      }
+      :where(.text) {
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      button {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      button:enabled:active {
+        opacity: 0.7;
+      }
     </style>
   </head>
   <body>

@@ -1,6 +1,5 @@
 // The session decides which screens exist. Tabs are the base, and a stop's tasks are pushed over them.
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { NoticeLine } from '../components/route/NoticeLine';
 import { Trouble } from '../components/Trouble';
 import { noteUncovering } from '../components/ui/DoubleTap';
@@ -12,16 +11,16 @@ import { RouteMapScreen } from '../screens/RouteMapScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { actions, useSession, useSettings } from '../store';
 import { colors } from '../theme';
-import { pushedScreenOptions, screenLayout } from './covered';
 import { linking } from './linking';
+import { createStack } from './navigators';
 import { Photo, Proof, Scanner, Signature, StopDetail } from './stopScreens';
 import { Tabs } from './Tabs';
 
-const Stack = createNativeStackNavigator();
+const Stack = createStack();
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 const TITLE = { formatter: () => words.signIn.title };
-const PUSHED = { headerShown: false, ...pushedScreenOptions };
+const PUSHED = { headerShown: false };
 
 export function RootNavigator() {
   const status = useSession((session) => session.status);
@@ -32,7 +31,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={THEME} linking={linking} documentTitle={TITLE} onStateChange={noteUncovering}>
       <ScreenNotice value={signedIn && warned ? NoticeLine : null}>
-        <Stack.Navigator screenOptions={PUSHED} screenLayout={screenLayout}>
+        <Stack.Navigator screenOptions={PUSHED}>
           {!signedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
           {signedIn && !warned && <Stack.Screen name="BatteryWarning" component={BatteryWarningScreen} />}
           {signedIn && warned && (

@@ -1,6 +1,8 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CheckOutDock } from '../components/route/CheckOutDock';
+import { View } from '../components/ui/elements';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
@@ -9,6 +11,7 @@ import { useStopNavigation } from '../screens/useStopNavigation';
 import { useRoutes, useStop, useUnsentCount } from '../store';
 import { bottomBarHeight, colors, radii, tabOverlap, tones } from '../theme';
 
+const PREPARE_AFTER_MS = 300;
 const MAX_BADGE = 99;
 const TABS = {
   Today: { icon: 'home', label: words.today.title },
@@ -42,11 +45,18 @@ const Tab = memo(function Tab({ name, badge, selected, navigation }) {
 
 function CheckOut() {
   const stop = useStop(useRoutes((routes) => routes.checkOutStopId));
-  const { goOn } = useStopNavigation();
+  const nextStopId = useRoutes((routes) => routes.checkOutStopId && routes.nextStopId);
+  const { goOn, prepareStop } = useStopNavigation();
+  // Check out opens the next stop, which is drawn out of sight while the driver walks back to the van.
+  useEffect(() => {
+    const timer = nextStopId && setTimeout(() => prepareStop(nextStopId), PREPARE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [nextStopId, prepareStop]);
   return stop ? <CheckOutDock key={stop.id} stop={stop} onCheckedOut={goOn} /> : null;
 }
 
-export function TabBar({ state, navigation, insets }) {
+export function TabBar({ state, navigation }) {
+  const insets = useSafeAreaInsets();
   const unsent = useUnsentCount();
   const shown = state.routes[state.index].name;
   const underDock = useRoutes((routes) => Boolean(routes.checkOutStopId));
@@ -71,8 +81,8 @@ export function TabBar({ state, navigation, insets }) {
 const MARGIN = 7;
 
 const styles = StyleSheet.create({
-  foot: { marginTop: -tabOverlap - MARGIN, pointerEvents: 'box-none' },
-  docked: { backgroundColor: colors.page, pointerEvents: 'auto' },
+  foot: { marginTop: -tabOverlap - MARGIN },
+  docked: { backgroundColor: colors.page },
   bar: {
     height: bottomBarHeight - 2 * MARGIN,
     flexDirection: 'row',

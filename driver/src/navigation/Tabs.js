@@ -1,5 +1,4 @@
 // The three tabs, under one header and one notice line.
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { CallOffice } from '../components/route/CallOffice';
 import { LocationMark } from '../components/route/Location';
 import { Header } from '../components/ui/Header';
@@ -9,10 +8,10 @@ import { SettingsScreen } from '../screens/SettingsScreen';
 import { StopsScreen } from '../screens/StopsScreen';
 import { TodayScreen } from '../screens/TodayScreen';
 import { useRoutes } from '../store';
-import { screenLayout } from './covered';
+import { createTabs } from './navigators';
 import { TabBar } from './TabBar';
 
-const Tab = createBottomTabNavigator();
+const Tab = createTabs();
 const NO_HEADER = { headerShown: false };
 
 const TabsHeader = () => (
@@ -24,7 +23,7 @@ const TabsHeader = () => (
 
 export const Tabs = () => (
   <Screen head={<TabsHeader />}>
-    <Tab.Navigator screenOptions={NO_HEADER} screenLayout={screenLayout} tabBar={(props) => <TabBar {...props} />}>
+    <Tab.Navigator screenOptions={NO_HEADER} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Today" component={TodayScreen} />
       <Tab.Screen name="Stops" component={StopsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />

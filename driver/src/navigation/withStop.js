@@ -1,11 +1,12 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { showToast } from '../components/ui/Toast';
 import { words } from '../i18n';
 import { useSession, useStop } from '../store';
 
 /** Gives a screen the stop that its route names, fresh for each stop, and leaves it if the planner takes the stop away. */
-export const withStop = (StopScreen) =>
-  function WithStop({ navigation, route }) {
+export const withStop = (StopScreen) => {
+  const Screen = memo(StopScreen);
+  return function WithStop({ navigation, route }) {
     const stop = useStop(route.params.stopId);
     const signedIn = useSession((session) => session.status === 'signedIn');
     const gone = signedIn && !stop;
@@ -16,5 +17,6 @@ export const withStop = (StopScreen) =>
       navigation.popTo('Tabs', { screen: 'Stops' });
     }, [gone, navigation]);
 
-    return stop ? <StopScreen key={stop.id} navigation={navigation} stop={stop} /> : null;
+    return stop ? <Screen key={stop.id} navigation={navigation} stop={stop} /> : null;
   };
+};

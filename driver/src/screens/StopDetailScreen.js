@@ -2,7 +2,7 @@ import { isByAnotherDriver, nextStep } from '@route-manager/core/driver-stop';
 import { missingProof } from '@route-manager/core/proof-policy';
 import { isAhead, stateOf } from '@route-manager/core/stop-state';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAction } from '../components/hooks/useAction';
 import { useHandover } from '../components/hooks/useHandover';
 import { useWallClock } from '../components/hooks/useOrgTime';
@@ -14,6 +14,7 @@ import { StatusSheet } from '../components/stop/StatusSheet';
 import { StepRefusal } from '../components/stop/StepRefusal';
 import { StopCard, StopFacts } from '../components/stop/StopCard';
 import { StopTasks } from '../components/stop/StopTasks';
+import { View } from '../components/ui/elements';
 import { Header } from '../components/ui/Header';
 import { Button, MainButton } from '../components/ui/Button';
 import { Dock } from '../components/ui/Dock';
@@ -70,11 +71,12 @@ export function StopDetailScreen({ navigation, stop }) {
     outcome: {
       label: words.stop.complete(orders),
       icon: 'checkmark-circle',
-      take: (answer) => actions.complete(stopId, answer).then(showStops),
+      take: (answer) => actions.complete(stopId, answer),
+      move: showStops,
     },
-    checkOut: { label: words.stops.checkOut, icon: 'exit-outline', take: () => actions.checkOut(stopId).then(goOn) },
+    checkOut: { label: words.stops.checkOut, icon: 'exit-outline', take: () => actions.checkOut(stopId), move: goOn },
   }[step];
-  const takeStep = (answer) => run(() => inOneDraw(() => main.take(answer)));
+  const takeStep = (answer) => run(() => inOneDraw(() => main.take(answer), main.move));
 
   // A refusal for lack of proof lapses once the proof is there, and brings the missing rows into view meanwhile.
   const lacking = error?.code === 'proof_missing' && policy ? missingProof(policy, proofs) : [];

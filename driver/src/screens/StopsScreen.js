@@ -1,9 +1,10 @@
 import { isOpen } from '@route-manager/core/stop-state';
 import { memo, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useShownRoute } from '../components/hooks/useShownRoute';
 import { StopList } from '../components/route/StopList';
 import { Button, IconButton } from '../components/ui/Button';
+import { View } from '../components/ui/elements';
 import { Field } from '../components/ui/Field';
 import { Text } from '../components/ui/Text';
 import { words } from '../i18n';

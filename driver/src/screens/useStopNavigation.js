@@ -15,6 +15,7 @@ export function useStopNavigation() {
     }
     return {
       openStop,
+      prepareStop: (stopId) => navigation.isFocused() && navigation.preload('StopDetail', { stopId }),
       showMap: () => navigation.navigate('RouteMap'),
       showLoadCheck: () => navigation.navigate('LoadCheck'),
       showStops: () => showTab('Stops'),

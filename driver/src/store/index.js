@@ -24,11 +24,12 @@ const holdable = (store) => ({
   },
 });
 
-/** Tells the screens of what a brief `task` changed only once it is over. */
-export async function inOneDraw(task) {
+/** Tells the screens of what a brief `task` changed only once it is over, along with the move that it leads to. */
+export async function inOneDraw(task, move) {
   holds += 1;
   try {
-    return await task();
+    const result = await task();
+    move?.(result);
   } finally {
     holds -= 1;
     waiting.forEach((listener) => listener());

@@ -1,10 +1,11 @@
 // The one slim line that all notices share. It has the most urgent and its answer, names the rest, and opens to all in full.
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { Fragment, memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { words } from '../../i18n';
 import { fills, gutter, tones } from '../../theme';
 import { Button, IconButton } from '../ui/Button';
+import { View } from '../ui/elements';
 import { Icon } from '../ui/Icon';
 import { Notice, useAnnouncement } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';

@@ -1,9 +1,10 @@
 import { kmInWords } from '@route-manager/core/distance-words';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { words } from '../../i18n';
 import { useRoutes } from '../../store';
 import { card, colors } from '../../theme';
+import { View } from '../ui/elements';
 import { Text } from '../ui/Text';
 
 const Figure = ({ label, value }) => (

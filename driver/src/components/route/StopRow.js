@@ -1,6 +1,6 @@
 import { isAhead, isOpen } from '@route-manager/core/stop-state';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { words } from '../../i18n';
 import { useEta } from '../../store';
 import { colors, fills, textScale, tones } from '../../theme';
@@ -8,6 +8,7 @@ import { shortAddress } from '../../utils/format';
 import { useTimeText, useWindowText } from '../hooks/useOrgTime';
 import { statusLook } from '../stop/statusLook';
 import { Chip } from '../ui/Chip';
+import { View } from '../ui/elements';
 import { Numeral } from '../ui/Steps';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';

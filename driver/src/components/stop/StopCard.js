@@ -1,6 +1,6 @@
 import { callUrl } from '@route-manager/core/call-url';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { words } from '../../i18n';
 import { card, colors, radii, tones } from '../../theme';
 import { shortAddress } from '../../utils/format';
@@ -8,6 +8,7 @@ import { usePromiseText, useWindowText } from '../hooks/useOrgTime';
 import { Eta } from '../route/StopRow';
 import { IconButton } from '../ui/Button';
 import { Chip } from '../ui/Chip';
+import { View } from '../ui/elements';
 import { Fact } from '../ui/Fact';
 import { Text } from '../ui/Text';
 import { dial } from './handOff';

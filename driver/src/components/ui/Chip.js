@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { fills, radii, tones } from '../../theme';
+import { View } from './elements';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

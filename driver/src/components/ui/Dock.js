@@ -1,6 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { bottomBarHeight, colors, gutter } from '../../theme';
+import { View } from './elements';
 
 /** Pins the main button to the bottom, with a `bar` of lesser actions under it where a tab screen has its tabs. */
 export function Dock({ bar, children }) {

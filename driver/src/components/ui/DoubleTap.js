@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
-const SETTLE_MS = 500;
+export const SETTLE_MS = 500;
 const SHIELD_SIZE = 64;
 
 const useTaps = create(() => ({ spot: null }));
@@ -25,12 +25,7 @@ export function shieldSpotOf(press) {
 /** Goes last in each window: the app's own, and a sheet's. */
 export function TapShield() {
   const spot = useTaps((taps) => taps.spot);
-  if (!spot) return null;
-  return (
-    <View style={styles.window}>
-      <View style={[styles.shield, spot]} collapsable={false} onStartShouldSetResponder={() => true} />
-    </View>
-  );
+  return spot && <View style={[styles.shield, spot]} collapsable={false} onStartShouldSetResponder={() => true} />;
 }
 
 /** True once half a second has passed since `meaning` changed and since anything was uncovered. */
@@ -54,6 +49,5 @@ export function useSettled(meaning) {
 }
 
 const styles = StyleSheet.create({
-  window: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   shield: { position: 'absolute', width: SHIELD_SIZE, height: SHIELD_SIZE },
 });

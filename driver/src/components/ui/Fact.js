@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors } from '../../theme';
+import { View } from './elements';
 import { Text } from './Text';
 
 /** One labelled line of a record, left out when it has no value. A long value drops under its label. */

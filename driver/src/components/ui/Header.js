@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { words } from '../../i18n';
 import { colors, gutter } from '../../theme';
 import { IconButton } from './Button';
+import { View } from './elements';
 import { Text } from './Text';
 
 /** The white head of a screen. With no way back, the title is a name, in blue. `children` are its buttons. */

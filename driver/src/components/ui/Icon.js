@@ -1,7 +1,8 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, inks } from '../../theme';
+import { Text } from './elements';
 
 /**
  * Always beside a word or inside a labelled control, so screen readers skip it. It is a plain letter of the icon font,
@@ -9,7 +10,7 @@ import { colors, inks } from '../../theme';
  */
 export const Icon = memo(function Icon({ name, size = 'medium', color = colors.accent }) {
   return (
-    <Text allowFontScaling={false} style={[styles.icon, styles[size], inks[color]]} aria-hidden>
+    <Text maxFontSizeMultiplier={1} style={[styles.icon, styles[size], inks[color]]} aria-hidden>
       {name in Ionicons.glyphMap ? String.fromCodePoint(Ionicons.glyphMap[name]) : '?'}
     </Text>
   );

@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { describeError } from '../../i18n';
 import { fills, gap, tones } from '../../theme';
 import { Button } from './Button';
+import { View } from './elements';
 import { Icon } from './Icon';
 import { Text } from './Text';
 

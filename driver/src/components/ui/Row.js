@@ -1,12 +1,13 @@
 // A grouped list: one white card of rows, with hairlines between them.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View as MeasuredView } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { card, colors, fills, gap, tones } from '../../theme';
+import { View } from './elements';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export const Group = (props) => <View style={styles.group} {...props} />;
+export const Group = (props) => <MeasuredView style={styles.group} {...props} />;
 
 /** For anything in a group. The card's edge hides the first one's line. */
 export const ruled = { marginTop: -1, borderTopWidth: 1, borderTopColor: colors.hairline };

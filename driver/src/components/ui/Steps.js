@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, fills, gap, radii, tones } from '../../theme';
+import { View } from './elements';
 import { Group, ruled } from './Row';
 import { Text } from './Text';
 

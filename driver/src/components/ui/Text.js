@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet, Text as NativeText } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, inks, typography } from '../../theme';
+import { Text as NativeText } from './elements';
 
 /** `heading` is a level, for screen readers. */
 export const Text = memo(function Text({ variant = 'body', color = colors.text, heading, style, ...rest }) {
@@ -23,7 +24,7 @@ export const SectionTitle = ({ children }) => (
 );
 
 const variants = StyleSheet.create(
-  Object.fromEntries(Object.entries(typography).map(([name, { style }]) => [name, { ...style, minWidth: 0 }])),
+  Object.fromEntries(Object.entries(typography).map(([name, { style }]) => [name, style])),
 );
 
 const styles = StyleSheet.create({

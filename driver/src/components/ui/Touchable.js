@@ -1,28 +1,24 @@
-import { useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import { touchTarget } from '../../theme';
-import { shieldSpotOf, useSettled } from './DoubleTap';
+import { SETTLE_MS, shieldSpotOf, useSettled } from './DoubleTap';
+import { Button } from './elements';
 
 function Plain({ style, onPress, ...rest }) {
   function press(event) {
-    shieldSpotOf(event);
     onPress();
+    shieldSpotOf(event);
   }
-  return (
-    <Pressable
-      role="button"
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-      onPress={press}
-      {...rest}
-    />
-  );
+  return <Button role="button" style={[styles.target, style]} onPress={press} {...rest} />;
 }
 
 function Guarded({ guard, disabled, onPress, ...rest }) {
-  const [presses, setPresses] = useState(0);
-  const settled = useSettled(`${presses} ${guard}`);
+  const settled = useSettled(guard);
+  const justPressed = useRef(false);
   function press() {
-    setPresses(presses + 1);
+    if (justPressed.current) return;
+    justPressed.current = true;
+    setTimeout(() => (justPressed.current = false), SETTLE_MS);
     onPress();
   }
   return <Plain disabled={disabled || !settled} onPress={press} {...rest} />;
@@ -35,7 +31,4 @@ function Guarded({ guard, disabled, onPress, ...rest }) {
  */
 export const Touchable = ({ guard, ...rest }) => (guard ? <Guarded guard={guard} {...rest} /> : <Plain {...rest} />);
 
-const styles = StyleSheet.create({
-  target: { minWidth: touchTarget, minHeight: touchTarget },
-  pressed: { opacity: 0.7 },
-});
+const styles = StyleSheet.create({ target: { minWidth: touchTarget, minHeight: touchTarget } });
