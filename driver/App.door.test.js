@@ -218,6 +218,18 @@ describe('A real round', () => {
     expect(sent(server)).toEqual(['heading', 'collected']);
   });
 
+  test('a call at the depot is listed in its place, and is next once the stops before it are made', async () => {
+    await openApp(({ route }) =>
+      Object.assign(handedOver(route.stops[2]), { vehicleId: null, vehicleName: 'the depot', beforeStopId: 'stop-2' }),
+    );
+    shows('Collect from the depot');
+    for (const name of ['Open stop', 'Check in', 'Complete', 'Check out']) await tap(name);
+    shows('From the depot');
+    expect(screen.queryByText(/^Next: stop/)).toBeNull();
+    await tap('Collected');
+    shows('Next: stop 2');
+  });
+
   test('a check-in by mistake is still owed, and an outcome far from the door says so', async () => {
     await atTheDoor(({ org, route }) => {
       org.contact = { phone: '020 7946 0018' };

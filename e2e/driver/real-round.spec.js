@@ -189,6 +189,31 @@ test(
   },
 );
 
+test('A van that is off the road says who is coming for its parcels, and never that it has finished', async ({
+  app,
+  page,
+  server,
+}) => {
+  const { admin, drivers, plan, routes } = await dispatchedDay(server, { stops: 4, vans: 2 });
+  const [taker, broken] = routes;
+  await admin.patch(`/vehicles/${taker.vehicleId}`, { capacity: 100 });
+  await app.signIn(server.url, drivers[1]);
+  await expect(page.getByText(/^(Leave at|Time to leave)/)).toBeVisible();
+  await catchLinks(page);
+  await app.tap('Navigate');
+  await expect(page.getByText(/^(Leave at|Time to leave)/)).toBeHidden();
+  await app.expectPending(0);
+  await app.tab('Today').click();
+
+  await admin.post(`/plans/${plan.id}/hand-over`, { vehicleId: broken.vehicleId });
+
+  await expect(app.heading(/^Coming to collect \d orders? from you/)).toBeVisible();
+  await expect(page.getByText('Van 2 is off the road')).toBeVisible();
+  for (const { order } of broken.stops)
+    await expect(page.getByText(new RegExp(`^Stop \\d · ${order.customerName} · `))).toBeVisible();
+  await expect(page.getByText('Route finished')).toBeHidden();
+});
+
 test('A double tap on Discard, Save signature, Remove, Done or the shutter goes no further than one tap', async ({
   app,
   page,

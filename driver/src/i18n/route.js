@@ -76,6 +76,7 @@ export const collect = {
   stops: (numbers) => `For ${stopsNumbered(numbers)}`,
   named: (vehicle) => `Collect from ${vehicle}`,
   coming: (n) => `Coming to collect ${count(n, 'order')} from you`,
+  notice: (vehicle) => `${vehicle} is coming for parcels. See Today.`,
   noTime: 'No time yet',
   parcel: ({ number, customerName, reference, barcodes }) =>
     [number && `Stop ${number}`, customerName, someOf(barcodes, 3) ?? reference].filter(Boolean).join(' · '),

@@ -81,6 +81,8 @@ export function createHttp({ device, clock, serverUrl, onContact }) {
 
   return async function request({ isAnswer, quiet = false, ...options }) {
     if (!serverUrl()) throw new Failure('no_server');
+    const drawing = device.afterDraw?.();
+    if (drawing) await drawing;
     const sent = clock.stamp();
     const response = await exchange(options, sent.at);
     if (options.signal?.aborted) throw new Failure('cancelled');

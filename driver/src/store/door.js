@@ -167,12 +167,12 @@ export function createDoor(day, { outbox, routes }) {
         await closeVisit(found, [outcomeOf(found.stop, found.visit.proofs, fields)]);
       }),
 
-    /** Resolves to the next stop's id, or null when none is left or the van has parcels to collect first. */
+    /** Resolves to the next stop's id, or null when none is left, or the van is off the road or has parcels to collect first. */
     checkOut: (stopId) =>
       atStep(stopId, ['checkOut', null], async (found) => {
         if (nextStep(found.stop) === 'checkOut') await record(found, { type: 'checkout' });
         const route = routeOf(found);
-        return (route && (checkedInStop(route.stops) ?? callsOf(route)[0]?.stop)?.id) ?? null;
+        return (route && (checkedInStop(route.stops) ?? (route.offRoad ? null : callsOf(route)[0]?.stop))?.id) ?? null;
       }),
   };
 

@@ -1,16 +1,19 @@
 // All that the screens use: a hook for each store, and the actions.
 import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { device } from '../services/device';
 import { offers, reload } from '../services/offers';
 import { createEngine } from './engine.js';
 import { NO_VISIT } from './route-view.js';
 
-const engine = createEngine(device);
-
 // A tap that records something and then changes screen would draw twice: the screen that it is leaving, and the next.
 let holds = 0;
 const waiting = new Set();
+
+// A browser makes requests on the thread that draws, so one that such a tap causes waits until its screen is up.
+const afterDraw = () => holds > 0 && Platform.OS === 'web' && new Promise((resolve) => setTimeout(resolve, 150));
+const engine = createEngine({ ...device, afterDraw });
 
 /** The store as the screens see it. Its state is always current, and only the notice of a change can wait. */
 const holdable = (store) => ({

@@ -51,6 +51,7 @@ export function createPoller({ api, device, signal, inBackground }, { routes, et
       if (isAhead || hasGoneBack(known, reply.route ?? reply)) return fetchList();
       routes.receiveOrg(reply.org);
       if (reply.route) routes.cache.receive(reply.route);
+      routes.cache.receivePickups(routeId, reply.pickups);
       receiveEtas(routeId, reply);
     }
   }

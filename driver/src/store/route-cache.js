@@ -109,6 +109,12 @@ export function createRouteCache({ device, rows, clock, stores, owner, signal, i
 
     entries: () => [...entries.values()].sort((a, b) => Date.parse(a.route.departAt) - Date.parse(b.route.departAt)),
     receive,
+    /** Who is coming to this van for parcels. That needs no new version, and does not wait for the end of a visit. */
+    receivePickups(routeId, pickups) {
+      const entry = entries.get(routeId);
+      if (!entry || !pickups || JSON.stringify(pickups) === JSON.stringify(entry.route.pickups ?? [])) return;
+      put({ ...entry, route: { ...entry.route, pickups }, held: entry.held && { ...entry.held, pickups } });
+    },
     /** For a server that has gone back: what is on screen stays, but gives way to whatever the server says next. */
     rewind: () =>
       Promise.all(

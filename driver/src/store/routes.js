@@ -66,7 +66,9 @@ export function createRoutes(day, outbox) {
     const entries = org ? cache.entries() : [];
     const views = entries.map((entry) => viewOf(entry.route));
     const cached = views.map((view) => view.route);
-    const routes = cached.filter(({ stops }) => stops.length > 0);
+    const routes = cached.filter(
+      ({ stops, gone, offRoad, pickups }) => stops.length > 0 || (!gone && (offRoad || pickups?.length > 0)),
+    );
     const now = clock.now();
     const today = org && dateAt(org, now);
     const { route, worked } = pick(routes, { today, now });

@@ -5,7 +5,7 @@ import { MINUTE } from '@route-manager/core/time';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { words } from '../../i18n';
-import { actions, useEta, useRoutes, useTimeline } from '../../store';
+import { actions, useEta, useOutbox, useRoutes, useTimeline } from '../../store';
 import { colors, radii } from '../../theme';
 import { shortAddress } from '../../utils/format';
 import { usePromiseText, useTimeText, useWindowText } from '../hooks/useOrgTime';
@@ -51,7 +51,7 @@ const Hero = ({ heading, title, subtitle, facts = [], main, other }) => (
 /** Null once the van has set off. */
 function useTimeToLeave() {
   const at = useTimeline((timeline) => {
-    if (!timeline || timeline.hasLeft || timeline.visited.length > 0) return null;
+    if (!timeline || timeline.hasLeft) return null;
     return timeline.departAt - timeline.now < MINUTE ? 'now' : timeline.departAt;
   });
   const time = useTimeText(at !== 'now' && at);
@@ -116,7 +116,8 @@ export function CollectionRow({ collection }) {
 
 /** Another driver is coming to this van for some of its parcels. */
 function Pickup({ vehicleName, driverName, driverPhone, etaAt, stops }) {
-  const eta = useTimeText(etaAt);
+  // With no signal, the last time heard may be long out of date.
+  const eta = useTimeText(useOutbox(({ offline }) => !offline && etaAt));
   const url = callUrl(driverPhone);
   return (
     <Hero
@@ -151,9 +152,7 @@ export function WhereToGo({ route, next, onOpen }) {
       {next?.collection && <Collection collection={next.collection} />}
       {next?.stop && <NextStop {...next} isHeading={route.said.heading?.stopId === next.id} onOpen={onOpen} />}
       <RouteEnd route={route} />
-      {route.pickups?.map((pickup) => (
-        <Pickup key={pickup.id} {...pickup} />
-      ))}
+      {!route.gone && route.pickups?.map((pickup) => <Pickup key={pickup.id} {...pickup} />)}
     </>
   );
 }

@@ -111,10 +111,12 @@ export function useTaskNotices(stopId) {
 
 export function useStopNotices(stopId) {
   const change = useRoutes((routes) => routes.change);
+  const pickup = useRoutes(({ route }) => !route?.gone && route?.pickups?.[0]);
   return [
     ...useTaskNotices(stopId),
     useFarFromDoor(stopId),
     change && changeNotice(change),
+    pickup && { tone: 'info', icon: 'cube-outline', text: words.collect.notice(pickup.vehicleName) },
     useLostRecording(),
     useBreak(),
     useOffline(),
