@@ -35,7 +35,7 @@ export const served = (stop) =>
   Object.assign(stop, { status: 'Completed', checkInAt: toIso(NOW), outcomeAt: toIso(NOW), checkOutAt: toIso(NOW) });
 export const makeFlats = ({ stops }, count) => stops.slice(0, count).forEach(({ order }) => (order.lat = 43.01));
 export const handedOver = (stop) =>
-  (stop.collectFrom = { id: 'collection-1', lat: 43.2, lng: 7.6, vehicleName: 'Van 2' });
+  (stop.collectFrom = { id: 'collection-1', lat: 43.2, lng: 7.6, vehicleId: 'van-2', vehicleName: 'Van 2' });
 export const tomorrows = (route) => ({
   ...route,
   id: 'route-2',

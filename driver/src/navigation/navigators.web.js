@@ -37,9 +37,9 @@ export const createStack = createNavigatorFactory(StackNavigator);
 export const createTabs = createNavigatorFactory(TabNavigator);
 
 const styles = StyleSheet.create({
-  tabs: { flex: 1 },
-  layer: { position: 'absolute', inset: 0, zIndex: 1, contain: 'strict' },
-  covered: { zIndex: 0, contentVisibility: 'hidden' },
+  tabs: { flex: 1, zIndex: 0 },
+  layer: { position: 'absolute', inset: 0, contain: 'strict' },
+  covered: { zIndex: -1, contentVisibility: 'hidden' },
   // It is laid out already, so showing it only has to paint it.
   preloaded: { visibility: 'hidden' },
 });

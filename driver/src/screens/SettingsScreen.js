@@ -45,7 +45,6 @@ function SignOut() {
           title={settings.signOutQuestion}
           body={unsent > 0 ? settings.signOutUnsent(unsent) : settings.signOutPlain}
           confirm={settings.signOut}
-          icon="log-out-outline"
           danger
           cancel={settings.stay}
           onConfirm={signOut}

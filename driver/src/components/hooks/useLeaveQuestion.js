@@ -26,7 +26,6 @@ export function useLeaveQuestion(title, unsaved) {
     <ConfirmSheet
       title={title}
       confirm={words.discard}
-      icon="trash-outline"
       danger
       cancel={words.keep}
       onConfirm={discard}

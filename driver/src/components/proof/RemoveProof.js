@@ -21,7 +21,6 @@ export function RemoveProof({ proof, name }) {
           title={`${words.proof.removeNamed(name)}?`}
           body={words.proof.removeBody}
           confirm={words.proof.remove}
-          icon="trash-outline"
           danger
           onConfirm={remove}
           onClose={() => setAsking(false)}

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { words } from '../../i18n';
 import { actions } from '../../store';
-import { colors, radii, tones } from '../../theme';
+import { colors, tones } from '../../theme';
 import { formatSeconds } from '../../utils/format';
 import { lazyModule } from '../hooks/lazyModule';
 import { useAction } from '../hooks/useAction';
@@ -57,9 +57,7 @@ function Recording({ useRecording, stopId, onClose }) {
   return (
     <Sheet title={proof.kinds.voice} onClose={live ? stop : onClose} unsaved={Boolean(error)} footer={footer}>
       <View style={styles.meter}>
-        <View style={[styles.disc, { backgroundColor: tone.ground }]}>
-          <Icon name="mic" size="large" color={tone.text} />
-        </View>
+        <Icon name="mic" size="large" color={tone.text} />
         <Text variant="label" role="status" color={tone.text}>
           {take ? proof.recorded : live ? proof.recording : proof.starting}
         </Text>
@@ -89,6 +87,5 @@ export function VoiceSheet(props) {
 
 const styles = StyleSheet.create({
   meter: { alignItems: 'center', gap: 6 },
-  disc: { width: 80, height: 80, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
   digits: { fontVariant: ['tabular-nums'] },
 });

@@ -84,7 +84,7 @@ export const NoticeLine = memo(function NoticeLine() {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 4, paddingHorizontal: gutter },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8, paddingVertical: 3, paddingHorizontal: gutter },
   texts: { flex: 1 },
   action: { maxWidth: '36%', paddingLeft: 0 },
 });

@@ -35,7 +35,6 @@ function RefusedItem({ item }) {
           title={settings.discardQuestion}
           body={settings.discardWhy(title)}
           confirm={words.discard}
-          icon="trash-outline"
           danger
           cancel={words.keep}
           onConfirm={discard}

@@ -11,14 +11,6 @@ import { Field } from '../ui/Field';
 import { ErrorNotice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 
-const ICONS = {
-  customer: 'person-outline',
-  someone_else: 'people-outline',
-  neighbour: 'home-outline',
-  reception: 'business-outline',
-  safe_place: 'shield-checkmark-outline',
-};
-
 /** Who or what the delivery was left with. The usual details take one tap, since a driver can rarely type. */
 export function HandoverSheet({ stopId, saved, onClose }) {
   const [to, setTo] = useState(saved?.to ?? null);
@@ -46,7 +38,7 @@ export function HandoverSheet({ stopId, saved, onClose }) {
 
   return (
     <Sheet title={handover.title} onClose={onClose} unsaved={isTyped && detail !== saved?.detail} footer={footer}>
-      <Choices label={handover.title} labels={HANDOVERS} icons={ICONS} chosen={to} onChoose={choose} />
+      <Choices label={handover.title} labels={HANDOVERS} chosen={to} onChoose={choose} />
       <Field
         label={handover.detail}
         value={detail}

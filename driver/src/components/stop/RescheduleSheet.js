@@ -10,18 +10,6 @@ import { MainButton } from '../ui/Button';
 import { ErrorNotice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 
-const ICONS = {
-  nobody_home: 'home-outline',
-  no_access: 'lock-closed-outline',
-  wrong_address: 'map-outline',
-  refused: 'hand-left-outline',
-  damaged: 'warning-outline',
-  missing_parcel: 'cube-outline',
-  out_of_time: 'hourglass-outline',
-  checked_in_by_mistake: 'arrow-undo-outline',
-  other: 'ellipsis-horizontal',
-};
-
 export function RescheduleSheet({ stopId, onRescheduled, onClose }) {
   const [reason, setReason] = useState(null);
   const [note, setNote] = useState('');
@@ -47,13 +35,7 @@ export function RescheduleSheet({ stopId, onRescheduled, onClose }) {
 
   return (
     <Sheet title={words.reschedule.title} onClose={onClose} unsaved={Boolean(note.trim())} footer={footer}>
-      <Choices
-        label={words.status.reason}
-        labels={RESCHEDULE_REASONS}
-        icons={ICONS}
-        chosen={reason}
-        onChoose={choose}
-      />
+      <Choices label={words.status.reason} labels={RESCHEDULE_REASONS} chosen={reason} onChoose={choose} />
       <Field label={words.reschedule.note} value={note} onChangeText={setNote} maxLength={LIMITS.noteChars} multiline />
     </Sheet>
   );

@@ -19,7 +19,6 @@ function OutOfSequence({ stop, ...answers }) {
       title={outOfSequence}
       body={outOfSequenceBody(stop.number, next?.number)}
       confirm={checkInHere}
-      icon="location"
       {...answers}
     />
   );
@@ -39,7 +38,6 @@ export function StepRefusal({ error, stop, onOpenStop, ...answers }) {
           title={laterDay}
           body={laterDayBody(formatDate(error.details.date))}
           confirm={checkInAnyway}
-          icon="location"
           {...answers}
         />
       );

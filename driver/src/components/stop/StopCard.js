@@ -62,7 +62,7 @@ export const StopFacts = memo(function StopFacts({ stop }) {
 });
 
 const styles = StyleSheet.create({
-  card: { ...card, gap: 6, paddingVertical: 10, paddingHorizontal: 14 },
+  card: { ...card, gap: 6, paddingVertical: 8, paddingHorizontal: 14 },
   where: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   address: { flex: 1 },
   when: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8, rowGap: 2 },

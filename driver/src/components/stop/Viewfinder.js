@@ -7,7 +7,6 @@ import { colors, gap, gutter, radii, veils } from '../../theme';
 import { lazyModule } from '../hooks/lazyModule';
 import { usePermission } from '../hooks/usePermission';
 import { Button, IconButton } from '../ui/Button';
-import { Icon } from '../ui/Icon';
 import { Scroll } from '../ui/Screen';
 import { Text } from '../ui/Text';
 
@@ -23,7 +22,7 @@ const NoPicture = ({ text, action }) => (
 );
 
 /**
- * The dark camera panel: back, title pill and torch above the live picture, with `children` drawn over it. It asks for
+ * The dark camera panel: back, title and torch above the live picture, with `children` drawn over it. It asks for
  * the permission, and with no picture to show says why, followed by `advice`. A `caption` shows either way.
  */
 export function Viewfinder({ cameraRef, title, advice, onBack, onCode, onReady, style, caption, children }) {
@@ -51,12 +50,10 @@ export function Viewfinder({ cameraRef, title, advice, onBack, onCode, onReady, 
       <StatusBar style="light" />
       <View style={styles.controls}>
         <IconButton look="veiled" icon="chevron-back" label={words.back} onPress={onBack} />
-        <View style={styles.pill}>
-          <Icon name={onCode ? 'barcode-outline' : 'camera-outline'} color={colors.onBrand} />
-          <Text variant="action" heading={1} color={colors.onBrand} numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
-        </View>
+        <Text variant="title" heading={1} color={colors.onBrand} numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+
         <IconButton
           icon={torch ? 'flashlight' : 'flashlight-outline'}
           label={words.scanner.torch}
@@ -88,16 +85,6 @@ export function Viewfinder({ cameraRef, title, advice, onBack, onCode, onReady, 
 const styles = StyleSheet.create({
   panel: { gap: 6, paddingHorizontal: gutter, backgroundColor: colors.text },
   controls: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
-  pill: {
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 8,
-    paddingVertical: 8,
-    paddingHorizontal: 14,
-    borderRadius: radii.round,
-    backgroundColor: veils.light,
-  },
   title: { flexShrink: 1 },
   unavailable: { opacity: 0.4 },
   picture: { flex: 1, borderRadius: radii.large, overflow: 'hidden', backgroundColor: veils.light },

@@ -5,8 +5,8 @@ import { Button } from './Button';
 // Two columns fit on a 360 dp phone, which keeps the last choice and what follows it on screen.
 const CHOICE_WIDTH = 150;
 
-/** One of a few. `labels` and `icons` are by key. */
-export function Choices({ label, labels, icons, chosen, onChoose }) {
+/** One of a few. `labels` are by key. */
+export function Choices({ label, labels, chosen, onChoose }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.choices}>
       {Object.keys(labels).map((key) => (
@@ -15,7 +15,7 @@ export function Choices({ label, labels, icons, chosen, onChoose }) {
           role="radio"
           aria-checked={key === chosen}
           label={labels[key]}
-          icon={key === chosen ? 'checkmark-circle' : icons[key]}
+          icon={key === chosen ? 'radio-button-on' : 'radio-button-off'}
           look={key === chosen ? 'filled' : 'tinted'}
           onPress={() => onChoose(key)}
           style={styles.choice}

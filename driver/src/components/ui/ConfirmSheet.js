@@ -4,10 +4,10 @@ import { Sheet } from './Sheet';
 import { Text } from './Text';
 
 /** One question, with its answer as the main button. */
-export function ConfirmSheet({ title, body, confirm, icon, danger, cancel = words.cancel, onConfirm, onClose }) {
+export function ConfirmSheet({ title, body, confirm, danger, cancel = words.cancel, onConfirm, onClose }) {
   const footer = (
     <>
-      <MainButton label={confirm} icon={icon} danger={danger} onPress={onConfirm} />
+      <MainButton label={confirm} danger={danger} onPress={onConfirm} />
       <Button label={cancel} look="plain" onPress={onClose} />
     </>
   );

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, gap, radii } from '../../theme';
+import { colors, gap } from '../../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -8,9 +8,7 @@ import { Text } from './Text';
 export function Message({ icon, title, body, action }) {
   return (
     <View style={styles.message}>
-      <View style={styles.disc}>
-        {icon ? <Icon name={icon} size="large" /> : <ActivityIndicator size="large" color={colors.brand} aria-hidden />}
-      </View>
+      {icon ? <Icon name={icon} size="large" /> : <ActivityIndicator size="large" color={colors.brand} aria-hidden />}
       <Text variant="headline" heading={2} style={styles.centred}>
         {title}
       </Text>
@@ -25,21 +23,6 @@ export function Message({ icon, title, body, action }) {
 }
 
 const styles = StyleSheet.create({
-  message: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap,
-    paddingVertical: 24,
-    paddingHorizontal: gap,
-  },
-  disc: {
-    width: 72,
-    height: 72,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.large,
-    backgroundColor: colors.tint,
-  },
+  message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap, padding: gap },
   centred: { textAlign: 'center' },
 });
