@@ -22,6 +22,16 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 const TITLE = { formatter: () => words.signIn.title };
 const PUSHED = { headerShown: false };
 
+let front = null;
+
+/** Preloading a screen changes the state too, and uncovers nothing. */
+function noteMove({ routes, index }) {
+  const { key, state: tabs } = routes[index];
+  const shown = `${key} ${tabs?.index ?? 0}`;
+  if (shown !== front) noteUncovering();
+  front = shown;
+}
+
 export function RootNavigator() {
   const status = useSession((session) => session.status);
   const warned = useSettings((settings) => settings.batteryWarningSeen);
@@ -29,7 +39,7 @@ export function RootNavigator() {
 
   const signedIn = status === 'signedIn';
   return (
-    <NavigationContainer theme={THEME} linking={linking} documentTitle={TITLE} onStateChange={noteUncovering}>
+    <NavigationContainer theme={THEME} linking={linking} documentTitle={TITLE} onStateChange={noteMove}>
       <ScreenNotice value={signedIn && warned ? NoticeLine : null}>
         <Stack.Navigator screenOptions={PUSHED}>
           {!signedIn && <Stack.Screen name="SignIn" component={SignInScreen} />}
