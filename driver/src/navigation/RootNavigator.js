@@ -1,4 +1,5 @@
 // The session decides which screens exist. Tabs are the base, and a stop's tasks are pushed over them.
+// With `getComponent`, a screen's code first runs when it is opened.
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { NoticeLine } from '../components/route/NoticeLine';
 import { Trouble } from '../components/Trouble';
@@ -47,15 +48,19 @@ export function RootNavigator() {
           {signedIn && warned && (
             <>
               <Stack.Screen name="Tabs" component={Tabs} />
-              <Stack.Screen name="StopDetail" component={StopDetail} />
-              <Stack.Screen name="Scanner" component={Scanner} />
-              <Stack.Screen name="LoadCheck" component={LoadCheckScreen} />
-              <Stack.Screen name="Proof" component={Proof} />
-              <Stack.Screen name="Photo" component={Photo} />
+              <Stack.Screen name="StopDetail" getComponent={() => StopDetail} />
+              <Stack.Screen name="Scanner" getComponent={() => Scanner} />
+              <Stack.Screen name="LoadCheck" getComponent={() => LoadCheckScreen} />
+              <Stack.Screen name="Proof" getComponent={() => Proof} />
+              <Stack.Screen name="Photo" getComponent={() => Photo} />
               {/* A stroke from the left edge must not swipe the screen away. */}
-              <Stack.Screen name="Signature" component={Signature} options={{ gestureEnabled: false }} />
+              <Stack.Screen name="Signature" getComponent={() => Signature} options={{ gestureEnabled: false }} />
               {/* Nor must panning the map, where iOS would take a swipe from anywhere. */}
-              <Stack.Screen name="RouteMap" component={RouteMapScreen} options={{ fullScreenGestureEnabled: false }} />
+              <Stack.Screen
+                name="RouteMap"
+                getComponent={() => RouteMapScreen}
+                options={{ fullScreenGestureEnabled: false }}
+              />
             </>
           )}
         </Stack.Navigator>

@@ -25,8 +25,8 @@ export const Tabs = () => (
   <Screen head={<TabsHeader />}>
     <Tab.Navigator screenOptions={NO_HEADER} tabBar={(props) => <TabBar {...props} />}>
       <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Stops" component={StopsScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Stops" getComponent={() => StopsScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   </Screen>
 );

@@ -83,7 +83,8 @@ export function createViewer({ owner, clock }, { outbox, usualPolicy }) {
     let said = newestSaid(route, items);
     for (const item of unsent) {
       const event = { ...item, ...item.event, at: clock.corrected(item) };
-      if (!isOverruled(route, stopOf(route, event.stopId), event)) said = saidAfter({ ...route, said }, event);
+      const isVoid = event.type === 'later' && isOverruled(route, stopOf(route, event.stopId), event);
+      if (!isVoid) said = saidAfter({ ...route, said }, event);
     }
     return JSON.stringify(said) === JSON.stringify(former) ? former : said;
   }
