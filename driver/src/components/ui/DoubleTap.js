@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
-export const SETTLE_MS = 500;
+const SETTLE_MS = 500;
 const SHIELD_SIZE = 64;
 
 const useTaps = create(() => ({ spot: null }));

@@ -1,24 +1,22 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { touchTarget } from '../../theme';
-import { SETTLE_MS, shieldSpotOf, useSettled } from './DoubleTap';
+import { shieldSpotOf, useSettled } from './DoubleTap';
 import { Button } from './elements';
 
 function Plain({ style, onPress, ...rest }) {
   function press(event) {
-    onPress();
     shieldSpotOf(event);
+    onPress();
   }
   return <Button role="button" style={[styles.target, style]} onPress={press} {...rest} />;
 }
 
 function Guarded({ guard, disabled, onPress, ...rest }) {
-  const settled = useSettled(guard);
-  const justPressed = useRef(false);
+  const [presses, setPresses] = useState(0);
+  const settled = useSettled(`${presses} ${guard}`);
   function press() {
-    if (justPressed.current) return;
-    justPressed.current = true;
-    setTimeout(() => (justPressed.current = false), SETTLE_MS);
+    setPresses(presses + 1);
     onPress();
   }
   return <Plain disabled={disabled || !settled} onPress={press} {...rest} />;
