@@ -23,7 +23,7 @@ function Tile({ tone, icon, title, detail, onPress }) {
   return (
     <Touchable onPress={onPress} style={[styles.tile, fills[ground]]}>
       <Icon name={icon} color={text} />
-      <Text variant="action" color={text}>
+      <Text variant="strong" color={text}>
         {title}
       </Text>
       <Text variant="caption" color={text ?? colors.muted} numberOfLines={2} style={styles.detail}>
