@@ -79,18 +79,18 @@ export const callToCollect = (collection) => ({
 
 /**
  * The van calls on another van before anything but the stop that it is driving to. It calls at the depot before the stop
- * that was planned to follow, and in any case before a door that needs it. A driver who heads for such a door has its parcels.
+ * that was planned to follow, and in any case before a door that needs it. That holds even if the driver heads there.
  */
 export function callsOf(route) {
   const heading = headingStop(route);
-  const fetches = openCollections(route).filter(({ stops }) => !stops.includes(heading));
   const calls = upcomingStops(route).flatMap((stop) => (stop.status === 'Pending' ? callAt(stop) : []));
   const passedOver = passedOverStops(route);
   for (const call of calls) call.isPassedOver = passedOver.includes(call.stop);
-  for (const fetch of fetches.reverse()) {
+  for (const fetch of openCollections(route).reverse()) {
     const follows = ({ id, stop }) => id === fetch.beforeStopId || fetch.stops.includes(stop);
     const at = fetch.vehicleId ? 0 : calls.findIndex(follows);
-    calls.splice(Math.max(at, heading ? 1 : 0), 0, callToCollect(fetch));
+    const soonest = fetch.stops.includes(heading) ? 0 : calls.findIndex(({ id }) => id === heading?.id) + 1;
+    calls.splice(Math.max(at, soonest), 0, callToCollect(fetch));
   }
   return calls;
 }

@@ -74,7 +74,7 @@ export async function openRoute(maps, van, { vans = [], wanted = [], editedId })
 /** The stop that the driver is heading for, calls on other vans, the rest, then stops put off. No door before its parcel. */
 function isInOrder({ standing, facts }, calls) {
   const rankOf = ({ id, collection }) => {
-    if (id === standing.heading?.id) return -2;
+    if (standing.heading && [standing.heading.id, standing.heading.collectFrom?.id].includes(id)) return -2;
     return collection?.vehicleId ? -1 : facts.said.putOff.indexOf(id) + 1;
   };
   const comesTooLate = ({ id }, i) => calls.slice(0, i).some(({ stop }) => stop?.collectFrom?.id === id);
@@ -135,7 +135,10 @@ async function withStop(route, id) {
   // The collection is tried where it is, as early as it can be, and just before its first door.
   const sharesIt = ({ stop }) => stop?.collectFrom?.id === collectFrom.id;
   const fetch = callToCollect({ ...collectFrom, stops: stopsOn({ calls: [...route.calls, call].filter(sharesIt) }) });
-  const places = [route.calls.findIndex((each) => each.id === fetch.id), route.van.standing.heading ? 1 : 0];
+  const places = [
+    route.calls.findIndex((each) => each.id === fetch.id),
+    route.calls.findIndex(({ stop }) => stop && stop === route.van.standing.heading) + 1,
+  ];
   const choices = everywhere(except(route.calls, fetch.id), call).flatMap((calls) =>
     [...new Set([...places, calls.findIndex(sharesIt)])].flatMap((i) => (i < 0 ? [] : [calls.toSpliced(i, 0, fetch)])),
   );

@@ -25,17 +25,19 @@ export async function phoneInHand(day, driver) {
   return driver.inHand;
 }
 
-/** The depot loads a van by the planner's list. */
-function load(day, van) {
-  const stops = [...day.views.listed.values()].filter(({ route }) => route.vehicle.id === van.id);
-  const orders = stops.filter(({ status }) => status === 'Pending').map((listed) => orderOf(day, listed));
-  for (const order of orders) if (order.parcel === 'depot') order.parcel = van;
+/** The depot loads a van by the planner's list, which says what is to be collected from another van. */
+async function load(day, van) {
+  for (const listed of day.views.listed.values()) {
+    const stop = day.world.stops.get(listed.id);
+    if (listed.route.vehicle.id !== van.id || stop.isWithdrawn || stop.order.parcel !== 'depot') continue;
+    const { collectFrom } = await day.views.detail(stop);
+    stop.order.parcel = vanOf(day, collectFrom) ?? van;
+  }
   van.isOut = true;
 }
 
-/** The van stops there, unless it is given a speed. */
 async function driveTo(day, { driver }, van, { lat, lng }, speedMps = 0) {
-  if (!van.isOut) load(day, van);
+  if (!van.isOut) await load(day, van);
   day.pause(Math.ceil(distanceM(van.spot, { lat, lng }) / SPEED_MPS) * SECOND);
   van.spot = { lat, lng };
   await sendFix(day, driver, van.spot, speedMps);
@@ -147,6 +149,9 @@ const onPending = (run) =>
     return listed && run(handset, listed, orderOf(day, listed).name);
   });
 
+const navigate = (handset, listed, name) =>
+  handset.tap(`Navigate to ${name}`, { type: 'heading', listed }, (app) => app.headFor(listed.id));
+
 export const DRIVER = {
   serve: [16, onPhone(serve)],
   arrive: [6, onPhone(arrive)],
@@ -159,12 +164,7 @@ export const DRIVER = {
       return handset.tap(`Later for ${name}`, { type: 'later', listed }, (app) => app.putOff(listed.id));
     }),
   ],
-  navigate: [
-    2,
-    onPending((handset, listed, name) =>
-      handset.tap(`Navigate to ${name}`, { type: 'heading', listed }, (app) => app.headFor(listed.id)),
-    ),
-  ],
+  navigate: [2, onPending(navigate)],
   takeBreak: [3, onPhone((_day, handset) => handset.tap('a break', { type: 'break' }, (app) => app.startBreak(30)))],
   endBreak: [1, onPhone((_day, handset) => handset.tap('End break', { type: 'break_end' }, (app) => app.endBreak()))],
 
@@ -182,6 +182,8 @@ export const DRIVER = {
       const listed = !handset.screen().atDoor && stopToVisit(handset, 1);
       if (!listed) return;
       const van = vanOf(day, routeOf(handset, listed));
+      // A van that sets off with no tap and no GPS leaves no record that anybody could plan by.
+      if (!van.isOut) await navigate(handset, listed, orderOf(day, listed).name);
       const along = (axis) => van.spot[axis] + (listed.order[axis] - van.spot[axis]) * choose([0.1, 0.5, 0.9], pick);
       await driveTo(day, handset, van, { lat: along('lat'), lng: along('lng') }, SPEED_MPS);
       day.say(`${handset.driver.name} drives towards ${orderOf(day, listed).name}`);

@@ -92,7 +92,7 @@ async function insert(day, order, van, aboard) {
   const plan = await call(day, words, ['POST', `/plans/${id}/insert`, body], order);
   if (!plan) return;
   day.isReplanned = true;
-  if (aboard && order.parcel === 'depot') order.parcel = van;
+  if (aboard && van.isOut && order.parcel === 'depot') order.parcel = van;
   day.dates.add(day.today());
   if (plan.routes.some(({ dispatchedAt }) => !dispatchedAt)) await dispatch(day);
 }
@@ -276,8 +276,8 @@ export const PLANNER = {
         if (!(await call(day, `reopens ${stop.order.name}${van ? ` on ${van.name}` : ''}`, request, stop.order)))
           return;
         // A driver's delivery is reopened because it did not take place.
-        if (deliveriesOf(day.world, stop.order).some((each) => each.stop === stop && each.by !== OFFICE))
-          stop.order.parcel = vanOf(day, listed.route);
+        const delivery = deliveriesOf(day.world, stop.order).find((each) => each.stop === stop && each.by !== OFFICE);
+        if (delivery) stop.order.parcel = delivery.van ?? vanOf(day, listed.route);
         record(day, { type: 'reopen', stop });
       },
     ),
