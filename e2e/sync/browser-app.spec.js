@@ -92,14 +92,31 @@ test("@long from Fleet's QR code, a new phone can install the app and deliver wi
 });
 
 test.describe('with a server that can be given a newer build', () => {
-  const build = { suffix: '' };
+  const build = { suffix: '', extraFile: '' };
   const worker = new URL('../../dist/driver/service-worker.js', import.meta.url);
   async function serveWorker(app) {
-    app.get('/driver/service-worker.js', { config: { access: 'public' }, schema: { hide: true } }, async (_, reply) =>
-      reply.type('text/javascript').send((await fs.readFile(worker, 'utf8')).replace('"id":"', `$&${build.suffix}`)),
-    );
+    app.get('/driver/service-worker.js', { config: { access: 'public' }, schema: { hide: true } }, async (_, reply) => {
+      const script = await fs.readFile(worker, 'utf8');
+      return reply
+        .type('text/javascript')
+        .send(script.replace('"id":"', `$&${build.suffix}`).replace('"files":[', `$&${build.extraFile}`));
+    });
   }
   test.use({ serverOptions: { plugins: [serveWorker] } });
+
+  test('@long a first download that is cut short is made again, so the app opens with no signal', async ({
+    page,
+    server,
+  }) => {
+    build.extraFile = '"/driver/missing.js",';
+    const cutShort = new Promise((done) => server.app.server.on('request', ({ url }) => /missing/.test(url) && done()));
+    await page.goto(`${server.url}/driver/`);
+    await cutShort;
+    await expect.poll(() => page.evaluate(async () => !(await navigator.serviceWorker.getRegistration()))).toBe(true);
+    build.extraFile = '';
+    await setHidden(page, false);
+    await driverApp(page).keptForOffline();
+  });
 
   test('@long a new version is offered once the stop is over, with another tab open', async ({
     page,

@@ -36,10 +36,21 @@ export function beginLaunch() {
   offerNewVersions(navigator);
 }
 
+const register = () => navigator.serviceWorker.register(`${process.env.EXPO_BASE_URL}/service-worker.js`);
+
+// A browser looks for a newer build when a page loads, but this one may stay open for days. It also forgets a worker whose
+// first download was cut short, so each look registers again. With no signal the look fails.
+function keepNewestBuild() {
+  if (document.hidden) return;
+  register()
+    .then((registration) => registration.update())
+    .catch(() => undefined);
+}
+
 export async function finishLaunch() {
   // Browsers offer service workers only over HTTPS and on localhost.
   if (__DEV__ || !navigator.serviceWorker) return;
-  const registration = await navigator.serviceWorker.register(`${process.env.EXPO_BASE_URL}/service-worker.js`);
-  // A browser looks for a newer build when a page loads, but this one may stay open for days. With no signal the look fails.
-  document.addEventListener('visibilitychange', () => document.hidden || registration.update().catch(() => undefined));
+  document.addEventListener('visibilitychange', keepNewestBuild);
+  addEventListener('online', keepNewestBuild);
+  await register();
 }
