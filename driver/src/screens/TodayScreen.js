@@ -2,7 +2,7 @@ import { matchParcels } from '@route-manager/core/scans';
 import { isAhead } from '@route-manager/core/stop-state';
 import { visitedStops } from '@route-manager/core/upcoming';
 import { memo, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useShownRoute } from '../components/hooks/useShownRoute';
 import { BreakRow } from '../components/route/Break';
 import { TrackingSwitch } from '../components/route/Location';
@@ -98,12 +98,15 @@ function Overview({ route, next }) {
   );
 }
 
+// The stops start below the fold. A browser, which reloads the app far more often, draws them after the first frame.
+const ROWS = { inSight: Platform.OS === 'web' ? 1 : 4, windowSize: 4 };
+
 const Today = memo(function Today({ route }) {
   const { openStop } = useStopNavigation();
   const rows = useMemo(() => route && stopRows(route), [route]);
   const next = rows?.find(({ isNext }) => isNext);
   const header = route ? <Overview route={route} next={next} /> : <OtherRoutes />;
-  return <StopList key={route?.id} rows={rows} nextId={next?.id} inSight={4} header={header} onOpen={openStop} />;
+  return <StopList key={route?.id} rows={rows} nextId={next?.id} {...ROWS} header={header} onOpen={openStop} />;
 });
 
 export const TodayScreen = () => <Today route={useShownRoute()} />;

@@ -12,7 +12,7 @@ const keyOf = (row) => row.id;
  * The `rows` of `stopRows` as one card, or null for no route, with pull to refresh. Only rows near the screen are drawn,
  * `inSight` of them at once. It returns to the top when `nextId` changes, since both of its screens show that stop there.
  */
-export function StopList({ rows, nextId, inSight, header, onOpen }) {
+export function StopList({ rows, nextId, inSight, windowSize = 2, header, onOpen }) {
   const refreshing = useRoutes((routes) => routes.refreshing);
   const list = useRef(null);
   const scrolled = useRef(false);
@@ -44,7 +44,7 @@ export function StopList({ rows, nextId, inSight, header, onOpen }) {
       strictMode
       initialNumToRender={inSight}
       maxToRenderPerBatch={4}
-      windowSize={2}
+      windowSize={windowSize}
       onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
       ListHeaderComponent={header}
       ListEmptyComponent={rows ? null : NoRoute}
