@@ -60,7 +60,7 @@ function Line({ notices }) {
           </Text>
           {others.length > 0 && (
             <Text variant="bar" color={color} numberOfLines={1}>
-              {others.map(({ title, text }) => title ?? text).join(' · ')}
+              {others.map(sentenceOf).join(' · ')}
             </Text>
           )}
         </View>

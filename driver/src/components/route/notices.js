@@ -114,8 +114,8 @@ export function useStopNotices(stopId) {
   const pickup = useRoutes(({ route }) => !route?.gone && route?.pickups?.[0]);
   return [
     ...useTaskNotices(stopId),
-    useFarFromDoor(stopId),
     change && changeNotice(change),
+    useFarFromDoor(stopId),
     pickup && { tone: 'info', icon: 'cube-outline', text: words.collect.notice(pickup.vehicleName) },
     useLostRecording(),
     useBreak(),
