@@ -1,8 +1,8 @@
 // The planner's live board: every dispatched route of a date, with exact positions and whatever needs attention.
 import { FRESH_MS, NEAR_MS } from '@route-manager/core/policy';
-import { resultsOf, statesOf } from '@route-manager/core/results';
+import { resultOf, resultsOf, resultVisitOf, statesOf } from '@route-manager/core/results';
 import { isStale } from '@route-manager/core/standing';
-import { isOnRoute, isOpen } from '@route-manager/core/stop-state';
+import { isOnRoute, isOpen, orderStateOf } from '@route-manager/core/stop-state';
 import { MINUTE } from '@route-manager/core/time';
 import { findOrg } from '../accounts/orgs.js';
 import { crewsOf } from '../fleet/crews.js';
@@ -13,23 +13,28 @@ import { follow, timesOf } from '../plans/following.js';
 import { livePlanOn } from '../record/plan-queries.js';
 import { namedRoutesOf, proofsOf, stopsWorkedAfterDay } from '../record/planner-queries.js';
 import { attentionOf, evidenceOf } from './flags.js';
-import { LIVE_ORDER_FIELDS, LIVE_STOP_FIELDS } from './shapes.js';
+import { LIVE_ORDER_FIELDS, LIVE_STOP_FIELDS, LIVE_VISIT_FIELDS } from './shapes.js';
 
 const UNASSIGNED_LISTED = 100;
 
 const liveStop = (stop, etas, { evidence, proofIds }) =>
   Object.assign(pick(stop, LIVE_STOP_FIELDS), statesOf(stop), timesOf(stop, etas), {
+    ...pick(resultVisitOf(stop), LIVE_VISIT_FIELDS),
     attention: attentionOf(stop, evidence),
     flags: stop.flags,
     proofUploading: stop.proofIds.some((id) => !proofIds.has(id)),
     order: pick(stop.order, LIVE_ORDER_FIELDS),
   });
 
+// A miss that was reopened and then taken off its route is still part of the van's day.
+const isListed = (stop) => isOnRoute(stop) || resultOf(stop) === 'missed';
+const isExpected = (stop) => isOpen(stop) && orderStateOf(stop) === 'coming';
+
 /** How long a van that should be at work has sent nothing, or null. With tracking paused, only the driver's taps arrive. */
 function silentMinOf({ route, track, timeline }, now) {
   const instants = [route.lastHeardAt, route.dispatchedAt, !timeline.hasLeft && route.departAt].filter(Boolean);
   const silentMs = now - Math.max(...instants.map(Date.parse));
-  return route.stops.some(isOpen) && silentMs > (track.paused ? NEAR_MS : FRESH_MS)
+  return route.stops.some(isExpected) && silentMs > (track.paused ? NEAR_MS : FRESH_MS)
     ? Math.floor(silentMs / MINUTE)
     : null;
 }
@@ -51,7 +56,7 @@ function liveRoute(row, snapshot, work, now) {
     estimated: [...arrivals.values()].some((arrival) => arrival.estimated),
     position: timeline.fix,
     results: resultsOf(route),
-    stops: route.stops.filter(isOnRoute).map((stop) => liveStop(stop, etas, work)),
+    stops: route.stops.filter(isListed).map((stop) => liveStop(stop, etas, work)),
   };
 }
 

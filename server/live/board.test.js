@@ -101,6 +101,16 @@ describe('what needs attention', () => {
     expect((await unseen())[0]).toEqual(['missed']);
   });
 
+  it('is a miss that was reopened and not tried again before its plan closed', async () => {
+    const { admin, van, stops } = await trackedDay(t, 2);
+    await van.reschedule(stops[0]);
+    await admin.post(`/stops/${stops[0].id}/reopen`);
+    await admin.post(`/plans/${(await admin.get('/live')).planId}/close`);
+    expect((await admin.get('/live')).routes[0].stops).toMatchObject([
+      { result: 'missed', rescheduleReason: 'nobody_home', attention: [{ name: 'missed', seen: false }] },
+    ]);
+  });
+
   it('is marked as seen on many stops at once', async () => {
     const { admin, van, stops } = await trackedDay(t, 3);
     for (const stop of stops) await van.complete(stop, { missing: stop.order.barcodes, distanceM: 301 });
@@ -110,8 +120,8 @@ describe('what needs attention', () => {
   });
 
   it('is a van at work that has sent nothing, whether or not it has left', async () => {
-    const { admin, van, stops } = await trackedDay(t, 1, 1);
-    const silences = async () => (await admin.get('/live')).routes.map(({ silentMin }) => silentMin);
+    const { admin, date, van, stops } = await trackedDay(t, 1, 1);
+    const silences = async () => (await admin.get(`/live?date=${date}`)).routes.map(({ silentMin }) => silentMin);
     expect(await silences()).toEqual([null, null]);
     t.server.clock.advance(10 * MINUTE);
     await van.moveTo(along(1));
@@ -121,6 +131,9 @@ describe('what needs attention', () => {
     await van.deliver(stops[0]);
     t.server.clock.advance(HOUR);
     expect(await silences()).toEqual([null, 190]);
+    t.server.clock.advance(24 * HOUR);
+    await t.server.services.jobs.run('end-days');
+    expect(await silences()).toEqual([null, null]);
   });
 
   it('is work dated after its day, on a stop that is on no route', async () => {

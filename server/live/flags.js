@@ -1,6 +1,6 @@
 // What a planner should know about a stop. A flag that has been marked as seen comes back when its cause happens again.
 import { isFarFromDoor } from '@route-manager/core/door-distance';
-import { isLatestAttempt } from '@route-manager/core/results';
+import { isLatestAttempt, resultOf } from '@route-manager/core/results';
 import { hasScanMismatch, matchParcels, scannedCodes } from '@route-manager/core/scans';
 import { isAhead, isOnRoute, orderStateOf, stateOf } from '@route-manager/core/stop-state';
 import { failedEmailsOf, loadScansOf, scansOf } from '../record/planner-queries.js';
@@ -21,7 +21,7 @@ const COLLISIONS = [
 const TESTS = {
   mistake: (stop) => stateOf(stop) === 'owed',
   // A miss is dealt with once its order has a new date or is cancelled.
-  missed: (stop) => stateOf(stop) === 'missed' && orderStateOf(stop) === 'needs_date' && isLatestAttempt(stop),
+  missed: (stop) => resultOf(stop) === 'missed' && orderStateOf(stop) === 'needs_date' && isLatestAttempt(stop),
   part_delivery: (stop) => stop.missing.length > 0,
   far_from_door: isFarFromDoor,
   not_loaded: (stop, { notLoaded }) => notLoaded.has(stop.id),

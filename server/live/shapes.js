@@ -4,21 +4,8 @@ import { fieldsOf, isoTime, orderShape, point, proofShape, stopShape } from '../
 import { courseShape } from '../plans/shapes.js';
 import { FLAGS } from './flags.js';
 
-export const LIVE_STOP_FIELDS = [
-  'id',
-  'seq',
-  'number',
-  'status',
-  'removed',
-  'elsewhere',
-  'plannedArrival',
-  'checkInAt',
-  'outcomeAt',
-  'checkOutAt',
-  'rescheduleReason',
-  'driverId',
-  'recordedBy',
-];
+export const LIVE_STOP_FIELDS = ['id', 'seq', 'number', 'status', 'removed', 'elsewhere', 'plannedArrival'];
+export const LIVE_VISIT_FIELDS = ['checkInAt', 'outcomeAt', 'rescheduleReason', 'driverId', 'recordedBy'];
 export const LIVE_ORDER_FIELDS = [
   'id',
   'reference',
@@ -41,7 +28,7 @@ const recorder = {
   officeNote: z.string().nullable(),
 };
 
-const liveStop = fieldsOf(stopShape, LIVE_STOP_FIELDS).extend({
+const liveStop = fieldsOf(stopShape, [...LIVE_STOP_FIELDS, ...LIVE_VISIT_FIELDS]).extend({
   ...states,
   etaAt: isoTime.nullable(),
   late: z.boolean(),

@@ -11,6 +11,9 @@ import { LateTag, StopLine } from './RouteParts.jsx';
 import classes from './routes.module.css';
 
 export const inState = (stops, ...states) => stops.filter((stop) => states.includes(stop.state));
+/** Unlike a stop's state, its result allows for a day that has been closed or has ended. */
+export const withResult = (stops, ...results) => stops.filter((stop) => results.includes(stop.result));
+export const stopsLeft = (stops) => withResult(stops, 'ahead', 'at_door', 'owed').length;
 
 /** The route with its stops in the order that they were and will be served, which a driver can change. */
 function inRunningOrder(route) {
@@ -35,7 +38,14 @@ function callWords({ collection }) {
 
 /** "leaves 07:15 · break 12:10 · back 15:02", with any calls for parcels. */
 export function hoursOf(route, time) {
-  const { hasLeft, departAt, backAt = route.returnAt, interludes = [], pickups } = route;
+  const {
+    offRoad = route.vehicle.offRoad,
+    hasLeft,
+    departAt,
+    backAt = route.returnAt,
+    interludes = [],
+    pickups,
+  } = route;
   const own = [
     !hasLeft &&
       `${route.dispatchedAt !== null && Date.parse(departAt) < Date.now() ? 'due out' : 'leaves'} ${time(departAt)}`,
@@ -44,7 +54,7 @@ export function hoursOf(route, time) {
     `back ${time(backAt)}`,
   ];
   const others = pickups.map(({ vehicle, from }) => `${vehicle.name} comes for parcels ${time(from)}`);
-  return joined([...(backAt && route.stops.length > 0 ? own : []), ...others]);
+  return joined([...(backAt && !offRoad && stopsLeft(route.stops) > 0 ? own : []), ...others]);
 }
 
 function stopTime(stop, time) {

@@ -1,7 +1,7 @@
 // What needs a planner on Live: vans first, then the flags that nobody has seen, a few lines for each kind.
 import { Anchor } from '@mantine/core';
 import { RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
-import { CallDriver, inState } from '../../routes/Course.jsx';
+import { CallDriver, stopsLeft } from '../../routes/Course.jsx';
 import classes from '../../routes/routes.module.css';
 import { ShortList, Who } from '../../routes/RouteParts.jsx';
 import { countOf, formatMinutes, joined } from '../../utils/format.js';
@@ -12,7 +12,7 @@ import { ReopenButton, SeenButton } from '../stop/StopButtons.jsx';
 const TO_REOPEN = ['mistake', 'missed'];
 
 function troubleOf({ offRoad, silentMin, hasLeft, stops }) {
-  const left = inState(stops, 'ahead', 'at_door', 'owed').length;
+  const left = stopsLeft(stops);
   if (offRoad) return left > 0 && `off the road. Hand over its ${countOf(left, 'stop')} on Plan`;
   return silentMin !== null && `no news for ${formatMinutes(silentMin)}${hasLeft ? '' : ', and it is due out'}`;
 }
@@ -50,7 +50,7 @@ function Flagged({ name, stops, onSelect }) {
 export function Attention({ routes, workedAfterDay, onSelect, children }) {
   const stops = routes.flatMap(({ stops, vehicle }) =>
     stops.map((stop) => {
-      const reason = stop.state === 'missed' && RESCHEDULE_REASONS[stop.rescheduleReason];
+      const reason = stop.result === 'missed' && RESCHEDULE_REASONS[stop.rescheduleReason];
       return { ...stop, detail: joined([vehicle.name, reason]) };
     }),
   );

@@ -11,7 +11,7 @@ import {
 } from 'ionicons/icons';
 import { useClock } from '../../api/queries.js';
 import { StateTag, Tag } from '../../components/Tag.jsx';
-import { CallDriver, CourseList, CourseStop, hoursOf, inState, useUserName } from '../../routes/Course.jsx';
+import { CallDriver, CourseList, CourseStop, hoursOf, useUserName, withResult } from '../../routes/Course.jsx';
 import { OFF_ROAD, RouteCard, RouteHeader } from '../../routes/RouteParts.jsx';
 import classes from '../../routes/routes.module.css';
 import { formatMinutes, joined } from '../../utils/format.js';
@@ -52,7 +52,7 @@ function Summary({ route, time, now }) {
   const { stops, results } = route;
   const own = results.find(({ driverId }) => driverId === route.driverId);
   const parts = [
-    `${inState(stops, 'delivered', 'missed').length} of ${stops.length} done`,
+    `${withResult(stops, 'delivered', 'missed').length} of ${stops.length} done`,
     own && (route.finishedAt || route.phase === 'over') ? resultWords(own) : lastHeard(route, now),
     hoursOf(route, time),
   ];
