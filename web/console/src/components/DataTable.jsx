@@ -8,8 +8,7 @@ const ROW_HEIGHT = 39;
 const LEAST_SHARE = 140;
 
 /**
- * Each column is `{ title, cell(row), width, share, end, unlabelled }`. One with no `width` in pixels takes its `share`
- * of the table, such as '20%', or else shares what is left.
+ * Each column is `{ title, cell(row), width, end, unlabelled }`. Those with no `width` in pixels share what is left.
  */
 export function DataTable({ label, columns, rows, rowKey = (row) => row.id }) {
   const scroller = useRef(null);
@@ -29,7 +28,7 @@ export function DataTable({ label, columns, rows, rowKey = (row) => row.id }) {
       <table className={classes.table} aria-label={label} aria-rowcount={rows.length + 1} style={{ minWidth }}>
         <thead>
           <tr aria-rowindex={1}>
-            {columns.map(({ title, share, width = share, end, unlabelled }) => (
+            {columns.map(({ title, width, end, unlabelled }) => (
               <th key={title} scope="col" style={{ width }} data-end={end}>
                 {unlabelled ? <VisuallyHidden>{title}</VisuallyHidden> : title}
               </th>

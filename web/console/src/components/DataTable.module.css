@@ -33,6 +33,7 @@
 
   td {
     height: 39px;
+    overflow-wrap: anywhere;
   }
 
   tr:hover td {

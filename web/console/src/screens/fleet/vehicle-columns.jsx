@@ -17,7 +17,7 @@ export const vehicleColumns = (depot) => [
   { title: 'Depot', cell: (vehicle) => <Clipped>{depotName(vehicle, depot)}</Clipped> },
   {
     title: 'Shift',
-    width: 176,
+    width: 130,
     cell: (vehicle) => `${vehicle.shiftStart}–${vehicle.shiftEnd}${endsNextDay(vehicle) ? ' next day' : ''}`,
   },
   { title: 'Capacity', width: 96, cell: (vehicle) => formatNumber(vehicle.capacity) },

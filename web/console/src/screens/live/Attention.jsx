@@ -1,7 +1,8 @@
 // What needs a planner on Live: vans first, then the flags that nobody has seen, a few lines for each kind.
 import { Anchor } from '@mantine/core';
 import { RESCHEDULE_REASONS } from '@route-manager/core/stop-state';
-import { CallDriver, stopsLeft } from '../../routes/Course.jsx';
+import { CallDriver } from '../../routes/Course.jsx';
+import { stopsLeft } from '../../routes/running.js';
 import classes from '../../routes/routes.module.css';
 import { ShortList, Who } from '../../routes/RouteParts.jsx';
 import { countOf, formatMinutes, joined } from '../../utils/format.js';

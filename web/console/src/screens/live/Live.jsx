@@ -9,7 +9,7 @@ import { DateChooser } from '../../components/DateChooser.jsx';
 import { Figures } from '../../components/Figures.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Empty, Loaded } from '../../components/States.jsx';
-import { asRunning, stopsLeft, withResult } from '../../routes/Course.jsx';
+import { asRunning, stopsLeft, withResult } from '../../routes/running.js';
 import { routeColor } from '../../routes/route-points.js';
 import { ListAndMap, runningLate, useOpenRoutes } from '../../routes/RouteParts.jsx';
 import { useChosenDate } from '../../utils/chosen-date.js';
@@ -86,7 +86,10 @@ function figuresOf(routes, unassigned) {
   const having = (result) => withResult(stops, result).length;
   const counted = (label, count, tone) => [label, formatNumber(count), count > 0 ? tone : undefined];
   return [
-    ['Vans out', `${routes.filter((route) => isOut(route) && route.hasLeft).length} of ${routes.length}`],
+    [
+      'Vans out',
+      `${routes.filter((route) => isOut(route) && route.hasLeft && !route.offRoad).length} of ${routes.length}`,
+    ],
     counted('Stops left', stopsLeft(stops)),
     counted(STATE_WORDS.delivered, having('delivered')),
     counted(STATE_WORDS.missed, having('missed'), 'warning'),

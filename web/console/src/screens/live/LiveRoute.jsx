@@ -11,7 +11,8 @@ import {
 } from 'ionicons/icons';
 import { useClock } from '../../api/queries.js';
 import { StateTag, Tag } from '../../components/Tag.jsx';
-import { CallDriver, CourseList, CourseStop, hoursOf, useUserName, withResult } from '../../routes/Course.jsx';
+import { CallDriver, CourseList, CourseStop, useUserName } from '../../routes/Course.jsx';
+import { hoursOf, withResult } from '../../routes/running.js';
 import { OFF_ROAD, RouteCard, RouteHeader } from '../../routes/RouteParts.jsx';
 import classes from '../../routes/routes.module.css';
 import { formatMinutes, joined } from '../../utils/format.js';

@@ -81,8 +81,8 @@ export function OrderTable({ orders, date, onEdit }) {
     { title: 'Reference', width: 110, cell: (order) => <Clipped muted>{order.reference}</Clipped> },
     ...orderColumns(clock, date),
     { title: 'Service', width: 84, end: true, cell: (order) => `${order.serviceMin} min` },
-    { title: 'Van', width: 110, cell: (order) => <Clipped>{order.vehicleName}</Clipped> },
-    { title: 'Status', width: 170, cell: status },
+    { title: 'Van', width: 90, cell: (order) => <Clipped>{order.vehicleName}</Clipped> },
+    { title: 'Status', width: 160, cell: status },
     actionsColumn(orders.some(needsDate) ? 184 : 120, buttons),
   ];
   return (

@@ -1,14 +1,13 @@
-import { Clipped } from '../../components/DataTable.jsx';
 import { formatNumber } from '../../utils/format.js';
 
 /** The columns that every table of orders has. A row of an import may lack any field. */
 export const orderColumns = (clock, date, orderOf = (row) => row) =>
   [
-    { title: 'Customer', share: '14%', cell: (order) => <Clipped>{order.customerName}</Clipped> },
-    { title: 'Address', cell: (order) => <Clipped>{order.address}</Clipped> },
+    { title: 'Customer', width: 150, cell: (order) => order.customerName },
+    { title: 'Address', cell: (order) => order.address },
     {
       title: 'Window',
-      width: 185,
+      width: 130,
       cell: (order) => order.windowStart && order.windowEnd && clock.window(order, date),
     },
     { title: 'Load', width: 72, end: true, cell: (order) => order.load != null && formatNumber(order.load) },

@@ -2,7 +2,7 @@ import { lockClosedOutline, paperPlaneOutline } from 'ionicons/icons';
 import { api } from '../../api/http.js';
 import { Press } from '../../components/Buttons.jsx';
 import { ask } from '../../components/Questions.jsx';
-import { inState } from '../../routes/Course.jsx';
+import { inState } from '../../routes/running.js';
 import { countOf } from '../../utils/format.js';
 import { OptimizeButton } from './Optimizing.jsx';
 import { hasOrders, stopCount, usePlanChange } from './plan-data.js';

@@ -3,7 +3,8 @@ import { STATE_WORDS } from '@route-manager/core/results';
 import { createPortal } from 'react-dom';
 import { useClock, useOrg } from '../../api/queries.js';
 import classes from '../../components/paper.module.css';
-import { CourseList, hoursOf } from '../../routes/Course.jsx';
+import { CourseList } from '../../routes/Course.jsx';
+import { hoursOf } from '../../routes/running.js';
 import { countOf, formatNumber, joined } from '../../utils/format.js';
 import { formatDate } from '../../utils/org-clock.js';
 
@@ -21,7 +22,7 @@ export function RouteSheet({ route, date }) {
   const slot = ({ start, end }) => clock.window({ windowStart: start, windowEnd: end }, date);
 
   // Each row names its van, since the pages of several get mixed up.
-  function row({ number, order, promise, collectFrom, result, etaAt, plannedArrival }) {
+  function row({ number, order, promise, collectFrom, result, outcomeAt, etaAt, plannedArrival }) {
     const load = joined([`Load ${formatNumber(order.load)}`, ...order.needs, order.urgent && 'Urgent']);
     const source = collectFrom && `Fetched from ${collectFrom.vehicleName}`;
     const hours = [`Window: ${clock.window(order, date)}`, promise && `Promised: ${slot(promise)}`];
@@ -29,7 +30,7 @@ export function RouteSheet({ route, date }) {
       <li className={classes.stop}>
         <Cell title={number} lines={[route.vehicle.name]} />
         <Cell title={order.customerName} lines={[order.address, order.customerPhone]} />
-        <Cell title={time(etaAt ?? plannedArrival)} lines={hours} />
+        <Cell title={time(outcomeAt ?? etaAt ?? plannedArrival)} lines={hours} />
         <Cell title={order.reference} lines={[load, order.barcodes.join(', '), source, order.notes]} />
         <Cell lines={[result === 'ahead' ? 'Signature and time' : STATE_WORDS[result]]} />
       </li>

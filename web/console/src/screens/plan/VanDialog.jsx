@@ -5,7 +5,7 @@ import { DialogButton } from '../../components/Actions.jsx';
 import { Press } from '../../components/Buttons.jsx';
 import { Dialog } from '../../components/Dialog.jsx';
 import { changedFields } from '../../forms/values.js';
-import { inState } from '../../routes/Course.jsx';
+import { inState } from '../../routes/running.js';
 import { formatDate } from '../../utils/org-clock.js';
 import { ReopenDialog } from '../stop/StopButtons.jsx';
 import { Section } from '../stop/StopSections.jsx';

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { api } from '../../api/http.js';
 import { queryClient, refreshAll, report, useGet } from '../../api/queries.js';
 import { dismissToast, toast } from '../../components/Toast.jsx';
-import { asRunning } from '../../routes/Course.jsx';
+import { asRunning } from '../../routes/running.js';
 import { sortedBy } from '../../utils/format.js';
 
 const BUSY_POLL_MS = 400;

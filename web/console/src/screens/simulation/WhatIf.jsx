@@ -31,7 +31,7 @@ function Items({ title, noun, items, columns, nameOf, dialog, onRemove }) {
       {items.length > 0 && (
         <DataTable
           label={title}
-          columns={[...columns, actionsColumn(180, buttons)]}
+          columns={[...columns, actionsColumn(items.some((item) => item.hypothetical) ? 180 : 56, buttons)]}
           rows={items.toSorted((a, b) => b.hypothetical - a.hypothetical)}
         />
       )}
