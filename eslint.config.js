@@ -7,7 +7,7 @@ const TESTS = ['**/*.test.{js,jsx}', '**/*.spec.js', '**/testing/**'];
 const PARTS = ['core', 'driver', 'server', 'web'];
 const APP_LAYERS = ['navigation', 'screens', 'components', 'store', 'services', 'utils'];
 
-// The server's floors, from the top, with the tables that each folder alone may write. A folder imports only from the
+// The server's floors, from the top, with the tables that each folder owns. A folder imports only from the
 // floors below its own.
 const SERVER_FLOORS = [
   { cli: [] },
