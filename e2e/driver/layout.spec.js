@@ -208,4 +208,31 @@ test.describe('On a small phone', () => {
     await app.checkIn();
     await expectInSight(...door, ...[/^Signature/, /^Photos/, /^Scan/, /^Handover/, /^Add proof/].map(app.button));
   });
+
+  test('@long A flat and a late ETA stay in sight, and a forgotten break ends with its day', async ({
+    app,
+    page,
+    context,
+    startDay,
+  }) => {
+    await page.clock.install();
+    const address = '216-10 Francis Lewis Boulevard, Apt 12C, Cambria Heights';
+    await startDay({ stops: [{ address }] });
+    await app.keptForOffline();
+    await app.tap(/^Take a break/);
+    await app.tap('15 min');
+    await context.setOffline(true);
+    await page.clock.fastForward('02:00:00');
+    await expect(app.notice('Your break was due to end')).toBeVisible();
+    await expect(page.getByText(/^[\d:–apm ]+ · ETA .*, late$/)).toBeVisible();
+    await app.tab('Stops').click();
+    const isWhole = (node) => node.scrollWidth <= node.clientWidth && node.scrollHeight <= node.clientHeight + 1;
+    expect(await app.rows().getByText(address).evaluate(isWhole)).toBe(true);
+
+    await page.clock.fastForward('22:00:00');
+    await app.tab('Today').click();
+    await app.tap(/Van 1 · 1 stop/);
+    await expect(app.notice('This route is for')).toBeVisible();
+    await expect(app.notice('break')).toBeHidden();
+  });
 });

@@ -51,7 +51,10 @@ export const location = {
       ['Choose Always', 'Leave Precise Location on, then come back here.'],
     ],
     web: [
-      ["Open the browser's settings for this site", 'Tap the icon beside the address.'],
+      [
+        "Open the browser's settings for this site",
+        "Tap the icon beside the address. With no address bar, look in the phone's Settings.",
+      ],
       ['Set Location to Allow'],
       ['Come back here', 'The app checks again by itself.'],
     ],

@@ -1,6 +1,6 @@
 import { callUrl } from '@route-manager/core/call-url';
 import { words } from '../i18n';
-import { shortAddress } from './format';
+import { shortAddress, streetAndFlat } from './format';
 import { fitInBox, inFrame, keptInBox, labelSpot } from './mapFit';
 import { hasRealStroke, signatureSvg } from './signature';
 
@@ -30,7 +30,9 @@ test.each([
   ['115-24 201st St, Apt 4B, St. Albans, NY, 11412, United States', '115-24 201st St, Apt 4B, St. Albans'],
   ['9 Main St, PH, Albany, NY 12207-1000, USA, side door', '9 Main St, PH, Albany, side door'],
   ['Flat 2, 12 High Street, London, SW1A 1AA, United Kingdom', 'Flat 2, 12 High Street, London, SW1A 1AA'],
-  ['4 Quay Road, Block C, 1204', '4 Quay Road, Block C, 1204'],
+  ['4 Quay Road, Block C, 12004', '4 Quay Road, Block C, 12004'],
+  ['4 Quay Road, Block C, GF', '4 Quay Road, Block C, GF'],
+  ['The Beaumont, 40 Hillside Ave, PH, Jamaica, NY, 11427, US', 'The Beaumont, 40 Hillside Ave, PH, Jamaica'],
 ])('%j is shown as %j', (address, short) => {
   expect(shortAddress(address)).toBe(short);
 });
@@ -90,4 +92,12 @@ test("A map's label moves to a side with no stop, and stays in the box", () => {
   expect(labelSpot(at, [], { width: 300 })).toEqual({ x: 50, y: 128 });
   expect(labelSpot(at, [below], { width: 300 })).toEqual({ x: 50, y: 72 });
   expect(labelSpot(at, [below, above], { width: 300 })).toEqual({ x: 90, y: 100 });
+});
+
+test.each([
+  ['216-10 Francis Lewis Boulevard, Apt C, Cambria Heights', '216-10 Francis Lewis Boulevard, Apt C'],
+  ['Flat 2, 12 High Street, London, SW1A 1AA', 'Flat 2, 12 High Street'],
+  ['The Beaumont, 40 Hillside Ave, PH', 'The Beaumont, 40 Hillside Ave, PH'],
+])('A row keeps %j in sight as far as %j', (address, kept) => {
+  expect(streetAndFlat(address)).toBe(kept);
 });

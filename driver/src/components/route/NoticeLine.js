@@ -48,6 +48,8 @@ function Line({ notices }) {
   const sentence = sentenceOf(first);
   const announcement = useAnnouncement(tone, useNavigation().isFocused() && sentence);
   const hasMore = others.length > 0 || sentence.length > SHORT;
+  // An error gets both lines.
+  const namesOthers = others.length > 0 && tone !== 'error';
   const Body = hasMore ? Touchable : View;
 
   return (
@@ -55,10 +57,10 @@ function Line({ notices }) {
       <Body style={styles.body} {...(hasMore && { onPress: () => setOpen(true) })}>
         <Icon name={icon} size="small" color={color} />
         <View style={styles.texts}>
-          <Text variant="bar" color={color} numberOfLines={others.length > 0 ? 1 : 2}>
+          <Text variant="bar" color={color} numberOfLines={namesOthers ? 1 : 2}>
             {sentence}
           </Text>
-          {others.length > 0 && (
+          {namesOthers && (
             <Text variant="bar" color={color} numberOfLines={1}>
               {others.map(sentenceOf).join(' · ')}
             </Text>

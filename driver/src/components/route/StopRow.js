@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { words } from '../../i18n';
 import { useEta } from '../../store';
 import { colors, fills, textScale, tones } from '../../theme';
-import { shortAddress } from '../../utils/format';
+import { shortAddress, streetAndFlat } from '../../utils/format';
 import { useTimeText, useWindowText } from '../hooks/useOrgTime';
 import { statusLook } from '../stop/statusLook';
 import { Chip } from '../ui/Chip';
@@ -14,6 +14,8 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 const { stops: say } = words;
+// What one line holds on a small phone. The town may be cut off, but never the street or the flat.
+const LETTERS_IN_LINE = 29;
 
 export function Eta({ stop }) {
   const eta = useEta(stop.id);
@@ -32,6 +34,8 @@ export const StopRow = memo(function StopRow({ stop, isNext, atDoor, joined, put
   const { order, number } = stop;
   const window = useWindowText(order);
   const open = isOpen(stop);
+  const address = shortAddress(order.address);
+  const fitsLine = streetAndFlat(address).length * textScale <= LETTERS_IN_LINE;
   return (
     <Touchable
       onPress={() => onOpen(stop.id)}
@@ -41,8 +45,8 @@ export const StopRow = memo(function StopRow({ stop, isNext, atDoor, joined, put
     >
       <Numeral tone={isNext ? 'active' : open ? 'info' : 'neutral'}>{number}</Numeral>
       <View style={styles.texts}>
-        <Text variant="strong" numberOfLines={textScale > 1.1 ? 3 : 1}>
-          {shortAddress(order.address)}
+        <Text variant="strong" numberOfLines={fitsLine ? 1 : 3}>
+          {address}
         </Text>
         <View style={styles.line}>
           <Text variant="caption" color={colors.muted} numberOfLines={1} style={styles.name}>

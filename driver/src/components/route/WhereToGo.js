@@ -62,7 +62,9 @@ function NextStop({ stop, atDoor, isHeading, onOpen }) {
   const { id: stopId, order, number } = stop;
   const window = useWindowText(order);
   const promise = usePromiseText(stop);
-  const eta = useTimeText(useEta(stopId));
+  const etaAt = useEta(stopId);
+  const time = useTimeText(etaAt);
+  const eta = time && (etaAt > order.windowEnd ? words.stops.lateEta : words.stops.eta)(time);
   const leave = useTimeToLeave();
   const ahead = isAhead(stop);
   const heading = isHeading ? today.headingTo : today.nextStop;
@@ -73,7 +75,7 @@ function NextStop({ stop, atDoor, isHeading, onOpen }) {
       heading={ahead ? heading(number) : today.currentStop(number)}
       title={shortAddress(order.address)}
       subtitle={atDoor > 1 ? words.stops.atDoor(atDoor) : order.customerName}
-      facts={[leave, ahead && eta ? `${window} · ${words.stops.eta(eta)}` : window, promise && today.promised(promise)]}
+      facts={[leave, ahead && eta ? `${window} · ${eta}` : window, promise && today.promised(promise)]}
       main={{ label: today.openStop, onPress: () => onOpen(stopId) }}
       other={ahead && navigate}
     />

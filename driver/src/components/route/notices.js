@@ -3,6 +3,7 @@
 import { metresInWords } from '@route-manager/core/distance-words';
 import { distanceFromDoor, isFarFromDoor } from '@route-manager/core/door-distance';
 import { isAtDoor } from '@route-manager/core/driver-stop';
+import { isOffDuty } from '@route-manager/core/standing';
 import { MINUTE } from '@route-manager/core/time';
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
@@ -66,7 +67,9 @@ function useBreak() {
   const dueAt = taken && Date.parse(taken.from) + taken.minutes * MINUTE;
   const time = useTimeText(dueAt);
   const overdue = useTimeline((timeline) => Boolean(taken) && timeline?.now > dueAt + MINUTE);
-  if (!taken) return null;
+  const route = useRoutes((routes) => overdue && routes.route);
+  const hasLapsed = useTimeline((timeline) => route && isOffDuty(route, { now: timeline?.now }));
+  if (!taken || hasLapsed) return null;
   const action = { label: words.rest.end, 'aria-label': words.rest.endNamed, onPress: orToast(actions.endBreak) };
   const state = overdue ? { text: words.rest.overdue(time) } : { tone: 'info', text: words.rest.until(time) };
   return { icon: 'cafe', ...state, action };

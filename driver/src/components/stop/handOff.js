@@ -13,7 +13,8 @@ const failAs = (code) => () => showError({ code });
 function navigate(destination, stopId) {
   actions.headFor(stopId).catch(showError);
   // A browser is never told whether an app took the link.
-  if (Platform.OS === 'web') showToast(words.stop.navigateInBrowser);
+  const copy = { label: words.stop.copyNow, onPress: () => copyAddress(destination) };
+  if (Platform.OS === 'web' && stopId) showToast(words.stop.navigateInBrowser, copy);
   return openNavigation(destination, chosenDirectionsApp()).catch(failAs('no_navigation_app'));
 }
 

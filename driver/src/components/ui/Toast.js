@@ -3,23 +3,25 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { create } from 'zustand';
 import { describeError } from '../../i18n';
-import { bottomBarHeight, colors, radii } from '../../theme';
+import { bottomBarHeight, colors, radii, touchTarget } from '../../theme';
 import { Text } from './Text';
 
 const useToast = create(() => ({ text: '', visible: false }));
 const hide = () => useToast.setState({ visible: false });
 
-export const showToast = (text) => useToast.setState({ text, visible: true });
+/** `action` is `{ label, onPress }`. */
+export const showToast = (text, action) => useToast.setState({ text, action, visible: true });
 export const showError = (error) => showToast(describeError(error));
 
 export function Toast() {
-  const { text, visible } = useToast();
+  const { text, action, visible } = useToast();
   if (!text) return null;
   return (
     <Snackbar
       key={text}
       visible={visible}
       onDismiss={hide}
+      action={action && { ...action, textColor: colors.tintBorder, contentStyle: styles.action }}
       duration={4000}
       wrapperStyle={styles.place}
       style={styles.toast}
@@ -34,5 +36,6 @@ export function Toast() {
 const styles = StyleSheet.create({
   // Clear of the main button.
   place: { bottom: bottomBarHeight + 72, paddingHorizontal: 12 },
+  action: { minHeight: touchTarget },
   toast: { borderRadius: radii.medium },
 });
