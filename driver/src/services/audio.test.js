@@ -43,6 +43,13 @@ test('a route change does not silence a voice note on a muted phone', async () =
   stop();
 });
 
+test('a page that has not been tapped yet tries no chime', async () => {
+  globalThis.navigator = Object.assign(globalThis.navigator ?? {}, { userActivation: { hasBeenActive: false } });
+  await playChime();
+  delete navigator.userActivation;
+  expect(audio.players).toEqual([]);
+});
+
 test('chimes that a muted phone never plays do not pile up', async () => {
   audio.muted = true;
   for (let i = 0; i < 3; i += 1) await playChime();

@@ -59,7 +59,8 @@ export async function playVoice(uri, onEnd) {
 /** Sounds over a navigation app's voice without stopping it, and respects silent mode. */
 export async function playChime() {
   const { createAudioPlayer, setAudioModeAsync } = await import('./audio');
-  if (isHeldForVoice()) return;
+  // A browser refuses sound until the page has been tapped.
+  if (isHeldForVoice() || globalThis.navigator?.userActivation?.hasBeenActive === false) return;
   await setAudioModeAsync(CHIME_MODE);
   // A muted Android phone never starts the sound, so it never ends either. A browser throws if one is cut short.
   if (Platform.OS !== 'web') stopChime?.();
