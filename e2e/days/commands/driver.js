@@ -25,13 +25,13 @@ export async function phoneInHand(day, driver) {
   return driver.inHand;
 }
 
-/** The depot loads a van by the planner's list, which says what is to be collected from another van. */
+/** The depot loads a van by the planner's list, and with what another van is to collect from it. */
 async function load(day, van) {
   for (const listed of day.views.listed.values()) {
     const stop = day.world.stops.get(listed.id);
-    if (listed.route.vehicle.id !== van.id || stop.isWithdrawn || stop.order.parcel !== 'depot') continue;
-    const { collectFrom } = await day.views.detail(stop);
-    stop.order.parcel = vanOf(day, collectFrom) ?? van;
+    if (stop.isWithdrawn || stop.order.parcel !== 'depot') continue;
+    const holder = vanOf(day, (await day.views.detail(stop)).collectFrom);
+    if (listed.route.vehicle.id === van.id || holder === van) stop.order.parcel = holder ?? van;
   }
   van.isOut = true;
 }
