@@ -59,6 +59,10 @@ describe('a dispatched day holds', () => {
     await desk.t.services.mail.drain();
     const updates = mailer.messages.filter(({ subject }) => /new time|late|earlier/.test(subject));
     expect(updates.map(({ to }) => to)).toEqual([edited.order.customerEmail]);
+
+    const pin = { lat: edited.order.lat + 0.0002, lng: edited.order.lng };
+    expect((await edit(desk, edited, pin)).changes.moved).toMatchObject([{ emailed: false }]);
+    expect((await edit(desk, edited, { ...pin, address: '9 Quay' })).changes.moved).toMatchObject([{ emailed: true }]);
   });
 
   test('an edited stop goes inside its window, and the planner is told whom that makes late', async () => {
@@ -113,6 +117,13 @@ describe('a dispatched day holds', () => {
     await fixAt('08:10', near(1));
     expect((await phoneOf(desk)).etas[0].etaAt).toBe(at('08:11:27'));
   });
+});
+
+test('a van that must leave sooner for an urgent order has time to spare', async () => {
+  const desk = await openDesk({ orders: [windowOf('11:30', '13:00')] });
+  await desk.dispatched();
+  const { body } = await desk.insert({ orderId: (await desk.addOrder(windowOf('08:00', '10:00'))).id });
+  expect(stopOf(body, 2).etaAt).toBe(at('09:45'));
 });
 
 describe('a parcel at the depot', () => {
@@ -185,7 +196,10 @@ test('an order goes only on a van that has all that it needs, in any letter case
   const desk = await openDesk({ orders, vans: [{ capacity: 1 }, { capacity: 1, features: ['FRIDGE'] }] });
   const draft = await desk.optimize();
   expect([draft.routes.map(numbersOn), reasonsOf(draft)]).toEqual([[[3], [1]], { 2: 'needs' }]);
-  expect(refusalOf(await desk.move(1, { vehicleId: desk.vans[0].id }, 1))).toBe('422 needs');
+  expect((await desk.move(1, { vehicleId: desk.vans[0].id }, 1)).body.error).toMatchObject({
+    code: 'needs',
+    message: 'Van 1 lacks what the order of Customer 1 needs: Fridge.',
+  });
   await desk.dispatch();
   expect(refusalOf(await desk.insert({ orderId: desk.orders[1].id }))).toBe('422 needs');
   await desk.admin.patch(`/vehicles/${desk.vans[1].id}`, { features: [] });

@@ -29,7 +29,7 @@ function asIfNotPutOff(day, stopId) {
 
 function moveBetween(vans, source, target, stop, seq) {
   const reason = obstacle(target, [stop], { needsDriver: source.route.dispatchedAt });
-  if (reason) throw planRefusal.van(reason, target);
+  if (reason) throw planRefusal.van(reason, target, [stop]);
   return [withStopAt(target, takeOn(vans, target, [stop])[0], seq), without(source, [stop])];
 }
 

@@ -53,9 +53,9 @@ export async function askVans({ maps }, day, { vans, stops, source, chosen }) {
 }
 
 /** The cheapest offer. With none, it refuses for the `chosen` van's obstacle, or that of the van that came closest. */
-export function bestOffer({ offers, refused, chosen }, refuse) {
+export function bestOffer({ offers, refused, chosen, stops }, refuse) {
   if (offers.length > 0) return offers[0];
-  if (chosen) throw planRefusal.van(refused[0].reason, chosen);
+  if (chosen) throw planRefusal.van(refused[0].reason, chosen, stops);
   throw refuse(closestObstacle(refused.filter(({ van }) => !van.barred).map(({ reason }) => reason)));
 }
 
@@ -66,7 +66,11 @@ const naming = ({ route, vehicle }) => ({
 });
 
 /** Offers as a reply gives them. `more(offer)` adds fields to each. */
-export const describeOffers = ({ offers, refused }, more) => ({
+export const describeOffers = ({ offers, refused, stops }, more) => ({
   proposals: offers.map((offer) => ({ ...naming(offer.van), ...offer.extra, ...more(offer) })),
-  refused: refused.map(({ van, reason }) => ({ ...naming(van), reason, message: vanProblem(reason, van).message })),
+  refused: refused.map(({ van, reason }) => ({
+    ...naming(van),
+    reason,
+    message: vanProblem(reason, van, stops).message,
+  })),
 });

@@ -10,8 +10,9 @@ import { pick } from '../util/collections.js';
 /** The stop that an order on no route will have once a schedule with it is saved. */
 export const newStop = (order) => ({ ...UNTOUCHED, id: randomUUID(), orderId: order.id, order, collectFrom: null });
 
-export const meetsNeeds = ({ vehicle: { features = [] } }, { needs = [] }) =>
-  needs.every((need) => features.some((feature) => feature.toLowerCase() === need.toLowerCase()));
+export const unmetNeeds = ({ vehicle: { features = [] } }, { needs = [] }) =>
+  needs.filter((need) => !features.some((feature) => feature.toLowerCase() === need.toLowerCase()));
+export const meetsNeeds = (van, order) => unmetNeeds(van, order).length === 0;
 
 /** For each of a day's vans, whether it may be given this order. */
 export const carriersOf = (vans, order) => vans.map((van) => !van.barred && meetsNeeds(van, order));

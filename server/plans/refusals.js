@@ -1,5 +1,6 @@
 import { LIMITS } from '@route-manager/core/limits';
 import { Refusal } from '../util/errors.js';
+import { unmetNeeds } from './parcels.js';
 
 const NO_ROUTE = {
   capacity: 'No vehicle has room for its load.',
@@ -21,8 +22,10 @@ const WRONG_WITH_VAN = {
   capacity: (name) => `${name} would be over its capacity.`,
   shift: (name) => `${name} would not be back by the end of its shift.`,
   unreachable: (name) => `${name} can't reach every stop by road. Check the pins.`,
-  needs: (name, features) =>
-    `${name} lacks something that an order needs. Its features: ${features.join(', ') || 'none'}.`,
+  needs(name, van, stops) {
+    const { order } = stops.find((stop) => unmetNeeds(van, stop.order).length > 0);
+    return `${name} lacks what the order of ${order.customerName} needs: ${unmetNeeds(van, order).join(', ')}.`;
+  },
   retired: (name) => `${name} has been removed from the fleet.`,
   off_road: (name) => `${name} is off the road on this date.`,
   no_driver: (name) => `${name} has no active driver.`,
@@ -40,16 +43,17 @@ const NO_TAKER = {
   no_vehicle: 'No other vehicle with a driver is on duty.',
 };
 
-export const vanProblem = (code, { vehicle }) => ({
+/** `stops` are those that the van was asked to take, or else its own. */
+export const vanProblem = (code, van, stops = van.pending) => ({
   code,
-  message: WRONG_WITH_VAN[code](vehicle.name, vehicle.features ?? []),
+  message: WRONG_WITH_VAN[code](van.vehicle.name, van, stops),
 });
 
 const conflict = (code, message) => new Refusal(409, code, message);
 const impossible = (code, message, details) => new Refusal(422, code, message, details);
 
 export const planRefusal = {
-  van: (code, van) => impossible(code, vanProblem(code, van).message, { vehicleId: van.vehicle.id }),
+  van: (code, van, stops) => impossible(code, vanProblem(code, van, stops).message, { vehicleId: van.vehicle.id }),
   chooseVan: (code, van) =>
     impossible(code, `${vanProblem(code, van).message} Choose another van for this stop.`, {
       vehicleId: van.vehicle.id,

@@ -105,7 +105,9 @@ function leavingLater(van, each, soonest, timeFrom) {
 function leavingAsDispatched(van, each, soonest, timeFrom) {
   const kept = timeFrom(Math.max(soonest.departAt, Date.parse(van.route.departAt)));
   const lateness = (times) => [...each(times, lateBy), Math.max(0, times.returns - van.shift.end)];
-  const sooner = timeFrom(Math.max(soonest.departAt, kept.departAt - Math.max(...lateness(kept))));
+  const sooner = timeFrom(
+    Math.max(soonest.departAt, kept.departAt - Math.max(...lateness(kept)) - LEAVING_LATER_MARGIN_MS),
+  );
   return sum(lateness(sooner)) < sum(lateness(kept)) ? sooner : kept;
 }
 

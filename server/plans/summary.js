@@ -21,7 +21,9 @@ async function stopsAhead({ timelines }, routes) {
 
 const isLate = ({ stop, etaAt }) => etaAt > stop.order.windowEnd;
 const isOutside = ({ etaAt, stop: { promise } }) => Boolean(promise) && (etaAt < promise.start || etaAt > promise.end);
-const placeAndTime = ({ stop: { order } }) => [order.lat, order.lng, order.windowStart, order.windowEnd].join();
+// A customer is emailed a new address or window, but not a pin that has moved.
+const addressAndTime = ({ stop: { order } }) => [order.address, order.windowStart, order.windowEnd].join();
+const placeAndTime = (each) => [each.stop.order.lat, each.stop.order.lng, addressAndTime(each)].join();
 
 /** The most ids that are on the same route and in the same order as before. The rest are the ones that moved. */
 function unmoved(before, after) {
@@ -58,7 +60,8 @@ function changesBetween({ mailConfigured, tracking }, before, after, orderIds = 
     const was = before.get(stopId);
     const { collectFrom } = is.stop;
     const isNews = !was || placeAndTime(was) !== placeAndTime(is);
-    const emailed = isNews ? hasEmail(is) : isDueUpdate(is) && !isDueUpdate(was);
+    const isReworded = !was || addressAndTime(was) !== addressAndTime(is);
+    const emailed = isReworded ? hasEmail(is) : isDueUpdate(is) && !isDueUpdate(was);
     const entry = describe(is, was, emailed);
     const hasBecome = (test) => test(is) && !test(was);
     if (!stayed.has(stopId)) changes[was ? 'moved' : 'added'].push(entry);
