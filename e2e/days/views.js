@@ -7,11 +7,14 @@ function once(read) {
   return (key) => known.get(key) ?? known.set(key, read(key)).get(key);
 }
 
+// Live also lists a miss that was reopened and then taken off its route, for the day's results.
+const isOnRoute = ({ status, state }) => status !== 'Pending' || state === 'ahead';
+
 export async function readViews({ planner, stage, dates, now }) {
   const routes = [];
   for (const date of dates) {
     const live = await planner.get(`/live?date=${date}`);
-    routes.push(...live.routes.map((route) => ({ ...route, date })));
+    routes.push(...live.routes.map((route) => ({ ...route, date, stops: route.stops.filter(isOnRoute) })));
   }
   const listed = new Map(routes.flatMap((route) => route.stops.map((stop) => [stop.id, { ...stop, route }])));
 
