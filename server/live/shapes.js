@@ -4,7 +4,16 @@ import { fieldsOf, isoTime, orderShape, point, proofShape, stopShape } from '../
 import { courseShape } from '../plans/shapes.js';
 import { FLAGS } from './flags.js';
 
-export const LIVE_STOP_FIELDS = ['id', 'seq', 'number', 'status', 'removed', 'elsewhere', 'plannedArrival'];
+export const LIVE_STOP_FIELDS = [
+  'id',
+  'seq',
+  'number',
+  'status',
+  'removed',
+  'elsewhere',
+  'plannedArrival',
+  'checkOutAt',
+];
 export const LIVE_VISIT_FIELDS = ['checkInAt', 'outcomeAt', 'rescheduleReason', 'driverId', 'recordedBy'];
 export const LIVE_ORDER_FIELDS = [
   'id',

@@ -42,7 +42,8 @@ export const proposeHandOver = async (services, orgId, planId, request) =>
   describeTakers(await gatherOffers(services, await readDay(services.db, orgId, planId), request));
 
 /** Saves the best offer. `changes` are to the vehicles' days, by vehicle id. */
-async function accept(maps, day, { source, stops, ...found }, changes) {
+async function accept(maps, day, found, changes) {
+  const { source, stops } = found;
   const { van, schedule } = bestOffer(found, planRefusal.noTaker);
   const [left] = await scheduleAll(maps, [without(source, stops)]);
   return {
