@@ -1,6 +1,6 @@
 // Where a stop's parcel is, for planning. Once its route is dispatched, a parcel belongs to that van, also after a miss.
 import { openCollections } from './standing.js';
-import { isDriven, stateOf, UNTOUCHED } from './stop-state.js';
+import { isDriven, isOnRoute, stateOf, UNTOUCHED } from './stop-state.js';
 
 function awaitsCollection(stop, route) {
   // A stop that has left its route, or that nobody took the parcel to, is asked about as if it were still ahead.
@@ -13,7 +13,7 @@ function awaitsCollection(stop, route) {
 /**
  * `{ at, vehicleId }`. `route` is the stop's own, with its `stops`, if it is one of the day that is being planned.
  *
- *   depot       it has not been dispatched that day
+ *   depot       it has not been dispatched that day, or its stop was taken off before the route started
  *   van         in the van `vehicleId`
  *   collection  still at the stop's `collectFrom`, in `vehicleId` or else at the depot, until the route's van fetches it
  *   delivered
@@ -25,5 +25,6 @@ export function parcelPlace(stop, route) {
   if (stop.collectFrom && awaitsCollection(stop, route)) {
     return { at: 'collection', vehicleId: stop.collectFrom.vehicleId };
   }
-  return { at: 'van', vehicleId: stop.vehicleId ?? route.vehicleId };
+  const isLeftBehind = !isOnRoute(stop) && stop.removedAt && (!route.startedAt || stop.removedAt < route.startedAt);
+  return isLeftBehind ? { at: 'depot', vehicleId: null } : { at: 'van', vehicleId: stop.vehicleId ?? route.vehicleId };
 }

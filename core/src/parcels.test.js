@@ -6,6 +6,7 @@ import { UNTOUCHED } from './stop-state.js';
 const order = { lat: 0, lng: 0, serviceMin: 5, windowStart: '2027-03-18T08:00:00.000Z' };
 const collectFrom = { id: 'meeting', lat: 1, lng: 1, vehicleId: 'broken' };
 const missed = { status: 'Rescheduled', rescheduleReason: 'nobody_home' };
+const takenOff = { removed: 'postponed', removedAt: '2027-03-18T09:00:00.000Z' };
 const said = (fields) => ({ said: { ...NOTHING_SAID, ...fields } });
 
 test.each([
@@ -26,6 +27,8 @@ test.each([
     {},
     ['collection', 'broken'],
   ],
+  ['when taken off before the route starts', takenOff, { startedAt: null }, ['depot', null]],
+  ['when taken off on the way', takenOff, { startedAt: order.windowStart }, ['van', 'own']],
   ['once delivered', { status: 'Completed' }, {}, ['delivered', null]],
 ])('a parcel has one place %s', (_, stopFields, routeFields, [at, vehicleId]) => {
   const stop = { ...UNTOUCHED, id: 'stop', seq: 1, order, ...stopFields };

@@ -18,7 +18,7 @@ async function addVan(day, driver, fields) {
   const name = `Van ${day.world.vans.length + 1}`;
   const vehicle = sampleVehicle({ name, driverId: driver.id, shiftEnd: '18:00', ...fields });
   const { id } = await day.planner.demand('POST', '/vehicles', vehicle);
-  day.world.vans.push({ name, id, spot: DEPOT, isOut: false, hasFridge: Boolean(fields.features) });
+  day.world.vans.push({ name, id, spot: DEPOT, outOn: new Set(), hasFridge: Boolean(fields.features) });
 }
 
 /** Two vans share the orders. A third, with a later shift, is there for Ana's second route or for the spare driver. */

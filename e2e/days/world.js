@@ -3,7 +3,7 @@
 //
 //   order   { name, id, fields, parcel, cancelledAt, changedAt }. `fields` are as the planner last gave them, and
 //           `parcel` is 'depot', a van or 'customer'
-//   van     { name, id, spot, isOut, hasFridge }
+//   van     { name, id, spot, outOn, hasFridge }. `outOn` has the dates of the routes that it has set off on
 //   stop    { id, order, routeId, date, driver, drivers }, as last dispatched. `driver` is null once it is on no route
 //   action  { type, at, by, stop, routeId, arrivedAt, … }: a driver's tap, or a planner's reopen, move or outcome.
 //           `arrivedAt` is when the server took it, and `shown` is the order as the driver's phone had it

@@ -56,7 +56,8 @@ export function dispatchWarnings({ mailConfigured, now }, vans) {
   const messages = {
     shift_over:
       overdue.length > 0 &&
-      `The shift is over for ${overdue.length} of these stops, so they will be hours later than the times shown. The window has closed for ${closed.length}.`,
+      `The shift is over for ${overdue.length} of these stops, so they will be hours later than the times shown.` +
+        (closed.length > 0 ? ` The window has closed for ${closed.length}.` : ''),
     no_mail: unsent.length > 0 && !mailConfigured && 'This server has no mail server, so customers will get no email.',
   };
   return Object.entries(messages).flatMap(([code, message]) => (message ? { code, message } : []));

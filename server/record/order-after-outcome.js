@@ -9,7 +9,11 @@ async function takeBackNewDate(trx, stop, order) {
   if (next?.dispatched) {
     const flags = withFlags(next, 'already_delivered');
     if (next.status === 'Completed') return setStop(trx, next.id, { flags });
-    await reviseStop(trx, next.id, { flags, ...asRemoved(next, order, 'cancelled'), formerWindow: windowOf(order) });
+    await reviseStop(trx, next.id, {
+      flags,
+      ...asRemoved(trx, next, order, 'cancelled'),
+      formerWindow: windowOf(order),
+    });
   } else if (next) {
     await dropDraftStop(trx, next);
   }

@@ -31,7 +31,7 @@ function releaseStop(trx, stop, order) {
   if (!stop.dispatched) return dropDraftStop(trx, stop);
   const formerWindow = windowOf(order);
   if (hasOutcome(stop) || stop.removed) return setStop(trx, stop.id, { formerWindow });
-  return reviseStop(trx, stop.id, { formerWindow, ...asRemoved(stop, order, 'postponed') });
+  return reviseStop(trx, stop.id, { formerWindow, ...asRemoved(trx, stop, order, 'postponed') });
 }
 
 /** A draft holds its own date's orders. A dispatched stop stays while its van can serve it, as after midnight on a night shift. */
@@ -92,7 +92,7 @@ export async function editOrder(services, orgId, id, input) {
 export async function cancelOrder(trx, order, stop, now) {
   if (order.cancelledAt) return order;
   if (stop?.status === 'Completed') throw alreadyDelivered();
-  if (stop?.dispatched) await reviseStop(trx, stop.id, asRemoved(stop, order, 'cancelled'));
+  if (stop?.dispatched) await reviseStop(trx, stop.id, asRemoved(trx, stop, order, 'cancelled'));
   else if (stop) await dropDraftStop(trx, stop);
 
   const cancelled = await setOrder(trx, order.id, { cancelledAt: toIso(now), needsNewDate: false });

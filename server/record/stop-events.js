@@ -161,7 +161,7 @@ async function apply(trx, facts, now) {
 /** A driver reads nothing newer of an order that has left them, nor of its stop once their day is over. */
 function asDriverMayRead(stop, { order, event, own, copy, dayEndsAt }, now) {
   const present = withOrder(stop, order);
-  if (own || !copy || (stop.driverId === event.driverId && stop.shownOrder)) return present;
+  if (own || !copy || (stop.driverId === event.driverId && !isMistake(stop))) return present;
   if (now <= dayEndsAt) return { ...present, order: copy.stop.order, promise: copy.stop.promise };
   // Their check-in was taken back, and their phone must not be left at that door.
   return { ...copy.stop, ...(copy.stop.status === 'CheckedIn' && UNTOUCHED), revision: stop.revision };

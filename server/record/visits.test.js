@@ -171,6 +171,14 @@ describe('a driver whom a stop has left', () => {
     expect((await detail(stop)).checkOutAt).toBe(outcomeAt);
   });
 
+  test('reads no newer address through a check-in that they had made by mistake', async () => {
+    const { t, admin, drive, route, stops } = await startDay();
+    await drive.reschedule(stops[0], MISTAKE);
+    await admin.patch(`/routes/${route.id}`, { driverId: (await addUser(admin, 'driver')).user.id });
+    for (const edit of [ELSEWHERE, tomorrow(t)]) await admin.patch(`/orders/${stops[0].orderId}`, edit);
+    expect((await drive.checkIn(stops[0])).body.stop.order.address).toBe(stops[0].order.address);
+  });
+
   test('only withdraws their own check-in with a mistake', async () => {
     const { t, stop, former, detail } = await handedOver();
     const drive = driving(former, t.clock);

@@ -138,14 +138,18 @@ export async function placeStops(trx, stops) {
 }
 
 /** The fields of a dispatched stop that is taken off its route. It keeps its order as it then was. */
-export const asRemoved = (stop, order, removed) => ({ removed, shownOrder: stop.shownOrder ?? recordOf(order) });
+export const asRemoved = (trx, stop, order, removed) => ({
+  removed,
+  removedAt: toIso(notesOf(trx).now),
+  shownOrder: stop.shownOrder ?? recordOf(order),
+});
 
 /** A draft's stops are deleted. Dispatched ones stay on record, since a driver with no signal may yet serve them. */
 export async function takeOffRoute(trx, route, stopIds) {
   for (const ids of inChunks(stopIds)) {
     if (!route.dispatchedAt) await trx.deleteFrom('stops').where('id', 'in', ids).execute();
     for (const stop of await stopsWithOrders(trx.selectFrom('stops').where('stops.id', 'in', ids))) {
-      await setStop(trx, stop.id, asRemoved(stop, stop.order, 'postponed'));
+      await setStop(trx, stop.id, asRemoved(trx, stop, stop.order, 'postponed'));
       reviseRoute(trx, stop.routeId, [stop.id]);
     }
   }

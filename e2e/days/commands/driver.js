@@ -25,7 +25,7 @@ export async function phoneInHand(day, driver) {
   return driver.inHand;
 }
 
-/** The depot loads a van by the planner's list, and with what another van is to collect from it. */
+/** Each date's route starts at the depot, which loads the van by the planner's list, and with what another is to collect from it. */
 async function load(day, van) {
   for (const listed of day.views.listed.values()) {
     const stop = day.world.stops.get(listed.id);
@@ -33,11 +33,12 @@ async function load(day, van) {
     const holder = vanOf(day, (await day.views.detail(stop)).collectFrom);
     if (listed.route.vehicle.id === van.id || holder === van) stop.order.parcel = holder ?? van;
   }
-  van.isOut = true;
 }
 
-async function driveTo(day, { driver }, van, { lat, lng }, speedMps = 0) {
-  if (!van.isOut) await load(day, van);
+async function driveTo(day, { driver }, route, { lat, lng }, speedMps = 0) {
+  const van = vanOf(day, route);
+  if (!van.outOn.has(route.date)) await load(day, van);
+  van.outOn.add(route.date);
   day.pause(Math.ceil(distanceM(van.spot, { lat, lng }) / SPEED_MPS) * SECOND);
   van.spot = { lat, lng };
   await sendFix(day, driver, van.spot, speedMps);
@@ -53,10 +54,10 @@ async function sendFix(day, driver, spot, speedMps) {
 async function collect(day, handset, route, { collectFrom }) {
   if (!collectFrom || route.said.collected.some(({ id }) => id === collectFrom.id)) return;
   const [van, holder] = [route, collectFrom].map((each) => vanOf(day, each));
-  await driveTo(day, handset, van, collectFrom);
+  await driveTo(day, handset, route, collectFrom);
   for (const listed of route.stops.filter((each) => each.collectFrom?.id === collectFrom.id)) {
     const order = orderOf(day, listed);
-    if (order.parcel === holder || (order.parcel === 'depot' && !holder?.isOut)) order.parcel = van;
+    if (order.parcel === holder || (order.parcel === 'depot' && !holder?.outOn.has(route.date))) order.parcel = van;
   }
   const tap = { type: 'collected', routeId: route.id };
   await handset.tap(`collects from ${collectFrom.vehicleName}`, tap, (app) => app.collected(collectFrom.id));
@@ -66,7 +67,7 @@ async function checkIn(day, handset, listed) {
   const route = routeOf(handset, listed);
   const van = vanOf(day, route);
   await collect(day, handset, route, listed);
-  await driveTo(day, handset, van, listed.order);
+  await driveTo(day, handset, route, listed.order);
   const shown = handset.phone.place(listed)?.stop;
   if (shown?.status !== 'Pending') return;
   const words = `checks in for ${orderOf(day, shown).name} at ${shown.order.address}`;
@@ -181,11 +182,12 @@ export const DRIVER = {
     onPhone(async (day, handset, pick) => {
       const listed = !handset.screen().atDoor && stopToVisit(handset, 1);
       if (!listed) return;
-      const van = vanOf(day, routeOf(handset, listed));
+      const route = routeOf(handset, listed);
+      const van = vanOf(day, route);
       // A van that sets off with no tap and no GPS leaves no record that anybody could plan by.
-      if (!van.isOut) await navigate(handset, listed, orderOf(day, listed).name);
+      if (!van.outOn.has(route.date)) await navigate(handset, listed, orderOf(day, listed).name);
       const along = (axis) => van.spot[axis] + (listed.order[axis] - van.spot[axis]) * choose([0.1, 0.5, 0.9], pick);
-      await driveTo(day, handset, van, { lat: along('lat'), lng: along('lng') }, SPEED_MPS);
+      await driveTo(day, handset, route, { lat: along('lat'), lng: along('lng') }, SPEED_MPS);
       day.say(`${handset.driver.name} drives towards ${orderOf(day, listed).name}`);
     }),
   ],

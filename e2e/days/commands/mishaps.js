@@ -56,7 +56,7 @@ export async function pass(day, ms, words) {
 export async function sleep(day, nights) {
   const { vans, orders } = day.world;
   const morning = Date.parse(`${dateAfter(day.today(), nights)}T08:00Z`);
-  for (const van of vans) Object.assign(van, { spot: DEPOT, isOut: false });
+  for (const van of vans) Object.assign(van, { spot: DEPOT, outOn: new Set() });
   for (const order of orders) if (order.parcel !== 'customer') order.parcel = 'depot';
   if (nights > 1) await day.wait(DAY);
   await pass(day, morning - Date.parse(day.now()), nights > 1 ? `${nights} days pass` : 'The night passes');

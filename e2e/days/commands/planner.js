@@ -92,7 +92,7 @@ async function insert(day, order, van, aboard) {
   const plan = await call(day, words, ['POST', `/plans/${id}/insert`, body], order);
   if (!plan) return;
   day.isReplanned = true;
-  if (aboard && van.isOut && order.parcel === 'depot') order.parcel = van;
+  if (aboard && van.outOn.has(day.today()) && order.parcel === 'depot') order.parcel = van;
   day.dates.add(day.today());
   if (plan.routes.some(({ dispatchedAt }) => !dispatchedAt)) await dispatch(day);
 }

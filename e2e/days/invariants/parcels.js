@@ -14,7 +14,7 @@ export async function vansHaveTheirParcels({ world, views }) {
     const { needs = [] } = stop.order.fields;
     expectThat(needs.length === 0 || van.hasFridge, 'a chilled order is on a van with a fridge', name);
     if (parcel === van) continue;
-    if (parcel === 'depot' && !van.isOut) continue;
+    if (parcel === 'depot' && !van.outOn.has(route.date)) continue;
 
     const { collectFrom } = await views.detail(stop);
     const isFetched = route.interludes.some(({ kind }) => kind === 'collection');

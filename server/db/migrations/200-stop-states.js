@@ -40,6 +40,7 @@ async function addTablesAndColumns(db) {
   await add('stops', 'movedVersion', 'integer', defaulting(0));
   // The order as the driver's phone showed it, once the stop has been visited or has left its route.
   await add('stops', 'shownOrder', json);
+  await add('stops', 'removedAt', instant);
   // The van that made the visit.
   await add('stops', 'vehicleId', 'text');
   // The planner who recorded the outcome in place of a driver, and what they wrote.
