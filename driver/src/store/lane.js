@@ -18,6 +18,8 @@ export function createLane({ device, signal }, sendNext) {
 
   async function drain() {
     try {
+      const drawing = device.afterDraw?.();
+      if (drawing) await drawing;
       while (!signal.aborted && (await sendNext())) failures = 0;
       failures = 0;
     } catch (error) {

@@ -137,6 +137,7 @@ export function createOutbox({ device, rows, clock, owner, sessionId, signal, in
     /** The items of a stop, or a route's own. It is the same array until one of them changes. */
     about: (id) => bySubject.get(id) ?? NO_ITEMS,
     inState,
+    countWaiting: () => [...items.values()].filter(({ state }) => state === 'waiting').length,
     unreadable: () => [...unreadable],
 
     /** `work` is `{ event }` or `{ proof }`, and `capture` is the proof's file as `{ uri | text, type }`. */

@@ -49,20 +49,24 @@ const stopOf = (route, stopId) => route.stops.find(({ id }) => id === stopId);
  * Later: that takes the planner's new version of the route, which brings its banner.
  */
 export function newestSaid(route, items) {
-  const replies = items.flatMap(({ reply }) => (reply?.routeId === route.id && reply.said) || []);
+  const sent = items.filter(({ state }) => state === 'sent');
+  const replies = sent.flatMap(({ reply }) => (reply?.routeId === route.id && reply.said) || []);
   const said = replies.reduce((newest, other) => (other.revision > newest.revision ? other : newest), route.said);
-  const laters = items.flatMap(({ event, state }) => (state === 'sent' && event?.type === 'later' ? event : []));
+  const laters = sent.flatMap(({ event }) => (event?.type === 'later' ? event : []));
   const standing = laters.filter((later) => !isOverruled(route, stopOf(route, later.stopId), later));
   const shown = new Set([...route.said.putOff, ...standing.map(({ stopId }) => stopId)]);
   const isUndone = (stop) => stop && isAhead(stop) && !said.putOff.includes(stop.id);
   return { ...said, putOff: [...[...shown].filter((id) => isUndone(stopOf(route, id))), ...said.putOff] };
 }
 
-export const itemsOn = (route, outbox) => [route, ...route.stops].flatMap(({ id }) => outbox.about(id));
+// This runs on every tap, and `flatMap` is many times slower over a day's items.
+export const itemsOn = (route, outbox) =>
+  outbox.about(route.id).concat(...route.stops.map(({ id }) => outbox.about(id)));
 
 export function createViewer({ owner, clock }, { outbox, usualPolicy }) {
   const stopMemos = new WeakMap();
   const routeMemos = new WeakMap();
+  const eventMemos = new WeakMap();
 
   function placeOf(cached, routeId) {
     const items = outbox.about(cached.id);
@@ -77,12 +81,18 @@ export function createViewer({ owner, clock }, { outbox, usualPolicy }) {
     return memo.place;
   }
 
+  function eventOf(item) {
+    const skewMs = clock.skewMs();
+    if (eventMemos.get(item)?.skewMs !== skewMs)
+      eventMemos.set(item, { skewMs, event: { ...item, ...item.event, at: clock.corrected(item) } });
+    return eventMemos.get(item).event;
+  }
+
   function saidOf(route, former) {
     const items = itemsOn(route, outbox);
     const unsent = items.filter(({ event, state }) => state === 'waiting' && event && bearsOnSaid(event)).sort(inOrder);
     let said = newestSaid(route, items);
-    for (const item of unsent) {
-      const event = { ...item, ...item.event, at: clock.corrected(item) };
+    for (const event of unsent.map(eventOf)) {
       const isVoid = event.type === 'later' && isOverruled(route, stopOf(route, event.stopId), event);
       if (!isVoid) said = saidAfter({ ...route, said }, event);
     }

@@ -25,7 +25,10 @@ export function createTracking(day, { routes, outbox, onRouteVersion }) {
   let lastFixAt = null;
   let seenCounter = null;
 
-  const openRoute = () => (routes.worked()?.finished ? null : routes.worked());
+  function openRoute() {
+    const route = routes.worked();
+    return route?.finished ? null : route;
+  }
 
   function switchTo(mode, route, notice = null) {
     lastKept = null;

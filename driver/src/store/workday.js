@@ -60,7 +60,7 @@ export async function openWorkday(context, { id: sessionId, user, request, signa
 
   function show(options) {
     routes.show(options);
-    publish('outbox', { pending: outbox.inState('waiting').length, refused: refusalsOf(outbox) });
+    publish('outbox', { pending: outbox.countWaiting(), refused: refusalsOf(outbox) });
     inBackground(tracking.review());
   }
 
