@@ -2,11 +2,11 @@
 const KM_PER_MILE = 1.609344;
 const METRES_PER_FOOT = 0.3048;
 
-const decimal = new Intl.NumberFormat('en', { maximumFractionDigits: 1 });
+// The first use of Intl loads its data, which would delay the opening of the driver's app.
+const decimal = (number) => String(Math.round(number * 10) / 10).replace(/\B(?=(\d{3})+\b)/g, ',');
 
 /** "12.4 km" or "7.7 mi". */
-export const kmInWords = (km, units) =>
-  units === 'mi' ? `${decimal.format(km / KM_PER_MILE)} mi` : `${decimal.format(km)} km`;
+export const kmInWords = (km, units) => (units === 'mi' ? `${decimal(km / KM_PER_MILE)} mi` : `${decimal(km)} km`);
 
 /** For a way that may be short: "350 m" or "820 ft", and from a thousand of those, as `kmInWords`. */
 export function metresInWords(metres, units) {

@@ -2,8 +2,8 @@
 import { isAhead } from '@route-manager/core/stop-state';
 import { wallClock } from '@route-manager/core/wall-clock';
 import { useMemo } from 'react';
+import { PHONE_USES_12_HOURS } from '../../services/hours';
 import { useRoutes } from '../../store';
-import { PHONE_USES_12_HOURS } from '../../utils/format';
 
 /** Null until the org is known. */
 export function useWallClock() {
