@@ -35,9 +35,11 @@ export function isOffDuty(route, { now, switchedOnAt = 0 }) {
  * The collections still to make, as `{ id, lat, lng, vehicleId, vehicleName, stops }`. One at the depot has no `vehicleId`.
  * Beginning one of its stops proves one made, unless the parcel turns out to be missing.
  */
-export function openCollections({ stops, said }) {
+export function openCollections({ stops, said, vehicleId }) {
   const handedOver = stops.filter((stop) => stop.collectFrom && isOnRoute(stop));
-  const begun = visitedStops({ stops: handedOver }).filter((stop) => stop.rescheduleReason !== 'missing_parcel');
+  const begun = visitedStops({ stops: handedOver, vehicleId }).filter(
+    (stop) => stop.rescheduleReason !== 'missing_parcel',
+  );
   const made = [...said.collected, ...begun.map((stop) => stop.collectFrom)].map(({ id }) => id);
   const open = new Map();
   for (const stop of handedOver.filter(({ status }) => status === 'Pending')) {

@@ -37,6 +37,7 @@ export const UNTOUCHED = {
   distanceM: null,
   proofIds: [],
   driverId: null,
+  vehicleId: null,
   recordedBy: null,
 };
 

@@ -7,9 +7,10 @@ import { checkedInStop, isAhead, isDriven } from './stop-state.js';
 export const atOneDoor = (a, b) => distanceM(a, b) <= ONE_DOOR_M;
 
 /** The stops that this route's van has been to, in the order that it went. */
-export const visitedStops = ({ stops }) =>
+export const visitedStops = ({ stops, vehicleId }) =>
   stops
-    .filter(isDriven)
+    // A driver with two routes may have been there in their other van.
+    .filter((stop) => isDriven(stop) && (!stop.vehicleId || stop.vehicleId === vehicleId))
     .sort((a, b) => (a.checkInAt === b.checkInAt ? a.seq - b.seq : a.checkInAt < b.checkInAt ? -1 : 1));
 
 /** The first stop of each visit to a door. Handing over its other parcels says nothing of where the driver goes next. */

@@ -18,6 +18,11 @@ function route(served, { checkedIn, said, doors = {}, fields } = {}) {
 const order = (...given) => upcomingStops(route(...given)).map((stop) => stop.id);
 const questioned = (...given) => order(...given).filter((id) => isOutOfSequence(route(...given), id));
 
+test("visits from the driver's other van pass no stop over", () => {
+  const orderIn = (vehicleId) => upcomingStops({ ...route([3, 4], { fields: { vehicleId: 'own' } }), vehicleId });
+  expect([orderIn('own')[0].id, orderIn('other')[0].id]).toEqual([5, 1]);
+});
+
 test('the checked-in stop comes first, then the one headed for, the rest by sequence, and those put off', () => {
   expect(order([1], { checkedIn: 4 })).toEqual([4, 2, 3, 5, 6]);
   expect(order([], { checkedIn: 1, said: { heading: { stopId: 5 }, putOff: [4, 2] } })).toEqual([1, 5, 3, 6, 4, 2]);

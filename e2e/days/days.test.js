@@ -3,7 +3,9 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { checkDay } from './simulation.js';
 import { openStage } from './stage.js';
 
-const SEEDS = Array.from({ length: 20 }, (_, i) => i + 1);
+// On these two days, a van that left with no signal is given orders that are still at the depot.
+const LEFT_UNHEARD = [253, 1507];
+const SEEDS = [...Array.from({ length: 18 }, (_, i) => i + 1), ...LEFT_UNHEARD];
 
 let stage;
 beforeAll(async () => {

@@ -24,7 +24,7 @@ export async function compose(services, { id, stopId, orderId, kind, told: queue
   const latest = await tracking.latestFor(stopId, { review: kind === 'update' });
   if (!latest) return null;
   const { view, summary, routeId, expired } = latest;
-  const before = kind === 'update' ? lastSent(await emailsAbout(db, [{ orderId }]))?.told : null;
+  const before = kind === 'update' ? lastSent(await emailsAbout(db, [{ orderId }]), summary)?.told : null;
   const news = kind === 'update' ? before && newsBetween(before, summary) : isStillNews(kind, latest) && kind;
   // The link is read first. The other way round, a corrected order's new link could go to its old address.
   const link = expired ? null : await tracking.urlFor(stopId);

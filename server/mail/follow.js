@@ -42,8 +42,8 @@ const wasInVain = ({ told }, { route, standing }, isDue) =>
   (told.routeId !== route.id || (!isDue && told.after && !standing.visited.some(({ id }) => id === told.after)));
 
 function updateFor(stop, emails, standing) {
-  const last = lastSent(emails);
   const summary = summaryOf(stop, standing);
+  const last = lastSent(emails, summary);
   // An order can have several stops. Its updates are about the one that the customer last heard of, or that delivered it.
   if (!last || (last.stopId !== stop.id && summary.ending !== 'delivered')) return null;
   if (emails.some((email) => email.status === 'queued' && (email.kind === 'dispatched' || isUnsentUpdate(email))))

@@ -1,10 +1,14 @@
 // Compares the summary of a delivery with the one that its customer was last sent. An order's `emails` are oldest first.
 import { isDeepStrictEqual } from 'node:util';
 
-/** What the customer believes. The second email mentions a change only in passing, so it counts only when it is alone. */
-export function lastSent(emails) {
+/**
+ * What the customer believes. The second email mentions a change only in passing, so it counts only when it is alone, or
+ * when it came between two misses, and the `summary` has the second.
+ */
+export function lastSent(emails, summary) {
   const sent = emails.filter(({ status, told }) => status === 'sent' && told);
-  return sent.findLast(({ kind }) => kind !== 'next') ?? sent.at(-1);
+  const full = sent.findLast(({ kind }) => kind !== 'next');
+  return full && !(full.told.ending && summary.ending) ? full : sent.at(-1);
 }
 
 function newsOfRoute(before, after) {

@@ -19,7 +19,7 @@ const newTime = ({ coming }, subject, heading, ...sentences) => ({
     ...sentences,
     coming.inSentence
       ? `We now expect to reach you on ${coming.date}, ${coming.inSentence}.`
-      : "We can't give you a time yet. We'll email you when we know more.",
+      : `We can't give you a time yet for ${coming.date}. We'll email you when we know more.`,
   ],
 });
 

@@ -200,6 +200,17 @@ describe('an update', () => {
     ]);
   });
 
+  it('tells of a second miss when only the second email had taken the first one back', async () => {
+    const { admin, van, stops, pass, updatesTo } = await emailedDay(2);
+    await van.reschedule(stops[0]);
+    await pass(2);
+    await admin.post(`/stops/${stops[0].id}/reopen`);
+    await pass(1);
+    await van.reschedule(stops[0]);
+    await pass(2);
+    expect(await updatesTo(stops[0])).toEqual(['missed', 'missed']);
+  });
+
   it('that has failed is not queued over and over', async () => {
     const { admin, stops, pass } = await emailedDay(2);
     t.mailer.down = true;

@@ -29,6 +29,7 @@ export const phoneStop = z.strictObject({
   checkOutAssumed: z.boolean(),
   proofIds: z.array(z.string()),
   formerWindow: timeWindow.nullable().describe('Its window, once its order has gone to another date or stop'),
+  vehicleId: z.string().nullable().describe('The van that made the visit'),
   oldAddress: z.boolean().describe('It was visited at an address that had been changed meanwhile'),
   reopenedAt: isoTime.nullable(),
   reopenedFrom: stopShape.shape.status.nullable(),

@@ -103,7 +103,7 @@ async function saveSchedule(trx, day, schedule, { placed, replanned }) {
   const routeId = route?.id ?? randomUUID();
   const resequenced = stops.length !== pending.length || stops.some((stop, i) => stop !== pending[i]);
   const keepsSeqs = !resequenced && route?.dispatchedAt;
-  const seqs = keepsSeqs ? pending.map((stop) => stop.seq) : seqsFor(van.stops, stops.length);
+  const seqs = keepsSeqs ? pending.map((stop) => stop.seq) : seqsFor(van, stops.length);
   const { rows, movedIds } = changedStops(schedule, seqs, { orgId, routeId });
   const droppedIds = pending.map(({ id }) => id).filter((id) => !placed.has(id));
   const retimed = Object.entries(times).some(([field, value]) => !isDeepStrictEqual(route?.[field], value));

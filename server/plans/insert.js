@@ -51,7 +51,7 @@ export async function proposeInsertion(services, orgId, planId, request) {
   const { stop, ...found } = await gatherOffers(services, day, request);
   return describeOffers(found, ({ van, schedule }) => {
     const index = schedule.stops.findIndex(({ id }) => id === stop.id);
-    const seq = seqsFor(van.stops, schedule.stops.length)[index];
+    const seq = seqsFor(van, schedule.stops.length)[index];
     const plannedArrival = schedule.arrivals[index];
     const late = lateMsOf(plannedArrival, stop.order) > 0;
     return { seq, number: numberOn(van.route, stop, seq), plannedArrival, late };

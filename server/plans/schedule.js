@@ -51,18 +51,18 @@ const legsOfDay = ({ depot, visited }, calls) =>
  * `count` seqs on a route with these stops, in the order that the driver will be sent to them. Begun stops keep theirs, and
  * a seq that the driver has passed over is served last, so the free ones are not always driven in numerical order.
  */
-export function seqsFor(stops, count) {
+export function seqsFor({ stops, vehicle }, count) {
   const begun = stops.filter((stop) => !isAhead(stop));
   const taken = new Set(begun.map((stop) => stop.seq));
   const free = [];
   for (let seq = 1; free.length < count; seq++) if (!taken.has(seq)) free.push({ id: seq, seq, status: 'Pending' });
-  const upcoming = upcomingStops({ stops: [...begun, ...free], said: NOTHING_SAID });
+  const upcoming = upcomingStops({ stops: [...begun, ...free], said: NOTHING_SAID, vehicleId: vehicle.id });
   return upcoming.filter(isAhead).map((stop) => stop.seq);
 }
 
 /** The van's calls for a sequence. A stop that its driver is heading for still comes first, and those put off last. */
 export function callsFor({ van, stops }) {
-  const seqs = seqsFor(van.stops, stops.length);
+  const seqs = seqsFor(van, stops.length);
   const all = [...van.stops.filter((stop) => !isAhead(stop)), ...stops.map((stop, i) => ({ ...stop, seq: seqs[i] }))];
   return callsOf({ ...van.facts, stops: all.sort((a, b) => a.seq - b.seq) });
 }

@@ -86,7 +86,7 @@ test('a driver who follows the list serves a replan in its order, whatever they 
     let clock = 10;
     const begun = visited.map((seq) => ({ seq, order: doorOf(seq), status: 'Completed', checkInAt: `${clock++}` }));
     if (stillThere && begun.length > 0) begun.at(-1).status = 'CheckedIn';
-    const seqs = seqsFor(begun, count);
+    const seqs = seqsFor({ stops: begun, vehicle: {} }, count);
     expect(new Set([...visited, ...seqs]).size).toBe(visited.length + count);
 
     const stops = [...begun, ...seqs.map((seq) => ({ id: seq, seq, order: doorOf(seq), status: 'Pending' }))].sort(

@@ -59,7 +59,9 @@ export async function collectLeftBehind(trx, { id: routeId, planId, vehicleId },
   for (const stop of await ofPlan.selectAll('stops').where('unlessLoaded', 'is not', null).execute()) {
     const { at: addedAt, ...collectFrom } = stop.unlessLoaded;
     const isAboutIt = stop.routeId === routeId || collectFrom.vehicleId === vehicleId;
-    if (!isAboutIt || at >= addedAt) continue;
+    // A visit with no call listed shows that the parcels were loaded only if it was a delivery.
+    const provesNothing = stop.status === 'CheckedIn' || stop.status === 'Rescheduled';
+    if (!isAboutIt || at >= addedAt || provesNothing) continue;
     await setStop(trx, stop.id, { collectFrom, unlessLoaded: null });
     resendRoute(trx, stop.routeId);
   }

@@ -18,7 +18,6 @@ export async function hearDriver(trx, route, { event, starts, now }) {
   const said = after === route.said ? after : { ...after, revision: after.revision + 1 };
   const startedAt = route.startedAt ?? (starts && isWithinDay(route, event.at) ? event.at : null);
   await setRoute(trx, route.id, { said, startedAt, lastHeardAt: toIso(now) });
-  if (starts) await collectLeftBehind(trx, route, event.at);
   // Points travel apart from events, so those from a break may be here already, and must now be kept private.
   const hadBreak = route.said.breaks.some(({ endedAt }) => !endedAt);
   if (said !== route.said && hadBreak) await retrace(trx, { ...route, said }, now);
@@ -43,10 +42,11 @@ export const recordRouteEvent = ({ record }, driver, routeId, event) =>
     const stop = event.stopId && (await stopDispatchedTo(trx, driver.id, event.stopId));
     if (event.stopId && !stop) throw refusal.notFound('stop');
     const isNew = await storeEvent(trx, routeId, driver.id, event, now);
+    const starts = ['heading', 'collected'].includes(event.type);
+    if (isNew && starts) await collectLeftBehind(trx, route, event.at);
     if (route.driverId !== driver.id) return { said: null, version: route.version };
     if (!isNew) return { said: route.said, version: route.version };
     if (event.type === 'collected') await keepUnseenToCollect(trx, routeId, event);
-    const starts = ['heading', 'collected'].includes(event.type);
     const heard = isOverruled(route, stop, event) ? {} : { event, starts };
     return { said: await hearDriver(trx, route, { ...heard, now }), version: route.version };
   });

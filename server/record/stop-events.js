@@ -18,6 +18,7 @@ import { findOrg } from '../accounts/orgs.js';
 import { findOwned } from '../db/owned.js';
 import { refusal } from '../util/errors.js';
 import { dayBounds } from '../util/org-time.js';
+import { collectLeftBehind } from './collections.js';
 import { copyShown, recordOf } from './copies.js';
 import { recordForgottenCheckOuts, takeBackCheckIn } from './loose-ends.js';
 import { findRoute, stopDispatchedTo, withOrder } from './queries.js';
@@ -137,10 +138,11 @@ async function keepAsEarlier(trx, { stop, event, shown, shownRoute: { vehicleId 
 
 /** Gives the `said` of the route that the phone showed, or null when that is no longer this driver's. */
 async function hear(trx, { stop, shownRoute, event }, changes, now) {
-  if (shownRoute.driverId !== event.driverId) return null;
   // An outcome whose check-in has not arrived stands for both.
   const isAlone = changes?.status && stop.status === 'Pending' && event.checkInAt === event.at;
   const arrived = event.type === 'checkin' || isAlone;
+  if (arrived) await collectLeftBehind(trx, shownRoute, event.at);
+  if (shownRoute.driverId !== event.driverId) return null;
   const heard = arrived ? { event: { ...event, type: 'checkin', stopId: stop.id }, starts: true } : {};
   return hearDriver(trx, shownRoute, { ...heard, now });
 }

@@ -26,7 +26,6 @@ function cleared(stop, order, others) {
   const isTaken = !isOnRoute(stop) && others.some((other) => other.seq === stop.seq && isOnRoute(other));
   return {
     ...UNTOUCHED,
-    vehicleId: null,
     officeNote: null,
     elsewhere: false,
     flags: stop.flags.filter((flag) => flag !== 'old_address'),

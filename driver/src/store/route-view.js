@@ -13,6 +13,7 @@ import {
   lastActionAt,
 } from '@route-manager/core/stop-state';
 import { MINUTE, offsetAt, toIso } from '@route-manager/core/time';
+import { visitedStops } from '@route-manager/core/upcoming';
 import { inOrder } from './outbox.js';
 
 export const NO_VISIT = { scans: [], proofs: [], policy: null };
@@ -129,8 +130,10 @@ export function createViewer({ owner, clock }, { outbox, usualPolicy }) {
 
 export const dateAt = (org, now) => toIso(now + offsetAt(org.utcOffsets, now) * MINUTE).slice(0, 10);
 
-const lastWorkedAt = ({ stops, driverId }) =>
-  Math.max(0, ...stops.filter((stop) => stop.driverId === driverId).map((stop) => Date.parse(lastActionAt(stop))));
+function lastWorkedAt(route) {
+  const own = visitedStops(route).filter((stop) => stop.driverId === route.driverId);
+  return Math.max(0, ...own.map((stop) => Date.parse(lastActionAt(stop))));
+}
 
 /**
  * A night route while its shift runs, then today's or one that starts just after midnight, then an earlier one that is only

@@ -38,7 +38,9 @@ async function load(day, van) {
 async function driveTo(day, { driver }, route, { lat, lng }, speedMps = 0) {
   const van = vanOf(day, route);
   if (!van.outOn.has(route.date)) await load(day, van);
-  van.outOn.add(route.date);
+  // A route is not under way before its day, so a van that goes out then comes back to start it.
+  const listed = [...day.views.listed.values()].find((each) => each.route.id === route.id);
+  if (listed?.route.phase !== 'not_due') van.outOn.add(route.date);
   day.pause(Math.ceil(distanceM(van.spot, { lat, lng }) / SPEED_MPS) * SECOND);
   van.spot = { lat, lng };
   await sendFix(day, driver, van.spot, speedMps);
