@@ -1,6 +1,6 @@
 // Ending a day's plan, by hand, with its last stop or at the day's end. Each way leaves every undelivered
 // order on one list: its plan's, or "Needs new date".
-import { checkedInStop, stateOf } from '@route-manager/core/stop-state';
+import { stateOf } from '@route-manager/core/stop-state';
 import { allOrgs } from '../accounts/orgs.js';
 import { idsOf, unplannedOrders } from '../orders/plan-queries.js';
 import { endDay, lastDayEnd, setNeedsNewDate } from '../record/day-ends.js';
@@ -32,7 +32,7 @@ export const closePlan = (services, orgId, planId) =>
           const owedIds = stops.filter((stop) => stateOf(stop) === 'owed').map(({ id }) => id);
           await takeOffRoute(trx, route, owedIds);
           // A driver who is at a door finishes there, and the plan closes with that stop.
-          if (checkedInStop(stops)) touchRoute(trx, route.id);
+          if (stops.some((stop) => stateOf(stop) === 'at_door')) touchRoute(trx, route.id);
         }
       },
     };

@@ -24,7 +24,7 @@ function holderOf(vans, { orderId }) {
   const home = stop && vans.find(({ route }) => route?.id === stop.routeId);
   const { at, vehicleId } = parcelPlace(stop ?? UNTOUCHED, home?.facts);
   // A delivery is reopened because it did not take place.
-  const van = at === 'delivered' ? home : vans.find(({ vehicle }) => vehicle.id === vehicleId);
+  const van = vans.find(({ vehicle }) => vehicle.id === (at === 'delivered' ? stop.vehicleId : vehicleId));
   return van ? { van, number: van === home ? stop.number : stop.collectFrom?.number } : {};
 }
 
