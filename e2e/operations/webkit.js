@@ -2,6 +2,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { readdirSync } from 'node:fs';
+import { setTimeout } from 'node:timers/promises';
 import { expect, onTestFinished, vi } from 'vitest';
 import { freePort } from './support.js';
 
@@ -67,7 +68,11 @@ export async function openWebKit() {
     goto: (url) => send('/url', { url }),
     reload: () => send('/refresh', {}),
     shows: (words) => expect.poll(() => evaluate(() => document.body.innerText)).toMatch(words),
-    tap: (name) => act(name, 'click', {}),
+    // The app ignores a tap in the half second after its control has come into view.
+    async tap(name) {
+      await onControl(name, () => setTimeout(700));
+      await act(name, 'click', {});
+    },
     fill: (name, text) => act(name, 'value', { text }),
     /** Drags through `points`, each `[x, y]` from the control's centre. */
     draw: (name, points) =>
