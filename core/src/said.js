@@ -69,6 +69,8 @@ export function saidAfter(route, event) {
   const { said } = route;
   const { type, at, phoneId = null, counter = null } = event;
   if (type in ADDITIONS) return { ...said, ...ADDITIONS[type](said, event) };
-  if (!(type in ACTIVITIES) || !isWithinDay(route, at) || isOutdated(said, event)) return said;
+  // A break that began before the planner put the shift back can still be ended.
+  const counts = isWithinDay(route, at) || said.breaks.some(({ endedAt }) => !endedAt);
+  if (!(type in ACTIVITIES) || !counts || isOutdated(said, event)) return said;
   return { ...said, ...ACTIVITIES[type](said, event), latest: { at, phoneId, counter } };
 }

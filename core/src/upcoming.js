@@ -15,7 +15,10 @@ export const visitedStops = ({ stops, vehicleId }) =>
 
 /** The first stop of each visit to a door. Handing over its other parcels says nothing of where the driver goes next. */
 export const visitedDoors = (route) =>
-  visitedStops(route).filter((stop, i, visited) => i === 0 || !atOneDoor(stop.order, visited[i - 1].order));
+  visitedStops(route)
+    // A phone keeps a stop that has left the route until its visit is sent, but its seq no longer means anything.
+    .filter((stop) => !stop.isUnlisted)
+    .filter((stop, i, visited) => i === 0 || !atOneDoor(stop.order, visited[i - 1].order));
 
 const inTheirTurn = ({ stops, said }) => stops.filter((stop) => isAhead(stop) && !said.putOff.includes(stop.id));
 

@@ -35,6 +35,9 @@ export function newAddress(world, pick) {
   return { address: `${house} Mill Lane`, notes: `Gate code ${house}`, ...spot };
 }
 
+/** A van that has only been out before its day has come back since. */
+export const isAtDepot = (parcel) => parcel === 'depot' || parcel.outOn?.size === 0;
+
 export const housesIn = (text) =>
   [...text.matchAll(/(\d+) Mill Lane|Gate code (\d+)/g)].map(([, house, code]) => house ?? code);
 

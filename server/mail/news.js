@@ -3,12 +3,14 @@ import { isDeepStrictEqual } from 'node:util';
 
 /**
  * What the customer believes. The second email mentions a change only in passing, so it counts only when it is alone, or
- * when it came between two misses, and the `summary` has the second.
+ * when it is wrong about the `summary` and the email before it is not, as between two misses.
  */
 export function lastSent(emails, summary) {
   const sent = emails.filter(({ status, told }) => status === 'sent' && told);
-  const full = sent.findLast(({ kind }) => kind !== 'next');
-  return full && !(full.told.ending && summary.ending) ? full : sent.at(-1);
+  const [full, last] = [sent.findLast(({ kind }) => kind !== 'next'), sent.at(-1)];
+  if (!full) return last;
+  const isWrong = ['address', 'ending'].some((field) => last.told[field] !== summary[field]);
+  return isWrong && !newsBetween(full.told, summary) ? last : full;
 }
 
 function newsOfRoute(before, after) {

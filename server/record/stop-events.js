@@ -1,6 +1,7 @@
 // Records one of a driver's events. Whatever happened to the stop meanwhile, the event is kept: the rules in core
 // decide what it changes, and a collision is flagged for the planner.
 import { OFF_DUTY_MS } from '@route-manager/core/policy';
+import { isWithinDay } from '@route-manager/core/said';
 import { isExpected } from '@route-manager/core/scans';
 import {
   changesFrom,
@@ -26,7 +27,7 @@ import { alreadyCheckedIn } from './refusals.js';
 import { hearDriver } from './route-events.js';
 import { storeOnce } from './store-once.js';
 import { beginVisit, reopen, withEarlierVisit } from './visits.js';
-import { resendRoute, setStop, touchRoute, withFlags } from './writes.js';
+import { resendRoute, setRoute, setStop, touchRoute, withFlags } from './writes.js';
 
 const isSamePlace = (a, b) => a.address === b.address && a.lat === b.lat && a.lng === b.lng;
 
@@ -142,7 +143,12 @@ async function hear(trx, { stop, shownRoute, event }, changes, now) {
   const isAlone = changes?.status && stop.status === 'Pending' && event.checkInAt === event.at;
   const arrived = event.type === 'checkin' || isAlone;
   if (arrived) await collectLeftBehind(trx, shownRoute, event.at);
-  if (shownRoute.driverId !== event.driverId) return null;
+  if (shownRoute.driverId !== event.driverId) {
+    // The van has left, whoever drives it now.
+    const starts = arrived && !shownRoute.startedAt && isWithinDay(shownRoute, event.at);
+    if (starts) await setRoute(trx, shownRoute.id, { startedAt: event.at });
+    return null;
+  }
   const heard = arrived ? { event: { ...event, type: 'checkin', stopId: stop.id }, starts: true } : {};
   return hearDriver(trx, shownRoute, { ...heard, now });
 }

@@ -1,7 +1,7 @@
 // Everything that a link reveals: the org's name and contact, and this one delivery. Nothing else may be added lightly.
 import { isDeepStrictEqual } from 'node:util';
 import { isStale } from '@route-manager/core/standing';
-import { lastVisitOf, orderStateOf, stateOf } from '@route-manager/core/stop-state';
+import { isLatestOfOrder, lastVisitOf, orderStateOf, stateOf } from '@route-manager/core/stop-state';
 import { DAY, toIso } from '@route-manager/core/time';
 import { windowOf } from '../orders/queries.js';
 import { doingOf, isHeadedFor, isNext } from './driver.js';
@@ -12,10 +12,13 @@ import { endingOf } from './summary.js';
 
 export const dayAfter = ({ windowEnd }) => Date.parse(windowEnd) + DAY;
 
-/** The link of a stop that left its route unvisited lasts for the order's new date, unless it had expired by then. */
+/**
+ * A link lasts for its order's window, though an offline phone may have visited by an earlier one. That of a stop that left
+ * its route unvisited lasts for the new date too, unless it had expired by then.
+ */
 export function expiryOf(stop) {
   const own = dayAfter(stop.order);
-  const followsOrder = stateOf(stop) === 'moved' && Date.parse(stop.updatedAt) < own;
+  const followsOrder = isLatestOfOrder(stop) || (stateOf(stop) === 'moved' && Date.parse(stop.updatedAt) < own);
   return followsOrder ? Math.max(own, dayAfter(stop.currentOrder)) : own;
 }
 

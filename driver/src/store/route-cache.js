@@ -61,7 +61,8 @@ export function createRouteCache({ device, rows, clock, stores, owner, signal, i
     const shown = viewOf(route).route.stops;
     const served = route.stops
       .filter(({ id }) => !listed.has(id) && shown.some((stop) => stop.id === id && stop.driverId === owner))
-      .filter(({ id }) => outbox.about(id).length > 0 && !isOnAnotherRoute(id, route.id));
+      .filter(({ id }) => outbox.about(id).length > 0 && !isOnAnotherRoute(id, route.id))
+      .map((stop) => ({ ...stop, isUnlisted: true }));
     const isMoved = (id) => stops.some((stop) => stop.id === id && stop.movedVersion > route.version);
     const putOff = said.putOff.filter((id) => held.said.putOff.includes(id) || !isMoved(id));
     return { ...held, said: { ...said, putOff }, stops: [...served, ...stops].sort((a, b) => a.seq - b.seq) };

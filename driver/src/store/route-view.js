@@ -13,7 +13,6 @@ import {
   lastActionAt,
 } from '@route-manager/core/stop-state';
 import { MINUTE, offsetAt, toIso } from '@route-manager/core/time';
-import { visitedStops } from '@route-manager/core/upcoming';
 import { inOrder } from './outbox.js';
 
 export const NO_VISIT = { scans: [], proofs: [], policy: null };
@@ -130,8 +129,8 @@ export function createViewer({ owner, clock }, { outbox, usualPolicy }) {
 
 export const dateAt = (org, now) => toIso(now + offsetAt(org.utcOffsets, now) * MINUTE).slice(0, 10);
 
-function lastWorkedAt(route) {
-  const own = visitedStops(route).filter((stop) => stop.driverId === route.driverId);
+function lastWorkedAt({ stops, driverId, vehicleId }) {
+  const own = stops.filter((stop) => stop.driverId === driverId && (stop.vehicleId ?? vehicleId) === vehicleId);
   return Math.max(0, ...own.map((stop) => Date.parse(lastActionAt(stop))));
 }
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { distanceM } from '@route-manager/core/geo';
 import { SECOND } from '@route-manager/core/time';
 import { createHandset } from '../handset.js';
-import { choose, MISTAKE, noteArrival } from '../world.js';
+import { choose, MISTAKE, noteArrival, isAtDepot } from '../world.js';
 
 const SPEED_MPS = 9;
 
@@ -29,7 +29,7 @@ export async function phoneInHand(day, driver) {
 async function load(day, van) {
   for (const listed of day.views.listed.values()) {
     const stop = day.world.stops.get(listed.id);
-    if (stop.isWithdrawn || stop.order.parcel !== 'depot') continue;
+    if (stop.isWithdrawn || !isAtDepot(stop.order.parcel)) continue;
     const holder = vanOf(day, (await day.views.detail(stop)).collectFrom);
     if (listed.route.vehicle.id === van.id || holder === van) stop.order.parcel = holder ?? van;
   }
@@ -59,7 +59,7 @@ async function collect(day, handset, route, { collectFrom }) {
   await driveTo(day, handset, route, collectFrom);
   for (const listed of route.stops.filter((each) => each.collectFrom?.id === collectFrom.id)) {
     const order = orderOf(day, listed);
-    if (order.parcel === holder || (order.parcel === 'depot' && !holder?.outOn.has(route.date))) order.parcel = van;
+    if (order.parcel === holder || (isAtDepot(order.parcel) && !holder?.outOn.has(route.date))) order.parcel = van;
   }
   const tap = { type: 'collected', routeId: route.id };
   await handset.tap(`collects from ${collectFrom.vehicleName}`, tap, (app) => app.collected(collectFrom.id));

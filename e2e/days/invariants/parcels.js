@@ -1,5 +1,6 @@
 // 1. No van is sent to a door without that parcel, or a call to fetch it first.
 import { expectThat } from '../fault.js';
+import { isAtDepot } from '../world.js';
 
 const REPORTS = ['heading', 'checkin', 'outcome', 'collected'];
 
@@ -14,11 +15,11 @@ export async function vansHaveTheirParcels({ world, views }) {
     const { needs = [] } = stop.order.fields;
     expectThat(needs.length === 0 || van.hasFridge, 'a chilled order is on a van with a fridge', name);
     if (parcel === van) continue;
-    if (parcel === 'depot' && !van.outOn.has(route.date)) continue;
+    if (isAtDepot(parcel) && !van.outOn.has(route.date)) continue;
 
     const { collectFrom } = await views.detail(stop);
     const isFetched = route.interludes.some(({ kind }) => kind === 'collection');
-    const isThere = parcel === 'depot' ? Boolean(collectFrom) : collectFrom?.vehicleId === parcel.id;
+    const isThere = isAtDepot(parcel) ? Boolean(collectFrom) : collectFrom?.vehicleId === parcel.id;
     const details = { order: name, sentOn: van.name, parcelAt: parcel.name ?? parcel, collectFrom };
     expectThat(isFetched && isThere, 'a van has each parcel, or a call to fetch it', details);
   }
