@@ -88,7 +88,6 @@ export const hasItsReason = (outcome) => outcome.status === 'Completed' || Boole
 
 export const isAhead = (stop) => stateOf(stop) === 'ahead';
 export const isOpen = (stop) => ['ahead', 'at_door', 'owed'].includes(stateOf(stop));
-export const isLatestOfOrder = (stop) => !stop.formerWindow;
 export const hasOutcome = (stop) => isClosed(stop) && !isMistake(stop);
 export const awaitsCheckOut = (stop) => isClosed(stop) && !stop.checkOutAt && !stop.elsewhere;
 

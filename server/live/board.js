@@ -13,18 +13,24 @@ import { follow, timesOf } from '../plans/following.js';
 import { livePlanOn } from '../record/plan-queries.js';
 import { namedRoutesOf, proofsOf, stopsWorkedAfterDay } from '../record/planner-queries.js';
 import { attentionOf, evidenceOf } from './flags.js';
-import { LIVE_ORDER_FIELDS, LIVE_STOP_FIELDS, LIVE_VISIT_FIELDS } from './shapes.js';
+import { LIVE_ORDER_FIELDS, LIVE_STOP_FIELDS, LIVE_VISIT_FIELDS, liveStopShape } from './shapes.js';
 
 const UNASSIGNED_LISTED = 100;
 
-const liveStop = (stop, etas, { evidence, proofIds }) =>
-  Object.assign(pick(stop, LIVE_STOP_FIELDS), statesOf(stop), timesOf(stop, etas), {
-    ...pick(resultVisitOf(stop), LIVE_VISIT_FIELDS),
+// An object that is given this many fields one at a time becomes a hash table, which is slow to fill and to serialize.
+const LIVE_STOP = Object.fromEntries(Object.keys(liveStopShape.shape).map((field) => [field, null]));
+
+function liveStop(stop, etas, { evidence, proofIds }) {
+  const [row, visit] = [{ ...LIVE_STOP }, resultVisitOf(stop)];
+  for (const field of LIVE_STOP_FIELDS) row[field] = stop[field];
+  for (const field of LIVE_VISIT_FIELDS) row[field] = visit[field];
+  return Object.assign(row, statesOf(stop), timesOf(stop, etas), {
     attention: attentionOf(stop, evidence),
     flags: stop.flags,
     proofUploading: stop.proofIds.some((id) => !proofIds.has(id)),
     order: pick(stop.order, LIVE_ORDER_FIELDS),
   });
+}
 
 // A miss that was reopened and then taken off its route is still part of the van's day.
 const isListed = (stop) => isOnRoute(stop) || resultOf(stop) === 'missed';

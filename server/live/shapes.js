@@ -37,7 +37,7 @@ const recorder = {
   officeNote: z.string().nullable(),
 };
 
-const liveStop = fieldsOf(stopShape, [...LIVE_STOP_FIELDS, ...LIVE_VISIT_FIELDS]).extend({
+export const liveStopShape = fieldsOf(stopShape, [...LIVE_STOP_FIELDS, ...LIVE_VISIT_FIELDS]).extend({
   ...states,
   etaAt: isoTime.nullable(),
   late: z.boolean(),
@@ -68,7 +68,7 @@ const liveRoute = courseShape.extend({
   results: z
     .array(z.object({ driverId: z.string(), minutes: z.number(), delivered: z.number(), onTime: z.number() }))
     .describe("Each driver's work in this van so far"),
-  stops: z.array(liveStop),
+  stops: z.array(liveStopShape),
 });
 
 export const liveShape = z.object({

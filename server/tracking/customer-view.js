@@ -1,7 +1,8 @@
 // Everything that a link reveals: the org's name and contact, and this one delivery. Nothing else may be added lightly.
 import { isDeepStrictEqual } from 'node:util';
 import { isStale } from '@route-manager/core/standing';
-import { isLatestOfOrder, lastVisitOf, orderStateOf, stateOf } from '@route-manager/core/stop-state';
+import { isLatestAttempt } from '@route-manager/core/results';
+import { lastVisitOf, orderStateOf, stateOf } from '@route-manager/core/stop-state';
 import { DAY, toIso } from '@route-manager/core/time';
 import { windowOf } from '../orders/queries.js';
 import { doingOf, isHeadedFor, isNext } from './driver.js';
@@ -18,7 +19,7 @@ export const dayAfter = ({ windowEnd }) => Date.parse(windowEnd) + DAY;
  */
 export function expiryOf(stop) {
   const own = dayAfter(stop.order);
-  const followsOrder = isLatestOfOrder(stop) || (stateOf(stop) === 'moved' && Date.parse(stop.updatedAt) < own);
+  const followsOrder = isLatestAttempt(stop) || (stateOf(stop) === 'moved' && Date.parse(stop.updatedAt) < own);
   return followsOrder ? Math.max(own, dayAfter(stop.currentOrder)) : own;
 }
 
