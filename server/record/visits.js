@@ -8,7 +8,7 @@ import { pick } from '../util/collections.js';
 import { recordOf } from './copies.js';
 import { followStatus } from './order-after-outcome.js';
 import { stopRows } from './queries.js';
-import { movedByPlanner, reviseStop, setStop } from './writes.js';
+import { movedByPlanner, reviseStop, setStop, withFlags } from './writes.js';
 
 const KEPT = [
   ...['attempt', 'status', 'checkInAt', 'outcomeAt', 'rescheduleReason', 'rescheduleNote', 'handover', 'missing'],
@@ -36,13 +36,12 @@ function cleared(stop, order, others) {
 }
 
 const othersOn = async (trx, stop) => (await stopRows(trx, stop.routeId)).filter(({ id }) => id !== stop.id);
-const withFlag = (flags, flag) => (flag ? [...new Set([...flags, flag])] : flags);
 
 /** Gives the stop a check-in or an outcome. `visit` has the fields that it sets. Gives its route's stops as they now are. */
 export async function beginVisit(trx, stop, order, { flag, ...visit }) {
   const others = await othersOn(trx, stop);
   const blank = cleared(stop, order, others);
-  const changed = await setStop(trx, stop.id, { ...blank, ...visit, flags: withFlag(blank.flags, flag) });
+  const changed = await setStop(trx, stop.id, { ...blank, ...visit, flags: withFlags(blank, flag) });
   await followStatus(trx, changed, order);
   return [...others, changed];
 }
@@ -68,7 +67,7 @@ export async function reopen(trx, stop, { now, by, flag }) {
     attempt,
     removed,
     shownOrder: removed ? stop.shownOrder : null,
-    flags: withFlag(blank.flags, flag),
+    flags: withFlags(blank, flag),
     reopenedAt: toIso(now),
     // The office's own word was no delivery, so a driver's is still news.
     reopenedFrom: stop.recordedBy ? 'Rescheduled' : stop.status,

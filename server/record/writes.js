@@ -174,7 +174,7 @@ export async function dropDraftStop(trx, { id, routeId, seq }) {
   noteIn(notesOf(trx).mistimed, routeId, []);
 }
 
-export const withFlags = (stop, ...flags) => [...new Set([...stop.flags, ...flags])];
+export const withFlags = (stop, ...flags) => [...new Set([...stop.flags, ...flags.filter(Boolean)])];
 
 /** Needs no change, since an empty draft is nobody's news. */
 export async function ensureLivePlan(db, orgId, date) {
